@@ -1,0 +1,106 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/__tests__/**', '**/testing/**', 'e2e/**'];
+const UI = ['react', 'react/*', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-*/*'];
+const DEVICE = [
+  'expo-*',
+  '!expo-status-bar',
+  'react-native-maps',
+  '@react-native-async-storage/*',
+  '@react-native-community/*',
+  '@sentry/*',
+  '@vis.gl/*',
+  'pigeon-maps',
+];
+
+const ban = (message, ...group) => ({ group, message });
+const noServer = ban(
+  'Imports run mobile → client → domain ← api.',
+  '@dispatch/api',
+  '@dispatch/api/*',
+  '**/apps/**',
+);
+const noClient = ban(
+  'Imports run mobile → client → domain ← api.',
+  '@dispatch/client',
+  '@dispatch/mobile',
+);
+const noDevice = ban('Only src/platform touches the device.', ...DEVICE);
+const noRoles = ban('Shared code knows no role.', '**/roles/**');
+const noScreens = ban('This runs with no screen.', '@/components/*', '@/queries/*', '@/account/*');
+
+function restrict(files, ...patterns) {
+  return {
+    files: [files],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.cache', '**/.expo', 'data', 'test-results']),
+  expo,
+  typescript.configs.strict,
+  {
+    rules: {
+      // The compiler and the bundlers already check these, in a fraction of the time.
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: [...TESTS, '**/*.config.{js,cjs}'],
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+    },
+  },
+  // Playwright's fixtures call a function named `use`, which is not React's.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  restrict(
+    'packages/domain/**',
+    noServer,
+    noClient,
+    ban('The domain does no I/O.', 'node:*', 'axios', ...UI),
+  ),
+  restrict('packages/client/**', noServer, ban('The client runs anywhere.', 'node:*', ...UI)),
+  restrict('apps/api/**', noClient, ban('The server draws nothing.', ...UI)),
+  restrict('apps/mobile/src/**', noServer, noDevice),
+  restrict('apps/mobile/src/{account,components,queries}/**', noServer, noDevice, noRoles),
+  restrict('apps/mobile/src/platform/**', noServer, noRoles),
+  restrict(
+    'apps/mobile/src/runtime/**',
+    noServer,
+    noDevice,
+    noRoles,
+    noScreens,
+    ban('The background task runs this with no React.', 'react'),
+  ),
+  restrict(
+    'apps/mobile/src/roles/admin/**',
+    noServer,
+    noDevice,
+    ban('One role never imports the other.', '**/technician/**'),
+  ),
+  restrict(
+    'apps/mobile/src/roles/technician/**',
+    noServer,
+    noDevice,
+    ban('One role never imports the other.', '**/admin/**'),
+  ),
+);
