@@ -1,0 +1,82 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+
+/** NUL and half a surrogate pair cannot be stored as they are, so they are refused, not altered. */
+const UNSTORABLE = /[\0\p{Cs}]/u;
+
+type OptionalText = z.ZodType<string | null | undefined, string | null | undefined>;
+
+export function text(max: number, typeError = 'Enter text'): z.ZodString {
+  return z
+    .string(typeError)
+    .trim()
+    .max(max, { error: `Use at most ${max} characters`, abort: true })
+    .refine((value) => !UNSTORABLE.test(value), 'This contains a character that cannot be saved');
+}
+
+export function requiredText(max: number, missing: string): z.ZodString {
+  return text(max, missing).min(1, missing);
+}
+
+/** Left out stays left out, so a PATCH can tell "unchanged" from "cleared". */
+export function optionalText(max: number): OptionalText {
+  return text(max)
+    .transform((value) => value || null)
+    .nullable()
+    .optional();
+}
+
+export function idField(error = 'This is not a valid id'): z.ZodGUID {
+  return z.guid(error).toLowerCase();
+}
+
+export const id = idField();
+export const personName = requiredText(LIMITS.name, 'Enter a name');
+export const version = z.int32('Give the version as a whole number').min(0);
+export const instant = z.iso.datetime({ offset: true, error: 'Give an ISO 8601 time with a zone' });
+export const calendarDay = z.iso.date('Give a real day as YYYY-MM-DD');
+
+const LATITUDE_RANGE = 'Latitude is a number from -90 to 90';
+const LONGITUDE_RANGE = 'Longitude is a number from -180 to 180';
+export const latitude = z.number(LATITUDE_RANGE).min(-90, LATITUDE_RANGE).max(90, LATITUDE_RANGE);
+export const longitude = z
+  .number(LONGITUDE_RANGE)
+  .min(-180, LONGITUDE_RANGE)
+  .max(180, LONGITUDE_RANGE);
+
+export const email = requiredText(254, 'Enter an e-mail address')
+  .overwrite((value) =>
+    value
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .trim()
+      .toLowerCase(),
+  )
+  .regex(
+    /^[^\s@,;:<>()[\]"\\]+@[^\s@,;:<>()[\]"\\.]+(\.[^\s@,;:<>()[\]"\\.]+)+$/,
+    'Enter an e-mail address such as name@example.com',
+  );
+
+const { min, max } = LIMITS.password;
+export const currentPassword = z
+  .string('Enter your password')
+  .min(1, 'Enter your password')
+  .max(max, `A password has at most ${max} characters`);
+export const newPassword = z
+  .string('Choose a password')
+  .min(min, `Use at least ${min} characters`)
+  .max(max, `Use at most ${max} characters`);
+
+/** A position is two numbers or none. */
+export function requireWholePosition(
+  value: { lat?: number | null; lon?: number | null },
+  context: z.RefinementCtx,
+): void {
+  const hasLat = typeof value.lat === 'number';
+  if (hasLat === (typeof value.lon === 'number')) return;
+  context.addIssue({
+    code: 'custom',
+    path: [hasLat ? 'lon' : 'lat'],
+    message: 'Give both latitude and longitude',
+  });
+}

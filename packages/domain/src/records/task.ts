@@ -1,0 +1,77 @@
+import * as z from 'zod';
+import * as field from '../input/fields';
+import { LIMITS } from '../limits';
+import { statusSchema } from '../tasks/status';
+import { customerSchema, machineSchema } from './customer';
+import { userSchema } from './user';
+
+const taskTypeSchema = z.enum(['repair', 'maintenance'], 'The type is repair or maintenance');
+const prioritySchema = z.enum(['low', 'normal', 'urgent'], 'The priority is low, normal or urgent');
+export type TaskType = z.infer<typeof taskTypeSchema>;
+export type Priority = z.infer<typeof prioritySchema>;
+
+export const taskSchema = z.object({
+  id: z.string(),
+  customerId: z.string(),
+  machineId: z.string().nullable(),
+  machineText: z.string().nullable(),
+  type: taskTypeSchema,
+  title: z.string(),
+  description: z.string().nullable(),
+  priority: prioritySchema,
+  scheduledFor: z.string().nullable(),
+  status: statusSchema,
+  technicianId: z.string().nullable(),
+  resolutionNote: z.string().nullable(),
+  cancelReason: z.string().nullable(),
+  declineReason: z.string().nullable(),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+  completedAt: z.string().nullable(),
+  version: z.number(),
+  /** The version of the last decline, or of the admin's last status change. */
+  assignedVersion: z.number(),
+  /** When the technician's phone confirmed that it has the latest assignment or cancellation. */
+  seenAt: z.string().nullable(),
+  customer: customerSchema.omit({ createdBy: true, createdAt: true, updatedAt: true }),
+  machine: machineSchema.nullable(),
+  technician: userSchema.pick({ id: true, name: true, phone: true, state: true }).nullable(),
+});
+export type Task = z.infer<typeof taskSchema>;
+
+const { min, max } = LIMITS.title;
+const TITLE_TOO_SHORT = `Enter a title of at least ${min} characters`;
+
+const taskFields = z.strictObject({
+  customerId: field.idField('Choose a customer'),
+  machineId: field.id.nullish(),
+  machineText: field.optionalText(LIMITS.address),
+  type: taskTypeSchema,
+  title: field.text(max, TITLE_TOO_SHORT).min(min, TITLE_TOO_SHORT),
+  description: field.optionalText(LIMITS.freeText),
+  priority: prioritySchema.optional(),
+  scheduledFor: field.calendarDay.nullish(),
+  technicianId: field.id.nullish(),
+});
+
+export const newTaskInput = taskFields.extend({ id: field.id.optional() });
+export const taskEditInput = taskFields.partial().extend({ version: field.version });
+
+// Steps ignore fields they do not know: a phone newer than its server must still deliver its work.
+export const transitionInput = z
+  .object({
+    toStatus: statusSchema,
+    id: field.id.nullish(),
+    version: field.version.nullish(),
+    note: field.optionalText(LIMITS.freeText),
+    lat: field.latitude.nullish(),
+    lon: field.longitude.nullish(),
+    at: field.instant.nullish(),
+  })
+  .superRefine(field.requireWholePosition);
+
+export const noteInput = z.object({
+  note: field.requiredText(LIMITS.freeText, 'Write a note'),
+  id: field.id.nullish(),
+  at: field.instant.nullish(),
+});

@@ -1,0 +1,54 @@
+import * as z from 'zod';
+import * as field from '../input/fields';
+import { optionalPhone } from '../input/phone';
+
+export const roleSchema = z.enum(['admin', 'technician'], 'The role is admin or technician');
+export type Role = z.infer<typeof roleSchema>;
+
+export const userSchema = z.object({
+  id: z.string(),
+  authId: z.string(),
+  role: roleSchema,
+  name: z.string(),
+  phone: z.string().nullable(),
+  email: z.string(),
+  state: z.enum(['invited', 'active', 'disabled']),
+  pushToken: z.string().nullable(),
+  createdAt: z.string(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const memberSchema = userSchema.extend({ openTaskCount: z.number() });
+export type Member = z.infer<typeof memberSchema>;
+
+export const signedInSchema = z.object({ token: z.string(), user: userSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+const linkToken = field.requiredText(200, 'Open the link that you were sent');
+
+export const signInInput = z.object({ email: field.email, password: field.currentPassword });
+
+export const acceptInviteInput = z.object({ token: linkToken, password: field.newPassword });
+
+export const setUpInput = acceptInviteInput.extend({ name: field.personName, email: field.email });
+
+export const inviteInput = z.strictObject({
+  email: field.email,
+  name: field.personName,
+  role: roleSchema.default('technician'),
+  phone: optionalPhone,
+});
+
+export const memberStateInput = z.strictObject({
+  state: z.enum(['active', 'disabled'], 'The state is active or disabled'),
+});
+
+export const profileInput = z.strictObject({
+  phone: optionalPhone,
+  pushToken: field.optionalText(200),
+});
+
+export const passwordChangeInput = z.strictObject({
+  currentPassword: field.currentPassword,
+  newPassword: field.newPassword,
+});

@@ -1,0 +1,45 @@
+import { describeMachine } from '../records/customer';
+import type { FieldChange } from '../records/event';
+import type { Task } from '../records/task';
+import { formatPosition, positionOf } from '../tracking/geometry';
+
+type Field = FieldChange['field'];
+export type TaskDetails = Pick<
+  Task,
+  | 'title'
+  | 'description'
+  | 'type'
+  | 'priority'
+  | 'scheduledFor'
+  | 'machine'
+  | 'machineText'
+  | 'customer'
+>;
+
+export function machineOf(task: Pick<Task, 'machine' | 'machineText'>): string | null {
+  return task.machine ? describeMachine(task.machine) : task.machineText;
+}
+
+function readable(task: TaskDetails): Record<Field, string | null> {
+  const pin = positionOf(task.customer);
+  return {
+    title: task.title,
+    description: task.description,
+    type: task.type,
+    priority: task.priority,
+    scheduledFor: task.scheduledFor,
+    machine: machineOf(task),
+    customer: task.customer.name,
+    address: task.customer.addressText,
+    pin: pin && formatPosition(pin),
+  };
+}
+
+/** The details that differ between two copies of a task, as a person would read them. */
+export function describeEdits(before: TaskDetails, after: TaskDetails): FieldChange[] {
+  const from = readable(before);
+  const to = readable(after);
+  return (Object.keys(from) as Field[])
+    .filter((field) => from[field] !== to[field])
+    .map((field) => ({ field, from: from[field], to: to[field] }));
+}

@@ -1,0 +1,198 @@
+import { ERRORS } from '../http/errors';
+import { LIMITS } from '../limits';
+import type { NotificationKind } from '../records/notification';
+import type { Task } from '../records/task';
+import type { Role } from '../records/user';
+import {
+  HELD_STATUSES,
+  isHeld,
+  OPEN_STATUSES,
+  type Status,
+  STATUS_LABELS,
+  VISIT_STATUSES,
+} from './status';
+
+export type TaskState = Pick<
+  Task,
+  | 'status'
+  | 'technicianId'
+  | 'version'
+  | 'assignedVersion'
+  | 'resolutionNote'
+  | 'cancelReason'
+  | 'declineReason'
+  | 'completedAt'
+  | 'seenAt'
+>;
+
+export interface Actor {
+  id: string;
+  role: Role;
+}
+
+export interface Change {
+  toStatus: Status;
+  /** Who gets the task, for `assigned`. */
+  technicianId?: string;
+  note?: string | null;
+  at: string;
+  /** Whether the actor is on a visit for another task. */
+  hasOtherVisit?: boolean;
+}
+
+export type Action =
+  | 'assign'
+  | 'clear'
+  | 'cancel'
+  | 'reopen'
+  | 'accept'
+  | 'decline'
+  | 'start_travel'
+  | 'arrive'
+  | 'pause'
+  | 'complete';
+
+export interface Rule {
+  action: Action;
+  by: Role;
+  from: readonly Status[];
+  to: Status;
+  /** The note that the action needs, and the field of the task that keeps it. */
+  note?: {
+    min: number;
+    missing: string;
+    keptAs: 'declineReason' | 'cancelReason' | 'resolutionNote';
+  };
+  tellAdmins?: NotificationKind;
+}
+
+const RULES: readonly Rule[] = [
+  { action: 'assign', by: 'admin', from: OPEN_STATUSES, to: 'assigned' },
+  { action: 'clear', by: 'admin', from: HELD_STATUSES, to: 'unassigned' },
+  {
+    action: 'cancel',
+    by: 'admin',
+    from: OPEN_STATUSES,
+    to: 'cancelled',
+    note: { min: 1, missing: 'Give a reason for cancelling', keptAs: 'cancelReason' },
+  },
+  { action: 'reopen', by: 'admin', from: ['cancelled'], to: 'unassigned' },
+  {
+    action: 'accept',
+    by: 'technician',
+    from: ['assigned'],
+    to: 'accepted',
+    tellAdmins: 'accepted',
+  },
+  {
+    action: 'decline',
+    by: 'technician',
+    from: ['assigned'],
+    to: 'unassigned',
+    note: { min: 1, missing: 'Give a reason for declining', keptAs: 'declineReason' },
+    tellAdmins: 'declined',
+  },
+  { action: 'start_travel', by: 'technician', from: ['accepted'], to: 'en_route' },
+  { action: 'arrive', by: 'technician', from: ['en_route'], to: 'on_site' },
+  { action: 'pause', by: 'technician', from: VISIT_STATUSES, to: 'accepted' },
+  {
+    action: 'complete',
+    by: 'technician',
+    from: ['on_site'],
+    to: 'completed',
+    note: {
+      min: LIMITS.resolutionNoteMin,
+      missing: `Write a resolution note of at least ${LIMITS.resolutionNoteMin} characters`,
+      keptAs: 'resolutionNote',
+    },
+    tellAdmins: 'completed',
+  },
+];
+
+export interface Refusal {
+  ok: false;
+  /** `invalid_request` is always about the note. */
+  code: 'illegal_transition' | 'visit_in_progress' | 'invalid_request';
+  message: string;
+}
+
+export interface Addressed {
+  kind: NotificationKind;
+  to: 'admins' | { userId: string };
+}
+
+export type Outcome<T> = { ok: true; task: T; action: Action; notify: Addressed[] } | Refusal;
+
+/** What a role can do from a status. */
+export function rulesFrom(status: Status, role: Role): Rule[] {
+  return RULES.filter((rule) => rule.by === role && rule.from.includes(status));
+}
+
+export function noteProblem(rule: Rule, note: string | null | undefined): string | null {
+  const length = [...(note ?? '').trim()].length;
+  return rule.note && length < rule.note.min ? rule.note.missing : null;
+}
+
+function illegal(message: string): Refusal {
+  return { ok: false, code: 'illegal_transition', message };
+}
+
+function holderAfter(task: TaskState, change: Change): string | null {
+  if (change.toStatus === 'unassigned') return null;
+  return change.toStatus === 'assigned' ? (change.technicianId ?? null) : task.technicianId;
+}
+
+function whoToTell(before: TaskState, after: TaskState, rule: Rule): Addressed[] {
+  if (rule.by === 'technician')
+    return rule.tellAdmins ? [{ kind: rule.tellAdmins, to: 'admins' }] : [];
+
+  const former = isHeld(before.status) ? before.technicianId : null;
+  const notify: Addressed[] = [];
+  if (former && rule.action === 'cancel')
+    notify.push({ kind: 'cancelled', to: { userId: former } });
+  if (former && former !== after.technicianId)
+    notify.push({ kind: 'reassigned_away', to: { userId: former } });
+  if (after.technicianId && rule.action === 'assign')
+    notify.push({ kind: 'assigned', to: { userId: after.technicianId } });
+  return notify;
+}
+
+/** The task rules: returns the task after the change, or the reason against it. */
+export function applyChange<T extends TaskState>(
+  task: T,
+  actor: Actor,
+  change: Change,
+): Outcome<T> {
+  const rule = rulesFrom(task.status, actor.role).find(({ to }) => to === change.toStatus);
+  if (!rule) {
+    return illegal(
+      `The ${actor.role} cannot move a task from ${STATUS_LABELS[task.status]} to ${STATUS_LABELS[change.toStatus]}`,
+    );
+  }
+  if (actor.role === 'technician' && task.technicianId !== actor.id)
+    return illegal('This task is not assigned to you');
+  if (rule.action === 'assign' && !change.technicianId)
+    return illegal('Choose a technician to assign the task to');
+  if (rule.action === 'start_travel' && change.hasOtherVisit) {
+    return { ok: false, code: 'visit_in_progress', message: ERRORS.visit_in_progress.message };
+  }
+  const problem = noteProblem(rule, change.note);
+  if (problem) return { ok: false, code: 'invalid_request', message: problem };
+
+  const version = task.version + 1;
+  const changesAssignment = rule.by === 'admin' || rule.action === 'decline';
+  const next: T = {
+    ...task,
+    status: rule.to,
+    technicianId: holderAfter(task, change),
+    version,
+    assignedVersion: changesAssignment ? version : task.assignedVersion,
+    // A step by the technician proves that the assignment reached their phone.
+    seenAt: changesAssignment ? null : (task.seenAt ?? change.at),
+    completedAt: rule.to === 'completed' ? change.at : null,
+    declineReason: null,
+    cancelReason: null,
+    ...(rule.note && { [rule.note.keptAs]: change.note?.trim() }),
+  };
+  return { ok: true, task: next, action: rule.action, notify: whoToTell(task, next, rule) };
+}

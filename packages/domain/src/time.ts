@@ -1,0 +1,26 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** How far a phone's time may be off before anyone is told. */
+export const CLOCK_TOLERANCE_MS = 30 * SECOND;
+export const STALE_AFTER_MS = 5 * MINUTE;
+export const LONG_POLL_MS = 25 * SECOND;
+
+export function toInstant(ms: number): string {
+  return new Date(ms).toISOString();
+}
+
+export function isStale(lastSeenMs: number, nowMs: number): boolean {
+  return nowMs - lastSeenMs > STALE_AFTER_MS;
+}
+
+/** Holds a phone's claimed time within what is possible, and says whether it moved much. */
+export function settleTime(
+  claimedMs: number,
+  bounds: { notBefore?: number; now: number },
+): { at: number; timeUncertain: boolean } {
+  const at = Math.max(Math.min(claimedMs, bounds.now), bounds.notBefore ?? -Infinity);
+  return { at, timeUncertain: Math.abs(at - claimedMs) > CLOCK_TOLERANCE_MS };
+}
