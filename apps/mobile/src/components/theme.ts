@@ -1,0 +1,96 @@
+import type { Status } from '@dispatch/domain';
+import type { TextStyle } from 'react-native';
+
+export const colors = {
+  ink: '#111827',
+  text: '#374151',
+  muted: '#6B7280',
+  /** Secondary text on a grey or tinted fill, where `muted` falls below 4.5:1. */
+  mutedOnFill: '#4B5563',
+  page: '#F9FAFB',
+  card: '#FFFFFF',
+  fill: '#F3F4F6',
+  border: '#E5E7EB',
+  borderStrong: '#D1D5DB',
+  primary: '#2563EB',
+  accent: '#3B82F6',
+  primaryTint: '#EFF6FF',
+  success: '#15803D',
+  danger: '#B91C1C',
+  dangerTint: '#FEE2E2',
+  warning: '#92400E',
+  warningTint: '#FFFBEB',
+  warningBorder: '#FDE68A',
+  backdrop: 'rgba(17, 24, 39, 0.5)',
+  onDark: '#FFFFFF',
+  darkField: '#1F2937',
+  darkBorder: '#374151',
+  darkMuted: '#D1D5DB',
+  darkBrand: '#60A5FA',
+  darkDanger: '#F87171',
+} as const;
+
+export interface Tone {
+  solid: string;
+  tint: string;
+  text: string;
+}
+
+export const statusTones: Record<Status, Tone> = {
+  unassigned: { solid: '#F97316', tint: '#FFF7ED', text: '#9A3412' },
+  assigned: { solid: '#EAB308', tint: '#FEF9C3', text: '#854D0E' },
+  accepted: { solid: '#8B5CF6', tint: '#EDE9FE', text: '#5B21B6' },
+  en_route: { solid: '#3B82F6', tint: '#DBEAFE', text: '#1E40AF' },
+  on_site: { solid: '#06B6D4', tint: '#CFFAFE', text: '#155E75' },
+  completed: { solid: '#22C55E', tint: '#DCFCE7', text: '#166534' },
+  cancelled: { solid: '#6B7280', tint: '#F3F4F6', text: '#374151' },
+};
+
+export const tones = {
+  neutral: statusTones.cancelled,
+  good: statusTones.completed,
+  info: { solid: colors.accent, tint: colors.primaryTint, text: statusTones.en_route.text },
+  warning: { solid: statusTones.assigned.solid, tint: colors.warningTint, text: colors.warning },
+  danger: { solid: colors.danger, tint: colors.dangerTint, text: colors.danger },
+} satisfies Record<string, Tone>;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radii = { small: 8, card: 12, button: 14, sheet: 20, round: 999 } as const;
+
+export const sizes = { touch: 44, button: 54, floatingButton: 56, tabIcon: 26 } as const;
+
+export const widths = {
+  desk: 900,
+  list: 420,
+  form: 640,
+  page: 880,
+  sheet: 520,
+  sideBar: 200,
+} as const;
+
+export const shadows = {
+  card: '0 1px 3px rgba(0, 0, 0, 0.08)',
+  floating: '0 3px 10px rgba(0, 0, 0, 0.22)',
+} as const;
+
+export const fonts = {
+  badge: { fontSize: 12, fontWeight: '600' },
+  detail: { fontSize: 13, lineHeight: 18, color: colors.muted },
+  label: { fontSize: 13, fontWeight: '600', color: colors.text },
+  body: { fontSize: 15, lineHeight: 21, color: colors.text },
+  strong: { fontSize: 15, lineHeight: 21, fontWeight: '600', color: colors.ink },
+  input: { fontSize: 16, color: colors.ink },
+  button: { fontSize: 16, fontWeight: '700' },
+  title: { fontSize: 17, fontWeight: '700', color: colors.ink },
+  empty: { fontSize: 18, fontWeight: '700', color: colors.ink },
+  heading: { fontSize: 22, fontWeight: '800', color: colors.ink },
+  display: { fontSize: 32, fontWeight: '800', color: colors.onDark },
+  section: {
+    fontSize: 13,
+    fontWeight: '600',
+    color: colors.muted,
+    textTransform: 'uppercase',
+    letterSpacing: 0.5,
+  },
+} satisfies Record<string, TextStyle>;
