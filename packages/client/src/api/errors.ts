@@ -1,0 +1,48 @@
+import type { ErrorBody } from '@dispatch/domain';
+
+/** A reply in the API's error shape. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly status: number;
+  readonly code: string;
+  readonly fields: Record<string, string>;
+  readonly body: ErrorBody;
+  readonly retryAfterMs: number;
+
+  constructor(status: number, body: ErrorBody, retryAfterMs = 0) {
+    super(body.message);
+    this.status = status;
+    this.code = body.code;
+    this.fields = body.fields ?? {};
+    this.body = body;
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
+const NETWORK_MESSAGES = {
+  unreachable: 'Cannot reach the server. Check your connection',
+  timeout: 'The server took too long to answer',
+  not_the_api: 'The answer did not come from the server. This network may need a sign-in',
+  cancelled: 'The request was cancelled',
+  token_unreadable: 'Unlock the phone to reach the server',
+};
+
+/** No valid reply came. A write may have been applied all the same. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
+  readonly reason: keyof typeof NETWORK_MESSAGES;
+
+  constructor(reason: NetworkError['reason'] = 'unreachable') {
+    super(NETWORK_MESSAGES[reason]);
+    this.reason = reason;
+  }
+}
+
+export type AuthLoss = 'expired' | 'disabled';
+
+/** A mistyped password is a 401 too, and ends no sign-in. */
+export function authLossOf(error: unknown): AuthLoss | null {
+  if (!(error instanceof ApiError)) return null;
+  if (error.code === 'account_disabled') return 'disabled';
+  return error.status === 401 && error.code !== 'invalid_credentials' ? 'expired' : null;
+}

@@ -1,0 +1,57 @@
+import type { Notification } from '@dispatch/domain';
+import type { Api } from '../api/api';
+import { ApiError, NetworkError } from '../api/errors';
+import { oneAtATime, sharedRun } from '../one-at-a-time';
+
+/** After a long absence, more alerts than this would only be swiped away. */
+const NEWEST = 20;
+
+export interface PushGateway {
+  /** Stores this device's id as the user's push token. Rejects like any call. */
+  registerToken(): Promise<void>;
+  /** Returns a function that removes the handler. */
+  onMessage(handler: (message: Notification) => void): () => void;
+  /** Reads the inbox and hands each new message over once. Never rejects for the network. */
+  check(): Promise<void>;
+}
+
+/** Pushes without a vendor: the server's inbox, read whenever there is reason to. */
+export function createPushGateway(options: {
+  api: Api;
+  deviceId: string;
+  /** One text for this user on this server, kept across restarts: what was already shown. */
+  memory: { read(): Promise<string | null>; write(value: string): Promise<void> };
+}): PushGateway {
+  const { api, memory } = options;
+  const handlers = new Set<(message: Notification) => void>();
+
+  async function deliver(): Promise<void> {
+    if (handlers.size === 0) return;
+    const { notifications } = await api.call('listNotifications', { query: { limit: NEWEST } });
+    const shown = await memory.read();
+    // Ids rather than a position, since messages need not commit in their order.
+    const ids = JSON.stringify(notifications.map(({ id }) => id));
+    if (ids === shown) return;
+    await memory.write(ids);
+    // What was there before the first sign-in on this device is not news.
+    if (shown === null) return;
+    for (const message of notifications.filter(({ id }) => !shown.includes(id)).reverse()) {
+      for (const handler of handlers) handler(message);
+    }
+  }
+
+  return {
+    async registerToken() {
+      await api.call('editProfile', { body: { pushToken: options.deviceId } });
+    },
+    onMessage(handler) {
+      handlers.add(handler);
+      return () => void handlers.delete(handler);
+    },
+    check: sharedRun(oneAtATime(), () =>
+      deliver().catch((error: unknown) => {
+        if (!(error instanceof NetworkError || error instanceof ApiError)) throw error;
+      }),
+    ),
+  };
+}

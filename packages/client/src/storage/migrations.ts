@@ -1,0 +1,17 @@
+/** Entry N takes a phone's database from `user_version` N to N + 1. Append; never reorder. */
+export const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE outbox (
+     seq INTEGER PRIMARY KEY AUTOINCREMENT,
+     owner TEXT NOT NULL,
+     id TEXT NOT NULL UNIQUE,
+     kind TEXT NOT NULL CHECK (kind IN ('status', 'ping')),
+     payload TEXT NOT NULL
+   );
+   CREATE INDEX outbox_in_order ON outbox (owner, kind, seq);
+   CREATE TABLE documents (
+     owner TEXT NOT NULL,
+     name TEXT NOT NULL,
+     value TEXT NOT NULL,
+     PRIMARY KEY (owner, name)
+   );`,
+];

@@ -1,0 +1,60 @@
+import { v7 } from 'uuid';
+import { createStore } from 'zustand/vanilla';
+import type { Api } from './api/api';
+import type { Context } from './context';
+import type { LocalDatabase } from './storage/database';
+import { openLocalStore } from './storage/local-store';
+import { FIRST_LINK } from './sync/link';
+import { startSender } from './sync/sender';
+import type { ServerClock } from './time/server-clock';
+import { createTracker, type Tracker } from './tracking/tracker';
+import { createOverlay, type Self } from './work/overlay';
+import type { Work } from './work/types';
+import { createWork } from './work/work';
+
+export interface Technician {
+  work: Work;
+  tracker: Tracker;
+  /** For sign-out: stops sending and recording. Unsent work stays for this user's next sign-in. */
+  close(): Promise<void>;
+}
+
+/** Opens one technician's stored work, with no network, and starts sending what waits. */
+export async function openTechnician(options: {
+  database: LocalDatabase;
+  serverUrl: string;
+  user: Self;
+  api: Api;
+  /** The one that `api` teaches. */
+  clock: ServerClock;
+  randomBytes(count: number): Uint8Array;
+  /** A ping's receipt has shown that the inbox holds something new. */
+  onInboxChanged?(): Promise<void>;
+}): Promise<Technician> {
+  const { api, clock, user, randomBytes } = options;
+  const local = await openLocalStore(options.database, `${user.id} ${options.serverUrl}`);
+  const link = createStore(() => FIRST_LINK);
+  local.keep('link', link, (stored) => ({ ...FIRST_LINK, ...stored, isSignedIn: true }));
+  local.keep('clockOffset', clock.offset, (stored) => clock.offset.getState() ?? stored);
+
+  const context: Context = {
+    self: user,
+    api,
+    clock,
+    local,
+    link,
+    overlay: createOverlay(user),
+    newId: (atMs) => v7({ msecs: Math.max(0, atMs), random: randomBytes(16) }),
+    chance: () => (randomBytes(1)[0] ?? 0) / 255,
+    onInboxChanged: async () => options.onInboxChanged?.(),
+  };
+  const sender = startSender(context);
+  return {
+    work: createWork(context, sender),
+    tracker: createTracker(context, sender),
+    close() {
+      sender.stop();
+      return local.close();
+    },
+  };
+}
