@@ -1,0 +1,15 @@
+import type { RawFix } from '@dispatch/domain';
+
+export type FixHandler = (fixes: RawFix[]) => Promise<void>;
+
+export const NO_POSITION = 'Your position could not be found. Check that location is switched on';
+
+interface Reading {
+  latitude: number;
+  longitude: number;
+  accuracy: number | null;
+}
+
+export function toFix({ latitude, longitude, accuracy }: Reading, timestamp: number): RawFix {
+  return { lat: latitude, lon: longitude, accuracyM: accuracy, timestamp };
+}

@@ -1,0 +1,2 @@
+/** A page has no haptic engine. */
+export function confirmByTouch(): void {}

@@ -1,0 +1,29 @@
+import type { Position } from '@dispatch/domain';
+import { APP_SCHEME, phoneLink, webDirections } from './link-targets';
+
+export const linkPrefixes: string[] = [`${window.location.origin}/app`];
+
+export async function openDirections(position: Position): Promise<void> {
+  window.open(webDirections(position), '_blank', 'noopener,noreferrer');
+}
+
+export async function callPhone(phone: string): Promise<void> {
+  window.location.assign(phoneLink(phone));
+}
+
+/** A page cannot open the browser's settings. */
+export const openLocationSettings: (() => Promise<void>) | null = null;
+
+export async function shareLink(link: string): Promise<'copied' | 'shared' | 'failed'> {
+  try {
+    await navigator.clipboard.writeText(link);
+    return 'copied';
+  } catch {
+    return 'failed';
+  }
+}
+
+export const openInPhoneApp: ((token: string) => void) | null = (token) => {
+  const query = new URLSearchParams({ token, server: window.location.origin });
+  window.location.assign(`${APP_SCHEME}invite?${query}`);
+};

@@ -1,0 +1,74 @@
+import { SECOND, type DeviceLocation, type Position, type RawFix } from '@dispatch/domain';
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+import { colors } from '@/components/theme';
+import { NO_POSITION, toFix, type FixHandler } from './fixes';
+
+const TASK = 'visit-location';
+
+// No platform offers "30 s or 50 m": Android wants both, and iOS ignores the time. So this asks
+// for a dense stream, which the tracker thins.
+const UPDATES: Location.LocationTaskOptions = {
+  accuracy: Location.Accuracy.High,
+  timeInterval: 5 * SECOND,
+  distanceInterval: 0,
+  // iOS would otherwise pause for good once the technician stands still.
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+  foregroundService: {
+    notificationTitle: 'Sharing your location',
+    notificationBody: 'Stops when you complete or pause the visit',
+    notificationColor: colors.primary,
+  },
+};
+
+function toPermission(response: Location.LocationPermissionResponse): DeviceLocation['permission'] {
+  if (!response.granted) return response.status === 'undetermined' ? 'undetermined' : 'denied';
+  const isCoarse = response.android?.accuracy === 'coarse' || response.ios?.accuracy === 'reduced';
+  return isCoarse ? 'approximate' : 'granted';
+}
+
+export async function readDeviceLocation(): Promise<DeviceLocation> {
+  const [response, servicesEnabled] = await Promise.all([
+    Location.getForegroundPermissionsAsync(),
+    Location.hasServicesEnabledAsync(),
+  ]);
+  return { permission: toPermission(response), servicesEnabled };
+}
+
+export async function askForLocation(): Promise<void> {
+  await Location.requestForegroundPermissionsAsync();
+}
+
+/** Must run while the entry module loads: the system drops a task that it finds undefined. */
+export function receiveFixes(handle: FixHandler): void {
+  TaskManager.defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, ({ data }) =>
+    // An error brings no fixes, and is still a chance to notice that permission has gone.
+    handle((data?.locations ?? []).map(({ coords, timestamp }) => toFix(coords, timestamp))),
+  );
+}
+
+/** Only works in the foreground. A registration can outlive its service, so it starts afresh. */
+export async function startFixes(): Promise<void> {
+  await stopFixes();
+  await Location.startLocationUpdatesAsync(TASK, UPDATES);
+}
+
+export async function stopFixes(): Promise<void> {
+  if (await TaskManager.isTaskRegisteredAsync(TASK)) await TaskManager.unregisterTaskAsync(TASK);
+}
+
+export async function currentFix(): Promise<RawFix> {
+  const { coords, timestamp } = await Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.High,
+    mayShowUserSettingsDialog: false,
+  }).catch(() => Promise.reject(new Error(NO_POSITION)));
+  return toFix(coords, timestamp);
+}
+
+export async function currentPosition(): Promise<Position> {
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  if (!granted) throw new Error('Location is not allowed. Allow it in the phone’s settings');
+  const { lat, lon } = await currentFix();
+  return { lat, lon };
+}

@@ -1,0 +1,62 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { TaskAlert } from './alerts';
+
+// Local notifications only. Asking for a push token would contact a vendor.
+
+const CHANNEL = 'tasks';
+
+/** Android 13 offers the permission only once a channel exists. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Tasks',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export async function askForNotifications(): Promise<void> {
+  await createChannel();
+  const { status } = await Notifications.getPermissionsAsync();
+  if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+}
+
+/** Shows it at once, or after a delay. A later one with the same id takes its place. */
+export async function notify(alert: TaskAlert, delayMs = 0): Promise<void> {
+  await createChannel();
+  await Notifications.scheduleNotificationAsync({
+    identifier: alert.id,
+    content: { title: alert.title, body: alert.body, data: { taskId: alert.taskId }, sound: true },
+    trigger:
+      delayMs > 0
+        ? {
+            type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+            seconds: Math.ceil(delayMs / 1000),
+            channelId: CHANNEL,
+          }
+        : { channelId: CHANNEL },
+  });
+}
+
+export async function withdrawNotification(id: string): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(id);
+  await Notifications.dismissNotificationAsync(id);
+}
+
+export async function withdrawAllNotifications(): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
+/** Also reports the tap that launched the app. */
+export function onNotificationTap(listener: (taskId: string) => void): () => void {
+  const open = (response: Notifications.NotificationResponse | null): void => {
+    const taskId = response?.notification.request.content.data?.taskId;
+    if (typeof taskId !== 'string') return;
+    Notifications.clearLastNotificationResponse();
+    listener(taskId);
+  };
+  const subscription = Notifications.addNotificationResponseReceivedListener(open);
+  open(Notifications.getLastNotificationResponse());
+  return () => subscription.remove();
+}

@@ -1,0 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+export function readPreference(key: string): Promise<string | null> {
+  return AsyncStorage.getItem(key);
+}
+
+export function writePreference(key: string, value: string | null): Promise<void> {
+  return value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, value);
+}

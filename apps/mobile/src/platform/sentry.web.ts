@@ -1,0 +1,7 @@
+import type * as Phone from './sentry';
+import { readWebSettings } from './web-settings';
+
+export const loadSentry: typeof Phone.loadSentry = async () => {
+  const { sentryDsn: dsn } = await readWebSettings();
+  return dsn ? { sdk: await import('@sentry/react-native'), dsn } : null;
+};

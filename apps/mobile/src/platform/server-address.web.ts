@@ -1,0 +1,3 @@
+export const fixedServerUrl: string | null = window.location.origin;
+
+export const builtInServerUrl = (): string | null => fixedServerUrl;
