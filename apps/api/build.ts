@@ -1,0 +1,23 @@
+import { chmod } from 'node:fs/promises';
+import path from 'node:path';
+import { build } from 'esbuild';
+
+/** Bundles the command into `outDir/cli.js`, which looks for the browser app in `outDir/../web`. */
+export async function buildServer(outDir: string): Promise<string> {
+  const outfile = path.resolve(outDir, 'cli.js');
+  await build({
+    entryPoints: [path.join(import.meta.dirname, 'src/main.ts')],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'cjs',
+    // The one native module, and so the one thing that an installed package depends on.
+    external: ['better-sqlite3', 'pg-native'],
+    define: { 'import.meta.dirname': '__dirname' },
+    banner: { js: '#!/usr/bin/env node' },
+    logLevel: 'warning',
+  });
+  await chmod(outfile, 0o755);
+  return outfile;
+}

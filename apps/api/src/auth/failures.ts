@@ -1,0 +1,65 @@
+import { MINUTE } from '@dispatch/domain';
+import type { Context } from '../context';
+import { tooMany } from '../http/refusal';
+import { hashToken } from './tokens';
+
+const WINDOW_MS = 10 * MINUTE;
+const ALLOWED = { password: 10, link: 30 };
+
+export interface FailureCount {
+  refuseIfSpent(): Promise<void>;
+  add(): Promise<void>;
+}
+
+/** Counted in the database, so that more processes or a restart give nobody more guesses. */
+export function failuresOf(
+  { db, now }: Context,
+  kind: keyof typeof ALLOWED,
+  ...who: string[]
+): FailureCount {
+  const key = hashToken([kind, ...who].join(' '));
+  return {
+    async refuseIfSpent() {
+      const spent = await db.sql
+        .selectFrom('signInFailures')
+        .select('expiresAt')
+        .where('key', '=', key)
+        .where('count', '>=', ALLOWED[kind])
+        .where('expiresAt', '>', now())
+        .executeTakeFirst();
+      if (spent) throw tooMany(spent.expiresAt - now());
+    },
+    add: () =>
+      db.writeUnordered(async (sql) => {
+        await sql
+          .deleteFrom('signInFailures')
+          .where('key', '=', key)
+          .where('expiresAt', '<=', now())
+          .execute();
+        await sql
+          .insertInto('signInFailures')
+          .values({ key, count: 1, expiresAt: now() + WINDOW_MS })
+          .onConflict((row) =>
+            row.column('key').doUpdateSet((eb) => ({ count: eb('signInFailures.count', '+', 1) })),
+          )
+          .execute();
+      }),
+  };
+}
+
+/** Checks a password, counting a wrong one. */
+export async function isRightPassword(
+  { passwords }: Context,
+  failures: FailureCount,
+  password: string,
+  stored: string | null | undefined,
+): Promise<boolean> {
+  await failures.refuseIfSpent();
+  return passwords.inTurn(async ({ matches }) => {
+    // Guesses sent all at once have all passed the first check.
+    await failures.refuseIfSpent();
+    const isRight = await matches(password, stored);
+    if (!isRight) await failures.add();
+    return isRight;
+  });
+}

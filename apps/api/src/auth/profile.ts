@@ -1,0 +1,40 @@
+import { commit } from '../commit';
+import type { Handler } from '../http/handler';
+import { invalid, Refusal } from '../http/refusal';
+import { ADMINS } from '../notifications/change-feed';
+import { findUserRow, loadUser } from '../team/users';
+import { failuresOf, isRightPassword } from './failures';
+import { setPassword } from './sessions';
+
+export const me: Handler<'me'> = ({ db }, { caller }) => loadUser(db.sql, caller.id);
+
+export const editProfile: Handler<'editProfile'> = (context, { caller, body }) =>
+  commit(context, async (tx) => {
+    const before = await loadUser(tx.sql, caller.id);
+    const { phone = before.phone, pushToken = before.pushToken } = body;
+    await tx.sql
+      .updateTable('users')
+      .set({ phone, pushToken })
+      .where('id', '=', caller.id)
+      .execute();
+    // Tasks show their technician's phone number.
+    if (phone !== before.phone) tx.announce(ADMINS, 'team', 'tasks');
+    return { ...before, phone, pushToken };
+  });
+
+export const changePassword: Handler<'changePassword'> = async (context, { caller, body }) => {
+  const checked = (await findUserRow(context.db.sql, 'id', caller.id))?.passwordHash;
+  const failures = failuresOf(context, 'password', caller.id);
+  // Not a 401, which would sign the user out over a typo.
+  if (!(await isRightPassword(context, failures, body.currentPassword, checked)))
+    throw invalid('currentPassword', 'This is not your current password');
+
+  const passwordHash = await context.passwords.inTurn(({ hash }) => hash(body.newPassword));
+  await commit(context, async (tx) => {
+    // A reset made meanwhile has ended this sign-in, and must not be undone by it.
+    const user = await findUserRow(tx.sql, 'id', caller.id);
+    if (user?.passwordHash !== checked) throw new Refusal('unauthenticated');
+    await setPassword(tx, caller.id, passwordHash, caller.tokenHash);
+  });
+  return { ok: true };
+};

@@ -1,0 +1,70 @@
+import type { SignedIn } from '@dispatch/domain';
+import { commit, type Transaction } from '../commit';
+import type { Context } from '../context';
+import type { Call, Handler } from '../http/handler';
+import { Refusal } from '../http/refusal';
+import { ADMINS } from '../notifications/change-feed';
+import { findUserRow, insertUser } from '../team/users';
+import { failuresOf, isRightPassword } from './failures';
+import { findLink } from './links';
+import { setPassword, startSession } from './sessions';
+
+/** Sets a password from a link and signs in. `accountFor` gives the account that it opens. */
+async function redeemLink(
+  context: Context,
+  { body, address }: Call<'setUp'> | Call<'acceptInvite'>,
+  accountFor: (tx: Transaction, linkUserId: string | null) => Promise<string>,
+): Promise<SignedIn> {
+  if (!(await findLink(context.db.sql, body.token, context.now()))) {
+    // A link cannot be guessed, so a good one works whatever else came from that address.
+    const failures = failuresOf(context, 'link', address());
+    await failures.refuseIfSpent();
+    await failures.add();
+    throw new Refusal('invalid_link');
+  }
+  const passwordHash = await context.passwords.inTurn(({ hash }) => hash(body.password));
+  return commit(context, async (tx) => {
+    const link = await findLink(tx.sql, body.token, tx.now);
+    if (!link) throw new Refusal('invalid_link');
+    const userId = await accountFor(tx, link.userId);
+    await tx.sql.updateTable('users').set({ state: 'active' }).where('id', '=', userId).execute();
+    await setPassword(tx, userId, passwordHash);
+    tx.announce(ADMINS, 'team');
+    return startSession(tx, userId);
+  });
+}
+
+export const setUp: Handler<'setUp'> = (context, call) =>
+  redeemLink(context, call, async (tx, linkUserId) => {
+    if (linkUserId) throw new Refusal('invalid_link');
+    await tx.sql.deleteFrom('links').where('userId', 'is', null).execute();
+    return insertUser(tx, { name: call.body.name, email: call.body.email, role: 'admin' });
+  });
+
+export const acceptInvite: Handler<'acceptInvite'> = (context, call) =>
+  redeemLink(context, call, async (_, linkUserId) => {
+    if (!linkUserId) throw new Refusal('invalid_link');
+    return linkUserId;
+  });
+
+export const signIn: Handler<'signIn'> = async (context, { body, address }) => {
+  const failures = failuresOf(context, 'password', address(), body.email);
+  const checked = (await findUserRow(context.db.sql, 'email', body.email))?.passwordHash;
+  if (!(await isRightPassword(context, failures, body.password, checked)))
+    throw new Refusal('invalid_credentials');
+
+  return commit(context, async (tx) => {
+    const user = await findUserRow(tx.sql, 'email', body.email);
+    // The password may have been reset while the old one was being checked.
+    if (!user || user.passwordHash !== checked) throw new Refusal('invalid_credentials');
+    if (user.state !== 'active') throw new Refusal('account_disabled');
+    return startSession(tx, user.id);
+  });
+};
+
+export const signOut: Handler<'signOut'> = async ({ db }, { caller }) => {
+  await db.write((sql) =>
+    sql.deleteFrom('sessions').where('tokenHash', '=', caller.tokenHash).execute(),
+  );
+  return { ok: true };
+};

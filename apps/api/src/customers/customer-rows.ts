@@ -1,0 +1,43 @@
+import { type Customer, type CustomerDetail, type Machine, toInstant } from '@dispatch/domain';
+import type { Sql } from '../database/database';
+import type { Tables } from '../database/tables';
+
+export const MACHINE_COLUMNS = ['id', 'customerId', 'brand', 'model', 'serial'] as const;
+
+export function toCustomer(row: Tables['customers']): Customer {
+  return {
+    id: row.id,
+    name: row.name,
+    phone: row.phone,
+    addressText: row.addressText,
+    lat: row.lat,
+    lon: row.lon,
+    notes: row.notes,
+    createdBy: row.createdBy,
+    createdAt: toInstant(row.createdAt),
+    updatedAt: toInstant(row.updatedAt),
+  };
+}
+
+export async function findCustomer(
+  sql: Sql,
+  id: string,
+  { evenDeleted = false } = {},
+): Promise<Customer | undefined> {
+  const row = await sql.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirst();
+  return row && (evenDeleted || row.deletedAt === null) ? toCustomer(row) : undefined;
+}
+
+export function machinesOf(sql: Sql, customerId: string): Promise<Machine[]> {
+  return sql
+    .selectFrom('machines')
+    .select(MACHINE_COLUMNS)
+    .where('customerId', '=', customerId)
+    .where('deletedAt', 'is', null)
+    .orderBy('seq')
+    .execute();
+}
+
+export async function withMachines(sql: Sql, customer: Customer): Promise<CustomerDetail> {
+  return { ...customer, machines: await machinesOf(sql, customer.id) };
+}

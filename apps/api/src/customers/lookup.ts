@@ -1,0 +1,63 @@
+import { type NotNull, sql as raw } from 'kysely';
+import * as z from 'zod';
+import type { Sql } from '../database/database';
+import { holdsWords } from '../database/search';
+import type { Handler } from '../http/handler';
+import { pageOf, readCursor } from '../http/paging';
+import { found, Refusal } from '../http/refusal';
+import { findCustomer, toCustomer, withMachines } from './customer-rows';
+
+const PLACES = 10;
+const nameCursor = z.tuple([z.string().refine((name) => !name.includes('\0')), z.guid()]);
+
+export const listCustomers: Handler<'listCustomers'> = async ({ db }, { query }) => {
+  let select = db.sql
+    .selectFrom('customers')
+    .selectAll()
+    .where('deletedAt', 'is', null)
+    .orderBy('sortName')
+    .orderBy('id')
+    .limit(query.limit + 1);
+  if (query.q) select = select.where(holdsWords('search', query.q));
+  if (query.cursor) {
+    const [name, id] = readCursor(query.cursor, nameCursor);
+    select = select.where(raw<boolean>`("sortName", id) > (${name}, ${id})`);
+  }
+  const { rows, nextCursor } = pageOf(await select.execute(), query.limit, (row) => [
+    row.sortName,
+    row.id,
+  ]);
+  return { customers: rows.map(toCustomer), nextCursor };
+};
+
+async function hasTaskAt(sql: Sql, technicianId: string, customerId: string): Promise<boolean> {
+  const task = await sql
+    .selectFrom('tasks')
+    .select('seq')
+    .where('customerId', '=', customerId)
+    .where('technicianId', '=', technicianId)
+    .where('deletedAt', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  return task !== undefined;
+}
+
+export const getCustomer: Handler<'getCustomer'> = async ({ db }, { caller, id }) => {
+  if (caller.role === 'technician' && !(await hasTaskAt(db.sql, caller.id, id)))
+    throw new Refusal('not_found');
+  return withMachines(db.sql, found(await findCustomer(db.sql, id)));
+};
+
+export const geocode: Handler<'geocode'> = async ({ db }, { query }) => ({
+  results: await db.sql
+    .selectFrom('customers')
+    .select(['addressText', 'lat', 'lon'])
+    .where('deletedAt', 'is', null)
+    .where('lat', 'is not', null)
+    .where(holdsWords('addressSearch', query.q))
+    .groupBy(['addressSearch', 'addressText', 'lat', 'lon'])
+    .orderBy('addressSearch')
+    .limit(PLACES)
+    .$narrowType<{ lat: NotNull; lon: NotNull }>()
+    .execute(),
+});

@@ -1,0 +1,72 @@
+import type BetterSqlite from 'better-sqlite3';
+import type { Sql, Work } from './database';
+
+/** Bounds how long one group keeps readers waiting. */
+const MAX_GROUP = 128;
+
+interface Job {
+  work: Work<unknown>;
+  resolve(value: unknown): void;
+  reject(error: unknown): void;
+}
+
+/**
+ * Commits the writes that arrive together with one sync to disk. Each has its own savepoint, so one
+ * that fails takes no other with it, and none is answered before the commit.
+ */
+export function groupCommit(
+  file: BetterSqlite.Database,
+  sql: Sql,
+): <T>(work: Work<T>) => Promise<T> {
+  const statement = (text: string): (() => void) => {
+    const ready = file.prepare(text);
+    return () => void ready.run();
+  };
+  const begin = statement('begin immediate');
+  const mark = statement('savepoint job');
+  const keep = statement('release job');
+  const undo = statement('rollback to job');
+  const commit = statement('commit');
+  const rollBack = statement('rollback');
+  const waiting: Job[] = [];
+
+  async function runGroup(connection: Sql, jobs: Job[]): Promise<(() => void)[]> {
+    const answers: (() => void)[] = [];
+    begin();
+    try {
+      for (const job of jobs) {
+        mark();
+        try {
+          const value = await job.work(connection);
+          answers.push(() => job.resolve(value));
+        } catch (error) {
+          // A full disk makes SQLite give up the whole transaction.
+          if (!file.inTransaction) throw error;
+          undo();
+          answers.push(() => job.reject(error));
+        }
+        keep();
+      }
+      commit();
+      return answers;
+    } finally {
+      if (file.inTransaction) rollBack();
+    }
+  }
+
+  async function flush(): Promise<void> {
+    const jobs = waiting.splice(0, MAX_GROUP);
+    if (waiting.length > 0) setImmediate(flush);
+    try {
+      const answers = await sql.connection().execute((connection) => runGroup(connection, jobs));
+      for (const answer of answers) answer();
+    } catch (error) {
+      for (const job of jobs) job.reject(error);
+    }
+  }
+
+  return <T>(work: Work<T>) =>
+    new Promise<T>((resolve, reject) => {
+      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(flush);
+    });
+}

@@ -1,0 +1,58 @@
+import BetterSqlite from 'better-sqlite3';
+import { type DialectAdapter, Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Database } from './database';
+import { groupCommit } from './group-commit';
+import type { Tables } from './tables';
+
+const OUTAGE = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM)/;
+
+/** Kysely assumes that SQLite cannot roll back a migration. It can, and a killed start needs it. */
+class AtomicMigrations extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class Dialect extends SqliteDialect {
+  override createAdapter(): DialectAdapter {
+    return new AtomicMigrations();
+  }
+}
+
+export function openSqlite(filename: string): Database {
+  const file = new BetterSqlite(filename);
+  file.pragma('journal_mode = WAL');
+  file.pragma('synchronous = FULL');
+  file.pragma('foreign_keys = ON');
+
+  const statements = new LRUCache<string, BetterSqlite.Statement>({
+    max: 500,
+    maxSize: 500_000,
+    sizeCalculation: (_, text) => text.length,
+    // Queries from `prepared` number their parameters, in order, as PostgreSQL does.
+    memoMethod: (text) => file.prepare(text.replace(/\$\d+/g, '?')),
+  });
+  const sql = new Kysely<Tables>({
+    dialect: new Dialect({
+      database: { prepare: (text) => statements.memo(text), close: () => file.close() },
+    }),
+  });
+  const write = groupCommit(file, sql);
+
+  return {
+    engine: 'sqlite',
+    sql,
+    snapshot: (work) => sql.transaction().execute(work),
+    write,
+    writeUnordered: write,
+    // One process serves a SQLite file, so there is nobody else to tell or hear from.
+    broadcast: async () => {},
+    listen: async () => {},
+    isOutage: (error) => error instanceof BetterSqlite.SqliteError && OUTAGE.test(error.code),
+    async close() {
+      await sql.destroy();
+      file.close();
+    },
+  };
+}

@@ -1,0 +1,84 @@
+import { errorBodySchema, MINUTE, type Route, type RouteName, routes } from '@dispatch/domain';
+import rateLimit from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import * as z from 'zod';
+import { authenticate, type Caller } from '../auth/sessions';
+import type { Context } from '../context';
+import type { Call, Handler } from './handler';
+import { handlers } from './handlers';
+import { Refusal, tooMany } from './refusal';
+import { sendJson } from './send';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | undefined;
+  }
+}
+
+const pathParams = z.object({ id: z.guid().toLowerCase() });
+const ACCOUNTS_TRACKED = 20_000;
+
+function schemaOf(name: string, route: Route): FastifySchema {
+  return {
+    operationId: name,
+    summary: route.summary,
+    tags: [route.access],
+    security: route.access === 'public' ? [] : [{ bearer: [] }],
+    ...(route.endpoint.includes(':id') && { params: pathParams }),
+    ...(route.query && { querystring: route.query }),
+    ...(route.body && { body: route.body }),
+    response: { [route.status ?? 200]: route.reply ?? z.undefined(), default: errorBodySchema },
+  };
+}
+
+export async function registerApiRoutes(app: FastifyInstance, context: Context): Promise<void> {
+  const { requestsPerMinute } = context.settings;
+  await app.register(rateLimit, {
+    global: false,
+    max: requestsPerMinute,
+    timeWindow: MINUTE,
+    cache: ACCOUNTS_TRACKED,
+    keyGenerator: (request) => request.caller?.id ?? '',
+  });
+  const countRequest = app.createRateLimit();
+  app.decorateRequest('caller');
+  // The reply schemas are for the OpenAPI document. The compiler holds handlers to them.
+  app.setSerializerCompiler(() => JSON.stringify);
+
+  /** Runs before the body is read, so a stranger cannot make the server parse anything. */
+  async function guard(route: Route, request: FastifyRequest): Promise<void> {
+    if (route.access === 'public') return;
+    request.caller = await authenticate(context, request.headers.authorization);
+    if (requestsPerMinute > 0) {
+      const rate = await countRequest(request);
+      if (!rate.isAllowed && rate.isExceeded) throw tooMany(rate.ttl);
+    }
+    if (route.access !== 'member' && route.access !== request.caller.role)
+      throw new Refusal('forbidden');
+    if (route.endpoint.includes(':id') && !pathParams.safeParse(request.params).success)
+      throw new Refusal('not_found');
+  }
+
+  for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {
+    const [method = '', url = ''] = route.endpoint.split(' ');
+    const handler = handlers[name] as Handler<RouteName>;
+    app.route<{ Params: { id: string } }>({
+      method,
+      url,
+      schema: schemaOf(name, route),
+      onRequest: (request) => guard(route, request),
+      async handler(request, reply) {
+        const result = await handler(context, {
+          caller: request.caller,
+          id: request.params.id,
+          query: request.query,
+          body: request.body,
+          address: () => request.ip,
+          onDisconnect: (listener) =>
+            reply.raw.destroyed ? listener() : void reply.raw.once('close', listener),
+        } as Call<RouteName>);
+        return sendJson(context, reply, route.status ?? 200, result);
+      },
+    });
+  }
+}

@@ -1,0 +1,59 @@
+import type { FastifyInstance } from 'fastify';
+import type * as z from 'zod';
+import { Refusal } from './refusal';
+
+const MAX_DEPTH = 16;
+const MAX_FIELDS_REPORTED = 20;
+const MAX_NAME_REPORTED = 80;
+
+function unreadable(message: string): Refusal {
+  return new Refusal('invalid_request', { message, fields: { body: message } });
+}
+
+function isDeeperThan(depth: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return depth === 0 || Object.values(value).some((inner) => isDeeperThan(depth - 1, inner));
+}
+
+function refusalFor(issues: z.core.$ZodIssue[]): Refusal {
+  const fields = new Map<string, string>();
+  for (const issue of issues.slice(0, MAX_FIELDS_REPORTED)) {
+    if (issue.code === 'unrecognized_keys') {
+      for (const key of issue.keys.slice(0, MAX_FIELDS_REPORTED))
+        fields.set(key.slice(0, MAX_NAME_REPORTED), 'There is no such field');
+      continue;
+    }
+    if (issue.path.length === 0) return unreadable('Send a JSON object');
+    const name = String(issue.path[0]);
+    if (!fields.has(name)) fields.set(name, issue.message);
+  }
+  return new Refusal('invalid_request', { fields: Object.fromEntries(fields) });
+}
+
+/** Reads JSON bodies, and checks bodies and queries against their routes' zod schemas. */
+export function acceptInput(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // HTTP clients label an empty POST in all sorts of ways, so an empty body is never an error.
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => {
+      if (text === '') return done(null);
+      void parseJson(request, text, (error, body) => {
+        if (error) return done(unreadable('The body is not valid JSON'));
+        if (isDeeperThan(MAX_DEPTH, body))
+          return done(unreadable(`The body is nested more than ${MAX_DEPTH} levels deep`));
+        done(null, body);
+      });
+    },
+  );
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => {
+    done(bytes.length === 0 ? null : unreadable('Send the body as application/json'));
+  });
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const result = schema.safeParse(input ?? {});
+    return result.success ? { value: result.data } : { error: refusalFor(result.error.issues) };
+  });
+}

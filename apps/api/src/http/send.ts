@@ -1,0 +1,33 @@
+import { hash } from 'node:crypto';
+import type { FastifyReply } from 'fastify';
+import type { Context } from '../context';
+
+// Short on purpose: an unchanged poll is little more than these. The app's pages get helmet's set.
+const HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+  'x-frame-options': 'DENY',
+};
+
+/** Sends any API reply. A GET that the caller already has is answered 304. */
+export function sendJson(
+  { now }: Context,
+  reply: FastifyReply,
+  status: number,
+  value: unknown,
+): FastifyReply {
+  // Phones set their clocks by `Date`, so it comes from the clock that judges their steps.
+  reply.code(status).headers(HEADERS).header('date', new Date(now()).toUTCString());
+  if (value === undefined) return reply.send();
+
+  const body = Buffer.from(JSON.stringify(value));
+  if (status === 200 && reply.request.method === 'GET') {
+    const etag = `"${hash('sha1', body, 'base64url')}"`;
+    reply.header('etag', etag);
+    // Not equality: a proxy that compresses marks the tag as weak.
+    if (reply.request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
+  }
+  return reply.header('content-type', 'application/json; charset=utf-8').send(body);
+}

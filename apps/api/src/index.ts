@@ -1,0 +1,2 @@
+export { type Server, startServer } from './server';
+export { readSettings } from './settings';

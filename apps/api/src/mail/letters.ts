@@ -1,0 +1,42 @@
+import type { User } from '@dispatch/domain';
+import { LINK_DAYS } from '../auth/links';
+import type { Letter } from './mailer';
+
+type Recipient = Pick<User, 'name' | 'email'>;
+
+/** Keeps typed text on its line, where it cannot pose as part of the letter. */
+function oneLine(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ');
+}
+
+function letter(to: Recipient, subject: string, ...paragraphs: string[]): Letter {
+  const name = oneLine(to.name);
+  return {
+    to: { name, address: to.email },
+    subject: oneLine(subject),
+    text: [`Hello ${name},`, ...paragraphs.map(oneLine)].join('\n\n'),
+  };
+}
+
+export function linkLetter(user: User, link: string): Letter {
+  const isInvite = user.state === 'invited';
+  return letter(
+    user,
+    isInvite ? 'Your invitation to Service Dispatch' : 'Choose a new Service Dispatch password',
+    isInvite
+      ? 'You are invited to join your team on Service Dispatch. Open this link to choose a password:'
+      : 'Your admin made you a link to choose a new password:',
+    link,
+    `The link works once, for ${LINK_DAYS} days.`,
+  );
+}
+
+export function unseenAssignmentLetter(technician: Recipient, title: string, link: string): Letter {
+  return letter(
+    technician,
+    `New task for you: ${title}`,
+    `The task "${title}" was assigned to you and has not reached your phone yet.`,
+    'Open the app to accept or decline it, or use this link:',
+    link,
+  );
+}

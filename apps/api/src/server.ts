@@ -1,0 +1,109 @@
+import type { AddressInfo } from 'node:net';
+import { HOUR, SECOND } from '@dispatch/domain';
+import type { FastifyInstance } from 'fastify';
+import type { DestinationStream } from 'pino';
+import { forgetExpiredSignIns } from './auth/clean-up';
+import { issueSetUpToken, linkTo } from './auth/links';
+import { createPasswords, type HashCost } from './auth/passwords';
+import type { Context } from './context';
+import type { Database } from './database/database';
+import { openDatabase } from './database/open';
+import { buildApp } from './http/app';
+import { repeat } from './jobs';
+import { createLog } from './log';
+import { createMailer } from './mail/mailer';
+import { mailUnseenAssignments } from './mail/reminders';
+import { createChangeFeed } from './notifications/change-feed';
+import { localUrl, type Settings } from './settings';
+import { reasonOf, StartupError } from './startup-error';
+import { deleteOldPings } from './tracking/clean-up';
+
+const REMINDER_CHECK_MS = 20 * SECOND;
+const GRACE_MS = 5 * SECOND;
+
+export interface ServerOptions {
+  /** The exported browser app. Without it only the API is served. */
+  webRoot?: string;
+  now?: () => number;
+  /** False leaves the port closed, for callers that use `app.inject`. */
+  listen?: boolean;
+  /** An open database, in place of the one that the settings name. */
+  database?: Database;
+  hashCost?: HashCost;
+  logStream?: DestinationStream;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  context: Context;
+  url: string;
+  /** Null once the shop has an admin. */
+  setupToken: string | null;
+  setupLink: string | null;
+  close(): Promise<void>;
+}
+
+async function listen(app: FastifyInstance, { host, port }: Settings): Promise<number> {
+  try {
+    // A whole fleet reconnects at once after a restart.
+    await app.listen({ host, port, backlog: 4096 });
+    return (app.server.address() as AddressInfo).port;
+  } catch (error) {
+    throw new StartupError(
+      (error as NodeJS.ErrnoException).code === 'EADDRINUSE'
+        ? `Port ${port} is already in use on ${host}: stop that program or set another PORT`
+        : `Cannot listen on HOST ${host} and PORT ${port}: ${reasonOf(error)}`,
+    );
+  }
+}
+
+/** Lets requests in progress finish, without waiting for their connections to time out. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 25);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+export async function startServer(
+  settings: Settings,
+  options: ServerOptions = {},
+): Promise<Server> {
+  const db = options.database ?? (await openDatabase(settings));
+  const log = createLog(settings.logLevel, options.logStream);
+  let url = localUrl(settings);
+  const context: Context = {
+    settings,
+    db,
+    log,
+    feed: await createChangeFeed(db, log),
+    passwords: createPasswords(options.hashCost),
+    mailer: settings.mail && (await createMailer(settings.mail, log)),
+    now: options.now ?? (() => Date.now()),
+    publicUrl: () => settings.publicUrl ?? url,
+  };
+  const app = await buildApp(context, options.webRoot);
+  const stopJobs = [
+    repeat(context, deleteOldPings, HOUR),
+    repeat(context, forgetExpiredSignIns, HOUR),
+    repeat(context, mailUnseenAssignments, REMINDER_CHECK_MS),
+  ];
+
+  async function close(): Promise<void> {
+    await Promise.all([context.feed.close(), drain(app), ...stopJobs.map((stop) => stop())]);
+    await db.close();
+  }
+
+  try {
+    const setupToken = await issueSetUpToken(context);
+    if (options.listen === false) await app.ready();
+    else url = localUrl({ ...settings, port: await listen(app, settings) });
+    const setupLink = setupToken && linkTo(context.publicUrl(), 'setup', setupToken);
+    let closing: Promise<void> | undefined;
+    return { app, context, url, setupToken, setupLink, close: () => (closing ??= close()) };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,118 @@
+import {
+  type Actor,
+  type FieldChange,
+  type Task,
+  type TaskEvent,
+  toInstant,
+} from '@dispatch/domain';
+import type { InferResult } from 'kysely';
+import { v7 as newId } from 'uuid';
+import type { Transaction } from '../commit';
+import { nextSeq, type Sql } from '../database/database';
+import { prepared } from '../database/prepared';
+import type { Tables } from '../database/tables';
+import { found } from '../http/refusal';
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row.
+function selectEvents(sql: Sql) {
+  return sql
+    .selectFrom('events')
+    .innerJoin('users as author', 'author.id', 'events.byUserId')
+    .leftJoin('users as former', 'former.id', 'events.fromTechnicianId')
+    .leftJoin('users as holder', 'holder.id', 'events.toTechnicianId')
+    .selectAll('events')
+    .select(['author.name as byName', 'former.name as fromName', 'holder.name as toName']);
+}
+
+export type EventRow = InferResult<ReturnType<typeof selectEvents>>[number];
+
+function person(id: string | null, name: string | null): TaskEvent['toTechnician'] {
+  return id && name ? { id, name } : null;
+}
+
+export function toEvent(row: EventRow, viewer: Actor): TaskEvent {
+  const maySeePosition = viewer.role === 'admin' || viewer.id === row.byUserId;
+  return {
+    id: row.id,
+    taskId: row.taskId,
+    kind: row.kind,
+    fromStatus: row.fromStatus,
+    toStatus: row.toStatus,
+    byUserId: row.byUserId,
+    byName: row.byName,
+    note: row.note,
+    at: toInstant(row.at),
+    receivedAt: toInstant(row.receivedAt),
+    timeUncertain: row.timeUncertain === 1,
+    lat: maySeePosition ? row.lat : null,
+    lon: maySeePosition ? row.lon : null,
+    distanceToPinM: maySeePosition ? row.distanceToPinM : null,
+    version: row.version,
+    fromTechnician: person(row.fromTechnicianId, row.fromName),
+    toTechnician: person(row.toTechnicianId, row.toName),
+    changes: row.changes ? (JSON.parse(row.changes) as FieldChange[]) : [],
+    refusalCode: row.refusalCode,
+  };
+}
+
+const selectById = prepared((sql, { id }: { id: string }) =>
+  selectEvents(sql).where('events.id', '=', id),
+);
+
+export async function findEvent(sql: Sql, id: string): Promise<EventRow | undefined> {
+  return (await selectById(sql, { id }))[0];
+}
+
+/** In the order in which the server took them, whatever the phones' clocks said. */
+export async function timelinesOf(
+  sql: Sql,
+  viewer: Actor,
+  taskIds: string[],
+): Promise<TaskEvent[]> {
+  if (taskIds.length === 0) return [];
+  const rows = await selectEvents(sql).where('taskId', 'in', taskIds).orderBy('seq').execute();
+  return rows.map((row) => toEvent(row, viewer));
+}
+
+export async function everHeld(sql: Sql, technicianId: string, task: Task): Promise<boolean> {
+  if (task.technicianId === technicianId) return true;
+  const assignment = await sql
+    .selectFrom('events')
+    .select('seq')
+    .where('taskId', '=', task.id)
+    .where('toTechnicianId', '=', technicianId)
+    .limit(1)
+    .executeTakeFirst();
+  return assignment !== undefined;
+}
+
+/** What an entry may say. Left out, its id is new and its time is now. */
+export type Entry = Partial<
+  Omit<Tables['events'], 'seq' | 'taskId' | 'kind' | 'byUserId' | 'version' | 'receivedAt'>
+>;
+
+/** `task` is the task as it stands after the entry. */
+export async function appendEvent(
+  { sql, now }: Transaction,
+  task: Task,
+  by: Actor,
+  kind: TaskEvent['kind'],
+  { id = newId(), ...entry }: Entry,
+): Promise<TaskEvent> {
+  await sql
+    .insertInto('events')
+    .values({
+      seq: nextSeq('events'),
+      id,
+      taskId: task.id,
+      kind,
+      byUserId: by.id,
+      version: task.version,
+      at: now,
+      receivedAt: now,
+      timeUncertain: 0,
+      ...entry,
+    })
+    .execute();
+  return toEvent(found(await findEvent(sql, id)), by);
+}

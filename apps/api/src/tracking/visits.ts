@@ -1,0 +1,41 @@
+import { nextSeq, type Sql } from '../database/database';
+import { prepared } from '../database/prepared';
+import type { Tables } from '../database/tables';
+
+export type Visit = Tables['visits'];
+
+export const NO_POSITION = { lat: null, lon: null, accuracyM: null, lastSeenAt: null };
+
+const selectOpen = prepared((sql, { technicianId }: { technicianId: string }) =>
+  sql
+    .selectFrom('visits')
+    .selectAll()
+    .where('technicianId', '=', technicianId)
+    .where('endedAt', 'is', null),
+);
+
+export async function findOpenVisit(sql: Sql, technicianId: string): Promise<Visit | undefined> {
+  return (await selectOpen(sql, { technicianId }))[0];
+}
+
+/** A unique index refuses a second open visit, whatever the caller has checked. */
+export async function startVisit(
+  sql: Sql,
+  taskId: string,
+  technicianId: string,
+  startedAt: number,
+): Promise<void> {
+  await sql
+    .insertInto('visits')
+    .values({ seq: nextSeq('visits'), taskId, technicianId, startedAt })
+    .execute();
+}
+
+export async function endVisit(sql: Sql, taskId: string, endedAt: number): Promise<void> {
+  await sql
+    .updateTable('visits')
+    .set({ endedAt, ...NO_POSITION })
+    .where('taskId', '=', taskId)
+    .where('endedAt', 'is', null)
+    .execute();
+}
