@@ -2,6 +2,7 @@ import { formatPosition, type Position } from '@dispatch/domain';
 import * as Linking from 'expo-linking';
 import { Platform, Share } from 'react-native';
 import { APP_SCHEME, coordinates, phoneLink, webDirections } from './link-targets';
+import { finishStartingFixes } from './location';
 import { showToast } from './toast';
 
 export const linkPrefixes: string[] = [APP_SCHEME];
@@ -12,6 +13,7 @@ export async function openDirections(position: Position): Promise<void> {
     Platform.OS === 'ios'
       ? `https://maps.apple.com/?daddr=${coordinates(position)}`
       : `geo:0,0?q=${coordinates(position)}`;
+  await finishStartingFixes();
   await Linking.openURL(mapsApp)
     .catch(() => Linking.openURL(webDirections(position)))
     .catch(() => showToast('No maps app found', { description: formatPosition(position) }));

@@ -48,10 +48,16 @@ export function receiveFixes(handle: FixHandler): void {
   );
 }
 
-/** Only works in the foreground. A registration can outlive its service, so it starts afresh. */
-export async function startFixes(): Promise<void> {
-  await stopFixes();
-  await Location.startLocationUpdatesAsync(TASK, UPDATES);
+let starting: Promise<void> = Promise.resolve();
+
+/** Only works in the foreground. Starting again revives a registration whose service has gone. */
+export function startFixes(): Promise<void> {
+  return (starting = Location.startLocationUpdatesAsync(TASK, UPDATES));
+}
+
+/** For whoever is about to leave the foreground. */
+export function finishStartingFixes(): Promise<void> {
+  return starting.catch(() => undefined);
 }
 
 export async function stopFixes(): Promise<void> {

@@ -17,8 +17,8 @@ async function createChannel(): Promise<void> {
 
 export async function askForNotifications(): Promise<void> {
   await createChannel();
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+  // Android 13 says "denied" before it has ever asked, so the status is no guide.
+  await Notifications.requestPermissionsAsync();
 }
 
 /** Shows it at once, or after a delay. A later one with the same id takes its place. */
