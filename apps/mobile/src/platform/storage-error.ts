@@ -1,0 +1,7 @@
+export type StorageProblem = 'other_tab' | 'needs_https' | 'failed';
+
+export class StorageError extends Error {
+  constructor(readonly problem: StorageProblem) {
+    super(`The work storage cannot be opened: ${problem}`);
+  }
+}

@@ -1,0 +1,52 @@
+import type { ServerClock, Tracker, TrackerState, Work } from '@dispatch/client';
+import { HOUR, LONG_VISIT_MS } from '@dispatch/domain';
+import { isInForeground } from '@/platform/app-activity';
+import { reportCrash } from '@/platform/crash-reports';
+import { notify, withdrawNotification } from '@/platform/notifications';
+import { oneAtATime } from './one-at-a-time';
+
+const LONG_VISIT = 'long-visit';
+const ARRIVAL = 'arrival';
+
+/** What the screens say in a banner, for a technician whose app is in a pocket. */
+export function runVisitReminders(
+  tracker: Tracker,
+  work: Work,
+  clock: ServerClock,
+): { stop(): Promise<void> } {
+  const inTurn = oneAtATime();
+  const run = (job: () => Promise<void>): Promise<void> => inTurn(job).catch(reportCrash);
+  const visitTitle = (): string => work.store.getState().visit?.title ?? '';
+
+  async function remindOfLongVisit(visit: TrackerState['visit']): Promise<void> {
+    if (!visit) return withdrawNotification(LONG_VISIT);
+    const delayMs = visit.startedAt + LONG_VISIT_MS - clock.now();
+    if (delayMs <= 0) return;
+    const body = `“${visitTitle()}” has been open for ${LONG_VISIT_MS / HOUR} hours. Complete or pause it.`;
+    await notify(
+      { id: LONG_VISIT, title: 'Still on a visit?', body, taskId: visit.taskId },
+      delayMs,
+    );
+  }
+
+  async function askIfArrived(taskId: string | null): Promise<void> {
+    if (!taskId) return withdrawNotification(ARRIVAL);
+    if (isInForeground()) return;
+    await notify({ id: ARRIVAL, title: 'Arrived?', body: visitTitle(), taskId });
+  }
+
+  void run(() => remindOfLongVisit(tracker.store.getState().visit));
+  const unsubscribe = tracker.store.subscribe(({ visit, arrivalPromptTaskId }, before) => {
+    if (visit?.id !== before.visit?.id) void run(() => remindOfLongVisit(visit));
+    if (arrivalPromptTaskId !== before.arrivalPromptTaskId) {
+      void run(() => askIfArrived(arrivalPromptTaskId));
+    }
+  });
+
+  return {
+    stop() {
+      unsubscribe();
+      return run(async () => undefined);
+    },
+  };
+}
