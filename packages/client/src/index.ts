@@ -2,6 +2,7 @@ export { type Api, type ApiOptions, type Body, createApi, type Query } from './a
 export { ApiError, type AuthLoss, NetworkError } from './api/errors';
 export { createPushGateway, type PushGateway } from './live/push-gateway';
 export { watchChanges } from './live/watch-changes';
+export { oneAtATime } from './one-at-a-time';
 export { type LocalDatabase, openLocalDatabase, type SqlConnection } from './storage/database';
 export { openTechnician, type Technician } from './technician';
 export { type DeviceClock, systemClock } from './time/device-clock';

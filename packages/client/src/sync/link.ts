@@ -49,8 +49,9 @@ export function timeUntilDue(
   const backoff = timeLeft(link.failedAt, link.backoffMs, now);
   if (queue.steps.length > 0) return backoff;
   if (queue.pingCount === 0 && report === null) return null;
-  const hasNews = queue.pingCount > 0 || report !== link.reported;
-  const spacing = hasNews ? UPLOAD_SPACING_MS : PING_INTERVAL_MS;
+  // When tracking stops, the system may suspend the app before another turn comes.
+  if (report === null || report !== link.reported) return backoff;
+  const spacing = queue.pingCount > 0 ? UPLOAD_SPACING_MS : PING_INTERVAL_MS;
   return Math.max(backoff, timeLeft(link.uploadedAt, spacing, now));
 }
 

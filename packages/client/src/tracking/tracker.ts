@@ -55,8 +55,11 @@ export function createTracker(context: Context, sender: Sender): Tracker {
     };
   });
 
-  const record: Tracker['record'] = (fixes) =>
-    local.commit((saved) => afterFixes(context, saved, fixes));
+  async function record(fixes: readonly RawFix[]): Promise<void> {
+    // The system may deliver a few more fixes after sign-out, when the store is closed.
+    if (!context.link.getState().isSignedIn) return;
+    await local.commit((saved) => afterFixes(context, saved, fixes));
+  }
 
   return {
     store,
