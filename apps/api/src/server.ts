@@ -1,4 +1,3 @@
-import type { AddressInfo } from 'node:net';
 import { HOUR, SECOND } from '@dispatch/domain';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
@@ -9,17 +8,16 @@ import type { Context } from './context';
 import type { Database } from './database/database';
 import { openDatabase } from './database/open';
 import { buildApp } from './http/app';
+import { gracefulClose, listen } from './http/listener';
 import { repeat } from './jobs';
 import { createLog } from './log';
 import { createMailer } from './mail/mailer';
 import { mailUnseenAssignments } from './mail/reminders';
 import { createChangeFeed } from './notifications/change-feed';
 import { localUrl, type Settings } from './settings';
-import { reasonOf, StartupError } from './startup-error';
 import { deleteOldPings } from './tracking/clean-up';
 
 const REMINDER_CHECK_MS = 20 * SECOND;
-const GRACE_MS = 5 * SECOND;
 
 export interface ServerOptions {
   /** The exported browser app. Without it only the API is served. */
@@ -43,29 +41,6 @@ export interface Server {
   close(): Promise<void>;
 }
 
-async function listen(app: FastifyInstance, { host, port }: Settings): Promise<number> {
-  try {
-    // A whole fleet reconnects at once after a restart.
-    await app.listen({ host, port, backlog: 4096 });
-    return (app.server.address() as AddressInfo).port;
-  } catch (error) {
-    throw new StartupError(
-      (error as NodeJS.ErrnoException).code === 'EADDRINUSE'
-        ? `Port ${port} is already in use on ${host}: stop that program or set another PORT`
-        : `Cannot listen on HOST ${host} and PORT ${port}: ${reasonOf(error)}`,
-    );
-  }
-}
-
-/** Lets requests in progress finish, without waiting for their connections to time out. */
-async function drain(app: FastifyInstance): Promise<void> {
-  const sweep = setInterval(() => app.server.closeIdleConnections(), 25);
-  const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
-  await app.close();
-  clearInterval(sweep);
-  clearTimeout(deadline);
-}
-
 export async function startServer(
   settings: Settings,
   options: ServerOptions = {},
@@ -84,6 +59,7 @@ export async function startServer(
     publicUrl: () => settings.publicUrl ?? url,
   };
   const app = await buildApp(context, options.webRoot);
+  const drain = gracefulClose(app);
   const stopJobs = [
     repeat(context, deleteOldPings, HOUR),
     repeat(context, forgetExpiredSignIns, HOUR),
@@ -91,7 +67,7 @@ export async function startServer(
   ];
 
   async function close(): Promise<void> {
-    await Promise.all([context.feed.close(), drain(app), ...stopJobs.map((stop) => stop())]);
+    await Promise.all([context.feed.close(), drain(), ...stopJobs.map((stop) => stop())]);
     await db.close();
   }
 

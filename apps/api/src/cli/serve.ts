@@ -10,6 +10,6 @@ export async function serve(settings: Settings, webRoot: string): Promise<void> 
   for (const signal of ['SIGTERM', 'SIGINT'])
     process.on(signal, () => void server.close().then(() => process.exit(0)));
 
-  console.log(`Service Dispatch is running at ${server.url}/app/`);
-  if (server.setupLink) console.log(`Create the first admin at ${server.setupLink}`);
+  const setUp = server.setupLink ? `\nCreate the first admin at ${server.setupLink}` : '';
+  console.log(`Service Dispatch is running at ${server.url}/app/${setUp}`);
 }

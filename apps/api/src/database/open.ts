@@ -1,6 +1,6 @@
 import { accessSync, constants, existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { Migrator } from 'kysely';
+import { Migrator, sql as raw } from 'kysely';
 import type { Settings } from '../settings';
 import { reasonOf, StartupError } from '../startup-error';
 import type { Database } from './database';
@@ -18,19 +18,28 @@ export function existingSqliteFile(dataDir: string): string {
   return file;
 }
 
+/** Unless told, Kysely takes a migration table in any other schema of the database for its own. */
+async function ownSchema({ engine, sql }: Database): Promise<string | undefined> {
+  if (engine === 'sqlite') return undefined;
+  const { rows } = await raw<{ name: string }>`select current_schema() as name`.execute(sql);
+  return rows[0]?.name;
+}
+
+/** Closes the database if it cannot be brought up to date. */
 export async function migrate(db: Database): Promise<Database> {
-  const migrations = { '001-first-release': firstRelease(db.engine) };
-  const migrator = new Migrator({
-    db: db.sql,
-    provider: { getMigrations: async () => migrations },
-  });
-  const { error } = await migrator.migrateToLatest();
-  if (!error) return db;
-  await db.close();
-  if (/previously executed migration .* is missing/.test(reasonOf(error))) {
+  try {
+    const { error } = await new Migrator({
+      db: db.sql,
+      provider: { getMigrations: async () => ({ '001-first-release': firstRelease(db.engine) }) },
+      migrationTableSchema: await ownSchema(db),
+    }).migrateToLatest();
+    if (error) throw error;
+    return db;
+  } catch (error) {
+    await db.close();
+    if (!/previously executed migration .* is missing/.test(reasonOf(error))) throw error;
     throw new StartupError('The database was written by a newer version: upgrade this program');
   }
-  throw error;
 }
 
 function openDataDir(dataDir: string): Database {

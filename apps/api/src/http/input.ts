@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import { Refusal } from './refusal';
 
 const MAX_DEPTH = 16;
+const MAX_VALUES = 20_000;
 const MAX_FIELDS_REPORTED = 20;
 const MAX_NAME_REPORTED = 80;
 
@@ -10,9 +11,23 @@ function unreadable(message: string): Refusal {
   return new Refusal('invalid_request', { message, fields: { body: message } });
 }
 
-function isDeeperThan(depth: number, value: unknown): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return depth === 0 || Object.values(value).some((inner) => isDeeperThan(depth - 1, inner));
+/** A schema checks every item of a list before its length, so the size is bounded before that. */
+function excessIn(body: unknown): string | null {
+  let level = [body];
+  let values = 0;
+  for (let depth = 0; level.length > 0; depth++) {
+    if (depth > MAX_DEPTH) return `The body is nested more than ${MAX_DEPTH} levels deep`;
+    const next: unknown[] = [];
+    for (const value of level) {
+      if (typeof value !== 'object' || value === null) continue;
+      const inner: unknown[] = Array.isArray(value) ? value : Object.values(value);
+      values += inner.length;
+      if (values > MAX_VALUES) return `The body holds more than ${MAX_VALUES} values`;
+      next.push(...inner);
+    }
+    level = next;
+  }
+  return null;
 }
 
 function refusalFor(issues: z.core.$ZodIssue[]): Refusal {
@@ -41,10 +56,8 @@ export function acceptInput(app: FastifyInstance): void {
     (request, text, done) => {
       if (text === '') return done(null);
       void parseJson(request, text, (error, body) => {
-        if (error) return done(unreadable('The body is not valid JSON'));
-        if (isDeeperThan(MAX_DEPTH, body))
-          return done(unreadable(`The body is nested more than ${MAX_DEPTH} levels deep`));
-        done(null, body);
+        const problem = error ? 'The body is not valid JSON' : excessIn(body);
+        done(problem ? unreadable(problem) : null, body);
       });
     },
   );
