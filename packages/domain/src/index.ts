@@ -1,5 +1,6 @@
 export * from './http/errors';
 export * from './http/routes';
+export * from './input/coordinates';
 export * from './input/search';
 export * from './limits';
 export * from './records/customer';
@@ -9,6 +10,7 @@ export * from './records/notification';
 export * from './records/ping';
 export * from './records/task';
 export * from './records/user';
+export * from './tasks/durations';
 export * from './tasks/edits';
 export * from './tasks/rules';
 export * from './tasks/status';

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 /** NUL and half a surrogate pair cannot be stored as they are, so they are refused, not altered. */
 const UNSTORABLE = /[\0\p{Cs}]/u;
 
-type OptionalText = z.ZodType<string | null | undefined, string | null | undefined>;
+type OptionalText = z.ZodOptional<z.ZodType<string | null, string | null>>;
 
 export function text(max: number, typeError = 'Enter text'): z.ZodString {
   return z

@@ -1,0 +1,55 @@
+import { expect, test } from 'vitest';
+import { calendarDay, email, personName } from '../fields';
+import { optionalPhone } from '../phone';
+import { foldForSearch } from '../search';
+
+test.each([
+  ['(089) 123-45.67', '089 123 45 67'],
+  ['+49 (0)89 1234567', '+49 89 1234567'],
+  ['\u202a+1 555‑010‑0199\u202c', '+1 555 010 0199'],
+  ['(+44) 20 7946 0000', '+44 20 7946 0000'],
+  ['٠١٢٣٤٥٦٧٨٩', '0123456789'],
+  ['＋９１ ९८७६५ ४३२१०', '+91 98765 43210'],
+  ['  ', null],
+])('the phone number %s is tidied', (typed, tidy) => {
+  expect(optionalPhone.parse(typed)).toBe(tidy);
+});
+
+test.each(['123456', '1234567890123456', '089 CALL ME', '089+1234567', '+'])(
+  'the phone number %s is refused',
+  (typed) => expect(optionalPhone.safeParse(typed).success).toBe(false),
+);
+
+test('an e-mail address works in any case and with stray spaces', () => {
+  expect(email.parse('\u00a0Desk@Example.COM \u200b')).toBe('desk@example.com');
+});
+
+test.each(['desk', 'desk@example', 'a@example.com, b@example.com', 'a@example.com\nBcc: b'])(
+  '%j is not an e-mail address',
+  (typed) => expect(email.safeParse(typed).success).toBe(false),
+);
+
+test('names in any script are kept, and what cannot be stored is refused', () => {
+  for (const name of ['縫製工房', 'خیاطی\u200cها', 'Ателье №１', '🧵'.repeat(80)]) {
+    expect(personName.parse(name)).toBe(name);
+  }
+  for (const name of ['a\0b', 'half \ud83e', 'x'.repeat(81), ' ']) {
+    expect(personName.safeParse(name).success).toBe(false);
+  }
+});
+
+test.each([
+  ['STRASSE', 'Straße'],
+  ['АТЕЛЬЕ', 'ателье'],
+  ['ΟΔΟΣ', 'οδός'],
+  ['İPLİK', 'iplik'],
+  ['cafe', 'Café'],
+])('a search for %s finds %s', (typed, stored) => {
+  expect(foldForSearch(typed)).toBe(foldForSearch(stored));
+});
+
+test('a scheduled day is a real day, with no time', () => {
+  expect(calendarDay.parse('2028-02-29')).toBe('2028-02-29');
+  expect(calendarDay.safeParse('2027-02-29').success).toBe(false);
+  expect(calendarDay.safeParse('2027-11-01T00:00:00Z').success).toBe(false);
+});
