@@ -58,7 +58,13 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radii = { small: 8, card: 12, button: 14, sheet: 20, round: 999 } as const;
 
-export const sizes = { touch: 44, button: 54, floatingButton: 56, tabIcon: 26 } as const;
+export const sizes = {
+  touch: 44,
+  button: 54,
+  floatingButton: 56,
+  tabIcon: 26,
+  header: 56,
+} as const;
 
 export const widths = {
   desk: 900,
@@ -86,6 +92,13 @@ export const fonts = {
   empty: { fontSize: 18, fontWeight: '700', color: colors.ink },
   heading: { fontSize: 22, fontWeight: '800', color: colors.ink },
   display: { fontSize: 32, fontWeight: '800', color: colors.onDark },
+  brand: {
+    fontSize: 14,
+    fontWeight: '700',
+    color: colors.darkBrand,
+    textTransform: 'uppercase',
+    letterSpacing: 1,
+  },
   section: {
     fontSize: 13,
     fontWeight: '600',

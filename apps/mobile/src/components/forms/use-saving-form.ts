@@ -1,0 +1,78 @@
+import { ApiError } from '@dispatch/client';
+import { ERRORS, type ErrorCode } from '@dispatch/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { ZodType } from 'zod';
+import { messageOf } from '../format';
+
+interface Options<Values extends FieldValues, Output> {
+  schema: ZodType<Output, Values>;
+  initial: NoInfer<Values>;
+  /** The field beside which a refusal belongs, where the server names none. */
+  fieldFor?: Partial<Record<ErrorCode, FieldPath<NoInfer<Values>>>>;
+}
+
+export interface SavingForm<Values extends FieldValues, Output> extends UseFormReturn<
+  Values,
+  unknown,
+  Output
+> {
+  /** Makes the Save handler: it checks the input, runs once at a time, and shows what failed. */
+  saveWith: (save: (output: Output) => Promise<unknown>) => () => void;
+  isSaving: boolean;
+  /** Goes beside the Save button, since the field at fault may be scrolled out of sight. */
+  problem: string | undefined;
+}
+
+/** A form checked by the same schema as the request. A failed save keeps what was typed. */
+export function useSavingForm<Values extends FieldValues, Output>({
+  schema,
+  initial,
+  fieldFor = {},
+}: Options<Values, Output>): SavingForm<Values, Output> {
+  const form = useForm<Values, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: initial as DefaultValues<Values>,
+  });
+  const { errors, isSubmitting } = form.formState;
+  const isRunning = useRef(false);
+
+  function showFailure(error: unknown): void {
+    const named = error instanceof ApiError ? Object.entries(error.fields) : [];
+    const home = error instanceof ApiError && fieldFor[error.code as ErrorCode];
+    if (home) named.push([home, error.message]);
+    if (named.length === 0) named.push(['root', messageOf(error)]);
+    for (const [name, message] of named) {
+      form.setError(name in initial ? (name as FieldPath<Values>) : 'root', { message });
+    }
+  }
+
+  const saveWith: SavingForm<Values, Output>['saveWith'] = (save) => async () => {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    await form.handleSubmit((output) => save(output).catch(showFailure))();
+    isRunning.current = false;
+  };
+
+  const hasErrors = Object.keys(errors).length > 0;
+  const problem = errors.root?.message ?? (hasErrors ? ERRORS.invalid_request.message : undefined);
+  return { ...form, saveWith, isSaving: isSubmitting, problem };
+}
+
+/** The values that differ from a saved record, so that a save overwrites nothing else. */
+export function changedFrom<Values extends object>(
+  saved: { [Name in keyof Values]?: unknown },
+  values: Values,
+): Partial<Values> | null {
+  const changed = Object.entries(values).filter(
+    ([name, value]) => value !== undefined && value !== saved[name as keyof Values],
+  );
+  return changed.length > 0 ? (Object.fromEntries(changed) as Partial<Values>) : null;
+}

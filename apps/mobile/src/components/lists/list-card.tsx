@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { surfaces } from '../layout';
+import { colors, fonts, radii, space } from '../theme';
+import { Touchable } from '../touchable';
+
+interface Props {
+  title: string;
+  onPress: () => void;
+  /** The line above the title. */
+  top?: ReactNode;
+  badge?: ReactNode;
+  children?: ReactNode;
+  /** A second control, kept outside the first so that neither swallows the other. */
+  action?: ReactNode;
+  stripe?: string;
+  isSelected?: boolean;
+  testID?: string;
+}
+
+export function ListCard({
+  title,
+  onPress,
+  top,
+  badge,
+  children,
+  action,
+  stripe,
+  isSelected,
+  testID,
+}: Props): ReactElement {
+  return (
+    <View
+      testID={testID}
+      style={[
+        surfaces.card,
+        stripe !== undefined && { borderLeftWidth: 4, borderLeftColor: stripe },
+        isSelected && styles.selected,
+      ]}
+    >
+      <Touchable onPress={onPress} aria-current={isSelected} style={styles.body}>
+        {top}
+        <View style={styles.titleLine}>
+          <Text numberOfLines={2} style={[fonts.title, surfaces.grow]}>
+            {title}
+          </Text>
+          {badge}
+        </View>
+        {children}
+      </Touchable>
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { padding: space.lg, gap: space.xs, borderRadius: radii.card },
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  selected: { boxShadow: `0 0 0 2px ${colors.accent}` },
+  action: { paddingHorizontal: space.lg, paddingBottom: space.md, marginTop: -space.xs },
+});

@@ -1,0 +1,64 @@
+import { ApiError } from '@dispatch/client';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from './banner';
+import { EmptyState } from './empty-state';
+import { Card } from './layout';
+import { colors, radii, space } from './theme';
+
+/** The part of a query that these need. */
+export interface Loadable {
+  error: Error | null;
+  refetch: () => unknown;
+}
+
+export function isGone(error: Error | null): boolean {
+  return error instanceof ApiError && error.code === 'not_found';
+}
+
+function Skeleton(): ReactElement {
+  return (
+    <View role="progressbar" aria-label="Loading" style={styles.cards}>
+      {[0, 1, 2].map((card) => (
+        <Card key={card}>
+          {(['35%', '80%', '55%'] as const).map((width) => (
+            <View key={width} style={[styles.bar, { width }]} />
+          ))}
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+/** What stands in for data that is not there: still loading, deleted, or out of reach. */
+export function NotLoaded({ query }: { query: Loadable }): ReactElement {
+  if (!query.error) return <Skeleton />;
+  if (isGone(query.error)) {
+    return <EmptyState icon="search-off" title="Not found" hint="It may have been deleted." />;
+  }
+  return (
+    <EmptyState
+      icon="cloud-off"
+      title="Could not load this"
+      hint={query.error.message}
+      action={{ label: 'Retry', onPress: () => query.refetch() }}
+    />
+  );
+}
+
+/** Says that the data on the screen could not be refreshed. */
+export function OutOfDateBanner({ query }: { query: Loadable }): ReactElement | null {
+  if (!query.error) return null;
+  return (
+    <Banner
+      icon="cloud-off"
+      title="Not up to date"
+      lines={[query.error.message, 'This is what was last loaded. It refreshes by itself.']}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: space.md },
+  bar: { height: 14, borderRadius: radii.small, backgroundColor: colors.border },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { isGone, type Loadable, NotLoaded } from './load-state';
+import { Page } from './page';
+
+interface Props<Data> {
+  query: Loadable & { data: Data | undefined };
+  children: (data: Data) => ReactElement;
+}
+
+/** A screen for one record. Its last copy outlives a failed refresh, but not its deletion. */
+export function Loaded<Data>({ query, children }: Props<Data>): ReactElement {
+  if (query.data !== undefined && !isGone(query.error)) return children(query.data);
+  return (
+    <Page>
+      <NotLoaded query={query} />
+    </Page>
+  );
+}

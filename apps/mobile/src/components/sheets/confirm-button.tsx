@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { Text } from 'react-native';
+import { ErrorBanner } from '../banner';
+import { Button, type ButtonProps } from '../button';
+import { fonts } from '../theme';
+import { useAction } from '../use-action';
+import { Sheet } from './sheet';
+
+interface Question {
+  title: string;
+  consequence: string;
+  confirmLabel: string;
+  onConfirm: () => Promise<unknown>;
+}
+
+export function ConfirmSheet({
+  title,
+  consequence,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: Question & { onClose: () => void }): ReactElement {
+  const action = useAction();
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text style={fonts.body}>{consequence}</Text>
+      <ErrorBanner message={action.error} />
+      <Button
+        label={confirmLabel}
+        look="danger"
+        isBusy={action.isBusy}
+        onPress={() => action.run(() => onConfirm().then(onClose))}
+      />
+      <Button label="Go back" look="quiet" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+/** A button for what cannot simply be undone: it asks first. */
+export function ConfirmButton({
+  question,
+  ...button
+}: Omit<ButtonProps, 'onPress'> & { question: Question }): ReactElement {
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button isSmall look="danger" {...button} onPress={() => setIsAsking(true)} />
+      {isAsking && <ConfirmSheet {...question} onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}

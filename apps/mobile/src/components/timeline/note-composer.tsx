@@ -1,0 +1,48 @@
+import { noteInput } from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { Button } from '../button';
+import { TextField } from '../forms/text-field';
+import { useDraft } from '../forms/use-draft';
+import { Row } from '../layout';
+import { useAction } from '../use-action';
+
+interface Props {
+  taskId: string;
+  onAdd: (note: string) => Promise<unknown>;
+}
+
+export function NoteComposer({ taskId, onAdd }: Props): ReactElement {
+  const [draft, setDraft] = useDraft(`note:${taskId}`);
+  const action = useAction();
+
+  async function add(): Promise<void> {
+    const parsed = noteInput.shape.note.safeParse(draft);
+    if (!parsed.success) throw new Error(parsed.error.issues[0]?.message);
+    await onAdd(parsed.data);
+    setDraft('');
+  }
+
+  return (
+    <>
+      <TextField
+        kind="multiline"
+        label="Work note"
+        placeholder="Seen by the admin and the technician"
+        value={draft}
+        onChangeText={setDraft}
+        readOnly={action.isBusy}
+        error={action.error}
+      />
+      <Row>
+        <Button
+          isSmall
+          look="tinted"
+          icon="add-comment"
+          label="Add note"
+          isBusy={action.isBusy}
+          onPress={() => action.run(add)}
+        />
+      </Row>
+    </>
+  );
+}

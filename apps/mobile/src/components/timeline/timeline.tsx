@@ -1,0 +1,119 @@
+import { timeSpentIn } from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useNow } from '@/queries/session';
+import { Badge } from '../badge';
+import { formatDuration, formatMoment } from '../format';
+import { Row, surfaces } from '../layout';
+import { colors, fonts, radii, space, statusTones, type Tone, tones } from '../theme';
+import { facts, headline, type TimelineEvent, timeRemark } from './wording';
+
+const TIMED = [
+  { status: 'en_route', icon: 'directions-car', words: 'travelling' },
+  { status: 'on_site', icon: 'build', words: 'on site' },
+] as const;
+
+function toneOf({ kind, toStatus }: TimelineEvent): Tone {
+  if (kind === 'refused') return tones.danger;
+  return toStatus ? statusTones[toStatus] : tones.neutral;
+}
+
+interface EntryProps {
+  event: TimelineEvent;
+  now: number;
+  isCurrent: boolean;
+  isLast: boolean;
+}
+
+function Entry({ event, now, isCurrent, isLast }: EntryProps): ReactElement {
+  const tone = toneOf(event);
+  const remark = timeRemark(event);
+  const isRefused = event.kind === 'refused';
+  return (
+    <View role="listitem" style={styles.entry}>
+      <View style={styles.rail}>
+        <View style={[styles.halo, isCurrent && { backgroundColor: `${tone.solid}40` }]}>
+          <View
+            style={[
+              styles.dot,
+              { borderColor: tone.solid },
+              event.kind === 'status' && { backgroundColor: tone.solid },
+            ]}
+          />
+        </View>
+        {!isLast && <View style={styles.line} />}
+      </View>
+      <View style={[surfaces.grow, styles.body, isLast && styles.lastBody]}>
+        <Text style={[fonts.strong, isRefused && { color: tone.text }]}>{headline(event)}</Text>
+        <Text style={fonts.detail}>
+          {formatMoment(event.at, now)}
+          {remark && <Text style={styles.remark}>{` · ${remark}`}</Text>}
+        </Text>
+        {facts(event).map((fact) => (
+          <Text key={fact} style={fonts.detail}>
+            {fact}
+          </Text>
+        ))}
+        {event.note && (
+          <Text selectable style={[fonts.body, styles.note]}>
+            {event.note}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function Timeline({ events }: { events: readonly TimelineEvent[] }): ReactElement {
+  const now = useNow();
+  if (events.length === 0) return <Text style={fonts.detail}>Nothing has happened yet.</Text>;
+
+  const current = events.filter((event) => event.kind === 'status').at(-1);
+  const totals = TIMED.flatMap(({ status, icon, words }) => {
+    const spent = timeSpentIn(status, events, now);
+    return spent === null ? (
+      []
+    ) : (
+      <Badge
+        key={status}
+        icon={icon}
+        tone={statusTones[status]}
+        label={`${formatDuration(spent)} ${words}`}
+      />
+    );
+  });
+  return (
+    <>
+      {totals.length > 0 && <Row>{totals}</Row>}
+      <View role="list" aria-label="Timeline">
+        {events.map((event, index) => (
+          <Entry
+            key={event.id}
+            event={event}
+            now={now}
+            isCurrent={event === current}
+            isLast={index === events.length - 1}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', gap: space.md },
+  rail: { alignItems: 'center' },
+  halo: { padding: space.xs, borderRadius: radii.round },
+  dot: { width: 14, height: 14, borderWidth: 2, borderRadius: radii.round },
+  line: { flex: 1, width: 2, backgroundColor: colors.border },
+  body: { gap: 2, paddingBottom: space.lg },
+  lastBody: { paddingBottom: 0 },
+  remark: { color: colors.warning },
+  note: {
+    marginTop: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.small,
+    backgroundColor: colors.fill,
+  },
+});

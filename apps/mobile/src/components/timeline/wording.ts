@@ -1,0 +1,84 @@
+import { isOnVisit, MINUTE, type Status, type TaskEvent } from '@dispatch/domain';
+import { formatChange, formatDistance, formatDuration } from '../format';
+
+export type TimelineEvent = TaskEvent & { isQueued?: boolean };
+
+const STEP_NAMES: Partial<Record<Status, string>> = {
+  unassigned: 'Decline',
+  accepted: 'Accept or pause',
+  en_route: 'Start travel',
+  on_site: 'Arrived',
+  completed: 'Mark complete',
+};
+
+/** A technician's step, by the button that made it. Null is a note. */
+export function stepName(toStatus: Status | null): string {
+  return (toStatus && STEP_NAMES[toStatus]) ?? 'Note';
+}
+
+function statusDeed({
+  fromStatus,
+  toStatus,
+  byUserId,
+  fromTechnician,
+  toTechnician,
+}: TaskEvent): string {
+  switch (toStatus) {
+    case 'assigned':
+      if (!fromTechnician) return `assigned it to ${toTechnician?.name}`;
+      if (fromTechnician.id === toTechnician?.id)
+        return `assigned it again to ${toTechnician.name}`;
+      return `reassigned it from ${fromTechnician.name} to ${toTechnician?.name}`;
+    case 'unassigned':
+      if (fromStatus === 'cancelled') return 'reopened it';
+      return fromTechnician?.id === byUserId
+        ? 'declined'
+        : `took it back from ${fromTechnician?.name}`;
+    case 'accepted':
+      return fromStatus && isOnVisit(fromStatus) ? 'paused the visit' : 'accepted';
+    case 'en_route':
+      return 'started travel';
+    case 'on_site':
+      return 'arrived';
+    case 'completed':
+      return 'completed it';
+    default:
+      return 'cancelled it';
+  }
+}
+
+export function headline(event: TaskEvent): string {
+  const deeds = {
+    status: () => statusDeed(event),
+    note: () => 'added a note',
+    edit: () => 'changed the details',
+    refused: () => `sent “${stepName(event.toStatus)}”, which was refused`,
+  };
+  return `${event.byName} ${deeds[event.kind]()}`;
+}
+
+const REFUSALS: Record<NonNullable<TaskEvent['refusalCode']>, string> = {
+  version_conflict: 'The task had changed before this arrived',
+  illegal_transition: 'The task was not ready for this step',
+  visit_in_progress: 'Another visit was in progress',
+};
+
+/** The plain facts under an entry. */
+export function facts(event: TaskEvent): string[] {
+  const { distanceToPinM, refusalCode } = event;
+  return [
+    ...event.changes.map(formatChange),
+    ...(refusalCode ? [REFUSALS[refusalCode]] : []),
+    ...(event.toStatus === 'on_site' && distanceToPinM !== null
+      ? [`Tapped ${formatDistance(distanceToPinM)} from the pin`]
+      : []),
+  ];
+}
+
+/** Why the entry's time is not simply when the server heard of it. */
+export function timeRemark(event: TimelineEvent): string | null {
+  if (event.isQueued) return 'not sent yet';
+  if (event.timeUncertain) return 'time uncertain: the phone’s clock was off';
+  const delay = Date.parse(event.receivedAt) - Date.parse(event.at);
+  return delay >= MINUTE ? `sent ${formatDuration(delay)} later` : null;
+}

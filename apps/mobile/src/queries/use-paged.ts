@@ -1,0 +1,42 @@
+import { LIMITS } from '@dispatch/domain';
+import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Loadable } from '@/components/load-state';
+
+export interface Paged<Item> extends Loadable {
+  items: Item[] | undefined;
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
+type FetchPage<Item> = (page: {
+  cursor?: string;
+  limit: number;
+}) => Promise<{ items: Item[]; nextCursor: string | null }>;
+
+export function usePaged<Item>(
+  queryKey: QueryKey,
+  fetchPage: FetchPage<Item>,
+  subscribed: boolean,
+): Paged<Item> {
+  const query = useInfiniteQuery({
+    queryKey,
+    // A small first page draws sooner; large later ones keep a deep list's refresh to few requests.
+    queryFn: ({ pageParam: cursor }) =>
+      fetchPage({ cursor, limit: cursor ? LIMITS.page.max : LIMITS.page.default }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPreviousData,
+    subscribed,
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  return {
+    items,
+    error: query.error,
+    refetch: query.refetch,
+    hasMore: query.hasNextPage,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    },
+  };
+}
