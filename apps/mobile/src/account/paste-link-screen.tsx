@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/button';
+import { TextField } from '@/components/forms/text-field';
+import { type AccountLink, readAccountLink } from './account-link';
+import { AccountPage } from './account-page';
+import { LinkScreen } from './link-screen';
+
+export function PasteLinkScreen({ onDone }: { onDone: () => void }): ReactElement {
+  const [text, setText] = useState('');
+  // Undefined until Continue is pressed.
+  const [link, setLink] = useState<AccountLink | null>();
+  const read = (): void => setLink(readAccountLink(text));
+
+  if (link) return <LinkScreen link={link} signedInAs={null} onDone={onDone} />;
+  return (
+    <AccountPage
+      title="Use your link"
+      intro="Paste the invite or reset link that your admin sent you."
+    >
+      <TextField
+        isOnDark
+        autoFocus
+        kind="url"
+        label="Invite link"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={read}
+        error={
+          link === null ? 'Paste the whole link. It starts with “http” and contains “token=”' : null
+        }
+      />
+      <Button label="Continue" onPress={read} />
+      <Button isSmall look="onDark" label="Back" onPress={onDone} />
+    </AccountPage>
+  );
+}

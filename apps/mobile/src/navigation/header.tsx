@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/button';
+import { colors, fonts, sizes, space } from '@/components/theme';
+
+interface Props {
+  title?: string;
+  onBack?: () => void;
+  action?: ReactNode;
+}
+
+export function Header({ title, onBack, action }: Props): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <View style={styles.side}>
+        {onBack && (
+          <IconButton label="Back" icon="arrow-back" color={colors.onDark} onPress={onBack} />
+        )}
+      </View>
+      {title && (
+        <Text role="heading" aria-level={1} numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View style={styles.side}>{action}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    backgroundColor: colors.ink,
+  },
+  side: { width: sizes.touch, height: sizes.header, justifyContent: 'center' },
+  title: { ...fonts.title, flex: 1, color: colors.onDark, textAlign: 'center' },
+});

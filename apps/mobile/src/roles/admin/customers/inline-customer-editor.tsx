@@ -1,0 +1,44 @@
+import type { Customer } from '@dispatch/domain';
+import { type ReactElement, useState } from 'react';
+import { Text } from 'react-native';
+import { Button } from '@/components/button';
+import { SaveButton } from '@/components/forms/save-button';
+import { Page } from '@/components/page';
+import { DiscardQuestion, Sheet } from '@/components/sheets/sheet';
+import { fonts } from '@/components/theme';
+import { CustomerFields } from './customer-fields';
+import { useCustomerForm } from './use-customer-form';
+
+interface Props {
+  /** The customer to mend; without one, a new customer starts from `name`. */
+  customer?: Customer;
+  name: string;
+  onSaved: (id: string) => void;
+  onCancel: () => void;
+}
+
+/** Takes the task editor's place for a moment, while the task's draft waits behind it. */
+export function InlineCustomerEditor({ customer, name, onSaved, onCancel }: Props): ReactElement {
+  const { form, saveThen } = useCustomerForm(customer ?? { name });
+  const { isDirty } = form.formState;
+  const [isAsking, setIsAsking] = useState(false);
+  const stay = (): void => setIsAsking(false);
+  return (
+    <Page footer={<SaveButton form={form} label="Save customer" onPress={saveThen(onSaved)} />}>
+      <Text role="heading" aria-level={2} style={fonts.heading}>
+        {customer?.name ?? 'New customer'}
+      </Text>
+      <CustomerFields form={form} isNew={!customer} />
+      <Button
+        look="quiet"
+        label="Return to the task"
+        onPress={isDirty ? () => setIsAsking(true) : onCancel}
+      />
+      {isAsking && (
+        <Sheet title="Leave this customer?" onClose={stay}>
+          <DiscardQuestion onKeep={stay} onDiscard={onCancel} />
+        </Sheet>
+      )}
+    </Page>
+  );
+}

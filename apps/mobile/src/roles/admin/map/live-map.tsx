@@ -1,0 +1,109 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { StatusBadge } from '@/components/badge';
+import { Chip, Chips } from '@/components/chip';
+import { DetailLine } from '@/components/detail-line';
+import { surfaces, useIsDesk } from '@/components/layout';
+import { CardList } from '@/components/lists/card-list';
+import { ListCard } from '@/components/lists/list-card';
+import { OutOfDateBanner } from '@/components/load-state';
+import { colors, statusTones, widths } from '@/components/theme';
+import type { HomeProps } from '@/navigation/routes';
+import { MapView } from '@/platform/map';
+import { useNow } from '@/queries/session';
+import { TechnicianFilter } from '../team/technician-filter';
+import { ContactLine, technicianPins } from './contact';
+import { useLiveTechnicians } from './queries';
+
+const NOBODY = {
+  icon: 'explore',
+  title: 'No technicians on a visit',
+  hint: 'A technician shows here from Start travel until the task is complete.',
+} as const;
+/** Beyond this, a searchable list is quicker than a line of chips. */
+const MOST_CHIPS = 8;
+
+export function LiveMap({ open }: HomeProps): ReactElement {
+  const live = useLiveTechnicians(useIsFocused());
+  const [pickedId, setPickedId] = useState<string>();
+  const now = useNow();
+  const isDesk = useIsDesk();
+
+  const everyone = live.data ?? [];
+  // A filter on someone who has finished would hide all the others, so it lapses.
+  const picked = everyone.find((row) => row.technicianId === pickedId);
+  const rows = picked ? [picked] : live.data;
+
+  function openVisitOf(technicianId: string): void {
+    const id = everyone.find((row) => row.technicianId === technicianId)?.taskId;
+    if (id) open('Task', { id });
+  }
+
+  const filter = (
+    <Chips scrolls={!isDesk}>
+      {everyone.length > MOST_CHIPS ? (
+        <TechnicianFilter
+          technicianId={picked?.technicianId}
+          among={everyone.map((row) => row.technicianId)}
+          onChange={setPickedId}
+        />
+      ) : (
+        [undefined, ...everyone].map((row) => (
+          <Chip
+            key={row?.technicianId ?? 'all'}
+            label={row?.name ?? 'Everyone'}
+            isSelected={row === picked}
+            onPress={() => setPickedId(row?.technicianId)}
+          />
+        ))
+      )}
+    </Chips>
+  );
+  return (
+    <View style={[surfaces.page, isDesk && styles.sideBySide]}>
+      <MapView
+        label="Technicians on a visit"
+        pins={technicianPins(rows ?? [], now)}
+        fitKey={pickedId}
+        onPinPress={openVisitOf}
+        style={styles.map}
+      />
+      <View style={isDesk ? styles.sideList : styles.lowerList}>
+        <CardList
+          items={rows}
+          query={live}
+          keyOf={(row) => row.technicianId}
+          empty={NOBODY}
+          header={
+            <>
+              {live.data && <OutOfDateBanner query={live} />}
+              {everyone.length > 1 && filter}
+            </>
+          }
+          renderItem={(row) => (
+            <ListCard
+              testID={`visit-${row.technicianId}`}
+              title={row.name}
+              badge={<StatusBadge status={row.status} />}
+              stripe={statusTones[row.status].solid}
+              onPress={() => openVisitOf(row.technicianId)}
+            >
+              <DetailLine isBrief icon="assignment">
+                {row.taskTitle}
+              </DetailLine>
+              <ContactLine isBrief row={row} />
+            </ListCard>
+          )}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row-reverse' },
+  map: { flex: 5 },
+  lowerList: { flex: 4, borderTopWidth: 1, borderTopColor: colors.border },
+  sideList: { width: widths.list, borderRightWidth: 1, borderRightColor: colors.border },
+});

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { Profile } from '@/account/profile';
+import { IconButton } from '@/components/button';
+import { colors } from '@/components/theme';
+import type { RolePlan } from '@/navigation/role-plan';
+import type { HomeProps } from '@/navigation/routes';
+import { CustomerList } from './customers/customer-list';
+import { CustomerScreen, NewCustomerScreen } from './customers/customer-screen';
+import { LiveMap } from './map/live-map';
+import { Board } from './tasks/board/board';
+import { TaskScreen } from './tasks/detail/task-screen';
+import { EditTaskScreen } from './tasks/editor/edit-task-screen';
+import { NewTaskScreen } from './tasks/editor/new-task-screen';
+import { InviteScreen } from './team/invite-screen';
+import { MemberScreen } from './team/member-screen';
+import { TeamList } from './team/team-list';
+
+function ProfileButton({ open }: HomeProps): ReactElement {
+  return (
+    <IconButton
+      label="Profile"
+      icon="account-circle"
+      color={colors.onDark}
+      onPress={() => open('Profile')}
+    />
+  );
+}
+
+export const adminPlan: RolePlan = {
+  tabs: [
+    {
+      path: 'tasks',
+      label: 'Tasks',
+      icon: 'assignment',
+      Home: Board,
+      beside: {
+        icon: 'assignment',
+        title: 'Pick a task',
+        hint: 'Its timeline, map and actions show here.',
+      },
+    },
+    { path: 'map', label: 'Map', icon: 'map', Home: LiveMap },
+    {
+      path: 'customers',
+      label: 'Customers',
+      icon: 'storefront',
+      Home: CustomerList,
+      beside: {
+        icon: 'storefront',
+        title: 'Pick a customer',
+        hint: 'Their pin, machines and tasks show here.',
+      },
+    },
+    {
+      path: 'team',
+      label: 'Team',
+      icon: 'groups',
+      Home: TeamList,
+      beside: {
+        icon: 'groups',
+        title: 'Pick a person',
+        hint: 'Their account and open tasks show here.',
+      },
+    },
+  ],
+  screens: {
+    Task: { title: 'Task', path: 'tasks/:id', Screen: TaskScreen },
+    NewTask: { title: 'New task', path: 'tasks/new', Screen: NewTaskScreen },
+    EditTask: { title: 'Edit task', path: 'tasks/:id/edit', Screen: EditTaskScreen },
+    Customer: { title: 'Customer', path: 'customers/:id', Screen: CustomerScreen },
+    NewCustomer: { title: 'New customer', path: 'customers/new', Screen: NewCustomerScreen },
+    Member: { title: 'Team member', path: 'team/:id', Screen: MemberScreen },
+    Invite: { title: 'Invite', path: 'team/invite', Screen: InviteScreen },
+    Profile: { title: 'Profile', path: 'profile', Screen: () => <Profile /> },
+  },
+  HeaderAction: ProfileButton,
+};

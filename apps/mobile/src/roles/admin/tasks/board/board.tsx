@@ -1,0 +1,97 @@
+import { type Status, STATUS_LABELS, STATUSES, type Task } from '@dispatch/domain';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AddButton } from '@/components/button';
+import { Chip, Chips } from '@/components/chip';
+import { SearchField } from '@/components/forms/text-field';
+import { surfaces, useIsDesk } from '@/components/layout';
+import { CardList } from '@/components/lists/card-list';
+import { OutOfDateBanner } from '@/components/load-state';
+import { space } from '@/components/theme';
+import type { HomeProps } from '@/navigation/routes';
+import { TechnicianFilter } from '../../team/technician-filter';
+import { useSearch } from '../../use-search';
+import { AdminTaskCard } from '../admin-task-card';
+import { AssignSheet } from '../assign/assign-sheet';
+import { useTaskCounts, useTasks } from '../queries';
+import { NeedsAttention } from './needs-attention';
+
+const NO_TASKS = {
+  icon: 'assignment',
+  title: 'No tasks yet, create the first one',
+  hint: 'Tap + to add a repair and assign it.',
+} as const;
+const NO_MATCH = {
+  icon: 'search-off',
+  title: 'No tasks match',
+  hint: 'Try other words, or another filter.',
+} as const;
+
+export function Board({ open, selectedId }: HomeProps): ReactElement {
+  const search = useSearch();
+  const [status, setStatus] = useState<Status>();
+  const [technicianId, setTechnicianId] = useState<string>();
+  const [assigning, setAssigning] = useState<Task | null>(null);
+  const isDesk = useIsDesk();
+
+  const filter = { q: search.q || undefined, technicianId };
+  const tasks = useTasks({ ...filter, status });
+  const counts = useTaskCounts(filter);
+  const total = counts && Object.values(counts).reduce((sum, count) => sum + count);
+  const openTask = (id: string): void => open('Task', { id });
+
+  return (
+    <View style={surfaces.page}>
+      <CardList
+        items={tasks.items}
+        query={tasks}
+        keyOf={(task) => task.id}
+        onEndReached={tasks.loadMore}
+        empty={search.q || status || technicianId ? NO_MATCH : NO_TASKS}
+        header={
+          <>
+            {tasks.items && <OutOfDateBanner query={tasks} />}
+            <NeedsAttention onOpen={openTask} onAssign={setAssigning} />
+            <View style={styles.searchLine}>
+              <View style={surfaces.grow}>
+                <SearchField label="Search tasks" {...search.field} />
+              </View>
+              <TechnicianFilter technicianId={technicianId} onChange={setTechnicianId} />
+            </View>
+            <Chips scrolls={!isDesk}>
+              <Chip
+                label="All"
+                count={total}
+                isSelected={!status}
+                onPress={() => setStatus(undefined)}
+              />
+              {STATUSES.map((chip) => (
+                <Chip
+                  key={chip}
+                  label={STATUS_LABELS[chip]}
+                  count={counts?.[chip]}
+                  isSelected={chip === status}
+                  onPress={() => setStatus(chip === status ? undefined : chip)}
+                />
+              ))}
+            </Chips>
+          </>
+        }
+        renderItem={(task) => (
+          <AdminTaskCard
+            task={task}
+            isSelected={task.id === selectedId}
+            onPress={() => openTask(task.id)}
+            onAssign={() => setAssigning(task)}
+          />
+        )}
+      />
+      <AddButton label="New task" onPress={() => open('NewTask')} />
+      {assigning && <AssignSheet task={assigning} onClose={() => setAssigning(null)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

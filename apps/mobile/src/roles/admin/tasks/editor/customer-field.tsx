@@ -1,0 +1,82 @@
+import { type Customer, positionOf } from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Field } from '@/components/forms/field';
+import { SearchField } from '@/components/forms/text-field';
+import { Row } from '@/components/layout';
+import { Option } from '@/components/lists/option';
+import { NotLoaded } from '@/components/load-state';
+import { fonts } from '@/components/theme';
+import { useCustomers } from '../../customers/queries';
+import { useSearch } from '../../use-search';
+
+const SUGGESTIONS = 4;
+
+interface Props {
+  chosen: Pick<Customer, 'name' | 'addressText' | 'lat' | 'lon'> | undefined;
+  error?: string;
+  onChange: (customerId: string) => void;
+  onCreate: (name: string) => void;
+  onPlacePin: () => void;
+}
+
+function CustomerSearch({
+  onChange,
+  onCreate,
+}: Pick<Props, 'onChange' | 'onCreate'>): ReactElement {
+  const search = useSearch();
+  const customers = useCustomers(search.q);
+  const { items } = customers;
+  return (
+    <>
+      <SearchField label="Find a customer" autoFocus {...search.field} />
+      {!items && <NotLoaded query={customers} />}
+      {items?.slice(0, SUGGESTIONS).map(({ id, name, addressText }) => (
+        <Option key={id} title={name} detail={addressText} onPress={() => onChange(id)} />
+      ))}
+      {items?.length === 0 && (
+        <Text style={fonts.detail}>{search.q ? 'No customer matches.' : 'No customers yet.'}</Text>
+      )}
+      {items && items.length > SUGGESTIONS && (
+        <Text style={fonts.detail}>Type a name, street or phone number to find the others.</Text>
+      )}
+      <Row>
+        <Button
+          isSmall
+          look="tinted"
+          icon="add"
+          label="New customer"
+          onPress={() => onCreate(search.field.value)}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function CustomerField({ chosen, error, onPlacePin, ...search }: Props): ReactElement {
+  return (
+    <Field label="Customer" error={error}>
+      {chosen ? (
+        <Option
+          label={`Change customer: ${chosen.name}`}
+          title={chosen.name}
+          detail={chosen.addressText}
+          icon="swap-horiz"
+          onPress={() => search.onChange('')}
+        />
+      ) : (
+        <CustomerSearch {...search} />
+      )}
+      {chosen && !positionOf(chosen) && (
+        <Banner
+          icon="wrong-location"
+          title="This customer has no pin"
+          lines={['A technician needs one to find them.']}
+          actions={[{ label: 'Place a pin', onPress: onPlacePin }]}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,87 @@
+import type { Task } from '@dispatch/domain';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { SaveButton } from '@/components/forms/save-button';
+import { Page } from '@/components/page';
+import { InlineCustomerEditor } from '../../customers/inline-customer-editor';
+import { useCustomer } from '../../customers/queries';
+import { CustomerField } from './customer-field';
+import { TaskFields } from './task-fields';
+import type { TaskForm } from './task-values';
+
+interface Props {
+  form: TaskForm;
+  task?: Task;
+  onSave: () => void;
+  /** Told whether a customer is being entered, since leaving would lose that too. */
+  onCustomerDraft: (isOpen: boolean) => void;
+  /** Shown above the Save button. */
+  warning?: ReactNode;
+  children?: ReactNode;
+}
+
+export function TaskEditor({
+  form,
+  task,
+  onSave,
+  onCustomerDraft,
+  warning,
+  children,
+}: Props): ReactElement {
+  const { field, fieldState } = useController({ control: form.control, name: 'customerId' });
+  const customer = useCustomer(field.value).data;
+  const [customerDraft, setCustomerDraft] = useState<{ name: string } | null>(null);
+
+  function draftCustomer(draft: { name: string } | null): void {
+    setCustomerDraft(draft);
+    onCustomerDraft(draft !== null);
+  }
+
+  function choose(customerId: string): void {
+    if (customerId !== field.value)
+      form.setValue('machineId', customerId === task?.customerId ? task.machineId : null, {
+        shouldDirty: true,
+      });
+    field.onChange(customerId);
+    draftCustomer(null);
+  }
+
+  if (customerDraft) {
+    return (
+      <InlineCustomerEditor
+        customer={customer}
+        name={customerDraft.name}
+        onSaved={choose}
+        onCancel={() => draftCustomer(null)}
+      />
+    );
+  }
+
+  // A task keeps its customer and machine even after they have been deleted.
+  const isOwnCustomer = field.value === task?.customerId;
+  const machines = customer?.machines ?? [];
+  const removedMachine =
+    isOwnCustomer && task.machine && !machines.some(({ id }) => id === task.machineId)
+      ? [task.machine]
+      : [];
+  return (
+    <Page
+      footer={
+        <>
+          {warning}
+          <SaveButton form={form} onPress={onSave} />
+        </>
+      }
+    >
+      <CustomerField
+        chosen={customer ?? (isOwnCustomer ? task.customer : undefined)}
+        error={fieldState.error?.message}
+        onChange={choose}
+        onCreate={(name) => draftCustomer({ name })}
+        onPlacePin={() => draftCustomer({ name: '' })}
+      />
+      <TaskFields form={form} task={task} machines={[...removedMachine, ...machines]} />
+      {children}
+    </Page>
+  );
+}

@@ -1,0 +1,22 @@
+import { LIMITS } from '@dispatch/domain';
+import { useEffect, useState } from 'react';
+
+const TYPING_PAUSE_MS = 150;
+
+interface Search {
+  /** What to ask the server for: the text, once the typing pauses. */
+  q: string;
+  field: { value: string; onChangeText: (text: string) => void; maxLength: number };
+}
+
+export function useSearch(): Search {
+  const [value, onChangeText] = useState('');
+  const [q, setQ] = useState('');
+
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(value.trim()), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+
+  return { q, field: { value, onChangeText, maxLength: LIMITS.search } };
+}

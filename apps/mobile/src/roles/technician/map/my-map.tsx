@@ -1,0 +1,75 @@
+import { isHeld } from '@dispatch/domain';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/banner';
+import { surfaces } from '@/components/layout';
+import { customerPin } from '@/components/tasks/task-place';
+import { space } from '@/components/theme';
+import type { HomeProps } from '@/navigation/routes';
+import { MapView } from '@/platform/map';
+import { LocationBanner } from '../location/location-banner';
+import { useOwnPin } from '../location/use-own-pin';
+import { VisitBar } from '../tasks/visit-bar';
+import { useLocation, useTechnician, useWork } from '../use-technician';
+
+export function MyMap({ open }: HomeProps): ReactElement {
+  const { locateOnce, requestLocationPermission } = useTechnician();
+  const taskPins = useWork((state) => state.tasks)
+    .filter((task) => isHeld(task.status))
+    .flatMap(customerPin);
+  const ownPin = useOwnPin();
+  const isOnVisit = useWork(({ visit }) => visit !== null);
+  const isUnasked = useLocation(({ permission }) => permission === 'undetermined');
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isUnasked) void locateOnce();
+    }, [isUnasked, locateOnce]),
+  );
+
+  return (
+    <View style={surfaces.page}>
+      <MapView
+        label="Your position and your tasks"
+        pins={ownPin ? [...taskPins, ownPin] : taskPins}
+        fitKey={`${taskPins.length} ${!!ownPin}`}
+        onPinPress={(id) => id !== ownPin?.id && open('Task', { id })}
+        style={surfaces.grow}
+      />
+      <View style={styles.messages}>
+        {taskPins.length === 0 && (
+          <Banner
+            tone="neutral"
+            icon="place"
+            title="No active tasks"
+            lines={['Their pins show here.']}
+          />
+        )}
+        {isUnasked && !isOnVisit && (
+          <Banner
+            tone="info"
+            icon="my-location"
+            title="See yourself on the map"
+            lines={['Outside a visit, nobody else sees it.']}
+            actions={[{ label: 'Allow location', onPress: requestLocationPermission }]}
+          />
+        )}
+        <LocationBanner />
+      </View>
+      <VisitBar open={open} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  messages: {
+    position: 'absolute',
+    top: space.md,
+    left: space.md,
+    right: 68,
+    maxWidth: 420,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+});

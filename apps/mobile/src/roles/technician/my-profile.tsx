@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Profile } from '@/account/profile';
+import type { HomeProps } from '@/navigation/routes';
+import { SharingSettings } from './location/sharing-settings';
+import { describeWaiting } from './sync/sync-marks';
+import { VisitBar } from './tasks/visit-bar';
+import { useWork } from './use-technician';
+
+export function MyProfile({ open }: HomeProps): ReactElement {
+  const waiting = useWork(describeWaiting);
+  return (
+    <>
+      <Profile
+        signOutWarning={
+          waiting &&
+          `Not sent yet: ${waiting}. It stays on this phone, and the admin will not see it until you sign in here again.`
+        }
+      >
+        <SharingSettings />
+      </Profile>
+      <VisitBar open={open} />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { CornerCount } from '@/components/badge';
+import type { RolePlan } from '@/navigation/role-plan';
+import { MyMap } from './map/my-map';
+import { MyProfile } from './my-profile';
+import { SyncButton } from './sync/sync-marks';
+import { SyncScreen } from './sync/sync-screen';
+import { MyTasks } from './tasks/my-tasks';
+import { TaskScreen } from './tasks/task-screen';
+import { useWork } from './use-technician';
+import { WorkGate } from './work-gate';
+
+function NewTaskCount(): ReactElement {
+  return (
+    <CornerCount
+      count={useWork(({ tasks }) => tasks.filter((task) => task.status === 'assigned').length)}
+    />
+  );
+}
+
+export const technicianPlan: RolePlan = {
+  tabs: [
+    {
+      path: 'tasks',
+      label: 'My tasks',
+      icon: 'assignment',
+      Home: MyTasks,
+      beside: {
+        icon: 'assignment',
+        title: 'Pick a task',
+        hint: 'Its address and next step show here.',
+      },
+    },
+    { path: 'map', label: 'Map', icon: 'map', Home: MyMap },
+    { path: 'profile', label: 'Profile', icon: 'person', Home: MyProfile },
+  ],
+  screens: {
+    Task: { title: 'Task', path: 'tasks/:id', Screen: TaskScreen },
+    Sync: { title: 'Sync', path: 'sync', Screen: SyncScreen },
+  },
+  HeaderAction: SyncButton,
+  Gate: WorkGate,
+  TabCount: NewTaskCount,
+};

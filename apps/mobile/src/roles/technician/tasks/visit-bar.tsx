@@ -1,0 +1,60 @@
+import type { WorkTask } from '@dispatch/client';
+import { isOnVisit, LONG_VISIT_MS, STATUS_LABELS } from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { formatDuration, joinParts } from '@/components/format';
+import { Icon } from '@/components/icon';
+import { surfaces } from '@/components/layout';
+import { colors, fonts, space } from '@/components/theme';
+import { Touchable } from '@/components/touchable';
+import type { HomeProps } from '@/navigation/routes';
+import { useNow } from '@/queries/session';
+import { sharingOf } from '../location/sharing';
+import { useLocation, useWork } from '../use-technician';
+
+/** A reminder, once a visit has been open for so long that it was probably forgotten. */
+export function longVisitReminder({ status, events }: WorkTask, nowMs: number): string | null {
+  const start = events
+    .filter((event) => event.kind === 'status' && event.toStatus === 'en_route')
+    .at(-1);
+  const openFor = start && isOnVisit(status) ? nowMs - Date.parse(start.at) : 0;
+  return openFor >= LONG_VISIT_MS
+    ? `This visit has been open for ${formatDuration(openFor)}`
+    : null;
+}
+
+/** Leads back to the current visit from every tab, and says whether the phone is sharing. */
+export function VisitBar({ open, selectedId }: HomeProps): ReactElement | null {
+  const visit = useWork((state) => state.visit);
+  const isNear = useLocation((view) => view.arrivalPromptTaskId !== null);
+  const sharing = useLocation(sharingOf);
+  const now = useNow();
+  if (!visit || visit.id === selectedId) return null;
+
+  return (
+    <Touchable testID="visit-bar" onPress={() => open('Task', { id: visit.id })} style={styles.bar}>
+      <Icon name={sharing.icon} color={colors.onDark} />
+      <View style={surfaces.grow}>
+        <Text numberOfLines={1} style={[fonts.strong, styles.text]}>
+          {`${STATUS_LABELS[visit.status]}: ${visit.title}`}
+        </Text>
+        <Text style={[fonts.detail, styles.text]}>
+          {joinParts(isNear && 'Arrived?', longVisitReminder(visit, now), sharing.label)}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={24} color={colors.onDark} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    backgroundColor: colors.primary,
+  },
+  text: { color: colors.onDark },
+});
