@@ -73,7 +73,10 @@ export class Witness {
 
   /** Until the admin steps in, a task shows the status that its technician last tapped. */
   private checkProgress({ tasks }: WorkState) {
-    for (const { id, status, assignedVersion } of tasks) {
+    for (const { id, status, assignedVersion, events } of tasks) {
+      if (new Set(events.map((event) => event.id)).size < events.length) {
+        this.problems.push(`screen: task ${id} showed an entry twice`);
+      }
       const last = this.steps.findLast((step) => step.taskId === id && step.toStatus);
       const shouldShow = last?.assignedVersion === assignedVersion ? last.toStatus : null;
       const isUntouched = status === 'assigned' || status === 'cancelled';
