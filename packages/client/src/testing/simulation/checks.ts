@@ -10,7 +10,7 @@ import type { FieldWorker } from './field-worker';
 import type { WitnessedPing, WitnessedStep } from './witness';
 
 /** What the admin can read of a task when a history ends. A deleted task has no trail. */
-export interface Outcome {
+interface Outcome {
   events: TaskEvent[];
   trail: TrailPoint[] | null;
   /** The places in the timeline at which the task was deleted. */

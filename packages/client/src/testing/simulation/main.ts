@@ -76,6 +76,11 @@ async function main() {
   process.exitCode = failed > 0 ? 1 : 0;
 }
 
-if (process.send)
+if (process.send) {
   process.on('message', async (seeds: number[]) => process.send!(await simulate(seeds)));
-else await main();
+} else {
+  main().catch((error: Error) => {
+    console.error(error.message);
+    process.exit(1);
+  });
+}
