@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
   content: { gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxl },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 300, minWidth: 0, gap: space.lg },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 330, minWidth: 0, gap: space.lg },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   actions: { gap: space.sm, paddingVertical: space.md },
 });

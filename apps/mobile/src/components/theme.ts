@@ -70,7 +70,7 @@ export const widths = {
   desk: 900,
   list: 420,
   form: 640,
-  page: 880,
+  page: 1100,
   sheet: 520,
   sideBar: 200,
 } as const;

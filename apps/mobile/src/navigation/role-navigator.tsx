@@ -13,6 +13,7 @@ import { adminPlan } from '@/roles/admin/plan';
 import { technicianPlan } from '@/roles/technician/plan';
 import { useSession } from '@/queries/session';
 import { linkingFor } from './linking';
+import { showTask } from './routes';
 import { TabBar } from './tab-bar';
 import { TabStack } from './tab-stack';
 
@@ -33,10 +34,8 @@ export function RoleNavigator(): ReactElement {
 
   useEffect(() => {
     if (!isReady) return undefined;
-    return onOpenTask((id) =>
-      navigation.navigate(plan.tabs[0].path, { screen: 'Task', params: { id }, initial: false }),
-    );
-  }, [isReady, navigation, plan]);
+    return onOpenTask((id) => navigation.dispatch(showTask(id)));
+  }, [isReady, navigation]);
 
   return (
     <Gate>

@@ -19,7 +19,7 @@ export type ScreenPlans = {
 
 /** All that navigation needs to know about a role. The first tab lists its tasks. */
 export interface RolePlan {
-  tabs: [TabPlan, ...TabPlan[]];
+  tabs: [TabPlan & { path: 'tasks' }, ...TabPlan[]];
   screens: ScreenPlans;
   HeaderAction: ComponentType<HomeProps>;
   /** Wraps the whole role. */

@@ -1,3 +1,4 @@
+import { CommonActions, type NavigationAction } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** Every tab holds a stack with these screens, so that Back always leads to where one came from. */
@@ -22,6 +23,11 @@ export type Destination = {
     ? [Name, StackParams[Name]?]
     : [Name, StackParams[Name]];
 }[ScreenName];
+
+/** Opens a task above the task list, from any tab. */
+export function showTask(id: string): NavigationAction {
+  return CommonActions.navigate('tasks', { screen: 'Task', params: { id }, initial: false });
+}
 
 /** A tab's first screen. At a desk it may sit beside the stack, so it is told how to navigate. */
 export interface HomeProps {

@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/empty-state';
 import { surfaces, useIsDesk } from '@/components/layout';
 import { colors, widths } from '@/components/theme';
 import { Header } from './header';
+import { Layer, LAYER_PRESENTATION } from './layer';
 import type { RolePlan, TabPlan } from './role-plan';
 import type { HomeProps, ScreenName, StackParams } from './routes';
 
@@ -43,9 +44,11 @@ function HomeFrame({ tab, plan, dispatch, state }: HomeFrameProps): ReactElement
   return (
     <>
       <Header title={tab.label} action={<plan.HeaderAction open={open} />} />
-      <CrashBoundary>
-        <tab.Home open={open} selectedId={selectedId} />
-      </CrashBoundary>
+      <View style={[surfaces.grow, state && styles.divided]}>
+        <CrashBoundary>
+          <tab.Home open={open} selectedId={selectedId} />
+        </CrashBoundary>
+      </View>
     </>
   );
 }
@@ -53,24 +56,28 @@ function HomeFrame({ tab, plan, dispatch, state }: HomeFrameProps): ReactElement
 /** One tab: its list, and the screens opened from it. At a desk the two sit side by side. */
 export function TabStack({ tab, plan }: Props): ReactElement {
   const placeholder = useIsDesk() ? tab.beside : undefined;
+
   return (
     <Stack.Navigator
-      screenOptions={({ navigation }) => ({
-        header: ({ options }) => <Header title={options.title} onBack={navigation.goBack} />,
-      })}
-      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenOptions={{ headerShown: false, presentation: LAYER_PRESENTATION }}
+      screenLayout={({ children, route, options, navigation }) => (
+        <Layer>
+          {route.name !== 'Home' && <Header title={options.title} onBack={navigation.goBack} />}
+          <CrashBoundary>{children}</CrashBoundary>
+        </Layer>
+      )}
       layout={({ children, state, navigation }) => (
-        <View style={styles.panes}>
+        <Layer style={styles.panes}>
           {placeholder && (
             <View style={styles.list}>
               <HomeFrame tab={tab} plan={plan} dispatch={navigation.dispatch} state={state} />
             </View>
           )}
           <View style={surfaces.grow}>{children}</View>
-        </View>
+        </Layer>
       )}
     >
-      <Stack.Screen name="Home" options={{ title: tab.label, headerShown: false }}>
+      <Stack.Screen name="Home" options={{ title: tab.label }}>
         {({ navigation }) =>
           placeholder ? (
             <>
@@ -95,6 +102,7 @@ export function TabStack({ tab, plan }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  list: { width: widths.list, borderRightWidth: 1, borderRightColor: colors.border },
+  panes: { flexDirection: 'row' },
+  list: { width: widths.list },
+  divided: { borderRightWidth: 1, borderRightColor: colors.border },
 });

@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   input: {
     ...fonts.input,
     minHeight: 48,
+    outlineColor: colors.accent,
     padding: space.md,
     borderRadius: radii.card,
     borderWidth: 1,

@@ -5,6 +5,7 @@ import { EmptyState, type EmptyStateProps } from '../empty-state';
 import { surfaces } from '../layout';
 import { type Loadable, NotLoaded } from '../load-state';
 import { sizes, space } from '../theme';
+import { ListCell } from './list-cell';
 
 interface Props<Item> {
   /** Undefined until there is something to show. */
@@ -45,6 +46,7 @@ export function CardList<Item>({
         data={items}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
         ListEmptyComponent={items ? <EmptyState {...empty} /> : <NotLoaded query={query} />}

@@ -41,7 +41,11 @@ export function Option({
     >
       <View style={[surfaces.grow, styles.text]}>
         <Text style={fonts.strong}>{title}</Text>
-        {detail ? <Text style={[fonts.detail, styles.detail]}>{detail}</Text> : null}
+        {detail ? (
+          <Text numberOfLines={2} style={[fonts.detail, styles.detail]}>
+            {detail}
+          </Text>
+        ) : null}
         {children}
       </View>
       {isBusy ? (

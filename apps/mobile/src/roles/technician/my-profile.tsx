@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { Profile } from '@/account/profile';
-import type { HomeProps } from '@/navigation/routes';
 import { SharingSettings } from './location/sharing-settings';
 import { describeWaiting } from './sync/sync-marks';
 import { VisitBar } from './tasks/visit-bar';
 import { useWork } from './use-technician';
 
-export function MyProfile({ open }: HomeProps): ReactElement {
+export function MyProfile(): ReactElement {
   const waiting = useWork(describeWaiting);
   return (
     <>
@@ -18,7 +17,7 @@ export function MyProfile({ open }: HomeProps): ReactElement {
       >
         <SharingSettings />
       </Profile>
-      <VisitBar open={open} />
+      <VisitBar />
     </>
   );
 }

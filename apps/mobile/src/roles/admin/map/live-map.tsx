@@ -31,6 +31,7 @@ export function LiveMap({ open }: HomeProps): ReactElement {
   const isDesk = useIsDesk();
 
   const everyone = live.data ?? [];
+  const hasMap = everyone.length > 0;
   // A filter on someone who has finished would hide all the others, so it lapses.
   const picked = everyone.find((row) => row.technicianId === pickedId);
   const rows = picked ? [picked] : live.data;
@@ -62,14 +63,16 @@ export function LiveMap({ open }: HomeProps): ReactElement {
   );
   return (
     <View style={[surfaces.page, isDesk && styles.sideBySide]}>
-      <MapView
-        label="Technicians on a visit"
-        pins={technicianPins(rows ?? [], now)}
-        fitKey={pickedId}
-        onPinPress={openVisitOf}
-        style={styles.map}
-      />
-      <View style={isDesk ? styles.sideList : styles.lowerList}>
+      {hasMap && (
+        <MapView
+          label="Technicians on a visit"
+          pins={technicianPins(rows ?? [], now)}
+          fitKey={pickedId}
+          onPinPress={openVisitOf}
+          style={styles.map}
+        />
+      )}
+      <View style={isDesk && hasMap ? styles.sideList : styles.lowerList}>
         <CardList
           items={rows}
           query={live}

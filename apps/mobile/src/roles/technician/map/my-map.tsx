@@ -57,7 +57,7 @@ export function MyMap({ open }: HomeProps): ReactElement {
         )}
         <LocationBanner />
       </View>
-      <VisitBar open={open} />
+      <VisitBar />
     </View>
   );
 }

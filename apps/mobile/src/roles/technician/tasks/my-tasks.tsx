@@ -80,7 +80,7 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
           ) : null
         }
       />
-      <VisitBar open={open} selectedId={selectedId} />
+      <VisitBar selectedId={selectedId} />
     </>
   );
 }

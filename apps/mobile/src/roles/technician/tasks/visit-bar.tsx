@@ -1,5 +1,6 @@
 import type { WorkTask } from '@dispatch/client';
 import { isOnVisit, LONG_VISIT_MS, STATUS_LABELS } from '@dispatch/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { formatDuration, joinParts } from '@/components/format';
@@ -7,7 +8,7 @@ import { Icon } from '@/components/icon';
 import { surfaces } from '@/components/layout';
 import { colors, fonts, space } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
-import type { HomeProps } from '@/navigation/routes';
+import { showTask } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
 import { sharingOf } from '../location/sharing';
 import { useLocation, useWork } from '../use-technician';
@@ -24,7 +25,8 @@ export function longVisitReminder({ status, events }: WorkTask, nowMs: number): 
 }
 
 /** Leads back to the current visit from every tab, and says whether the phone is sharing. */
-export function VisitBar({ open, selectedId }: HomeProps): ReactElement | null {
+export function VisitBar({ selectedId }: { selectedId?: string }): ReactElement | null {
+  const navigation = useNavigation();
   const visit = useWork((state) => state.visit);
   const isNear = useLocation((view) => view.arrivalPromptTaskId !== null);
   const sharing = useLocation(sharingOf);
@@ -32,7 +34,11 @@ export function VisitBar({ open, selectedId }: HomeProps): ReactElement | null {
   if (!visit || visit.id === selectedId) return null;
 
   return (
-    <Touchable testID="visit-bar" onPress={() => open('Task', { id: visit.id })} style={styles.bar}>
+    <Touchable
+      testID="visit-bar"
+      onPress={() => navigation.dispatch(showTask(visit.id))}
+      style={styles.bar}
+    >
       <Icon name={sharing.icon} color={colors.onDark} />
       <View style={surfaces.grow}>
         <Text numberOfLines={1} style={[fonts.strong, styles.text]}>

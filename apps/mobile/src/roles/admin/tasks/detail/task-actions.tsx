@@ -9,6 +9,7 @@ import {
 import { type ReactElement, useState } from 'react';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { CallButton } from '@/components/call-button';
 import { Row } from '@/components/layout';
 import { ConfirmButton } from '@/components/sheets/confirm-button';
 import { ReasonSheet } from '@/components/sheets/reason-sheet';
@@ -98,6 +99,7 @@ export function TaskActions({ task, onEdit, onDeleted }: Props): ReactElement {
         {cancel && (
           <Button isSmall look="danger" label="Cancel task" onPress={() => setSheet('cancel')} />
         )}
+        <CallButton phone={task.technician?.phone} label="Call technician" />
         {reopen && <DeleteTaskButton task={task} onDeleted={onDeleted} />}
       </Row>
       {sheet === 'assign' && <AssignSheet task={task} onClose={close} />}

@@ -17,7 +17,7 @@ import { useLiveRow, useTrail } from '../../map/queries';
 import { useWrite } from '../../use-write';
 import { useEvents, useTask } from '../queries';
 import { TaskActions } from './task-actions';
-import { TechnicianCard } from './technician-card';
+import { TechnicianLines } from './technician-lines';
 
 function TaskTimeline({ taskId }: { taskId: string }): ReactElement {
   const events = useEvents(taskId);
@@ -52,23 +52,14 @@ function Whereabouts({
   const trail = useTrail(task, live?.lastSeenAt);
   const [pin] = technicianPins(live ? [live] : [], useNow());
   return (
-    <>
-      <TechnicianCard task={task} live={live} />
-      <TaskPlace
-        task={task}
-        technicianPin={pin}
-        trail={trail}
-        action={
-          <Button
-            isSmall
-            look="tinted"
-            icon="storefront"
-            label="Open customer"
-            onPress={onEditCustomer}
-          />
-        }
-      />
-    </>
+    <TaskPlace
+      task={task}
+      technicianPin={pin}
+      trail={trail}
+      action={
+        <Button isSmall look="tinted" icon="storefront" label="Customer" onPress={onEditCustomer} />
+      }
+    />
   );
 }
 
@@ -80,15 +71,18 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
       {(task) => (
         <Page isWide key={id}>
           <OutOfDateBanner query={query} />
-          <TaskSummary task={task}>
-            <TaskActions
-              task={task}
-              onEdit={() => navigation.navigate('EditTask', { id })}
-              onDeleted={navigation.goBack}
-            />
-          </TaskSummary>
           <Columns>
-            <TaskTimeline taskId={id} />
+            <>
+              <TaskSummary task={task}>
+                <TechnicianLines task={task} />
+                <TaskActions
+                  task={task}
+                  onEdit={() => navigation.navigate('EditTask', { id })}
+                  onDeleted={navigation.goBack}
+                />
+              </TaskSummary>
+              <TaskTimeline taskId={id} />
+            </>
             <Whereabouts
               task={task}
               onEditCustomer={() => navigation.navigate('Customer', { id: task.customerId })}
