@@ -1,0 +1,263 @@
+import { MINUTE } from '@dispatch/domain';
+import {
+  attention,
+  button,
+  complete,
+  expect,
+  field,
+  row,
+  sheet,
+  test,
+  text,
+  timeline,
+} from './support/fixtures';
+
+test('a declined task is handed on from Needs attention, with the picker showing who declined', async ({
+  shop,
+  open,
+}) => {
+  const [a, b] = [await shop.addMember('Technician A'), await shop.addMember('Technician B')];
+  await shop.addTask({
+    technician: b,
+    status: 'en_route',
+    title: 'Busy elsewhere',
+    scheduledFor: '2031-03-04',
+  });
+  const task = await shop.addTask({ technician: a, scheduledFor: '2031-03-04' });
+  await shop.move(a, task, 'unassigned', 'Out of area');
+  const desk = await open(shop.admin);
+
+  await expect(attention(desk)).toHaveText([/Declined by Technician A: Out of area/]);
+  await button(attention(desk), 'Assign').click();
+  await expect(sheet(desk).getByRole('button', { name: /^Technician/ })).toHaveText([
+    /Technician A0 open tasks.*Declined this task: Out of area/,
+    /Technician B1 open task · 4 Mar 2031: 1 · last contact just now.*En route: Busy elsewhere/,
+  ]);
+  await text(sheet(desk), 'Technician B').click();
+
+  await expect(attention(desk)).toHaveCount(0);
+  await expect(row(desk, task)).toContainText('Technician B');
+});
+
+test('Needs attention lists unseen, urgent and stranded tasks until they are dismissed', async ({
+  shop,
+  open,
+}) => {
+  const [a, b] = [await shop.addMember('Technician A'), await shop.addMember('Technician B')];
+  await shop.addTask({ technician: a, title: 'Unseen' });
+  await shop.addTask({ technician: b, title: 'Stranded', status: 'accepted' });
+  await shop.admin.call('setMemberState', { id: b.id, body: { state: 'disabled' } });
+  shop.passTime(11 * MINUTE);
+  await shop.addTask({ title: 'Pressing', priority: 'urgent' });
+  const desk = await open(shop.admin);
+
+  await button(desk, 'Show 1 more').click();
+  const entry = (title) => attention(desk).filter({ hasText: title });
+  await expect(entry('Unseen')).toContainText('Has not reached the phone of Technician A');
+  await expect(entry('Stranded')).toContainText('The account of Technician B is disabled');
+  await expect(entry('Pressing')).toContainText('Urgent, with no technician');
+  await button(entry('Unseen'), 'Dismiss').click();
+  await expect(attention(desk)).toHaveCount(2);
+});
+
+test('reassigning a visit warns first, and work done offline meanwhile is not lost', async ({
+  shop,
+  open,
+}) => {
+  const [a] = [await shop.addMember('Technician A'), await shop.addMember('Technician B')];
+  const task = await shop.addTask({ technician: a, status: 'on_site' });
+  const path = `/app/tasks/${task.id}`;
+  const [desk, phone] = await Promise.all([open(shop.admin, { path }), open(a, { path })]);
+  await expect(text(desk, 'last seen just now').first()).toBeVisible();
+  await phone.context().setOffline(true);
+  await complete(phone, 'Replaced the hook');
+
+  await button(desk, 'Reassign').click();
+  await expect(sheet(desk)).toContainText(
+    /Technician A is already on site2\.0 km from the customer.*last heard from/,
+  );
+  await expect(button(sheet(desk), 'Call')).toBeVisible();
+  await button(desk, 'Reassign anyway').click();
+  await text(sheet(desk), 'Technician B').click();
+  await expect(timeline(desk).last()).toContainText(
+    'reassigned it from Technician A to Technician B',
+  );
+  await phone.context().setOffline(false);
+
+  await expect(attention(desk)).toHaveText([
+    /“Mark complete” by Technician A was refused: Replaced the hook/,
+  ]);
+  await expect(timeline(desk).last()).toContainText('Replaced the hook');
+  await expect(text(phone, 'This task was changed by the admin')).toBeVisible();
+  await expect(text(phone, /Mark complete.*Replaced the hook/)).toBeVisible();
+});
+
+test('an edit by the admin costs an offline technician no progress', async ({ shop, open }) => {
+  const technician = await shop.addMember();
+  const task = await shop.addTask({ technician, status: 'accepted' });
+  const phone = await open(technician, { path: `/app/tasks/${task.id}` });
+  await expect(button(phone, 'Start travel')).toBeVisible();
+  await phone.context().setOffline(true);
+  await button(phone, 'Start travel').click();
+  await shop.admin.call('editCustomer', {
+    id: task.customerId,
+    body: { addressText: '14 Mill Road' },
+  });
+  await phone.context().setOffline(false);
+
+  await expect(text(phone, 'This task was changed by the admin')).toBeVisible();
+  await expect(text(phone, 'Address: 12 Mill Road → 14 Mill Road').first()).toBeVisible();
+  await expect.poll(async () => (await shop.task(task)).status).toBe('en_route');
+});
+
+test('a task is assigned from its row, cleared, cancelled, reopened and deleted', async ({
+  shop,
+  open,
+}) => {
+  await shop.addMember();
+  const task = await shop.addTask();
+  const desk = await open(shop.admin, { path: `/app/tasks/${task.id}` });
+  await button(row(desk, task), 'Assign').click();
+  await text(sheet(desk), 'Technician A').click();
+  await button(desk, 'Reassign').click();
+  await text(sheet(desk), 'No technician').click();
+  await button(desk, 'Cancel task').click();
+  await button(desk, 'Entered twice').click();
+  await button(desk, 'Confirm cancellation').click();
+  await button(desk, 'Reopen').click();
+  await expect(timeline(desk)).toHaveText([
+    /assigned it to Technician A/,
+    /took it back from Technician A/,
+    /cancelled it.*Entered twice/,
+    /reopened it/,
+  ]);
+
+  await button(desk, 'Edit').click();
+  await button(desk, 'Delete').click();
+  await button(desk, 'Delete task').click();
+  await expect(text(desk, 'No tasks yet, create the first one')).toBeVisible();
+});
+
+test('a pick made on a task that changed behind the sheet is not applied', async ({
+  shop,
+  open,
+}) => {
+  const [a] = [await shop.addMember('Technician A'), await shop.addMember('Technician B')];
+  const task = await shop.addTask({ technician: a, status: 'accepted' });
+  const desk = await open(shop.admin, { path: `/app/tasks/${task.id}` });
+  await button(desk, 'Reassign').click();
+  await shop.move(a, task, 'en_route');
+  await text(sheet(desk), 'Technician B').click();
+
+  await expect(sheet(desk)).toContainText('it is now En route, with Technician A');
+  await expect(button(desk, 'Reassign anyway')).toBeVisible();
+  expect((await shop.task(task)).technicianId).toBe(a.id);
+});
+
+test('the second of two admins keeps their draft and sees what changed', async ({ shop, open }) => {
+  const other = await shop.addMember('Back Office', { role: 'admin' });
+  const task = await shop.addTask();
+  const desk = await open(shop.admin, { path: `/app/tasks/${task.id}/edit` });
+  await field(desk, 'Description').fill('Bring a size 110 needle');
+  await other.call('editTask', {
+    id: task.id,
+    body: { version: task.version, title: 'Breaks needles' },
+  });
+  await button(desk, 'Save').click();
+
+  await expect(text(desk, 'Title: Skips stitches → Breaks needles')).toBeVisible();
+  await expect(field(desk, 'Description')).toHaveValue('Bring a size 110 needle');
+  await button(desk, 'Save').click();
+  await expect
+    .poll(() => shop.task(task))
+    .toMatchObject({ title: 'Breaks needles', description: 'Bring a size 110 needle' });
+});
+
+test('a double tap moves one step', async ({ shop, open }) => {
+  const technician = await shop.addMember();
+  const task = await shop.addTask({ technician, status: 'accepted' });
+  const phone = await open(technician, { path: `/app/tasks/${task.id}`, hasFakeClock: true });
+  const { x, y, width } = await button(phone, 'Start travel').boundingBox();
+  await phone.clock.pauseAt(Date.now() + 2000);
+  const tap = () => phone.mouse.click(x + width - 30, y + 20);
+
+  await tap();
+  await expect(button(phone, 'Arrived')).toBeVisible();
+  await tap();
+  await phone.clock.resume();
+
+  await expect(button(phone, 'Arrived')).toBeEnabled();
+  await expect.poll(async () => (await shop.task(task)).status).toBe('en_route');
+});
+
+test('both roles add notes after completion, and a half-typed note survives a reload', async ({
+  shop,
+  open,
+}) => {
+  const technician = await shop.addMember();
+  const task = await shop.addTask({ technician, status: 'completed' });
+  const path = `/app/tasks/${task.id}`;
+  const [desk, phone] = await Promise.all([open(shop.admin, { path }), open(technician, { path })]);
+  await field(phone, 'Work note').fill('<b>Order</b> a spare bobbin case');
+  await phone.reload();
+  await expect(field(phone, 'Work note')).toHaveValue('<b>Order</b> a spare bobbin case');
+  await button(phone, 'Add note').click();
+  await expect(timeline(desk).last()).toContainText('<b>Order</b> a spare bobbin case');
+  await expect(field(phone, 'Work note')).toHaveValue('');
+
+  await field(desk, 'Work note').fill('Ordered');
+  await button(desk, 'Add note').click();
+  await expect(timeline(phone).last()).toHaveText(/Front Desk added a note.*Ordered/);
+});
+
+test('the timeline shows time spent, the distance at Arrived, and doubt about a clock', async ({
+  shop,
+  open,
+}) => {
+  const technician = await shop.addMember();
+  const { id } = await shop.addTask({ technician, status: 'en_route' });
+  shop.passTime(23 * MINUTE);
+  await technician.call('transition', {
+    id,
+    body: { toStatus: 'on_site', lat: 48.138, lon: 11.575 },
+  });
+  await technician.call('transition', {
+    id,
+    body: { toStatus: 'completed', note: 'Set the timing', at: '1970-01-01T00:00:00Z' },
+  });
+  const desk = await open(shop.admin, { path: `/app/tasks/${id}` });
+
+  await expect(text(desk, '23 min travelling')).toBeVisible();
+  await expect(timeline(desk).nth(3)).toContainText('Tapped 111 m from the pin');
+  await expect(timeline(desk).nth(4)).toContainText('time uncertain');
+});
+
+test('a hidden app stops polling, and catches up when it is shown', async ({ shop, open }) => {
+  const desk = await open(shop.admin, { hasFakeClock: true });
+  const show = (state) =>
+    desk.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await expect(text(desk, 'No tasks yet')).toBeVisible();
+  await show('hidden');
+  await desk.clock.runFor(MINUTE);
+  const asked = [];
+  desk.on('request', (request) => asked.push(request.url()));
+  const task = await shop.addTask();
+  await desk.clock.runFor(MINUTE);
+  expect(asked).toEqual([]);
+
+  await show('visible');
+  await expect(row(desk, task)).toBeVisible();
+});
+
+test('with the long poll blocked, the 5 s poll still brings changes', async ({ shop, open }) => {
+  const desk = await open(shop.admin, { hasFakeClock: true });
+  await desk.route('**/changes*', () => {});
+  await desk.reload();
+  await expect(text(desk, 'No tasks yet')).toBeVisible();
+  const task = await shop.addTask();
+  await desk.clock.runFor(5000);
+  await expect(row(desk, task)).toBeVisible();
+});

@@ -1,0 +1,249 @@
+import AxeBuilder from '@axe-core/playwright';
+import { HOUR, MINUTE } from '@dispatch/domain';
+import {
+  button,
+  DESK,
+  expect,
+  field,
+  PHONE,
+  pin,
+  row,
+  sheet,
+  signIn,
+  tab,
+  test,
+  text,
+} from './support/fixtures';
+import { PIN } from './support/shop';
+
+const LONG_WORD = 'Industrienähmaschinenreparaturwerkstatt';
+const longText = (length) => `${LONG_WORD}${LONG_WORD} und Söhne `.repeat(10).slice(0, length);
+
+function smallTargets() {
+  const scope = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+  return [
+    ...scope.querySelectorAll('button, input, textarea, [role=button], [role=tab], [role=switch]'),
+  ]
+    .filter((control) => {
+      const { width, height } = control.getBoundingClientRect();
+      return width > 0 && Math.min(width, height) < 43.5;
+    })
+    .map((control) => control.outerHTML.slice(0, 160));
+}
+
+/** Checks what is on the screen, and leaves its picture in test-results/screens. */
+function inspector(page, prefix) {
+  return async (name, landmark) => {
+    await expect(landmark.first()).toBeVisible();
+    await page.screenshot({
+      path: `test-results/screens/${prefix}-${name}.png`,
+      animations: 'disabled',
+    });
+    const { violations } = await new AxeBuilder({ page })
+      .options({ resultTypes: ['violations'] })
+      .setLegacyMode()
+      .analyze();
+    const serious = violations.filter(
+      ({ impact }) => impact === 'serious' || impact === 'critical',
+    );
+    expect
+      .soft(
+        serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
+        name,
+      )
+      .toEqual([]);
+    expect.soft(await page.evaluate(smallTargets), `${name}: targets below 44`).toEqual([]);
+    expect
+      .soft(
+        await page.evaluate(() => document.documentElement.scrollWidth - innerWidth),
+        `${name}: overflow`,
+      )
+      .toBe(0);
+  };
+}
+
+async function arrangeBusyDay(shop) {
+  shop.passTime(-HOUR);
+  const [first, second] = [
+    await shop.addMember('Technician A'),
+    await shop.addMember(`Technician B ${longText(60)}`),
+  ];
+  const customer = await shop.addCustomer({
+    phone: '+49 89 5550123',
+    notes: 'Basement, ring twice',
+  });
+  const machine = await shop.admin.call('addMachine', {
+    id: customer.id,
+    body: { brand: 'Juki', model: 'DDL-8700', serial: '4D0A17' },
+  });
+  const wordy = await shop.addCustomer({
+    name: longText(80),
+    addressText: longText(300),
+    lat: 48.15,
+    lon: 11.54,
+  });
+  const usual = {
+    customerId: customer.id,
+    machineId: machine.id,
+    scheduledFor: new Date().toISOString().slice(0, 10),
+  };
+
+  await shop.addTask({
+    ...usual,
+    technician: first,
+    status: 'completed',
+    title: 'Yearly service',
+    type: 'maintenance',
+  });
+  await shop.move(
+    first,
+    await shop.addTask({ ...usual, technician: first, title: 'Motor hums, needle still' }),
+    'unassigned',
+    'Out of area',
+  );
+  const long = await shop.addTask({
+    customerId: wordy.id,
+    technician: second,
+    status: 'on_site',
+    title: longText(100),
+    description: longText(600),
+    priority: 'urgent',
+  });
+  await shop.ping(second, long, { lat: 48.149, lon: 11.543 });
+  const visit = await shop.addTask({
+    ...usual,
+    technician: first,
+    status: 'en_route',
+    description: 'On heavy denim only. Needle already changed.',
+  });
+  for (let step = 0; step < 12; step += 1) {
+    shop.passTime(step === 6 ? 54.5 * MINUTE : MINUTE / 2);
+    await shop.ping(first, visit, {
+      lat: 48.105 + step * 0.0013,
+      lon: PIN.lon - 0.012 + Math.sin(step / 2) * 0.002 + step * 0.001,
+    });
+  }
+  await shop.admin.call('addNote', { id: visit.id, body: { note: 'They close at five today.' } });
+  const offer = await shop.addTask({
+    ...usual,
+    technician: first,
+    title: 'Overlocker jams',
+    priority: 'urgent',
+  });
+  return { first, second, customer, long, visit, offer };
+}
+
+for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
+  test.describe(`at ${width} width, these are accessible and fit`, () => {
+    test.slow();
+
+    test('the ways to sign in, and an empty shop', async ({ newShop, device }) => {
+      const page = await device({ viewport });
+      const check = inspector(page, `${width}-start`);
+      await page.goto(newShop.setupLink);
+      await button(page, 'Create account').click();
+      await check('set-up', text(page, 'Enter a name'));
+      await newShop.setUp();
+      await button(page, 'I already have a password').click();
+      await button(page, 'I have an invite link').click();
+      await check('paste-link', field(page, 'Invite link'));
+      await field(page, 'Invite link').fill(`${newShop.url}/app/invite?token=unknown`);
+      await button(page, 'Continue').click();
+      await check('invite', text(page, 'Choose a password'));
+      await button(page, 'I already have a password').click();
+      await signIn(page, newShop.admin.email, 'not the password');
+      await check('sign-in', text(page, 'Wrong e-mail or password'));
+      await signIn(page, newShop.admin.email);
+      await check('board', text(page, 'No tasks yet, create the first one'));
+      await tab(page, 'Map').click();
+      await check('map', text(page, 'No technicians on a visit'));
+      await page.route('**/customers*', (route) => route.abort());
+      await tab(page, 'Customers').click();
+      await check('failing', text(page, 'Could not load this'));
+      await button(page, 'New customer').click();
+      await button(page, 'Save').click();
+      await check('new-customer', text(page, 'Enter an address'));
+    });
+
+    test('the admin’s tasks and map', async ({ shop, open }) => {
+      const { first, long, visit } = await arrangeBusyDay(shop);
+      const page = await open(shop.admin, { viewport });
+      const check = inspector(page, `${width}-admin`);
+      await check('board', text(page, 'Declined by'));
+      await button(page, 'Assign').first().click();
+      await check('picker', text(page, 'last contact'));
+      await button(page, 'Close').click();
+      await row(page, visit).click();
+      await check('task', text(page, 'They close at five'));
+      await button(page, 'Cancel task').click();
+      await check('cancel', text(page, 'from the customer'));
+      await button(page, 'Close').click();
+      await button(page, 'Edit').click();
+      await check('editor', field(page, 'Title'));
+      await page.goto(`/app/tasks/${long.id}`);
+      await check('task-long', button(page, 'Cancel task'));
+      await page.goto('/app/tasks/new');
+      await field(page, 'Title').fill('Oil');
+      await check('new-task', text(page, '12 Mill Road'));
+      await button(page, 'Back').click();
+      await check('leave', button(page, 'Keep editing'));
+      await button(page, 'Discard').click();
+      await tab(page, 'Map').click();
+      await check('map', pin(page, first));
+    });
+
+    test('the admin’s customers, team and profile', async ({ shop, open }) => {
+      const { second } = await arrangeBusyDay(shop);
+      const page = await open(shop.admin, { viewport, path: '/app/customers' });
+      const check = inspector(page, `${width}-admin`);
+      await check('customers', text(page, '12 Mill Road'));
+      await text(page, '12 Mill Road').click();
+      await check('customer', button(page, 'Add machine'));
+      await page.getByRole('button', { name: /^Juki/ }).click();
+      await check('machine', field(sheet(page), 'Brand'));
+      await button(page, 'Close').click();
+      await tab(page, 'Team').click();
+      await check('team', text(page, 'open task'));
+      await page.getByTestId(`member-${second.id}`).click();
+      await button(page, 'Reset password').click();
+      await check('member', button(page, 'Copy link'));
+      await page.goto('/app/team/invite');
+      await check('invite', button(page, 'Send invite'));
+      await page.goto('/app/team/profile');
+      await check('profile', button(page, 'Sign out'));
+      await button(page, 'Change password').click();
+      await check('password', field(page, 'New password'));
+    });
+
+    test('the technician’s screens', async ({ shop, open }) => {
+      const { first, visit, offer } = await arrangeBusyDay(shop);
+      const page = await open(first, { viewport });
+      const check = inspector(page, `${width}-technician`);
+      await check('tasks', row(page, offer));
+      await row(page, offer).click();
+      await check('offer', button(page, 'Accept'));
+      await button(page, 'Decline').click();
+      await check('decline', button(page, 'Out of area'));
+      await button(page, 'Close').click();
+      await tab(page, 'Map').click();
+      await check('map', page.getByTestId('own-position'));
+      await tab(page, 'Profile').click();
+      await check('profile', button(page, 'Sign out'));
+      await page.getByTestId('visit-bar').filter({ visible: true }).last().click();
+      await page.context().setOffline(true);
+      await button(page, 'Arrived').click();
+      await check('offline', text(page, 'You are offline'));
+      await button(page, 'Mark complete').click();
+      await button(page, 'Save').click();
+      await check('complete', text(page, 'at least 5 characters'));
+      await button(page, 'Close').click();
+      await tab(page, 'My tasks').click();
+      await button(page, 'Sync status').click();
+      await check('sync', text(page, 'Waiting, oldest first'));
+      await shop.move(shop.admin, visit, 'cancelled', 'Customer cancelled');
+      await page.context().setOffline(false);
+      await tab(page, 'My tasks').click();
+      await check('conflict', text(page, 'This task was changed by the admin'));
+    });
+  });
+}
