@@ -140,6 +140,33 @@ test('queued work survives a restart, shows "Not synced", and then syncs with no
   await afterWaiting(async () => expect((await shop.task(task)).status).toBe('completed'));
 });
 
+test('a technician’s browser opens with no signal at all, and a whole visit is sent later', async ({
+  shop,
+  open,
+}) => {
+  const technician = await shop.addMember();
+  const task = await shop.addTask({ technician });
+  const first = await open(technician);
+  await expect(row(first, task)).toBeVisible();
+  await first.evaluate(() => navigator.serviceWorker.ready);
+  await first.context().setOffline(true);
+  await first.context().route('**', (route) => route.abort());
+  await first.close();
+
+  const phone = await first.context().newPage();
+  await phone.goto('/app/');
+  await row(phone, task).click();
+  for (const step of ['Accept', 'Start travel', 'Arrived']) await button(phone, step).click();
+  await complete(phone, 'Set the timing');
+  await expect(text(phone, 'You are offline')).toBeVisible();
+  expect(await shop.events(task)).toHaveLength(1);
+
+  await phone.context().unroute('**');
+  await phone.context().setOffline(false);
+  await expect.poll(async () => (await shop.task(task)).status).toBe('completed');
+  expect(await shop.events(task)).toHaveLength(5);
+});
+
 test('signing out with unsent work warns, and keeps it for that technician alone', async ({
   shop,
   open,

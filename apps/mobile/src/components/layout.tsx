@@ -47,7 +47,7 @@ export function Section({ title, children }: BoxProps & { title: string }): Reac
 export const surfaces = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   card: { backgroundColor: colors.card, borderRadius: radii.card, boxShadow: shadows.card },
-  insetMap: { height: 260, borderRadius: radii.card, overflow: 'hidden' },
+  insetMap: { height: 340, borderRadius: radii.card, overflow: 'hidden' },
   grow: { flex: 1, minWidth: 0 },
 });
 

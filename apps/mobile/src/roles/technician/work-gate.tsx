@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { surfaces } from '@/components/layout';
+import { enableOfflineStart } from '@/platform/offline-start';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 import { signOut } from '@/runtime/session';
@@ -23,7 +24,8 @@ const PROBLEMS = {
   },
 };
 
-function Polling(): null {
+function KeepCurrent(): null {
+  useEffect(enableOfflineStart, []);
   const { work } = useTechnician();
   // The screens read the store; this query only times its refresh.
   useQuery({ queryKey: keys.work, queryFn: () => work.refresh().then(() => null) });
@@ -46,7 +48,7 @@ export function WorkGate({ children }: { children: ReactNode }): ReactElement {
   }
   return (
     <>
-      <Polling />
+      <KeepCurrent />
       {children}
     </>
   );
