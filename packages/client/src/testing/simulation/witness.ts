@@ -29,6 +29,8 @@ export class Witness {
   readonly problems: string[] = [];
   /** The clock may be wrong, but it has not jumped. */
   hasSteadyClock = true;
+  /** A step is on the disk a moment before it is on the screen. */
+  private readonly shown = new Set<string>();
   private atCommit: (() => void)[] = [];
 
   constructor(private readonly phone: Phone) {}
@@ -72,12 +74,14 @@ export class Witness {
   }
 
   /** Until the admin steps in, a task shows the status that its technician last tapped. */
-  private checkProgress({ tasks }: WorkState) {
+  private checkProgress({ tasks, steps }: WorkState) {
+    for (const { id } of steps) this.shown.add(id);
+    const tapped = this.steps.filter(({ id }) => this.shown.has(id));
     for (const { id, status, assignedVersion, events } of tasks) {
       if (new Set(events.map((event) => event.id)).size < events.length) {
         this.problems.push(`screen: task ${id} showed an entry twice`);
       }
-      const last = this.steps.findLast((step) => step.taskId === id && step.toStatus);
+      const last = tapped.findLast((step) => step.taskId === id && step.toStatus);
       const shouldShow = last?.assignedVersion === assignedVersion ? last.toStatus : null;
       const isUntouched = status === 'assigned' || status === 'cancelled';
       if (shouldShow ? status === shouldShow : isUntouched) continue;
