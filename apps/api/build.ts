@@ -16,6 +16,9 @@ export async function buildServer(outDir: string): Promise<string> {
     external: ['better-sqlite3', 'pg-native'],
     define: { 'import.meta.dirname': '__dirname' },
     banner: { js: '#!/usr/bin/env node' },
+    // Names and lines stay, so that a stack trace can be read.
+    minifyWhitespace: true,
+    lineLimit: 200,
     logLevel: 'warning',
   });
   await chmod(outfile, 0o755);

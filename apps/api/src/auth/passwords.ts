@@ -9,8 +9,9 @@ export interface HashCost {
   p: number;
 }
 
-/** 16 MB a hash, repeated five times: strong without straining a small server's memory. */
-const COST: HashCost = { N: 2 ** 14, r: 8, p: 5 };
+/** 32 MB a hash. Less would cost more: the allocator keeps smaller blocks, one for each thread. */
+const COST: HashCost = { N: 2 ** 15, r: 8, p: 3 };
+const MAX_MEMORY = 64 * 2 ** 20;
 /** Node has four worker threads, and serving files needs one. */
 const AT_ONCE = 3;
 const MAX_WAITING = 250;
@@ -29,7 +30,7 @@ export interface Passwords {
 function derive(password: string, salt: string, cost: HashCost): Promise<Buffer> {
   return new Promise((resolve, reject) => {
     // Keyboards differ in how they compose an accented letter.
-    scrypt(password.normalize('NFKC'), salt, 32, cost, (error, key) =>
+    scrypt(password.normalize('NFKC'), salt, 32, { ...cost, maxmem: MAX_MEMORY }, (error, key) =>
       error ? reject(error) : resolve(key),
     );
   });

@@ -1,8 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import type BetterSqlite from 'better-sqlite3';
 import type { Sql, Work } from './database';
 
 /** Bounds how long one group keeps readers waiting. */
 const MAX_GROUP = 128;
+const QUIET_TURNS = 8;
+const MAX_GATHER_MS = 10;
 
 interface Job {
   work: Work<unknown>;
@@ -54,9 +57,28 @@ export function groupCommit(
     }
   }
 
+  /**
+   * Node accepts one connection in each turn of its event loop, so a sync in every turn would keep
+   * a reconnecting fleet outside for seconds. On a quiet server these turns take microseconds.
+   */
+  async function gather(): Promise<void> {
+    const deadline = performance.now() + MAX_GATHER_MS;
+    let quietTurns = 0;
+    do {
+      const before = waiting.length;
+      await nextTurn();
+      quietTurns = waiting.length === before ? quietTurns + 1 : 0;
+    } while (
+      quietTurns < QUIET_TURNS &&
+      waiting.length < MAX_GROUP &&
+      performance.now() < deadline
+    );
+  }
+
   async function flush(): Promise<void> {
+    await gather();
     const jobs = waiting.splice(0, MAX_GROUP);
-    if (waiting.length > 0) setImmediate(flush);
+    if (waiting.length > 0) void flush();
     try {
       const answers = await sql.connection().execute((connection) => runGroup(connection, jobs));
       for (const answer of answers) answer();
@@ -67,6 +89,6 @@ export function groupCommit(
 
   return <T>(work: Work<T>) =>
     new Promise<T>((resolve, reject) => {
-      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(flush);
+      if (waiting.push({ work, resolve, reject }) === 1) void flush();
     });
 }

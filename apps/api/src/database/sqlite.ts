@@ -1,5 +1,11 @@
 import BetterSqlite from 'better-sqlite3';
-import { type DialectAdapter, Kysely, SqliteAdapter, SqliteDialect } from 'kysely';
+import {
+  type DialectAdapter,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  type SqliteStatement,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Database } from './database';
 import { groupCommit } from './group-commit';
@@ -20,18 +26,40 @@ class Dialect extends SqliteDialect {
   }
 }
 
+/** Rows built here from arrays take half the time of those that the driver builds. */
+function withFastRows(statement: BetterSqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  const toRow = (values: unknown): object => {
+    const row: Record<string, unknown> = { ...blank };
+    for (let i = 0; i < names.length; i++) row[names[i] as string] = (values as unknown[])[i];
+    return row;
+  };
+  const all = (parameters: readonly unknown[]): object[] => statement.all(parameters).map(toRow);
+  return {
+    reader: true,
+    all,
+    iterate: (parameters) => all(parameters).values(),
+    run: (parameters) => statement.run(parameters),
+  };
+}
+
 export function openSqlite(filename: string): Database {
   const file = new BetterSqlite(filename);
   file.pragma('journal_mode = WAL');
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
 
-  const statements = new LRUCache<string, BetterSqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
     maxSize: 500_000,
     sizeCalculation: (_, text) => text.length,
     // Queries from `prepared` number their parameters, in order, as PostgreSQL does.
-    memoMethod: (text) => file.prepare(text.replace(/\$\d+/g, '?')),
+    memoMethod: (text) => withFastRows(file.prepare(text.replace(/\$\d+/g, '?'))),
   });
   const sql = new Kysely<Tables>({
     dialect: new Dialect({

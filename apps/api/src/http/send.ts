@@ -11,23 +11,37 @@ const HEADERS = {
   'x-frame-options': 'DENY',
 };
 
+interface Encoded {
+  body: Buffer;
+  etag?: string;
+}
+
+/** One value may answer several requests, as the live map's does. */
+const encodings = new WeakMap<object, Encoded>();
+
+function encode(value: object): Encoded {
+  const encoded = encodings.get(value) ?? { body: Buffer.from(JSON.stringify(value)) };
+  encodings.set(value, encoded);
+  return encoded;
+}
+
 /** Sends any API reply. A GET that the caller already has is answered 304. */
 export function sendJson(
   { now }: Context,
   reply: FastifyReply,
   status: number,
-  value: unknown,
+  value: object | undefined,
 ): FastifyReply {
   // Phones set their clocks by `Date`, so it comes from the clock that judges their steps.
   reply.code(status).headers(HEADERS).header('date', new Date(now()).toUTCString());
   if (value === undefined) return reply.send();
 
-  const body = Buffer.from(JSON.stringify(value));
+  const encoded = encode(value);
   if (status === 200 && reply.request.method === 'GET') {
-    const etag = `"${hash('sha1', body, 'base64url')}"`;
+    const etag = (encoded.etag ??= `"${hash('sha1', encoded.body, 'base64url')}"`);
     reply.header('etag', etag);
     // Not equality: a proxy that compresses marks the tag as weak.
     if (reply.request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
   }
-  return reply.header('content-type', 'application/json; charset=utf-8').send(body);
+  return reply.header('content-type', 'application/json; charset=utf-8').send(encoded.body);
 }

@@ -1,4 +1,6 @@
-import { isStale, toInstant } from '@dispatch/domain';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { isStale, type Reply, toInstant } from '@dispatch/domain';
+import type { Context } from '../context';
 import { prepared } from '../database/prepared';
 import type { Handler } from '../http/handler';
 import { instantOrNull } from '../instants';
@@ -29,7 +31,7 @@ const selectOpenVisits = prepared((sql) =>
     .orderBy('visits.technicianId'),
 );
 
-export const listLive: Handler<'listLive'> = async (context) => {
+async function readLive(context: Context): Promise<Reply<'listLive'>> {
   const rows = await selectOpenVisits(context.db.sql, {});
   const now = context.now();
   return {
@@ -48,6 +50,23 @@ export const listLive: Handler<'listLive'> = async (context) => {
       stale: isStale(row.lastSeenAt ?? row.startedAt, now),
     })),
   };
+}
+
+const nextRead = new WeakMap<Context, Promise<Reply<'listLive'>>>();
+
+/**
+ * New positions wake every admin at the same moment, so requests that arrive together share one
+ * read. It starts after the last of them came, and is therefore never older than a request.
+ */
+export const listLive: Handler<'listLive'> = (context) => {
+  const read =
+    nextRead.get(context) ??
+    nextTurn().then(() => {
+      nextRead.delete(context);
+      return readLive(context);
+    });
+  nextRead.set(context, read);
+  return read;
 };
 
 export const getTrail: Handler<'getTrail'> = async ({ db, now }, { caller, id }) => {

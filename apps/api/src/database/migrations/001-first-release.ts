@@ -5,6 +5,8 @@ function schema(engine: Engine): string {
   // Keys compare byte by byte on both engines, whatever the locale of the PostgreSQL database.
   const key = engine === 'postgres' ? 'text collate "C"' : 'text';
   const storedInKeyOrder = engine === 'sqlite' ? 'without rowid' : '';
+  // SQLite scans this index twice as fast as the table. PostgreSQL's index rows cannot be so long.
+  const forSearch = engine === 'sqlite' ? ', "deletedAt", search' : '';
   return `
     create table users (
       id ${key} primary key,
@@ -97,7 +99,7 @@ function schema(engine: Engine): string {
       "cancelReason" text,
       "declineReason" text
     );
-    create index tasks_by_status on tasks (status, seq);
+    create index tasks_by_status on tasks (status, seq${forSearch});
     create index tasks_by_technician on tasks ("technicianId", seq);
     create index tasks_by_technician_status on tasks ("technicianId", status, seq);
     create index tasks_by_technician_closing on tasks ("technicianId", "closedAt", seq);
