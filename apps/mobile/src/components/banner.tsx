@@ -5,7 +5,7 @@ import { Icon, type IconName } from './icon';
 import { Row, surfaces } from './layout';
 import { fonts, radii, space, tones } from './theme';
 
-export type BannerAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isBusy'>;
+type BannerAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isBusy'>;
 
 interface Props {
   tone?: keyof typeof tones;

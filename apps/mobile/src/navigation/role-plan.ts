@@ -13,7 +13,7 @@ export interface TabPlan {
   beside?: EmptyStateProps;
 }
 
-export type ScreenPlans = {
+type ScreenPlans = {
   [Name in ScreenName]?: { title: string; path: string; Screen: ComponentType<ScreenProps<Name>> };
 };
 

@@ -18,7 +18,7 @@ export type StackParams = {
 export type ScreenName = keyof StackParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<StackParams, Name>;
 
-export type Destination = {
+type Destination = {
   [Name in ScreenName]: undefined extends StackParams[Name]
     ? [Name, StackParams[Name]?]
     : [Name, StackParams[Name]];

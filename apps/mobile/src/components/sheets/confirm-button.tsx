@@ -13,16 +13,18 @@ interface Question {
   onConfirm: () => Promise<unknown>;
 }
 
-export function ConfirmSheet({
-  title,
+type AskingProps = Question & { onClose: () => void };
+
+/** For a sheet that is already open: iOS can leave a dead layer behind when two close at once. */
+export function Confirmation({
   consequence,
   confirmLabel,
   onConfirm,
   onClose,
-}: Question & { onClose: () => void }): ReactElement {
+}: Omit<AskingProps, 'title'>): ReactElement {
   const action = useAction();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       <Text style={fonts.body}>{consequence}</Text>
       <ErrorBanner message={action.error} />
       <Button
@@ -32,6 +34,14 @@ export function ConfirmSheet({
         onPress={() => action.run(() => onConfirm().then(onClose))}
       />
       <Button label="Go back" look="quiet" onPress={onClose} />
+    </>
+  );
+}
+
+export function ConfirmSheet({ title, ...question }: AskingProps): ReactElement {
+  return (
+    <Sheet title={title} onClose={question.onClose}>
+      <Confirmation {...question} />
     </Sheet>
   );
 }

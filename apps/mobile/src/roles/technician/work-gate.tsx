@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/empty-state';
 import { surfaces } from '@/components/layout';
+import { Header } from '@/navigation/header';
 import { enableOfflineStart } from '@/platform/offline-start';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
@@ -38,6 +39,7 @@ export function WorkGate({ children }: { children: ReactNode }): ReactElement {
   if (!technician) {
     return (
       <View style={surfaces.page}>
+        <Header title="Service Dispatch" />
         <EmptyState
           icon="sd-storage"
           {...PROBLEMS[storageProblem ?? 'failed']}

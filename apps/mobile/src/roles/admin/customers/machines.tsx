@@ -11,7 +11,7 @@ import { SaveButton } from '@/components/forms/save-button';
 import { changedFrom, useSavingForm } from '@/components/forms/use-saving-form';
 import { Row, Section } from '@/components/layout';
 import { Option } from '@/components/lists/option';
-import { ConfirmButton } from '@/components/sheets/confirm-button';
+import { Confirmation } from '@/components/sheets/confirm-button';
 import { Sheet } from '@/components/sheets/sheet';
 import { newId } from '@/platform/ids';
 import { useWrite } from '../use-write';
@@ -24,6 +24,7 @@ interface SheetProps {
 
 function MachineSheet({ customerId, machine, onClose }: SheetProps): ReactElement {
   const [id] = useState(() => machine?.id ?? newId());
+  const [isRemoving, setIsRemoving] = useState(false);
   const write = useWrite();
   const form = useSavingForm({
     schema: newMachineInput,
@@ -40,6 +41,19 @@ function MachineSheet({ customerId, machine, onClose }: SheetProps): ReactElemen
     if (body) await write('editMachine', { id, body });
     onClose();
   });
+
+  if (isRemoving) {
+    return (
+      <Sheet title="Remove this machine?" onClose={onClose}>
+        <Confirmation
+          consequence="Its tasks keep showing it."
+          confirmLabel="Remove machine"
+          onConfirm={() => write('removeMachine', { id }).then(onClose)}
+          onClose={() => setIsRemoving(false)}
+        />
+      </Sheet>
+    );
+  }
   const field = { control: form.control, onSubmitEditing: save };
   return (
     <Sheet
@@ -52,15 +66,7 @@ function MachineSheet({ customerId, machine, onClose }: SheetProps): ReactElemen
       <FormText {...field} name="serial" kind="code" label="Serial number" />
       <SaveButton form={form} label="Save machine" onPress={save} />
       {machine && (
-        <ConfirmButton
-          label="Remove"
-          question={{
-            title: 'Remove this machine?',
-            consequence: 'Its tasks keep showing it.',
-            confirmLabel: 'Remove machine',
-            onConfirm: () => write('removeMachine', { id }).then(onClose),
-          }}
-        />
+        <Button isSmall look="danger" label="Remove" onPress={() => setIsRemoving(true)} />
       )}
     </Sheet>
   );

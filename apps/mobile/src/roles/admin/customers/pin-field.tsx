@@ -67,7 +67,7 @@ export function PinField({ form }: { form: CustomerForm }): ReactElement {
         kind="code"
         label="Coordinates or maps link"
         placeholder="48.137, 11.575"
-        hint="Paste the place from any maps app. Tap the map or drag the pin to adjust it."
+        hint="Paste the place from any maps app. On a map, tap or drag to adjust it."
       />
       <Row>
         <Button

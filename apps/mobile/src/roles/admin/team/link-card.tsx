@@ -1,6 +1,6 @@
 import type { Reply } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
 import { TextField } from '@/components/forms/text-field';
@@ -41,7 +41,11 @@ export function LinkCard({
         value={link}
         hint="It works once, within 7 days."
       />
-      <Button icon="link" label="Copy link" onPress={() => shareLink(link).then(setOutcome)} />
+      <Button
+        icon="link"
+        label={Platform.OS === 'web' ? 'Copy link' : 'Share link'}
+        onPress={() => shareLink(link).then(setOutcome)}
+      />
       {outcome && (
         <Text role="status" style={fonts.strong}>
           {OUTCOMES[outcome]}

@@ -1,11 +1,10 @@
 import { isHeld } from '@dispatch/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { surfaces } from '@/components/layout';
 import { customerPin } from '@/components/tasks/task-place';
-import { space } from '@/components/theme';
 import type { HomeProps } from '@/navigation/routes';
 import { MapView } from '@/platform/map';
 import { LocationBanner } from '../location/location-banner';
@@ -30,14 +29,7 @@ export function MyMap({ open }: HomeProps): ReactElement {
 
   return (
     <View style={surfaces.page}>
-      <MapView
-        label="Your position and your tasks"
-        pins={ownPin ? [...taskPins, ownPin] : taskPins}
-        fitKey={`${taskPins.length} ${!!ownPin}`}
-        onPinPress={(id) => id !== ownPin?.id && open('Task', { id })}
-        style={surfaces.grow}
-      />
-      <View style={styles.messages}>
+      <View>
         {taskPins.length === 0 && (
           <Banner
             tone="neutral"
@@ -57,19 +49,14 @@ export function MyMap({ open }: HomeProps): ReactElement {
         )}
         <LocationBanner />
       </View>
+      <MapView
+        label="Your position and your tasks"
+        pins={ownPin ? [...taskPins, ownPin] : taskPins}
+        fitKey={`${taskPins.length} ${!!ownPin}`}
+        onPinPress={(id) => id !== ownPin?.id && open('Task', { id })}
+        style={surfaces.grow}
+      />
       <VisitBar />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  messages: {
-    position: 'absolute',
-    top: space.md,
-    left: space.md,
-    right: 68,
-    maxWidth: 420,
-    gap: space.sm,
-    pointerEvents: 'box-none',
-  },
-});
