@@ -42,9 +42,17 @@ export async function migrate(db: Database): Promise<Database> {
   }
 }
 
+/** Node's own recursive mkdir never returns on a file system that takes no folders, such as /proc. */
+function makeFolder(folder: string): void {
+  if (existsSync(folder)) return;
+  const parent = path.dirname(folder);
+  if (parent !== folder) makeFolder(parent);
+  mkdirSync(folder, { mode: 0o700 });
+}
+
 function openDataDir(dataDir: string): Database {
   const file = sqliteFile(dataDir);
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  makeFolder(dataDir);
   accessSync(dataDir, constants.W_OK);
   // SQLite would make the file readable by everyone, and it holds addresses and positions.
   if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });

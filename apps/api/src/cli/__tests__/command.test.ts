@@ -51,6 +51,8 @@ test('a start that cannot work says why in one line', async () => {
   expectOneLine(await run([], { DATA_DIR, PORT: 'http' }), /^PORT must be/);
   expectOneLine(await run([], { DATA_DIR, PORT: new URL(url).port }), /already in use/);
   expectOneLine(await run([], { DATA_DIR: path.join(sqliteFile(damaged), 'data') }), /DATA_DIR/);
+  if (process.platform === 'linux')
+    expectOneLine(await run([], { DATA_DIR: '/proc/no/data' }), /DATA_DIR/);
   expectOneLine(await run([], { DATA_DIR: damaged }), /DATA_DIR.*not a database/);
   const unreachable = await run([], {
     DATABASE_URL: `postgres://shop:secret@127.0.0.1:${await freePort()}/shop`,
