@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APP_ID = 'com.example.servicedispatch';
 const DARK = '#111827';
@@ -6,6 +7,14 @@ const LOCATION_REASON =
   'While you are on a visit, your position is shared with your dispatcher. It is never recorded between visits.';
 
 const setting = (name: string): string | undefined => process.env[name]?.trim() || undefined;
+
+/** Notifications are local. With the push entitlement, a free Apple account could not sign. */
+function withoutRemotePush(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (withPlist) => {
+    delete withPlist.modResults['aps-environment'];
+    return withPlist;
+  });
+}
 
 export default function appConfig(): ExpoConfig {
   const appId = setting('APP_ID') ?? APP_ID;
@@ -22,7 +31,7 @@ export default function appConfig(): ExpoConfig {
     throw new Error('Phones refuse a plain http:// SERVER_URL unless ALLOW_PLAIN_HTTP=1 is set');
   }
 
-  return {
+  return withoutRemotePush({
     name: 'Service Dispatch',
     slug: 'service-dispatch',
     scheme: 'servicedispatch',
@@ -35,12 +44,10 @@ export default function appConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: appId,
       config: { usesNonExemptEncryption: false },
-      infoPlist: allowsPlainHttp
-        ? {
-            NSAppTransportSecurity: { NSAllowsArbitraryLoads: true },
-            NSLocalNetworkUsageDescription: 'To reach your dispatch server on this network.',
-          }
-        : {},
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsPlainHttp },
+        NSLocalNetworkUsageDescription: 'To reach your dispatch server on this network.',
+      },
     },
     android: {
       package: appId,
@@ -57,6 +64,8 @@ export default function appConfig(): ExpoConfig {
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.USE_BIOMETRIC',
+        'android.permission.USE_FINGERPRINT',
       ],
     },
     plugins: [
@@ -92,5 +101,5 @@ export default function appConfig(): ExpoConfig {
       hasMapKey: { android: Boolean(androidMapKey), ios: Boolean(iosMapKey) },
       ...(easProjectId && { eas: { projectId: easProjectId } }),
     },
-  };
+  });
 }

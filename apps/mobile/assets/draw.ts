@@ -1,4 +1,4 @@
-// Draws every image in this folder: npx tsx apps/mobile/assets/draw.ts
+// Draws every image in this folder: npm run draw -w apps/mobile
 /// <reference types="node" />
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';

@@ -17,6 +17,8 @@
       }
       body {
         margin: 0;
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
         overflow: hidden;
         background: #f9fafb;
       }

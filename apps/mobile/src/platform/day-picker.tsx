@@ -1,8 +1,10 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { colors, fonts, radii, sizes, space } from '@/components/theme';
+
+const DAY_FORMAT = 'YYYY-MM-DD';
 
 export interface DayPickerProps {
   label: string;
@@ -18,6 +20,18 @@ export function DayPicker({ label, value, onChange }: DayPickerProps): ReactNode
     .startOf('day')
     .hour(12);
   const text = value ? day.format('ddd D MMM YYYY') : 'Choose a date';
+  const pick = (_event: unknown, picked: Date): void => onChange(dayjs(picked).format(DAY_FORMAT));
+
+  function open(): void {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') {
+      // As a component, the dialog would jump back to `value` whenever the form redraws.
+      return DateTimePickerAndroid.open({ mode: 'date', value: day.toDate(), onValueChange: pick });
+    }
+    // The iOS calendar reports no tap on the day that it opens on.
+    if (!value) onChange(day.format(DAY_FORMAT));
+    setOpen(!isOpen);
+  }
 
   return (
     <View>
@@ -27,27 +41,17 @@ export function DayPicker({ label, value, onChange }: DayPickerProps): ReactNode
         aria-valuetext={text}
         aria-expanded={isOpen}
         style={({ pressed }) => [styles.input, pressed && styles.pressed]}
-        onPress={() => {
-          Keyboard.dismiss();
-          // The iOS calendar reports no tap on the day that it opens on.
-          if (!value && Platform.OS === 'ios') onChange(day.format('YYYY-MM-DD'));
-          setOpen(!isOpen);
-        }}
+        onPress={open}
       >
         <Text style={[fonts.input, !value && styles.placeholder]}>{text}</Text>
       </Pressable>
       {isOpen && (
         <DateTimePicker
           mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          display="inline"
           themeVariant="light"
           value={day.toDate()}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, picked) => {
-            // On iOS, turning the month wheel is a change too, so the calendar stays open.
-            if (Platform.OS === 'android') setOpen(false);
-            onChange(dayjs(picked).format('YYYY-MM-DD'));
-          }}
+          onValueChange={pick}
         />
       )}
     </View>

@@ -18,7 +18,7 @@ export function DayPicker({ label, value, onChange }: DayPickerProps): ReactNode
 
 const INPUT: CSSProperties = {
   ...fonts.input,
-  fontFamily: 'system-ui, sans-serif',
+  fontFamily: 'inherit',
   boxSizing: 'border-box',
   width: '100%',
   minHeight: sizes.touch + space.xs,

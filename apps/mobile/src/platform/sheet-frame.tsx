@@ -6,8 +6,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '@/components/theme';
 
-export { TextInput as SheetTextInput } from 'react-native';
-
 export interface SheetFrameProps {
   label: string;
   /** A request: the sheet stays until its parent unmounts it. */

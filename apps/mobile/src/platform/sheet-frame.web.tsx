@@ -3,8 +3,6 @@ import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-
 import { colors, radii, shadows, widths } from '@/components/theme';
 import type { SheetFrameProps } from './sheet-frame';
 
-export { TextInput as SheetTextInput } from 'react-native';
-
 export function SheetFrame({ label, onClose, children }: SheetFrameProps): ReactNode {
   const isDesk = useWindowDimensions().width >= widths.desk;
   return (

@@ -23,6 +23,7 @@ const LOOK = {
 export function Toaster(): ReactNode {
   return (
     <Sonner
+      style={{ fontFamily: 'inherit' }}
       theme="dark"
       position="bottom-center"
       offset={BOTTOM_CLEARANCE}

@@ -1,4 +1,4 @@
-import { routes, SECOND, type Reply } from '@dispatch/domain';
+import { routes, type Reply } from '@dispatch/domain';
 
 type WebSettings = Reply<'appSettings'>;
 
@@ -8,7 +8,7 @@ let reading: Promise<WebSettings> | null = null;
 
 /** The keys that the server hands to the browser app. The app works without them. */
 export function readWebSettings(): Promise<WebSettings> {
-  reading ??= fetch('/app/settings.json', { signal: AbortSignal.timeout(5 * SECOND) })
+  reading ??= fetch('/app/settings.json')
     .then(async (response) => routes.appSettings.reply.parse(await response.json()))
     .catch(() => {
       reading = null;

@@ -1,4 +1,10 @@
-import { createApi, createServerClock, type Api, type AuthLoss } from '@dispatch/client';
+import {
+  createApi,
+  createServerClock,
+  oneAtATime,
+  type Api,
+  type AuthLoss,
+} from '@dispatch/client';
 import type { SignedIn, User } from '@dispatch/domain';
 import { createStore } from 'zustand/vanilla';
 import { stopPolls } from '@/platform/background-poll';
@@ -7,7 +13,6 @@ import { stopFixes } from '@/platform/location';
 import { askForNotifications, withdrawAllNotifications } from '@/platform/notifications';
 import { builtInServerUrl } from '@/platform/server-address';
 import { dismissToasts } from '@/platform/toast';
-import { oneAtATime } from './one-at-a-time';
 import { openSession, type OpenSession, type Session } from './open-session';
 import {
   forgetSignIn,

@@ -1,4 +1,4 @@
-import type { ServerClock, Technician, Work } from '@dispatch/client';
+import { oneAtATime, type ServerClock, type Technician, type Work } from '@dispatch/client';
 import { SECOND, type Position, type RawFix, type Sharing } from '@dispatch/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isInForeground, onForegroundChange } from '@/platform/app-activity';
@@ -10,7 +10,6 @@ import {
   startFixes,
   stopFixes,
 } from '@/platform/location';
-import { oneAtATime } from './one-at-a-time';
 import { runVisitReminders } from './visit-reminders';
 
 /** The quick settings can switch location off without the app leaving the screen. */

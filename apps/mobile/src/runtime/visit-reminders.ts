@@ -1,9 +1,14 @@
-import type { ServerClock, Tracker, TrackerState, Work } from '@dispatch/client';
+import {
+  oneAtATime,
+  type ServerClock,
+  type Tracker,
+  type TrackerState,
+  type Work,
+} from '@dispatch/client';
 import { HOUR, LONG_VISIT_MS } from '@dispatch/domain';
 import { isInForeground } from '@/platform/app-activity';
 import { reportCrash } from '@/platform/crash-reports';
 import { notify, withdrawNotification } from '@/platform/notifications';
-import { oneAtATime } from './one-at-a-time';
 
 const LONG_VISIT = 'long-visit';
 const ARRIVAL = 'arrival';

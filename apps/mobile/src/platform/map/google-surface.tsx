@@ -13,13 +13,16 @@ import type { SurfaceProps } from './types';
 
 type Props = SurfaceProps & { fallback: ReactNode };
 
+/** Left to its default, the provider asks for a failed script again at every redraw. */
+const MAP_ONLY: string[] = [];
+
 // Google calls this global when it refuses the key, and the library does not listen for it.
 const useIsRefused = create(() => false);
 Object.assign(window, { gm_authFailure: () => useIsRefused.setState(true) });
 
 export function GoogleSurface({ apiKey, ...props }: Props & { apiKey: string }): ReactNode {
   return (
-    <APIProvider apiKey={apiKey} disableUsageAttribution>
+    <APIProvider apiKey={apiKey} libraries={MAP_ONLY} disableUsageAttribution>
       <MapOrFallback {...props} />
     </APIProvider>
   );

@@ -8,7 +8,6 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { formatDistance } from '@/components/format';
 import { colors, space } from '@/components/theme';
 import { clampZoom, metersPerPixel, ZOOM, type Camera } from './camera';
 import { PinLayer } from './pin-layer';
@@ -16,7 +15,7 @@ import type { SurfaceProps } from './types';
 
 /** A map lower than this is part of a page, whose scrolling it must not swallow. */
 const FULL_MAP_HEIGHT = 400;
-const SCALE_BAR_MAX_PX = 110;
+const SCALE_BAR_MAX_PX = 150;
 
 const noTileAddress = (): string => '';
 
@@ -87,7 +86,7 @@ function ScaleBar({ camera }: { camera: Camera }): ReactNode {
   const lengthM = magnitude * ([5, 2].find((step) => step * magnitude <= longestM) ?? 1);
   return (
     <div aria-hidden style={{ ...SCALE_BAR, width: lengthM / metersPerPixel(camera) }}>
-      {formatDistance(lengthM)}
+      {lengthM < 1000 ? `${lengthM} m` : `${lengthM / 1000} km`}
     </div>
   );
 }
@@ -109,7 +108,8 @@ const SCALE_BAR: CSSProperties = {
   padding: '0 4px 2px',
   border: `2px solid ${colors.mutedOnFill}`,
   borderTop: 0,
-  font: '600 12px system-ui, sans-serif',
+  fontSize: 12,
+  fontWeight: 600,
   color: colors.mutedOnFill,
   whiteSpace: 'nowrap',
   pointerEvents: 'none',

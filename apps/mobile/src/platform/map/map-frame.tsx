@@ -20,6 +20,7 @@ export function MapFrame({ Surface, label, fitKey, style, ...content }: Props): 
   const surface = useRef<SurfaceHandle>(null);
   const [size, setSize] = useState<Size | null>(null);
   const hasPins = content.pins.length > 0;
+  const hasTrail = Boolean(content.trail?.length);
 
   const showingAll = (within: Size): Camera =>
     fitCamera(
@@ -33,7 +34,7 @@ export function MapFrame({ Surface, label, fitKey, style, ...content }: Props): 
     if (size && hasPins) surface.current?.moveTo(showingAll(size));
   };
   const fitUnasked = useEffectEvent(fitAll);
-  useEffect(() => fitUnasked(), [hasPins, fitKey]);
+  useEffect(() => fitUnasked(), [hasPins, hasTrail, fitKey]);
 
   return (
     <View

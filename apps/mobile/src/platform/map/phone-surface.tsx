@@ -1,6 +1,6 @@
-import type { Position } from '@dispatch/domain';
+import { distanceM, type Position } from '@dispatch/domain';
 import { Fragment, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import GoogleMap, {
   Circle,
   Marker,
@@ -16,7 +16,8 @@ import { accuracyFill, pinColor, pinName, shownStatus } from './pin-look';
 import type { SurfaceProps } from './types';
 
 const CENTER = { x: 0.5, y: 0.5 };
-const DASHES = [12, 16];
+/** Android has no `icon`. On iOS an `image` is a view, not drawn again when the pin turns grey. */
+const PICTURE_PROP = Platform.OS === 'ios' ? 'icon' : 'image';
 
 const toLatLng = ({ lat, lon }: Position): LatLng => ({ latitude: lat, longitude: lon });
 const fromLatLng = (at: LatLng): Position => ({ lat: at.latitude, lon: at.longitude });
@@ -26,6 +27,13 @@ const toNative = ({ center, zoom }: Camera): NativeCamera => ({
   heading: 0,
   pitch: 0,
 });
+
+/** Android measures dashes on the screen, and iOS in metres on the ground. */
+function dashesFor([from, to]: Position[]): number[] {
+  if (Platform.OS === 'android' || !from || !to) return [12, 16];
+  const lengthM = Math.max(1, distanceM(from, to) / 25);
+  return [lengthM, lengthM];
+}
 
 export function PhoneSurface({ ref, initialCamera, ...content }: SurfaceProps): ReactNode {
   const { pins, trail = [], onPinPress, onPlace } = content;
@@ -65,7 +73,7 @@ export function PhoneSurface({ ref, initialCamera, ...content }: SurfaceProps): 
           coordinates={points.map(toLatLng)}
           strokeColor={isGap ? colors.muted : colors.accent}
           strokeWidth={isGap ? 3 : 4}
-          lineDashPattern={isGap ? DASHES : undefined}
+          lineDashPattern={isGap ? dashesFor(points) : undefined}
         />
       ))}
       {pins.map((pin) => (
@@ -82,7 +90,7 @@ export function PhoneSurface({ ref, initialCamera, ...content }: SurfaceProps): 
             testID={pin.testID}
             accessibilityLabel={pinName(pin)}
             coordinate={toLatLng(pin.position)}
-            image={PIN_IMAGES[pin.kind][shownStatus(pin)]}
+            {...{ [PICTURE_PROP]: PIN_IMAGES[pin.kind][shownStatus(pin)] }}
             anchor={CENTER}
             title={pin.title}
             description={pin.caption}

@@ -2,13 +2,19 @@ import type { CSSProperties, ReactNode } from 'react';
 import { colors } from '@/components/theme';
 import { metersPerPixel, toPoint, toPosition, type Camera, type Point, type Size } from './camera';
 import { accuracyFill, pinColor } from './pin-look';
-import type { MapContent, TrailSegment } from './types';
-import { WebPin } from './web-pin';
+import type { MapContent, MapPin, TrailSegment } from './types';
+import { WebPin, type LabelSide } from './web-pin';
 
 /** With more pins than this in view, labels would only cover each other. */
 const MOST_LABELS = 30;
 /** A smaller circle would hide behind its pin. */
 const SMALLEST_CIRCLE_PX = 18;
+const LABEL_REACH_PX = 170;
+
+interface Placed {
+  pin: MapPin;
+  point: Point;
+}
 
 interface Props extends MapContent {
   camera: Camera;
@@ -22,7 +28,7 @@ export function PinLayer(props: Props): ReactNode {
   const isInView = ({ x, y }: Point): boolean =>
     x >= 0 && y >= 0 && x <= size.width && y <= size.height;
   const placed = pins.map((pin) => ({ pin, point: toPoint(pin.position, camera, size) }));
-  const showsLabels = placed.filter(({ point }) => isInView(point)).length <= MOST_LABELS;
+  const inView = placed.filter(({ point }) => isInView(point));
 
   const path = (isGap: boolean): string =>
     trail
@@ -57,7 +63,7 @@ export function PinLayer(props: Props): ReactNode {
           key={pin.id}
           pin={pin}
           point={point}
-          showsLabel={showsLabels}
+          labelSide={inView.length > MOST_LABELS ? null : labelSideOf({ pin, point }, inView)}
           onPress={onPinPress && (() => onPinPress(pin.id))}
           onFocus={() => isInView(point) || moveTo({ ...camera, center: pin.position })}
           onDrop={
@@ -69,6 +75,18 @@ export function PinLayer(props: Props): ReactNode {
       ))}
     </div>
   );
+}
+
+/** Away from the nearest pin, so that a technician who arrives does not cover the customer. */
+function labelSideOf({ pin, point }: Placed, all: Placed[]): LabelSide {
+  const distance = (other: Placed): number =>
+    Math.hypot(other.point.x - point.x, other.point.y - point.y);
+  const [nearest] = all
+    .filter((other) => other.pin !== pin && distance(other) < LABEL_REACH_PX)
+    .sort((a, b) => distance(a) - distance(b));
+  if (!nearest) return 'above';
+  const drop = point.y - nearest.point.y;
+  return drop > 0 || (drop === 0 && pin.id > nearest.pin.id) ? 'below' : 'above';
 }
 
 function toPath({ points }: TrailSegment, camera: Camera, size: Size): string {

@@ -30,7 +30,7 @@ export interface MapContent {
 
 export interface MapViewProps extends MapContent {
   label: string;
-  /** The view fits the pins when they first appear, and again whenever this changes. */
+  /** The view fits the pins and the trail when they first appear, and again whenever this changes. */
   fitKey?: string | number | null;
   style?: StyleProp<ViewStyle>;
 }

@@ -4,16 +4,18 @@ import type { Point } from './camera';
 import { pinColor, pinName } from './pin-look';
 import type { MapPin } from './types';
 
+export type LabelSide = 'above' | 'below';
+
 interface Props {
   pin: MapPin;
   point: Point;
-  showsLabel: boolean;
+  labelSide: LabelSide | null;
   onFocus(): void;
   onPress?: () => void;
   onDrop?: (point: Point) => void;
 }
 
-export function WebPin({ pin, point, showsLabel, onFocus, onPress, onDrop }: Props): ReactNode {
+export function WebPin({ pin, point, labelSide, onFocus, onPress, onDrop }: Props): ReactNode {
   const [drag, setDrag] = useState<{ from: Point; to: Point } | null>(null);
   const x = point.x + (drag ? drag.to.x - drag.from.x : 0);
   const y = point.y + (drag ? drag.to.y - drag.from.y : 0);
@@ -37,7 +39,7 @@ export function WebPin({ pin, point, showsLabel, onFocus, onPress, onDrop }: Pro
     <Element
       role={onPress ? undefined : 'img'}
       aria-label={pinName(pin)}
-      title={showsLabel ? undefined : pinName(pin)}
+      title={labelSide ? undefined : pinName(pin)}
       data-testid={pin.testID}
       // Tells the grid that a press here is not a press on the map.
       className={onPress || onDrop ? 'pigeon-drag-block pigeon-click-block' : undefined}
@@ -53,7 +55,7 @@ export function WebPin({ pin, point, showsLabel, onFocus, onPress, onDrop }: Pro
       {...dragging}
     >
       <Face kind={pin.kind} color={pinColor(pin)} />
-      {showsLabel && <Label kind={pin.kind} title={pin.title} caption={pin.caption} />}
+      {labelSide && <Label side={labelSide} title={pin.title} caption={pin.caption} />}
     </Element>
   );
 }
@@ -70,10 +72,12 @@ const Face = memo(function Face({ kind, color }: { kind: MapPin['kind']; color: 
   return <span style={{ ...FACE, ...look }} />;
 });
 
-/** Above a technician and below a customer, so that both can be read on arrival. */
-const Label = memo(function Label(pin: Pick<MapPin, 'kind' | 'title' | 'caption'>) {
+const Label = memo(function Label({
+  side,
+  ...pin
+}: { side: LabelSide } & Pick<MapPin, 'title' | 'caption'>) {
   return (
-    <span style={{ ...LABEL, [pin.kind === 'technician' ? 'bottom' : 'top']: sizes.touch - 2 }}>
+    <span style={{ ...LABEL, [side === 'above' ? 'bottom' : 'top']: sizes.touch - 2 }}>
       <span style={{ ...LINE, fontWeight: 700, color: colors.ink }}>{pin.title}</span>
       {pin.caption && <span style={{ ...LINE, color: colors.mutedOnFill }}>{pin.caption}</span>}
     </span>
@@ -92,6 +96,7 @@ const TARGET: CSSProperties = {
   border: 0,
   borderRadius: '50%',
   background: 'none',
+  fontFamily: 'inherit',
   userSelect: 'none',
 };
 
@@ -112,7 +117,8 @@ const LABEL: CSSProperties = {
   borderRadius: radii.small,
   background: colors.card,
   boxShadow: shadows.card,
-  font: '12px/16px system-ui, sans-serif',
+  fontSize: 12,
+  lineHeight: '16px',
   textAlign: 'center',
 };
 

@@ -1,0 +1,63 @@
+const android = require('jest-expo/android/jest-preset');
+const ios = require('jest-expo/ios/jest-preset');
+const web = require('jest-expo/web/jest-preset');
+
+const SHIPPED_AS_SOURCE = [
+  'react-native(?!-web)',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@sentry/react-native',
+  '@shopify/flash-list',
+  'standard-navigation',
+  'react-error-boundary',
+  'uuid',
+];
+
+const cacheDirectory = '<rootDir>/../../.cache/jest';
+
+function project({ watchPlugins, ...preset }, own) {
+  return {
+    ...preset,
+    roots: ['<rootDir>/src'],
+    cacheDirectory,
+    transformIgnorePatterns: [
+      `/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    ...own,
+  };
+}
+
+const phone = (preset) =>
+  project(preset, {
+    testMatch: ['**/__tests__/**/*.test.ts?(x)'],
+    testPathIgnorePatterns: ['\\.(web|build)\\.test\\.'],
+    testEnvironment: '<rootDir>/testing/environment.js',
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'] },
+    setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  });
+
+module.exports = {
+  globalSetup: '<rootDir>/testing/bundle-server.js',
+  // With an empty cache, the first test waits for React Native to be compiled.
+  testTimeout: 180_000,
+  projects: [
+    phone(ios),
+    phone(android),
+    project(web, {
+      testMatch: ['**/__tests__/**/*.web.test.ts?(x)'],
+      moduleNameMapper: {
+        ...web.moduleNameMapper,
+        '^react-native-web/dist/(exports/.*)': 'react-native-web/dist/cjs/$1',
+      },
+    }),
+    {
+      displayName: 'Build',
+      roots: ['<rootDir>/src'],
+      cacheDirectory,
+      testMatch: ['**/__tests__/**/*.build.test.ts'],
+    },
+  ],
+};

@@ -1,0 +1,34 @@
+import { SECOND } from '@dispatch/domain';
+
+const mockOpen = jest.fn();
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: mockOpen }));
+
+function open({ isSecureContext = true, isLockFree = true }) {
+  jest.useFakeTimers();
+  jest.resetModules();
+  const request = async (_name: string, _options: object, hold: () => Promise<void>) =>
+    isLockFree ? hold() : Promise.reject(new Error('TimeoutError'));
+  Object.assign(window, { isSecureContext });
+  Object.assign(navigator, { locks: { request } });
+  Object.assign(AbortSignal, { timeout: () => undefined });
+  return require('../sqlite').openSqlite('work.db');
+}
+
+test.each([
+  ['needs_https', { isSecureContext: false }],
+  ['other_tab', { isLockFree: false }],
+])(
+  'a browser that cannot keep work says why (%s), without touching the file',
+  async (problem, browser) => {
+    mockOpen.mockClear();
+    await expect(open(browser)).rejects.toMatchObject({ problem });
+    expect(mockOpen).not.toHaveBeenCalled();
+  },
+);
+
+test('an open that hangs ends in a failure, not an endless wait', async () => {
+  mockOpen.mockReturnValue(new Promise(() => {}));
+  const outcome = open({}).catch((error: unknown) => error);
+  await jest.advanceTimersByTimeAsync(30 * SECOND);
+  expect(await outcome).toMatchObject({ problem: 'failed' });
+});

@@ -1,0 +1,118 @@
+import { MINUTE } from '@dispatch/domain';
+import {
+  killApp,
+  pass,
+  phone,
+  quiet,
+  runBackgroundPoll,
+  setAppState,
+  setOnline,
+  shownNotifications,
+  tapNotification,
+} from '../../../testing/phone';
+import { openApp, signIn, step, withAcceptedTask, work } from '../../../testing/runtime';
+import {
+  ADMIN_EMAIL,
+  assignTask,
+  call,
+  getTask,
+  hire,
+  moveTask,
+  reassignTask,
+} from '../../../testing/shop';
+
+function listenForOpening() {
+  const opened = jest.fn();
+  require('@/platform/alerts').onOpenTask(opened);
+  return opened;
+}
+
+test('an open app shows a toast at once, which opens its task', async () => {
+  const { user } = await withAcceptedTask();
+  const opened = listenForOpening();
+  const task = await assignTask(user, 'Noisy motor');
+  await quiet();
+
+  expect(phone.process.toasts).toMatchObject([
+    { title: 'New task for you', description: 'Noisy motor' },
+  ]);
+  expect(shownNotifications()).toEqual([]);
+  expect(work().tasks).toHaveLength(2);
+  phone.process.toasts[0]!.action!.onClick();
+  expect(opened.mock.calls).toEqual([[task.id]]);
+});
+
+test('a task that went to someone else is announced with nothing to open', async () => {
+  const { task } = await withAcceptedTask();
+  await reassignTask(task, await hire('B'));
+  await quiet();
+  expect(phone.process.toasts).toMatchObject([{ description: task.title, action: undefined }]);
+});
+
+test('a closed app learns of a task in its background poll, and a tap opens it once', async () => {
+  const { user } = await withAcceptedTask();
+  killApp();
+  const task = await assignTask(user, 'Noisy motor');
+  await runBackgroundPoll();
+  expect(shownNotifications()).toMatchObject([{ title: 'New task for you', body: 'Noisy motor' }]);
+  expect((await getTask(task)).seenAt).not.toBeNull();
+
+  killApp();
+  tapNotification(shownNotifications()[0]!);
+  await openApp();
+  expect(listenForOpening().mock.calls).toEqual([[task.id]]);
+  expect(listenForOpening()).not.toHaveBeenCalled();
+  expect(phone.process.toasts).toEqual([]);
+});
+
+test('the background poll also sends work that was left waiting', async () => {
+  const { task } = await withAcceptedTask();
+  await setOnline(false);
+  await step(task, 'en_route');
+  killApp();
+  phone.isOnline = true;
+  await runBackgroundPoll();
+  expect((await getTask(task)).status).toBe('en_route');
+});
+
+test("an admin's closed app hears of a decline", async () => {
+  const user = await hire();
+  const task = await assignTask(user);
+  await openApp();
+  await signIn({ email: ADMIN_EMAIL });
+  killApp();
+  await moveTask(task, 'unassigned', 'Out of area', user.token);
+  await runBackgroundPoll();
+  expect(shownNotifications()).toMatchObject([{ title: 'Technician A declined a task' }]);
+});
+
+test('with notifications denied, the list still refreshes on opening the app', async () => {
+  phone.notificationAnswer = 'denied';
+  const { user } = await withAcceptedTask();
+  await setAppState('background');
+  await assignTask(user);
+  await quiet();
+  expect(work().tasks).toHaveLength(1);
+
+  await setAppState('active');
+  expect(work().tasks).toHaveLength(2);
+});
+
+test('a hidden app asks for nothing, and a covered one carries on', async () => {
+  await withAcceptedTask();
+  await setAppState('inactive');
+  phone.requests = [];
+  await pass(MINUTE);
+  expect(phone.requests).toContain('GET /notifications');
+
+  await setAppState('background');
+  phone.requests = [];
+  await jest.advanceTimersByTimeAsync(10 * MINUTE);
+  expect(phone.requests).toEqual([]);
+});
+
+test('the device registers an id of its own as the push token', async () => {
+  const { user } = await withAcceptedTask();
+  const { pushToken } = await call('me', { token: user.token });
+  expect(pushToken).toBe(phone.preferences.get('device-id'));
+});

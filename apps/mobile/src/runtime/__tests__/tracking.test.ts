@@ -1,0 +1,294 @@
+import { distanceM, HOUR, LONG_VISIT_MS, MINUTE, SECOND } from '@dispatch/domain';
+import {
+  deliverFixes,
+  fixAt,
+  isIos,
+  killApp,
+  pass,
+  phone,
+  quiet,
+  reboot,
+  reportLocationError,
+  runBackgroundPoll,
+  setAppState,
+  setOnline,
+  shownNotifications,
+} from '../../../testing/phone';
+import {
+  locationView,
+  onVisit,
+  openApp,
+  runtime,
+  sessionState,
+  step,
+  technician,
+  withAcceptedTask,
+  work,
+} from '../../../testing/runtime';
+import {
+  call,
+  cancelTask,
+  CUSTOMER,
+  getTask,
+  hire,
+  liveRow,
+  reassignTask,
+  trailOf,
+} from '../../../testing/shop';
+
+type Visit = Awaited<ReturnType<typeof onVisit>>;
+
+const longestGapMs = (points: { at: string }[]) =>
+  Math.max(...points.slice(1).map(({ at }, i) => Date.parse(at) - Date.parse(points[i]!.at)));
+const queuedPings = () =>
+  phone.database.prepare("SELECT count(*) FROM outbox WHERE kind = 'ping'").pluck().get();
+const titles = () => shownNotifications().map(({ title }) => title);
+
+describe('during a visit', () => {
+  test('nothing is tracked before Start travel, even with permission', async () => {
+    phone.locationGrant = 'precise';
+    const { task } = await withAcceptedTask();
+    await technician().locateOnce();
+    await pass(40 * SECOND, { metersPerSecond: 5 });
+
+    expect(locationView()).toMatchObject({ isTracking: false, position: { lat: 48.1 } });
+    expect(phone.locationTask).toBeNull();
+    expect(await trailOf(task)).toEqual([]);
+  });
+
+  test('the dot follows a drive with the screen locked, with uploads 5 s apart or more', async () => {
+    const { task } = await onVisit();
+    expect(locationView().isTracking).toBe(true);
+    phone.lock = 'locked';
+    await setAppState('background');
+    phone.requests = [];
+    await pass(MINUTE, { metersPerSecond: 20 });
+
+    expect((await trailOf(task)).length).toBeGreaterThanOrEqual(11);
+    expect(distanceM((await liveRow()) as never, phone.position)).toBeLessThan(200);
+    expect(phone.requests.length).toBeLessThanOrEqual(12);
+  });
+
+  test('standing still for 22 minutes never turns the pin grey', async () => {
+    const { task } = await onVisit();
+    await setAppState('background');
+    for (let minute = 0; minute < 22; minute++) {
+      await pass(MINUTE);
+      expect(Date.now() - Date.parse((await liveRow())!.lastSeenAt!)).toBeLessThanOrEqual(35_000);
+    }
+    expect(longestGapMs(await trailOf(task))).toBeLessThanOrEqual(30 * SECOND);
+  });
+
+  test('asking the system itself for "30 s, 50 m" would lose a technician who stands still', async () => {
+    await onVisit();
+    Object.assign(phone.locationTask!, { options: { timeInterval: 30_000, distanceInterval: 50 } });
+    await setAppState('background');
+    await pass(6 * MINUTE);
+    expect((await liveRow())?.stale).toBe(true);
+  });
+
+  test('a first fix that is 20 minutes old is not shown as fresh', async () => {
+    await onVisit();
+    await deliverFixes([fixAt({ lat: 50, lon: 8 }, Date.now() - 20 * MINUTE)]);
+    await quiet();
+    expect(await liveRow()).toMatchObject({ lat: null, lastSeenAt: null });
+    expect(locationView().position).toBeNull();
+  });
+
+  test('pings from a tunnel arrive afterwards, with no tap and no reconnect event', async () => {
+    const { task } = await onVisit();
+    await setAppState('background');
+    phone.isOnline = false;
+    await pass(3 * MINUTE, { metersPerSecond: 2 });
+    expect(await trailOf(task)).toEqual([]);
+
+    phone.isOnline = true;
+    await pass(90 * SECOND);
+    expect((await trailOf(task)).length).toBeGreaterThanOrEqual(9);
+    expect(longestGapMs(await trailOf(task))).toBeLessThanOrEqual(30 * SECOND);
+  });
+
+  test('a process that the system starts for a fix records and uploads it', async () => {
+    const { task } = await onVisit();
+    killApp();
+    await pass(20 * SECOND, { metersPerSecond: 15 });
+
+    expect((await trailOf(task)).length).toBeGreaterThanOrEqual(3);
+    expect(phone.requests.slice(-3)).toEqual(Array(3).fill('POST /pings'));
+  });
+
+  test('screens and background jobs that start together share one connection', async () => {
+    const { task } = await onVisit();
+    killApp();
+    await Promise.all([deliverFixes([fixAt()]), runBackgroundPoll(), openApp()]);
+    await pass(5 * SECOND);
+
+    expect(phone.process.connections).toBe(1);
+    expect(await trailOf(task)).toHaveLength(1);
+  });
+
+  test('after a reboot, opening the app resumes it, also with no network', async () => {
+    const { task } = await onVisit();
+    reboot();
+    phone.isOnline = false;
+    await runBackgroundPoll();
+    expect(phone.stream).toBeNull();
+
+    await openApp();
+    await pass(5 * SECOND);
+    expect(locationView().isTracking).toBe(true);
+    await setOnline(true);
+    expect(await trailOf(task)).toHaveLength(1);
+  });
+
+  test('a hidden app asks "Arrived?" once at the pin, and changes no status', async () => {
+    const { task } = await onVisit();
+    await setAppState('background');
+    phone.position = CUSTOMER;
+    await pass(20 * SECOND);
+    expect(titles()).toEqual(['Arrived?']);
+    expect(locationView().arrivalPromptTaskId).toBe(task.id);
+
+    technician().dismissArrivalPrompt();
+    await pass(MINUTE);
+    expect(titles()).toEqual([]);
+    expect(locationView().arrivalPromptTaskId).toBeNull();
+    expect((await getTask(task)).status).toBe('en_route');
+  });
+
+  test('a visit left open for hours brings a reminder, even to a closed app', async () => {
+    const { task } = await onVisit('denied');
+    killApp();
+    jest.setSystemTime(Date.now() + LONG_VISIT_MS - MINUTE);
+    expect(titles()).toEqual([]);
+    jest.setSystemTime(Date.now() + MINUTE);
+    expect(shownNotifications()).toMatchObject([
+      { title: 'Still on a visit?', data: { taskId: task.id } },
+    ]);
+  });
+
+  test('a paused visit brings no reminder', async () => {
+    const { task } = await onVisit();
+    await step(task, 'accepted');
+    jest.setSystemTime(Date.now() + LONG_VISIT_MS + HOUR);
+    expect(titles()).toEqual([]);
+  });
+});
+
+const OWN_ENDINGS: Record<string, (visit: Visit) => Promise<unknown>> = {
+  async completion({ task }) {
+    await step(task, 'on_site');
+    await step(task, 'completed', 'Timing adjusted');
+  },
+  'a pause': ({ task }) => step(task, 'accepted'),
+  'the toggle': () => technician().setSharing(false),
+  'sign-out': () => runtime().signOut(),
+};
+
+const ADMIN_ENDINGS: typeof OWN_ENDINGS = {
+  cancellation: ({ task }) => cancelTask(task),
+  reassignment: async ({ task }) => reassignTask(task, await hire('B')),
+  'a disabled account': ({ user: { id } }) =>
+    call('setMemberState', { id, body: { state: 'disabled' } }),
+};
+
+describe('tracking stops', () => {
+  test.each(Object.entries({ ...OWN_ENDINGS, ...ADMIN_ENDINGS }))(
+    'on %s, and a late job records nothing, also from a cold start',
+    async (_cause, end) => {
+      const visit = await onVisit();
+      await pass(5 * SECOND);
+      const { locationTask } = phone;
+      await end(visit);
+      await quiet();
+      expect(phone.locationTask).toBeNull();
+
+      for (const start of [() => undefined, killApp]) {
+        start();
+        phone.locationTask = locationTask;
+        jest.setSystemTime(Date.now() + 10 * SECOND);
+        await deliverFixes([fixAt({ lat: 48.101, lon: 11.5 })]);
+        expect(phone.locationTask).toBeNull();
+      }
+      expect(await trailOf(visit.task)).toHaveLength(1);
+      expect(queuedPings()).toBe(0);
+    },
+  );
+
+  test.each(Object.entries(ADMIN_ENDINGS))('within 35 s of %s in a pocket', async (cause, end) => {
+    const visit = await onVisit();
+    await setAppState('background');
+    await pass(5 * SECOND);
+    await end(visit);
+    await pass(35 * SECOND);
+
+    expect(phone.locationTask).toBeNull();
+    if (cause === 'a disabled account') {
+      expect(sessionState()).toMatchObject({ phase: 'signed_out', reason: 'disabled' });
+    } else {
+      expect(shownNotifications()).toMatchObject([{ body: visit.task.title }]);
+    }
+  });
+
+  test('until the toggle is back on, and the admin sees "location off" meanwhile', async () => {
+    await onVisit();
+    await technician().setSharing(false);
+    await pass(5 * SECOND);
+    expect((await liveRow())?.location).toBe('off');
+
+    await technician().setSharing(true);
+    await pass(10 * SECOND);
+    expect(await liveRow()).toMatchObject({ location: 'on', lat: 48.1 });
+  });
+});
+
+describe('both people see why the dot stopped, and the flow still works', () => {
+  test.each([
+    ['denied', false],
+    ['approximate', true],
+  ] as const)('when permission is %s', async (permission, isTracking) => {
+    const { task } = await onVisit(permission);
+    await pass(5 * SECOND);
+    expect(locationView()).toMatchObject({ permission, isTracking });
+    expect((await liveRow())?.location).toBe(permission);
+
+    await step(task, 'on_site');
+    await step(task, 'completed', 'Timing adjusted');
+    expect((await getTask(task)).status).toBe('completed');
+  });
+
+  test('when permission is revoked in the settings, until it is given back', async () => {
+    await onVisit();
+    await setAppState('background');
+    await pass(10 * SECOND);
+    phone.locationGrant = 'denied';
+    // iOS tells the running app; Android kills it.
+    if (isIos) await reportLocationError();
+    else {
+      killApp();
+      await runBackgroundPoll();
+    }
+    await pass(5 * SECOND);
+    expect((await liveRow())?.location).toBe('denied');
+    expect(phone.locationTask).toBeNull();
+
+    phone.locationGrant = 'precise';
+    await openApp();
+    await pass(5 * SECOND);
+    expect((await liveRow())?.location).toBe('on');
+    expect(locationView().isTracking).toBe(true);
+  });
+
+  test('when location is switched off and on with the app on screen', async () => {
+    await onVisit();
+    phone.isLocationOn = false;
+    await pass(15 * SECOND);
+    expect(locationView()).toMatchObject({ servicesEnabled: false, isTracking: false });
+    expect((await liveRow())?.location).toBe('off');
+
+    phone.isLocationOn = true;
+    await pass(20 * SECOND);
+    expect(await liveRow()).toMatchObject({ location: 'on', lat: 48.1 });
+    expect(work().visit).not.toBeNull();
+  });
+});

@@ -1,0 +1,57 @@
+import type * as SecureStore from 'expo-secure-store';
+import { isIos, phone } from './state';
+
+function refuseIfFull(isWrite = true) {
+  if (phone.isDiskFull && isWrite) throw new Error('database or disk is full');
+}
+
+/** expo-sqlite over real SQLite. A killed process's connection does nothing more. */
+export const sqlite = {
+  async openDatabaseAsync() {
+    const { process, database } = phone;
+    process.connections += 1;
+    const run = async <T>(sql: string, job: () => T) => {
+      if (phone.process !== process) return new Promise<never>(() => {});
+      refuseIfFull(/^\s*(insert|update|delete|replace|create)/i.test(sql));
+      return job();
+    };
+    return {
+      execAsync: (sql: string) => run(sql, () => void database.exec(sql)),
+      runAsync: (sql: string, params: unknown[]) =>
+        run(sql, () => database.prepare(sql).run(...params)),
+      getAllAsync: (sql: string, params: unknown[]) =>
+        run(sql, () => database.prepare(sql).all(...params)),
+    };
+  },
+};
+
+export const asyncStorage = {
+  getItem: async (key: string) => phone.preferences.get(key) ?? null,
+  async setItem(key: string, value: string) {
+    refuseIfFull();
+    phone.preferences.set(key, value);
+  },
+  removeItem: async (key: string) => void phone.preferences.delete(key),
+};
+
+const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
+
+export const secureStore = {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  async getItemAsync(key) {
+    const entry = phone.keychain.get(key);
+    const isReadable =
+      phone.lock === 'unlocked' ||
+      (phone.lock === 'locked' && (!isIos || entry?.isReadableWhenLocked));
+    if (!isReadable) throw new Error('User interaction is not allowed');
+    return entry?.value ?? null;
+  },
+  async setItemAsync(key, value, options) {
+    // iOS keeps an entry's first accessibility when its value is replaced.
+    const isReadableWhenLocked =
+      phone.keychain.get(key)?.isReadableWhenLocked ??
+      options?.keychainAccessible === AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY;
+    phone.keychain.set(key, { value, isReadableWhenLocked });
+  },
+  deleteItemAsync: async (key) => void phone.keychain.delete(key),
+} satisfies Partial<typeof SecureStore>;
