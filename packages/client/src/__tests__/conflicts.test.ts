@@ -65,6 +65,35 @@ describe('when the admin only edited details', () => {
 });
 
 describe('when the admin took the task away', () => {
+  test.each(['cancelled', 'unassigned'])(
+    'a visit that becomes %s leaves a notice, with no step queued',
+    async (status) => {
+      const { shop, phone, taskId } = await startWorkday();
+      await phone.tapThrough(taskId, 'accepted', 'en_route');
+      await shop.edit(taskId, { priority: 'urgent' });
+      await phone.refresh();
+      await shop.move(taskId, status);
+      await phone.refresh();
+      await phone.start();
+
+      expect(phone.state.notices).toMatchObject([{ kind: 'withdrawn', taskId, message: CHANGED }]);
+    },
+  );
+
+  test('a note on a task that has just gone still reaches the admin', async () => {
+    const { shop, phone, taskId, timeline } = await startWorkday();
+    await phone.tapThrough(taskId, 'accepted');
+    await shop.edit(taskId, { technicianId: null });
+    await phone.refresh();
+
+    expect(await phone.app.work.addNote(taskId, 'Already repaired')).toEqual({ ok: true });
+    await phone.reconnect();
+    expect((await timeline()).at(-1)).toMatch(/^refused/);
+    expect(phone.state.notices).toMatchObject([
+      { kind: 'refused', steps: [{ note: 'Already repaired' }] },
+    ]);
+  });
+
   test('all offline work is reported on both sides, until dismissed', async () => {
     const { shop, phone, network, taskId, timeline } = await startWorkday();
     await phone.tapThrough(taskId, 'accepted');

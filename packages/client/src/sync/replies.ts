@@ -2,7 +2,7 @@ import { ERRORS, type Reply, type Task, type TaskEvent } from '@dispatch/domain'
 import { ApiError, authLossOf } from '../api/errors';
 import type { Update } from '../storage/local-store';
 import type { Saved, Step, TaskCopy } from '../storage/saved';
-import { noticeOfEdit, noticeOfStep } from '../work/notices';
+import { noticeOfChange, noticeOfStep } from '../work/notices';
 
 /** These say "not now". Any other 4xx would be the answer for ever. */
 const TRY_AGAIN_STATUSES = [408, 413, 429];
@@ -26,13 +26,14 @@ function withTask(
   const known = saved.copies.find((copy) => copy.task.id === taskId);
   const others = saved.copies.filter((copy) => copy !== known);
   const current = task === undefined ? known?.task : task;
-  if (!current) return { copies: others, notices: saved.notices };
+  const notices = known ? noticeOfChange(saved, known.task, current) : saved.notices;
+  if (!current) return { copies: others, notices };
 
   const events = known?.events ?? [];
   const isNew = event && !events.some(({ id }) => id === event.id);
   return {
     copies: [...others, { task: current, events: isNew ? [...events, event] : events }],
-    notices: known ? noticeOfEdit(saved, known.task, current) : saved.notices,
+    notices,
   };
 }
 
@@ -84,11 +85,10 @@ export function afterRefresh(saved: Saved, reply: Reply<'myWork'>): Update | nul
   let unchanged = 0;
   for (const known of saved.copies) {
     const copy = fresh.get(known.task.id);
-    if (!copy) continue;
     if (JSON.stringify(copy) === JSON.stringify(known)) {
       fresh.set(known.task.id, known);
       unchanged += 1;
-    } else notices = noticeOfEdit({ notices, steps: saved.steps }, known.task, copy.task);
+    } else notices = noticeOfChange({ notices, steps: saved.steps }, known.task, copy?.task);
   }
   const { hasOlderHistory } = reply;
   const isSame =

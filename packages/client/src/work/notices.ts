@@ -2,6 +2,12 @@ import { describeEdits, ERRORS, type FieldChange, isHeld, type Task } from '@dis
 import type { Saved, Step } from '../storage/saved';
 import type { Notice } from './types';
 
+/** The earlier news about the same task that each kind makes untrue, or says again. */
+const REPLACES: Partial<Record<Notice['kind'], Notice['kind']>> = {
+  withdrawn: 'edited',
+  refused: 'withdrawn',
+};
+
 function withNotice(
   notices: Notice[],
   about: Pick<Notice, 'kind' | 'taskId' | 'taskTitle' | 'message'>,
@@ -17,7 +23,9 @@ function withNotice(
   };
   return [
     { ...notice, taskTitle: about.taskTitle, ...extend(notice) },
-    ...notices.filter((other) => other !== notice),
+    ...notices.filter(
+      (other) => other !== notice && other.id !== `${REPLACES[about.kind]}:${about.taskId}`,
+    ),
   ];
 }
 
@@ -41,18 +49,25 @@ function combine(earlier: FieldChange[], later: FieldChange[]): FieldChange[] {
   return [...byField.values()].filter(({ from, to }) => from !== to);
 }
 
-/** Tells a technician what the admin changed in a job that they have taken on. */
-export function noticeOfEdit(
+/** Tells a technician what the admin did to a job that they have taken on. No `after`: it is gone. */
+export function noticeOfChange(
   { notices, steps }: Pick<Saved, 'notices' | 'steps'>,
   before: Task,
-  after: Task,
+  after: Task | null | undefined,
 ): Notice[] {
-  const isTakenOn = before.status !== 'assigned' || steps.some(({ taskId }) => taskId === after.id);
-  const isSameJob = isHeld(before.status) && before.assignedVersion === after.assignedVersion;
-  const changes = after.version > before.version ? describeEdits(before, after) : [];
-  if (!isTakenOn || !isSameJob || changes.length === 0) return notices;
-
   const { message } = ERRORS.version_conflict;
+  if (!isHeld(before.status)) return notices;
+  if (after?.assignedVersion !== before.assignedVersion) {
+    // An unanswered offer just goes, as it also does after the technician's own decline.
+    if (before.status === 'assigned') return notices;
+    const about = { taskId: before.id, taskTitle: before.title, message };
+    return withNotice(notices, { ...about, kind: 'withdrawn' }, () => ({}));
+  }
+
+  const isTakenOn = before.status !== 'assigned' || steps.some(({ taskId }) => taskId === after.id);
+  const changes = after.version > before.version ? describeEdits(before, after) : [];
+  if (!isTakenOn || changes.length === 0) return notices;
+
   return withNotice(
     notices,
     { kind: 'edited', taskId: after.id, taskTitle: after.title, message },

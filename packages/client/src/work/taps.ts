@@ -23,7 +23,9 @@ function badNote({ issues }: { issues: { message: string }[] }): Decision {
   return { ok: false, code: 'invalid_request', message: issues.map((i) => i.message).join('. ') };
 }
 
-function stepOn({ task, base }: Drawn, context: Context, now: number): Step {
+type Target = { task: Pick<Drawn['task'], 'id' | 'title'>; base: number };
+
+function stepOn({ task, base }: Target, context: Context, now: number): Step {
   return {
     id: context.newId(now),
     taskId: task.id,
@@ -63,10 +65,14 @@ export function decideNote(
   { taskId, note }: { taskId: string; note: string },
   now: number,
 ): Decision {
-  const drawn = context.overlay(saved).find(({ task }) => task.id === taskId);
-  if (!drawn) return NOT_YOURS;
+  // What was being typed when a task was taken away can still be sent, while its notice shows.
+  const notice = saved.notices.find((about) => about.taskId === taskId);
+  const target =
+    context.overlay(saved).find(({ task }) => task.id === taskId) ??
+    (notice && { task: { id: taskId, title: notice.taskTitle }, base: 0 });
+  if (!target) return NOT_YOURS;
   const input = noteInput.safeParse({ note });
   return input.success
-    ? { ...stepOn(drawn, context, now), note: input.data.note }
+    ? { ...stepOn(target, context, now), note: input.data.note }
     : badNote(input.error);
 }

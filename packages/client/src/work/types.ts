@@ -22,7 +22,8 @@ export interface QueuedStep {
 /** One for each task and kind. It stays until dismissed. */
 export interface Notice {
   id: string;
-  kind: 'edited' | 'refused' | 'set_aside';
+  /** `withdrawn`: an accepted job was cancelled, reassigned or handed out afresh. */
+  kind: 'edited' | 'withdrawn' | 'refused' | 'set_aside';
   taskId: string;
   taskTitle: string;
   message: string;

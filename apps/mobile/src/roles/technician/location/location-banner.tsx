@@ -44,7 +44,7 @@ function problemOf({
 }
 
 /** Why the admin cannot follow this phone, and the way to change that. */
-export function LocationBanner(): ReactElement | null {
+export function LocationBanner({ isBrief }: { isBrief?: boolean }): ReactElement | null {
   const { setSharing, requestLocationPermission } = useTechnician();
   const problem = useLocation(problemOf);
   const isOnVisit = useWork(({ visit }) => visit !== null);
@@ -62,12 +62,16 @@ export function LocationBanner(): ReactElement | null {
     <Banner
       icon="location-off"
       title={title}
-      lines={[
-        why,
-        !fix &&
-          !openLocationSettings &&
-          'Change it in this site’s settings, beside the browser’s address bar.',
-      ]}
+      lines={
+        isBrief && !fix
+          ? []
+          : [
+              why,
+              !fix &&
+                !openLocationSettings &&
+                'Change it in this site’s settings, beside the browser’s address bar.',
+            ]
+      }
       actions={[action]}
     />
   );

@@ -47,7 +47,7 @@ export function MyMap({ open }: HomeProps): ReactElement {
             actions={[{ label: 'Allow location', onPress: requestLocationPermission }]}
           />
         )}
-        <LocationBanner />
+        <LocationBanner isBrief />
       </View>
       <MapView
         label="Your position and your tasks"

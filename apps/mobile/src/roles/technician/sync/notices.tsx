@@ -1,50 +1,77 @@
 import type { Notice } from '@dispatch/client';
+import type { Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { formatChange, formatMoment, joinParts } from '@/components/format';
+import { useDraft } from '@/components/forms/use-draft';
 import { stepName } from '@/components/timeline/wording';
 import { useAction } from '@/components/use-action';
 import { useNow } from '@/queries/session';
-import { useTechnician, useWork } from '../use-technician';
+import { requireStored, useTechnician, useWork } from '../use-technician';
 
 const OUTCOMES = {
   edited: 'Your progress is kept.',
+  withdrawn: null,
   refused: 'The admin can see what you sent:',
   set_aside: 'The server could not take this, so tell your admin:',
 };
 
+function standingOf(task: Task | undefined): string | null {
+  if (!task) return 'It is no longer on your list.';
+  if (task.status === 'cancelled') return `It was cancelled: ${task.cancelReason}`;
+  return task.status === 'assigned' ? 'It waits for your answer again.' : null;
+}
+
+/** What was being typed for a task that has been taken away, and has nowhere else to show. */
+function useStrandedText({ kind, taskId }: Notice, task: Task | undefined): [string, () => void] {
+  const [resolution, setResolution] = useDraft('complete', taskId);
+  const [note, setNote] = useDraft('note', taskId);
+  const isTakenAway = (kind === 'withdrawn' || kind === 'refused') && standingOf(task) !== null;
+
+  function clear(): void {
+    if (isTakenAway) setResolution('');
+    if (isTakenAway && !task) setNote('');
+  }
+
+  return [isTakenAway ? `${resolution}\n${task ? '' : note}`.trim() : '', clear];
+}
+
 function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
+  const { id, kind, taskId, message } = notice;
   const { work } = useTechnician();
+  const task = useWork(({ tasks }) => tasks.find((candidate) => candidate.id === taskId));
+  const [stranded, clearStranded] = useStrandedText(notice, task);
   const now = useNow();
-  const dismissal = useAction();
-  const isSetAside = notice.kind === 'set_aside';
+  const action = useAction();
+
+  const send = (): Promise<void> =>
+    work.addNote(taskId, stranded).then(requireStored).then(clearStranded);
+  const dismiss = (): Promise<void> => work.dismissNotice(id).then(clearStranded);
   return (
     <Banner
-      tone={notice.kind === 'edited' ? 'info' : 'danger'}
-      title={isSetAside ? 'Needs attention' : notice.message}
+      tone={kind === 'edited' ? 'info' : 'danger'}
+      title={kind === 'set_aside' ? 'Needs attention' : message}
       lines={[
         notice.taskTitle,
-        isSetAside && notice.message,
+        kind === 'set_aside' ? message : kind !== 'edited' && standingOf(task),
         ...notice.changes.map(formatChange),
-        OUTCOMES[notice.kind],
+        OUTCOMES[kind],
         ...notice.steps.map((step) =>
           joinParts(stepName(step.toStatus), formatMoment(step.at, now), step.note),
         ),
-        dismissal.error,
+        stranded && `You had typed, and not sent: ${stranded}`,
+        action.error,
       ]}
       actions={[
-        { label: 'Dismiss', onPress: () => dismissal.run(() => work.dismissNotice(notice.id)) },
+        stranded !== '' && { label: 'Send it to the admin', onPress: () => action.run(send) },
+        { label: stranded ? 'Discard it' : 'Dismiss', onPress: () => action.run(dismiss) },
       ]}
     />
   );
 }
 
 /** What went differently from how the technician left it. Each stays until dismissed. */
-export function Notices({
-  about = () => true,
-}: {
-  about?: (taskId: string) => boolean;
-}): ReactElement[] {
+export function Notices({ about }: { about: (taskId: string) => boolean }): ReactElement[] {
   return useWork((state) => state.notices)
     .filter((notice) => about(notice.taskId))
     .map((notice) => <NoticeBanner key={notice.id} notice={notice} />);

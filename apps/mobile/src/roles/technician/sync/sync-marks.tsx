@@ -46,7 +46,7 @@ export function OfflineBanner({ onDetails }: { onDetails: () => void }): ReactEl
     <Banner
       icon="cloud-off"
       title={isOffline ? 'You are offline' : 'The server is not taking your work'}
-      lines={['Carry on. Your work is kept here and sent by itself.']}
+      lines={['Your work is kept and sent later.']}
       actions={[isStuck && { label: 'See what is waiting', onPress: onDetails }]}
     />
   );

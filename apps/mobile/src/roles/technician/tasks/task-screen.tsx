@@ -93,6 +93,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
           <>
             {isVisit && <VisitStatus taskId={id} />}
             <StepButtons
+              key={task.assignedVersion}
               task={task}
               onDeclined={leaveDeclined}
               onOpenTask={(visitId) => navigation.replace('Task', { id: visitId })}
@@ -102,7 +103,6 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
       }
     >
       {messages}
-      {isVisit && <LocationBanner />}
       {reminder && (
         <Banner
           icon="schedule"
@@ -111,6 +111,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
         />
       )}
       <TaskSummary task={task} badge={<SyncBadge mark={task.sync} />} />
+      {isVisit && <LocationBanner />}
       <TaskPlace
         task={task}
         technicianPin={isVisit ? ownPin : undefined}
