@@ -21,16 +21,31 @@ function kindsOf(task: Task | null): Kind[] {
   return kinds.filter((kind) => task && CONDITIONS[kind](task));
 }
 
-export async function raiseAttention(
-  { sql, now }: Transaction,
-  entry: Pick<Tables['attention'], 'taskId' | 'kind' | 'technicianId' | 'note'> &
-    Partial<Pick<Tables['attention'], 'refusedStatus' | 'since'>>,
-): Promise<void> {
+type Entry = Pick<Tables['attention'], 'taskId' | 'kind' | 'technicianId' | 'note'> &
+  Partial<Pick<Tables['attention'], 'refusedStatus' | 'since'>>;
+
+async function raiseAttention({ sql, now }: Transaction, entry: Entry): Promise<void> {
   const showAt = entry.kind === 'not_seen' ? now + NOT_SEEN_AFTER_MS : now;
   await sql
     .insertInto('attention')
     .values({ seq: nextSeq('attention'), id: newId(), since: now, showAt, ...entry })
     .execute();
+}
+
+/** One entry stands for all of a technician's refused work on a task: its completion, or its latest. */
+export async function raiseRefusal(tx: Transaction, entry: Omit<Entry, 'kind'>): Promise<void> {
+  const earlier = await tx.sql
+    .deleteFrom('attention')
+    .where('taskId', '=', entry.taskId)
+    .where('kind', '=', 'refused')
+    .where('technicianId', '=', entry.technicianId)
+    .returning(['note', 'refusedStatus', 'since'])
+    .executeTakeFirst();
+  await raiseAttention(tx, {
+    ...entry,
+    ...(earlier?.refusedStatus === 'completed' && earlier),
+    kind: 'refused',
+  });
 }
 
 /**

@@ -10,7 +10,7 @@ import {
   type TaskEvent,
   toInstant,
 } from '@dispatch/domain';
-import { raiseAttention } from '../attention/entries';
+import { raiseRefusal } from '../attention/entries';
 import type { Caller } from '../auth/sessions';
 import { commit, type Transaction } from '../commit';
 import type { Context } from '../context';
@@ -82,9 +82,8 @@ async function refuse(of: Case, code: RefusalCode, message?: string): Promise<Re
     refusalCode: code,
     refusalMessage: message ?? null,
   });
-  await raiseAttention(tx, {
+  await raiseRefusal(tx, {
     taskId: task.id,
-    kind: 'refused',
     technicianId: caller.id,
     note: step.note ?? null,
     refusedStatus: step.toStatus ?? null,
