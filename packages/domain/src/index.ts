@@ -1,6 +1,7 @@
 export * from './http/errors';
 export * from './http/routes';
 export * from './input/coordinates';
+export * from './input/direction';
 export * from './input/search';
 export * from './limits';
 export * from './records/customer';

@@ -2,6 +2,7 @@ import {
   DAY,
   type FieldChange,
   HOUR,
+  inSentence,
   MINUTE,
   type Priority,
   type Role,
@@ -29,7 +30,7 @@ export function counted(count: number, noun: string): string {
 }
 
 export function joinParts(...parts: (string | null | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.flatMap((part) => (part ? inSentence(part) : [])).join(' · ');
 }
 
 export function formatDuration(ms: number): string {
@@ -81,5 +82,5 @@ const FIELD_LABELS: Record<FieldChange['field'], string> = {
 };
 
 export function formatChange({ field, from, to }: FieldChange): string {
-  return `${FIELD_LABELS[field]}: ${from ?? 'none'} → ${to ?? 'none'}`;
+  return `${FIELD_LABELS[field]}: ${inSentence(from ?? 'none')} → ${inSentence(to ?? 'none')}`;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FormScroll } from '@/platform/form-scroll';
 import { surfaces } from './layout';
 import { colors, space, widths } from './theme';
@@ -32,12 +32,21 @@ export function Page({ children, footer, isWide }: Props): ReactElement {
   );
 }
 
-/** Two parts side by side where the page is wide enough, else one above the other. */
-export function Columns({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
+/** `aside` has a column of its own on a wide screen, and otherwise follows `top`. */
+export function Columns({
+  top,
+  aside,
+  bottom,
+}: Record<'top' | 'aside' | 'bottom', ReactNode>): ReactElement {
+  const isWide = useWindowDimensions().width >= widths.twoColumns;
   return (
     <View style={styles.columns}>
-      <View style={styles.half}>{children[0]}</View>
-      <View style={styles.half}>{children[1]}</View>
+      <View style={styles.half}>
+        {top}
+        {!isWide && aside}
+        {bottom}
+      </View>
+      {isWide && <View style={styles.half}>{aside}</View>}
     </View>
   );
 }
@@ -45,8 +54,8 @@ export function Columns({ children }: { children: [ReactNode, ReactNode] }): Rea
 const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
   content: { gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxl },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 330, minWidth: 0, gap: space.lg },
+  columns: { flexDirection: 'row', gap: space.lg },
+  half: { flex: 1, minWidth: 0, gap: space.lg },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   actions: { gap: space.sm, paddingVertical: space.md },
 });

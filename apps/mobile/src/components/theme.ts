@@ -68,6 +68,7 @@ export const sizes = {
 
 export const widths = {
   desk: 900,
+  twoColumns: 1240,
   list: 420,
   form: 640,
   page: 1100,
@@ -80,17 +81,20 @@ export const shadows = {
   floating: '0 3px 10px rgba(0, 0, 0, 0.22)',
 } as const;
 
+/** Otherwise a right-to-left name jumps to the far side, away from its icon. */
+const LEFT = { textAlign: 'left' } as const;
+
 export const fonts = {
   badge: { fontSize: 12, fontWeight: '600' },
-  detail: { fontSize: 13, lineHeight: 18, color: colors.muted },
-  label: { fontSize: 13, fontWeight: '600', color: colors.text },
-  body: { fontSize: 15, lineHeight: 21, color: colors.text },
-  strong: { fontSize: 15, lineHeight: 21, fontWeight: '600', color: colors.ink },
+  detail: { ...LEFT, fontSize: 13, lineHeight: 18, color: colors.muted },
+  label: { ...LEFT, fontSize: 13, fontWeight: '600', color: colors.text },
+  body: { ...LEFT, fontSize: 15, lineHeight: 21, color: colors.text },
+  strong: { ...LEFT, fontSize: 15, lineHeight: 21, fontWeight: '600', color: colors.ink },
   input: { fontSize: 16, color: colors.ink },
   button: { fontSize: 16, fontWeight: '700' },
-  title: { fontSize: 17, fontWeight: '700', color: colors.ink },
+  title: { ...LEFT, fontSize: 17, fontWeight: '700', color: colors.ink },
   empty: { fontSize: 18, fontWeight: '700', color: colors.ink },
-  heading: { fontSize: 22, fontWeight: '800', color: colors.ink },
+  heading: { ...LEFT, fontSize: 22, fontWeight: '800', color: colors.ink },
   display: { fontSize: 32, fontWeight: '800', color: colors.onDark },
   brand: {
     fontSize: 14,

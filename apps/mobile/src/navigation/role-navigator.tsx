@@ -49,7 +49,7 @@ export function RoleNavigator(): ReactElement {
         }}
       >
         <Tabs.Navigator
-          backBehavior="history"
+          backBehavior="fullHistory"
           tabBar={(props) => <TabBar {...props} plan={plan} isSideBar={isDesk} />}
           screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
         >

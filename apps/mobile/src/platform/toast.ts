@@ -6,10 +6,20 @@ interface ToastOptions {
   action?: { label: string; onPress(): void };
 }
 
+const LONGEST_DESCRIPTION = 60;
+
+const shortened = (text: string): string => {
+  const letters = [...text];
+  return letters.length > LONGEST_DESCRIPTION
+    ? `${letters.slice(0, LONGEST_DESCRIPTION).join('')}…`
+    : text;
+};
+
 export function showToast(message: string, { description, action }: ToastOptions = {}): void {
+  const duration = (action ? 6 : 3) * SECOND;
   const id = toast(message, {
-    description,
-    duration: (action ? 6 : 3) * SECOND,
+    description: description && shortened(description),
+    duration,
     action: action && {
       label: action.label,
       onClick: () => {
@@ -18,6 +28,8 @@ export function showToast(message: string, { description, action }: ToastOptions
       },
     },
   });
+  // The library's own timer stops under a pointer, and a touch screen's pointer never leaves.
+  setTimeout(() => toast.dismiss(id), 1.5 * duration);
 }
 
 export function dismissToasts(): void {

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Toaster as Sonner } from 'sonner';
+import { useIsDesk } from '@/components/layout';
 import { colors, radii, sizes, space } from '@/components/theme';
 
 export { toast } from 'sonner';
@@ -21,12 +22,14 @@ const LOOK = {
 };
 
 export function Toaster(): ReactNode {
+  const isDesk = useIsDesk();
   return (
     <Sonner
       style={{ fontFamily: 'inherit' }}
       theme="dark"
-      position="bottom-center"
-      offset={BOTTOM_CLEARANCE}
+      position={isDesk ? 'bottom-left' : 'bottom-center'}
+      visibleToasts={1}
+      offset={isDesk ? space.lg : BOTTOM_CLEARANCE}
       mobileOffset={BOTTOM_CLEARANCE}
       toastOptions={LOOK}
     />

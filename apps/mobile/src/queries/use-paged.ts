@@ -1,5 +1,5 @@
 import { LIMITS } from '@dispatch/domain';
-import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { type keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Loadable } from '@/components/load-state';
 
@@ -17,7 +17,7 @@ type FetchPage<Item> = (page: {
 export function usePaged<Item>(
   queryKey: QueryKey,
   fetchPage: FetchPage<Item>,
-  subscribed: boolean,
+  options: { subscribed: boolean; placeholderData?: typeof keepPreviousData },
 ): Paged<Item> {
   const query = useInfiniteQuery({
     queryKey,
@@ -26,8 +26,7 @@ export function usePaged<Item>(
       fetchPage({ cursor, limit: cursor ? LIMITS.page.max : LIMITS.page.default }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
-    subscribed,
+    ...options,
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
   return {

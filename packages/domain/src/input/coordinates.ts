@@ -21,6 +21,7 @@ interface Angle {
 function tidy(typed: string): string {
   return withPlainDigits(typed.replace(/[º˚]/g, '°').replace(/´/g, "'").normalize('NFKC'))
     .toUpperCase()
+    .replace(/^\s*LAT[A-Z]*[.:=]?(.*?)[,;]?\s*(?:LON[A-Z]*|LNG)[.:=]?/s, '$1;')
     .replace(/[′’‘]/g, "'")
     .replace(/''|[”“]/g, '"')
     .replace(/[\p{Pd}−]/gu, '-')

@@ -7,6 +7,7 @@ const { min, max } = LIMITS.phoneDigits;
 function tidyPhone(typed: string): string {
   return (
     withPlainDigits(typed.normalize('NFKC'))
+      .replace(/^\s*(tel|phone)[.:\s]*/i, '')
       // "+49 (0) 89": the bracketed zero is not dialled after a country code.
       .replace(/^(\s*\+\d{1,3})\s*\(0\)/, '$1 ')
       .replace(/[\p{Pd}−.()[\]/\s]+/gu, ' ')

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { inSentence } from '../input/direction';
 
 export const notificationSchema = z.object({
   id: z.string(),
@@ -31,7 +32,7 @@ const HEADLINES: Record<NotificationKind, (byName: string) => string> = {
 };
 
 export function notificationHeadline({ kind, byName }: Notification): string {
-  return HEADLINES[kind](byName);
+  return HEADLINES[kind](inSentence(byName));
 }
 
 export const topicSchema = z.enum(['tasks', 'live', 'customers', 'team', 'notifications']);

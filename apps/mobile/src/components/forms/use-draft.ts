@@ -1,3 +1,4 @@
+import type { Action } from '@dispatch/domain';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { reportCrash } from '@/platform/crash-reports';
@@ -7,8 +8,11 @@ import { useSession } from '@/queries/session';
 const useDrafts = create<Record<string, string>>(() => ({}));
 
 /** Text that outlives its screen and a restart. Each user has their own. */
-export function useDraft(name: string): [string, (text: string) => void] {
-  const key = `draft:${useSession().user.id}:${name}`;
+export function useDraft(
+  purpose: Action | 'note',
+  taskId: string,
+): [string, (text: string) => void] {
+  const key = `draft:${useSession().user.id}:${purpose}:${taskId}`;
   const text = useDrafts((drafts) => drafts[key] ?? '');
 
   useEffect(() => {

@@ -23,6 +23,13 @@ interface Props extends ReasonWording {
   children?: ReactNode;
 }
 
+/** A preset replaces another preset, and goes in front of what was typed. */
+function withPreset(note: string, preset: string, presets: string[]): string {
+  const earlier = presets.find((other) => note === other || note.startsWith(`${other}. `));
+  const typed = note.slice(earlier ? earlier.length + 2 : 0).trim();
+  return typed ? `${preset}. ${typed}` : preset;
+}
+
 /** Asks for the reason or note that goes with a status change. Closing keeps the text. */
 export function ReasonSheet({
   taskId,
@@ -36,7 +43,7 @@ export function ReasonSheet({
   onClose,
   children,
 }: Props): ReactElement {
-  const [note, setNote] = useDraft(`${rule.action}:${taskId}`);
+  const [note, setNote] = useDraft(rule.action, taskId);
   const action = useAction();
 
   async function submit(): Promise<void> {
@@ -58,8 +65,8 @@ export function ReasonSheet({
             <Chip
               key={preset}
               label={preset}
-              isSelected={note === preset}
-              onPress={() => setNote(preset)}
+              isSelected={note.startsWith(preset)}
+              onPress={() => setNote(withPreset(note, preset, presets))}
             />
           ))}
         </Chips>

@@ -1,4 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { SheetFrame } from '@/platform/sheet-frame';
 import { Button, IconButton } from '../button';
@@ -33,6 +34,11 @@ export function DiscardQuestion({
 export function Sheet({ title, onClose, hasChanges, children }: Props): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const requestClose = hasChanges ? () => setIsAsking(true) : onClose;
+
+  // The browser's Back button can leave the screen from under its sheet.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', requestClose));
+
   return (
     <SheetFrame label={title} onClose={requestClose}>
       <View style={styles.content}>

@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function NoteComposer({ taskId, onAdd }: Props): ReactElement {
-  const [draft, setDraft] = useDraft(`note:${taskId}`);
+  const [draft, setDraft] = useDraft('note', taskId);
   const action = useAction();
 
   async function add(): Promise<void> {

@@ -1,4 +1,4 @@
-import { isOnVisit, MINUTE, type Status, type TaskEvent } from '@dispatch/domain';
+import { inSentence, isOnVisit, MINUTE, type Status, type TaskEvent } from '@dispatch/domain';
 import { formatChange, formatDistance, formatDuration } from '../format';
 
 export type TimelineEvent = TaskEvent & { isQueued?: boolean };
@@ -25,15 +25,15 @@ function statusDeed({
 }: TaskEvent): string {
   switch (toStatus) {
     case 'assigned':
-      if (!fromTechnician) return `assigned it to ${toTechnician?.name}`;
+      if (!fromTechnician) return `assigned it to ${inSentence(toTechnician?.name)}`;
       if (fromTechnician.id === toTechnician?.id)
-        return `assigned it again to ${toTechnician.name}`;
-      return `reassigned it from ${fromTechnician.name} to ${toTechnician?.name}`;
+        return `assigned it again to ${inSentence(toTechnician.name)}`;
+      return `reassigned it from ${inSentence(fromTechnician.name)} to ${inSentence(toTechnician?.name)}`;
     case 'unassigned':
       if (fromStatus === 'cancelled') return 'reopened it';
       return fromTechnician?.id === byUserId
         ? 'declined'
-        : `took it back from ${fromTechnician?.name}`;
+        : `took it back from ${inSentence(fromTechnician?.name)}`;
     case 'accepted':
       return fromStatus && isOnVisit(fromStatus) ? 'paused the visit' : 'accepted';
     case 'en_route':
@@ -54,7 +54,7 @@ export function headline(event: TaskEvent): string {
     edit: () => 'changed the details',
     refused: () => `sent “${stepName(event.toStatus)}”, which was refused`,
   };
-  return `${event.byName} ${deeds[event.kind]()}`;
+  return `${inSentence(event.byName)} ${deeds[event.kind]()}`;
 }
 
 const REFUSALS: Record<NonNullable<TaskEvent['refusalCode']>, string> = {

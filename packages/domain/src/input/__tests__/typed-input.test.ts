@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { inSentence } from '../direction';
 import { calendarDay, email, personName } from '../fields';
 import { optionalPhone } from '../phone';
 import { foldForSearch } from '../search';
@@ -10,6 +11,7 @@ test.each([
   ['(+44) 20 7946 0000', '+44 20 7946 0000'],
   ['٠١٢٣٤٥٦٧٨٩', '0123456789'],
   ['＋９１ ९८७६५ ४३२१०', '+91 98765 43210'],
+  ['Tel. 089/5550123', '089 5550123'],
   ['  ', null],
 ])('the phone number %s is tidied', (typed, tidy) => {
   expect(optionalPhone.parse(typed)).toBe(tidy);
@@ -46,6 +48,10 @@ test.each([
   ['cafe', 'Café'],
 ])('a search for %s finds %s', (typed, stored) => {
   expect(foldForSearch(typed)).toBe(foldForSearch(stored));
+});
+
+test('only a right-to-left name is fenced in within a sentence', () => {
+  expect([inSentence('ورشة'), inSentence('Ателье')]).toEqual(['\u2068ورشة\u2069', 'Ателье']);
 });
 
 test('a scheduled day is a real day, with no time', () => {

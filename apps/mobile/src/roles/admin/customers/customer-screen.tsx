@@ -1,5 +1,6 @@
 import type { CustomerDetail } from '@dispatch/domain';
 import type { ReactElement } from 'react';
+import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
 import { SaveButton } from '@/components/forms/save-button';
@@ -18,10 +19,10 @@ import { useCustomer } from './queries';
 import { useCustomerForm } from './use-customer-form';
 
 export function NewCustomerScreen({ navigation }: ScreenProps<'NewCustomer'>): ReactElement {
-  const { form, saveThen } = useCustomerForm({});
+  const { form, saveThen } = useCustomerForm();
   const guard = useLeaveGuard(form.formState.isDirty);
   const isDesk = useIsDesk();
-  const save = saveThen((id) =>
+  const save = saveThen(({ id }) =>
     guard.leave(() => (isDesk ? navigation.replace('Customer', { id }) : navigation.goBack())),
   );
   return (
@@ -37,7 +38,7 @@ function CustomerEditor({
   navigation,
 }: { customer: CustomerDetail } & Pick<ScreenProps<'Customer'>, 'navigation'>): ReactElement {
   const { id, name } = customer;
-  const { form, saveThen } = useCustomerForm(customer);
+  const { form, saveThen, clashes } = useCustomerForm(customer);
   const guard = useLeaveGuard(form.formState.isDirty);
   const write = useWrite();
 
@@ -48,7 +49,19 @@ function CustomerEditor({
   }
 
   return (
-    <Page footer={<SaveButton form={form} onPress={saveThen(() => showToast('Customer saved'))} />}>
+    <Page
+      footer={
+        <>
+          {clashes.length > 0 && (
+            <Banner
+              title="Someone else has just changed this too"
+              lines={[...clashes, 'Saving replaces that with what you typed.']}
+            />
+          )}
+          <SaveButton form={form} onPress={saveThen(() => showToast('Customer saved'))} />
+        </>
+      }
+    >
       <Row>
         <Button
           isSmall

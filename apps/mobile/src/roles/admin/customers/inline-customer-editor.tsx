@@ -13,13 +13,13 @@ interface Props {
   /** The customer to mend; without one, a new customer starts from `name`. */
   customer?: Customer;
   name: string;
-  onSaved: (id: string) => void;
+  onSaved: (customer: Customer) => void;
   onCancel: () => void;
 }
 
 /** Takes the task editor's place for a moment, while the task's draft waits behind it. */
 export function InlineCustomerEditor({ customer, name, onSaved, onCancel }: Props): ReactElement {
-  const { form, saveThen } = useCustomerForm(customer ?? { name });
+  const { form, saveThen } = useCustomerForm(customer, name);
   const { isDirty } = form.formState;
   const [isAsking, setIsAsking] = useState(false);
   const stay = (): void => setIsAsking(false);

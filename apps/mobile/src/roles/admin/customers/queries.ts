@@ -1,6 +1,6 @@
 import type { Customer, CustomerDetail } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
@@ -13,7 +13,7 @@ export function useCustomers(q: string): Paged<Customer> {
       const { customers, nextCursor } = await api.call('listCustomers', { query: { q, ...page } });
       return { items: customers, nextCursor };
     },
-    useIsFocused(),
+    { subscribed: useIsFocused(), placeholderData: keepPreviousData },
   );
 }
 

@@ -16,7 +16,7 @@ export function useTasks(filter: Query<'listTasks'>): Paged<Task> {
       const { tasks, nextCursor } = await api.call('listTasks', { query: { ...filter, ...page } });
       return { items: tasks, nextCursor };
     },
-    useIsFocused(),
+    { subscribed: useIsFocused() },
   );
 }
 

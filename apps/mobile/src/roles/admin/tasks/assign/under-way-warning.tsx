@@ -1,4 +1,11 @@
-import { distanceM, isOnVisit, positionOf, STATUS_LABELS, type Task } from '@dispatch/domain';
+import {
+  distanceM,
+  inSentence,
+  isOnVisit,
+  positionOf,
+  STATUS_LABELS,
+  type Task,
+} from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { formatAgo, formatDistance } from '@/components/format';
@@ -18,7 +25,7 @@ export function UnderWayWarning({ task }: { task: Task }): ReactElement | null {
   return (
     <Banner
       icon="directions-car"
-      title={`${task.technician?.name} is already ${STATUS_LABELS[task.status].toLowerCase()}`}
+      title={`${inSentence(task.technician?.name)} is already ${STATUS_LABELS[task.status].toLowerCase()}`}
       lines={[
         position && pin && row.lastSeenAt
           ? `${formatDistance(distanceM(position, pin))} from the customer, seen ${formatAgo(row.lastSeenAt, now)}.`

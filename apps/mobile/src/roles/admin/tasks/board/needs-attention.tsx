@@ -1,8 +1,8 @@
-import { type AttentionItem, isOpen, type Task } from '@dispatch/domain';
+import { type AttentionItem, inSentence, isOpen, type Task } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button, IconButton } from '@/components/button';
-import { formatAgo, joinParts } from '@/components/format';
+import { formatAgo } from '@/components/format';
 import { FieldError } from '@/components/forms/field';
 import { Icon } from '@/components/icon';
 import { Row, surfaces } from '@/components/layout';
@@ -19,7 +19,7 @@ const SHOWN_AT_FIRST = 2;
 const SHOWN_PER_TAP = 10;
 
 function problemOf({ kind, technician, note, refusedStatus }: AttentionItem): string {
-  const name = technician?.name;
+  const name = inSentence(technician?.name);
   const problems = {
     declined: `Declined by ${name}`,
     refused: `“${stepName(refusedStatus)}” by ${name} was refused`,
@@ -50,7 +50,7 @@ function Entry({ item, onOpen, onAssign }: Props & { item: AttentionItem }): Rea
             {task.title}
           </Text>
           <Text numberOfLines={3} style={[fonts.detail, styles.problem]}>
-            {joinParts(problemOf(item), formatAgo(item.since, now))}
+            {`${problemOf(item)} · ${kind === 'refused' ? 'tapped ' : ''}${formatAgo(item.since, now)}`}
           </Text>
         </Touchable>
         <IconButton

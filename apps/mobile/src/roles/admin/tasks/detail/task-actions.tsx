@@ -69,6 +69,8 @@ export function TaskActions({ task, onEdit, onDeleted }: Props): ReactElement {
     rulesFrom(task.status, 'admin').find((rule) => rule.action === action);
   const cancel = ruleFor('cancel');
   const reopen = ruleFor('reopen');
+  // Someone else has closed the task; the sheet must not come back when it is reopened.
+  if (sheet === 'cancel' && !cancel) close();
   const moveTo = (toStatus: Status, note?: string): Promise<unknown> =>
     write('transition', { id: task.id, body: { toStatus, note, version: task.version } }).catch(
       explainConflict,

@@ -71,8 +71,8 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
       {(task) => (
         <Page isWide key={id}>
           <OutOfDateBanner query={query} />
-          <Columns>
-            <>
+          <Columns
+            top={
               <TaskSummary task={task}>
                 <TechnicianLines task={task} />
                 <TaskActions
@@ -81,13 +81,15 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
                   onDeleted={navigation.goBack}
                 />
               </TaskSummary>
-              <TaskTimeline taskId={id} />
-            </>
-            <Whereabouts
-              task={task}
-              onEditCustomer={() => navigation.navigate('Customer', { id: task.customerId })}
-            />
-          </Columns>
+            }
+            aside={
+              <Whereabouts
+                task={task}
+                onEditCustomer={() => navigation.navigate('Customer', { id: task.customerId })}
+              />
+            }
+            bottom={<TaskTimeline taskId={id} />}
+          />
         </Page>
       )}
     </Loaded>

@@ -17,7 +17,7 @@ const SUGGESTIONS = 4;
 interface Props {
   chosen: Pick<Customer, 'name' | 'addressText' | 'lat' | 'lon'> | undefined;
   error?: string;
-  onChange: (customerId: string) => void;
+  onChange: (customer: Customer | null) => void;
   onCreate: (name: string) => void;
   onPlacePin: () => void;
 }
@@ -33,8 +33,13 @@ function CustomerSearch({
     <>
       <SearchField label="Find a customer" autoFocus {...search.field} />
       {!items && <NotLoaded query={customers} />}
-      {items?.slice(0, SUGGESTIONS).map(({ id, name, addressText }) => (
-        <Option key={id} title={name} detail={addressText} onPress={() => onChange(id)} />
+      {items?.slice(0, SUGGESTIONS).map((customer) => (
+        <Option
+          key={customer.id}
+          title={customer.name}
+          detail={customer.addressText}
+          onPress={() => onChange(customer)}
+        />
       ))}
       {items?.length === 0 && (
         <Text style={fonts.detail}>{search.q ? 'No customer matches.' : 'No customers yet.'}</Text>
@@ -64,7 +69,7 @@ export function CustomerField({ chosen, error, onPlacePin, ...search }: Props): 
           title={chosen.name}
           detail={chosen.addressText}
           icon="swap-horiz"
-          onPress={() => search.onChange('')}
+          onPress={() => search.onChange(null)}
         />
       ) : (
         <CustomerSearch {...search} />

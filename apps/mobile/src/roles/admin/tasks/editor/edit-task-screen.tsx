@@ -1,4 +1,4 @@
-import { describeEdits, STATUS_LABELS, type Task } from '@dispatch/domain';
+import { describeEdits, isOpen, STATUS_LABELS, type Task } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { formatChange } from '@/components/format';
@@ -54,6 +54,8 @@ function EditForm({
       setMeanwhile(describeMeanwhile(base, newer));
       setBase(newer);
       form.reset(valuesOf(newer), { keepDirtyValues: true });
+      if (!isOpen(newer.status))
+        form.setValue('technicianId', newer.technicianId, { shouldDirty: true });
     }
   });
 

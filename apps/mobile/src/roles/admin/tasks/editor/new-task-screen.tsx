@@ -5,9 +5,10 @@ import { useIsDesk } from '@/components/layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { confirmByTouch } from '@/platform/haptics';
 import { newId } from '@/platform/ids';
+import { showToast } from '@/platform/toast';
 import { useWrite } from '../../use-write';
 import { TaskEditor } from './task-editor';
-import { useTaskForm } from './task-values';
+import { type TaskValues, useTaskForm } from './task-values';
 
 export function NewTaskScreen({ route, navigation }: ScreenProps<'NewTask'>): ReactElement {
   // Made once, so that saving again after a lost reply makes no second task.
@@ -15,13 +16,27 @@ export function NewTaskScreen({ route, navigation }: ScreenProps<'NewTask'>): Re
   const [hasCustomerDraft, setHasCustomerDraft] = useState(false);
   const form = useTaskForm({ customerId: route.params?.customerId });
   const guard = useLeaveGuard(form.formState.isDirty || hasCustomerDraft);
+  const [attempts, setAttempts] = useState<TaskValues[]>([]);
   const write = useWrite();
   const isDesk = useIsDesk();
 
   const save = form.saveWith(async (values) => {
+    setAttempts([...attempts, values]);
     const task = await write('createTask', { body: { ...values, id } });
-    const typedSince = changedFrom(task, values);
-    if (typedSince) await write('editTask', { id, body: { ...typedSince, version: task.version } });
+    // An earlier attempt may be the one that was stored. Only what was typed since is sent after it.
+    const typedSince: Partial<TaskValues> = Object.assign(
+      {},
+      ...attempts.map((earlier) => changedFrom(earlier, values)),
+    );
+    const { customerId, machineId, technicianId, ...details } = typedSince;
+    // Once someone has acted on the task, who has it and for whom is no longer this form's to say.
+    const hasMovedOn = task.version > 1;
+    const changed = changedFrom(task, hasMovedOn ? details : typedSince);
+    if (changed) await write('editTask', { id, body: { ...changed, version: task.version } });
+    if (hasMovedOn)
+      showToast('This task was already saved', {
+        description: 'Check its customer and technician',
+      });
     confirmByTouch();
     guard.leave(() => (isDesk ? navigation.replace('Task', { id }) : navigation.goBack()));
   });

@@ -1,4 +1,4 @@
-import type { Task } from '@dispatch/domain';
+import type { Customer, Task } from '@dispatch/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { SaveButton } from '@/components/forms/save-button';
@@ -29,7 +29,10 @@ export function TaskEditor({
   children,
 }: Props): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'customerId' });
-  const customer = useCustomer(field.value).data;
+  const loaded = useCustomer(field.value).data;
+  // Shown at once, and also when its details cannot be loaded.
+  const [picked, setPicked] = useState<Customer | null>(null);
+  const customer = loaded ?? picked ?? undefined;
   const [customerDraft, setCustomerDraft] = useState<{ name: string } | null>(null);
 
   function draftCustomer(draft: { name: string } | null): void {
@@ -37,7 +40,9 @@ export function TaskEditor({
     onCustomerDraft(draft !== null);
   }
 
-  function choose(customerId: string): void {
+  function choose(choice: Customer | null): void {
+    const customerId = choice?.id ?? '';
+    setPicked(choice);
     if (customerId !== field.value)
       form.setValue('machineId', customerId === task?.customerId ? task.machineId : null, {
         shouldDirty: true,
@@ -59,7 +64,7 @@ export function TaskEditor({
 
   // A task keeps its customer and machine even after they have been deleted.
   const isOwnCustomer = field.value === task?.customerId;
-  const machines = customer?.machines ?? [];
+  const machines = loaded?.machines ?? [];
   const removedMachine =
     isOwnCustomer && task.machine && !machines.some(({ id }) => id === task.machineId)
       ? [task.machine]

@@ -1,0 +1,174 @@
+import {
+  attention,
+  button,
+  expect,
+  field,
+  row,
+  sheet,
+  tab,
+  test,
+  text,
+  timeline,
+} from './support/fixtures';
+import { loseOneReply } from './support/network';
+
+// Someone else acts while a person is in the middle of something.
+
+test('a resolution note that is being typed when the task is taken away can still be sent', async ({
+  shop,
+  open,
+}) => {
+  const [a, b] = [await shop.addMember('Technician A'), await shop.addMember('Technician B')];
+  const task = await shop.addTask({ technician: a, status: 'on_site' });
+  const [desk, phone] = await Promise.all([
+    open(shop.admin),
+    open(a, { path: `/app/tasks/${task.id}` }),
+  ]);
+  await button(phone, 'Mark complete').click();
+  await field(phone, 'Resolution note').fill('Replaced the hook, paid in cash');
+  await shop.admin.call('editTask', {
+    id: task.id,
+    body: { version: task.version, technicianId: b.id },
+  });
+
+  await expect(
+    text(phone, 'You had typed, and not sent: Replaced the hook, paid in cash'),
+  ).toBeVisible();
+  await button(phone, 'Send it to the admin').click();
+  await expect(attention(desk)).toHaveText([/Replaced the hook, paid in cash/]);
+  await expect(text(phone, 'You had typed')).toBeHidden();
+});
+
+test('a cancelled visit stays on the technician’s list as a message, with the reason', async ({
+  shop,
+  open,
+}) => {
+  const technician = await shop.addMember();
+  const task = await shop.addTask({ technician, status: 'en_route' });
+  const phone = await open(technician);
+  await expect(row(phone, task)).toBeVisible();
+  await shop.move(shop.admin, task, 'cancelled', 'Shop closed');
+  await expect(text(phone, 'It was cancelled: Shop closed')).toBeVisible();
+  await phone.reload();
+  await expect(text(phone, 'It was cancelled: Shop closed')).toBeVisible();
+});
+
+test('a whole refused visit is one entry for the admin, led by its completion', async ({
+  shop,
+  open,
+}) => {
+  const technician = await shop.addMember();
+  const { id, version } = await shop.addTask({ technician, status: 'en_route' });
+  await shop.move(shop.admin, { id }, 'cancelled', 'Shop closed');
+  for (const step of [
+    { toStatus: 'on_site' },
+    { toStatus: 'completed', note: 'Set the timing' },
+    { toStatus: 'accepted' },
+  ]) {
+    await expect(
+      technician.call('transition', { id, body: { ...step, version, id: crypto.randomUUID() } }),
+    ).rejects.toThrow('version_conflict');
+  }
+  const desk = await open(shop.admin, { path: `/app/tasks/${id}` });
+  await expect(attention(desk)).toHaveText([/“Mark complete”.*Set the timing/]);
+  await expect(timeline(desk).filter({ hasText: 'was refused' })).toHaveCount(3);
+});
+
+test('the customer editor follows another admin’s changes, and warns where both typed', async ({
+  shop,
+  open,
+}) => {
+  const { id } = await shop.addCustomer({ lat: 48.1371234567, lon: 11.5751234567 });
+  const desk = await open(shop.admin, { path: `/app/customers/${id}` });
+  await field(desk, 'Notes').fill('Ring twice');
+  await shop.admin.call('editCustomer', {
+    id,
+    body: { notes: 'Door code 4711', phone: '089 5550123' },
+  });
+
+  await expect(field(desk, 'Phone')).toHaveValue('089 5550123');
+  await expect(text(desk, 'Notes: Door code 4711')).toBeVisible();
+  await expect(field(desk, 'Notes')).toHaveValue('Ring twice');
+  await button(desk, 'Save').click();
+  await expect(text(desk, 'Customer saved')).toBeVisible();
+  expect(await shop.admin.call('getCustomer', { id })).toMatchObject({
+    phone: '089 5550123',
+    notes: 'Ring twice',
+    lat: 48.1371234567,
+  });
+
+  await shop.addCustomer({ name: 'Harbour Sails', addressText: '3 Quay Street' });
+  await expect(text(desk, '3 Quay Street')).toBeVisible();
+  await field(desk, 'Search customers').fill('(089) 555-01');
+  await expect(text(desk, '3 Quay Street')).toBeHidden();
+  await expect(text(desk, '12 Mill Road')).toBeVisible();
+});
+
+test('saving a new task again after a lost reply does not take it from its next technician', async ({
+  shop,
+  open,
+}) => {
+  const [, b] = [await shop.addMember('Technician A'), await shop.addMember('Technician B')];
+  await shop.addCustomer();
+  const desk = await open(shop.admin, { path: '/app/tasks/new' });
+  await desk.route('**/customers/*', (route) => route.abort());
+  await button(desk, 'Corner Alterations 12 Mill Road').click();
+  await expect(button(desk, 'Change customer: Corner Alterations')).toBeVisible();
+  await field(desk, 'Title').fill('Belt snapped');
+  await button(desk, 'Technician: No technician yet').click();
+  await text(sheet(desk), 'Technician A').click();
+  await loseOneReply(desk, '/tasks');
+  await button(desk, 'Save').click();
+  await expect(text(desk, 'Cannot reach the server')).toBeVisible();
+  const [task] = (await shop.admin.call('listTasks')).tasks;
+  await shop.admin.call('editTask', {
+    id: task.id,
+    body: { version: task.version, technicianId: b.id },
+  });
+
+  await button(desk, 'Save').click();
+  await expect(button(desk, 'Cancel task')).toBeVisible();
+  expect((await shop.task(task)).technicianId).toBe(b.id);
+});
+
+test('a draft that reassigns a task can still be saved after the task is completed', async ({
+  shop,
+  open,
+}) => {
+  const [a] = [await shop.addMember('Technician A'), await shop.addMember('Technician B')];
+  const task = await shop.addTask({ technician: a, status: 'on_site' });
+  const desk = await open(shop.admin, { path: `/app/tasks/${task.id}/edit` });
+  await field(desk, 'Description').fill('Under warranty');
+  await button(desk, 'Technician: Technician A').click();
+  await text(sheet(desk), 'Technician B').click();
+  await shop.move(a, task, 'completed', 'Set the timing');
+  await button(desk, 'Save').click();
+  await expect(text(desk, 'Status: On site → Completed')).toBeVisible();
+  await button(desk, 'Save').click();
+  await expect
+    .poll(() => shop.task(task))
+    .toMatchObject({ description: 'Under warranty', technicianId: a.id });
+});
+
+test('a sheet keeps typed words beside a preset, and does not outlive its reason or its screen', async ({
+  shop,
+  open,
+}) => {
+  const task = await shop.addTask();
+  const desk = await open(shop.admin, { path: `/app/tasks/${task.id}` });
+  await button(desk, 'Cancel task').click();
+  await field(desk, 'Reason').fill('They rang at ten');
+  await button(desk, 'Entered twice').click();
+  await button(desk, 'Solved by phone').click();
+  await expect(field(desk, 'Reason')).toHaveValue('Solved by phone. They rang at ten');
+  await shop.move(shop.admin, task, 'cancelled', 'Shop closed');
+  await button(desk, 'Reopen').click();
+  await expect(button(desk, 'Cancel task')).toBeVisible();
+  await expect(desk.getByRole('dialog')).toHaveCount(0);
+
+  await tab(desk, 'Map').click();
+  await tab(desk, 'Tasks').click();
+  await button(row(desk, task), 'Assign').click();
+  await desk.goBack();
+  await expect(desk.getByRole('dialog')).toHaveCount(0);
+});
