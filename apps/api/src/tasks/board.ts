@@ -25,10 +25,9 @@ export const listTasks: Handler<'listTasks'> = async ({ db }, { caller, query })
     .orderBy('seq', 'desc')
     .limit(query.limit + 1);
   if (caller.role === 'technician') page = page.where('technicianId', '=', caller.id);
-  // Naming every status steers a search of the whole shop onto the index that holds the text.
-  const isWideSearch =
-    query.q && !query.customerId && !query.technicianId && caller.role === 'admin';
-  const statuses = query.status ?? (isWideSearch ? STATUSES : undefined);
+  // Naming every status steers SQLite onto the indexes that hold the text and the technician.
+  const isNarrowed = query.q || query.technicianId || caller.role === 'technician';
+  const statuses = query.status ?? (isNarrowed && !query.customerId ? STATUSES : undefined);
   if (statuses) page = page.where('status', 'in', [...new Set(statuses)]);
   if (query.cursor) page = page.where('seq', '<', readCursor(query.cursor, seqCursor));
 

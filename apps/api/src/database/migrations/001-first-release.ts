@@ -7,6 +7,9 @@ function schema(engine: Engine): string {
   const storedInKeyOrder = engine === 'sqlite' ? 'without rowid' : '';
   // SQLite scans this index twice as fast as the table. PostgreSQL's index rows cannot be so long.
   const forSearch = engine === 'sqlite' ? ', "deletedAt", search' : '';
+  // SQLite would use this one even for a technician's few open tasks, and read their whole history.
+  const technicianIndex =
+    engine === 'postgres' ? 'create index tasks_by_technician on tasks ("technicianId", seq);' : '';
   return `
     create table users (
       id ${key} primary key,
@@ -100,7 +103,7 @@ function schema(engine: Engine): string {
       "declineReason" text
     );
     create index tasks_by_status on tasks (status, seq${forSearch});
-    create index tasks_by_technician on tasks ("technicianId", seq);
+    ${technicianIndex}
     create index tasks_by_technician_status on tasks ("technicianId", status, seq);
     create index tasks_by_technician_closing on tasks ("technicianId", "closedAt", seq);
     create index tasks_by_customer on tasks ("customerId", seq);
