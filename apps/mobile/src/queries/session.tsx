@@ -4,6 +4,7 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
+  startTransition,
   useContext,
   useEffect,
   useReducer,
@@ -41,7 +42,7 @@ export function SessionProvider({
   const [tick, advance] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
-    const timer = setInterval(advance, TICK_MS);
+    const timer = setInterval(() => startTransition(advance), TICK_MS);
     const stopListening = onForegroundChange(advance);
     return () => {
       clearInterval(timer);

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, type EmptyStateProps } from '../empty-state';
 import { surfaces } from '../layout';
@@ -13,6 +13,7 @@ interface Props<Item> {
   query: Loadable;
   keyOf: (item: Item) => string;
   typeOf?: (item: Item) => string;
+  /** While it keeps its identity, only the rows that changed are redrawn. */
   renderItem: (item: Item) => ReactElement;
   empty: EmptyStateProps;
   header?: ReactNode;
@@ -34,6 +35,11 @@ export function CardList<Item>({
 }: Props<Item>): ReactElement {
   const [isPulled, setIsPulled] = useState(false);
 
+  const renderRow = useCallback(
+    ({ item }: { item: Item }) => <View style={styles.item}>{renderItem(item)}</View>,
+    [renderItem],
+  );
+
   async function refresh(): Promise<void> {
     setIsPulled(true);
     await query.refetch();
@@ -47,7 +53,7 @@ export function CardList<Item>({
         keyExtractor={keyOf}
         getItemType={typeOf}
         CellRendererComponent={ListCell}
-        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        renderItem={renderRow}
         ListHeaderComponent={<View style={styles.header}>{header}</View>}
         ListEmptyComponent={items ? <EmptyState {...empty} /> : <NotLoaded query={query} />}
         ListFooterComponent={footer}

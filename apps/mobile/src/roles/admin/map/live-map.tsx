@@ -1,5 +1,6 @@
+import type { LiveTechnician } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, memo, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatusBadge } from '@/components/badge';
 import { Chip, Chips } from '@/components/chip';
@@ -24,22 +25,64 @@ const NOBODY = {
 /** Beyond this, a searchable list is quicker than a line of chips. */
 const MOST_CHIPS = 8;
 
+interface PinsProps {
+  rows?: LiveTechnician[];
+  fitKey?: string;
+  onOpenTask: (id: string) => void;
+}
+
+const Pins = memo(function Pins({ rows = [], fitKey, onOpenTask }: PinsProps): ReactElement {
+  function openVisitOf(technicianId: string): void {
+    const row = rows.find((candidate) => candidate.technicianId === technicianId);
+    if (row) onOpenTask(row.taskId);
+  }
+  return (
+    <MapView
+      label="Technicians on a visit"
+      pins={technicianPins(rows, useNow())}
+      fitKey={fitKey}
+      onPinPress={openVisitOf}
+      style={styles.map}
+    />
+  );
+});
+
+function VisitCard({ row, onPress }: { row: LiveTechnician; onPress: () => void }): ReactElement {
+  return (
+    <ListCard
+      testID={`visit-${row.technicianId}`}
+      title={row.name}
+      badge={<StatusBadge status={row.status} />}
+      stripe={statusTones[row.status].solid}
+      onPress={onPress}
+    >
+      <DetailLine isBrief icon="assignment">
+        {row.taskTitle}
+      </DetailLine>
+      <ContactLine isBrief row={row} />
+    </ListCard>
+  );
+}
+
 export function LiveMap({ open }: HomeProps): ReactElement {
   const live = useLiveTechnicians(useIsFocused());
   const [pickedId, setPickedId] = useState<string>();
-  const now = useNow();
   const isDesk = useIsDesk();
 
-  const everyone = live.data ?? [];
+  // Hundreds of pins are redrawn in slices, between which the page still answers.
+  const visits = useDeferredValue(live.data);
+  const everyone = visits ?? [];
   const hasMap = everyone.length > 0;
   // A filter on someone who has finished would hide all the others, so it lapses.
   const picked = everyone.find((row) => row.technicianId === pickedId);
-  const rows = picked ? [picked] : live.data;
+  const rows = useMemo(() => (picked ? [picked] : visits), [picked, visits]);
 
-  function openVisitOf(technicianId: string): void {
-    const id = everyone.find((row) => row.technicianId === technicianId)?.taskId;
-    if (id) open('Task', { id });
-  }
+  const openTask = useCallback((id: string) => open('Task', { id }), [open]);
+
+  const renderVisit = useCallback(
+    (row: LiveTechnician) => <VisitCard row={row} onPress={() => openTask(row.taskId)} />,
+    [openTask],
+  );
 
   const filter = (
     <Chips scrolls={!isDesk}>
@@ -63,15 +106,7 @@ export function LiveMap({ open }: HomeProps): ReactElement {
   );
   return (
     <View style={[surfaces.page, isDesk && styles.sideBySide]}>
-      {hasMap && (
-        <MapView
-          label="Technicians on a visit"
-          pins={technicianPins(rows ?? [], now)}
-          fitKey={pickedId}
-          onPinPress={openVisitOf}
-          style={styles.map}
-        />
-      )}
+      {hasMap && <Pins rows={rows} fitKey={pickedId} onOpenTask={openTask} />}
       <View style={isDesk && hasMap ? styles.sideList : styles.lowerList}>
         <CardList
           items={rows}
@@ -84,20 +119,7 @@ export function LiveMap({ open }: HomeProps): ReactElement {
               {everyone.length > 1 && filter}
             </>
           }
-          renderItem={(row) => (
-            <ListCard
-              testID={`visit-${row.technicianId}`}
-              title={row.name}
-              badge={<StatusBadge status={row.status} />}
-              stripe={statusTones[row.status].solid}
-              onPress={() => openVisitOf(row.technicianId)}
-            >
-              <DetailLine isBrief icon="assignment">
-                {row.taskTitle}
-              </DetailLine>
-              <ContactLine isBrief row={row} />
-            </ListCard>
-          )}
+          renderItem={renderVisit}
         />
       </View>
     </View>

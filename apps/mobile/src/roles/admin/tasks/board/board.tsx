@@ -1,5 +1,5 @@
 import { type Status, STATUS_LABELS, STATUSES, type Task } from '@dispatch/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddButton } from '@/components/button';
 import { Chip, Chips } from '@/components/chip';
@@ -38,7 +38,18 @@ export function Board({ open, selectedId }: HomeProps): ReactElement {
   const tasks = useTasks({ ...filter, status });
   const counts = useTaskCounts(filter);
   const total = counts && Object.values(counts).reduce((sum, count) => sum + count);
-  const openTask = (id: string): void => open('Task', { id });
+  const openTask = useCallback((id: string) => open('Task', { id }), [open]);
+  const renderTask = useCallback(
+    (task: Task) => (
+      <AdminTaskCard
+        task={task}
+        isSelected={task.id === selectedId}
+        onPress={() => openTask(task.id)}
+        onAssign={() => setAssigning(task)}
+      />
+    ),
+    [openTask, selectedId],
+  );
 
   return (
     <View style={surfaces.page}>
@@ -77,14 +88,7 @@ export function Board({ open, selectedId }: HomeProps): ReactElement {
             </Chips>
           </>
         }
-        renderItem={(task) => (
-          <AdminTaskCard
-            task={task}
-            isSelected={task.id === selectedId}
-            onPress={() => openTask(task.id)}
-            onAssign={() => setAssigning(task)}
-          />
-        )}
+        renderItem={renderTask}
       />
       <AddButton label="New task" onPress={() => open('NewTask')} />
       {assigning && <AssignSheet task={assigning} onClose={() => setAssigning(null)} />}
