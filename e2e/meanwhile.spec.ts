@@ -167,8 +167,11 @@ test('a sheet keeps typed words beside a preset, and does not outlive its reason
   await expect(desk.getByRole('dialog')).toHaveCount(0);
 
   await tab(desk, 'Map').click();
+  await expect(desk).toHaveURL('/app/map');
   await tab(desk, 'Tasks').click();
+  await expect(desk).toHaveURL(/tasks/);
   await button(row(desk, task), 'Assign').click();
   await desk.goBack();
+  await expect(desk).toHaveURL('/app/map');
   await expect(desk.getByRole('dialog')).toHaveCount(0);
 });

@@ -15,6 +15,7 @@ import { useSession } from '@/queries/session';
 import { linkingFor } from './linking';
 import { showTask } from './routes';
 import { TabBar } from './tab-bar';
+import { withBrowserHistory } from './tab-history';
 import { TabStack } from './tab-stack';
 
 const Tabs = createBottomTabNavigator();
@@ -50,6 +51,7 @@ export function RoleNavigator(): ReactElement {
       >
         <Tabs.Navigator
           backBehavior="fullHistory"
+          UNSTABLE_router={withBrowserHistory}
           tabBar={(props) => <TabBar {...props} plan={plan} isSideBar={isDesk} />}
           screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
         >
