@@ -85,8 +85,10 @@ export async function openSampleShop(
       const [type, title, description] = JOBS[jobCount % JOBS.length] ?? JOBS[0];
       const target = fields.customerId ? null : machines[jobCount % machines.length];
       jobCount += 1;
+      // Sweden writes its days as the API does.
+      const scheduledFor = new Date(clock.now()).toLocaleDateString('sv');
       return api.call('createTask', {
-        body: { customerId: '', type, title, description, ...target, ...fields },
+        body: { customerId: '', type, title, description, scheduledFor, ...target, ...fields },
       });
     },
   };

@@ -10,5 +10,7 @@ export const LIMITS = {
   phoneDigits: { min: 7, max: 15 },
   page: { default: 50, max: 200 },
   pingsPerRequest: 500,
+  pingDays: 30,
+  linkDays: 7,
   history: { default: 20, max: 1000 },
 } as const;

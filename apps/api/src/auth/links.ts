@@ -1,9 +1,7 @@
-import { DAY } from '@dispatch/domain';
+import { DAY, LIMITS } from '@dispatch/domain';
 import type { Context } from '../context';
 import type { Sql } from '../database/database';
 import { hashToken, newToken } from './tokens';
-
-export const LINK_DAYS = 7;
 
 export function linkTo(publicUrl: string, page: 'setup' | 'invite', token: string): string {
   return `${publicUrl}/app/${page}?token=${token}`;
@@ -23,7 +21,7 @@ export async function issueLinkToken(
   if (userId) await voidLink(sql, userId);
   await sql
     .insertInto('links')
-    .values({ tokenHash, userId, expiresAt: now + LINK_DAYS * DAY })
+    .values({ tokenHash, userId, expiresAt: now + LIMITS.linkDays * DAY })
     .execute();
   return token;
 }

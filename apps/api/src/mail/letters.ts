@@ -1,5 +1,4 @@
-import type { User } from '@dispatch/domain';
-import { LINK_DAYS } from '../auth/links';
+import { LIMITS, type User } from '@dispatch/domain';
 import type { Letter } from './mailer';
 
 type Recipient = Pick<User, 'name' | 'email'>;
@@ -27,7 +26,7 @@ export function linkLetter(user: User, link: string): Letter {
       ? 'You are invited to join your team on Service Dispatch. Open this link to choose a password:'
       : 'Your admin made you a link to choose a new password:',
     link,
-    `The link works once, for ${LINK_DAYS} days.`,
+    `The link works once, for ${LIMITS.linkDays} days.`,
   );
 }
 

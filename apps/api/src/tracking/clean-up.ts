@@ -1,9 +1,9 @@
-import { DAY } from '@dispatch/domain';
+import { DAY, LIMITS } from '@dispatch/domain';
 import { sql as raw } from 'kysely';
 import type { Context } from '../context';
 import { NO_POSITION } from './visits';
 
-export const PING_LIFE_MS = 30 * DAY;
+export const PING_LIFE_MS = LIMITS.pingDays * DAY;
 
 /** Small enough that a request waiting behind one delete does not notice. */
 const CHUNK = 250;

@@ -1,4 +1,4 @@
-import type { Reply } from '@dispatch/domain';
+import { LIMITS, type Reply } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
 import { Platform, Text } from 'react-native';
 import { Button } from '@/components/button';
@@ -39,7 +39,7 @@ export function LinkCard({
         readOnly
         selectTextOnFocus
         value={link}
-        hint="It works once, within 7 days."
+        hint={`It works once, within ${LIMITS.linkDays} days.`}
       />
       <Button
         icon="link"

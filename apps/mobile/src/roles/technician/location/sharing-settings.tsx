@@ -1,3 +1,4 @@
+import { LIMITS } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { ErrorBanner } from '@/components/banner';
@@ -41,8 +42,7 @@ export function SharingSettings(): ReactElement {
           </View>
         </Touchable>
         <Text style={fonts.detail}>
-          Recorded only from Start travel until you complete or pause. Admins can see it for 30
-          days.
+          {`Recorded only from Start travel until you complete or pause. Admins see your trail for ${LIMITS.pingDays} days.`}
         </Text>
         <DetailLine icon="lock-outline">{`Location permission: ${PERMISSIONS[location.permission]}`}</DetailLine>
         <DetailLine icon={sharing.icon}>{sharing.label}</DetailLine>

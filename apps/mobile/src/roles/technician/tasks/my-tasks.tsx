@@ -43,7 +43,7 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
           <>
             {/* The task that is open beside this list shows these itself. */}
             {!selectedId && <OfflineBanner onDetails={() => open('Sync')} />}
-            {!selectedId && <LocationBanner />}
+            {!selectedId && <LocationBanner isBrief />}
             <Notices about={(taskId) => taskId !== selectedId} />
             {hasOnlyHistory && <EmptyState {...NO_TASKS} />}
           </>
