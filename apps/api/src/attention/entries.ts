@@ -1,4 +1,4 @@
-import { type AttentionItem, isHeld, MINUTE, type Task } from '@dispatch/domain';
+import { type AttentionItem, isHeld, isOpen, MINUTE, type Task } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../commit';
 import { nextSeq } from '../database/database';
@@ -65,11 +65,14 @@ export async function reviewAttention(
   // Refused work is dealt with once an admin has moved the task. A decline is no admin's doing.
   if (isNewAssignment && !after?.declineReason) ended.push('refused');
   if (before && ended.length > 0) {
-    await tx.sql
+    let stale = tx.sql
       .deleteFrom('attention')
       .where('taskId', '=', before.id)
-      .where('kind', 'in', ended)
-      .execute();
+      .where('kind', 'in', ended);
+    // "Already repaired" matters most just when someone else is being sent.
+    if (after && isOpen(after.status))
+      stale = stale.where('refusedStatus', 'is distinct from', 'completed');
+    await stale.execute();
   }
 
   if (!after) return;

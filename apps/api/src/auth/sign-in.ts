@@ -48,8 +48,9 @@ export const acceptInvite: Handler<'acceptInvite'> = (context, call) =>
   });
 
 export const signIn: Handler<'signIn'> = async (context, { body, address }) => {
-  const failures = failuresOf(context, 'password', address(), body.email);
   const checked = (await findUserRow(context.db.sql, 'email', body.email))?.passwordHash;
+  // Counted for each password, so that a reset also ends the lock-out that led to it.
+  const failures = failuresOf(context, 'password', address(), body.email, checked ?? '');
   if (!(await isRightPassword(context, failures, body.password, checked)))
     throw new Refusal('invalid_credentials');
 

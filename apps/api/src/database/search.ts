@@ -6,9 +6,11 @@ export function searchText(...parts: (string | null | undefined)[]): string {
   return foldForSearch(parts.filter(Boolean).join(' '));
 }
 
-/** True where the column holds every word of the query. `%` and `_` are plain text. */
+/** True where the column holds every word of the query. `%` and `_` are plain text; a word's closing comma or full stop is not. */
 export function holdsWords(column: string, query: string): RawBuilder<SqlBool> {
-  const words = [...new Set((foldForSearch(query) || query).split(' '))];
+  const words = [
+    ...new Set((foldForSearch(query).replace(/(?<=\S)[,.;]+(?= |$)/g, '') || query).split(' ')),
+  ];
   const tests = words
     // The longest word rules out the most rows.
     .sort((a, b) => b.length - a.length)

@@ -94,7 +94,7 @@ export const createTask: Handler<'createTask'> = (context, { caller, body }) =>
       type: body.type,
       title: body.title,
       description: body.description ?? null,
-      priority: body.priority ?? 'normal',
+      priority: body.priority,
       scheduledFor: body.scheduledFor ?? null,
       status: 'unassigned',
       technicianId: null,
@@ -124,6 +124,11 @@ export const editTask: Handler<'editTask'> = (context, { caller, id, body }) =>
 
     const edited: Task = { ...task, ...details };
     const isOtherCustomer = edited.customerId !== task.customerId;
+    if ((isOtherCustomer || technicianId !== task.technicianId) && !isOpen(task.status)) {
+      const message =
+        task.status === 'cancelled' ? 'Reopen this task first' : 'A completed task is final';
+      throw new Refusal('illegal_transition', { message });
+    }
     if (isOtherCustomer) {
       edited.customer = await chooseCustomer(tx.sql, edited.customerId);
       edited.machineId = details.machineId ?? null;
@@ -137,11 +142,6 @@ export const editTask: Handler<'editTask'> = (context, { caller, id, body }) =>
     if (isEdited) await recordEdit(tx, caller, task, next);
 
     if (technicianId !== task.technicianId) {
-      if (!isOpen(task.status)) {
-        const message =
-          task.status === 'cancelled' ? 'Reopen this task first' : 'A completed task is final';
-        throw new Refusal('illegal_transition', { message });
-      }
       return handOver(tx, caller, stored, edited, await chooseTechnician(tx.sql, technicianId));
     }
     // Another customer is another job, which its technician has yet to accept.

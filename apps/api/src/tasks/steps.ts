@@ -42,6 +42,12 @@ function taskForCaller({ caller, stored }: Case): Task | null {
   return isVisibleTo(caller, stored) ? stored.task : null;
 }
 
+function hasLostTask({ caller, stored: { task } }: Case): boolean {
+  return (
+    caller.role === 'technician' && (task.technicianId !== caller.id || task.status === 'cancelled')
+  );
+}
+
 function finalRefusal(of: Case, code: RefusalCode, message?: string): Refusal {
   return new Refusal(code, { message, resumable: false, task: taskForCaller(of) });
 }
@@ -115,9 +121,7 @@ async function judgeStatusStep(of: Case, toStatus: Status): Promise<Verdict> {
   const isTechnician = caller.role === 'technician';
   const version = step.version ?? task.version;
 
-  const hasLostTask =
-    isTechnician && (task.technicianId !== caller.id || task.status === 'cancelled');
-  if (hasLostTask) return refuse(of, 'version_conflict');
+  if (hasLostTask(of)) return refuse(of, 'version_conflict');
   if (version !== task.version) {
     const onlyDetailsChanged = version >= stored.statusVersion && version < task.version;
     return onlyDetailsChanged
@@ -143,8 +147,8 @@ async function judgeStatusStep(of: Case, toStatus: Status): Promise<Verdict> {
 }
 
 async function judgeNote(of: Case): Promise<Verdict> {
-  const task = taskForCaller(of);
-  if (!task) return refuse(of, 'version_conflict');
+  const { task } = of.stored;
+  if (hasLostTask(of)) return refuse(of, 'version_conflict');
   announceTask(of.tx, task);
   return { task, event: await appendEvent(of.tx, task, of.caller, 'note', entryOf(of)) };
 }

@@ -63,6 +63,21 @@ export async function findEvent(sql: Sql, id: string): Promise<EventRow | undefi
   return (await selectById(sql, { id }))[0];
 }
 
+const ABOUT_CUSTOMER: FieldChange['field'][] = ['customer', 'address', 'pin', 'machine'];
+
+/** A technician may know a task's present customer, but nothing of one that it had before. */
+function withoutFormerCustomers(events: TaskEvent[]): TaskEvent[] {
+  const switchedAt = new Map<string, number>();
+  for (const { taskId, version, changes } of events) {
+    if (changes.some(({ field }) => field === 'customer')) switchedAt.set(taskId, version);
+  }
+  return events.map((event) =>
+    event.version > (switchedAt.get(event.taskId) ?? -1)
+      ? event
+      : { ...event, changes: event.changes.filter(({ field }) => !ABOUT_CUSTOMER.includes(field)) },
+  );
+}
+
 /** In the order in which the server took them, whatever the phones' clocks said. */
 export async function timelinesOf(
   sql: Sql,
@@ -71,7 +86,8 @@ export async function timelinesOf(
 ): Promise<TaskEvent[]> {
   if (taskIds.length === 0) return [];
   const rows = await selectEvents(sql).where('taskId', 'in', taskIds).orderBy('seq').execute();
-  return rows.map((row) => toEvent(row, viewer));
+  const events = rows.map((row) => toEvent(row, viewer));
+  return viewer.role === 'admin' ? events : withoutFormerCustomers(events);
 }
 
 export async function everHeld(sql: Sql, technicianId: string, task: Task): Promise<boolean> {

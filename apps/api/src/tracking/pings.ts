@@ -144,6 +144,7 @@ export const sendPings: Handler<'sendPings'> = async (
       duplicates: accepted.length - storedIds.length,
       rejected,
       activeTaskId: open?.taskId ?? null,
+      activeTaskVersion: open?.taskVersion ?? null,
       latestNotificationId: await latestNotificationId(sql, caller.id),
     };
   });

@@ -9,12 +9,17 @@ export const NO_POSITION = { lat: null, lon: null, accuracyM: null, lastSeenAt: 
 const selectOpen = prepared((sql, { technicianId }: { technicianId: string }) =>
   sql
     .selectFrom('visits')
-    .selectAll()
-    .where('technicianId', '=', technicianId)
+    .innerJoin('tasks', 'tasks.id', 'visits.taskId')
+    .selectAll('visits')
+    .select('tasks.version as taskVersion')
+    .where('visits.technicianId', '=', technicianId)
     .where('endedAt', 'is', null),
 );
 
-export async function findOpenVisit(sql: Sql, technicianId: string): Promise<Visit | undefined> {
+export async function findOpenVisit(
+  sql: Sql,
+  technicianId: string,
+): Promise<(Visit & { taskVersion: number }) | undefined> {
   return (await selectOpen(sql, { technicianId }))[0];
 }
 

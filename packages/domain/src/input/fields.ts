@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 
 /** NUL and half a surrogate pair cannot be stored as they are, so they are refused, not altered. */
 const UNSTORABLE = /[\0\p{Cs}]/u;
+const VISIBLE = /[^\s\p{Cf}]/u;
 
 type OptionalText = z.ZodOptional<z.ZodType<string | null, string | null>>;
 
@@ -15,7 +16,9 @@ export function text(max: number, typeError = 'Enter text'): z.ZodString {
 }
 
 export function requiredText(max: number, missing: string): z.ZodString {
-  return text(max, missing).min(1, missing);
+  return text(max, missing)
+    .min(1, { error: missing, abort: true })
+    .refine((value) => VISIBLE.test(value), missing);
 }
 
 /** Left out stays left out, so a PATCH can tell "unchanged" from "cleared". */
@@ -33,7 +36,10 @@ export function idField(error = 'This is not a valid id'): z.ZodGUID {
 export const id = idField();
 export const personName = requiredText(LIMITS.name, 'Enter a name');
 export const version = z.int32('Give the version as a whole number').min(0);
-export const instant = z.iso.datetime({ offset: true, error: 'Give an ISO 8601 time with a zone' });
+export const instant = z.iso.datetime({
+  offset: true,
+  error: 'Give a time with seconds and a zone, such as 2027-03-01T09:30:00+01:00',
+});
 export const calendarDay = z.iso.date('Give a real day as YYYY-MM-DD');
 
 const LATITUDE_RANGE = 'Latitude is a number from -90 to 90';

@@ -9,7 +9,7 @@ function tidyPhone(typed: string): string {
     withPlainDigits(typed.normalize('NFKC'))
       .replace(/^\s*(tel|phone)[.:\s]*/i, '')
       // "+49 (0) 89": the bracketed zero is not dialled after a country code.
-      .replace(/^(\s*\+\d{1,3})\s*\(0\)/, '$1 ')
+      .replace(/^(\s*\(?(?:\+|00) ?\d{1,3}\)?)[\s-]*\(0\)/, '$1 ')
       .replace(/[\p{Pd}−.()[\]/\s]+/gu, ' ')
       .trim()
       .replace(/^\+ /, '+')

@@ -42,7 +42,7 @@ const customerFields = z.strictObject({
 });
 
 export const newCustomerInput = customerFields
-  .extend({ id: field.id.optional() })
+  .extend({ id: field.id.nullish() })
   .superRefine(field.requireWholePosition);
 
 export const customerEditInput = customerFields.partial().superRefine(field.requireWholePosition);
@@ -53,7 +53,7 @@ const machineFields = z.strictObject({
   serial: field.optionalText(LIMITS.name),
 });
 
-export const newMachineInput = machineFields.extend({ id: field.id.optional() });
+export const newMachineInput = machineFields.extend({ id: field.id.nullish() });
 export const machineEditInput = machineFields.partial();
 
 export function describeMachine({ brand, model, serial }: Machine): string {

@@ -35,6 +35,8 @@ export const pingReceiptSchema = z.object({
   duplicates: z.number(),
   rejected: z.array(z.object({ id: z.string().nullable(), code: z.string() })),
   activeTaskId: z.string().nullable(),
+  /** Rises when the admin edits that task, to a new address for instance. */
+  activeTaskVersion: z.number().nullable(),
   /** Changes when the caller's inbox does, which a phone in a pocket learns in no other way. */
   latestNotificationId: z.string().nullable(),
 });

@@ -54,7 +54,10 @@ const taskFields = z.strictObject({
   technicianId: field.id.nullish(),
 });
 
-export const newTaskInput = taskFields.extend({ id: field.id.optional() });
+export const newTaskInput = taskFields.extend({
+  id: field.id.nullish(),
+  priority: prioritySchema.nullish().transform((priority) => priority ?? 'normal'),
+});
 export const taskEditInput = taskFields.partial().extend({ version: field.version });
 
 // Steps ignore fields they do not know: a phone newer than its server must still deliver its work.

@@ -35,7 +35,7 @@ export const setUpInput = acceptInviteInput.extend({ name: field.personName, ema
 export const inviteInput = z.strictObject({
   email: field.email,
   name: field.personName,
-  role: roleSchema.default('technician'),
+  role: roleSchema.nullish().transform((role) => role ?? 'technician'),
   phone: optionalPhone,
 });
 

@@ -98,4 +98,23 @@ onBothEngines((open) => {
     await shop.admin.call('deleteTask', task);
     expect(await kinds()).toEqual([]);
   });
+
+  test('a refused completion outlasts sending someone else, until the task is cancelled', async () => {
+    const { shop, technician, kinds } = await desk();
+    const task = await technician.move(await shop.addVisit(technician), 'on_site');
+    await shop.edit(task, { technicianId: null });
+    await technician.step(task, 'completed', { note: 'Already repaired' });
+    await shop.edit(task, { technicianId: (await shop.hire('Technician B')).id });
+    expect(await kinds()).toEqual(['refused']);
+    await shop.admin.move(task, 'cancelled');
+    expect(await kinds()).toEqual([]);
+  });
+
+  test('a note on a cancelled task comes to the admin as refused work', async () => {
+    const { shop, technician, items } = await desk();
+    const task = await shop.admin.move(await shop.addVisit(technician), 'cancelled');
+    const body = { note: 'Already replaced the motor' };
+    expect(await technician.outcome('addNote', { id: task.id, body })).toBe('version_conflict');
+    expect(await items()).toMatchObject([{ kind: 'refused', ...body }]);
+  });
 });

@@ -12,6 +12,8 @@ test.each([
   ['٠١٢٣٤٥٦٧٨٩', '0123456789'],
   ['＋９１ ९८७६५ ४३२१०', '+91 98765 43210'],
   ['Tel. 089/5550123', '089 5550123'],
+  ['(+49) (0)89 1234567', '+49 89 1234567'],
+  ['0049 (0)89 1234567', '0049 89 1234567'],
   ['  ', null],
 ])('the phone number %s is tidied', (typed, tidy) => {
   expect(optionalPhone.parse(typed)).toBe(tidy);
@@ -35,7 +37,7 @@ test('names in any script are kept, and what cannot be stored is refused', () =>
   for (const name of ['縫製工房', 'خیاطی\u200cها', 'Ателье №１', '🧵'.repeat(80)]) {
     expect(personName.parse(name)).toBe(name);
   }
-  for (const name of ['a\0b', 'half \ud83e', 'x'.repeat(81), ' ']) {
+  for (const name of ['a\0b', 'half \ud83e', 'x'.repeat(81), ' ', '\u200b']) {
     expect(personName.safeParse(name).success).toBe(false);
   }
 });
@@ -46,6 +48,7 @@ test.each([
   ['ΟΔΟΣ', 'οδός'],
   ['İPLİK', 'iplik'],
   ['cafe', 'Café'],
+  ["lodz o'clock", 'Łódź O’Clock'],
 ])('a search for %s finds %s', (typed, stored) => {
   expect(foldForSearch(typed)).toBe(foldForSearch(stored));
 });

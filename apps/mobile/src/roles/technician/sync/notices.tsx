@@ -27,13 +27,14 @@ function useStrandedText({ kind, taskId }: Notice, task: Task | undefined): [str
   const [resolution, setResolution] = useDraft('complete', taskId);
   const [note, setNote] = useDraft('note', taskId);
   const isTakenAway = (kind === 'withdrawn' || kind === 'refused') && standingOf(task) !== null;
+  const hasNoteField = task && task.status !== 'cancelled';
 
   function clear(): void {
     if (isTakenAway) setResolution('');
-    if (isTakenAway && !task) setNote('');
+    if (isTakenAway && !hasNoteField) setNote('');
   }
 
-  return [isTakenAway ? `${resolution}\n${task ? '' : note}`.trim() : '', clear];
+  return [isTakenAway ? `${resolution}\n${hasNoteField ? '' : note}`.trim() : '', clear];
 }
 
 function NoticeBanner({ notice }: { notice: Notice }): ReactElement {

@@ -129,7 +129,12 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
       <Section title="Timeline">
         <Card>
           <Timeline events={task.events} />
-          <NoteComposer taskId={id} onAdd={(note) => work.addNote(id, note).then(requireStored)} />
+          {task.status !== 'cancelled' && (
+            <NoteComposer
+              taskId={id}
+              onAdd={(note) => work.addNote(id, note).then(requireStored)}
+            />
+          )}
         </Card>
       </Section>
     </Page>

@@ -16,6 +16,8 @@ const SUGGESTIONS = 4;
 
 interface Props {
   chosen: Pick<Customer, 'name' | 'addressText' | 'lat' | 'lon'> | undefined;
+  /** A closed task keeps its customer. */
+  isFixed?: boolean;
   error?: string;
   onChange: (customer: Customer | null) => void;
   onCreate: (name: string) => void;
@@ -60,7 +62,13 @@ function CustomerSearch({
   );
 }
 
-export function CustomerField({ chosen, error, onPlacePin, ...search }: Props): ReactElement {
+export function CustomerField({
+  chosen,
+  isFixed,
+  error,
+  onPlacePin,
+  ...search
+}: Props): ReactElement {
   return (
     <Field label="Customer" error={error}>
       {chosen ? (
@@ -68,7 +76,8 @@ export function CustomerField({ chosen, error, onPlacePin, ...search }: Props): 
           label={`Change customer: ${chosen.name}`}
           title={chosen.name}
           detail={chosen.addressText}
-          icon="swap-horiz"
+          icon={isFixed ? undefined : 'swap-horiz'}
+          disabled={isFixed}
           onPress={() => search.onChange(null)}
         />
       ) : (

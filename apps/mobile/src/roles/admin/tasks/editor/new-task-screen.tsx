@@ -8,7 +8,7 @@ import { newId } from '@/platform/ids';
 import { showToast } from '@/platform/toast';
 import { useWrite } from '../../use-write';
 import { TaskEditor } from './task-editor';
-import { type TaskValues, useTaskForm } from './task-values';
+import { type CheckedTask, useTaskForm } from './task-values';
 
 export function NewTaskScreen({ route, navigation }: ScreenProps<'NewTask'>): ReactElement {
   // Made once, so that saving again after a lost reply makes no second task.
@@ -16,7 +16,7 @@ export function NewTaskScreen({ route, navigation }: ScreenProps<'NewTask'>): Re
   const [hasCustomerDraft, setHasCustomerDraft] = useState(false);
   const form = useTaskForm({ customerId: route.params?.customerId });
   const guard = useLeaveGuard(form.formState.isDirty || hasCustomerDraft);
-  const [attempts, setAttempts] = useState<TaskValues[]>([]);
+  const [attempts, setAttempts] = useState<CheckedTask[]>([]);
   const write = useWrite();
   const isDesk = useIsDesk();
 
@@ -24,7 +24,7 @@ export function NewTaskScreen({ route, navigation }: ScreenProps<'NewTask'>): Re
     setAttempts([...attempts, values]);
     const task = await write('createTask', { body: { ...values, id } });
     // An earlier attempt may be the one that was stored. Only what was typed since is sent after it.
-    const typedSince: Partial<TaskValues> = Object.assign(
+    const typedSince: Partial<CheckedTask> = Object.assign(
       {},
       ...attempts.map((earlier) => changedFrom(earlier, values)),
     );

@@ -1,4 +1,4 @@
-import type { Customer, Task } from '@dispatch/domain';
+import { type Customer, isOpen, type Task } from '@dispatch/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { SaveButton } from '@/components/forms/save-button';
@@ -14,7 +14,7 @@ interface Props {
   task?: Task;
   onSave: () => void;
   /** Told whether a customer is being entered, since leaving would lose that too. */
-  onCustomerDraft: (isOpen: boolean) => void;
+  onCustomerDraft: (isDrafting: boolean) => void;
   /** Shown above the Save button. */
   warning?: ReactNode;
   children?: ReactNode;
@@ -80,6 +80,7 @@ export function TaskEditor({
     >
       <CustomerField
         chosen={customer ?? (isOwnCustomer ? task.customer : undefined)}
+        isFixed={task && !isOpen(task.status) && isOwnCustomer}
         error={fieldState.error?.message}
         onChange={choose}
         onCreate={(name) => draftCustomer({ name })}

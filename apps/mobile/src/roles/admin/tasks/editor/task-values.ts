@@ -2,8 +2,9 @@ import { newTaskInput, type Task } from '@dispatch/domain';
 import type * as z from 'zod';
 import { type SavingForm, useSavingForm } from '@/components/forms/use-saving-form';
 
-export type TaskValues = z.input<typeof newTaskInput>;
-export type TaskForm = SavingForm<TaskValues, z.output<typeof newTaskInput>>;
+type TaskValues = z.input<typeof newTaskInput>;
+export type CheckedTask = z.output<typeof newTaskInput>;
+export type TaskForm = SavingForm<TaskValues, CheckedTask>;
 
 export function valuesOf(task: Partial<Task>): TaskValues {
   return {
