@@ -15,8 +15,12 @@ export function onForegroundChange(listener: (inFront: boolean) => void): () => 
 
 /** Only a prompt to try again: Android's network state can stick, so nothing waits for it. */
 export function onReconnect(listener: () => void): () => void {
-  const subscription = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected) listener();
+  let last = '';
+  const subscription = addNetworkStateListener(({ isConnected, isInternetReachable, type }) => {
+    // Android repeats the same state whenever the signal's strength changes.
+    const state = `${isConnected} ${isInternetReachable} ${type}`;
+    if (isConnected && state !== last) listener();
+    last = state;
   });
   return () => subscription.remove();
 }

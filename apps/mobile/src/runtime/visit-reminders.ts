@@ -1,4 +1,5 @@
 import {
+  type Notice,
   oneAtATime,
   type ServerClock,
   type Tracker,
@@ -40,6 +41,17 @@ export function runVisitReminders(
     await notify({ id: ARRIVAL, title: 'Arrived?', body: visitTitle(), taskId });
   }
 
+  async function tellOfEdit({ id, message, taskId, taskTitle }: Notice): Promise<void> {
+    if (!isInForeground()) await notify({ id, title: message, body: taskTitle, taskId });
+  }
+
+  const stopWatchingNotices = work.store.subscribe(({ notices }, before) => {
+    // The other kinds come with a push of their own.
+    const edits = notices.filter(
+      (notice) => notice.kind === 'edited' && !before.notices.includes(notice),
+    );
+    for (const notice of edits) void run(() => tellOfEdit(notice));
+  });
   void run(() => remindOfLongVisit(tracker.store.getState().visit));
   const unsubscribe = tracker.store.subscribe(({ visit, arrivalPromptTaskId }, before) => {
     if (visit?.id !== before.visit?.id) void run(() => remindOfLongVisit(visit));
@@ -51,6 +63,7 @@ export function runVisitReminders(
   return {
     stop() {
       unsubscribe();
+      stopWatchingNotices();
       return run(async () => undefined);
     },
   };

@@ -43,6 +43,17 @@ describe('when the admin only edited details', () => {
     ]);
   });
 
+  test('a phone in a pocket learns of a new address from its next upload', async () => {
+    const { shop, phone, taskId, travel } = await startWorkday();
+    await phone.tapThrough(taskId, 'accepted', 'en_route');
+    await travel(15);
+    const id = phone.shown(taskId)!.customerId;
+    await shop.admin.call('editCustomer', { id, body: { addressText: '9 Quay Road' } });
+    await travel(15, { fromM: 1225 });
+
+    expect(phone.state.notices).toMatchObject([{ changes: [{ to: '9 Quay Road' }] }]);
+  });
+
   test('an offer that is not yet answered just shows its new details', async () => {
     const { shop, phone, taskId } = await startWorkday();
     await shop.edit(taskId, { title: 'Broken needle bar' });

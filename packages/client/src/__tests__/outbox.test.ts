@@ -211,6 +211,19 @@ describe('a step that gets no verdict', () => {
     expect(await timeline()).toEqual(['status accepted']);
   });
 
+  test('gets through a slow link that reports a reconnect every few seconds', async () => {
+    const { phone, network, time, taskId, timeline } = await startWorkday();
+    network.set({ upMs: 2 * SECOND, downMs: 2 * SECOND });
+    await phone.tap(taskId, 'accepted');
+    await phone.tap(taskId, 'en_route');
+    for (let count = 0; count < 12; count += 1) {
+      await time.pass(3 * SECOND);
+      void phone.app.work.retryNow();
+    }
+    expect(phone.state.steps).toEqual([]);
+    expect(await timeline()).toEqual(['status accepted', 'status en_route']);
+  });
+
   test('is not retried in a tight loop while its reply cannot be stored', async () => {
     const { phone, network, time, taskId, timeline } = await startWorkday();
     await phone.tap(taskId, 'accepted');

@@ -2,6 +2,7 @@ import { contactState, distanceM, MINUTE, positionOf, SECOND } from '@dispatch/d
 import { version } from 'uuid';
 import { describe, expect, test } from 'vitest';
 import { FATES } from '../testing/network';
+import { Phone } from '../testing/phone';
 import { northOfPin, startWorkday } from '../testing/workday';
 
 async function startVisit() {
@@ -286,4 +287,17 @@ test('a fix taken while sharing was off is not recorded when it is switched on',
   await phone.app.tracker.record([privateFix]);
 
   expect(phone.tracking).toMatchObject({ shouldTrack: true, position: null });
+});
+
+test('a second signed-in device does not report "location off" over the phone on the road', async () => {
+  const { shop, phone, taskId, time, travel } = await startWorkday();
+  await phone.tapThrough(taskId, 'accepted', 'en_route');
+  await travel(10);
+  const laptop = new Phone(shop, phone.account);
+  await laptop.start();
+  await laptop.refresh();
+  await time.pass(40 * SECOND);
+
+  const reported = laptop.network.sent('/pings').map(({ request }) => request.body.location);
+  expect(new Set(reported)).toEqual(new Set([undefined]));
 });

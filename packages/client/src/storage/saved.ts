@@ -29,6 +29,8 @@ export interface Saved {
   notices: Notice[];
   sharing: Sharing & { switchedOnAt: number };
   progress: VisitProgress | null;
+  /** The id of the last Start travel that was tapped on this device. */
+  startedHere: string | null;
 }
 
 /** The parts that are each stored as one document. */
@@ -42,4 +44,5 @@ export const FIRST_DOCUMENTS = {
     servicesEnabled: true,
   },
   progress: null,
+  startedHere: null,
 } satisfies Partial<Saved>;

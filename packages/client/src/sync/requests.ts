@@ -36,7 +36,11 @@ export async function sendPings(
   signal: AbortSignal,
 ): Promise<PingReceipt> {
   const saved = local.saved.getState();
-  const location = visitAmong(overlay(saved)) ? locationStateOf(saved.sharing) : undefined;
+  const visit = visitAmong(overlay(saved));
+  // A second device that was never asked for its location must not speak for the one on the road.
+  const isBystander =
+    saved.sharing.permission === 'undetermined' && visit?.id !== saved.startedHere;
+  const location = visit && !isBystander ? locationStateOf(saved.sharing) : undefined;
   const receipt = await api.call('sendPings', { body: { pings: batch.pings, location }, signal });
   if (batch.pings.length > 0) await local.commit(() => ({ sentPings: batch }));
   return receipt;

@@ -10,6 +10,8 @@ import { fetchWork, sendPings, sendStep } from './requests';
 
 /** At a reconnect, a request that has been out this long is taken to hang on the old network. */
 const HANGING_AFTER_MS = 2 * SECOND;
+/** A slow link that keeps announcing itself would otherwise never finish a request. */
+const ABANDON_AT_MOST_EVERY_MS = 30 * SECOND;
 
 export interface Sender {
   /** Sends what is due, and resolves when nothing more is. */
@@ -32,6 +34,7 @@ export function startSender(context: Context): Sender {
   let cancelTimer: (() => void) | undefined;
   let history: number = LIMITS.history.default;
   let hasMissedChanges = false;
+  let abandonedAt: number | null = null;
   let isStopped = false;
 
   function currentReport(): string | null {
@@ -90,12 +93,16 @@ export function startSender(context: Context): Sender {
     if (hasMissedChanges && local.saved.getState().steps.length === 0) await pull();
   }
 
-  /** A phone in a pocket has no long poll: the receipt is how it learns of a cancellation. */
-  async function followHints({ activeTaskId, latestNotificationId }: PingReceipt): Promise<void> {
+  /** A phone in a pocket has no long poll: the receipt is how it learns of a cancellation or an edit. */
+  async function followHints(receipt: PingReceipt): Promise<void> {
+    const { activeTaskId, activeTaskVersion, latestNotificationId } = receipt;
     const saved = local.saved.getState();
-    const visitTaskId = visitAmong(overlay(saved))?.task.id ?? null;
+    const task = visitAmong(overlay(saved))?.task;
+    const isCurrent = task
+      ? task.id === activeTaskId && task.version === activeTaskVersion
+      : activeTaskId === null;
     const hasMail = latestNotificationId !== link.getState().latestNotificationId;
-    if (!hasMail && (visitTaskId === activeTaskId || saved.steps.length > 0)) return;
+    if (!hasMail && (isCurrent || saved.steps.length > 0)) return;
     if (!(await pull()) || !hasMail) return;
     link.setState({ latestNotificationId });
     await context.onInboxChanged().catch(() => undefined);
@@ -165,7 +172,10 @@ export function startSender(context: Context): Sender {
     hurry,
     async retryNow() {
       if (isStopped) return;
-      if (underWay && timeLeft(underWay.since, HANGING_AFTER_MS, clock.device.now()) === 0) {
+      const now = clock.device.now();
+      const mayAbandon = timeLeft(abandonedAt, ABANDON_AT_MOST_EVERY_MS, now) === 0;
+      if (mayAbandon && underWay && timeLeft(underWay.since, HANGING_AFTER_MS, now) === 0) {
+        abandonedAt = now;
         underWay.controller.abort();
       }
       link.setState({ isSignedIn: true, failedAt: null, uploadedAt: null });

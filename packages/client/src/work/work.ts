@@ -56,9 +56,12 @@ export function createWork(context: Context, sender: Sender): Work {
     try {
       await local.commit((saved) => {
         const decision = decide(saved, now);
-        if (!('ok' in decision)) return { steps: [...saved.steps, decision] };
-        result = decision;
-        return null;
+        if ('ok' in decision) {
+          result = decision;
+          return null;
+        }
+        const startedHere = decision.toStatus === 'en_route' ? decision.id : saved.startedHere;
+        return { steps: [...saved.steps, decision], startedHere };
       });
     } catch {
       return NOT_SAVED;

@@ -156,6 +156,14 @@ describe('during a visit', () => {
     expect((await getTask(task)).status).toBe('en_route');
   });
 
+  test('a hidden app tells of a new address', async () => {
+    const { task } = await onVisit();
+    await setAppState('background');
+    await call('editCustomer', { id: task.customerId, body: { addressText: '9 Quay Road' } });
+    await pass(35 * SECOND);
+    expect(titles()).toEqual(['This task was changed by the admin']);
+  });
+
   test('a visit left open for hours brings a reminder, even to a closed app', async () => {
     const { task } = await onVisit('denied');
     killApp();

@@ -46,7 +46,9 @@ function* checkStep(
   );
   const mayApply = step.toStatus
     ? assignment?.version === step.assignedVersion
-    : earlier.at(-1)?.toTechnician?.id === worker.id && !deletedBefore.includes(place);
+    : earlier.at(-1)?.toTechnician?.id === worker.id &&
+      earlier.at(-1)?.toStatus !== 'cancelled' &&
+      !deletedBefore.includes(place);
   if (isRefused && mayApply) yield `false conflict: ${name} was refused as ${event.refusalCode}`;
   if (!isRefused && !mayApply)
     yield `unseen: ${name} landed on an assignment that was not on screen`;
