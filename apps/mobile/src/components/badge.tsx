@@ -1,5 +1,5 @@
 import { type Status, STATUS_LABELS } from '@dispatch/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { colors, fonts, radii, space, statusTones, type Tone } from './theme';
@@ -10,7 +10,7 @@ interface Props {
   icon?: IconName;
 }
 
-export function Badge({ label, tone, icon }: Props): ReactElement {
+export const Badge = memo(function Badge({ label, tone, icon }: Props): ReactElement {
   return (
     <View style={[styles.pill, { backgroundColor: tone.tint }]}>
       {icon ? (
@@ -21,7 +21,7 @@ export function Badge({ label, tone, icon }: Props): ReactElement {
       <Text style={[styles.label, { color: tone.text }]}>{label}</Text>
     </View>
   );
-}
+});
 
 export function StatusBadge({ status }: { status: Status }): ReactElement {
   return <Badge label={STATUS_LABELS[status]} tone={statusTones[status]} />;

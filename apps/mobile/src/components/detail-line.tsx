@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { colors, fonts, space } from './theme';
@@ -11,7 +11,12 @@ interface Props {
   isBrief?: boolean;
 }
 
-export function DetailLine({ icon, children, color, isBrief }: Props): ReactElement {
+export const DetailLine = memo(function DetailLine({
+  icon,
+  children,
+  color,
+  isBrief,
+}: Props): ReactElement {
   const font = isBrief ? fonts.detail : fonts.body;
   return (
     <View style={styles.line}>
@@ -26,7 +31,7 @@ export function DetailLine({ icon, children, color, isBrief }: Props): ReactElem
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm },

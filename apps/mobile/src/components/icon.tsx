@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 import { colors } from './theme';
 
 export type IconName = ComponentProps<typeof MaterialIcons>['name'];
@@ -11,6 +11,10 @@ interface Props {
 }
 
 /** Always decoration: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 20, color = colors.muted }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = colors.muted,
+}: Props): ReactElement {
   return <MaterialIcons aria-hidden name={name} size={size} color={color} />;
-}
+});

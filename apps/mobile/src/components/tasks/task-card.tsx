@@ -18,10 +18,29 @@ interface Props {
   action?: ReactNode;
 }
 
-export function TaskCard({ task, children, ...card }: Props): ReactElement {
+// Only these two follow the clock, so that its tick does not redraw every card.
+
+function ScheduledDay({ task: { scheduledFor, status } }: { task: Task }): ReactElement {
   const now = useNow();
-  const { scheduledFor } = task;
-  const isOverdue = scheduledFor !== null && isOpen(task.status) && scheduledFor < dayOf(now);
+  const isOverdue = scheduledFor !== null && isOpen(status) && scheduledFor < dayOf(now);
+  return (
+    <Text style={[fonts.label, isOverdue && styles.overdue]}>
+      {scheduledFor ? formatDay(scheduledFor, now) : 'No date'}
+      {isOverdue && ' · overdue'}
+    </Text>
+  );
+}
+
+function Age({ task }: { task: Task }): ReactElement {
+  return (
+    <DetailLine
+      isBrief
+      icon="schedule"
+    >{`Created ${formatAgo(task.createdAt, useNow())}`}</DetailLine>
+  );
+}
+
+export function TaskCard({ task, children, ...card }: Props): ReactElement {
   return (
     <ListCard
       {...card}
@@ -30,10 +49,7 @@ export function TaskCard({ task, children, ...card }: Props): ReactElement {
       stripe={statusTones[task.status].solid}
       top={
         <Row style={styles.top}>
-          <Text style={[fonts.label, isOverdue && styles.overdue]}>
-            {scheduledFor ? formatDay(scheduledFor, now) : 'No date'}
-            {isOverdue && ' · overdue'}
-          </Text>
+          <ScheduledDay task={task} />
           <TaskBadges task={task} />
         </Row>
       }
@@ -42,7 +58,7 @@ export function TaskCard({ task, children, ...card }: Props): ReactElement {
         {task.customer.name}
       </DetailLine>
       {children}
-      <DetailLine isBrief icon="schedule">{`Created ${formatAgo(task.createdAt, now)}`}</DetailLine>
+      <Age task={task} />
     </ListCard>
   );
 }

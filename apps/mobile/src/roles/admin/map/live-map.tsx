@@ -69,14 +69,15 @@ export function LiveMap({ open }: HomeProps): ReactElement {
   const [pickedId, setPickedId] = useState<string>();
   const isDesk = useIsDesk();
 
-  // Hundreds of pins are redrawn in slices, between which the page still answers.
-  const visits = useDeferredValue(live.data);
+  const visits = live.data;
   const everyone = visits ?? [];
   const hasMap = everyone.length > 0;
   // A filter on someone who has finished would hide all the others, so it lapses.
   const picked = everyone.find((row) => row.technicianId === pickedId);
   const rows = useMemo(() => (picked ? [picked] : visits), [picked, visits]);
 
+  // Hundreds of pins are redrawn after the list and in slices, between which the page still answers.
+  const onMap = useDeferredValue(useMemo(() => ({ rows, fitKey: pickedId }), [rows, pickedId]));
   const openTask = useCallback((id: string) => open('Task', { id }), [open]);
 
   const renderVisit = useCallback(
@@ -106,7 +107,7 @@ export function LiveMap({ open }: HomeProps): ReactElement {
   );
   return (
     <View style={[surfaces.page, isDesk && styles.sideBySide]}>
-      {hasMap && <Pins rows={rows} fitKey={pickedId} onOpenTask={openTask} />}
+      {hasMap && <Pins {...onMap} onOpenTask={openTask} />}
       <View style={isDesk && hasMap ? styles.sideList : styles.lowerList}>
         <CardList
           items={rows}

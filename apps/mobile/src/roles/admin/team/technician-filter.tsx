@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Chip } from '@/components/chip';
 import { counted } from '@/components/format';
 import { Option } from '@/components/lists/option';
@@ -14,7 +14,11 @@ interface Props {
   onChange: (technicianId: string | undefined) => void;
 }
 
-export function TechnicianFilter({ technicianId, among, onChange }: Props): ReactElement {
+export const TechnicianFilter = memo(function TechnicianFilter({
+  technicianId,
+  among,
+  onChange,
+}: Props): ReactElement {
   const team = useTeam();
   const [isOpen, setIsOpen] = useState(false);
   const technicians = team.data?.filter(
@@ -54,4 +58,4 @@ export function TechnicianFilter({ technicianId, among, onChange }: Props): Reac
       )}
     </>
   );
-}
+});

@@ -1,10 +1,9 @@
-import { type Status, STATUS_LABELS, STATUSES, type Task } from '@dispatch/domain';
+import { type Status, type Task } from '@dispatch/domain';
 import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AddButton } from '@/components/button';
-import { Chip, Chips } from '@/components/chip';
 import { SearchField } from '@/components/forms/text-field';
-import { surfaces, useIsDesk } from '@/components/layout';
+import { surfaces } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
 import { OutOfDateBanner } from '@/components/load-state';
 import { space } from '@/components/theme';
@@ -13,8 +12,9 @@ import { TechnicianFilter } from '../../team/technician-filter';
 import { useSearch } from '../../use-search';
 import { AdminTaskCard } from '../admin-task-card';
 import { AssignSheet } from '../assign/assign-sheet';
-import { useTaskCounts, useTasks } from '../queries';
+import { useTasks } from '../queries';
 import { NeedsAttention } from './needs-attention';
+import { StatusChips } from './status-chips';
 
 const NO_TASKS = {
   icon: 'assignment',
@@ -32,12 +32,9 @@ export function Board({ open, selectedId }: HomeProps): ReactElement {
   const [status, setStatus] = useState<Status>();
   const [technicianId, setTechnicianId] = useState<string>();
   const [assigning, setAssigning] = useState<Task | null>(null);
-  const isDesk = useIsDesk();
 
   const filter = { q: search.q || undefined, technicianId };
   const tasks = useTasks({ ...filter, status });
-  const counts = useTaskCounts(filter);
-  const total = counts && Object.values(counts).reduce((sum, count) => sum + count);
   const openTask = useCallback((id: string) => open('Task', { id }), [open]);
   const renderTask = useCallback(
     (task: Task) => (
@@ -69,23 +66,7 @@ export function Board({ open, selectedId }: HomeProps): ReactElement {
               </View>
               <TechnicianFilter technicianId={technicianId} onChange={setTechnicianId} />
             </View>
-            <Chips scrolls={!isDesk}>
-              <Chip
-                label="All"
-                count={total}
-                isSelected={!status}
-                onPress={() => setStatus(undefined)}
-              />
-              {STATUSES.map((chip) => (
-                <Chip
-                  key={chip}
-                  label={STATUS_LABELS[chip]}
-                  count={counts?.[chip]}
-                  isSelected={chip === status}
-                  onPress={() => setStatus(chip === status ? undefined : chip)}
-                />
-              ))}
-            </Chips>
+            <StatusChips {...filter} status={status} onChange={setStatus} />
           </>
         }
         renderItem={renderTask}

@@ -1,5 +1,5 @@
 import { type AttentionItem, inSentence, isOpen, type Task } from '@dispatch/domain';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { formatAgo } from '@/components/format';
@@ -79,7 +79,7 @@ function Entry({ item, onOpen, onAssign }: Props & { item: AttentionItem }): Rea
   );
 }
 
-export function NeedsAttention(props: Props): ReactElement | null {
+export const NeedsAttention = memo(function NeedsAttention(props: Props): ReactElement | null {
   const items = useAttention();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   if (items.length === 0) return null;
@@ -108,7 +108,7 @@ export function NeedsAttention(props: Props): ReactElement | null {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {
