@@ -178,7 +178,7 @@ test('a double tap moves one step', async ({ shop, open }) => {
   const task = await shop.addTask({ technician, status: 'accepted' });
   const phone = await open(technician, { path: `/app/tasks/${task.id}`, hasFakeClock: true });
   const { x, y, width } = await button(phone, 'Start travel').boundingBox();
-  await phone.clock.pauseAt(Date.now() + 2000);
+  await phone.clock.pauseAt(Date.now() + 8000);
   const tap = () => phone.mouse.click(x + width - 30, y + 20);
 
   await tap();

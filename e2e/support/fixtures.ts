@@ -56,6 +56,8 @@ export const test = base.extend({
       const context = await browser.newContext({
         baseURL: newShop.url,
         viewport: DESK,
+        // A toast that is still fading in has too little contrast for axe.
+        reducedMotion: 'reduce',
         ...options,
       });
       contexts.push(context);

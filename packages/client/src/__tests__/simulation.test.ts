@@ -15,7 +15,7 @@ test('no work is lost, doubled or misplaced in 50 histories full of faults', asy
     ...['tap complete', 'resumable conflict', 'timeline: refused', 'ping from an accepted visit'],
   ];
   expect(mustOccur.filter((event) => !tally[event])).toEqual([]);
-}, 120_000);
+});
 
 test('a seed replays the same history, whatever ran before it', async () => {
   const [alone, first, both] = [await simulate([2]), await simulate([1]), await simulate([1, 2])];

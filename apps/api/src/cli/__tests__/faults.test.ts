@@ -28,66 +28,62 @@ async function shopOnDisk() {
   return { dataDir, admin: shop.admin, technician, task };
 }
 
-test(
-  'twenty kills in the middle of writes lose nothing that was acknowledged',
-  { timeout: 120_000 },
-  async () => {
-    const { dataDir, admin, technician, task } = await shopOnDisk();
-    const acknowledged = { events: [] as string[], pings: [] as string[] };
-    const NEXT: Partial<Record<Status, Status>> = {
-      accepted: 'en_route',
-      en_route: 'on_site',
-      on_site: 'accepted',
-    };
+test('twenty kills in the middle of writes lose nothing that was acknowledged', async () => {
+  const { dataDir, admin, technician, task } = await shopOnDisk();
+  const acknowledged = { events: [] as string[], pings: [] as string[] };
+  const NEXT: Partial<Record<Status, Status>> = {
+    accepted: 'en_route',
+    en_route: 'on_site',
+    on_site: 'accepted',
+  };
 
-    for (let round = 0; round < 20; round++) {
-      const server = await serve({ DATA_DIR: dataDir, REQUESTS_PER_MINUTE: '0' });
-      const phone = technician.at(server.url);
-      let current = await phone.call('getTask', task);
-      const writers = [
-        async () => {
-          const { body } = await phone.step(current, NEXT[current.status]!);
-          current = body.task!;
-          acknowledged.events.push(body.event.id);
-        },
-        async () => {
-          const { event } = await phone.call('addNote', {
-            id: task.id,
-            body: { note: randomUUID() },
-          });
-          acknowledged.events.push(event.id);
-        },
-        async () => {
-          const pings = Array.from({ length: 20 }, () => pingOf(task, Date.now()));
-          expect(await phone.call('sendPings', { body: { pings } })).toMatchObject({ stored: 20 });
-          acknowledged.pings.push(...pings.map(({ id }) => id));
-        },
-      ];
-      let untilKill = 6 + round;
-      const endings = await Promise.allSettled(
-        writers.map(async (write) => {
-          for (;;) {
-            await write();
-            if (--untilKill === 0) void server.stop('SIGKILL');
-          }
-        }),
-      );
-      expect(endings).toMatchObject(writers.map(() => ({ reason: expect.any(TypeError) })));
-    }
+  for (let round = 0; round < 20; round++) {
+    const server = await serve({ DATA_DIR: dataDir, REQUESTS_PER_MINUTE: '0' });
+    const phone = technician.at(server.url);
+    let current = await phone.call('getTask', task);
+    const writers = [
+      async () => {
+        const { body } = await phone.step(current, NEXT[current.status]!);
+        current = body.task!;
+        acknowledged.events.push(body.event.id);
+      },
+      async () => {
+        const { event } = await phone.call('addNote', {
+          id: task.id,
+          body: { note: randomUUID() },
+        });
+        acknowledged.events.push(event.id);
+      },
+      async () => {
+        const pings = Array.from({ length: 20 }, () => pingOf(task, Date.now()));
+        expect(await phone.call('sendPings', { body: { pings } })).toMatchObject({ stored: 20 });
+        acknowledged.pings.push(...pings.map(({ id }) => id));
+      },
+    ];
+    let untilKill = 6 + round;
+    const endings = await Promise.allSettled(
+      writers.map(async (write) => {
+        for (;;) {
+          await write();
+          if (--untilKill === 0) void server.stop('SIGKILL');
+        }
+      }),
+    );
+    expect(endings).toMatchObject(writers.map(() => ({ reason: expect.any(TypeError) })));
+  }
 
-    const { app, context } = await expectUndamaged(dataDir);
-    for (const table of ['events', 'pings'] as const) {
-      const stored = new Set(
-        (await context.db.sql.selectFrom(table).select('id').execute()).map(({ id }) => id),
-      );
-      expect(acknowledged[table].length).toBeGreaterThan(50);
-      expect(acknowledged[table].filter((id) => !stored.has(id))).toEqual([]);
-    }
-    const final = await admin.at(app).call('getTask', task);
-    const steps = (await admin.at(app).timeline(task)).filter(({ kind }) => kind === 'status');
-    expect([steps.length, steps.at(-1)!.toStatus]).toEqual([final.version, final.status]);
-  },
-);
+  const { app, context } = await expectUndamaged(dataDir);
+  for (const table of ['events', 'pings'] as const) {
+    const stored = new Set(
+      (await context.db.sql.selectFrom(table).select('id').execute()).map(({ id }) => id),
+    );
+    expect(acknowledged[table].length).toBeGreaterThan(50);
+    expect(acknowledged[table].filter((id) => !stored.has(id))).toEqual([]);
+  }
+  const final = await admin.at(app).call('getTask', task);
+  const steps = (await admin.at(app).timeline(task)).filter(({ kind }) => kind === 'status');
+  expect([steps.length, steps.at(-1)!.toStatus]).toEqual([final.version, final.status]);
+});
 
 test('when no file can grow, writes are refused, reads go on and nothing is damaged', async () => {
   const { dataDir, technician, task } = await shopOnDisk();

@@ -46,54 +46,50 @@ function spoilers(call: Args): ((value: unknown) => Args)[] {
 }
 
 onBothEngines((open) => {
-  test(
-    'no odd value in any field of any route is a server error',
-    { timeout: 120_000 },
-    async () => {
-      const shop = await open({ env: { REQUESTS_PER_MINUTE: '0' } });
-      const { holder, task, calls } = await sampleCalls(shop, shop.clock.ms);
-      const asHolder = ['myWork', 'confirmSeen', 'sendPings', 'transition', 'addNote'];
-      let seed = 0;
-      let accepted = 0;
+  test('no odd value in any field of any route is a server error', async () => {
+    const shop = await open({ env: { REQUESTS_PER_MINUTE: '0' } });
+    const { holder, task, calls } = await sampleCalls(shop, shop.clock.ms);
+    const asHolder = ['myWork', 'confirmSeen', 'sendPings', 'transition', 'addNote'];
+    let seed = 0;
+    let accepted = 0;
 
-      for (const [name, call] of Object.entries(calls) as [RouteName, Args][]) {
-        for (const spoil of spoilers(call)) {
-          for (const value of [
-            ...KNOWN_TROUBLE,
-            ...fc.sample(odd, { seed: (seed += 1), numRuns: 8 }),
-          ]) {
-            const { status } = await (asHolder.includes(name) ? holder : shop.admin).try(
-              name,
-              spoil(value),
-            );
-            expect(status, `${name} ${JSON.stringify(spoil(value))}`).toBeLessThan(500);
-            if (status >= 400) continue;
-            accepted += 1;
-            // Put things back, so that the next value gets as far as this one did.
-            if (name === 'editTask')
-              Object.assign(call.body!, { version: (await shop.reload(task)).version });
-            if (name === 'transition') await holder.move(task, 'en_route');
-          }
-        }
-        if (name === 'editTask') {
-          await shop.edit(task, { technicianId: null });
-          await holder.move(
-            await shop.edit(task, { technicianId: holder.id }),
-            'accepted',
-            'en_route',
+    for (const [name, call] of Object.entries(calls) as [RouteName, Args][]) {
+      for (const spoil of spoilers(call)) {
+        for (const value of [
+          ...KNOWN_TROUBLE,
+          ...fc.sample(odd, { seed: (seed += 1), numRuns: 8 }),
+        ]) {
+          const { status } = await (asHolder.includes(name) ? holder : shop.admin).try(
+            name,
+            spoil(value),
           );
+          expect(status, `${name} ${JSON.stringify(spoil(value))}`).toBeLessThan(500);
+          if (status >= 400) continue;
+          accepted += 1;
+          // Put things back, so that the next value gets as far as this one did.
+          if (name === 'editTask')
+            Object.assign(call.body!, { version: (await shop.reload(task)).version });
+          if (name === 'transition') await holder.move(task, 'en_route');
         }
       }
-      expect(accepted).toBeGreaterThan(500);
-      for (const name of [
-        'listTasks',
-        'listCustomers',
-        'listTeam',
-        'listLive',
-        'listAttention',
-      ] as const)
-        await shop.admin.call(name);
-      await holder.call('myWork');
-    },
-  );
+      if (name === 'editTask') {
+        await shop.edit(task, { technicianId: null });
+        await holder.move(
+          await shop.edit(task, { technicianId: holder.id }),
+          'accepted',
+          'en_route',
+        );
+      }
+    }
+    expect(accepted).toBeGreaterThan(500);
+    for (const name of [
+      'listTasks',
+      'listCustomers',
+      'listTeam',
+      'listLive',
+      'listAttention',
+    ] as const)
+      await shop.admin.call(name);
+    await holder.call('myWork');
+  });
 });
