@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsDesk } from '@/components/layout';
 import { colors, radii, shadows, widths } from '@/components/theme';
 import type { SheetFrameProps } from './sheet-frame';
 
 export function SheetFrame({ label, onClose, children }: SheetFrameProps): ReactNode {
-  const isDesk = useWindowDimensions().width >= widths.desk;
+  const isDesk = useIsDesk();
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       <View style={[styles.frame, isDesk && styles.centred]}>

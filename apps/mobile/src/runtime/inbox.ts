@@ -1,4 +1,4 @@
-import { createPushGateway, type Api, type PushGateway } from '@dispatch/client';
+import { createPushGateway, type Api } from '@dispatch/client';
 import { notificationHeadline, type Notification } from '@dispatch/domain';
 import { showAlert, type TaskAlert } from '@/platform/alerts';
 import { reportCrash } from '@/platform/crash-reports';
@@ -7,7 +7,6 @@ import { readPreference, writePreference } from '@/platform/preferences';
 import type { SignIn } from './saved-sign-in';
 
 export interface Inbox {
-  gateway: PushGateway;
   /** Resolves once what is new is on show, since a background job may be frozen after it. */
   check(): Promise<void>;
   /** Tells the server which device this is, unless it knows. Never rejects. */
@@ -43,7 +42,6 @@ export async function openInbox(api: Api, { user, serverUrl }: SignIn): Promise<
   let showing = Promise.resolve();
 
   return {
-    gateway,
     close: gateway.onMessage((message) => {
       showing = showing.then(() => showAlert(toAlert(message))).catch(reportCrash);
     }),

@@ -4,7 +4,6 @@ import {
   openTechnician,
   type Api,
   type AuthLoss,
-  type PushGateway,
   type ServerClock,
   type Technician,
 } from '@dispatch/client';
@@ -28,7 +27,6 @@ export interface Session {
   serverUrl: string;
   api: Api;
   clock: ServerClock;
-  pushes: PushGateway;
   /** The long poll, which runs only in the foreground. */
   onChange(listener: (topics: Topic[]) => void): () => void;
   /** Null for an admin, and with a storage problem. */
@@ -87,7 +85,6 @@ export async function openSession(
   return {
     session: {
       ...{ user, serverUrl, api, clock, storageProblem },
-      pushes: inbox.gateway,
       onChange: live.onChange,
       technician: tracking?.runtime ?? null,
     },

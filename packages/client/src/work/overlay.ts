@@ -1,4 +1,4 @@
-import { applyChange, isOnVisit, type Task, type User } from '@dispatch/domain';
+import { applyChange, isOnVisit, type Task, type User, visitStartIn } from '@dispatch/domain';
 import type { Saved, Step, TaskCopy } from '../storage/saved';
 import type { WorkTask } from './types';
 
@@ -108,8 +108,6 @@ export function visitAmong(tasks: readonly Drawn[]): Visit | null {
   const drawn = tasks.find(({ task }) => isOnVisit(task.status));
   if (!drawn) return null;
   const { task, events } = drawn;
-  const start = events.findLast(
-    ({ kind, toStatus }) => kind === 'status' && toStatus === 'en_route',
-  );
+  const start = visitStartIn(events);
   return { id: start?.id ?? task.id, task, startedAt: Date.parse(start?.at ?? task.updatedAt) };
 }

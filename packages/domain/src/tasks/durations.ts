@@ -15,3 +15,8 @@ export function timeSpentIn(
   });
   return spans.length > 0 ? spans.reduce((sum, span) => sum + span) : null;
 }
+
+/** The Start travel of a task's latest visit. */
+export function visitStartIn(events: readonly TaskEvent[]): TaskEvent | undefined {
+  return events.findLast(({ kind, toStatus }) => kind === 'status' && toStatus === 'en_route');
+}

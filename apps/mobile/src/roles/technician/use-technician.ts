@@ -1,4 +1,4 @@
-import type { StepResult, WorkState } from '@dispatch/client';
+import type { StepResult, WorkState, WorkTask } from '@dispatch/client';
 import { useStore } from 'zustand';
 import { useSession } from '@/queries/session';
 import type { LocationView, TechnicianRuntime } from '@/runtime/session';
@@ -11,6 +11,10 @@ export function useTechnician(): TechnicianRuntime {
 
 export function useWork<Slice>(select: (state: WorkState) => Slice): Slice {
   return useStore(useTechnician().work.store, select);
+}
+
+export function useWorkTask(id: string): WorkTask | undefined {
+  return useWork(({ tasks }) => tasks.find((task) => task.id === id));
 }
 
 export function useLocation<Slice>(select: (state: LocationView) => Slice): Slice {

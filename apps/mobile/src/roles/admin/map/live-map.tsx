@@ -69,12 +69,11 @@ export function LiveMap({ open }: HomeProps): ReactElement {
   const [pickedId, setPickedId] = useState<string>();
   const isDesk = useIsDesk();
 
-  const visits = live.data;
-  const everyone = visits ?? [];
+  const everyone = live.data ?? [];
   const hasMap = everyone.length > 0;
   // A filter on someone who has finished would hide all the others, so it lapses.
   const picked = everyone.find((row) => row.technicianId === pickedId);
-  const rows = useMemo(() => (picked ? [picked] : visits), [picked, visits]);
+  const rows = useMemo(() => (picked ? [picked] : live.data), [picked, live.data]);
 
   // Hundreds of pins are redrawn after the list and in slices, between which the page still answers.
   const onMap = useDeferredValue(useMemo(() => ({ rows, fitKey: pickedId }), [rows, pickedId]));

@@ -7,7 +7,7 @@ import { useDraft } from '@/components/forms/use-draft';
 import { stepName } from '@/components/timeline/wording';
 import { useAction } from '@/components/use-action';
 import { useNow } from '@/queries/session';
-import { requireStored, useTechnician, useWork } from '../use-technician';
+import { requireStored, useTechnician, useWork, useWorkTask } from '../use-technician';
 
 const OUTCOMES = {
   edited: 'Your progress is kept.',
@@ -40,7 +40,7 @@ function useStrandedText({ kind, taskId }: Notice, task: Task | undefined): [str
 function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
   const { id, kind, taskId, message } = notice;
   const { work } = useTechnician();
-  const task = useWork(({ tasks }) => tasks.find((candidate) => candidate.id === taskId));
+  const task = useWorkTask(taskId);
   const [stranded, clearStranded] = useStrandedText(notice, task);
   const now = useNow();
   const action = useAction();

@@ -20,7 +20,7 @@ import { sharingOf } from '../location/sharing';
 import { useOwnPin } from '../location/use-own-pin';
 import { Notices } from '../sync/notices';
 import { OfflineBanner, SyncBadge } from '../sync/sync-marks';
-import { requireStored, useLocation, useTechnician, useWork } from '../use-technician';
+import { requireStored, useLocation, useTechnician, useWork, useWorkTask } from '../use-technician';
 import { StepButtons } from './step-buttons';
 import { longVisitReminder } from './visit-bar';
 
@@ -49,7 +49,7 @@ function VisitStatus({ taskId }: { taskId: string }): ReactElement {
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactElement {
   const { id } = route.params;
   const { work } = useTechnician();
-  const task = useWork((state) => state.tasks.find((candidate) => candidate.id === id));
+  const task = useWorkTask(id);
   const hasLoaded = useWork((state) => state.hasLoaded);
   const ownPin = useOwnPin();
   const now = useNow();

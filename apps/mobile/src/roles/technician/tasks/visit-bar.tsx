@@ -1,5 +1,5 @@
 import type { WorkTask } from '@dispatch/client';
-import { isOnVisit, LONG_VISIT_MS, STATUS_LABELS } from '@dispatch/domain';
+import { isOnVisit, LONG_VISIT_MS, STATUS_LABELS, visitStartIn } from '@dispatch/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -15,9 +15,7 @@ import { useLocation, useWork } from '../use-technician';
 
 /** A reminder, once a visit has been open for so long that it was probably forgotten. */
 export function longVisitReminder({ status, events }: WorkTask, nowMs: number): string | null {
-  const start = events
-    .filter((event) => event.kind === 'status' && event.toStatus === 'en_route')
-    .at(-1);
+  const start = visitStartIn(events);
   const openFor = start && isOnVisit(status) ? nowMs - Date.parse(start.at) : 0;
   return openFor >= LONG_VISIT_MS
     ? `This visit has been open for ${formatDuration(openFor)}`
