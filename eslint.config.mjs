@@ -7,12 +7,9 @@ const UI = ['react', 'react/*', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-
 const DEVICE = [
   'expo-*',
   '!expo-status-bar',
-  'react-native-maps',
+  '!expo-splash-screen',
   '@react-native-async-storage/*',
-  '@react-native-community/*',
   '@sentry/*',
-  '@vis.gl/*',
-  'pigeon-maps',
 ];
 
 const ban = (message, ...group) => ({ group, message });
@@ -78,7 +75,7 @@ export default defineConfig(
     noClient,
     ban('The domain does no I/O.', 'node:*', 'axios', ...UI),
   ),
-  restrict('packages/client/**', noServer, ban('The client runs anywhere.', 'node:*', ...UI)),
+  restrict('packages/client/src/**', noServer, ban('The client runs anywhere.', 'node:*', ...UI)),
   restrict('apps/api/**', noClient, ban('The server draws nothing.', ...UI)),
   restrict('apps/mobile/src/**', noServer, noDevice),
   restrict('apps/mobile/src/{account,components,queries}/**', noServer, noDevice, noRoles),

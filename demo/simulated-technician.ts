@@ -7,7 +7,7 @@ import {
   openTechnician,
   type WorkTask,
 } from '@dispatch/client';
-import { openSqlite } from '@dispatch/client/sqlite';
+import { openSqlite } from '@dispatch/client/node-sqlite';
 import { type Position, positionOf, SECOND, type SignedIn, type Status } from '@dispatch/domain';
 import { type Drive, endOf, madeUpDrive, positionOn } from './drives';
 

@@ -3,9 +3,9 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, test } from '@playwright/test';
-import { runCommand, spawnServer } from '../apps/api/src/testing/command';
+import { runCommand, spawnServer } from '@dispatch/testing/server/command';
 import { button, field, text } from './support/fixtures';
-import { PASSWORD } from './support/shop';
+import { PASSWORD } from '@dispatch/testing/shop/shop';
 
 test('the packed command serves the app outside the checkout, and keeps its data', async ({
   page,
@@ -26,8 +26,8 @@ test('the packed command serves the app outside the checkout, and keeps its data
   let server = await spawnServer(command, settings);
   try {
     await page.goto(`${server.url}/app/setup?token=${server.setupToken}`);
-    await field(page, 'Name').fill('Front Desk');
-    await field(page, 'E-mail').fill('desk@example.com');
+    await field(page, 'Name').fill('Admin');
+    await field(page, 'E-mail').fill('admin@example.com');
     await field(page, 'Password').fill(PASSWORD);
     await button(page, 'Create account').click();
     await expect(text(page, 'No tasks yet')).toBeVisible();
@@ -35,7 +35,7 @@ test('the packed command serves the app outside the checkout, and keeps its data
     await server.stop();
     server = await spawnServer(command, { ...settings, PORT: new URL(server.url).port });
     await page.goto(`${server.url}/app/team`);
-    await expect(text(page, 'desk@example.com')).toBeVisible();
+    await expect(text(page, 'admin@example.com')).toBeVisible();
   } finally {
     await server.stop();
     rmSync(folder, { recursive: true });

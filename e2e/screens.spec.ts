@@ -14,7 +14,7 @@ import {
   test,
   text,
 } from './support/fixtures';
-import { PIN } from './support/shop';
+import { PIN } from '@dispatch/testing/shop/shop';
 
 const LONG_WORD = 'Industrienähmaschinenreparaturwerkstatt';
 const longText = (length) => `${LONG_WORD}${LONG_WORD} und Söhne `.repeat(10).slice(0, length);
@@ -65,8 +65,8 @@ function inspector(page, prefix) {
 async function arrangeBusyDay(shop) {
   shop.passTime(-HOUR);
   const [first, second] = [
-    await shop.addMember('Technician A'),
-    await shop.addMember(`Technician B ${longText(60)}`),
+    await shop.hire('Technician A'),
+    await shop.hire(`Technician B ${longText(60)}`),
   ];
   const customer = await shop.addCustomer({
     phone: '+49 89 5550123',
@@ -88,31 +88,31 @@ async function arrangeBusyDay(shop) {
     scheduledFor: new Date().toISOString().slice(0, 10),
   };
 
-  await shop.addTask({
+  await shop.addTask(first, {
     ...usual,
-    technician: first,
+
     status: 'completed',
     title: 'Yearly service',
     type: 'maintenance',
   });
   await shop.move(
     first,
-    await shop.addTask({ ...usual, technician: first, title: 'Motor hums, needle still' }),
+    await shop.addTask(first, { ...usual, title: 'Motor hums, needle still' }),
     'unassigned',
     'Out of area',
   );
-  const long = await shop.addTask({
+  const long = await shop.addTask(second, {
     customerId: wordy.id,
-    technician: second,
+
     status: 'on_site',
     title: longText(100),
     description: longText(600),
     priority: 'urgent',
   });
   await shop.ping(second, long, { lat: 48.149, lon: 11.543 });
-  const visit = await shop.addTask({
+  const visit = await shop.addTask(first, {
     ...usual,
-    technician: first,
+
     status: 'en_route',
     description: 'On heavy denim only. Needle already changed.',
   });
@@ -124,9 +124,9 @@ async function arrangeBusyDay(shop) {
     });
   }
   await shop.admin.call('addNote', { id: visit.id, body: { note: 'They close at five today.' } });
-  const offer = await shop.addTask({
+  const offer = await shop.addTask(first, {
     ...usual,
-    technician: first,
+
     title: 'Overlocker jams',
     priority: 'urgent',
   });
@@ -137,23 +137,23 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
   test.describe(`at ${width} width, these are accessible and fit`, () => {
     test.slow();
 
-    test('the ways to sign in, and an empty shop', async ({ newShop, device }) => {
+    test('the ways to sign in, and an empty shop', async ({ server, device }) => {
       const page = await device({ viewport });
       const check = inspector(page, `${width}-start`);
-      await page.goto(newShop.setupLink);
+      await page.goto(server.setupLink);
       await button(page, 'Create account').click();
       await check('set-up', text(page, 'Enter a name'));
-      await newShop.setUp();
+      const { admin } = await server.setUp();
       await button(page, 'I already have a password').click();
       await button(page, 'I have an invite link').click();
       await check('paste-link', field(page, 'Invite link'));
-      await field(page, 'Invite link').fill(`${newShop.url}/app/invite?token=unknown`);
+      await field(page, 'Invite link').fill(`${server.url}/app/invite?token=unknown`);
       await button(page, 'Continue').click();
       await check('invite', text(page, 'Choose a password'));
       await button(page, 'I already have a password').click();
-      await signIn(page, newShop.admin.email, 'not the password');
+      await signIn(page, admin.email, 'not the password');
       await check('sign-in', text(page, 'Wrong e-mail or password'));
-      await signIn(page, newShop.admin.email);
+      await signIn(page, admin.email);
       await check('board', text(page, 'No tasks yet, create the first one'));
       await tab(page, 'Map').click();
       await check('map', text(page, 'No technicians on a visit'));
@@ -184,7 +184,7 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       await check('task-long', button(page, 'Cancel task'));
       await page.goto('/app/tasks/new');
       await field(page, 'Title').fill('Oil');
-      await check('new-task', text(page, '12 Mill Road'));
+      await check('new-task', text(page, '12 Mill Lane'));
       await button(page, 'Back').click();
       await check('leave', button(page, 'Keep editing'));
       await button(page, 'Discard').click();
@@ -196,8 +196,8 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       const { second } = await arrangeBusyDay(shop);
       const page = await open(shop.admin, { viewport, path: '/app/customers' });
       const check = inspector(page, `${width}-admin`);
-      await check('customers', text(page, '12 Mill Road'));
-      await text(page, '12 Mill Road').click();
+      await check('customers', text(page, '12 Mill Lane'));
+      await text(page, '12 Mill Lane').click();
       await check('customer', button(page, 'Add machine'));
       await page.getByRole('button', { name: /^Juki/ }).click();
       await check('machine', field(sheet(page), 'Brand'));

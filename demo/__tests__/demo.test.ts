@@ -1,8 +1,8 @@
-import { startTestServer } from '@dispatch/api/testing';
+import { startTestServer } from '@dispatch/testing/server/test-server';
 import { createApi, createServerClock } from '@dispatch/client';
 import { MINUTE } from '@dispatch/domain';
 import { expect, onTestFinished, test } from 'vitest';
-import { FakeTime } from '../../packages/client/src/testing/fake-time';
+import { FakeTime } from '@dispatch/testing/phone/fake-time';
 import { startDemo } from '../demo';
 import type { Drive } from '../drives';
 

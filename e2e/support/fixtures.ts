@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
-import { openShop, PASSWORD } from './shop';
+import { PASSWORD } from '@dispatch/testing/shop/shop';
+import { serveApp } from './shop';
 
 export { expect };
 export const PHONE = { width: 360, height: 740 };
@@ -37,24 +38,23 @@ export async function complete(page, note) {
 export const test = base.extend({
   serverSettings: [{}, { option: true }],
 
-  newShop: async ({ serverSettings }, use) => {
-    const shop = await openShop(serverSettings);
-    await use(shop);
-    await shop.close();
+  server: async ({ serverSettings }, use) => {
+    const server = await serveApp(serverSettings);
+    await use(server);
+    await server.close();
   },
 
-  shop: async ({ newShop }, use) => {
-    await newShop.setUp();
-    await use(newShop);
+  shop: async ({ server }, use) => {
+    await use(await server.setUp());
   },
 
   /** Opens a browser profile of its own. Any crash, policy breach or outside request fails the test. */
-  device: async ({ browser, newShop }, use) => {
+  device: async ({ browser, server }, use) => {
     const contexts = [];
     const faults = [];
     await use(async (options = {}) => {
       const context = await browser.newContext({
-        baseURL: newShop.url,
+        baseURL: server.url,
         viewport: DESK,
         // A toast that is still fading in has too little contrast for axe.
         reducedMotion: 'reduce',
@@ -63,7 +63,7 @@ export const test = base.extend({
       contexts.push(context);
       context.on('request', (request) => {
         const { protocol, origin } = new URL(request.url());
-        if (protocol.startsWith('http') && origin !== newShop.url)
+        if (protocol.startsWith('http') && origin !== server.url)
           faults.push(`Asked for ${request.url()}`);
       });
       context.on('weberror', (failure) => faults.push(failure.error().stack));
@@ -82,7 +82,7 @@ export const test = base.extend({
   open: async ({ device }, use) => {
     await use(async (person, { path = '/app/', hasFakeClock = false, ...options } = {}) => {
       const phone = { viewport: PHONE, permissions: ['geolocation'], geolocation: DEPOT };
-      const page = await device({ ...(person.role === 'technician' && phone), ...options });
+      const page = await device({ ...(person.user.role === 'technician' && phone), ...options });
       if (hasFakeClock) await page.clock.install();
       await page.goto(path);
       await signIn(page, person.email);

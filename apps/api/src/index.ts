@@ -1,2 +1,2 @@
 export { type Server, startServer } from './server';
-export { readSettings } from './settings';
+export { readSettings } from './foundation/settings';

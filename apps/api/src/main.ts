@@ -4,9 +4,8 @@ import { backup } from './cli/backup';
 import { moveToPostgres } from './cli/move-to-postgres';
 import { resetLink } from './cli/reset-link';
 import { serve } from './cli/serve';
-import { readSettings, type Settings } from './settings';
-import { StartupError } from './startup-error';
-import { VERSION } from './version';
+import { readSettings, type Settings, VERSION } from './foundation/settings';
+import { StartupError } from './foundation/startup-error';
 
 const SETTINGS_HELP = `
 Settings, from the environment:

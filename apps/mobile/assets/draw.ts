@@ -3,7 +3,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { PNG } from 'pngjs';
-import { colors, statusTones } from '../src/components/theme';
+import { colors, statusTones } from '@/theme';
 
 /** Whether a point is inside; the picture spans -1 to 1 both ways. */
 type Shape = (x: number, y: number) => boolean;

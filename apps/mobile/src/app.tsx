@@ -4,10 +4,13 @@ import { readAccountLink } from '@/account/account-link';
 import { LinkScreen } from '@/account/link-screen';
 import { SignInScreen } from '@/account/sign-in-screen';
 import { CrashBoundary } from '@/components/crash-boundary';
+import { startShowingToasts } from '@/components/toast-display';
 import { RoleNavigator } from '@/navigation/role-navigator';
 import { resetPageAddress, useOpeningLink } from '@/platform/page-address';
-import { Shell } from '@/platform/shell';
+import { Shell } from '@/components/shell';
 import { SessionProvider } from '@/queries/session';
+import { adminPlan } from '@/roles/admin/plan';
+import { technicianPlan } from '@/roles/technician/plan';
 import { restoreSession, sessionStore } from '@/runtime/session';
 
 function CurrentScreen(): ReactElement | null {
@@ -29,13 +32,14 @@ function CurrentScreen(): ReactElement | null {
     return <SignInScreen reason={state.reason} lastServerUrl={state.serverUrl} />;
   return (
     <SessionProvider key={state.session.user.id} session={state.session}>
-      <RoleNavigator />
+      <RoleNavigator plan={state.session.user.role === 'admin' ? adminPlan : technicianPlan} />
     </SessionProvider>
   );
 }
 
 export function App(): ReactElement {
   useEffect(() => {
+    startShowingToasts();
     void restoreSession();
   }, []);
 

@@ -5,7 +5,7 @@ const { build } = require('esbuild');
 module.exports = async function bundleServer({ rootDir }) {
   process.env.TEST_SERVER_BUNDLE = path.join(rootDir, '../../.cache/test-server.cjs');
   await build({
-    entryPoints: [require.resolve('@dispatch/api/testing')],
+    entryPoints: [require.resolve('@dispatch/testing/server/test-server')],
     outfile: process.env.TEST_SERVER_BUNDLE,
     bundle: true,
     platform: 'node',

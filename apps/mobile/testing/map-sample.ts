@@ -1,4 +1,4 @@
-import type { MapPin, TrailSegment } from '@/platform/map/types';
+import type { MapPin, TrailSegment } from '@/components/map/types';
 
 export const SIZE = { width: 400, height: 600 };
 

@@ -1,4 +1,4 @@
-import type { startTestServer } from '@dispatch/api/testing';
+import type { startTestServer } from '@dispatch/testing/server/test-server';
 import type Sqlite from 'better-sqlite3';
 
 /** Set by environment.js. */

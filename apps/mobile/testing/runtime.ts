@@ -1,7 +1,7 @@
 import type { Status } from '@dispatch/domain';
 import type * as Runtime from '@/runtime/session';
 import { phone, quiet, setAppState, startProcess } from './phone';
-import { assignTask, hire, PASSWORD, SERVER_URL } from './shop';
+import { assignTask, PASSWORD, SERVER_URL, shop } from './shop';
 
 // Drives the app below its screens. Modules are asked for anew, since a restart replaces them.
 
@@ -38,7 +38,7 @@ export async function step({ id: taskId }: { id: string }, toStatus: Status, not
 }
 
 export async function withAcceptedTask() {
-  const user = await hire();
+  const user = await shop.hire();
   const task = await assignTask(user);
   await openApp();
   await signIn(user);

@@ -68,6 +68,11 @@ jest.doMock('axios', () => {
 
 // A test that wants the screens or the real SDK asks for them.
 jest.doMock('@/app', () => ({}));
+jest.doMock('@/platform/toast', () => {
+  const toasts = jest.requireActual('@/platform/toast');
+  toasts.setToastDisplay({ show: (toast) => phone.process.toasts.push(toast), dismissAll() {} });
+  return toasts;
+});
 jest.doMock('@sentry/react-native', () => ({}));
 jest.doMock('sonner-native', () => ({
   Toaster: () => null,

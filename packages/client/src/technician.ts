@@ -4,7 +4,7 @@ import type { Api } from './api/api';
 import type { Context } from './context';
 import type { LocalDatabase } from './storage/database';
 import { openLocalStore } from './storage/local-store';
-import { FIRST_LINK } from './sync/link';
+import { INITIAL_CONNECTION } from './sync/link';
 import { startSender } from './sync/sender';
 import type { ServerClock } from './time/server-clock';
 import { createTracker, type Tracker } from './tracking/tracker';
@@ -33,8 +33,8 @@ export async function openTechnician(options: {
 }): Promise<Technician> {
   const { api, clock, user, randomBytes } = options;
   const local = await openLocalStore(options.database, `${user.id} ${options.serverUrl}`);
-  const link = createStore(() => FIRST_LINK);
-  local.keep('link', link, (stored) => ({ ...FIRST_LINK, ...stored, isSignedIn: true }));
+  const link = createStore(() => INITIAL_CONNECTION);
+  local.keep('link', link, (stored) => ({ ...INITIAL_CONNECTION, ...stored, isSignedIn: true }));
   local.keep('clockOffset', clock.offset, (stored) => clock.offset.getState() ?? stored);
 
   const context: Context = {

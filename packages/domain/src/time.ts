@@ -1,3 +1,6 @@
+/** Milliseconds since 1970. */
+export type Time = number;
+
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
@@ -10,6 +13,14 @@ export const LONG_POLL_MS = 25 * SECOND;
 
 export function toInstant(ms: number): string {
   return new Date(ms).toISOString();
+}
+
+export function instantOrNull(ms: number | null): string | null {
+  return ms === null ? null : toInstant(ms);
+}
+
+export function timeOrNull(instant: string | null | undefined): number | null {
+  return instant ? Date.parse(instant) : null;
 }
 
 export function isStale(lastSeenMs: number, nowMs: number): boolean {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { openShop } from '../testing/engines';
-import { PASSWORD, tokenOf } from '../testing/shop';
+import { openShop } from '@dispatch/testing/engines';
+import { PASSWORD, tokenOf } from '@dispatch/testing/shop/shop';
 
 test('null stands for an optional field that is left out', async () => {
   const shop = await openShop();

@@ -1,6 +1,6 @@
 import { type AttentionItem, isHeld, isOpen, MINUTE, type Task } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
-import type { Transaction } from '../commit';
+import type { Transaction } from '../context/commit';
 import { nextSeq } from '../database/database';
 import type { Tables } from '../database/tables';
 

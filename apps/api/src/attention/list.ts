@@ -1,9 +1,9 @@
 import { LIMITS, toInstant } from '@dispatch/domain';
-import { commit } from '../commit';
-import type { Handler } from '../http/handler';
-import { found } from '../http/refusal';
-import { ADMINS } from '../notifications/change-feed';
-import { selectTasks, toTask } from '../tasks/task-rows';
+import { commit } from '../context/commit';
+import type { Handler } from '../context/handler';
+import { found } from '../foundation/request-error';
+import { ADMINS } from '../context/change-feed';
+import { selectTasks, toTask } from '../rows/task-rows';
 
 export const listAttention: Handler<'listAttention'> = ({ db, now }) =>
   db.snapshot(async (sql) => {

@@ -1,4 +1,4 @@
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 import { SESSION_IDLE_MS } from './sessions';
 
 export function forgetExpiredSignIns({ db, now }: Context): Promise<void> {

@@ -1,6 +1,6 @@
 import { MINUTE } from '@dispatch/domain';
-import type { Context } from '../context';
-import { tooMany } from '../http/refusal';
+import type { Context } from '../context/context';
+import { rateLimited } from '../foundation/request-error';
 import { hashToken } from './tokens';
 
 const WINDOW_MS = 10 * MINUTE;
@@ -27,7 +27,7 @@ export function failuresOf(
         .where('count', '>=', ALLOWED[kind])
         .where('expiresAt', '>', now())
         .executeTakeFirst();
-      if (spent) throw tooMany(spent.expiresAt - now());
+      if (spent) throw rateLimited(spent.expiresAt - now());
     },
     add: () =>
       db.writeUnordered(async (sql) => {
@@ -55,7 +55,7 @@ export async function isRightPassword(
   stored: string | null | undefined,
 ): Promise<boolean> {
   await failures.refuseIfSpent();
-  return passwords.inTurn(async ({ matches }) => {
+  return passwords.withHasher(async ({ matches }) => {
     // Guesses sent all at once have all passed the first check.
     await failures.refuseIfSpent();
     const isRight = await matches(password, stored);

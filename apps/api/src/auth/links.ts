@@ -1,5 +1,5 @@
 import { DAY, LIMITS } from '@dispatch/domain';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 import type { Sql } from '../database/database';
 import { hashToken, newToken } from './tokens';
 

@@ -1,8 +1,8 @@
-import { commit } from '../commit';
-import type { Handler } from '../http/handler';
-import { invalid, Refusal } from '../http/refusal';
-import { ADMINS } from '../notifications/change-feed';
-import { findUserRow, loadUser } from '../team/users';
+import { commit } from '../context/commit';
+import type { Handler } from '../context/handler';
+import { invalid, RequestError } from '../foundation/request-error';
+import { ADMINS } from '../context/change-feed';
+import { findUserRow, loadUser } from '../rows/user-rows';
 import { failuresOf, isRightPassword } from './failures';
 import { setPassword } from './sessions';
 
@@ -29,11 +29,11 @@ export const changePassword: Handler<'changePassword'> = async (context, { calle
   if (!(await isRightPassword(context, failures, body.currentPassword, checked)))
     throw invalid('currentPassword', 'This is not your current password');
 
-  const passwordHash = await context.passwords.inTurn(({ hash }) => hash(body.newPassword));
+  const passwordHash = await context.passwords.withHasher(({ hash }) => hash(body.newPassword));
   await commit(context, async (tx) => {
     // A reset made meanwhile has ended this sign-in, and must not be undone by it.
     const user = await findUserRow(tx.sql, 'id', caller.id);
-    if (user?.passwordHash !== checked) throw new Refusal('unauthenticated');
+    if (user?.passwordHash !== checked) throw new RequestError('unauthenticated');
     await setPassword(tx, caller.id, passwordHash, caller.tokenHash);
   });
   return { ok: true };

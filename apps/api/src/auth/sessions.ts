@@ -1,9 +1,10 @@
-import { type Actor, DAY, HOUR, SECOND, type SignedIn } from '@dispatch/domain';
-import type { Transaction } from '../commit';
-import type { Context } from '../context';
+import { DAY, HOUR, SECOND, type SignedIn } from '@dispatch/domain';
+import type { Transaction } from '../context/commit';
+import type { Context } from '../context/context';
+import type { Caller } from '../context/handler';
 import { prepared } from '../database/prepared';
-import { Refusal } from '../http/refusal';
-import { loadUser, noteContact } from '../team/users';
+import { RequestError } from '../foundation/request-error';
+import { loadUser, noteContact } from '../rows/user-rows';
 import { voidLink } from './links';
 import { hashToken, newToken } from './tokens';
 
@@ -11,11 +12,6 @@ export const SESSION_IDLE_MS = 90 * DAY;
 /** How far the two "last used" times may lag, so that most requests write nothing. */
 const SESSION_PRECISION_MS = HOUR;
 const CONTACT_PRECISION_MS = 20 * SECOND;
-
-export interface Caller extends Actor {
-  name: string;
-  tokenHash: string;
-}
 
 const selectSession = prepared((sql, { tokenHash }: { tokenHash: string }) =>
   sql
@@ -28,12 +24,13 @@ const selectSession = prepared((sql, { tokenHash }: { tokenHash: string }) =>
 /** Reads the account on every request, so that disabling it takes effect in every process at once. */
 export async function authenticate(context: Context, header: string | undefined): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(header ?? '')?.[1];
-  if (!token) throw new Refusal('unauthenticated');
+  if (!token) throw new RequestError('unauthenticated');
   const tokenHash = hashToken(token);
   const [session] = await selectSession(context.db.sql, { tokenHash });
   const now = context.now();
-  if (!session || now - session.lastUsedAt > SESSION_IDLE_MS) throw new Refusal('unauthenticated');
-  if (session.state !== 'active') throw new Refusal('account_disabled');
+  if (!session || now - session.lastUsedAt > SESSION_IDLE_MS)
+    throw new RequestError('unauthenticated');
+  if (session.state !== 'active') throw new RequestError('account_disabled');
 
   const caller = { id: session.id, role: session.role, name: session.name, tokenHash };
   if (

@@ -1,10 +1,10 @@
 import type { SignedIn } from '@dispatch/domain';
-import { commit, type Transaction } from '../commit';
-import type { Context } from '../context';
-import type { Call, Handler } from '../http/handler';
-import { Refusal } from '../http/refusal';
-import { ADMINS } from '../notifications/change-feed';
-import { findUserRow, insertUser } from '../team/users';
+import { commit, type Transaction } from '../context/commit';
+import type { Context } from '../context/context';
+import type { Call, Handler } from '../context/handler';
+import { RequestError } from '../foundation/request-error';
+import { ADMINS } from '../context/change-feed';
+import { findUserRow, insertUser } from '../rows/user-rows';
 import { failuresOf, isRightPassword } from './failures';
 import { findLink } from './links';
 import { setPassword, startSession } from './sessions';
@@ -20,12 +20,12 @@ async function redeemLink(
     const failures = failuresOf(context, 'link', address());
     await failures.refuseIfSpent();
     await failures.add();
-    throw new Refusal('invalid_link');
+    throw new RequestError('invalid_link');
   }
-  const passwordHash = await context.passwords.inTurn(({ hash }) => hash(body.password));
+  const passwordHash = await context.passwords.withHasher(({ hash }) => hash(body.password));
   return commit(context, async (tx) => {
     const link = await findLink(tx.sql, body.token, tx.now);
-    if (!link) throw new Refusal('invalid_link');
+    if (!link) throw new RequestError('invalid_link');
     const userId = await accountFor(tx, link.userId);
     await tx.sql.updateTable('users').set({ state: 'active' }).where('id', '=', userId).execute();
     await setPassword(tx, userId, passwordHash);
@@ -36,14 +36,14 @@ async function redeemLink(
 
 export const setUp: Handler<'setUp'> = (context, call) =>
   redeemLink(context, call, async (tx, linkUserId) => {
-    if (linkUserId) throw new Refusal('invalid_link');
+    if (linkUserId) throw new RequestError('invalid_link');
     await tx.sql.deleteFrom('links').where('userId', 'is', null).execute();
     return insertUser(tx, { name: call.body.name, email: call.body.email, role: 'admin' });
   });
 
 export const acceptInvite: Handler<'acceptInvite'> = (context, call) =>
   redeemLink(context, call, async (_, linkUserId) => {
-    if (!linkUserId) throw new Refusal('invalid_link');
+    if (!linkUserId) throw new RequestError('invalid_link');
     return linkUserId;
   });
 
@@ -52,13 +52,13 @@ export const signIn: Handler<'signIn'> = async (context, { body, address }) => {
   // Counted for each password, so that a reset also ends the lock-out that led to it.
   const failures = failuresOf(context, 'password', address(), body.email, checked ?? '');
   if (!(await isRightPassword(context, failures, body.password, checked)))
-    throw new Refusal('invalid_credentials');
+    throw new RequestError('invalid_credentials');
 
   return commit(context, async (tx) => {
     const user = await findUserRow(tx.sql, 'email', body.email);
     // The password may have been reset while the old one was being checked.
-    if (!user || user.passwordHash !== checked) throw new Refusal('invalid_credentials');
-    if (user.state !== 'active') throw new Refusal('account_disabled');
+    if (!user || user.passwordHash !== checked) throw new RequestError('invalid_credentials');
+    if (user.state !== 'active') throw new RequestError('account_disabled');
     return startSession(tx, user.id);
   });
 };

@@ -1,8 +1,8 @@
 import { closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
 import BetterSqlite from 'better-sqlite3';
 import { existingSqliteFile } from '../database/open';
-import type { Settings } from '../settings';
-import { reasonOf, StartupError } from '../startup-error';
+import type { Settings } from '../foundation/settings';
+import { reasonOf, StartupError } from '../foundation/startup-error';
 
 /** Copies one moment of a database that may be in use. `target` appears only once it is whole. */
 export function backup(settings: Settings, target: string): string {

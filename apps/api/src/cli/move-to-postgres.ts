@@ -3,8 +3,8 @@ import { sql as raw } from 'kysely';
 import type { Sql } from '../database/database';
 import { existingSqliteFile, openDatabase } from '../database/open';
 import { TABLE_ORDER, type Tables } from '../database/tables';
-import type { Settings } from '../settings';
-import { StartupError } from '../startup-error';
+import type { Settings } from '../foundation/settings';
+import { StartupError } from '../foundation/startup-error';
 
 /** Times the widest table's columns, this stays under PostgreSQL's 65,535 parameters. */
 const ROWS_PER_INSERT = 1000;

@@ -1,9 +1,9 @@
 import { signInInput } from '@dispatch/domain';
 import { issueLinkToken, linkTo } from '../auth/links';
 import { existingSqliteFile, openDatabase } from '../database/open';
-import { localUrl, type Settings } from '../settings';
-import { StartupError } from '../startup-error';
-import { findUserRow } from '../team/users';
+import { localUrl, type Settings } from '../foundation/settings';
+import { StartupError } from '../foundation/startup-error';
+import { findUserRow } from '../rows/user-rows';
 
 export async function resetLink(settings: Settings, typedEmail: string): Promise<string> {
   if (!settings.databaseUrl) existingSqliteFile(settings.dataDir);

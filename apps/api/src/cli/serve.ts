@@ -1,5 +1,5 @@
 import { startServer } from '../server';
-import type { Settings } from '../settings';
+import type { Settings } from '../foundation/settings';
 
 export async function serve(settings: Settings, webRoot: string): Promise<void> {
   // A closed pipe or a full disk under the log must not take the server down.

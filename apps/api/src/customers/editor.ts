@@ -1,15 +1,15 @@
 import { type Customer, positionOf } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
-import { commit } from '../commit';
+import { commit } from '../context/commit';
 import { searchText } from '../database/search';
 import type { Tables } from '../database/tables';
-import type { Handler } from '../http/handler';
-import { found, invalid, Refusal } from '../http/refusal';
-import { ADMINS } from '../notifications/change-feed';
+import type { Handler } from '../context/handler';
+import { found, invalid, RequestError } from '../foundation/request-error';
+import { ADMINS } from '../context/change-feed';
 import { recordEdit } from '../tasks/editor';
 import { refreshTasksOf, saveTask } from '../tasks/save-task';
-import { openTasksOf } from '../tasks/task-rows';
-import { findCustomer, toCustomer, withMachines } from './customer-rows';
+import { openTasksOf } from '../rows/task-rows';
+import { findCustomer, toCustomer, withMachines } from '../rows/customer-rows';
 
 /** Folding can lengthen a name many times over, and an index entry or a cursor must stay short. */
 const SORT_LENGTH = 120;
@@ -85,7 +85,7 @@ export const deleteCustomer: Handler<'deleteCustomer'> = (context, { id }) =>
   commit(context, async ({ sql, now, announce }) => {
     found(await findCustomer(sql, id));
     if ((await openTasksOf(sql, 'customerId', id)).length > 0)
-      throw new Refusal('customer_has_open_tasks');
+      throw new RequestError('customer_has_open_tasks');
     await sql.updateTable('customers').set({ deletedAt: now }).where('id', '=', id).execute();
     announce(ADMINS, 'customers');
     return undefined;

@@ -1,11 +1,11 @@
 import { type NotNull, sql as raw } from 'kysely';
 import * as z from 'zod';
 import type { Sql } from '../database/database';
-import { holdsWords } from '../database/search';
-import type { Handler } from '../http/handler';
-import { pageOf, readCursor } from '../http/paging';
-import { found, Refusal } from '../http/refusal';
-import { findCustomer, toCustomer, withMachines } from './customer-rows';
+import { containsWords } from '../database/search';
+import type { Handler } from '../context/handler';
+import { pageOf, readCursor } from '../foundation/paging';
+import { found, RequestError } from '../foundation/request-error';
+import { findCustomer, toCustomer, withMachines } from '../rows/customer-rows';
 
 const PLACES = 10;
 const nameCursor = z.tuple([z.string().refine((name) => !name.includes('\0')), z.guid()]);
@@ -22,7 +22,7 @@ export const listCustomers: Handler<'listCustomers'> = async ({ db }, { query })
     // Phone numbers are searched as bare digits, however they are punctuated.
     const digits = /^[+\d\s()./-]+$/.test(query.q) && query.q.replace(/\D/g, '');
     const forms = [query.q, ...(digits ? [digits] : [])];
-    select = select.where((row) => row.or(forms.map((form) => holdsWords('search', form))));
+    select = select.where((row) => row.or(forms.map((form) => containsWords('search', form))));
   }
   if (query.cursor) {
     const [name, id] = readCursor(query.cursor, nameCursor);
@@ -49,7 +49,7 @@ async function hasTaskAt(sql: Sql, technicianId: string, customerId: string): Pr
 
 export const getCustomer: Handler<'getCustomer'> = async ({ db }, { caller, id }) => {
   if (caller.role === 'technician' && !(await hasTaskAt(db.sql, caller.id, id)))
-    throw new Refusal('not_found');
+    throw new RequestError('not_found');
   return withMachines(db.sql, found(await findCustomer(db.sql, id)));
 };
 
@@ -59,7 +59,7 @@ export const geocode: Handler<'geocode'> = async ({ db }, { query }) => ({
     .select(['addressText', 'lat', 'lon'])
     .where('deletedAt', 'is', null)
     .where('lat', 'is not', null)
-    .where(holdsWords('addressSearch', query.q))
+    .where(containsWords('addressSearch', query.q))
     .groupBy(['addressSearch', 'addressText', 'lat', 'lon'])
     .orderBy('addressSearch')
     .limit(PLACES)

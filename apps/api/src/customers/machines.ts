@@ -1,12 +1,12 @@
 import type { Machine } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
-import { commit } from '../commit';
+import { commit } from '../context/commit';
 import { nextSeq, type Sql } from '../database/database';
-import type { Handler } from '../http/handler';
-import { found, Refusal } from '../http/refusal';
-import { ADMINS } from '../notifications/change-feed';
+import type { Handler } from '../context/handler';
+import { found, RequestError } from '../foundation/request-error';
+import { ADMINS } from '../context/change-feed';
 import { refreshTasksOf } from '../tasks/save-task';
-import { findCustomer, MACHINE_COLUMNS } from './customer-rows';
+import { findCustomer, MACHINE_COLUMNS } from '../rows/customer-rows';
 
 async function loadMachine(sql: Sql, id: string): Promise<Machine> {
   const machine = found(
@@ -35,7 +35,7 @@ export const addMachine: Handler<'addMachine'> = (context, { id: customerId, bod
       .select(MACHINE_COLUMNS)
       .where('id', '=', id)
       .executeTakeFirstOrThrow();
-    if (machine.customerId !== customerId) throw new Refusal('id_reused');
+    if (machine.customerId !== customerId) throw new RequestError('id_reused');
     announce(ADMINS, 'customers');
     return machine;
   });

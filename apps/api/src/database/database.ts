@@ -3,7 +3,7 @@ import type { Tables } from './tables';
 
 export type Sql = Kysely<Tables>;
 export type Engine = 'sqlite' | 'postgres';
-export type Work<T> = (sql: Sql) => Promise<T>;
+export type DatabaseJob<T> = (sql: Sql) => Promise<T>;
 
 /** All that differs between the two engines while the server runs. */
 export interface Database {
@@ -11,11 +11,11 @@ export interface Database {
   /** For single reads. Inside the functions below, use the handle that they give instead. */
   sql: Sql;
   /** Several reads that see the same moment. */
-  snapshot<T>(work: Work<T>): Promise<T>;
+  snapshot<T>(work: DatabaseJob<T>): Promise<T>;
   /** A transaction that holds the shop's one write lock. Resolves once it is on disk. */
-  write<T>(work: Work<T>): Promise<T>;
+  write<T>(work: DatabaseJob<T>): Promise<T>;
   /** As durable, but without the lock: for pings and other rows that no rule depends on. */
-  writeUnordered<T>(work: Work<T>): Promise<T>;
+  writeUnordered<T>(work: DatabaseJob<T>): Promise<T>;
   /** Sends a message to every process on this database, if and when `tx` commits. */
   broadcast(tx: Sql, messages: string[]): Promise<void>;
   /** `onMessage(null)` means that messages may have been missed. */

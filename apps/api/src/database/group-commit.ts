@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type BetterSqlite from 'better-sqlite3';
-import type { Sql, Work } from './database';
+import type { Sql, DatabaseJob } from './database';
 
 /** Bounds how long one group keeps readers waiting. */
 const MAX_GROUP = 128;
@@ -8,7 +8,7 @@ const QUIET_TURNS = 8;
 const MAX_GATHER_MS = 10;
 
 interface Job {
-  work: Work<unknown>;
+  work: DatabaseJob<unknown>;
   resolve(value: unknown): void;
   reject(error: unknown): void;
 }
@@ -20,7 +20,7 @@ interface Job {
 export function groupCommit(
   file: BetterSqlite.Database,
   sql: Sql,
-): <T>(work: Work<T>) => Promise<T> {
+): <T>(work: DatabaseJob<T>) => Promise<T> {
   const statement = (text: string): (() => void) => {
     const ready = file.prepare(text);
     return () => void ready.run();
@@ -87,7 +87,7 @@ export function groupCommit(
     }
   }
 
-  return <T>(work: Work<T>) =>
+  return <T>(work: DatabaseJob<T>) =>
     new Promise<T>((resolve, reject) => {
       if (waiting.push({ work, resolve, reject }) === 1) void flush();
     });

@@ -1,10 +1,10 @@
 import { accessSync, constants, existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Migrator, sql as raw } from 'kysely';
-import type { Settings } from '../settings';
-import { reasonOf, StartupError } from '../startup-error';
+import type { Settings } from '../foundation/settings';
+import { reasonOf, StartupError } from '../foundation/startup-error';
 import type { Database } from './database';
-import { firstRelease } from './migrations/001-first-release';
+import { migrationsFor } from './migrations';
 import { openSqlite } from './sqlite';
 
 export function sqliteFile(dataDir: string): string {
@@ -30,7 +30,7 @@ export async function migrate(db: Database): Promise<Database> {
   try {
     const { error } = await new Migrator({
       db: db.sql,
-      provider: { getMigrations: async () => ({ '001-first-release': firstRelease(db.engine) }) },
+      provider: migrationsFor(db.engine),
       migrationTableSchema: await ownSchema(db),
     }).migrateToLatest();
     if (error) throw error;

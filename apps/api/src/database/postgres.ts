@@ -1,7 +1,7 @@
 import { SECOND } from '@dispatch/domain';
 import { Kysely, PostgresDialect, sql as raw } from 'kysely';
 import pg from 'pg';
-import { takeTurns } from '../turns';
+import { limitConcurrency } from '../foundation/concurrency-limit';
 import type { Database } from './database';
 import type { Tables } from './tables';
 
@@ -68,7 +68,7 @@ export function openPostgres(connectionString: string): Database {
   pool.on('connect', (client) => client.on('error', ignore));
   const sql = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   // Writers that wait for the lock here leave the pool's connections to the readers.
-  const writers = takeTurns(2);
+  const writers = limitConcurrency(2);
   let listener: ReturnType<typeof keepListening> | undefined;
 
   return {

@@ -7,7 +7,7 @@ export function searchText(...parts: (string | null | undefined)[]): string {
 }
 
 /** True where the column holds every word of the query. `%` and `_` are plain text; a word's closing comma or full stop is not. */
-export function holdsWords(column: string, query: string): RawBuilder<SqlBool> {
+export function containsWords(column: string, query: string): RawBuilder<SqlBool> {
   const words = [
     ...new Set((foldForSearch(query).replace(/(?<=\S)[,.;]+(?= |$)/g, '') || query).split(' ')),
   ];

@@ -2,11 +2,11 @@ import { errorBodySchema, MINUTE, type Route, type RouteName, routes } from '@di
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
-import { authenticate, type Caller } from '../auth/sessions';
-import type { Context } from '../context';
-import type { Call, Handler } from './handler';
+import { authenticate } from '../auth/sessions';
+import type { Context } from '../context/context';
+import type { Caller, Call, Handler } from '../context/handler';
 import { handlers } from './handlers';
-import { Refusal, tooMany } from './refusal';
+import { RequestError, rateLimited } from '../foundation/request-error';
 import { sendJson } from './send';
 
 declare module 'fastify' {
@@ -51,12 +51,12 @@ export async function registerApiRoutes(app: FastifyInstance, context: Context):
     request.caller = await authenticate(context, request.headers.authorization);
     if (requestsPerMinute > 0) {
       const rate = await countRequest(request);
-      if (!rate.isAllowed && rate.isExceeded) throw tooMany(rate.ttl);
+      if (!rate.isAllowed && rate.isExceeded) throw rateLimited(rate.ttl);
     }
     if (route.access !== 'member' && route.access !== request.caller.role)
-      throw new Refusal('forbidden');
+      throw new RequestError('forbidden');
     if (route.endpoint.includes(':id') && !pathParams.safeParse(request.params).success)
-      throw new Refusal('not_found');
+      throw new RequestError('not_found');
   }
 
   for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {

@@ -2,12 +2,12 @@ import { LIMITS, MINUTE } from '@dispatch/domain';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import type { Context } from '../context';
-import { VERSION } from '../version';
+import type { Context } from '../context/context';
+import { VERSION } from '../foundation/settings';
 import { registerApiRoutes } from './api-routes';
 import { sendError } from './errors';
 import { acceptInput } from './input';
-import { Refusal } from './refusal';
+import { RequestError } from '../foundation/request-error';
 import { sendJson } from './send';
 import { registerWebApp } from './web-app';
 
@@ -20,10 +20,10 @@ export async function buildApp(context: Context, webRoot?: string): Promise<Fast
     trustProxy: settings.trustedProxies ?? false,
     // While closing, a request on an open connection is still served, and the connection ended.
     return503OnClosing: false,
-    frameworkErrors: (_, __, reply) => sendError(context, reply, new Refusal('not_found')),
+    frameworkErrors: (_, __, reply) => sendError(context, reply, new RequestError('not_found')),
   });
   app.setErrorHandler<Error>((error, _, reply) => sendError(context, reply, error));
-  app.setNotFoundHandler((_, reply) => sendError(context, reply, new Refusal('not_found')));
+  app.setNotFoundHandler((_, reply) => sendError(context, reply, new RequestError('not_found')));
   acceptInput(app);
 
   if (settings.logLevel === 'debug') {

@@ -1,14 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
-import { Refusal } from './refusal';
+import { RequestError } from '../foundation/request-error';
 
 const MAX_DEPTH = 16;
 const MAX_VALUES = 20_000;
 const MAX_FIELDS_REPORTED = 20;
 const MAX_NAME_REPORTED = 80;
 
-function unreadable(message: string): Refusal {
-  return new Refusal('invalid_request', { message, fields: { body: message } });
+function unreadable(message: string): RequestError {
+  return new RequestError('invalid_request', { message, fields: { body: message } });
 }
 
 /** A schema checks every item of a list before its length, so the size is bounded before that. */
@@ -30,7 +30,7 @@ function excessIn(body: unknown): string | null {
   return null;
 }
 
-function refusalFor(issues: z.core.$ZodIssue[]): Refusal {
+function errorForIssues(issues: z.core.$ZodIssue[]): RequestError {
   const fields = new Map<string, string>();
   for (const issue of issues.slice(0, MAX_FIELDS_REPORTED)) {
     if (issue.code === 'unrecognized_keys') {
@@ -42,7 +42,7 @@ function refusalFor(issues: z.core.$ZodIssue[]): Refusal {
     const name = String(issue.path[0]);
     if (!fields.has(name)) fields.set(name, issue.message);
   }
-  return new Refusal('invalid_request', { fields: Object.fromEntries(fields) });
+  return new RequestError('invalid_request', { fields: Object.fromEntries(fields) });
 }
 
 /** Reads JSON bodies, and checks bodies and queries against their routes' zod schemas. */
@@ -67,6 +67,6 @@ export function acceptInput(app: FastifyInstance): void {
 
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const result = schema.safeParse(input ?? {});
-    return result.success ? { value: result.data } : { error: refusalFor(result.error.issues) };
+    return result.success ? { value: result.data } : { error: errorForIssues(result.error.issues) };
   });
 }

@@ -1,8 +1,8 @@
 import type { AddressInfo, Socket } from 'node:net';
 import { SECOND } from '@dispatch/domain';
 import type { FastifyInstance } from 'fastify';
-import type { Settings } from '../settings';
-import { reasonOf, StartupError } from '../startup-error';
+import type { Settings } from '../foundation/settings';
+import { reasonOf, StartupError } from '../foundation/startup-error';
 
 const GRACE_MS = 8 * SECOND;
 const SWEEP_MS = 50;

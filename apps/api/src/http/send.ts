@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
-import type { Context } from '../context';
+import type { Context } from '../context/context';
 
 // Short on purpose: an unchanged poll is little more than these. The app's pages get helmet's set.
 const HEADERS = {

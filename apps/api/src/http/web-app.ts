@@ -1,8 +1,8 @@
 import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import type { Settings } from '../settings';
-import { Refusal } from './refusal';
+import type { Settings } from '../foundation/settings';
+import { RequestError } from '../foundation/request-error';
 
 /** These files have a hash in their name, so they never change. */
 const HASHED = /^\/app\/(_expo|assets)\//;
@@ -88,7 +88,7 @@ export async function registerWebApp(
       });
       web.setNotFoundHandler((request, reply) => {
         const isScreen = ['GET', 'HEAD'].includes(request.method) && !HASHED.test(request.url);
-        if (!isScreen) throw new Refusal('not_found');
+        if (!isScreen) throw new RequestError('not_found');
         return reply.code(200).sendFile('index.html');
       });
     },

@@ -1,6 +1,6 @@
 import { MINUTE } from '@dispatch/domain';
-import type { Context } from '../context';
-import { unseenAssignmentLetter } from './letters';
+import type { Context } from '../context/context';
+import { unseenAssignmentEmail } from './emails';
 
 const MAIL_AFTER_MS = 5 * MINUTE;
 const PER_RUN = 100;
@@ -41,7 +41,7 @@ export async function mailUnseenAssignments(
     if (stopping.aborted) return;
     if (!(await mark(task.remindedVersion, task.assignedVersion))) continue;
     const link = `${context.publicUrl()}/app/tasks/${task.id}`;
-    if ((await mailer.send(unseenAssignmentLetter(task, task.title, link))) === 'failed')
+    if ((await mailer.send(unseenAssignmentEmail(task, task.title, link))) === 'failed')
       await mark(task.assignedVersion, task.remindedVersion);
   }
 }

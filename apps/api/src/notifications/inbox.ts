@@ -1,17 +1,17 @@
-import { type Addressed, type Task, toInstant } from '@dispatch/domain';
+import { type NotificationToSend, type Task, toInstant } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
-import type { Transaction } from '../commit';
+import type { Transaction } from '../context/commit';
 import { nextSeq, type Sql } from '../database/database';
 import { prepared } from '../database/prepared';
-import type { Handler } from '../http/handler';
-import { pageOf, readCursor, seqCursor } from '../http/paging';
-import { activeAdminIds } from '../team/users';
-import { ADMINS } from './change-feed';
+import type { Handler } from '../context/handler';
+import { pageOf, readCursor, seqCursor } from '../foundation/paging';
+import { activeAdminIds } from '../rows/user-rows';
+import { ADMINS } from '../context/change-feed';
 
 /** A push is a row in the recipient's inbox, committed with the change that it tells of. */
 export async function notify(
   tx: Transaction,
-  { kind, to }: Addressed,
+  { kind, to }: NotificationToSend,
   task: Task,
   by: { name: string },
 ): Promise<void> {

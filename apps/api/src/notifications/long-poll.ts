@@ -1,9 +1,9 @@
 import { LONG_POLL_MS, type Reply, SECOND, topicSchema } from '@dispatch/domain';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
-import type { Handler } from '../http/handler';
-import { invalid, tooMany } from '../http/refusal';
-import { type Audience, audienceOf } from './change-feed';
+import type { Handler } from '../context/handler';
+import { invalid, rateLimited } from '../foundation/request-error';
+import { type Audience, audienceOf } from '../context/change-feed';
 
 export const MAX_OPEN_POLLS = { own: 32, all: 10_000 };
 
@@ -37,7 +37,8 @@ export const waitForChanges: Handler<'waitForChanges'> = async (
   if (!after) return changesSince(db.sql, audience, after);
   if (!CURSOR.test(after)) throw invalid('after', 'Use the cursor of an earlier reply');
   const open = feed.watchCounts(audience, caller.id);
-  if (open.own >= MAX_OPEN_POLLS.own || open.all >= MAX_OPEN_POLLS.all) throw tooMany(5 * SECOND);
+  if (open.own >= MAX_OPEN_POLLS.own || open.all >= MAX_OPEN_POLLS.all)
+    throw rateLimited(5 * SECOND);
 
   let isOver = false;
   let wake = (): void => {};

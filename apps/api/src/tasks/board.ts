@@ -1,12 +1,12 @@
 import { type Status, STATUSES } from '@dispatch/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Sql } from '../database/database';
-import { holdsWords } from '../database/search';
+import { containsWords } from '../database/search';
 import type { Tables } from '../database/tables';
-import type { Handler } from '../http/handler';
-import { pageOf, readCursor, seqCursor } from '../http/paging';
+import type { Handler } from '../context/handler';
+import { pageOf, readCursor, seqCursor } from '../foundation/paging';
 import { storedCounts } from './counts';
-import { loadVisibleTask, selectTasks, toTask } from './task-rows';
+import { loadVisibleTask, selectTasks, toTask } from '../rows/task-rows';
 import { timelinesOf } from './timeline';
 
 type Filter = Partial<Record<'technicianId' | 'customerId' | 'q', string>>;
@@ -15,7 +15,7 @@ function matching(sql: Sql, filter: Filter): SelectQueryBuilder<Tables, 'tasks',
   let select = sql.selectFrom('tasks').where('deletedAt', 'is', null);
   if (filter.technicianId) select = select.where('technicianId', '=', filter.technicianId);
   if (filter.customerId) select = select.where('customerId', '=', filter.customerId);
-  if (filter.q) select = select.where(holdsWords('search', filter.q));
+  if (filter.q) select = select.where(containsWords('search', filter.q));
   return select;
 }
 

@@ -9,16 +9,15 @@ import {
   toInstant,
 } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
-import type { Caller } from '../auth/sessions';
-import { commit, type Transaction } from '../commit';
-import { findCustomer, machinesOf } from '../customers/customer-rows';
+import { commit, type Transaction } from '../context/commit';
+import { findCustomer, machinesOf } from '../rows/customer-rows';
 import type { Sql } from '../database/database';
-import type { Handler } from '../http/handler';
-import { conflictAt, invalid, Refusal } from '../http/refusal';
-import { findUserRow } from '../team/users';
+import type { Caller, Handler } from '../context/handler';
+import { conflictAt, invalid, RequestError } from '../foundation/request-error';
+import { findUserRow } from '../rows/user-rows';
 import { insertTask, saveTask, setDeleted } from './save-task';
 import { recordStatusChange } from './status-change';
-import { findTask, loadVisibleTask, type StoredTask } from './task-rows';
+import { findTask, loadVisibleTask, type StoredTask } from '../rows/task-rows';
 import { appendEvent } from './timeline';
 
 async function chooseCustomer(sql: Sql, id: string): Promise<Task['customer']> {
@@ -49,7 +48,7 @@ async function chooseTechnician(sql: Sql, id: string | null): Promise<Task['tech
 }
 
 /** Assigns `edited` to a technician, or clears it, as one new version of the stored task. */
-async function handOver(
+async function assignTask(
   tx: Transaction,
   by: Caller,
   stored: StoredTask,
@@ -62,7 +61,7 @@ async function handOver(
     technicianId: technician?.id,
     at: toInstant(at),
   });
-  if (!outcome.ok) throw new Refusal(outcome.code, { message: outcome.message });
+  if (!outcome.ok) throw new RequestError(outcome.code, { message: outcome.message });
   return (await recordStatusChange(tx, by, stored.task, outcome, { at })).task;
 }
 
@@ -112,7 +111,7 @@ export const createTask: Handler<'createTask'> = (context, { caller, body }) =>
       machine,
       technician: null,
     });
-    return technician ? handOver(tx, caller, stored, stored.task, technician) : stored.task;
+    return technician ? assignTask(tx, caller, stored, stored.task, technician) : stored.task;
   });
 
 export const editTask: Handler<'editTask'> = (context, { caller, id, body }) =>
@@ -120,14 +119,15 @@ export const editTask: Handler<'editTask'> = (context, { caller, id, body }) =>
     const stored = await loadVisibleTask(tx.sql, caller, id);
     const { task } = stored;
     const { version, technicianId = task.technicianId, ...details } = body;
-    if (version !== task.version) throw new Refusal('version_conflict', { resumable: false, task });
+    if (version !== task.version)
+      throw new RequestError('version_conflict', { resumable: false, task });
 
     const edited: Task = { ...task, ...details };
     const isOtherCustomer = edited.customerId !== task.customerId;
     if ((isOtherCustomer || technicianId !== task.technicianId) && !isOpen(task.status)) {
       const message =
         task.status === 'cancelled' ? 'Reopen this task first' : 'A completed task is final';
-      throw new Refusal('illegal_transition', { message });
+      throw new RequestError('illegal_transition', { message });
     }
     if (isOtherCustomer) {
       edited.customer = await chooseCustomer(tx.sql, edited.customerId);
@@ -142,18 +142,18 @@ export const editTask: Handler<'editTask'> = (context, { caller, id, body }) =>
     if (isEdited) await recordEdit(tx, caller, task, next);
 
     if (technicianId !== task.technicianId) {
-      return handOver(tx, caller, stored, edited, await chooseTechnician(tx.sql, technicianId));
+      return assignTask(tx, caller, stored, edited, await chooseTechnician(tx.sql, technicianId));
     }
     // Another customer is another job, which its technician has yet to accept.
     if (isOtherCustomer && isHeld(task.status))
-      return handOver(tx, caller, stored, edited, task.technician);
+      return assignTask(tx, caller, stored, edited, task.technician);
     return isEdited ? saveTask(tx, task, next) : task;
   });
 
 export const deleteTask: Handler<'deleteTask'> = (context, { caller, id }) =>
   commit(context, async (tx) => {
     const { task } = await loadVisibleTask(tx.sql, caller, id);
-    if (!isDeletable(task.status)) throw new Refusal('task_not_deletable');
+    if (!isDeletable(task.status)) throw new RequestError('task_not_deletable');
     await setDeleted(tx, task, true);
     return undefined;
   });

@@ -1,14 +1,13 @@
-import { isOnVisit, isOpen, machineOf, type Task, toInstant } from '@dispatch/domain';
+import { isOnVisit, isOpen, machineOf, type Task, toInstant, timeOrNull } from '@dispatch/domain';
 import { reviewAttention } from '../attention/entries';
-import type { Transaction } from '../commit';
+import type { Transaction } from '../context/commit';
 import { nextSeq } from '../database/database';
 import { searchText } from '../database/search';
 import type { Tables } from '../database/tables';
-import { Refusal } from '../http/refusal';
-import { timeOrNull } from '../instants';
-import { ADMINS } from '../notifications/change-feed';
+import { RequestError } from '../foundation/request-error';
+import { ADMINS } from '../context/change-feed';
 import { recount } from './counts';
-import { selectTasks, type StoredTask, toTask } from './task-rows';
+import { selectTasks, type StoredTask, toTask } from '../rows/task-rows';
 
 type Columns = Pick<Tables['tasks'], Exclude<keyof Task & keyof Tables['tasks'], 'id'> | 'search'>;
 
@@ -37,7 +36,11 @@ export function announceTask(tx: Transaction, task: Task): void {
 }
 
 /** Keeps what is derived from tasks in step. Null is a task that does not exist, or is deleted. */
-async function followUp(tx: Transaction, before: Task | null, after: Task | null): Promise<void> {
+async function updateDerivedRecords(
+  tx: Transaction,
+  before: Task | null,
+  after: Task | null,
+): Promise<void> {
   await recount(tx.sql, before, after);
   await reviewAttention(tx, before, after);
   for (const task of [before, after]) if (task) announceTask(tx, task);
@@ -70,7 +73,7 @@ export async function insertTask(tx: Transaction, task: Task): Promise<StoredTas
       remindedVersion: 0,
     })
     .execute();
-  await followUp(tx, null, task);
+  await updateDerivedRecords(tx, null, task);
   return { task, ...progress, isDeleted: false };
 }
 
@@ -95,8 +98,8 @@ export async function saveTask(
     .where('id', '=', before.id)
     .where('version', '=', before.version)
     .executeTakeFirstOrThrow();
-  if (numUpdatedRows === 0n) throw new Refusal('version_conflict', { resumable: false });
-  await followUp(tx, before, after);
+  if (numUpdatedRows === 0n) throw new RequestError('version_conflict', { resumable: false });
+  await updateDerivedRecords(tx, before, after);
   return after;
 }
 
@@ -106,7 +109,7 @@ export async function setDeleted(tx: Transaction, task: Task, isDeleted: boolean
     .set({ deletedAt: isDeleted ? tx.now : null })
     .where('id', '=', task.id)
     .execute();
-  await followUp(tx, isDeleted ? task : null, isDeleted ? null : task);
+  await updateDerivedRecords(tx, isDeleted ? task : null, isDeleted ? null : task);
 }
 
 export async function markSeen(tx: Transaction, task: Task): Promise<void> {

@@ -1,8 +1,8 @@
 import { isOnVisit, type Outcome, type Task, type TaskEvent } from '@dispatch/domain';
-import type { Caller } from '../auth/sessions';
-import type { Transaction } from '../commit';
+import type { Caller } from '../context/handler';
+import type { Transaction } from '../context/commit';
 import { notify } from '../notifications/inbox';
-import { endVisit, startVisit } from '../tracking/visits';
+import { endVisit, startVisit } from '../rows/visit-rows';
 import { saveTask } from './save-task';
 import { appendEvent, type Entry } from './timeline';
 
@@ -28,6 +28,6 @@ export async function recordStatusChange(
     fromTechnicianId: before.technicianId,
     toTechnicianId: task.technicianId,
   });
-  for (const addressed of allowed.notify) await notify(tx, addressed, task, by);
+  for (const notification of allowed.notify) await notify(tx, notification, task, by);
   return { task, event };
 }

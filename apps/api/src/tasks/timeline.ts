@@ -7,11 +7,11 @@ import {
 } from '@dispatch/domain';
 import type { InferResult } from 'kysely';
 import { v7 as newId } from 'uuid';
-import type { Transaction } from '../commit';
+import type { Transaction } from '../context/commit';
 import { nextSeq, type Sql } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
-import { found } from '../http/refusal';
+import { found } from '../foundation/request-error';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row.
 function selectEvents(sql: Sql) {

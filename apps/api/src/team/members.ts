@@ -1,15 +1,22 @@
 import type { Reply, User } from '@dispatch/domain';
 import { reviewAttention } from '../attention/entries';
 import { issueLinkToken, linkTo, voidLink } from '../auth/links';
-import { commit, type Transaction } from '../commit';
-import type { Context } from '../context';
-import type { Handler } from '../http/handler';
-import { found, Refusal } from '../http/refusal';
-import { linkLetter } from '../mail/letters';
-import { ADMINS } from '../notifications/change-feed';
+import { commit, type Transaction } from '../context/commit';
+import type { Context } from '../context/context';
+import type { Handler } from '../context/handler';
+import { found, RequestError } from '../foundation/request-error';
+import { linkEmail } from '../mail/emails';
+import { ADMINS } from '../context/change-feed';
 import { heldTaskCounts } from '../tasks/counts';
-import { openTasksOf } from '../tasks/task-rows';
-import { activeAdminIds, byName, findUserRow, insertUser, loadUser, toUser } from './users';
+import { openTasksOf } from '../rows/task-rows';
+import {
+  activeAdminIds,
+  byName,
+  findUserRow,
+  insertUser,
+  loadUser,
+  toUser,
+} from '../rows/user-rows';
 
 export const listTeam: Handler<'listTeam'> = async ({ db }) => {
   const users = await db.sql.selectFrom('users').selectAll().execute();
@@ -29,12 +36,12 @@ async function sendLink(
   const { user, token } = await commit(context, async (tx) => {
     const user = await loadUser(tx.sql, await accountFor(tx));
     if (user.state === 'disabled')
-      throw new Refusal('technician_not_active', { message: 'Enable this account first' });
+      throw new RequestError('technician_not_active', { message: 'Enable this account first' });
     return { user, token: await issueLinkToken(tx.sql, user.id, tx.now) };
   });
   const link = linkTo(context.publicUrl(), 'invite', token);
   if (!context.mailer) return { user, link, mail: 'not_set_up' };
-  const delivery = await context.mailer.send(linkLetter(user, link));
+  const delivery = await context.mailer.send(linkEmail(user, link));
   return { user, link, mail: delivery === 'sent' ? 'sent' : 'failed' };
 }
 
@@ -60,7 +67,7 @@ export const setMemberState: Handler<'setMemberState'> = (context, { id, body })
     if (state === 'disabled') {
       // The write lock keeps two admins from disabling each other at the same moment.
       const admins = await activeAdminIds(tx.sql);
-      if (admins.every((adminId) => adminId === id)) throw new Refusal('last_admin');
+      if (admins.every((adminId) => adminId === id)) throw new RequestError('last_admin');
       await voidLink(tx.sql, id);
     }
     const held = await openTasksOf(tx.sql, 'technicianId', id);

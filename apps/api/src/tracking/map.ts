@@ -1,10 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { isStale, type Reply, toInstant } from '@dispatch/domain';
-import type { Context } from '../context';
+import { isStale, type Reply, toInstant, instantOrNull } from '@dispatch/domain';
+import type { Context } from '../context/context';
 import { prepared } from '../database/prepared';
-import type { Handler } from '../http/handler';
-import { instantOrNull } from '../instants';
-import { loadVisibleTask } from '../tasks/task-rows';
+import type { Handler } from '../context/handler';
+import { loadVisibleTask } from '../rows/task-rows';
 import { PING_LIFE_MS } from './clean-up';
 
 const selectOpenVisits = prepared((sql) =>

@@ -7,10 +7,10 @@ import {
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
-import type { Handler } from '../http/handler';
+import type { Handler } from '../context/handler';
 import { latestNotificationId } from '../notifications/inbox';
-import { noteContact } from '../team/users';
-import { findOpenVisit, type Visit } from './visits';
+import { noteContact } from '../rows/user-rows';
+import { findOpenVisit, type Visit } from '../rows/visit-rows';
 
 type PingRow = Tables['pings'];
 type Span = Pick<Visit, 'startedAt' | 'endedAt'>;
@@ -51,7 +51,7 @@ function idOf(item: unknown): string | null {
 }
 
 /** Sorts a batch into the pings to store, those of them that belong to the open visit, and the rest. */
-async function screen(
+async function validatePings(
   sql: Sql,
   batch: unknown[],
   { technicianId, open, now }: { technicianId: string; open: Visit | undefined; now: number },
@@ -127,7 +127,7 @@ export const sendPings: Handler<'sendPings'> = async (
     // First, because its row lock makes one technician's batches take turns.
     await noteContact(sql, { userId: caller.id, now });
     const open = await findOpenVisit(sql, caller.id);
-    const { accepted, current, rejected } = await screen(sql, body.pings, {
+    const { accepted, current, rejected } = await validatePings(sql, body.pings, {
       technicianId: caller.id,
       open,
       now,

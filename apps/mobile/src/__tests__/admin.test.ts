@@ -11,14 +11,14 @@ import {
   type,
   withRealScreens,
 } from '../../testing/screens';
-import { ADMIN_EMAIL, assignTask, call, getTask, hire, moveTask } from '../../testing/shop';
+import { assignTask, shop } from '../../testing/shop';
 
 withRealScreens();
 
-const ADMIN = { email: ADMIN_EMAIL };
+const ADMIN = { email: shop.admin.email };
 
 test('an admin on a phone creates a task, follows it on the board and the map, and cancels it', async () => {
-  const { id: technicianId, token } = await hire();
+  const { id: technicianId, token } = await shop.hire();
   await signInAs(ADMIN);
   expectText('No tasks yet, create the first one');
 
@@ -29,21 +29,21 @@ test('an admin on a phone creates a task, follows it on the board and the map, a
   await tap('Technician: No technician yet');
   await tap(/Technician A/);
   await tap('Save');
-  const [task] = (await call('listTasks')).tasks;
+  const [task] = (await shop.admin.call('listTasks')).tasks;
   expect(task).toMatchObject({
     status: 'assigned',
     technicianId,
     scheduledFor: expect.any(String),
   });
 
-  await moveTask(task!, 'accepted', undefined, token);
+  await shop.move(shop.admin, task!, 'accepted', undefined, token);
   await settle();
   expect(phone.process.toasts).toMatchObject([{ title: 'Technician A accepted a task' }]);
   expect(row(`task-${task!.id}`).getByText('Accepted')).toBeTruthy();
 
-  await moveTask(task!, 'en_route', undefined, token);
+  await shop.move(shop.admin, task!, 'en_route', undefined, token);
   const ping = { id: task!.id, taskId: task!.id, ...phone.position, at: new Date().toISOString() };
-  await call('sendPings', { token, body: { pings: [ping], location: 'on' } });
+  await shop.admin.call('sendPings', { token, body: { pings: [ping], location: 'on' } });
   await tap('Map', 'tab');
   expect(screen().getByTestId(`technician-${technicianId}`)).toBeTruthy();
   phone.isOnline = false;
@@ -57,7 +57,7 @@ test('an admin on a phone creates a task, follows it on the board and the map, a
   expectText('Technician A is already en route');
   await tap('Solved by phone');
   await tap('Confirm cancellation');
-  expect((await getTask(task!)).cancelReason).toBe('Solved by phone');
+  expect((await shop.task(task!)).cancelReason).toBe('Solved by phone');
 });
 
 test('an admin on a phone edits a task, and is asked before losing a draft', async () => {
@@ -69,7 +69,7 @@ test('an admin on a phone edits a task, and is asked before losing a draft', asy
   await tap('Back');
   await tap('Keep editing');
   await tap('Save');
-  expect((await getTask(task)).title).toBe('Skips on denim');
+  expect((await shop.task(task)).title).toBe('Skips on denim');
 });
 
 test('an admin on a phone keeps the customers, the team and their own profile', async () => {
@@ -84,8 +84,8 @@ test('an admin on a phone keeps the customers, the team and their own profile', 
   await tap('Add machine');
   await type('Brand', 'Juki');
   await tap('Save machine');
-  const { id } = (await call('listCustomers')).customers[1]!;
-  expect(await call('getCustomer', { id })).toMatchObject({
+  const { id } = (await shop.admin.call('listCustomers')).customers[1]!;
+  expect(await shop.admin.call('getCustomer', { id })).toMatchObject({
     ...phone.position,
     machines: [{ brand: 'Juki' }],
   });

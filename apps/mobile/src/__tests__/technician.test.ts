@@ -24,34 +24,21 @@ import {
   type,
   withRealScreens,
 } from '../../testing/screens';
-import {
-  assignTask,
-  call,
-  cancelTask,
-  CUSTOMER,
-  eventsOf,
-  getTask,
-  hire,
-  invite,
-  liveRow,
-  moveTask,
-  PASSWORD,
-  SERVER_URL,
-} from '../../testing/shop';
+import { assignTask, CUSTOMER, PASSWORD, SERVER_URL, shop } from '../../testing/shop';
 
 withRealScreens();
 
 async function openAcceptedTask() {
-  const user = await hire();
+  const user = await shop.hire();
   const task = await assignTask(user);
-  await moveTask(task, 'accepted', undefined, user.token);
+  await shop.move(user, task, 'accepted');
   await signInAs(user);
   await tapRow(`task-${task.id}`);
   return { user, task };
 }
 
 test('from an invite link to a completed repair, with the dot moving on the way', async () => {
-  const user = await invite();
+  const user = await shop.invite();
   await launch();
   const server = encodeURIComponent(SERVER_URL);
   await openLink(`servicedispatch://invite?token=${user.inviteToken}&server=${server}`);
@@ -68,7 +55,10 @@ test('from an invite link to a completed repair, with the dot moving on the way'
   expectText(CUSTOMER.addressText, '48.12000, 11.50000');
 
   await tapStep('Accept');
-  expect((await eventsOf(task)).map(({ toStatus }) => toStatus)).toEqual(['assigned', 'accepted']);
+  expect((await shop.events(task)).map(({ toStatus }) => toStatus)).toEqual([
+    'assigned',
+    'accepted',
+  ]);
 
   await tapStep('Start travel');
   expectText('Sharing your location');
@@ -79,17 +69,17 @@ test('from an invite link to a completed repair, with the dot moving on the way'
   ]);
   await setAppState('background');
   await pass(20 * SECOND, { metersPerSecond: 10 });
-  expect((await liveRow())?.lat).toBeGreaterThan(48.1005);
+  expect((await shop.liveRow())?.lat).toBeGreaterThan(48.1005);
 
   await setAppState('active');
   await tapStep('Arrived');
   await tapStep('Mark complete');
   await tap('Save');
-  expect((await getTask(task)).status).toBe('on_site');
+  expect((await shop.task(task)).status).toBe('on_site');
   await type('Resolution note', 'Timing adjusted');
   await tap('Save');
 
-  expect(await getTask(task)).toMatchObject({
+  expect(await shop.task(task)).toMatchObject({
     status: 'completed',
     resolutionNote: 'Timing adjusted',
   });
@@ -97,7 +87,7 @@ test('from an invite link to a completed repair, with the dot moving on the way'
 });
 
 test('a tapped notification opens its task from a cold start, where it can be declined', async () => {
-  const user = await hire();
+  const user = await shop.hire();
   await signInAs(user);
   killApp();
   const task = await assignTask(user);
@@ -109,12 +99,14 @@ test('a tapped notification opens its task from a cold start, where it can be de
   await tap('Out of area');
   await tap('Decline task');
   expectText('No tasks assigned');
-  expect(await getTask(task)).toMatchObject({
+  expect(await shop.task(task)).toMatchObject({
     status: 'unassigned',
     technicianId: null,
     declineReason: 'Out of area',
   });
-  expect((await call('listNotifications')).notifications).toMatchObject([{ kind: 'declined' }]);
+  expect((await shop.admin.call('listNotifications')).notifications).toMatchObject([
+    { kind: 'declined' },
+  ]);
 });
 
 test('after a restart with no network, a completion is kept and arrives with its time', async () => {
@@ -135,7 +127,7 @@ test('after a restart with no network, a completion is kept and arrives with its
   await setOnline(true);
   await settle();
   expectNoText('Saved on this phone');
-  const { status, completedAt } = await getTask(task);
+  const { status, completedAt } = await shop.task(task);
   expect(status).toBe('completed');
   expect(Math.abs(Date.parse(completedAt!) - tappedAt)).toBeLessThan(SECOND);
 });
@@ -143,7 +135,7 @@ test('after a restart with no network, a completion is kept and arrives with its
 test('setting off offline on a task that was cancelled meanwhile says so', async () => {
   const { task } = await openAcceptedTask();
   await setOnline(false);
-  await cancelTask(task);
+  await shop.cancel(task);
   await tapStep('Start travel');
   await setOnline(true);
   await settle();
@@ -163,7 +155,7 @@ test('a second visit is blocked, with a way back to the first', async () => {
   await tapStep('Start travel');
 
   expectText('Finish or pause your current visit first');
-  expect((await getTask(second)).status).toBe('accepted');
+  expect((await shop.task(second)).status).toBe('accepted');
   await tap('Go to that visit');
   expect(button('Arrived')).not.toBeNull();
 });
@@ -176,7 +168,7 @@ test('denied location gives a banner with the settings, and the other tabs tell 
   await tap('Open settings');
   expect(phone.openedLinks).toEqual(['settings']);
   await tapStep('Arrived');
-  expect(await liveRow()).toMatchObject({ status: 'on_site', location: 'denied' });
+  expect(await shop.liveRow()).toMatchObject({ status: 'on_site', location: 'denied' });
 
   await tap('Profile', 'tab');
   expectText('Location permission: denied');
@@ -199,10 +191,10 @@ test('on a full disk a tap says that it was not saved, and works once there is r
   phone.isDiskFull = true;
   await tapStep('Start travel');
   expectText(/not.*saved|could not save/i);
-  expect((await getTask(task)).status).toBe('accepted');
+  expect((await shop.task(task)).status).toBe('accepted');
 
   phone.isDiskFull = false;
   await tapStep('Start travel');
   expectNoText(/not.*saved|could not save/i);
-  expect((await getTask(task)).status).toBe('en_route');
+  expect((await shop.task(task)).status).toBe('en_route');
 });

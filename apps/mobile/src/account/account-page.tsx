@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { colors, fonts, space, widths } from '@/components/theme';
-import { FormScroll } from '@/platform/form-scroll';
+import { colors, fonts, space, widths } from '@/theme';
+import { FormScroll } from '@/components/form-scroll';
 
 interface Props {
   title: string;

@@ -7,7 +7,7 @@ import { ROLE_LABELS } from '@/components/format';
 import { Card, Row } from '@/components/layout';
 import { Page } from '@/components/page';
 import { ConfirmSheet } from '@/components/sheets/confirm-button';
-import { fonts } from '@/components/theme';
+import { fonts } from '@/theme';
 import { useAction } from '@/components/use-action';
 import { resetPageAddress } from '@/platform/page-address';
 import { useSession } from '@/queries/session';

@@ -2,7 +2,7 @@ import { type Status, STATUS_LABELS } from '@dispatch/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { colors, fonts, radii, space, statusTones, type Tone } from './theme';
+import { colors, fonts, radii, space, statusTones, type Tone } from '@/theme';
 
 interface Props {
   label: string;

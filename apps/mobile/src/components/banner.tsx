@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconName } from './icon';
 import { Row, surfaces } from './layout';
-import { fonts, radii, space, tones } from './theme';
+import { fonts, radii, space, tones } from '@/theme';
 
 type BannerAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isBusy'>;
 

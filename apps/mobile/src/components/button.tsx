@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, Text, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { colors, fonts, radii, shadows, sizes, space } from './theme';
+import { colors, fonts, radii, shadows, sizes, space } from '@/theme';
 import { Touchable } from './touchable';
 
 const LOOKS = {

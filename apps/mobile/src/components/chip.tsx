@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { colors, fonts, radii, space } from './theme';
+import { colors, fonts, radii, space } from '@/theme';
 import { Touchable } from './touchable';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon, type IconName } from './icon';
-import { colors, fonts, space } from './theme';
+import { colors, fonts, space } from '@/theme';
 
 interface Props {
   icon: IconName;

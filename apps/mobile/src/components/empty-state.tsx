@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconName } from './icon';
-import { colors, fonts, space } from './theme';
+import { colors, fonts, space } from '@/theme';
 
 export interface EmptyStateProps {
   icon: IconName;

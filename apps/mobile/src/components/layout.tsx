@@ -7,7 +7,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { colors, fonts, radii, shadows, space, widths } from './theme';
+import { colors, fonts, radii, shadows, space, widths } from '@/theme';
 
 export function useIsDesk(): boolean {
   return useWindowDimensions().width >= widths.desk;

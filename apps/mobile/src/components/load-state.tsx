@@ -1,16 +1,11 @@
 import { ApiError } from '@dispatch/client';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Loadable } from '@/queries/use-paged';
 import { Banner } from './banner';
 import { EmptyState } from './empty-state';
 import { Card } from './layout';
-import { colors, radii, space } from './theme';
-
-/** The part of a query that these need. */
-export interface Loadable {
-  error: Error | null;
-  refetch: () => unknown;
-}
+import { colors, radii, space } from '@/theme';
 
 export function isGone(error: Error | null): boolean {
   return error instanceof ApiError && error.code === 'not_found';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { isGone, type Loadable, NotLoaded } from './load-state';
+import { isGone, NotLoaded } from './load-state';
 import { Page } from './page';
+import type { Loadable } from '@/queries/use-paged';
 
 interface Props<Data> {
   query: Loadable & { data: Data | undefined };

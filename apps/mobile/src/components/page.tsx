@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { FormScroll } from '@/platform/form-scroll';
+import { FormScroll } from './form-scroll';
 import { surfaces } from './layout';
-import { colors, space, widths } from './theme';
+import { colors, space, widths } from '@/theme';
 
 interface Props {
   children: ReactNode;

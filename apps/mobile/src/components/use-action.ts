@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 import { messageOf } from './format';
 
-export interface Action {
+export interface AsyncAction {
   run: (work: () => Promise<unknown>) => Promise<void>;
   isBusy: boolean;
   error: string | null;
 }
 
 /** Runs what a button does, once at a time, and keeps the reason when it fails. */
-export function useAction(): Action {
+export function useAction(): AsyncAction {
   const [state, setState] = useState({ isBusy: false, error: null as string | null });
   const isRunning = useRef(false);
 

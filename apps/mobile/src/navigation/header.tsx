@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/button';
-import { colors, fonts, sizes, space } from '@/components/theme';
+import { colors, fonts, sizes, space } from '@/theme';
 
 interface Props {
   title?: string;

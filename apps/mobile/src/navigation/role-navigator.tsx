@@ -7,12 +7,10 @@ import {
 } from '@react-navigation/native';
 import { Fragment, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useIsDesk } from '@/components/layout';
-import { colors } from '@/components/theme';
+import { colors } from '@/theme';
 import { onOpenTask } from '@/platform/alerts';
-import { adminPlan } from '@/roles/admin/plan';
-import { technicianPlan } from '@/roles/technician/plan';
-import { useSession } from '@/queries/session';
 import { linkingFor } from './linking';
+import type { RolePlan } from './role-plan';
 import { showTask } from './routes';
 import { TabBar } from './tab-bar';
 import { withBrowserHistory } from './tab-history';
@@ -25,8 +23,7 @@ const THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
 };
 
-export function RoleNavigator(): ReactElement {
-  const plan = useSession().user.role === 'admin' ? adminPlan : technicianPlan;
+export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
   const linking = useMemo(() => linkingFor(plan), [plan]);
   const navigation = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);

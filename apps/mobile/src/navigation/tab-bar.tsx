@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { colors, fonts, radii, sizes, space, widths } from '@/components/theme';
+import { colors, fonts, radii, sizes, space, widths } from '@/theme';
 import { Touchable } from '@/components/touchable';
 import type { RolePlan } from './role-plan';
 

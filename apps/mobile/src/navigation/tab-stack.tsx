@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '@/components/crash-boundary';
 import { EmptyState } from '@/components/empty-state';
 import { surfaces, useIsDesk } from '@/components/layout';
-import { colors, widths } from '@/components/theme';
+import { colors, widths } from '@/theme';
 import { Header } from './header';
 import { Layer, LAYER_PRESENTATION } from './layer';
 import type { RolePlan, TabPlan } from './role-plan';

@@ -1,7 +1,7 @@
 import { SECOND, type DeviceLocation, type Position, type RawFix } from '@dispatch/domain';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { colors } from '@/components/theme';
+import { colors } from '@/theme';
 import { NO_POSITION, toFix, type FixHandler } from './fixes';
 
 const TASK = 'visit-location';

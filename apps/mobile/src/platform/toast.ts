@@ -1,37 +1,25 @@
-import { SECOND } from '@dispatch/domain';
-import { toast } from './toaster';
-
-interface ToastOptions {
+export interface Toast {
+  title: string;
   description?: string;
   action?: { label: string; onPress(): void };
 }
 
-const LONGEST_DESCRIPTION = 60;
+interface ToastDisplay {
+  show(toast: Toast): void;
+  dismissAll(): void;
+}
 
-const shortened = (text: string): string => {
-  const letters = [...text];
-  return letters.length > LONGEST_DESCRIPTION
-    ? `${letters.slice(0, LONGEST_DESCRIPTION).join('')}…`
-    : text;
-};
+let display: ToastDisplay | undefined;
 
-export function showToast(message: string, { description, action }: ToastOptions = {}): void {
-  const duration = (action ? 6 : 3) * SECOND;
-  const id = toast(message, {
-    description: description && shortened(description),
-    duration,
-    action: action && {
-      label: action.label,
-      onClick: () => {
-        toast.dismiss(id);
-        action.onPress();
-      },
-    },
-  });
-  // The library's own timer stops under a pointer, and a touch screen's pointer never leaves.
-  setTimeout(() => toast.dismiss(id), 1.5 * duration);
+/** The screens say how toasts are drawn, so that a background task loads no React. */
+export function setToastDisplay(next: ToastDisplay): void {
+  display = next;
+}
+
+export function showToast(title: string, details: Omit<Toast, 'title'> = {}): void {
+  display?.show({ title, ...details });
 }
 
 export function dismissToasts(): void {
-  toast.dismiss();
+  display?.dismissAll();
 }

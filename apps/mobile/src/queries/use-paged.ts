@@ -1,7 +1,12 @@
 import { LIMITS } from '@dispatch/domain';
 import { type keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { Loadable } from '@/components/load-state';
+
+/** The part of a query that a loading or error state needs. */
+export interface Loadable {
+  error: Error | null;
+  refetch: () => unknown;
+}
 
 export interface Paged<Item> extends Loadable {
   items: Item[] | undefined;

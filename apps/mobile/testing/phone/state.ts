@@ -28,7 +28,7 @@ export function newProcess() {
     tapListeners: new Set<Listener<object>>(),
     linkListeners: new Set<Listener<{ url: string }>>(),
     connections: 0,
-    toasts: [] as { title: string; description?: string; action?: { onClick(): void } }[],
+    toasts: [] as { title: string; description?: string; action?: { onPress(): void } }[],
   };
 }
 

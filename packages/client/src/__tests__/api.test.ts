@@ -1,8 +1,8 @@
 import { HOUR, type Notification, SECOND, type Topic } from '@dispatch/domain';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { ApiError, createApi, createPushGateway, createServerClock, watchChanges } from '../index';
-import { FATES } from '../testing/network';
-import { startWorkday } from '../testing/workday';
+import { FATES } from '@dispatch/testing/phone/network';
+import { startWorkday } from '@dispatch/testing/phone/workday';
 
 async function connect({ overHttp = false, skewMs = 0 } = {}) {
   const day = await startWorkday({ listen: overHttp });
@@ -113,7 +113,7 @@ describe('pushes', () => {
     };
 
     await checkAfterRestart();
-    await shop.move(taskId, 'cancelled');
+    await shop.cancel(taskId);
     await shop.addTask(technicianId);
     network.spoil('/notifications', FATES.portal);
     for (let round = 0; round < 3; round++) await checkAfterRestart();

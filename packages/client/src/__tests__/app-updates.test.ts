@@ -3,10 +3,10 @@ import { HOUR, MINUTE } from '@dispatch/domain';
 import { expect, test } from 'vitest';
 import { openLocalDatabase } from '../storage/database';
 import { MIGRATIONS } from '../storage/migrations';
-import { FATES } from '../testing/network';
-import { Phone } from '../testing/phone';
-import { openSqlite } from '../testing/sqlite';
-import { startWorkday } from '../testing/workday';
+import { FATES } from '@dispatch/testing/phone/network';
+import { Phone } from '@dispatch/testing/phone/phone';
+import { openSqlite } from '../../node-sqlite';
+import { startWorkday } from '@dispatch/testing/phone/workday';
 
 const OWNER_ID = '01a2e99e-79cd-71c1-b13c-ddff4e3f4488';
 const TASK_ID = '01a2e99e-79e0-762c-bf49-d9733e309c31';

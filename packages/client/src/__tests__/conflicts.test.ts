@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@dispatch/domain';
 import { describe, expect, test } from 'vitest';
-import { FATES } from '../testing/network';
-import { startWorkday } from '../testing/workday';
+import { FATES } from '@dispatch/testing/phone/network';
+import { startWorkday } from '@dispatch/testing/phone/workday';
 
 const CHANGED = 'This task was changed by the admin';
 
@@ -83,7 +83,7 @@ describe('when the admin took the task away', () => {
       await phone.tapThrough(taskId, 'accepted', 'en_route');
       await shop.edit(taskId, { priority: 'urgent' });
       await phone.refresh();
-      await shop.move(taskId, status);
+      await shop.move(shop.admin, taskId, status, 'Customer called');
       await phone.refresh();
       await phone.start();
 
@@ -109,7 +109,7 @@ describe('when the admin took the task away', () => {
     const { shop, phone, network, taskId, timeline } = await startWorkday();
     await phone.tapThrough(taskId, 'accepted');
     network.set(FATES.offline);
-    await shop.move(taskId, 'cancelled');
+    await shop.cancel(taskId);
     await phone.tapThrough(taskId, 'en_route', 'on_site', 'completed');
     await phone.reconnect();
     await phone.start();
@@ -197,7 +197,7 @@ describe('a refresh', () => {
 
   test('tells the admin that a cancellation reached the phone, once it is stored', async () => {
     const { shop, phone, taskId } = await startWorkday();
-    await shop.move(taskId, 'cancelled');
+    await shop.cancel(taskId);
     phone.beforeWrite = () => {
       throw new Error('database or disk is full');
     };
@@ -212,7 +212,7 @@ describe('a refresh', () => {
   test('brings recent history, and older history when asked', async () => {
     const { shop, phone, technicianId } = await startWorkday();
     for (let count = 0; count < 25; count++) {
-      await shop.move(await shop.addTask(technicianId), 'cancelled');
+      await shop.cancel(await shop.addTask(technicianId));
     }
     await phone.refresh();
     expect([phone.state.tasks.length, phone.state.hasOlderHistory]).toEqual([21, true]);

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND, toInstant } from '@dispatch/domain';
 import { describe, expect, test } from 'vitest';
-import { errorAnswer, FATES } from '../testing/network';
-import { startWorkday } from '../testing/workday';
+import { errorAnswer, FATES } from '@dispatch/testing/phone/network';
+import { startWorkday } from '@dispatch/testing/phone/workday';
 
 describe('a tap', () => {
   test('shows at once with no network, and arrives later with its own time', async () => {

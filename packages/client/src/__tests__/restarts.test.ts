@@ -1,7 +1,7 @@
 import { MINUTE, SECOND, toInstant } from '@dispatch/domain';
 import { describe, expect, test } from 'vitest';
-import { FATES } from '../testing/network';
-import { startWorkday } from '../testing/workday';
+import { FATES } from '@dispatch/testing/phone/network';
+import { startWorkday } from '@dispatch/testing/phone/workday';
 
 test('two tasks completed offline keep their own notes and times through a restart', async () => {
   const { shop, phone, network, time, taskId, secondTask } = await startWorkday();

@@ -1,9 +1,9 @@
 import { contactState, distanceM, MINUTE, positionOf, SECOND } from '@dispatch/domain';
 import { version } from 'uuid';
 import { describe, expect, test } from 'vitest';
-import { FATES } from '../testing/network';
-import { Phone } from '../testing/phone';
-import { northOfPin, startWorkday } from '../testing/workday';
+import { FATES } from '@dispatch/testing/phone/network';
+import { Phone } from '@dispatch/testing/phone/phone';
+import { northOfPin, startWorkday } from '@dispatch/testing/phone/workday';
 
 async function startVisit() {
   const day = await startWorkday();
@@ -198,7 +198,7 @@ describe('the background job', () => {
     const { shop, phone, time, taskId, inBackground } = await startVisit();
     await time.pass(5 * SECOND);
     const { inboxChecks } = phone;
-    await shop.move(taskId, 'cancelled');
+    await shop.cancel(taskId);
 
     expect(await inBackground(1000)).toBe(false);
     expect(phone.inboxChecks).toBe(inboxChecks + 1);
@@ -208,10 +208,7 @@ describe('the background job', () => {
   test.each<[string, (visit: Visit) => Promise<unknown>]>([
     ['completion', ({ phone, taskId }) => phone.tapThrough(taskId, 'on_site', 'completed')],
     ['a pause', ({ phone, taskId }) => phone.tapThrough(taskId, 'accepted')],
-    [
-      'cancellation',
-      ({ shop, phone, taskId }) => shop.move(taskId, 'cancelled').then(() => phone.refresh()),
-    ],
+    ['cancellation', ({ shop, phone, taskId }) => shop.cancel(taskId).then(() => phone.refresh())],
     [
       'reassignment',
       ({ shop, phone, taskId }) =>

@@ -1,7 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '@dispatch/domain';
 import { expect, test } from 'vitest';
-import { FATES } from '../testing/network';
-import { northOfPin, startWorkday } from '../testing/workday';
+import { FATES } from '@dispatch/testing/phone/network';
+import { northOfPin, startWorkday } from '@dispatch/testing/phone/workday';
 
 const errorOf = (instant: string, trueMs: number) => Math.abs(Date.parse(instant) - trueMs);
 

@@ -24,7 +24,7 @@ export interface Link {
   lastSyncAt: string | null;
 }
 
-export const FIRST_LINK: Link = {
+export const INITIAL_CONNECTION: Link = {
   failures: 0,
   failedAt: null,
   backoffMs: 0,
@@ -56,7 +56,7 @@ export function timeUntilDue(
 }
 
 /** What any failed request says about the link. */
-export function troubleOf(error: unknown): Partial<Link> {
+export function connectionStateFor(error: unknown): Partial<Link> {
   const isFromRequest = error instanceof NetworkError || error instanceof ApiError;
   return {
     isOffline: error instanceof NetworkError,

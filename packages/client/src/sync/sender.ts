@@ -5,7 +5,7 @@ import { oneAtATime, sharedRun } from '../one-at-a-time';
 import type { Step } from '../storage/saved';
 import { timeLeft } from '../time/waits';
 import { visitAmong } from '../work/overlay';
-import { backedOff, batchSizeAfter, timeUntilDue, troubleOf } from './link';
+import { backedOff, batchSizeAfter, timeUntilDue, connectionStateFor } from './link';
 import { fetchWork, sendPings, sendStep } from './requests';
 
 /** At a reconnect, a request that has been out this long is taken to hang on the old network. */
@@ -64,7 +64,7 @@ export function startSender(context: Context): Sender {
       return true;
     } catch (error) {
       if (controller.signal.aborted) return false;
-      link.setState(troubleOf(error));
+      link.setState(connectionStateFor(error));
       if (!authLossOf(error)) onFailure?.(error);
       return false;
     } finally {

@@ -5,7 +5,7 @@ import type { WorkTask } from './types';
 export type Self = Pick<User, 'id' | 'name'>;
 
 /** A task as its technician sees it. */
-export interface Drawn {
+export interface TaskWithQueuedSteps {
   task: Task;
   events: WorkTask['events'];
   /** The base that a new step on this task gets. */
@@ -20,7 +20,12 @@ export interface Visit {
   startedAt: number;
 }
 
-function queuedEvent(step: Step, before: Task, after: Task, self: Self): Drawn['events'][number] {
+function queuedEvent(
+  step: Step,
+  before: Task,
+  after: Task,
+  self: Self,
+): TaskWithQueuedSteps['events'][number] {
   const holder = step.toStatus && { id: self.id, name: self.name };
   return {
     id: step.id,
@@ -46,10 +51,10 @@ function queuedEvent(step: Step, before: Task, after: Task, self: Self): Drawn['
   };
 }
 
-function draw(copy: TaskCopy, steps: readonly Step[], self: Self): Drawn {
+function draw(copy: TaskCopy, steps: readonly Step[], self: Self): TaskWithQueuedSteps {
   let { task } = copy;
   let base = task.version;
-  const events: Drawn['events'] = [...copy.events];
+  const events: TaskWithQueuedSteps['events'] = [...copy.events];
   for (const step of steps) {
     // Its reply was lost, and a refresh has brought its outcome since.
     if (copy.events.some(({ id }) => id === step.id)) continue;
@@ -71,14 +76,14 @@ function draw(copy: TaskCopy, steps: readonly Step[], self: Self): Drawn {
   return { task, events, base, hasQueuedSteps: steps.length > 0 };
 }
 
-export type Overlay = (saved: Pick<Saved, 'copies' | 'steps'>) => Drawn[];
+export type Overlay = (saved: Pick<Saved, 'copies' | 'steps'>) => TaskWithQueuedSteps[];
 
 /** Lays the queued steps over the server's copies, redrawing only the tasks that changed. */
 export function createOverlay(self: Self): Overlay {
-  const drawings = new WeakMap<TaskCopy, { steps: Step[]; drawn: Drawn }>();
-  let last: (Pick<Saved, 'copies' | 'steps'> & { tasks: Drawn[] }) | undefined;
+  const drawings = new WeakMap<TaskCopy, { steps: Step[]; drawn: TaskWithQueuedSteps }>();
+  let last: (Pick<Saved, 'copies' | 'steps'> & { tasks: TaskWithQueuedSteps[] }) | undefined;
 
-  function drawOnce(copy: TaskCopy, queue: readonly Step[]): Drawn {
+  function drawOnce(copy: TaskCopy, queue: readonly Step[]): TaskWithQueuedSteps {
     const steps = queue.filter(({ taskId }) => taskId === copy.task.id);
     const known = drawings.get(copy);
     if (known?.steps.length === steps.length && known.steps.every((step, i) => step === steps[i])) {
@@ -89,8 +94,10 @@ export function createOverlay(self: Self): Overlay {
     return drawn;
   }
 
-  const newestFirst = ({ task: a }: Drawn, { task: b }: Drawn): number =>
-    Date.parse(b.createdAt) - Date.parse(a.createdAt) || (a.id < b.id ? 1 : -1);
+  const newestFirst = (
+    { task: a }: TaskWithQueuedSteps,
+    { task: b }: TaskWithQueuedSteps,
+  ): number => Date.parse(b.createdAt) - Date.parse(a.createdAt) || (a.id < b.id ? 1 : -1);
 
   return ({ copies, steps }) => {
     if (last?.copies !== copies || last.steps !== steps) {
@@ -104,7 +111,7 @@ export function createOverlay(self: Self): Overlay {
   };
 }
 
-export function visitAmong(tasks: readonly Drawn[]): Visit | null {
+export function visitAmong(tasks: readonly TaskWithQueuedSteps[]): Visit | null {
   const drawn = tasks.find(({ task }) => isOnVisit(task.status));
   if (!drawn) return null;
   const { task, events } = drawn;

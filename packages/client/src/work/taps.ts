@@ -2,7 +2,7 @@ import { applyChange, isOnVisit, noteInput, toInstant, transitionInput } from '@
 import type { Context } from '../context';
 import type { Saved, Step } from '../storage/saved';
 import { positionForStep } from '../tracking/recording';
-import type { Drawn } from './overlay';
+import type { TaskWithQueuedSteps } from './overlay';
 import type { StepResult, Tap } from './types';
 
 /** The step to queue, or the reason against it. */
@@ -23,7 +23,7 @@ function badNote({ issues }: { issues: { message: string }[] }): Decision {
   return { ok: false, code: 'invalid_request', message: issues.map((i) => i.message).join('. ') };
 }
 
-type Target = { task: Pick<Drawn['task'], 'id' | 'title'>; base: number };
+type Target = { task: Pick<TaskWithQueuedSteps['task'], 'id' | 'title'>; base: number };
 
 function stepOn({ task, base }: Target, context: Context, now: number): Step {
   return {

@@ -1,4 +1,4 @@
-import type { FieldChange, Refusal, Status, Task, TaskEvent } from '@dispatch/domain';
+import type { FieldChange, RuleViolation, Status, Task, TaskEvent } from '@dispatch/domain';
 import type { StoreApi } from 'zustand/vanilla';
 
 export type SyncMark = 'synced' | 'saved' | 'not_synced';
@@ -50,7 +50,7 @@ export interface WorkState {
 
 export type StepResult =
   | { ok: true }
-  | { ok: false; code: Refusal['code'] | 'already_moved' | 'not_saved'; message: string };
+  | { ok: false; code: RuleViolation['code'] | 'already_moved' | 'not_saved'; message: string };
 
 export interface Tap {
   taskId: string;

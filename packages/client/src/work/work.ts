@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { derivedStore, reuse } from '../derived-store';
 import type { Saved } from '../storage/saved';
 import type { Sender } from '../sync/sender';
-import type { Drawn } from './overlay';
+import type { TaskWithQueuedSteps } from './overlay';
 import { decideNote, decideStep, type Decision } from './taps';
 import type { StepResult, SyncMark, Work, WorkState, WorkTask } from './types';
 
@@ -16,9 +16,9 @@ const NOT_SAVED: StepResult = {
 
 export function createWork(context: Context, sender: Sender): Work {
   const { clock, link, local, overlay } = context;
-  const shown = new WeakMap<Drawn, WorkTask>();
+  const shown = new WeakMap<TaskWithQueuedSteps, WorkTask>();
 
-  function show(drawn: Drawn, waiting: SyncMark): WorkTask {
+  function show(drawn: TaskWithQueuedSteps, waiting: SyncMark): WorkTask {
     const sync = drawn.hasQueuedSteps ? waiting : 'synced';
     const known = shown.get(drawn);
     const task = known?.sync === sync ? known : { ...drawn.task, events: drawn.events, sync };

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { statusSchema } from '../tasks/status';
+import { statusSchema } from './status';
 import { taskSchema } from './task';
 
 /** One line of "Needs attention". */

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { statusSchema } from '../tasks/status';
+import { statusSchema } from './status';
 
 const personSchema = z.object({ id: z.string(), name: z.string() });
 

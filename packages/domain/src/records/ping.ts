@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../limits';
-import { statusSchema } from '../tasks/status';
+import { statusSchema } from './status';
 
 export const locationStateSchema = z.enum(
   ['on', 'approximate', 'off', 'denied'],

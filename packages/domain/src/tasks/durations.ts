@@ -1,5 +1,5 @@
 import type { TaskEvent } from '../records/event';
-import type { Status } from './status';
+import type { Status } from '../records/status';
 
 /** How long a task has spent in a status over all its visits, counting a running one up to now. */
 export function timeSpentIn(

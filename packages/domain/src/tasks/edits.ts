@@ -1,7 +1,7 @@
 import { describeMachine } from '../records/customer';
 import type { FieldChange } from '../records/event';
 import type { Task } from '../records/task';
-import { formatPosition, positionOf } from '../tracking/geometry';
+import { formatPosition, positionOf } from '../geometry';
 
 type Field = FieldChange['field'];
 export type TaskDetails = Pick<

@@ -10,7 +10,7 @@ import {
   type Status,
   STATUS_LABELS,
   VISIT_STATUSES,
-} from './status';
+} from '../records/status';
 
 export type TaskState = Pick<
   Task,
@@ -40,7 +40,7 @@ export interface Change {
   hasOtherVisit?: boolean;
 }
 
-export type Action =
+export type TaskAction =
   | 'assign'
   | 'clear'
   | 'cancel'
@@ -53,7 +53,7 @@ export type Action =
   | 'complete';
 
 export interface Rule {
-  action: Action;
+  action: TaskAction;
   by: Role;
   from: readonly Status[];
   to: Status;
@@ -109,19 +109,20 @@ const RULES: readonly Rule[] = [
   },
 ];
 
-export interface Refusal {
+export interface RuleViolation {
   ok: false;
   /** `invalid_request` is always about the note. */
   code: 'illegal_transition' | 'visit_in_progress' | 'invalid_request';
   message: string;
 }
 
-export interface Addressed {
+export interface NotificationToSend {
   kind: NotificationKind;
   to: 'admins' | { userId: string };
 }
 
-export type Outcome<T> = { ok: true; task: T; action: Action; notify: Addressed[] } | Refusal;
+export type Outcome<T> =
+  { ok: true; task: T; action: TaskAction; notify: NotificationToSend[] } | RuleViolation;
 
 /** What a role can do from a status. */
 export function rulesFrom(status: Status, role: Role): Rule[] {
@@ -133,7 +134,7 @@ export function noteProblem(rule: Rule, note: string | null | undefined): string
   return rule.note && length < rule.note.min ? rule.note.missing : null;
 }
 
-function illegal(message: string): Refusal {
+function illegal(message: string): RuleViolation {
   return { ok: false, code: 'illegal_transition', message };
 }
 
@@ -142,12 +143,12 @@ function holderAfter(task: TaskState, change: Change): string | null {
   return change.toStatus === 'assigned' ? (change.technicianId ?? null) : task.technicianId;
 }
 
-function whoToTell(before: TaskState, after: TaskState, rule: Rule): Addressed[] {
+function notificationsFor(before: TaskState, after: TaskState, rule: Rule): NotificationToSend[] {
   if (rule.by === 'technician')
     return rule.tellAdmins ? [{ kind: rule.tellAdmins, to: 'admins' }] : [];
 
   const former = isHeld(before.status) ? before.technicianId : null;
-  const notify: Addressed[] = [];
+  const notify: NotificationToSend[] = [];
   if (former && rule.action === 'cancel')
     notify.push({ kind: 'cancelled', to: { userId: former } });
   if (former && former !== after.technicianId)
@@ -194,5 +195,5 @@ export function applyChange<T extends TaskState>(
     cancelReason: null,
     ...(rule.note && { [rule.note.keptAs]: change.note?.trim() }),
   };
-  return { ok: true, task: next, action: rule.action, notify: whoToTell(task, next, rule) };
+  return { ok: true, task: next, action: rule.action, notify: notificationsFor(task, next, rule) };
 }

@@ -1,5 +1,5 @@
 import type { LiveTechnician, TrailPoint } from '../records/ping';
-import type { Position } from './geometry';
+import type { Position } from '../geometry';
 import { isLocationOff } from './sharing';
 import { PING_INTERVAL_MS } from './thinning';
 

@@ -1,4 +1,4 @@
-import type { Position } from './geometry';
+import type { Position } from '../geometry';
 
 /** A position as the device reports it. Its time may be the phone's or a satellite's. */
 export interface RawFix extends Position {

@@ -1,5 +1,4 @@
 export * from './contact';
 export * from './fixes';
-export * from './geometry';
 export * from './sharing';
 export * from './thinning';

@@ -1,7 +1,7 @@
 import type { LocationState } from '../records/ping';
 import { HOUR } from '../time';
 import type { Fix } from './fixes';
-import { distanceM, type Position } from './geometry';
+import { distanceM, type Position } from '../geometry';
 
 /** A visit open for this long has probably been forgotten. */
 export const LONG_VISIT_MS = 4 * HOUR;

@@ -1,6 +1,6 @@
 import { CLOCK_TOLERANCE_MS, SECOND } from '../time';
 import type { Fix } from './fixes';
-import { distanceM } from './geometry';
+import { distanceM } from '../geometry';
 
 export const PING_INTERVAL_MS = 30 * SECOND;
 export const PING_DISTANCE_M = 50;

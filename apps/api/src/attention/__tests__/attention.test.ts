@@ -1,6 +1,6 @@
 import { MINUTE } from '@dispatch/domain';
 import { expect, test } from 'vitest';
-import { onBothEngines } from '../../testing/engines';
+import { onBothEngines } from '@dispatch/testing/engines';
 
 onBothEngines((open) => {
   async function desk() {

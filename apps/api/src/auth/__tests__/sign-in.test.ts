@@ -1,10 +1,10 @@
 import { DAY, MINUTE } from '@dispatch/domain';
 import { expect, test } from 'vitest';
 import { TABLE_ORDER } from '../../database/tables';
-import { onBothEngines, startForTest } from '../../testing/engines';
-import { Person } from '../../testing/person';
-import { PASSWORD, tokenOf } from '../../testing/shop';
-import { createPasswords } from '../passwords';
+import { onBothEngines, startForTest } from '@dispatch/testing/engines';
+import { Person } from '@dispatch/testing/shop/person';
+import { PASSWORD, tokenOf } from '@dispatch/testing/shop/shop';
+import { createPasswords } from '../../foundation/passwords';
 
 const signIn = (from: Person, email: string, password = PASSWORD, headers = {}) =>
   from.try('signIn', { body: { email, password }, headers });
@@ -29,7 +29,7 @@ test('the set-up link makes one admin, however many try it at once', async () =>
 });
 
 test('a password is stored salted, and matches however its accents were typed', () =>
-  createPasswords().inTurn(async ({ hash, matches }) => {
+  createPasswords().withHasher(async ({ hash, matches }) => {
     const stored = await hash('caf\u00e9 au lait');
     expect(stored).not.toBe(await hash('caf\u00e9 au lait'));
     expect(await matches('cafe\u0301 au lait', stored)).toBe(true);
@@ -84,7 +84,7 @@ onBothEngines((open) => {
 
   test('a change of password needs the current one, and ends the other sign-ins', async () => {
     const { nobody, admin } = await open();
-    const other = new Person(admin.target, (await signIn(nobody, admin.email)).body.token);
+    const other = new Person(admin.target, (await signIn(nobody, admin.email)).body);
     const change = (currentPassword: string) =>
       admin.try('changePassword', { body: { currentPassword, newPassword: 'a new password' } });
     expect(await change('a wrong one')).toMatchObject({

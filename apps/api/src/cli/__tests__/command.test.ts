@@ -3,12 +3,12 @@ import path from 'node:path';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { sqliteFile } from '../../database/open';
-import { builtCommand } from '../../testing/built-command';
-import type { Ended } from '../../testing/command';
-import { onPostgres, openShop, startForTest, tempFolder } from '../../testing/engines';
-import { freePort } from '../../testing/postgres';
-import { sampleCalls } from '../../testing/sample-calls';
-import { PASSWORD, tokenOf } from '../../testing/shop';
+import { builtCommand } from '@dispatch/testing/server/built-command';
+import type { Ended } from '@dispatch/testing/server/command';
+import { onPostgres, openShop, startForTest, tempFolder } from '@dispatch/testing/engines';
+import { freePort } from '@dispatch/testing/server/postgres';
+import { sampleCalls } from '@dispatch/testing/sample-calls';
+import { PASSWORD, tokenOf } from '@dispatch/testing/shop/shop';
 import { VERSION } from '../../version';
 
 const { run, serve, serveShop } = builtCommand();

@@ -5,9 +5,9 @@ import { connect } from 'node:net';
 import type { Status } from '@dispatch/domain';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { builtCommand } from '../../testing/built-command';
-import { openShop, startForTest, tempFolder } from '../../testing/engines';
-import { pingOf } from '../../testing/shop';
+import { builtCommand } from '@dispatch/testing/server/built-command';
+import { openShop, startForTest, tempFolder } from '@dispatch/testing/engines';
+import { pingOf } from '@dispatch/testing/shop/shop';
 
 const { serve, serveShop } = builtCommand();
 

@@ -2,10 +2,10 @@ import { copyFileSync } from 'node:fs';
 import type { RouteName } from '@dispatch/domain';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import type { TestServer } from '../../testing';
-import { startForTest, tempFolder } from '../../testing/engines';
-import { Person } from '../../testing/person';
-import { PASSWORD } from '../../testing/shop';
+import type { TestServer } from '@dispatch/testing/server/test-server';
+import { startForTest, tempFolder } from '@dispatch/testing/engines';
+import { Person } from '@dispatch/testing/shop/person';
+import { PASSWORD } from '@dispatch/testing/shop/shop';
 import { sqliteFile } from '../open';
 import recorded from './fixtures/first-release.json';
 
@@ -19,7 +19,7 @@ function openFixture() {
 
 async function signIn({ app }: TestServer, email: string) {
   const { token } = await new Person(app).call('signIn', { body: { email, password: PASSWORD } });
-  return new Person(app, token);
+  return new Person(app, { token });
 }
 
 test("the first release's database opens whole, and work carries on in it", async () => {

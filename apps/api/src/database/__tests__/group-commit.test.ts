@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { tempFolder } from '../../testing/engines';
+import { tempFolder } from '@dispatch/testing/engines';
 import { sqliteFile } from '../open';
 import { openSqlite } from '../sqlite';
 

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { builtCommand } from '../../testing/built-command';
-import { onPostgres, openShop, startForTest } from '../../testing/engines';
-import { holdPoll } from '../../testing/long-poll';
-import { PASSWORD, pingOf, Shop } from '../../testing/shop';
+import { builtCommand } from '@dispatch/testing/server/built-command';
+import { onPostgres, openShop, startForTest } from '@dispatch/testing/engines';
+import { holdPoll } from '@dispatch/testing/long-poll';
+import { PASSWORD, pingOf, Shop } from '@dispatch/testing/shop/shop';
 
 const { serve } = builtCommand();
 

@@ -1,9 +1,8 @@
-import { type Migration, sql } from 'kysely';
 import type { Engine } from '../database';
+import { keyType, type Migration, runScript } from './migration';
 
 function schema(engine: Engine): string {
-  // Keys compare byte by byte on both engines, whatever the locale of the PostgreSQL database.
-  const key = engine === 'postgres' ? 'text collate "C"' : 'text';
+  const key = keyType(engine);
   const storedInKeyOrder = engine === 'sqlite' ? 'without rowid' : '';
   // SQLite scans this index twice as fast as the table. PostgreSQL's index rows cannot be so long.
   const forSearch = engine === 'sqlite' ? ', "deletedAt", search' : '';
@@ -204,10 +203,4 @@ function schema(engine: Engine): string {
   `;
 }
 
-export function firstRelease(engine: Engine): Migration {
-  return {
-    async up(db) {
-      for (const statement of schema(engine).split(';')) await sql.raw(statement).execute(db);
-    },
-  };
-}
+export const firstRelease: Migration = (sql, engine) => runScript(sql, schema(engine));

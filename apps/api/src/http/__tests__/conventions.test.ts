@@ -1,8 +1,8 @@
 import { LIMITS } from '@dispatch/domain';
 import { expect, test } from 'vitest';
-import { openShop, startForTest } from '../../testing/engines';
-import { Person } from '../../testing/person';
-import { PASSWORD, pingOf, tokenOf } from '../../testing/shop';
+import { openShop, startForTest } from '@dispatch/testing/engines';
+import { Person } from '@dispatch/testing/shop/person';
+import { PASSWORD, pingOf, tokenOf } from '@dispatch/testing/shop/shop';
 
 async function rawPost() {
   const shop = await openShop();

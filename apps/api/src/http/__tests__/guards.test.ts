@@ -1,8 +1,8 @@
 import { type RouteName, routes } from '@dispatch/domain';
 import { expect, test } from 'vitest';
-import { onBothEngines, openShop } from '../../testing/engines';
-import { Person } from '../../testing/person';
-import { sampleCalls } from '../../testing/sample-calls';
+import { onBothEngines, openShop } from '@dispatch/testing/engines';
+import { Person } from '@dispatch/testing/shop/person';
+import { sampleCalls } from '@dispatch/testing/sample-calls';
 
 const SIGNED_OUT = ['unauthenticated', 'unauthenticated', 'account_disabled'];
 
@@ -80,7 +80,7 @@ onBothEngines((open) => {
     await shop.setState(disabled, 'disabled');
     const people = [
       shop.nobody,
-      new Person(shop.server.app, 'made-up'),
+      new Person(shop.server.app, { token: 'made-up' }),
       disabled,
       await shop.hire('Other'),
       holder,

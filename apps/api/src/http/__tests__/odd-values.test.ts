@@ -1,9 +1,9 @@
 import type { RouteName } from '@dispatch/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { onBothEngines } from '../../testing/engines';
-import type { Args } from '../../testing/person';
-import { sampleCalls } from '../../testing/sample-calls';
+import { onBothEngines } from '@dispatch/testing/engines';
+import type { Args } from '@dispatch/testing/shop/person';
+import { sampleCalls } from '@dispatch/testing/sample-calls';
 
 const cursor = (key: unknown) => Buffer.from(JSON.stringify(key)).toString('base64url');
 const NIL = '00000000-0000-0000-0000-000000000000';
@@ -68,7 +68,7 @@ onBothEngines((open) => {
           accepted += 1;
           // Put things back, so that the next value gets as far as this one did.
           if (name === 'editTask')
-            Object.assign(call.body!, { version: (await shop.reload(task)).version });
+            Object.assign(call.body!, { version: (await shop.task(task)).version });
           if (name === 'transition') await holder.move(task, 'en_route');
         }
       }

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { routes } from '@dispatch/domain';
 import { format } from 'prettier';
 import { expect, test } from 'vitest';
-import { startForTest } from '../../testing/engines';
+import { startForTest } from '@dispatch/testing/engines';
 
 const MANUAL = fileURLToPath(new URL('../../../../../docs/api.md', import.meta.url));
 const ROUTE_TABLE = /(?<=<!-- routes -->)[^]*(?=<!-- \/routes -->)/;

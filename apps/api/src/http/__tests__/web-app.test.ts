@@ -2,7 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
 import { expect, test } from 'vitest';
-import { startForTest, tempFolder } from '../../testing/engines';
+import { startForTest, tempFolder } from '@dispatch/testing/engines';
 
 const PAGE = '<!doctype html><title>App</title>';
 

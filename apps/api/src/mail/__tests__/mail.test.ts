@@ -5,8 +5,8 @@ import { MINUTE } from '@dispatch/domain';
 import PostalMime, { type Email } from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { type LocalShop, onBothEngines, openShop } from '../../testing/engines';
-import { freePort } from '../../testing/postgres';
+import { type LocalShop, onBothEngines, openShop } from '@dispatch/testing/engines';
+import { freePort } from '@dispatch/testing/server/postgres';
 import { mailUnseenAssignments } from '../reminders';
 
 const MAIL_FROM = 'Dispatch <dispatch@example.com>';
@@ -48,10 +48,10 @@ test('an invite is mailed with its link, and a name stays plain text', async () 
   expect(post.letters).toMatchObject([
     { recipients: ['a@example.com'], from: { address: 'dispatch@example.com' } },
   ]);
-  const [letter] = post.letters;
-  expect(letter.text).toContain(`\n${link}\n`);
-  expect(letter.text).toContain('Hello <b>Tëch</b> Bcc: other@example.com,');
-  expect([letter.html, letter.bcc]).toEqual([undefined, undefined]);
+  const [email] = post.letters;
+  expect(email.text).toContain(`\n${link}\n`);
+  expect(email.text).toContain('Hello <b>Tëch</b> Bcc: other@example.com,');
+  expect([email.html, email.bcc]).toEqual([undefined, undefined]);
 });
 
 test('with the mail server down, the admin still gets the link and is told', async () => {

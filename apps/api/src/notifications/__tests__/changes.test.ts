@@ -1,9 +1,9 @@
 import { LONG_POLL_MS, SECOND } from '@dispatch/domain';
 import { afterEach, expect, test, vi } from 'vitest';
-import { onBothEngines, openShop } from '../../testing/engines';
-import { holdPoll, openPolls } from '../../testing/long-poll';
-import type { Person } from '../../testing/person';
-import { pingOf } from '../../testing/shop';
+import { onBothEngines, openShop } from '@dispatch/testing/engines';
+import { holdPoll, openPolls } from '@dispatch/testing/long-poll';
+import type { Person } from '@dispatch/testing/shop/person';
+import { pingOf } from '@dispatch/testing/shop/shop';
 import { MAX_OPEN_POLLS } from '../long-poll';
 
 const cursorOf = async (person: Person) => (await person.call('waitForChanges')).cursor;
@@ -55,7 +55,7 @@ onBothEngines((open) => {
 
   test('the inbox pages newest first, and every active admin has their own', async () => {
     const shop = await open();
-    const [technician, second] = [await shop.hire(), await shop.hire('Admin B', 'admin')];
+    const [technician, second] = [await shop.hire(), await shop.hire('Admin B', { role: 'admin' })];
     const task = await technician.move(await shop.addVisit(technician), 'on_site', 'completed');
     const first = await second.call('listNotifications', { query: { limit: 1 } });
     expect(first.notifications).toMatchObject([

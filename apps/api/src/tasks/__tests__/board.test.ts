@@ -1,8 +1,8 @@
 import { MINUTE, STATUSES } from '@dispatch/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { onBothEngines } from '../../testing/engines';
-import type { Args, Person } from '../../testing/person';
+import { onBothEngines } from '@dispatch/testing/engines';
+import type { Args, Person } from '@dispatch/testing/shop/person';
 
 async function titles(person: Person, query: Args['query'] = {}) {
   return (await person.call('listTasks', { query })).tasks.map(({ title }) => title);
@@ -101,7 +101,7 @@ onBothEngines((open) => {
           note: 'A reason',
         });
       else if ((await shop.admin.outcome('getTask', { id })) === 'ok') {
-        const { version } = await shop.reload({ id });
+        const { version } = await shop.task({ id });
         await shop.admin.try('editTask', {
           id,
           body: { version, technicianId: crew[who]?.id ?? null },
@@ -143,7 +143,7 @@ onBothEngines((open) => {
     const task = await shop.addTask(a);
     const seenAfter = async (person: Person, version: number) => {
       await person.call('confirmSeen', { body: { tasks: [{ id: task.id, version }] } });
-      return (await shop.reload(task)).seenAt;
+      return (await shop.task(task)).seenAt;
     };
     expect(await seenAfter(b, 1)).toBeNull();
     expect(await seenAfter(a, 1)).toBe(shop.clock.instant());

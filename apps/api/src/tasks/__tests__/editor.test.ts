@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { onBothEngines } from '../../testing/engines';
+import { onBothEngines } from '@dispatch/testing/engines';
 
 onBothEngines((open) => {
   test('a task keeps what was entered, and an edit names what changed', async () => {
@@ -12,7 +12,7 @@ onBothEngines((open) => {
     };
     const task = await shop.addTask(undefined, fields);
     expect(task).toMatchObject({ ...fields, status: 'unassigned', priority: 'normal', version: 1 });
-    expect(await shop.reload(task)).toEqual(task);
+    expect(await shop.task(task)).toEqual(task);
 
     const edited = await shop.edit(task, { title: 'Loud motor', scheduledFor: null });
     expect(edited).toMatchObject({ ...fields, scheduledFor: null, version: 2, assignedVersion: 0 });
@@ -69,7 +69,7 @@ onBothEngines((open) => {
       version: 4,
       assignedVersion: 4,
     });
-    expect(await shop.reload(task)).toEqual(moved);
+    expect(await shop.task(task)).toEqual(moved);
     expect((await b.timeline(task)).slice(-2)).toMatchObject([
       { kind: 'edit', version: 4 },
       {
@@ -107,7 +107,7 @@ onBothEngines((open) => {
       machine: null,
       customer: { name: 'Hem and Co' },
     });
-    expect(await shop.reload(task)).toEqual(changed);
+    expect(await shop.task(task)).toEqual(changed);
     expect(await technician.inbox()).toEqual(['assigned', 'assigned']);
   });
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { onBothEngines } from '../../testing/engines';
+import { onBothEngines } from '@dispatch/testing/engines';
 
 onBothEngines((open) => {
   test('a technician learns nothing of the customer that a task had before', async () => {

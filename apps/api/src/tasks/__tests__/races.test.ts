@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { onBothEngines } from '../../testing/engines';
-import { pingOf } from '../../testing/shop';
-import { startVisit } from '../../tracking/visits';
+import { onBothEngines } from '@dispatch/testing/engines';
+import { pingOf } from '@dispatch/testing/shop/shop';
+import { startVisit } from '../../rows/visit-rows';
 
 const times = <T>(count: number, make: (index: number) => Promise<T>) =>
   Promise.all(Array.from({ length: count }, (_, index) => make(index)));
@@ -66,7 +66,7 @@ onBothEngines((open) => {
       ];
       const answers = await Promise.all((i % 2 ? moves : moves.reverse()).map((move) => move()));
       expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
-      expect(await shop.reload(task)).toEqual(
+      expect(await shop.task(task)).toEqual(
         answers.find(({ status }) => status === 200)!.body.task,
       );
     });
@@ -101,7 +101,7 @@ onBothEngines((open) => {
     const answers = await times(6, (i) =>
       desk(i).try('editTask', { id, body: { version, title: `Draft ${i}` } }),
     );
-    const saved = await shop.reload({ id });
+    const saved = await shop.task({ id });
     expect(answers.filter(({ status }) => status === 409).map(({ body }) => body.task)).toEqual(
       Array(5).fill(saved),
     );
@@ -109,7 +109,7 @@ onBothEngines((open) => {
 
   test('two admins who disable each other at once leave one admin', async () => {
     const { shop, desk } = await racetrack();
-    const second = await shop.hire('Admin B', 'admin');
+    const second = await shop.hire('Admin B', { role: 'admin' });
     const body = { state: 'disabled' };
     const outcomes = await Promise.all([
       desk(1).outcome('setMemberState', { id: second.id, body }),

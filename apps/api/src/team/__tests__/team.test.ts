@@ -1,7 +1,7 @@
 import { MINUTE } from '@dispatch/domain';
 import { expect, test } from 'vitest';
-import { onBothEngines } from '../../testing/engines';
-import { PASSWORD, tokenOf } from '../../testing/shop';
+import { onBothEngines } from '@dispatch/testing/engines';
+import { PASSWORD, tokenOf } from '@dispatch/testing/shop/shop';
 
 onBothEngines((open) => {
   test('the team shows each state and open-task count, and an address joins once', async () => {
@@ -64,7 +64,7 @@ onBothEngines((open) => {
     await shop.setState(user, 'disabled');
     expect((await shop.setState(user, 'active')).state).toBe('invited');
     expect(await disableSelf()).toBe('last_admin');
-    await shop.hire('Admin C', 'admin');
+    await shop.hire('Admin C', { role: 'admin' });
     expect(await disableSelf()).toBe('ok');
   });
 

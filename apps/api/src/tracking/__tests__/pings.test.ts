@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@dispatch/domain';
 import { expect, test, vi } from 'vitest';
-import { onBothEngines } from '../../testing/engines';
-import { pingOf } from '../../testing/shop';
+import { onBothEngines } from '@dispatch/testing/engines';
+import { pingOf } from '@dispatch/testing/shop/shop';
 
 onBothEngines((open) => {
   async function onVisit() {

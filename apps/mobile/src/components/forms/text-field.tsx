@@ -2,7 +2,7 @@ import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { IconButton } from '../button';
 import { Icon } from '../icon';
-import { colors, fonts, radii, sizes, space } from '../theme';
+import { colors, fonts, radii, sizes, space } from '@/theme';
 import { Field, type FieldProps } from './field';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;

@@ -1,4 +1,4 @@
-import type { Action } from '@dispatch/domain';
+import type { TaskAction } from '@dispatch/domain';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { reportCrash } from '@/platform/crash-reports';
@@ -9,7 +9,7 @@ const useDrafts = create<Record<string, string>>(() => ({}));
 
 /** Text that outlives its screen and a restart. Each user has their own. */
 export function useDraft(
-  purpose: Action | 'note',
+  purpose: TaskAction | 'note',
   taskId: string,
 ): [string, (text: string) => void] {
   const key = `draft:${useSession().user.id}:${purpose}:${taskId}`;

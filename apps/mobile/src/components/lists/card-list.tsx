@@ -3,9 +3,10 @@ import { type ReactElement, type ReactNode, useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, type EmptyStateProps } from '../empty-state';
 import { surfaces } from '../layout';
-import { type Loadable, NotLoaded } from '../load-state';
-import { sizes, space } from '../theme';
+import { NotLoaded } from '../load-state';
+import { sizes, space } from '@/theme';
 import { ListCell } from './list-cell';
+import type { Loadable } from '@/queries/use-paged';
 
 interface Props<Item> {
   /** Undefined until there is something to show. */

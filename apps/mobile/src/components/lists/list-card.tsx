@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { surfaces } from '../layout';
-import { colors, fonts, radii, space } from '../theme';
+import { colors, fonts, radii, space } from '@/theme';
 import { Touchable } from '../touchable';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { Icon, type IconName } from '../icon';
 import { surfaces } from '../layout';
-import { colors, fonts, radii, space } from '../theme';
+import { colors, fonts, radii, space } from '@/theme';
 import { Touchable } from '../touchable';
 
 interface Props {

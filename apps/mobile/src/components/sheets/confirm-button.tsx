@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Text } from 'react-native';
 import { ErrorBanner } from '../banner';
 import { Button, type ButtonProps } from '../button';
-import { fonts } from '../theme';
+import { fonts } from '@/theme';
 import { useAction } from '../use-action';
 import { Sheet } from './sheet';
 

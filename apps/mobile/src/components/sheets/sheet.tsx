@@ -1,10 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { SheetFrame } from '@/platform/sheet-frame';
+import { SheetFrame } from './sheet-frame';
 import { Button, IconButton } from '../button';
 import { surfaces } from '../layout';
-import { fonts, space } from '../theme';
+import { fonts, space } from '@/theme';
 
 interface Props {
   title: string;

@@ -6,7 +6,7 @@ import { DetailLine } from '../detail-line';
 import { dayOf, formatAgo, formatDay } from '../format';
 import { Row } from '../layout';
 import { ListCard } from '../lists/list-card';
-import { colors, fonts, statusTones } from '../theme';
+import { colors, fonts, statusTones } from '@/theme';
 import { TaskBadges } from './task-summary';
 
 interface Props {

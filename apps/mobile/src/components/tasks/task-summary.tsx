@@ -6,7 +6,7 @@ import { Badge, StatusBadge } from '../badge';
 import { DetailLine } from '../detail-line';
 import { formatDay, joinParts, PRIORITY_LABELS, TYPE_LABELS } from '../format';
 import { Card, Row } from '../layout';
-import { colors, fonts, tones } from '../theme';
+import { colors, fonts, tones } from '@/theme';
 
 export function TaskBadges({ task, children }: { task: Task; children?: ReactNode }): ReactElement {
   return (

@@ -5,7 +5,7 @@ import { useNow } from '@/queries/session';
 import { Badge } from '../badge';
 import { formatDuration, formatMoment } from '../format';
 import { Row, surfaces } from '../layout';
-import { colors, fonts, radii, space, statusTones, type Tone, tones } from '../theme';
+import { colors, fonts, radii, space, statusTones, type Tone, tones } from '@/theme';
 import { facts, headline, type TimelineEvent, timeRemark } from './wording';
 
 const TIMED = [

@@ -16,7 +16,7 @@ export function stepName(toStatus: Status | null): string {
   return (toStatus && STEP_NAMES[toStatus]) ?? 'Note';
 }
 
-function statusDeed({
+function describeStatusChange({
   fromStatus,
   toStatus,
   byUserId,
@@ -48,13 +48,13 @@ function statusDeed({
 }
 
 export function headline(event: TaskEvent): string {
-  const deeds = {
-    status: () => statusDeed(event),
+  const descriptions = {
+    status: () => describeStatusChange(event),
     note: () => 'added a note',
     edit: () => 'changed the details',
     refused: () => `sent “${stepName(event.toStatus)}”, which was refused`,
   };
-  return `${inSentence(event.byName)} ${deeds[event.kind]()}`;
+  return `${inSentence(event.byName)} ${descriptions[event.kind]()}`;
 }
 
 const REFUSALS: Record<NonNullable<TaskEvent['refusalCode']>, string> = {

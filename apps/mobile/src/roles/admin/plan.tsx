@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Profile } from '@/account/profile';
 import { IconButton } from '@/components/button';
-import { colors } from '@/components/theme';
+import { colors } from '@/theme';
 import type { RolePlan } from '@/navigation/role-plan';
 import type { HomeProps } from '@/navigation/routes';
 import { CustomerList } from './customers/customer-list';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Profile } from '@/account/profile';
 import { SharingSettings } from './location/sharing-settings';
 import { describeWaiting } from './sync/sync-marks';
-import { VisitBar } from './tasks/visit-bar';
+import { VisitBar } from './location/visit-bar';
 import { useWork } from './use-technician';
 
 export function MyProfile(): ReactElement {

@@ -11,15 +11,7 @@ import {
   tapNotification,
 } from '../../../testing/phone';
 import { openApp, signIn, step, withAcceptedTask, work } from '../../../testing/runtime';
-import {
-  ADMIN_EMAIL,
-  assignTask,
-  call,
-  getTask,
-  hire,
-  moveTask,
-  reassignTask,
-} from '../../../testing/shop';
+import { assignTask, shop } from '../../../testing/shop';
 
 function listenForOpening() {
   const opened = jest.fn();
@@ -38,13 +30,13 @@ test('an open app shows a toast at once, which opens its task', async () => {
   ]);
   expect(shownNotifications()).toEqual([]);
   expect(work().tasks).toHaveLength(2);
-  phone.process.toasts[0]!.action!.onClick();
+  phone.process.toasts[0]!.action!.onPress();
   expect(opened.mock.calls).toEqual([[task.id]]);
 });
 
 test('a task that went to someone else is announced with nothing to open', async () => {
   const { task } = await withAcceptedTask();
-  await reassignTask(task, await hire('B'));
+  await shop.edit(task, { technicianId: (await shop.hire('Technician B')).id });
   await quiet();
   expect(phone.process.toasts).toMatchObject([{ description: task.title, action: undefined }]);
 });
@@ -55,7 +47,7 @@ test('a closed app learns of a task in its background poll, and a tap opens it o
   const task = await assignTask(user, 'Noisy motor');
   await runBackgroundPoll();
   expect(shownNotifications()).toMatchObject([{ title: 'New task for you', body: 'Noisy motor' }]);
-  expect((await getTask(task)).seenAt).not.toBeNull();
+  expect((await shop.task(task)).seenAt).not.toBeNull();
 
   killApp();
   tapNotification(shownNotifications()[0]!);
@@ -72,16 +64,16 @@ test('the background poll also sends work that was left waiting', async () => {
   killApp();
   phone.isOnline = true;
   await runBackgroundPoll();
-  expect((await getTask(task)).status).toBe('en_route');
+  expect((await shop.task(task)).status).toBe('en_route');
 });
 
 test("an admin's closed app hears of a decline", async () => {
-  const user = await hire();
+  const user = await shop.hire();
   const task = await assignTask(user);
   await openApp();
-  await signIn({ email: ADMIN_EMAIL });
+  await signIn({ email: shop.admin.email });
   killApp();
-  await moveTask(task, 'unassigned', 'Out of area', user.token);
+  await shop.move(user, task, 'unassigned', 'Out of area');
   await runBackgroundPoll();
   expect(shownNotifications()).toMatchObject([{ title: 'Technician A declined a task' }]);
 });
@@ -113,6 +105,6 @@ test('a hidden app asks for nothing, and a covered one carries on', async () => 
 
 test('the device registers an id of its own as the push token', async () => {
   const { user } = await withAcceptedTask();
-  const { pushToken } = await call('me', { token: user.token });
+  const { pushToken } = await user.call('me');
   expect(pushToken).toBe(phone.preferences.get('device-id'));
 });

@@ -1,3 +1,4 @@
+import { Person } from '@dispatch/testing/shop/person';
 import { MINUTE, SECOND } from '@dispatch/domain';
 import {
   killApp,
@@ -22,18 +23,10 @@ import {
   withAcceptedTask,
   work,
 } from '../../../testing/runtime';
-import {
-  ADMIN_EMAIL,
-  call,
-  CUSTOMER,
-  eventsOf,
-  getTask,
-  hire,
-  SERVER_URL,
-  trailOf,
-} from '../../../testing/shop';
+import { CUSTOMER, SERVER_URL, shop } from '../../../testing/shop';
 
 const storedToken = () => phone.keychain.get('token')?.value;
+const asThePhone = () => new Person(shop.server.app, { token: storedToken() });
 
 describe('starting', () => {
   test("a new install offers the build's server, and drops a token left in the keychain", async () => {
@@ -48,7 +41,9 @@ describe('starting', () => {
 
   test('the token is kept in the keychain and nowhere else', async () => {
     await withAcceptedTask();
-    expect(await call('me', { token: storedToken() })).toMatchObject({ role: 'technician' });
+    expect(await asThePhone().call('me')).toMatchObject({
+      role: 'technician',
+    });
     expect([...phone.preferences.values()].join()).not.toContain(storedToken());
     expect(phone.database.serialize().includes(storedToken()!)).toBe(false);
   });
@@ -70,13 +65,13 @@ describe('starting', () => {
     phone.isOnline = true;
     await openApp();
 
-    expect(await getTask(task)).toMatchObject({ status: 'completed', completedAt });
+    expect(await shop.task(task)).toMatchObject({ status: 'completed', completedAt });
     expect(work().sync).toBe('synced');
   });
 
   test("an admin's phone opens no database and never asks for location", async () => {
     await openApp();
-    await signIn({ email: ADMIN_EMAIL });
+    await signIn({ email: shop.admin.email });
     expect(session()).toMatchObject({ technician: null, storageProblem: null });
     expect(phone).toMatchObject({ locationGrant: 'undetermined', process: { connections: 0 } });
   });
@@ -84,7 +79,7 @@ describe('starting', () => {
   test('storage that cannot open is reported, and is tried again on coming back', async () => {
     await openApp();
     phone.database.pragma('user_version = 99');
-    await signIn(await hire());
+    await signIn(await shop.hire());
     expect(session()).toMatchObject({ technician: null, storageProblem: 'failed' });
     expect(takeCrashReports()).toHaveLength(1);
 
@@ -111,7 +106,7 @@ describe('a locked phone', () => {
     killApp();
     phone.lock = 'locked';
     await pass(10 * SECOND);
-    expect(await trailOf(task)).toHaveLength(1);
+    expect(await shop.trail(task)).toHaveLength(1);
   });
 
   test('whose token cannot be read keeps its pings and its sign-in', async () => {
@@ -126,7 +121,7 @@ describe('a locked phone', () => {
     const { pingCount } = work();
     phone.lock = 'unlocked';
     await openApp();
-    expect(await trailOf(task)).toHaveLength(pingCount);
+    expect(await shop.trail(task)).toHaveLength(pingCount);
   });
 });
 
@@ -135,7 +130,7 @@ describe('when the sign-in ends', () => {
     const { user, task } = await withAcceptedTask();
     await setOnline(false);
     await step(task, 'en_route');
-    await call('signOut', { token: storedToken() });
+    await asThePhone().call('signOut');
     await setOnline(true);
     expect(sessionState()).toMatchObject({ phase: 'signed_out', reason: 'expired' });
     return { user, task };
@@ -144,23 +139,23 @@ describe('when the sign-in ends', () => {
   test('queued work waits for the same user', async () => {
     const { user, task } = await queueWorkThenExpire();
     await signIn(user);
-    expect((await getTask(task)).status).toBe('en_route');
+    expect((await shop.task(task)).status).toBe('en_route');
   });
 
   test('another user sees and sends none of it', async () => {
     const { user, task } = await queueWorkThenExpire();
-    await signIn(await hire('B'));
+    await signIn(await shop.hire('Technician B'));
     expect(work()).toMatchObject({ tasks: [], steps: [] });
-    expect(await eventsOf(task)).toHaveLength(2);
+    expect(await shop.events(task)).toHaveLength(2);
 
     await signIn(user);
-    expect((await getTask(task)).status).toBe('en_route');
+    expect((await shop.task(task)).status).toBe('en_route');
   });
 
   test('an account disabled while the app was closed is told so on opening it', async () => {
     const { user } = await withAcceptedTask();
     killApp();
-    await call('setMemberState', { id: user.id, body: { state: 'disabled' } });
+    await shop.admin.call('setMemberState', { id: user.id, body: { state: 'disabled' } });
     await runBackgroundPoll();
     await quiet();
     killApp();
@@ -176,7 +171,7 @@ describe('when the sign-in ends', () => {
     phone.requests = [];
     await pass(MINUTE);
 
-    await expect(call('me', { token })).rejects.toThrow('unauthenticated');
+    await expect(shop.admin.call('me', { token })).rejects.toThrow('unauthenticated');
     expect(phone).toMatchObject({ requests: [], pollTask: null, notifications: [] });
   });
 

@@ -25,16 +25,7 @@ import {
   withAcceptedTask,
   work,
 } from '../../../testing/runtime';
-import {
-  call,
-  cancelTask,
-  CUSTOMER,
-  getTask,
-  hire,
-  liveRow,
-  reassignTask,
-  trailOf,
-} from '../../../testing/shop';
+import { CUSTOMER, shop } from '../../../testing/shop';
 
 type Visit = Awaited<ReturnType<typeof onVisit>>;
 
@@ -53,7 +44,7 @@ describe('during a visit', () => {
 
     expect(locationView()).toMatchObject({ isTracking: false, position: { lat: 48.1 } });
     expect(phone.locationTask).toBeNull();
-    expect(await trailOf(task)).toEqual([]);
+    expect(await shop.trail(task)).toEqual([]);
   });
 
   test('the dot follows a drive with the screen locked, with uploads 5 s apart or more', async () => {
@@ -64,8 +55,8 @@ describe('during a visit', () => {
     phone.requests = [];
     await pass(MINUTE, { metersPerSecond: 20 });
 
-    expect((await trailOf(task)).length).toBeGreaterThanOrEqual(11);
-    expect(distanceM((await liveRow()) as never, phone.position)).toBeLessThan(200);
+    expect((await shop.trail(task)).length).toBeGreaterThanOrEqual(11);
+    expect(distanceM((await shop.liveRow()) as never, phone.position)).toBeLessThan(200);
     expect(phone.requests.length).toBeLessThanOrEqual(12);
   });
 
@@ -74,9 +65,11 @@ describe('during a visit', () => {
     await setAppState('background');
     for (let minute = 0; minute < 22; minute++) {
       await pass(MINUTE);
-      expect(Date.now() - Date.parse((await liveRow())!.lastSeenAt!)).toBeLessThanOrEqual(35_000);
+      expect(Date.now() - Date.parse((await shop.liveRow())!.lastSeenAt!)).toBeLessThanOrEqual(
+        35_000,
+      );
     }
-    expect(longestGapMs(await trailOf(task))).toBeLessThanOrEqual(30 * SECOND);
+    expect(longestGapMs(await shop.trail(task))).toBeLessThanOrEqual(30 * SECOND);
   });
 
   test('asking the system itself for "30 s, 50 m" would lose a technician who stands still', async () => {
@@ -84,14 +77,14 @@ describe('during a visit', () => {
     Object.assign(phone.locationTask!, { options: { timeInterval: 30_000, distanceInterval: 50 } });
     await setAppState('background');
     await pass(6 * MINUTE);
-    expect((await liveRow())?.stale).toBe(true);
+    expect((await shop.liveRow())?.stale).toBe(true);
   });
 
   test('a first fix that is 20 minutes old is not shown as fresh', async () => {
     await onVisit();
     await deliverFixes([fixAt({ lat: 50, lon: 8 }, Date.now() - 20 * MINUTE)]);
     await quiet();
-    expect(await liveRow()).toMatchObject({ lat: null, lastSeenAt: null });
+    expect(await shop.liveRow()).toMatchObject({ lat: null, lastSeenAt: null });
     expect(locationView().position).toBeNull();
   });
 
@@ -100,12 +93,12 @@ describe('during a visit', () => {
     await setAppState('background');
     phone.isOnline = false;
     await pass(3 * MINUTE, { metersPerSecond: 2 });
-    expect(await trailOf(task)).toEqual([]);
+    expect(await shop.trail(task)).toEqual([]);
 
     phone.isOnline = true;
     await pass(90 * SECOND);
-    expect((await trailOf(task)).length).toBeGreaterThanOrEqual(9);
-    expect(longestGapMs(await trailOf(task))).toBeLessThanOrEqual(30 * SECOND);
+    expect((await shop.trail(task)).length).toBeGreaterThanOrEqual(9);
+    expect(longestGapMs(await shop.trail(task))).toBeLessThanOrEqual(30 * SECOND);
   });
 
   test('a process that the system starts for a fix records and uploads it', async () => {
@@ -113,7 +106,7 @@ describe('during a visit', () => {
     killApp();
     await pass(20 * SECOND, { metersPerSecond: 15 });
 
-    expect((await trailOf(task)).length).toBeGreaterThanOrEqual(3);
+    expect((await shop.trail(task)).length).toBeGreaterThanOrEqual(3);
     expect(phone.requests.slice(-3)).toEqual(Array(3).fill('POST /pings'));
   });
 
@@ -124,7 +117,7 @@ describe('during a visit', () => {
     await pass(5 * SECOND);
 
     expect(phone.process.connections).toBe(1);
-    expect(await trailOf(task)).toHaveLength(1);
+    expect(await shop.trail(task)).toHaveLength(1);
   });
 
   test('after a reboot, opening the app resumes it, also with no network', async () => {
@@ -138,7 +131,7 @@ describe('during a visit', () => {
     await pass(5 * SECOND);
     expect(locationView().isTracking).toBe(true);
     await setOnline(true);
-    expect(await trailOf(task)).toHaveLength(1);
+    expect(await shop.trail(task)).toHaveLength(1);
   });
 
   test('a hidden app asks "Arrived?" once at the pin, and changes no status', async () => {
@@ -153,13 +146,16 @@ describe('during a visit', () => {
     await pass(MINUTE);
     expect(titles()).toEqual([]);
     expect(locationView().arrivalPromptTaskId).toBeNull();
-    expect((await getTask(task)).status).toBe('en_route');
+    expect((await shop.task(task)).status).toBe('en_route');
   });
 
   test('a hidden app tells of a new address', async () => {
     const { task } = await onVisit();
     await setAppState('background');
-    await call('editCustomer', { id: task.customerId, body: { addressText: '9 Quay Road' } });
+    await shop.admin.call('editCustomer', {
+      id: task.customerId,
+      body: { addressText: '9 Quay Road' },
+    });
     await pass(35 * SECOND);
     expect(titles()).toEqual(['This task was changed by the admin']);
   });
@@ -194,10 +190,11 @@ const OWN_ENDINGS: Record<string, (visit: Visit) => Promise<unknown>> = {
 };
 
 const ADMIN_ENDINGS: typeof OWN_ENDINGS = {
-  cancellation: ({ task }) => cancelTask(task),
-  reassignment: async ({ task }) => reassignTask(task, await hire('B')),
+  cancellation: ({ task }) => shop.cancel(task),
+  reassignment: async ({ task }) =>
+    shop.edit(task, { technicianId: (await shop.hire('Technician B')).id }),
   'a disabled account': ({ user: { id } }) =>
-    call('setMemberState', { id, body: { state: 'disabled' } }),
+    shop.admin.call('setMemberState', { id, body: { state: 'disabled' } }),
 };
 
 describe('tracking stops', () => {
@@ -218,7 +215,7 @@ describe('tracking stops', () => {
         await deliverFixes([fixAt({ lat: 48.101, lon: 11.5 })]);
         expect(phone.locationTask).toBeNull();
       }
-      expect(await trailOf(visit.task)).toHaveLength(1);
+      expect(await shop.trail(visit.task)).toHaveLength(1);
       expect(queuedPings()).toBe(0);
     },
   );
@@ -242,11 +239,11 @@ describe('tracking stops', () => {
     await onVisit();
     await technician().setSharing(false);
     await pass(5 * SECOND);
-    expect((await liveRow())?.location).toBe('off');
+    expect((await shop.liveRow())?.location).toBe('off');
 
     await technician().setSharing(true);
     await pass(10 * SECOND);
-    expect(await liveRow()).toMatchObject({ location: 'on', lat: 48.1 });
+    expect(await shop.liveRow()).toMatchObject({ location: 'on', lat: 48.1 });
   });
 });
 
@@ -258,11 +255,11 @@ describe('both people see why the dot stopped, and the flow still works', () => 
     const { task } = await onVisit(permission);
     await pass(5 * SECOND);
     expect(locationView()).toMatchObject({ permission, isTracking });
-    expect((await liveRow())?.location).toBe(permission);
+    expect((await shop.liveRow())?.location).toBe(permission);
 
     await step(task, 'on_site');
     await step(task, 'completed', 'Timing adjusted');
-    expect((await getTask(task)).status).toBe('completed');
+    expect((await shop.task(task)).status).toBe('completed');
   });
 
   test('when permission is revoked in the settings, until it is given back', async () => {
@@ -277,13 +274,13 @@ describe('both people see why the dot stopped, and the flow still works', () => 
       await runBackgroundPoll();
     }
     await pass(5 * SECOND);
-    expect((await liveRow())?.location).toBe('denied');
+    expect((await shop.liveRow())?.location).toBe('denied');
     expect(phone.locationTask).toBeNull();
 
     phone.locationGrant = 'precise';
     await openApp();
     await pass(5 * SECOND);
-    expect((await liveRow())?.location).toBe('on');
+    expect((await shop.liveRow())?.location).toBe('on');
     expect(locationView().isTracking).toBe(true);
   });
 
@@ -292,11 +289,11 @@ describe('both people see why the dot stopped, and the flow still works', () => 
     phone.isLocationOn = false;
     await pass(15 * SECOND);
     expect(locationView()).toMatchObject({ servicesEnabled: false, isTracking: false });
-    expect((await liveRow())?.location).toBe('off');
+    expect((await shop.liveRow())?.location).toBe('off');
 
     phone.isLocationOn = true;
     await pass(20 * SECOND);
-    expect(await liveRow()).toMatchObject({ location: 'on', lat: 48.1 });
+    expect(await shop.liveRow()).toMatchObject({ location: 'on', lat: 48.1 });
     expect(work().visit).not.toBeNull();
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { applyChange } from '../rules';
-import { STATUSES } from '../status';
+import { STATUSES } from '../../records/status';
 
 const AT = '2027-01-05T10:00:00.000Z';
 const actors = {

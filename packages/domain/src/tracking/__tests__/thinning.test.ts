@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { HOUR, SECOND } from '../../time';
 import { type Fix, readFixes } from '../fixes';
-import { distanceM } from '../geometry';
+import { distanceM } from '../../geometry';
 import { thin, type Track } from '../thinning';
 
 fc.configureGlobal({ seed: 20300304, numRuns: 200 });

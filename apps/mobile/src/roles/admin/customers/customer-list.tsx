@@ -9,10 +9,10 @@ import { surfaces } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
 import { ListCard } from '@/components/lists/list-card';
 import { OutOfDateBanner } from '@/components/load-state';
-import { tones } from '@/components/theme';
+import { tones } from '@/theme';
 import type { HomeProps } from '@/navigation/routes';
-import { useSearch } from '../use-search';
-import { useCustomers } from './queries';
+import { useSearch } from '../search/use-search';
+import { useCustomers } from '../queries/customers';
 
 const NO_CUSTOMERS = {
   icon: 'storefront',

@@ -4,18 +4,18 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
 import { SaveButton } from '@/components/forms/save-button';
-import { useLeaveGuard } from '@/components/forms/use-leave-guard';
+import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import { Row, useIsDesk } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { Page } from '@/components/page';
 import { ConfirmButton } from '@/components/sheets/confirm-button';
 import type { ScreenProps } from '@/navigation/routes';
 import { showToast } from '@/platform/toast';
-import { TaskSection } from '../tasks/task-section';
-import { useWrite } from '../use-write';
+import { TaskSection } from '../cards/task-section';
+import { useWrite } from '../queries/use-write';
 import { CustomerFields } from './customer-fields';
 import { Machines } from './machines';
-import { useCustomer } from './queries';
+import { useCustomer } from '../queries/customers';
 import { useCustomerForm } from './use-customer-form';
 
 export function NewCustomerScreen({ navigation }: ScreenProps<'NewCustomer'>): ReactElement {

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { SaveButton } from '@/components/forms/save-button';
 import { Page } from '@/components/page';
 import { DiscardQuestion, Sheet } from '@/components/sheets/sheet';
-import { fonts } from '@/components/theme';
+import { fonts } from '@/theme';
 import { CustomerFields } from './customer-fields';
 import { useCustomerForm } from './use-customer-form';
 

@@ -14,7 +14,7 @@ import { Option } from '@/components/lists/option';
 import { Confirmation } from '@/components/sheets/confirm-button';
 import { Sheet } from '@/components/sheets/sheet';
 import { newId } from '@/platform/ids';
-import { useWrite } from '../use-write';
+import { useWrite } from '../queries/use-write';
 
 interface SheetProps {
   customerId: string;

@@ -9,7 +9,7 @@ import { Row, Section, surfaces } from '@/components/layout';
 import { Option } from '@/components/lists/option';
 import { useAction } from '@/components/use-action';
 import { currentPosition } from '@/platform/location';
-import { type MapPin, MapView } from '@/platform/map';
+import { type MapPin, MapView } from '@/components/map';
 import { useSession } from '@/queries/session';
 import type { CustomerForm } from './use-customer-form';
 

@@ -9,7 +9,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import * as z from 'zod';
 import { changedFrom, type SavingForm, useSavingForm } from '@/components/forms/use-saving-form';
 import { newId } from '@/platform/ids';
-import { useWrite } from '../use-write';
+import { useWrite } from '../queries/use-write';
 
 const { name, addressText, phone, notes } = newCustomerInput.shape;
 

@@ -9,13 +9,13 @@ import { surfaces, useIsDesk } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
 import { ListCard } from '@/components/lists/list-card';
 import { OutOfDateBanner } from '@/components/load-state';
-import { colors, statusTones, widths } from '@/components/theme';
+import { colors, statusTones, widths } from '@/theme';
 import type { HomeProps } from '@/navigation/routes';
-import { MapView } from '@/platform/map';
+import { MapView } from '@/components/map';
 import { useNow } from '@/queries/session';
-import { TechnicianFilter } from '../team/technician-filter';
-import { ContactLine, technicianPins } from './contact';
-import { useLiveTechnicians } from './queries';
+import { TechnicianFilter } from '../search/technician-filter';
+import { ContactLine, technicianPins } from '../live/contact';
+import { useLiveTechnicians } from '../queries/live';
 
 const NOBODY = {
   icon: 'explore',

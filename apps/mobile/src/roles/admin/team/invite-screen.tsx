@@ -4,11 +4,11 @@ import { Button } from '@/components/button';
 import { ROLE_LABELS } from '@/components/format';
 import { FormChoice, FormText } from '@/components/forms/form-fields';
 import { SaveButton } from '@/components/forms/save-button';
-import { useLeaveGuard } from '@/components/forms/use-leave-guard';
+import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import { useSavingForm } from '@/components/forms/use-saving-form';
 import { Page } from '@/components/page';
 import type { ScreenProps } from '@/navigation/routes';
-import { useWrite } from '../use-write';
+import { useWrite } from '../queries/use-write';
 import { LinkCard } from './link-card';
 
 export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElement {

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
 import { TextField } from '@/components/forms/text-field';
 import { Card } from '@/components/layout';
-import { colors, fonts } from '@/components/theme';
+import { colors, fonts } from '@/theme';
 import { shareLink } from '@/platform/links';
 
 const MAIL = {

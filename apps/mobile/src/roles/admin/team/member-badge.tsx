@@ -1,7 +1,7 @@
 import type { User } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/badge';
-import { tones } from '@/components/theme';
+import { tones } from '@/theme';
 
 const STATES = {
   invited: { label: 'Invited', tone: tones.warning },

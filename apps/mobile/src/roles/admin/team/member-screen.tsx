@@ -11,14 +11,14 @@ import { Card, Row } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { Page } from '@/components/page';
 import { ConfirmButton } from '@/components/sheets/confirm-button';
-import { fonts } from '@/components/theme';
+import { fonts } from '@/theme';
 import { useAction } from '@/components/use-action';
 import type { ScreenProps } from '@/navigation/routes';
-import { TaskSection } from '../tasks/task-section';
-import { useWrite } from '../use-write';
+import { TaskSection } from '../cards/task-section';
+import { useWrite } from '../queries/use-write';
 import { LinkCard } from './link-card';
 import { MemberBadge } from './member-badge';
-import { useTeam } from './queries';
+import { useTeam } from '../queries/team';
 
 function MemberPage({
   member,

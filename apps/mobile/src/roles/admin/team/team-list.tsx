@@ -10,7 +10,7 @@ import { ListCard } from '@/components/lists/list-card';
 import { OutOfDateBanner } from '@/components/load-state';
 import type { HomeProps } from '@/navigation/routes';
 import { MemberBadge } from './member-badge';
-import { useTeam } from './queries';
+import { useTeam } from '../queries/team';
 
 const NO_TECHNICIANS = {
   icon: 'groups',

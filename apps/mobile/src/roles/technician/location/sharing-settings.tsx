@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { ErrorBanner } from '@/components/banner';
 import { DetailLine } from '@/components/detail-line';
 import { Card, Section, surfaces } from '@/components/layout';
-import { colors, fonts, radii, space } from '@/components/theme';
+import { colors, fonts, radii, space } from '@/theme';
 import { Touchable } from '@/components/touchable';
 import { useAction } from '@/components/use-action';
 import { useLocation, useTechnician } from '../use-technician';

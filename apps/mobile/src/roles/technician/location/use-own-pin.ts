@@ -1,4 +1,4 @@
-import type { MapPin } from '@/platform/map';
+import type { MapPin } from '@/components/map';
 import { useLocation, useWork } from '../use-technician';
 
 export function useOwnPin(): MapPin | undefined {

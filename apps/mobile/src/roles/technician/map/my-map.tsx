@@ -4,12 +4,12 @@ import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { surfaces } from '@/components/layout';
-import { customerPin } from '@/components/tasks/task-place';
+import { customerPin } from '@/components/map/task-place';
 import type { HomeProps } from '@/navigation/routes';
-import { MapView } from '@/platform/map';
+import { MapView } from '@/components/map';
 import { LocationBanner } from '../location/location-banner';
 import { useOwnPin } from '../location/use-own-pin';
-import { VisitBar } from '../tasks/visit-bar';
+import { VisitBar } from '../location/visit-bar';
 import { useLocation, useTechnician, useWork } from '../use-technician';
 
 export function MyMap({ open }: HomeProps): ReactElement {

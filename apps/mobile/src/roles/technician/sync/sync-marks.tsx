@@ -4,7 +4,7 @@ import { Badge } from '@/components/badge';
 import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/button';
 import { counted } from '@/components/format';
-import { colors, tones } from '@/components/theme';
+import { colors, tones } from '@/theme';
 import type { HomeProps } from '@/navigation/routes';
 import { useWork } from '../use-technician';
 

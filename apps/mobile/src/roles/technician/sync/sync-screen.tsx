@@ -6,7 +6,7 @@ import { DetailLine } from '@/components/detail-line';
 import { formatAgo, formatMoment, joinParts } from '@/components/format';
 import { Card, Row, Section } from '@/components/layout';
 import { Page } from '@/components/page';
-import { colors, fonts } from '@/components/theme';
+import { colors, fonts } from '@/theme';
 import { stepName } from '@/components/timeline/wording';
 import { useAction } from '@/components/use-action';
 import { useNow } from '@/queries/session';

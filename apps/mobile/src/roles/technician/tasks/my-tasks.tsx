@@ -13,7 +13,7 @@ import { Notices } from '../sync/notices';
 import { OfflineBanner, SyncBadge } from '../sync/sync-marks';
 import { useTechnician, useWork } from '../use-technician';
 import { inSections } from './sections';
-import { VisitBar } from './visit-bar';
+import { VisitBar } from '../location/visit-bar';
 
 const NO_TASKS = {
   icon: 'task-alt',

@@ -1,11 +1,11 @@
 import type { StepResult, WorkTask } from '@dispatch/client';
-import { type Action, type Rule, rulesFrom } from '@dispatch/domain';
+import { type TaskAction, type Rule, rulesFrom } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { Button, type ButtonProps } from '@/components/button';
 import { ReasonSheet, type ReasonWording } from '@/components/sheets/reason-sheet';
-import { space } from '@/components/theme';
+import { space } from '@/theme';
 import { requireStored, useWork } from '../use-technician';
 import { useSteps } from './use-steps';
 
@@ -16,7 +16,7 @@ interface StepLook {
   sheet?: ReasonWording;
 }
 
-const LOOKS: Partial<Record<Action, StepLook>> = {
+const LOOKS: Partial<Record<TaskAction, StepLook>> = {
   accept: { button: { label: 'Accept', look: 'success', icon: 'check' } },
   start_travel: { button: { label: 'Start travel', icon: 'directions-car' } },
   arrive: { button: { label: 'Arrived', icon: 'place' } },

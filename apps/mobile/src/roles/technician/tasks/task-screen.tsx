@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/empty-state';
 import { Card, Section } from '@/components/layout';
 import { NotLoaded } from '@/components/load-state';
 import { Page } from '@/components/page';
-import { TaskPlace } from '@/components/tasks/task-place';
+import { TaskPlace } from '@/components/map/task-place';
 import { TaskSummary } from '@/components/tasks/task-summary';
 import { NoteComposer } from '@/components/timeline/note-composer';
 import { Timeline } from '@/components/timeline/timeline';
@@ -22,7 +22,7 @@ import { Notices } from '../sync/notices';
 import { OfflineBanner, SyncBadge } from '../sync/sync-marks';
 import { requireStored, useLocation, useTechnician, useWork, useWorkTask } from '../use-technician';
 import { StepButtons } from './step-buttons';
-import { longVisitReminder } from './visit-bar';
+import { longVisitReminder } from '../location/visit-bar';
 
 function VisitStatus({ taskId }: { taskId: string }): ReactElement {
   const { dismissArrivalPrompt } = useTechnician();

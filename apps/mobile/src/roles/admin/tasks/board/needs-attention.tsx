@@ -6,14 +6,14 @@ import { formatAgo } from '@/components/format';
 import { FieldError } from '@/components/forms/field';
 import { Icon } from '@/components/icon';
 import { Row, surfaces } from '@/components/layout';
-import { colors, fonts, radii, space } from '@/components/theme';
+import { colors, fonts, radii, space } from '@/theme';
 import { stepName } from '@/components/timeline/wording';
 import { Touchable } from '@/components/touchable';
 import { useAction } from '@/components/use-action';
 import { callPhone } from '@/platform/links';
 import { useNow } from '@/queries/session';
-import { useWrite } from '../../use-write';
-import { useAttention } from '../queries';
+import { useWrite } from '../../queries/use-write';
+import { useAttention } from '../../queries/tasks';
 
 const SHOWN_AT_FIRST = 2;
 const SHOWN_PER_TAP = 10;

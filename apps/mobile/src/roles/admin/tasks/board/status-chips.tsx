@@ -3,7 +3,7 @@ import { type Status, STATUS_LABELS, STATUSES } from '@dispatch/domain';
 import { memo, type ReactElement } from 'react';
 import { Chip, Chips } from '@/components/chip';
 import { useIsDesk } from '@/components/layout';
-import { useTaskCounts } from '../queries';
+import { useTaskCounts } from '../../queries/tasks';
 
 interface Props extends Query<'countTasks'> {
   status: Status | undefined;

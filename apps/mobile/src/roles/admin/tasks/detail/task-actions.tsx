@@ -1,5 +1,5 @@
 import {
-  type Action,
+  type TaskAction,
   isDeletable,
   rulesFrom,
   type Rule,
@@ -15,10 +15,10 @@ import { ConfirmButton } from '@/components/sheets/confirm-button';
 import { ReasonSheet } from '@/components/sheets/reason-sheet';
 import { useAction } from '@/components/use-action';
 import { showToast } from '@/platform/toast';
-import { useWrite } from '../../use-write';
-import { AssignSheet } from '../assign/assign-sheet';
-import { explainConflict } from '../assign/conflict';
-import { UnderWayWarning } from '../assign/under-way-warning';
+import { useWrite } from '../../queries/use-write';
+import { AssignSheet } from '../../assign/assign-sheet';
+import { explainConflict } from '../../assign/conflict';
+import { UnderWayWarning } from '../../assign/under-way-warning';
 
 const CANCEL_REASONS = ['Customer cancelled', 'Entered twice', 'Solved by phone'];
 
@@ -65,7 +65,7 @@ export function TaskActions({ task, onEdit, onDeleted }: Props): ReactElement {
   const [sheet, setSheet] = useState<'assign' | 'cancel' | null>(null);
   const close = (): void => setSheet(null);
 
-  const ruleFor = (action: Action): Rule | undefined =>
+  const ruleFor = (action: TaskAction): Rule | undefined =>
     rulesFrom(task.status, 'admin').find((rule) => rule.action === action);
   const cancel = ruleFor('cancel');
   const reopen = ruleFor('reopen');

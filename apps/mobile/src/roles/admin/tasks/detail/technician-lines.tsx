@@ -2,10 +2,10 @@ import { isOpen, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { DetailLine } from '@/components/detail-line';
 import { formatMoment } from '@/components/format';
-import { colors } from '@/components/theme';
+import { colors } from '@/theme';
 import { useNow } from '@/queries/session';
-import { ContactLine } from '../../map/contact';
-import { useLiveRow } from '../../map/queries';
+import { ContactLine } from '../../live/contact';
+import { useLiveRow } from '../../queries/live';
 
 /** Who has the task, and whether their phone knows. */
 export function TechnicianLines({ task }: { task: Task }): ReactElement {

@@ -8,9 +8,9 @@ import { SearchField } from '@/components/forms/text-field';
 import { Row } from '@/components/layout';
 import { Option } from '@/components/lists/option';
 import { NotLoaded } from '@/components/load-state';
-import { fonts } from '@/components/theme';
-import { useCustomers } from '../../customers/queries';
-import { useSearch } from '../../use-search';
+import { fonts } from '@/theme';
+import { useCustomers } from '../../queries/customers';
+import { useSearch } from '../../search/use-search';
 
 const SUGGESTIONS = 4;
 

@@ -2,16 +2,16 @@ import { describeEdits, isOpen, STATUS_LABELS, type Task } from '@dispatch/domai
 import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { formatChange } from '@/components/format';
-import { useLeaveGuard } from '@/components/forms/use-leave-guard';
+import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import { changedFrom } from '@/components/forms/use-saving-form';
 import { Row } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import type { ScreenProps } from '@/navigation/routes';
-import { useWrite } from '../../use-write';
-import { newerTaskIn } from '../assign/conflict';
-import { UnderWayWarning } from '../assign/under-way-warning';
+import { useWrite } from '../../queries/use-write';
+import { newerTaskIn } from '../../assign/conflict';
+import { UnderWayWarning } from '../../assign/under-way-warning';
 import { DeleteTaskButton } from '../detail/task-actions';
-import { useTask } from '../queries';
+import { useTask } from '../../queries/tasks';
 import { TaskEditor } from './task-editor';
 import { useTaskForm, valuesOf } from './task-values';
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { useLeaveGuard } from '@/components/forms/use-leave-guard';
+import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import { changedFrom } from '@/components/forms/use-saving-form';
 import { useIsDesk } from '@/components/layout';
 import type { ScreenProps } from '@/navigation/routes';
 import { confirmByTouch } from '@/platform/haptics';
 import { newId } from '@/platform/ids';
 import { showToast } from '@/platform/toast';
-import { useWrite } from '../../use-write';
+import { useWrite } from '../../queries/use-write';
 import { TaskEditor } from './task-editor';
 import { type CheckedTask, useTaskForm } from './task-values';
 

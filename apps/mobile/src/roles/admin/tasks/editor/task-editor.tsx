@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { SaveButton } from '@/components/forms/save-button';
 import { Page } from '@/components/page';
 import { InlineCustomerEditor } from '../../customers/inline-customer-editor';
-import { useCustomer } from '../../customers/queries';
+import { useCustomer } from '../../queries/customers';
 import { CustomerField } from './customer-field';
 import { TaskFields } from './task-fields';
 import type { TaskForm } from './task-values';

@@ -7,10 +7,10 @@ import { Field } from '@/components/forms/field';
 import { FormChoice, FormText } from '@/components/forms/form-fields';
 import { Option } from '@/components/lists/option';
 import { Sheet } from '@/components/sheets/sheet';
-import { DayPicker } from '@/platform/day-picker';
+import { DayPicker } from '@/components/forms/day-picker';
 import { useNow } from '@/queries/session';
-import { useTeam } from '../../team/queries';
-import { TechnicianPicker } from '../assign/technician-picker';
+import { useTeam } from '../../queries/team';
+import { TechnicianPicker } from '../../assign/technician-picker';
 import type { TaskForm } from './task-values';
 
 interface Props {

@@ -1,0 +1,3 @@
+import { dismissAttention, listAttention } from './list';
+
+export const attentionHandlers = { dismissAttention, listAttention };

@@ -1,0 +1,28 @@
+import type { MigrationProvider } from 'kysely';
+import type { Engine, Sql } from '../database';
+import { firstRelease } from './001-first-release';
+import { accounts } from './002-accounts';
+import { customers } from './003-customers';
+import { scheduling } from './004-scheduling';
+import { steps } from './005-steps';
+import { tracking } from './006-tracking';
+import { search } from './007-search';
+
+/** Run in the order of their names, which the database remembers. Never edit a released one. */
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-accounts': accounts,
+  '003-customers': customers,
+  '004-scheduling': scheduling,
+  '005-steps': steps,
+  '006-tracking': tracking,
+  '007-search': search,
+};
+
+export function migrationsFor(engine: Engine): MigrationProvider {
+  const entries = Object.entries(MIGRATIONS).map(([name, migration]) => [
+    name,
+    { up: (sql: Sql) => migration(sql, engine) },
+  ]);
+  return { getMigrations: async () => Object.fromEntries(entries) };
+}

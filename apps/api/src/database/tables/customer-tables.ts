@@ -1,0 +1,31 @@
+import type { Time } from '@dispatch/domain';
+
+export interface CustomerTables {
+  customers: {
+    id: string;
+    name: string;
+    phone: string | null;
+    addressText: string;
+    lat: number | null;
+    lon: number | null;
+    notes: string | null;
+    sortName: string;
+    search: string;
+    addressSearch: string;
+    createdBy: string;
+    createdAt: Time;
+    updatedAt: Time;
+    deletedAt: Time | null;
+  };
+  machines: {
+    seq: number;
+    id: string;
+    customerId: string;
+    brand: string;
+    model: string | null;
+    serial: string | null;
+    deletedAt: Time | null;
+  };
+}
+
+export const CUSTOMER_TABLES = ['customers', 'machines'] as const;

@@ -1,0 +1,100 @@
+import type {
+  AttentionItem,
+  NotificationKind,
+  Priority,
+  Status,
+  TaskEvent,
+  TaskType,
+  Time,
+  Topic,
+} from '@dispatch/domain';
+
+export interface TaskTables {
+  tasks: {
+    seq: number;
+    id: string;
+    customerId: string;
+    machineId: string | null;
+    machineText: string | null;
+    type: TaskType;
+    title: string;
+    description: string | null;
+    priority: Priority;
+    scheduledFor: string | null;
+    status: Status;
+    technicianId: string | null;
+    resolutionNote: string | null;
+    cancelReason: string | null;
+    declineReason: string | null;
+    version: number;
+    assignedVersion: number;
+    /** The version and time of the latest status entry. */
+    statusVersion: number;
+    statusAt: Time;
+    /** The assignment that was last e-mailed for not being seen. */
+    remindedVersion: number;
+    search: string;
+    seenAt: Time | null;
+    createdAt: Time;
+    updatedAt: Time;
+    completedAt: Time | null;
+    closedAt: Time | null;
+    deletedAt: Time | null;
+  };
+  /** Kept in step with `tasks`, so that no count has to read the shop's history. */
+  taskCounts: { owner: string; status: Status; count: number };
+  events: {
+    seq: number;
+    id: string;
+    taskId: string;
+    kind: TaskEvent['kind'];
+    fromStatus: Status | null;
+    toStatus: Status | null;
+    byUserId: string;
+    fromTechnicianId: string | null;
+    toTechnicianId: string | null;
+    note: string | null;
+    at: Time;
+    receivedAt: Time;
+    timeUncertain: 0 | 1;
+    lat: number | null;
+    lon: number | null;
+    distanceToPinM: number | null;
+    version: number;
+    /** JSON. */
+    changes: string | null;
+    refusalCode: TaskEvent['refusalCode'];
+    refusalMessage: string | null;
+  };
+  notifications: {
+    seq: number;
+    id: string;
+    userId: string;
+    kind: NotificationKind;
+    taskId: string;
+    taskTitle: string;
+    byName: string;
+    at: Time;
+  };
+  attention: {
+    seq: number;
+    id: string;
+    taskId: string;
+    kind: AttentionItem['kind'];
+    technicianId: string | null;
+    note: string | null;
+    refusedStatus: Status | null;
+    since: Time;
+    showAt: Time;
+  };
+  changeCounters: { audience: string; topic: Topic; count: number };
+}
+
+export const TASK_TABLES = [
+  'tasks',
+  'taskCounts',
+  'events',
+  'notifications',
+  'attention',
+  'changeCounters',
+] as const;

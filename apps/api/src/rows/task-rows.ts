@@ -1,0 +1,143 @@
+import { type Actor, type Task, toInstant, instantOrNull } from '@dispatch/domain';
+import type { InferResult } from 'kysely';
+import type { Sql } from '../database/database';
+import { prepared } from '../database/prepared';
+import { found } from '../foundation/request-error';
+
+/** A task with what only the server needs to know about it. */
+export interface StoredTask {
+  task: Task;
+  statusVersion: number;
+  statusAt: number;
+  isDeleted: boolean;
+}
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row.
+export function selectTasks(sql: Sql) {
+  return sql
+    .selectFrom('tasks')
+    .innerJoin('customers', 'customers.id', 'tasks.customerId')
+    .leftJoin('machines', 'machines.id', 'tasks.machineId')
+    .leftJoin('users', 'users.id', 'tasks.technicianId')
+    .select([
+      'tasks.seq',
+      'tasks.id',
+      'tasks.customerId',
+      'machineId',
+      'machineText',
+      'type',
+      'title',
+      'description',
+      'priority',
+      'scheduledFor',
+      'status',
+      'technicianId',
+      'resolutionNote',
+      'cancelReason',
+      'declineReason',
+      'tasks.createdAt',
+      'tasks.updatedAt',
+      'completedAt',
+      'version',
+      'assignedVersion',
+      'seenAt',
+      'customers.name as customerName',
+      'customers.phone as customerPhone',
+      'addressText',
+      'lat',
+      'lon',
+      'notes',
+      'brand',
+      'model',
+      'serial',
+      'users.name',
+      'users.phone',
+      'state',
+    ]);
+}
+
+type TaskRow = InferResult<ReturnType<typeof selectTasks>>[number];
+
+export function toTask(row: TaskRow): Task {
+  const { customerId, machineId, technicianId, brand, name, state } = row;
+  return {
+    id: row.id,
+    customerId,
+    machineId,
+    machineText: row.machineText,
+    type: row.type,
+    title: row.title,
+    description: row.description,
+    priority: row.priority,
+    scheduledFor: row.scheduledFor,
+    status: row.status,
+    technicianId,
+    resolutionNote: row.resolutionNote,
+    cancelReason: row.cancelReason,
+    declineReason: row.declineReason,
+    createdAt: toInstant(row.createdAt),
+    updatedAt: toInstant(row.updatedAt),
+    completedAt: instantOrNull(row.completedAt),
+    version: row.version,
+    assignedVersion: row.assignedVersion,
+    seenAt: instantOrNull(row.seenAt),
+    customer: {
+      id: customerId,
+      name: row.customerName,
+      phone: row.customerPhone,
+      addressText: row.addressText,
+      lat: row.lat,
+      lon: row.lon,
+      notes: row.notes,
+    },
+    machine:
+      machineId && brand
+        ? { id: machineId, customerId, brand, model: row.model, serial: row.serial }
+        : null,
+    technician:
+      technicianId && name && state ? { id: technicianId, name, phone: row.phone, state } : null,
+  };
+}
+
+const STORED = ['statusVersion', 'statusAt', 'tasks.deletedAt'] as const;
+
+function toStored(
+  row: TaskRow & { statusVersion: number; statusAt: number; deletedAt: number | null },
+): StoredTask {
+  const { statusVersion, statusAt, deletedAt } = row;
+  return { task: toTask(row), statusVersion, statusAt, isDeleted: deletedAt !== null };
+}
+
+const selectById = prepared((sql, { id }: { id: string }) =>
+  selectTasks(sql).select(STORED).where('tasks.id', '=', id),
+);
+
+/** Also finds a deleted task, and anybody's. */
+export async function findTask(sql: Sql, id: string): Promise<StoredTask | undefined> {
+  const [row] = await selectById(sql, { id });
+  return row && toStored(row);
+}
+
+export function isVisibleTo(actor: Actor, { task, isDeleted }: StoredTask): boolean {
+  return !isDeleted && (actor.role === 'admin' || task.technicianId === actor.id);
+}
+
+/** What is outside the actor's scope is not found. */
+export async function loadVisibleTask(sql: Sql, actor: Actor, id: string): Promise<StoredTask> {
+  const stored = await findTask(sql, id);
+  return found(stored && isVisibleTo(actor, stored) ? stored : null);
+}
+
+export async function openTasksOf(
+  sql: Sql,
+  owner: 'technicianId' | 'customerId',
+  id: string,
+): Promise<StoredTask[]> {
+  const rows = await selectTasks(sql)
+    .select(STORED)
+    .where(`tasks.${owner}`, '=', id)
+    .where('closedAt', 'is', null)
+    .where('tasks.deletedAt', 'is', null)
+    .execute();
+  return rows.sort((a, b) => b.seq - a.seq).map(toStored);
+}

@@ -1,0 +1,4 @@
+import { getTrail, listLive } from './map';
+import { sendPings } from './pings';
+
+export const trackingHandlers = { getTrail, listLive, sendPings };

@@ -1,0 +1,41 @@
+import {
+  distanceM,
+  inSentence,
+  isOnVisit,
+  positionOf,
+  STATUS_LABELS,
+  type Task,
+} from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/banner';
+import { formatAgo, formatDistance } from '@/components/format';
+import { callPhone } from '@/platform/links';
+import { useNow } from '@/queries/session';
+import { useLiveRow } from '../queries/live';
+
+/** What the admin should know before taking a task from someone who has set off. */
+export function UnderWayWarning({ task }: { task: Task }): ReactElement | null {
+  const row = useLiveRow(task);
+  const now = useNow();
+  if (!isOnVisit(task.status)) return null;
+
+  const position = row && positionOf(row);
+  const pin = positionOf(task.customer);
+  const phone = task.technician?.phone;
+  return (
+    <Banner
+      icon="directions-car"
+      title={`${inSentence(task.technician?.name)} is already ${STATUS_LABELS[task.status].toLowerCase()}`}
+      lines={[
+        position && pin && row.lastSeenAt
+          ? `${formatDistance(distanceM(position, pin))} from the customer, seen ${formatAgo(row.lastSeenAt, now)}.`
+          : 'Their position is not known.',
+        row?.lastContactAt &&
+          `Their phone was last heard from ${formatAgo(row.lastContactAt, now)}.`,
+        'With no signal they will carry on, so call them first.',
+        !phone && 'They have no phone number in their profile.',
+      ]}
+      actions={[!!phone && { label: 'Call', icon: 'call', onPress: () => callPhone(phone) }]}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { Query } from '@dispatch/client';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import { Button } from '@/components/button';
+import { Section } from '@/components/layout';
+import { NotLoaded } from '@/components/load-state';
+import { fonts } from '@/theme';
+import { AdminTaskCard } from './admin-task-card';
+import { useTasks } from '../queries/tasks';
+
+interface Props {
+  title: string;
+  filter: Query<'listTasks'>;
+  onOpen: (id: string) => void;
+}
+
+/** The tasks of one customer or technician, inside their screen. */
+export function TaskSection({ title, filter, onOpen }: Props): ReactElement {
+  const tasks = useTasks(filter);
+  return (
+    <Section title={title}>
+      {!tasks.items && <NotLoaded query={tasks} />}
+      {tasks.items?.length === 0 && <Text style={fonts.detail}>None.</Text>}
+      {tasks.items?.map((task) => (
+        <AdminTaskCard key={task.id} task={task} onPress={() => onOpen(task.id)} />
+      ))}
+      {tasks.hasMore && (
+        <Button isSmall look="tinted" label="Show older tasks" onPress={tasks.loadMore} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import {
+  type ContactState,
+  contactState,
+  isStale,
+  type LiveTechnician,
+  positionOf,
+} from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { DetailLine } from '@/components/detail-line';
+import { formatAgo, joinParts } from '@/components/format';
+import type { IconName } from '@/components/icon';
+import { colors } from '@/theme';
+import type { MapPin } from '@/components/map';
+import { useNow } from '@/queries/session';
+
+const STATES: Record<ContactState, { words: string; icon: IconName }> = {
+  live: { words: 'live', icon: 'gps-fixed' },
+  approximate: { words: 'approximate location', icon: 'gps-not-fixed' },
+  location_off: { words: 'location off', icon: 'location-off' },
+  no_fix: { words: 'no GPS fix', icon: 'gps-off' },
+  no_contact: { words: 'no contact', icon: 'cloud-off' },
+};
+
+function lastSeen({ lastSeenAt }: LiveTechnician, nowMs: number): string {
+  return lastSeenAt ? `last seen ${formatAgo(lastSeenAt, nowMs)}` : 'no position yet';
+}
+
+/** Ages by the clock rather than by the server's flag, so a pin also turns grey with no connection. */
+export function technicianPins(rows: readonly LiveTechnician[], nowMs: number): MapPin[] {
+  return rows.flatMap((row) => {
+    const position = positionOf(row);
+    if (!position || !row.lastSeenAt) return [];
+    return {
+      id: row.technicianId,
+      testID: `technician-${row.technicianId}`,
+      kind: 'technician',
+      position,
+      accuracyM: row.accuracyM,
+      status: row.status,
+      isStale: isStale(Date.parse(row.lastSeenAt), nowMs),
+      title: row.name,
+      caption: lastSeen(row, nowMs),
+    };
+  });
+}
+
+/** Why a technician's dot is, or is not, moving. */
+export function ContactLine({
+  row,
+  isBrief,
+}: {
+  row: LiveTechnician;
+  isBrief?: boolean;
+}): ReactElement {
+  const now = useNow();
+  const state = contactState(row, now);
+  const { words, icon } = STATES[state];
+  return (
+    <DetailLine
+      isBrief={isBrief}
+      icon={icon}
+      color={state === 'live' ? colors.success : colors.warning}
+    >
+      {joinParts(words, lastSeen(row, now))}
+    </DetailLine>
+  );
+}

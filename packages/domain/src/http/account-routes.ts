@@ -1,0 +1,94 @@
+import * as z from 'zod';
+import * as user from '../records/user';
+import { ok, type Route } from './route';
+
+const accountLink = z.object({ link: z.string(), mail: z.enum(['sent', 'failed', 'not_set_up']) });
+
+export const accountRoutes = {
+  health: {
+    endpoint: 'GET /health',
+    summary: 'Whether the database answers',
+    access: 'public',
+    reply: ok,
+  },
+  appSettings: {
+    endpoint: 'GET /app/settings.json',
+    summary: 'What the browser app reads at start',
+    access: 'public',
+    reply: z.object({ googleMapsWebKey: z.string().nullable(), sentryDsn: z.string().nullable() }),
+  },
+  setUp: {
+    endpoint: 'POST /auth/setup',
+    summary: 'Create the first admin',
+    access: 'public',
+    body: user.setUpInput,
+    reply: user.signedInSchema,
+  },
+  signIn: {
+    endpoint: 'POST /auth/login',
+    summary: 'Sign in',
+    access: 'public',
+    body: user.signInInput,
+    reply: user.signedInSchema,
+  },
+  acceptInvite: {
+    endpoint: 'POST /auth/invite/accept',
+    summary: 'Choose a password from an invite or reset link',
+    access: 'public',
+    body: user.acceptInviteInput,
+    reply: user.signedInSchema,
+  },
+  signOut: {
+    endpoint: 'POST /auth/logout',
+    summary: 'End this token',
+    access: 'member',
+    reply: ok,
+  },
+  me: {
+    endpoint: 'GET /me',
+    summary: 'The signed-in user',
+    access: 'member',
+    reply: user.userSchema,
+  },
+  editProfile: {
+    endpoint: 'PATCH /me',
+    summary: 'Change your phone number or push token',
+    access: 'member',
+    body: user.profileInput,
+    reply: user.userSchema,
+  },
+  changePassword: {
+    endpoint: 'POST /me/password',
+    summary: 'Change your password and end your other sign-ins',
+    access: 'member',
+    body: user.passwordChangeInput,
+    reply: ok,
+  },
+  listTeam: {
+    endpoint: 'GET /team',
+    summary: 'Everyone, by name',
+    access: 'admin',
+    reply: z.object({ members: z.array(user.memberSchema) }),
+  },
+  invite: {
+    endpoint: 'POST /team/invites',
+    summary: 'Invite a technician or an admin',
+    access: 'admin',
+    body: user.inviteInput,
+    status: 201,
+    reply: accountLink.extend({ user: user.userSchema }),
+  },
+  renewLink: {
+    endpoint: 'POST /team/:id/link',
+    summary: 'A new invite or password-reset link, voiding the last',
+    access: 'admin',
+    reply: accountLink,
+  },
+  setMemberState: {
+    endpoint: 'PATCH /team/:id',
+    summary: 'Disable or enable an account',
+    access: 'admin',
+    body: user.memberStateInput,
+    reply: user.userSchema,
+  },
+} as const satisfies Record<string, Route>;

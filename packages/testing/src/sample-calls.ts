@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import type { RouteName } from '@dispatch/domain';
+import type { Args } from './shop/person';
+import { PASSWORD, PIN, pingOf, type Shop } from './shop/shop';
+
+/** A shop with something in every table, and a well-formed call of every route about one task. */
+export async function sampleCalls(shop: Shop, nowMs: number) {
+  const holder = await shop.hire('Holder');
+  const task = await shop.addVisit(holder);
+  const machine = await shop.admin.call('addMachine', {
+    id: task.customerId,
+    body: { brand: 'Juki' },
+  });
+  const spare = {
+    task: await shop.addTask(undefined, { priority: 'urgent' }),
+    customer: await shop.addCustomer(),
+  };
+  const { user: member } = await shop.admin.call('invite', {
+    body: { name: 'Invited', email: 'invited@example.com' },
+  });
+  const { cursor } = await shop.admin.call('waitForChanges');
+
+  const at = new Date(nowMs).toISOString();
+  const link = { token: 'an unknown token', password: PASSWORD };
+  const customer = {
+    name: 'Hem and Co',
+    addressText: '3 Quay Road',
+    phone: '5550100',
+    notes: 'Side door',
+    ...PIN,
+  };
+  const machineFields = { brand: 'Juki', model: 'DDL', serial: '42' };
+  const details = {
+    customerId: task.customerId,
+    machineId: machine.id,
+    machineText: 'Overlocker',
+    type: 'repair',
+    title: 'Loud motor',
+    description: 'Since Monday',
+    priority: 'low',
+    scheduledFor: '2026-03-05',
+    technicianId: holder.id,
+  };
+  const filters = { q: 'mill', technicianId: holder.id };
+  const page = { limit: 5, cursor: '' };
+
+  const calls: Record<RouteName, Args> = {
+    health: {},
+    appSettings: {},
+    setUp: { body: { ...link, name: 'Admin B', email: 'b@example.com' } },
+    signIn: { body: { email: holder.email, password: PASSWORD } },
+    acceptInvite: { body: link },
+    signOut: {},
+    me: {},
+    editProfile: { body: { phone: '5550100', pushToken: 'device-1' } },
+    changePassword: { body: { currentPassword: PASSWORD, newPassword: PASSWORD } },
+    myWork: { query: { history: 5 } },
+    confirmSeen: { body: { tasks: [{ id: task.id, version: task.version }] } },
+    listTeam: {},
+    listWorkloads: { query: { taskId: task.id, day: '2026-03-05' } },
+    invite: {
+      body: { name: 'New', email: 'new@example.com', role: 'technician', phone: '5550100' },
+    },
+    renewLink: { id: member.id },
+    setMemberState: { id: member.id, body: { state: 'active' } },
+    listCustomers: { query: { ...page, q: 'mill' } },
+    createCustomer: { body: { id: undefined, ...customer } },
+    getCustomer: { id: task.customerId },
+    editCustomer: { id: spare.task.customerId, body: customer },
+    deleteCustomer: { id: spare.customer.id },
+    addMachine: { id: task.customerId, body: { id: undefined, ...machineFields } },
+    editMachine: { id: machine.id, body: machineFields },
+    removeMachine: { id: machine.id },
+    geocode: { query: { q: 'mill' } },
+    listTasks: { query: { ...page, ...filters, status: 'en_route', customerId: task.customerId } },
+    countTasks: { query: filters },
+    createTask: { body: { id: undefined, ...details } },
+    getTask: { id: task.id },
+    editTask: { id: task.id, body: { version: task.version, ...details } },
+    deleteTask: { id: spare.task.id },
+    transition: {
+      id: task.id,
+      body: { toStatus: 'accepted', id: undefined, version: undefined, note: 'Lunch', at, ...PIN },
+    },
+    addNote: { id: task.id, body: { id: undefined, note: 'A note', at } },
+    listEvents: { id: task.id },
+    getTrail: { id: task.id },
+    listAttention: {},
+    dismissAttention: { id: randomUUID() },
+    sendPings: { body: { pings: [pingOf(task, nowMs)], location: 'on' } },
+    listLive: {},
+    listNotifications: { query: page },
+    // Never the present cursor, so the poll answers at once.
+    waitForChanges: { query: { after: `9${cursor}` } },
+  };
+  return { holder, task, calls };
+}

@@ -1,0 +1,135 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import {
+  type ErrorBody,
+  errorBodySchema,
+  type ErrorCode,
+  ERRORS,
+  type Reply,
+  type Route,
+  type RouteName,
+  routes,
+  type SignedIn,
+  type Status,
+  type User,
+} from '@dispatch/domain';
+import type { FastifyInstance } from 'fastify';
+
+export interface Args {
+  id?: string;
+  query?: Record<string, string | number>;
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+export interface Answer<Name extends RouteName> {
+  status: number;
+  headers: Record<string, unknown>;
+  body: Reply<Name> & ErrorBody;
+}
+
+/** A server in this process, or the address of one in another. */
+export type Target = FastifyInstance | string;
+
+async function send(
+  target: Target,
+  method: string,
+  url: string,
+  headers: Record<string, string>,
+  body: string | undefined,
+) {
+  if (typeof target !== 'string') {
+    const reply = await target.inject({ method: method as 'GET', url, headers, body });
+    return { status: reply.statusCode, headers: reply.headers, text: reply.body };
+  }
+  const reply = await fetch(target + url, { method, headers, body });
+  return {
+    status: reply.status,
+    headers: Object.fromEntries(reply.headers),
+    text: await reply.text(),
+  };
+}
+
+/** Calls the API as one account, and holds every reply to the contract, with no field to spare. */
+export class Person {
+  readonly token: string;
+  readonly user: User;
+  readonly id: string;
+  readonly email: string;
+
+  constructor(
+    readonly target: Target,
+    { token = '', user = {} as User }: Partial<SignedIn> = {},
+  ) {
+    this.token = token;
+    this.user = user;
+    this.id = user.id;
+    this.email = user.email;
+  }
+
+  at(target: Target) {
+    return new Person(target, this);
+  }
+
+  async try<Name extends RouteName>(name: Name, args: Args = {}): Promise<Answer<Name>> {
+    const route: Route = routes[name];
+    const [method = '', pattern = ''] = route.endpoint.split(' ');
+    const query = new URLSearchParams(args.query as Record<string, string>);
+    const { status, headers, text } = await send(
+      this.target,
+      method,
+      `${pattern.replace(':id', args.id ?? '')}?${query}`,
+      {
+        ...(this.token && { authorization: `Bearer ${this.token}` }),
+        ...(args.body !== undefined && { 'content-type': 'application/json' }),
+        ...args.headers,
+      },
+      JSON.stringify(args.body),
+    );
+    const body = text ? JSON.parse(text) : undefined;
+    if (status >= 400) {
+      assert.deepEqual(errorBodySchema.parse(body), body);
+      assert.equal(status, ERRORS[body.code as ErrorCode].status);
+    } else if (status !== 304) {
+      assert.equal(status, route.status ?? 200);
+      assert.deepEqual(route.reply?.parse(body), body);
+    }
+    return { status, headers, body };
+  }
+
+  async call<Name extends RouteName>(name: Name, args?: Args): Promise<Reply<Name>> {
+    const { status, body } = await this.try(name, args);
+    assert.ok(status < 300, `${name} answered ${status} ${JSON.stringify(body)}`);
+    return body;
+  }
+
+  /** The error code, or "ok". */
+  async outcome(name: RouteName, args?: Args) {
+    const { status, body } = await this.try(name, args);
+    return status < 400 ? 'ok' : (body as ErrorBody).code;
+  }
+
+  /** A status step as the app sends it: with an id, and the version that was on screen. */
+  step(task: { id: string; version: number }, toStatus: Status, more: object = {}) {
+    const body = { id: randomUUID(), version: task.version, toStatus, ...more };
+    return this.try('transition', { id: task.id, body });
+  }
+
+  /** Takes steps that must succeed, and returns the task after them. */
+  async move(task: { id: string }, ...statuses: Status[]) {
+    let moved;
+    for (const toStatus of statuses) {
+      const note = ['completed', 'cancelled', 'unassigned'].includes(toStatus) ? 'A reason' : null;
+      moved = await this.call('transition', { id: task.id, body: { toStatus, note } });
+    }
+    return moved!.task!;
+  }
+
+  async timeline(task: { id: string }) {
+    return (await this.call('listEvents', task)).events;
+  }
+
+  async inbox() {
+    return (await this.call('listNotifications')).notifications.map(({ kind }) => kind);
+  }
+}

@@ -1,0 +1,175 @@
+import { rulesFrom, SECOND } from '@dispatch/domain';
+import type { StepResult } from '@dispatch/client/work/types';
+import { FATES } from '../phone/network';
+import type { Phone } from '../phone/phone';
+import { PIN } from '../shop/shop';
+import type { Dice } from './dice';
+import { faultFor, type Weather, WEATHERS, wrongClock } from './faults';
+import { Witness } from './witness';
+
+/** A technician with an unlucky phone. */
+export class FieldWorker {
+  readonly witness: Witness;
+  private weather: Weather = 'good';
+  private mishap: { kind: 'kill' | 'failed write'; writesLeft: number } | null = null;
+  private fixCount = 0;
+  private onKill?: () => void;
+
+  constructor(
+    readonly phone: Phone,
+    private readonly dice: Dice,
+    private readonly record: (event: string) => void,
+  ) {
+    this.witness = new Witness(phone);
+    phone.randomBytes = dice.bytes;
+    phone.network.fate = ({ method }) => {
+      const fault = faultFor(this.weather, method === 'GET', dice);
+      if (fault) record(fault.name);
+      return fault?.fate ?? FATES.delivered;
+    };
+    phone.beforeWrite = (sql, params) => {
+      if (!this.mishap || this.mishap.writesLeft-- > 0) return this.witness.sawWrite(sql, params);
+      const { kind } = this.mishap;
+      this.mishap = null;
+      record(kind);
+      if (kind === 'failed write') throw new Error('database or disk is full');
+      phone.kill();
+      this.onKill?.();
+    };
+  }
+
+  get id() {
+    return this.phone.account.user.id;
+  }
+
+  async begin() {
+    if (this.dice.percent(50))
+      this.phone.skewMs = wrongClock(this.dice, this.phone.shop.time.now());
+    await this.phone.startWithLocationAllowed();
+    this.witness.watchScreen();
+    this.changeWeather();
+  }
+
+  async act() {
+    await this.reopenIfNeeded();
+    if (!this.phone.isRunning) return;
+    const { phone, dice } = this;
+    const { work } = phone.app;
+    await dice.weighted<() => unknown>([
+      [36, () => this.tap()],
+      [5, () => this.writeNote()],
+      [phone.state.visit ? 16 : 2, () => this.drive()],
+      [12, () => void work.refresh()],
+      [4, () => void work.retryNow()],
+      [8, () => this.changeWeather()],
+      [5, () => (this.mishap = { kind: 'kill', writesLeft: dice.int(0, 12) })],
+      [2, () => (this.mishap = { kind: 'failed write', writesLeft: dice.int(0, 12) })],
+      [2, () => phone.kill()],
+      [1, () => this.jumpClock()],
+      [1, () => this.loseSignIn()],
+      [1, () => this.toggleSharing()],
+      [2, () => this.dismissNotice()],
+    ])();
+  }
+
+  /** The faults end. Nothing tells the app so. */
+  async recover() {
+    this.weather = 'good';
+    this.mishap = null;
+    await this.reopenIfNeeded();
+  }
+
+  private async reopenIfNeeded() {
+    const { phone } = this;
+    if (phone.authLoss) {
+      this.record('signed out');
+      if (phone.isRunning) await this.unlessKilled(phone.app.close());
+      phone.kill();
+      // A disabled account cannot sign in.
+      await phone.signInAgain().catch(() => undefined);
+    }
+    if (phone.isRunning || phone.authLoss) return;
+    this.record('restart');
+    await this.unlessKilled(phone.start());
+    if (phone.isRunning) this.witness.watchScreen();
+  }
+
+  /** Undefined if the app died, or could not save, before it answered. */
+  private unlessKilled<T>(job: Promise<T>) {
+    const killed = new Promise<undefined>((resolve) => (this.onKill = () => resolve(undefined)));
+    return Promise.race([job.catch(() => undefined), killed]);
+  }
+
+  /** What the technician is told must be what is on the disk. */
+  private async queue(name: string, tap: () => Promise<StepResult>) {
+    const { steps, problems } = this.witness;
+    const before = steps.length;
+    const result = await this.unlessKilled(tap());
+    if (result?.ok) this.record(name);
+    if (result && Number(result.ok) !== steps.length - before) {
+      problems.push(`saved: "${name}" answered ${JSON.stringify(result)}, unlike the disk`);
+    }
+  }
+
+  private async tap() {
+    const { phone, dice } = this;
+    const choices = phone.state.tasks.flatMap((task) =>
+      rulesFrom(task.status, 'technician').map((rule) => {
+        const isDetour = rule.action === 'decline' || rule.action === 'pause';
+        return [isDetour ? 1 : 3, { task, rule }] as const;
+      }),
+    );
+    if (choices.length === 0) return void phone.app.work.refresh();
+    const { task, rule } = dice.weighted(choices);
+    const note = rule.note && `Reason ${dice.int(0, 1e9)}`;
+    const tap = { taskId: task.id, from: task.status, toStatus: rule.to, note };
+    for (let taps = dice.percent(10) ? 2 : 1; taps > 0 && phone.isRunning; taps--) {
+      await this.queue(`tap ${rule.action}`, () => phone.app.work.takeStep(tap));
+    }
+    if (rule.action === 'start_travel') await this.drive();
+  }
+
+  private async writeNote() {
+    const task = this.dice.pick(this.phone.state.tasks);
+    const note = `Note ${this.dice.int(0, 1e9)}`;
+    if (task) await this.queue('note', () => this.phone.app.work.addNote(task.id, note));
+  }
+
+  /** No two fixes share a latitude, so a ping can be found again in a trail. */
+  private async drive() {
+    const { phone } = this;
+    for (let left = this.dice.int(1, 5); left > 0; left--) {
+      await phone.shop.time.pass(2 * SECOND);
+      if (!phone.isRunning) return;
+      const fix = phone.fixAt({ lat: PIN.lat + ++this.fixCount * 0.0005, lon: PIN.lon }, null);
+      await this.unlessKilled(phone.app.tracker.record([fix]));
+    }
+  }
+
+  private changeWeather() {
+    this.weather = this.dice.pick(WEATHERS)!;
+    this.record(`network turns ${this.weather}`);
+  }
+
+  private jumpClock() {
+    this.record('clock jump');
+    this.witness.hasSteadyClock = false;
+    this.phone.skewMs = wrongClock(this.dice, this.phone.shop.time.now());
+  }
+
+  private async loseSignIn() {
+    this.record('401');
+    await this.phone.expireToken().catch(() => undefined);
+  }
+
+  private async toggleSharing() {
+    await this.unlessKilled(this.phone.app.tracker.setSharing(!this.phone.tracking.sharingEnabled));
+  }
+
+  private async dismissNotice() {
+    const notice = this.dice.pick(this.phone.state.notices);
+    if (!notice) return;
+    for (const { id } of notice.steps) this.witness.dismissed.add(id);
+    await this.unlessKilled(this.phone.app.work.dismissNotice(notice.id));
+  }
+}
