@@ -2,7 +2,8 @@ import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../limits';
 import { eventSchema } from '../records/event';
-import * as task from '../records/task';
+import { noteInput, transitionInput } from '../records/step';
+import { taskSchema } from '../records/task';
 import { count, ok, type Route } from './route';
 
 const workQuery = z.strictObject({ history: count(LIMITS.history) });
@@ -14,7 +15,7 @@ export const stepRoutes = {
     access: 'technician',
     query: workQuery,
     reply: z.object({
-      tasks: z.array(task.taskSchema),
+      tasks: z.array(taskSchema),
       events: z.array(eventSchema),
       hasOlderHistory: z.boolean(),
     }),
@@ -32,14 +33,14 @@ export const stepRoutes = {
     endpoint: 'POST /tasks/:id/transition',
     summary: 'Move a task to another status',
     access: 'member',
-    body: task.transitionInput,
-    reply: z.object({ task: task.taskSchema.nullable(), event: eventSchema }),
+    body: transitionInput,
+    reply: z.object({ task: taskSchema.nullable(), event: eventSchema }),
   },
   addNote: {
     endpoint: 'POST /tasks/:id/notes',
     summary: 'Add a work note',
     access: 'member',
-    body: task.noteInput,
+    body: noteInput,
     reply: z.object({ event: eventSchema }),
   },
 } as const satisfies Record<string, Route>;

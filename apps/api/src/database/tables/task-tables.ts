@@ -1,13 +1,4 @@
-import type {
-  AttentionItem,
-  NotificationKind,
-  Priority,
-  Status,
-  TaskEvent,
-  TaskType,
-  Time,
-  Topic,
-} from '@dispatch/domain';
+import type { AttentionItem, Priority, Status, TaskEvent, TaskType, Time } from '@dispatch/domain';
 
 export interface TaskTables {
   tasks: {
@@ -66,16 +57,6 @@ export interface TaskTables {
     refusalCode: TaskEvent['refusalCode'];
     refusalMessage: string | null;
   };
-  notifications: {
-    seq: number;
-    id: string;
-    userId: string;
-    kind: NotificationKind;
-    taskId: string;
-    taskTitle: string;
-    byName: string;
-    at: Time;
-  };
   attention: {
     seq: number;
     id: string;
@@ -87,14 +68,6 @@ export interface TaskTables {
     since: Time;
     showAt: Time;
   };
-  changeCounters: { audience: string; topic: Topic; count: number };
 }
 
-export const TASK_TABLES = [
-  'tasks',
-  'taskCounts',
-  'events',
-  'notifications',
-  'attention',
-  'changeCounters',
-] as const;
+export const TASK_TABLES = ['tasks', 'taskCounts', 'events', 'attention'] as const;
