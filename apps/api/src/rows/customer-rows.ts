@@ -1,10 +1,11 @@
 import { type Customer, type CustomerDetail, type Machine, toInstant } from '@dispatch/domain';
+import type { Selectable } from 'kysely';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
 
 export const MACHINE_COLUMNS = ['id', 'customerId', 'brand', 'model', 'serial'] as const;
 
-export function toCustomer(row: Tables['customers']): Customer {
+export function toCustomer(row: Selectable<Tables['customers']>): Customer {
   return {
     id: row.id,
     name: row.name,

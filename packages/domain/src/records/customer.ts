@@ -26,6 +26,11 @@ export const customerSchema = z.object({
 });
 export type Customer = z.infer<typeof customerSchema>;
 
+/** What a task carries of its customer. A copy that a phone stored may lack the flag. */
+export const taskCustomerSchema = customerSchema
+  .pick({ id: true, name: true, phone: true, addressText: true, lat: true, lon: true, notes: true })
+  .extend({ isPinApproximate: z.boolean().default(false) });
+
 export const customerDetailSchema = customerSchema.extend({ machines: z.array(machineSchema) });
 export type CustomerDetail = z.infer<typeof customerDetailSchema>;
 

@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { Time } from '@dispatch/domain';
 
 export interface CustomerTables {
@@ -8,6 +9,7 @@ export interface CustomerTables {
     addressText: string;
     lat: number | null;
     lon: number | null;
+    isPinApproximate: Generated<0 | 1>;
     notes: string | null;
     sortName: string;
     search: string;
