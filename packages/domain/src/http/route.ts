@@ -14,7 +14,18 @@ export interface Route {
   /** 200 unless given. A 204 has no reply. */
   status?: 201 | 204;
   reply?: z.ZodType;
+  /** The body is a file's `bytes`, sent as application/octet-stream. */
+  upload?: { maxBytes: number };
+  /** The reply is a file's `bytes`. Errors are JSON all the same. */
+  download?: { contentType: string };
+  /** How long a caller waits, where the usual time is too short. */
+  timeoutMs?: number;
 }
+
+export const bytes = z.custom<Uint8Array>(
+  (value) => ArrayBuffer.isView(value),
+  'Send the bytes of the file as application/octet-stream',
+);
 
 export const ok = z.object({ ok: z.literal(true) });
 export const nextCursor = z.string().nullable();
