@@ -8,12 +8,5 @@ export { openTechnician, type Technician } from './technician';
 export { type DeviceClock, systemClock } from './time/device-clock';
 export { createServerClock, type ServerClock } from './time/server-clock';
 export type { Tracker, TrackerState } from './tracking/tracker';
-export type {
-  Notice,
-  QueuedStep,
-  StepResult,
-  SyncMark,
-  Work,
-  WorkState,
-  WorkTask,
-} from './work/types';
+export type { Notice, QueuedStep } from './storage/saved';
+export type { StepResult, SyncMark, Tap, Work, WorkState, WorkTask } from './work/types';

@@ -1,14 +1,14 @@
 import { v7 } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import type { Api } from './api/api';
-import type { Context } from './context';
+import type { Context } from './state/context';
 import type { LocalDatabase } from './storage/database';
 import { openLocalStore } from './storage/local-store';
-import { INITIAL_CONNECTION } from './sync/link';
+import { INITIAL_CONNECTION } from './state/connection';
 import { startSender } from './sync/sender';
 import type { ServerClock } from './time/server-clock';
 import { createTracker, type Tracker } from './tracking/tracker';
-import { createOverlay, type Self } from './work/overlay';
+import { createOverlay, type Self } from './state/overlay';
 import type { Work } from './work/types';
 import { createWork } from './work/work';
 
@@ -33,8 +33,12 @@ export async function openTechnician(options: {
 }): Promise<Technician> {
   const { api, clock, user, randomBytes } = options;
   const local = await openLocalStore(options.database, `${user.id} ${options.serverUrl}`);
-  const link = createStore(() => INITIAL_CONNECTION);
-  local.keep('link', link, (stored) => ({ ...INITIAL_CONNECTION, ...stored, isSignedIn: true }));
+  const connection = createStore(() => INITIAL_CONNECTION);
+  local.keep('link', connection, (stored) => ({
+    ...INITIAL_CONNECTION,
+    ...stored,
+    isSignedIn: true,
+  }));
   local.keep('clockOffset', clock.offset, (stored) => clock.offset.getState() ?? stored);
 
   const context: Context = {
@@ -42,7 +46,8 @@ export async function openTechnician(options: {
     api,
     clock,
     local,
-    link,
+    connection,
+    link: connection,
     overlay: createOverlay(user),
     newId: (atMs) => v7({ msecs: Math.max(0, atMs), random: randomBytes(16) }),
     chance: () => (randomBytes(1)[0] ?? 0) / 255,

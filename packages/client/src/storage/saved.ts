@@ -1,10 +1,31 @@
-import type { Position, Sharing, Task, TaskEvent, Track } from '@dispatch/domain';
-import type { Notice, QueuedStep } from '../work/types';
+import type { FieldChange, Status, Task, TaskEvent } from '@dispatch/domain';
+import { FIRST_TRACKING_DOCUMENTS, type SavedTracking, type StepTracking } from './saved-tracking';
 
-export interface Step extends QueuedStep {
+export interface QueuedStep {
+  id: string;
+  taskId: string;
+  taskTitle: string;
+  /** Null for a note. */
+  toStatus: Status | null;
+  note: string | null;
+  at: string;
+}
+
+/** One for each task and kind. It stays until dismissed. */
+export interface Notice {
+  id: string;
+  /** `withdrawn`: an accepted job was cancelled, reassigned or handed out afresh. */
+  kind: 'edited' | 'withdrawn' | 'refused' | 'set_aside';
+  taskId: string;
+  taskTitle: string;
+  message: string;
+  changes: FieldChange[];
+  steps: Pick<QueuedStep, 'id' | 'toStatus' | 'note' | 'at'>[];
+}
+
+export interface Step extends QueuedStep, StepTracking {
   /** The version of the task that the technician was looking at. */
   base: number;
-  position: Position | null;
 }
 
 /** A task as the server last gave it. */
@@ -13,36 +34,20 @@ export interface TaskCopy {
   events: TaskEvent[];
 }
 
-export interface VisitProgress {
-  visitId: string;
-  track: Track;
-  arrivalPrompt: 'not_yet' | 'showing' | 'dismissed';
-}
-
 /** What a phone keeps for one technician on one server. It is replaced, never changed in place. */
-export interface Saved {
+export interface Saved extends SavedTracking {
   copies: readonly TaskCopy[];
   steps: readonly Step[];
   pingCount: number;
   /** Null until the first refresh. */
   snapshot: { hasOlderHistory: boolean } | null;
   notices: Notice[];
-  sharing: Sharing & { switchedOnAt: number };
-  progress: VisitProgress | null;
-  /** The id of the last Start travel that was tapped on this device. */
-  startedHere: string | null;
 }
 
 /** The parts that are each stored as one document. */
 export const FIRST_DOCUMENTS = {
   snapshot: null,
   notices: [],
-  sharing: {
-    sharingEnabled: true,
-    switchedOnAt: 0,
-    permission: 'undetermined',
-    servicesEnabled: true,
-  },
-  progress: null,
-  startedHere: null,
+  ...FIRST_TRACKING_DOCUMENTS,
 } satisfies Partial<Saved>;
+export type { VisitProgress } from './saved-tracking';

@@ -2,7 +2,7 @@ import { ERRORS, type Reply, type Task, type TaskEvent } from '@dispatch/domain'
 import { ApiError, authLossOf } from '../api/errors';
 import type { Update } from '../storage/local-store';
 import type { Saved, Step, TaskCopy } from '../storage/saved';
-import { noticeOfChange, noticeOfStep } from '../work/notices';
+import { noticeOfChange, noticeOfStep } from './notices';
 
 /** These say "not now". Any other 4xx would be the answer for ever. */
 const TRY_AGAIN_STATUSES = [408, 413, 429];

@@ -1,8 +1,7 @@
-import { LIMITS, locationStateOf, type PingReceipt } from '@dispatch/domain';
-import type { Context } from '../context';
-import type { PingBatch } from '../storage/local-store';
+import { LIMITS } from '@dispatch/domain';
+import type { Context } from '../state/context';
 import type { Step } from '../storage/saved';
-import { visitAmong } from '../work/overlay';
+import { trackingFieldsOf } from '../tracking/step-tracking';
 import { afterRefresh, afterSuccess, afterVerdict, isVerdict } from './replies';
 
 /** Sends one step and stores what came of it. Resolves to whether it was applied. */
@@ -16,7 +15,7 @@ export async function sendStep(
     const reply = await (toStatus
       ? api.call('transition', {
           id: taskId,
-          body: { id, toStatus, version: step.base, note, at, ...step.position },
+          body: { id, toStatus, version: step.base, note, at, ...trackingFieldsOf(step) },
           signal,
         })
       : api.call('addNote', { id: taskId, body: { id, note: note ?? '', at }, signal }));
@@ -27,23 +26,6 @@ export async function sendStep(
     await local.commit((saved) => afterVerdict(saved, step, error));
     return false;
   }
-}
-
-/** A ping that the receipt lists as rejected would be rejected again, so the whole batch goes. */
-export async function sendPings(
-  { api, local, overlay }: Context,
-  batch: PingBatch,
-  signal: AbortSignal,
-): Promise<PingReceipt> {
-  const saved = local.saved.getState();
-  const visit = visitAmong(overlay(saved));
-  // A second device that was never asked for its location must not speak for the one on the road.
-  const isBystander =
-    saved.sharing.permission === 'undetermined' && visit?.id !== saved.startedHere;
-  const location = visit && !isBystander ? locationStateOf(saved.sharing) : undefined;
-  const receipt = await api.call('sendPings', { body: { pings: batch.pings, location }, signal });
-  if (batch.pings.length > 0) await local.commit(() => ({ sentPings: batch }));
-  return receipt;
 }
 
 /** The assignments and cancellations are confirmed only once they are on the phone's disk. */

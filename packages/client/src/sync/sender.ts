@@ -1,12 +1,12 @@
-import { LIMITS, locationStateOf, type PingReceipt, SECOND, toInstant } from '@dispatch/domain';
+import { LIMITS, type PingReceipt, SECOND, toInstant } from '@dispatch/domain';
 import { authLossOf } from '../api/errors';
-import type { Context } from '../context';
+import type { Context } from '../state/context';
 import { oneAtATime, sharedRun } from '../one-at-a-time';
 import type { Step } from '../storage/saved';
 import { timeLeft } from '../time/waits';
-import { visitAmong } from '../work/overlay';
-import { backedOff, batchSizeAfter, timeUntilDue, connectionStateFor } from './link';
-import { fetchWork, sendPings, sendStep } from './requests';
+import { currentReport, matchesReceipt, sendPings } from '../tracking/ping-upload';
+import { backedOff, batchSizeAfter, timeUntilDue, connectionStateFor } from '../state/connection';
+import { fetchWork, sendStep } from './requests';
 
 /** At a reconnect, a request that has been out this long is taken to hang on the old network. */
 const HANGING_AFTER_MS = 2 * SECOND;
@@ -26,7 +26,7 @@ export interface Sender {
 
 /** Makes every request of one technician's phone, one at a time, and decides when. */
 export function startSender(context: Context): Sender {
-  const { clock, link, local, overlay } = context;
+  const { clock, connection, local } = context;
   // A refresh that overtook a step's reply would bring back the task as it was before the step.
   const lane = oneAtATime();
   let underWay: { controller: AbortController; since: number } | null = null;
@@ -37,26 +37,25 @@ export function startSender(context: Context): Sender {
   let abandonedAt: number | null = null;
   let isStopped = false;
 
-  function currentReport(): string | null {
-    const saved = local.saved.getState();
-    const visit = visitAmong(overlay(saved));
-    return visit && `${visit.id} ${locationStateOf(saved.sharing)}`;
-  }
-
   const waitMs = (): number | null =>
-    timeUntilDue(link.getState(), local.saved.getState(), currentReport(), clock.device.now());
+    timeUntilDue(
+      connection.getState(),
+      local.saved.getState(),
+      currentReport(context),
+      clock.device.now(),
+    );
 
   /** Resolves to whether the job ended well. `onFailure` is not called for a cancelled one. */
   async function attempt(
     job: (signal: AbortSignal) => Promise<void>,
     onFailure?: (error: unknown) => void,
   ): Promise<boolean> {
-    if (!link.getState().isSignedIn) return false;
+    if (!connection.getState().isSignedIn) return false;
     const controller = new AbortController();
     underWay = { controller, since: clock.device.now() };
     try {
       await job(controller.signal);
-      link.setState(({ failures, lastError, lastSyncAt }) => ({
+      connection.setState(({ failures, lastError, lastSyncAt }) => ({
         isOffline: false,
         lastError: failures > 0 ? lastError : null,
         lastSyncAt: local.saved.getState().steps.length > 0 ? lastSyncAt : toInstant(clock.now()),
@@ -64,7 +63,7 @@ export function startSender(context: Context): Sender {
       return true;
     } catch (error) {
       if (controller.signal.aborted) return false;
-      link.setState(connectionStateFor(error));
+      connection.setState(connectionStateFor(error));
       if (!authLossOf(error)) onFailure?.(error);
       return false;
     } finally {
@@ -73,11 +72,11 @@ export function startSender(context: Context): Sender {
   }
 
   function backOff(error: unknown): void {
-    link.setState((state) => backedOff(state, error, clock.device.now(), context.chance()));
+    connection.setState((state) => backedOff(state, error, clock.device.now(), context.chance()));
   }
 
   async function pull(): Promise<boolean> {
-    const wasOffline = link.getState().isOffline;
+    const wasOffline = connection.getState().isOffline;
     const succeeded = await attempt((signal) => fetchWork(context, history, signal));
     if (succeeded) hasMissedChanges = false;
     // Not every platform announces that the network is back.
@@ -88,29 +87,26 @@ export function startSender(context: Context): Sender {
   async function deliverStep(step: Step): Promise<void> {
     await attempt(async (signal) => {
       if (!(await sendStep(context, step, signal))) hasMissedChanges = true;
-      link.setState({ failures: 0, failedAt: null });
+      connection.setState({ failures: 0, failedAt: null });
     }, backOff);
     if (hasMissedChanges && local.saved.getState().steps.length === 0) await pull();
   }
 
   /** A phone in a pocket has no long poll: the receipt is how it learns of a cancellation or an edit. */
   async function followHints(receipt: PingReceipt): Promise<void> {
-    const { activeTaskId, activeTaskVersion, latestNotificationId } = receipt;
+    const { latestNotificationId } = receipt;
     const saved = local.saved.getState();
-    const task = visitAmong(overlay(saved))?.task;
-    const isCurrent = task
-      ? task.id === activeTaskId && task.version === activeTaskVersion
-      : activeTaskId === null;
-    const hasMail = latestNotificationId !== link.getState().latestNotificationId;
+    const isCurrent = matchesReceipt(context, receipt);
+    const hasMail = latestNotificationId !== connection.getState().latestNotificationId;
     if (!hasMail && (isCurrent || saved.steps.length > 0)) return;
     if (!(await pull()) || !hasMail) return;
-    link.setState({ latestNotificationId });
+    connection.setState({ latestNotificationId });
     await context.onInboxChanged().catch(() => undefined);
   }
 
   async function upload(): Promise<void> {
-    const { batchSize } = link.getState();
-    const sent = { uploadedAt: clock.device.now(), reported: currentReport() };
+    const { batchSize } = connection.getState();
+    const sent = { uploadedAt: clock.device.now(), reported: currentReport(context) };
     const hadPings = local.saved.getState().pingCount > 0;
     let receipt: PingReceipt | undefined;
     await attempt(
@@ -119,7 +115,7 @@ export function startSender(context: Context): Sender {
         if (!batch) return;
         receipt = await sendPings(context, batch, signal);
         const isBacklog = batch.pings.length === batchSize && local.saved.getState().pingCount > 0;
-        link.setState({
+        connection.setState({
           ...(!isBacklog && sent),
           failures: 0,
           failedAt: null,
@@ -128,7 +124,7 @@ export function startSender(context: Context): Sender {
       },
       (error) => {
         // A report with no pings is not unsent work: the next one replaces it.
-        link.setState(hadPings ? { batchSize: batchSizeAfter(batchSize, error) } : sent);
+        connection.setState(hadPings ? { batchSize: batchSizeAfter(batchSize, error) } : sent);
         if (hadPings) backOff(error);
       },
     );
@@ -158,7 +154,7 @@ export function startSender(context: Context): Sender {
   }
 
   function hurry(): void {
-    link.setState({ failedAt: null });
+    connection.setState({ failedAt: null });
     void flush();
   }
 
@@ -178,7 +174,7 @@ export function startSender(context: Context): Sender {
         abandonedAt = now;
         underWay.controller.abort();
       }
-      link.setState({ isSignedIn: true, failedAt: null, uploadedAt: null });
+      connection.setState({ isSignedIn: true, failedAt: null, uploadedAt: null });
       await Promise.all([flush(), refresh()]);
     },
     loadOlderHistory() {
@@ -187,7 +183,7 @@ export function startSender(context: Context): Sender {
     },
     stop() {
       isStopped = true;
-      link.setState({ isSignedIn: false });
+      connection.setState({ isSignedIn: false });
       underWay?.controller.abort();
       cancelTimer?.();
     },

@@ -1,8 +1,8 @@
 import { applyChange, isOnVisit, noteInput, toInstant, transitionInput } from '@dispatch/domain';
-import type { Context } from '../context';
+import type { Context } from '../state/context';
 import type { Saved, Step } from '../storage/saved';
-import { positionForStep } from '../tracking/recording';
-import type { TaskWithQueuedSteps } from './overlay';
+import { NO_TRACKING, trackingForTap } from '../tracking/step-tracking';
+import type { TaskWithQueuedSteps } from '../state/overlay';
 import type { StepResult, Tap } from './types';
 
 /** The step to queue, or the reason against it. */
@@ -34,7 +34,7 @@ function stepOn({ task, base }: Target, context: Context, now: number): Step {
     note: null,
     at: toInstant(now),
     base,
-    position: null,
+    ...NO_TRACKING,
   };
 }
 
@@ -55,8 +55,12 @@ export function decideStep(context: Context, saved: Saved, tap: Tap, now: number
   );
   if (!outcome.ok) return outcome;
 
-  const position = isOnVisit(tap.from) ? positionForStep(context, saved, now) : null;
-  return { ...stepOn(drawn, context, now), toStatus, note, position };
+  return {
+    ...stepOn(drawn, context, now),
+    toStatus,
+    note,
+    ...trackingForTap(context, saved, tap, now),
+  };
 }
 
 export function decideNote(

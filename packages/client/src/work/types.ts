@@ -1,34 +1,14 @@
-import type { FieldChange, RuleViolation, Status, Task, TaskEvent } from '@dispatch/domain';
+import type { RuleViolation, Status, Task } from '@dispatch/domain';
 import type { StoreApi } from 'zustand/vanilla';
+import type { TaskWithQueuedSteps } from '../state/overlay';
+import type { Notice, QueuedStep } from '../storage/saved';
 
 export type SyncMark = 'synced' | 'saved' | 'not_synced';
 
 /** The server's copy with the queued steps on top. An unchanged task keeps its identity. */
 export interface WorkTask extends Task {
-  events: (TaskEvent & { isQueued?: boolean })[];
+  events: TaskWithQueuedSteps['events'];
   sync: SyncMark;
-}
-
-export interface QueuedStep {
-  id: string;
-  taskId: string;
-  taskTitle: string;
-  /** Null for a note. */
-  toStatus: Status | null;
-  note: string | null;
-  at: string;
-}
-
-/** One for each task and kind. It stays until dismissed. */
-export interface Notice {
-  id: string;
-  /** `withdrawn`: an accepted job was cancelled, reassigned or handed out afresh. */
-  kind: 'edited' | 'withdrawn' | 'refused' | 'set_aside';
-  taskId: string;
-  taskTitle: string;
-  message: string;
-  changes: FieldChange[];
-  steps: Pick<QueuedStep, 'id' | 'toStatus' | 'note' | 'at'>[];
 }
 
 export interface WorkState {
@@ -65,6 +45,8 @@ export interface Work {
   store: StoreApi<WorkState>;
   /** Resolves once the step is stored. It never waits for the network. */
   takeStep(tap: Tap): Promise<StepResult>;
+  /** Stores all of the steps or none. Each is checked as if the earlier ones had been taken. */
+  takeSteps(taps: readonly Tap[]): Promise<StepResult>;
   addNote(taskId: string, note: string): Promise<StepResult>;
   /** Fetches the server's copy and confirms it as seen. Never rejects. */
   refresh(): Promise<void>;

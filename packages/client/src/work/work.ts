@@ -1,9 +1,10 @@
 import { isOnVisit, isOpen, LIMITS } from '@dispatch/domain';
-import type { Context } from '../context';
-import { derivedStore, reuse } from '../derived-store';
+import type { Context } from '../state/context';
+import { derivedStore, reuse } from '../state/derived-store';
 import type { Saved } from '../storage/saved';
 import type { Sender } from '../sync/sender';
-import type { TaskWithQueuedSteps } from './overlay';
+import type { TaskWithQueuedSteps } from '../state/overlay';
+import { trackingAfterStep } from '../tracking/step-tracking';
 import { decideNote, decideStep, type Decision } from './taps';
 import type { StepResult, SyncMark, Work, WorkState, WorkTask } from './types';
 
@@ -15,7 +16,7 @@ const NOT_SAVED: StepResult = {
 };
 
 export function createWork(context: Context, sender: Sender): Work {
-  const { clock, link, local, overlay } = context;
+  const { clock, connection, local, overlay } = context;
   const shown = new WeakMap<TaskWithQueuedSteps, WorkTask>();
 
   function show(drawn: TaskWithQueuedSteps, waiting: SyncMark): WorkTask {
@@ -29,7 +30,7 @@ export function createWork(context: Context, sender: Sender): Work {
   function view(previous?: WorkState): WorkState {
     const saved = local.saved.getState();
     const { snapshot, notices, steps, pingCount } = saved;
-    const { failures, isOffline, lastError, lastSyncAt } = link.getState();
+    const { failures, isOffline, lastError, lastSyncAt } = connection.getState();
     const waiting = failures >= FAILURES_UNTIL_NOT_SYNCED ? 'not_synced' : 'saved';
     const tasks = overlay(saved).map((drawn) => show(drawn, waiting));
     // On a good connection a ping or two is always waiting its turn, which is no news.
@@ -50,18 +51,27 @@ export function createWork(context: Context, sender: Sender): Work {
     };
   }
 
-  async function queue(decide: (saved: Saved, now: number) => Decision): Promise<StepResult> {
+  type Decide = (saved: Saved, now: number) => Decision;
+
+  async function queue(deciders: readonly Decide[]): Promise<StepResult> {
     const now = clock.now();
     let result: StepResult = { ok: true };
     try {
-      await local.commit((saved) => {
-        const decision = decide(saved, now);
-        if ('ok' in decision) {
-          result = decision;
-          return null;
+      await local.commit((before) => {
+        let saved = before;
+        for (const decide of deciders) {
+          const decision = decide(saved, now);
+          if ('ok' in decision) {
+            result = decision;
+            return null;
+          }
+          saved = {
+            ...saved,
+            ...trackingAfterStep(saved, decision),
+            steps: [...saved.steps, decision],
+          };
         }
-        const startedHere = decision.toStatus === 'en_route' ? decision.id : saved.startedHere;
-        return { steps: [...saved.steps, decision], startedHere };
+        return saved;
       });
     } catch {
       return NOT_SAVED;
@@ -70,11 +80,15 @@ export function createWork(context: Context, sender: Sender): Work {
     return result;
   }
 
+  const takeSteps: Work['takeSteps'] = (taps) =>
+    queue(taps.map((tap) => (saved, now) => decideStep(context, saved, tap, now)));
+
   return {
     store: derivedStore(context, view),
-    takeStep: (tap) => queue((saved, now) => decideStep(context, saved, tap, now)),
+    takeStep: (tap) => takeSteps([tap]),
+    takeSteps,
     addNote: (taskId, note) =>
-      queue((saved, now) => decideNote(context, saved, { taskId, note }, now)),
+      queue([(saved, now) => decideNote(context, saved, { taskId, note }, now)]),
     refresh: sender.refresh,
     retryNow: sender.retryNow,
     loadOlderHistory: sender.loadOlderHistory,

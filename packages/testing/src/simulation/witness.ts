@@ -1,6 +1,6 @@
 import { isOnVisit, type Ping, type Status } from '@dispatch/domain';
 import type { SqlValue } from '@dispatch/client/storage/database';
-import type { QueuedStep, WorkState } from '@dispatch/client/work/types';
+import type { QueuedStep, WorkState } from '@dispatch/client';
 import type { Phone } from '../phone/phone';
 
 export interface WitnessedStep {

@@ -8,7 +8,7 @@ const UPLOAD_SPACING_MS = 5 * SECOND;
 const STORAGE_FAILED = 'This phone could not save. Free some storage space';
 
 /** How talking to the server has been going. Times are the device's, except `lastSyncAt`. */
-export interface Link {
+export interface Connection {
   /** Failed attempts in a row to send what is queued. */
   failures: number;
   failedAt: number | null;
@@ -24,7 +24,7 @@ export interface Link {
   lastSyncAt: string | null;
 }
 
-export const INITIAL_CONNECTION: Link = {
+export const INITIAL_CONNECTION: Connection = {
   failures: 0,
   failedAt: null,
   backoffMs: 0,
@@ -40,23 +40,23 @@ export const INITIAL_CONNECTION: Link = {
 
 /** How long until the outbox has a request to make; null if it has none in sight. */
 export function timeUntilDue(
-  link: Link,
+  connection: Connection,
   queue: Pick<Saved, 'steps' | 'pingCount'>,
   report: string | null,
   now: number,
 ): number | null {
-  if (!link.isSignedIn) return null;
-  const backoff = timeLeft(link.failedAt, link.backoffMs, now);
+  if (!connection.isSignedIn) return null;
+  const backoff = timeLeft(connection.failedAt, connection.backoffMs, now);
   if (queue.steps.length > 0) return backoff;
   if (queue.pingCount === 0 && report === null) return null;
   // When tracking stops, the system may suspend the app before another turn comes.
-  if (report === null || report !== link.reported) return backoff;
+  if (report === null || report !== connection.reported) return backoff;
   const spacing = queue.pingCount > 0 ? UPLOAD_SPACING_MS : PING_INTERVAL_MS;
-  return Math.max(backoff, timeLeft(link.uploadedAt, spacing, now));
+  return Math.max(backoff, timeLeft(connection.uploadedAt, spacing, now));
 }
 
-/** What any failed request says about the link. */
-export function connectionStateFor(error: unknown): Partial<Link> {
+/** What any failed request says about the connection. */
+export function connectionStateFor(error: unknown): Partial<Connection> {
   const isFromRequest = error instanceof NetworkError || error instanceof ApiError;
   return {
     isOffline: error instanceof NetworkError,
@@ -65,8 +65,13 @@ export function connectionStateFor(error: unknown): Partial<Link> {
   };
 }
 
-export function backedOff(link: Link, error: unknown, now: number, chance: number): Partial<Link> {
-  const failures = link.failures + 1;
+export function backedOff(
+  connection: Connection,
+  error: unknown,
+  now: number,
+  chance: number,
+): Partial<Connection> {
+  const failures = connection.failures + 1;
   const asked = error instanceof ApiError ? error.retryAfterMs : 0;
   return { failures, failedAt: now, backoffMs: Math.max(asked, backoffMs(failures, chance)) };
 }

@@ -1,6 +1,5 @@
 import { describeEdits, ERRORS, type FieldChange, isHeld, type Task } from '@dispatch/domain';
-import type { Saved, Step } from '../storage/saved';
-import type { Notice } from './types';
+import type { Notice, Saved, Step } from '../storage/saved';
 
 /** The earlier news about the same task that each kind makes untrue, or says again. */
 const REPLACES: Partial<Record<Notice['kind'], Notice['kind']>> = {
