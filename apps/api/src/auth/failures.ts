@@ -7,7 +7,7 @@ const WINDOW_MS = 10 * MINUTE;
 const ALLOWED = { password: 10, link: 30 };
 
 export interface FailureCount {
-  refuseIfSpent(): Promise<void>;
+  refuseIfLockedOut(): Promise<void>;
   add(): Promise<void>;
 }
 
@@ -19,15 +19,15 @@ export function failuresOf(
 ): FailureCount {
   const key = hashToken([kind, ...who].join(' '));
   return {
-    async refuseIfSpent() {
-      const spent = await db.sql
+    async refuseIfLockedOut() {
+      const lockOut = await db.sql
         .selectFrom('signInFailures')
         .select('expiresAt')
         .where('key', '=', key)
         .where('count', '>=', ALLOWED[kind])
         .where('expiresAt', '>', now())
         .executeTakeFirst();
-      if (spent) throw rateLimited(spent.expiresAt - now());
+      if (lockOut) throw rateLimited(lockOut.expiresAt - now());
     },
     add: () =>
       db.writeUnordered(async (sql) => {
@@ -54,10 +54,10 @@ export async function isRightPassword(
   password: string,
   stored: string | null | undefined,
 ): Promise<boolean> {
-  await failures.refuseIfSpent();
+  await failures.refuseIfLockedOut();
   return passwords.withHasher(async ({ matches }) => {
     // Guesses sent all at once have all passed the first check.
-    await failures.refuseIfSpent();
+    await failures.refuseIfLockedOut();
     const isRight = await matches(password, stored);
     if (!isRight) await failures.add();
     return isRight;

@@ -1,11 +1,12 @@
 import { changePassword, editProfile, me } from './profile';
-import { acceptInvite, setUp, signIn, signOut } from './sign-in';
+import { acceptInvite, checkLink, setUp, signIn, signOut } from './sign-in';
 
 export const authHandlers = {
   changePassword,
   editProfile,
   me,
   acceptInvite,
+  checkLink,
   setUp,
   signIn,
   signOut,

@@ -1,8 +1,7 @@
 import { commit } from '../context/commit';
 import type { Handler } from '../context/handler';
 import { invalid, RequestError } from '../foundation/request-error';
-import { ADMINS } from '../context/change-feed';
-import { findUserRow, loadUser } from '../rows/user-rows';
+import { announceUser, findUserRow, loadUser } from '../rows/user-rows';
 import { failuresOf, isRightPassword } from './failures';
 import { setPassword } from './sessions';
 
@@ -11,15 +10,18 @@ export const me: Handler<'me'> = ({ db }, { caller }) => loadUser(db.sql, caller
 export const editProfile: Handler<'editProfile'> = (context, { caller, body }) =>
   commit(context, async (tx) => {
     const before = await loadUser(tx.sql, caller.id);
-    const { phone = before.phone, pushToken = before.pushToken } = body;
+    const {
+      phone = before.phone,
+      pushToken = before.pushToken,
+      hasAlerts = before.hasAlerts,
+    } = body;
     await tx.sql
       .updateTable('users')
-      .set({ phone, pushToken })
+      .set({ phone, pushToken, ...(hasAlerts !== null && { hasAlerts: hasAlerts ? 1 : 0 }) })
       .where('id', '=', caller.id)
       .execute();
-    // Tasks show their technician's phone number.
-    if (phone !== before.phone) tx.announce(ADMINS, 'team', 'tasks');
-    return { ...before, phone, pushToken };
+    if (phone !== before.phone || hasAlerts !== before.hasAlerts) announceUser(tx, caller.id);
+    return { ...before, phone, pushToken, hasAlerts };
   });
 
 export const changePassword: Handler<'changePassword'> = async (context, { caller, body }) => {

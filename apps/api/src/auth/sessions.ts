@@ -17,7 +17,7 @@ const selectSession = prepared((sql, { tokenHash }: { tokenHash: string }) =>
   sql
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'role', 'name', 'state', 'lastContactAt', 'lastUsedAt'])
+    .select(['users.id', 'role', 'name', 'state', 'lastContactAt', 'lastUsedAt', 'isRevoked'])
     .where('tokenHash', '=', tokenHash),
 );
 
@@ -31,6 +31,7 @@ export async function authenticate(context: Context, header: string | undefined)
   if (!session || now - session.lastUsedAt > SESSION_IDLE_MS)
     throw new RequestError('unauthenticated');
   if (session.state !== 'active') throw new RequestError('account_disabled');
+  if (session.isRevoked) throw new RequestError('unauthenticated');
 
   const caller = { id: session.id, role: session.role, name: session.name, tokenHash };
   if (
@@ -62,8 +63,16 @@ async function noteUse({ db, log }: Context, caller: Caller, now: number): Promi
 
 export async function startSession({ sql, now }: Transaction, userId: string): Promise<SignedIn> {
   const { token, tokenHash } = newToken();
-  await sql.insertInto('sessions').values({ tokenHash, userId, lastUsedAt: now }).execute();
+  await sql
+    .insertInto('sessions')
+    .values({ tokenHash, userId, lastUsedAt: now, isRevoked: 0 })
+    .execute();
   return { token, user: await loadUser(sql, userId) };
+}
+
+/** The tokens stay refused after the account is enabled again: one may be on a lost phone. */
+export async function revokeSessions({ sql }: Transaction, userId: string): Promise<void> {
+  await sql.updateTable('sessions').set({ isRevoked: 1 }).where('userId', '=', userId).execute();
 }
 
 /** A new password ends the account's link and its sign-ins, except the one given. */

@@ -4,24 +4,39 @@ import type { Context } from '../context/context';
 import type { Call, Handler } from '../context/handler';
 import { RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
-import { findUserRow, insertUser } from '../rows/user-rows';
+import { findUserRow, insertUser, loadUser } from '../rows/user-rows';
 import { failuresOf, isRightPassword } from './failures';
 import { findLink } from './links';
 import { setPassword, startSession } from './sessions';
 
+async function requireLink(
+  context: Context,
+  { body, address }: Pick<Call<'checkLink'>, 'body' | 'address'>,
+): Promise<{ userId: string | null }> {
+  const link = await findLink(context.db.sql, body.token, context.now());
+  // A link cannot be guessed, so a good one works whatever else came from that address.
+  if (link) return link;
+  const failures = failuresOf(context, 'link', address());
+  await failures.refuseIfLockedOut();
+  await failures.add();
+  throw new RequestError('invalid_link');
+}
+
+export const checkLink: Handler<'checkLink'> = async (context, call) => {
+  const { userId } = await requireLink(context, call);
+  if (!userId) return { account: null };
+  const { id, name, email, state } = await loadUser(context.db.sql, userId);
+  return { account: { id, name, email, state } };
+};
+
 /** Sets a password from a link and signs in. `accountFor` gives the account that it opens. */
 async function redeemLink(
   context: Context,
-  { body, address }: Call<'setUp'> | Call<'acceptInvite'>,
+  call: Call<'setUp'> | Call<'acceptInvite'>,
   accountFor: (tx: Transaction, linkUserId: string | null) => Promise<string>,
 ): Promise<SignedIn> {
-  if (!(await findLink(context.db.sql, body.token, context.now()))) {
-    // A link cannot be guessed, so a good one works whatever else came from that address.
-    const failures = failuresOf(context, 'link', address());
-    await failures.refuseIfSpent();
-    await failures.add();
-    throw new RequestError('invalid_link');
-  }
+  const { body } = call;
+  await requireLink(context, call);
   const passwordHash = await context.passwords.withHasher(({ hash }) => hash(body.password));
   return commit(context, async (tx) => {
     const link = await findLink(tx.sql, body.token, tx.now);

@@ -29,7 +29,7 @@ export interface Passwords {
 
 function derive(password: string, salt: string, cost: HashCost): Promise<Buffer> {
   return new Promise((resolve, reject) => {
-    // Keyboards differ in how they compose an accented email.
+    // Keyboards differ in how they compose an accented letter.
     scrypt(password.normalize('NFKC'), salt, 32, { ...cost, maxmem: MAX_MEMORY }, (error, key) =>
       error ? reject(error) : resolve(key),
     );

@@ -1,4 +1,4 @@
-import { type ErrorBody, type ErrorCode, ERRORS, SECOND } from '@dispatch/domain';
+import { type ErrorBody, type ErrorCode, ERRORS, MINUTE, SECOND } from '@dispatch/domain';
 
 /** Thrown anywhere below a handler, and sent as the API's error shape. */
 export class RequestError extends Error {
@@ -23,7 +23,11 @@ export function conflictAt(field: string, code: ErrorCode): RequestError {
 }
 
 export function rateLimited(retryAfterMs: number): RequestError {
-  const error = new RequestError('rate_limited');
+  const minutes = Math.ceil(retryAfterMs / MINUTE);
+  const error = new RequestError(
+    'rate_limited',
+    minutes > 1 ? { message: `Too many attempts. Try again in ${minutes} minutes` } : {},
+  );
   error.retryAfterSeconds = Math.max(1, Math.ceil(retryAfterMs / SECOND));
   return error;
 }

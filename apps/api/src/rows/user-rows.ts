@@ -1,12 +1,13 @@
 import { toInstant, type User } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
+import { ADMINS } from '../context/change-feed';
 import type { Transaction } from '../context/commit';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
 import { conflictAt, found } from '../foundation/request-error';
 
-type UserRow = Tables['users'];
+export type UserRow = Tables['users'];
 
 const collator = new Intl.Collator('en');
 
@@ -25,6 +26,8 @@ export function toUser(row: UserRow): User {
     email: row.email,
     state: row.state,
     pushToken: row.pushToken,
+    hasAlerts: row.hasAlerts === null ? null : row.hasAlerts === 1,
+    awayUntil: row.awayUntil,
     createdAt: toInstant(row.createdAt),
   };
 }
@@ -51,17 +54,27 @@ export async function activeAdminIds(sql: Sql): Promise<string[]> {
   return admins.map(({ id }) => id);
 }
 
+export async function requireFreeEmail(sql: Sql, email: string): Promise<void> {
+  if (await findUserRow(sql, 'email', email)) throw conflictAt('email', 'email_taken');
+}
+
 export async function insertUser(
   { sql, now }: Transaction,
   person: Pick<User, 'name' | 'email' | 'role'> & { phone?: string | null },
 ): Promise<string> {
-  if (await findUserRow(sql, 'email', person.email)) throw conflictAt('email', 'email_taken');
+  await requireFreeEmail(sql, person.email);
   const id = newId();
   await sql
     .insertInto('users')
     .values({ ...person, id, state: 'invited', createdAt: now })
     .execute();
   return id;
+}
+
+/** Wakes the admins, whose tasks and map also show the person, and that person's own devices. */
+export function announceUser(tx: Transaction, id: string): void {
+  tx.announce(ADMINS, 'team', 'tasks', 'live');
+  tx.announce(id, 'team');
 }
 
 export const noteContact = prepared((sql, { userId, now }: { userId: string; now: number }) =>

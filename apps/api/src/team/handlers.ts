@@ -1,3 +1,10 @@
-import { invite, listTeam, renewLink, setMemberState } from './members';
+import { invite, renewLink, withdrawInvite } from './invites';
+import { editMember, listTeam } from './members';
 
-export const teamHandlers = { invite, listTeam, renewLink, setMemberState };
+export const teamHandlers = {
+  invite,
+  listTeam,
+  renewLink,
+  setMemberState: editMember,
+  withdrawInvite,
+};

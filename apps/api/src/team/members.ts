@@ -1,22 +1,21 @@
-import type { Reply, User } from '@dispatch/domain';
+import type { MemberEdit, User } from '@dispatch/domain';
 import { reviewAttention } from '../attention/entries';
-import { issueLinkToken, linkTo, voidLink } from '../auth/links';
+import { voidLink } from '../auth/links';
+import { revokeSessions } from '../auth/sessions';
 import { commit, type Transaction } from '../context/commit';
-import type { Context } from '../context/context';
 import type { Handler } from '../context/handler';
-import { found, RequestError } from '../foundation/request-error';
-import { linkEmail } from '../mail/emails';
-import { ADMINS } from '../context/change-feed';
-import { heldTaskCounts } from '../tasks/counts';
-import { openTasksOf } from '../rows/task-rows';
+import { conflictAt, found, RequestError } from '../foundation/request-error';
+import { openTasksOf, type StoredTask } from '../rows/task-rows';
 import {
   activeAdminIds,
+  announceUser,
   byName,
   findUserRow,
-  insertUser,
-  loadUser,
+  requireFreeEmail,
   toUser,
+  type UserRow,
 } from '../rows/user-rows';
+import { heldTaskCounts } from '../tasks/counts';
 
 export const listTeam: Handler<'listTeam'> = async ({ db }) => {
   const users = await db.sql.selectFrom('users').selectAll().execute();
@@ -28,55 +27,55 @@ export const listTeam: Handler<'listTeam'> = async ({ db }) => {
   };
 };
 
-/** The link is stored before it is mailed, and is returned whether or not the mail got out. */
-async function sendLink(
-  context: Context,
-  accountFor: (tx: Transaction) => Promise<string>,
-): Promise<Reply<'invite'>> {
-  const { user, token } = await commit(context, async (tx) => {
-    const user = await loadUser(tx.sql, await accountFor(tx));
-    if (user.state === 'disabled')
-      throw new RequestError('technician_not_active', { message: 'Enable this account first' });
-    return { user, token: await issueLinkToken(tx.sql, user.id, tx.now) };
-  });
-  const link = linkTo(context.publicUrl(), 'invite', token);
-  if (!context.mailer) return { user, link, mail: 'not_set_up' };
-  const delivery = await context.mailer.send(linkEmail(user, link));
-  return { user, link, mail: delivery === 'sent' ? 'sent' : 'failed' };
+const isActiveAdmin = ({ role, state }: UserRow): boolean => role === 'admin' && state === 'active';
+
+async function checkEdit(
+  { sql }: Transaction,
+  before: UserRow,
+  after: UserRow,
+  openTasks: StoredTask[],
+): Promise<void> {
+  if (after.email !== before.email) await requireFreeEmail(sql, after.email);
+  // An admin cannot take a step, so the tasks could never be finished.
+  if (after.role !== before.role && openTasks.length > 0)
+    throw conflictAt('role', 'illegal_transition');
+  // The write lock keeps two admins from removing each other at the same moment.
+  if (isActiveAdmin(before) && !isActiveAdmin(after) && (await activeAdminIds(sql)).length === 1)
+    throw after.role === 'admin'
+      ? new RequestError('last_admin')
+      : conflictAt('role', 'last_admin');
 }
 
-export const invite: Handler<'invite'> = (context, { body }) =>
-  sendLink(context, (tx) => {
-    tx.announce(ADMINS, 'team');
-    return insertUser(tx, body);
-  });
+async function applyMemberEdit(tx: Transaction, id: string, edit: MemberEdit): Promise<User> {
+  const before = found(await findUserRow(tx.sql, 'id', id));
+  const after: UserRow = { ...before, ...edit };
+  // Someone who never chose a password is still only invited.
+  if (after.state === 'active' && !after.passwordHash) after.state = 'invited';
+  const openTasks = await openTasksOf(tx.sql, 'technicianId', id);
+  await checkEdit(tx, before, after, openTasks);
 
-export const renewLink: Handler<'renewLink'> = async (context, { id }) => {
-  const { link, mail } = await sendLink(context, async () => id);
-  return { link, mail };
-};
+  const { name, email, phone, role, state, awayUntil } = after;
+  await tx.sql
+    .updateTable('users')
+    .set({ name, email, phone, role, state, awayUntil })
+    .where('id', '=', id)
+    .execute();
 
-export const setMemberState: Handler<'setMemberState'> = (context, { id, body }) =>
-  commit(context, async (tx) => {
-    const row = found(await findUserRow(tx.sql, 'id', id));
-    // Someone who never chose a password is still only invited.
-    const state: User['state'] =
-      body.state === 'active' && !row.passwordHash ? 'invited' : body.state;
-    if (state === row.state) return toUser(row);
-
-    if (state === 'disabled') {
-      // The write lock keeps two admins from disabling each other at the same moment.
-      const admins = await activeAdminIds(tx.sql);
-      if (admins.every((adminId) => adminId === id)) throw new RequestError('last_admin');
-      await voidLink(tx.sql, id);
-    }
-    const held = await openTasksOf(tx.sql, 'technicianId', id);
-    await tx.sql.updateTable('users').set({ state }).where('id', '=', id).execute();
-    for (const { task } of held) {
+  // A link that went to a mistyped address may be in a stranger's hands.
+  if (state === 'disabled' || email !== before.email) await voidLink(tx.sql, id);
+  if (state === 'disabled') await revokeSessions(tx, id);
+  // An admin's notifications name other people's tasks, which a technician may not see.
+  if (role !== before.role)
+    await tx.sql.deleteFrom('notifications').where('userId', '=', id).execute();
+  if (state !== before.state) {
+    for (const { task } of openTasks) {
       const technician = task.technician && { ...task.technician, state };
       await reviewAttention(tx, task, { ...task, technician });
     }
-    tx.announce(ADMINS, 'team', 'tasks', 'live');
-    tx.announce(id, 'team');
-    return toUser({ ...row, state });
-  });
+  }
+  announceUser(tx, id);
+  return toUser(after);
+}
+
+export const editMember: Handler<'setMemberState'> = (context, { id, body }) =>
+  commit(context, (tx) => applyMemberEdit(tx, id, body));

@@ -7,7 +7,7 @@ const accountLink = z.object({ link: z.string(), mail: z.enum(['sent', 'failed',
 export const accountRoutes = {
   health: {
     endpoint: 'GET /health',
-    summary: 'Whether the database answers',
+    summary: 'Whether the database can be read and written',
     access: 'public',
     reply: ok,
   },
@@ -31,6 +31,13 @@ export const accountRoutes = {
     body: user.signInInput,
     reply: user.signedInSchema,
   },
+  checkLink: {
+    endpoint: 'POST /auth/link',
+    summary: 'Whom a set-up, invite or reset link is for, without using it',
+    access: 'public',
+    body: user.linkInput,
+    reply: user.linkCheckSchema,
+  },
   acceptInvite: {
     endpoint: 'POST /auth/invite/accept',
     summary: 'Choose a password from an invite or reset link',
@@ -52,7 +59,7 @@ export const accountRoutes = {
   },
   editProfile: {
     endpoint: 'PATCH /me',
-    summary: 'Change your phone number or push token',
+    summary: 'Change your phone number, or what your device says about itself',
     access: 'member',
     body: user.profileInput,
     reply: user.userSchema,
@@ -86,9 +93,15 @@ export const accountRoutes = {
   },
   setMemberState: {
     endpoint: 'PATCH /team/:id',
-    summary: 'Disable or enable an account',
+    summary: 'Change a member, mark them away, or disable or enable their account',
     access: 'admin',
-    body: user.memberStateInput,
+    body: user.memberEditInput,
     reply: user.userSchema,
+  },
+  withdrawInvite: {
+    endpoint: 'DELETE /team/:id',
+    summary: 'Remove someone who never joined',
+    access: 'admin',
+    status: 204,
   },
 } as const satisfies Record<string, Route>;

@@ -14,9 +14,17 @@ export const userSchema = z.object({
   email: z.string(),
   state: z.enum(['invited', 'active', 'disabled']),
   pushToken: z.string().nullable(),
+  /** Whether their latest device can ring for a notification. Null until one has said. */
+  hasAlerts: z.boolean().nullable(),
+  /** The last day of an absence, as YYYY-MM-DD. It may be in the past. */
+  awayUntil: z.string().nullable(),
   createdAt: z.string(),
 });
 export type User = z.infer<typeof userSchema>;
+
+export function isAwayOn(day: string, { awayUntil }: Pick<User, 'awayUntil'>): boolean {
+  return awayUntil !== null && day <= awayUntil;
+}
 
 export const memberSchema = userSchema.extend({ openTaskCount: z.number() });
 export type Member = z.infer<typeof memberSchema>;
@@ -28,7 +36,14 @@ const linkToken = field.requiredText(200, 'Open the link that you were sent');
 
 export const signInInput = z.object({ email: field.email, password: field.currentPassword });
 
-export const acceptInviteInput = z.object({ token: linkToken, password: field.newPassword });
+export const linkInput = z.object({ token: linkToken });
+
+/** Whom a link is for. A set-up link has no account yet. */
+export const linkCheckSchema = z.object({
+  account: userSchema.pick({ id: true, name: true, email: true, state: true }).nullable(),
+});
+
+export const acceptInviteInput = linkInput.extend({ password: field.newPassword });
 
 export const setUpInput = acceptInviteInput.extend({ name: field.personName, email: field.email });
 
@@ -39,13 +54,22 @@ export const inviteInput = z.strictObject({
   phone: optionalPhone,
 });
 
-export const memberStateInput = z.strictObject({
-  state: z.enum(['active', 'disabled'], 'The state is active or disabled'),
-});
+export const memberEditInput = z
+  .strictObject({
+    name: field.personName,
+    email: field.email,
+    phone: optionalPhone,
+    role: roleSchema,
+    state: z.enum(['active', 'disabled'], 'The state is active or disabled'),
+    awayUntil: field.calendarDay.nullable(),
+  })
+  .partial();
+export type MemberEdit = z.output<typeof memberEditInput>;
 
 export const profileInput = z.strictObject({
   phone: optionalPhone,
   pushToken: field.optionalText(200),
+  hasAlerts: z.boolean('Give true or false').optional(),
 });
 
 export const passwordChangeInput = z.strictObject({

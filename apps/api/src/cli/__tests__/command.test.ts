@@ -9,7 +9,7 @@ import { onPostgres, openShop, startForTest, tempFolder } from '@dispatch/testin
 import { freePort } from '@dispatch/testing/server/postgres';
 import { sampleCalls } from '@dispatch/testing/sample-calls';
 import { PASSWORD, tokenOf } from '@dispatch/testing/shop/shop';
-import { VERSION } from '../../version';
+import { VERSION } from '../../foundation/settings';
 
 const { run, serve, serveShop } = builtCommand();
 

@@ -10,10 +10,13 @@ export interface AccountTables {
     state: User['state'];
     passwordHash: string | null;
     pushToken: string | null;
+    hasAlerts: 0 | 1 | null;
+    awayUntil: string | null;
     lastContactAt: Time | null;
     createdAt: Time;
   };
-  sessions: { tokenHash: string; userId: string; lastUsedAt: Time };
+  /** A revoked one is kept so that its device can be told that the account is disabled. */
+  sessions: { tokenHash: string; userId: string; lastUsedAt: Time; isRevoked: 0 | 1 };
   /** A link with no user sets up the first admin. */
   links: { tokenHash: string; userId: string | null; expiresAt: Time };
   signInFailures: { key: string; count: number; expiresAt: Time };

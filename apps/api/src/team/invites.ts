@@ -1,0 +1,49 @@
+import type { Reply } from '@dispatch/domain';
+import { issueLinkToken, linkTo, voidLink } from '../auth/links';
+import { ADMINS } from '../context/change-feed';
+import { commit, type Transaction } from '../context/commit';
+import type { Context } from '../context/context';
+import type { Handler } from '../context/handler';
+import { found, RequestError } from '../foundation/request-error';
+import { linkEmail } from '../mail/emails';
+import { findUserRow, insertUser, loadUser } from '../rows/user-rows';
+
+/** The link is stored before it is mailed, and is returned whether or not the mail got out. */
+async function sendLink(
+  context: Context,
+  accountFor: (tx: Transaction) => Promise<string>,
+): Promise<Reply<'invite'>> {
+  const { user, token } = await commit(context, async (tx) => {
+    const user = await loadUser(tx.sql, await accountFor(tx));
+    if (user.state === 'disabled')
+      throw new RequestError('technician_not_active', { message: 'Enable this account first' });
+    return { user, token: await issueLinkToken(tx.sql, user.id, tx.now) };
+  });
+  const link = linkTo(context.publicUrl(), 'invite', token);
+  if (!context.mailer) return { user, link, mail: 'not_set_up' };
+  const delivery = await context.mailer.send(linkEmail(user, link));
+  return { user, link, mail: delivery === 'sent' ? 'sent' : 'failed' };
+}
+
+export const invite: Handler<'invite'> = (context, { body }) =>
+  sendLink(context, (tx) => {
+    tx.announce(ADMINS, 'team');
+    return insertUser(tx, body);
+  });
+
+export const renewLink: Handler<'renewLink'> = async (context, { id }) => {
+  const { link, mail } = await sendLink(context, async () => id);
+  return { link, mail };
+};
+
+/** Someone who never chose a password has never signed in or held a task, so no record names them. */
+export const withdrawInvite: Handler<'withdrawInvite'> = (context, { id }) =>
+  commit(context, async (tx) => {
+    const row = found(await findUserRow(tx.sql, 'id', id));
+    if (row.passwordHash) throw new RequestError('illegal_transition');
+    await voidLink(tx.sql, id);
+    await tx.sql.deleteFrom('changeCounters').where('audience', '=', id).execute();
+    await tx.sql.deleteFrom('users').where('id', '=', id).execute();
+    tx.announce(ADMINS, 'team');
+    return undefined;
+  });
