@@ -1,5 +1,5 @@
 import { type Actor, type Task, toInstant, instantOrNull } from '@dispatch/domain';
-import type { InferResult } from 'kysely';
+import { type InferResult, sql as raw } from 'kysely';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
 import { found } from '../foundation/request-error';
@@ -11,6 +11,14 @@ export interface StoredTask {
   statusAt: number;
   isDeleted: boolean;
 }
+
+/** A closed task keeps the address and pin that it had when it closed. */
+const PLACE = [
+  raw<string>`coalesce("closedAddress", "addressText")`.as('addressText'),
+  raw<number | null>`coalesce("closedLat", lat)`.as('lat'),
+  raw<number | null>`coalesce("closedLon", lon)`.as('lon'),
+  raw<0 | 1>`coalesce("closedPinApproximate", "isPinApproximate")`.as('isPinApproximate'),
+] as const;
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row.
 export function selectTasks(sql: Sql) {
@@ -30,22 +38,26 @@ export function selectTasks(sql: Sql) {
       'description',
       'priority',
       'scheduledFor',
+      'scheduledTime',
+      'followsTaskId',
       'status',
       'technicianId',
       'resolutionNote',
       'cancelReason',
       'declineReason',
+      'pauseReason',
       'tasks.createdAt',
       'tasks.updatedAt',
       'completedAt',
-      'version',
+      'tasks.version',
       'assignedVersion',
+      'assignmentId',
+      'editedVersion',
       'seenAt',
       'customers.name as customerName',
       'customers.phone as customerPhone',
-      'addressText',
-      'lat',
-      'lon',
+      'customers.deletedAt as customerDeletedAt',
+      ...PLACE,
       'notes',
       'brand',
       'model',
@@ -60,8 +72,10 @@ type TaskRow = InferResult<ReturnType<typeof selectTasks>>[number];
 
 export function toTask(row: TaskRow): Task {
   const { customerId, machineId, technicianId, brand, name, state } = row;
+  const isDeleted = row.customerDeletedAt !== null;
   return {
     id: row.id,
+    number: row.seq,
     customerId,
     machineId,
     machineText: row.machineText,
@@ -70,25 +84,32 @@ export function toTask(row: TaskRow): Task {
     description: row.description,
     priority: row.priority,
     scheduledFor: row.scheduledFor,
+    scheduledTime: row.scheduledTime,
+    followsTaskId: row.followsTaskId,
     status: row.status,
     technicianId,
     resolutionNote: row.resolutionNote,
     cancelReason: row.cancelReason,
     declineReason: row.declineReason,
+    pauseReason: row.pauseReason,
     createdAt: toInstant(row.createdAt),
     updatedAt: toInstant(row.updatedAt),
     completedAt: instantOrNull(row.completedAt),
     version: row.version,
     assignedVersion: row.assignedVersion,
+    assignmentId: row.assignmentId,
+    editedVersion: row.editedVersion,
     seenAt: instantOrNull(row.seenAt),
     customer: {
       id: customerId,
       name: row.customerName,
-      phone: row.customerPhone,
+      phone: isDeleted ? null : row.customerPhone,
       addressText: row.addressText,
       lat: row.lat,
       lon: row.lon,
-      notes: row.notes,
+      isPinApproximate: row.isPinApproximate === 1,
+      notes: isDeleted ? null : row.notes,
+      isDeleted,
     },
     machine:
       machineId && brand

@@ -6,6 +6,7 @@ import {
   isOpen,
   positionOf,
   type Task,
+  taskCustomerSchema,
   toInstant,
 } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
@@ -24,8 +25,7 @@ async function chooseCustomer(sql: Sql, id: string): Promise<Task['customer']> {
   const customer = await findCustomer(sql, id);
   if (!customer) throw invalid('customerId', 'This customer does not exist');
   if (!positionOf(customer)) throw conflictAt('customerId', 'customer_has_no_pin');
-  const { createdBy, createdAt, updatedAt, ...shown } = customer;
-  return shown;
+  return { ...taskCustomerSchema.parse(customer), isDeleted: false };
 }
 
 async function chooseMachine(
@@ -95,17 +95,22 @@ export const createTask: Handler<'createTask'> = (context, { caller, body }) =>
       description: body.description ?? null,
       priority: body.priority,
       scheduledFor: body.scheduledFor ?? null,
+      scheduledTime: body.scheduledTime ?? null,
+      followsTaskId: body.followsTaskId ?? null,
       status: 'unassigned',
       technicianId: null,
       resolutionNote: null,
       cancelReason: null,
       declineReason: null,
+      pauseReason: null,
       createdAt: toInstant(tx.now),
       updatedAt: toInstant(tx.now),
       completedAt: null,
       // Assigning adds one, so that every task starts at version 1.
       version: technician ? 0 : 1,
       assignedVersion: 0,
+      assignmentId: newId(),
+      editedVersion: 0,
       seenAt: null,
       customer,
       machine,

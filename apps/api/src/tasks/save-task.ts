@@ -1,4 +1,5 @@
 import { isOnVisit, isOpen, machineOf, type Task, toInstant, timeOrNull } from '@dispatch/domain';
+import { v7 as newId } from 'uuid';
 import { reviewAttention } from '../attention/entries';
 import type { Transaction } from '../context/commit';
 import { nextSeq } from '../database/database';
@@ -17,7 +18,7 @@ function searchTextOf(task: Task): string {
 }
 
 function columnsOf(task: Task): Columns {
-  const { id, customer, machine, technician, ...columns } = task;
+  const { id, number, customer, machine, technician, ...columns } = task;
   return {
     ...columns,
     search: searchTextOf(task),
@@ -61,9 +62,13 @@ async function updateDerivedRecords(
   }
 }
 
-export async function insertTask(tx: Transaction, task: Task): Promise<StoredTask> {
+export async function insertTask(
+  tx: Transaction,
+  fields: Omit<Task, 'number'>,
+): Promise<StoredTask> {
+  const task = { ...fields, number: 0 };
   const progress = { statusVersion: task.version, statusAt: tx.now };
-  await tx.sql
+  const { seq } = await tx.sql
     .insertInto('tasks')
     .values({
       seq: nextSeq('tasks'),
@@ -72,7 +77,9 @@ export async function insertTask(tx: Transaction, task: Task): Promise<StoredTas
       ...progress,
       remindedVersion: 0,
     })
-    .execute();
+    .returning('seq')
+    .executeTakeFirstOrThrow();
+  task.number = seq;
   await updateDerivedRecords(tx, null, task);
   return { task, ...progress, isDeleted: false };
 }
@@ -85,6 +92,7 @@ export async function saveTask(
   statusAt?: number,
 ): Promise<Task> {
   const after = { ...changed, updatedAt: toInstant(tx.now) };
+  if (after.assignedVersion !== before.assignedVersion) after.assignmentId = newId();
   const { numUpdatedRows } = await tx.sql
     .updateTable('tasks')
     .set({

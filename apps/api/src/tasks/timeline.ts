@@ -52,6 +52,8 @@ export function toEvent(row: EventRow, viewer: Actor): TaskEvent {
     toTechnician: person(row.toTechnicianId, row.toName),
     changes: row.changes ? (JSON.parse(row.changes) as FieldChange[]) : [],
     refusalCode: row.refusalCode,
+    workCustomerId: viewer.role === 'admin' ? row.workCustomerId : null,
+    acceptedEventId: row.acceptedEventId,
   };
 }
 

@@ -41,6 +41,27 @@ export const instant = z.iso.datetime({
   error: 'Give a time with seconds and a zone, such as 2027-03-01T09:30:00+01:00',
 });
 export const calendarDay = z.iso.date('Give a real day as YYYY-MM-DD');
+/** A year outside this century is a typing mistake, such as 0027 for 27. */
+export const scheduledDay = z.iso
+  .date({ error: 'Give a real day as YYYY-MM-DD', abort: true })
+  .regex(/^20/, 'Give a year from 2000 to 2099');
+export const timeOfDay = z.iso.time({
+  precision: -1,
+  error: 'Give a time as HH:MM, such as 14:30',
+});
+
+function isTimeZone(name: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+export const timeZone = text(LIMITS.name).refine(
+  isTimeZone,
+  'Give a time zone such as Europe/Berlin',
+);
 
 const LATITUDE_RANGE = 'Latitude is a number from -90 to 90';
 const LONGITUDE_RANGE = 'Longitude is a number from -180 to 180';

@@ -3,30 +3,35 @@ import { statusSchema } from './status';
 
 const personSchema = z.object({ id: z.string(), name: z.string() });
 
+// A newer server may send kinds and fields that this release does not know. They read as "other".
 export const fieldChangeSchema = z.object({
-  field: z.enum([
-    'title',
-    'description',
-    'type',
-    'priority',
-    'scheduledFor',
-    'machine',
-    'customer',
-    'address',
-    'pin',
-  ]),
-  from: z.string().nullable(),
-  to: z.string().nullable(),
+  field: z
+    .enum([
+      'title',
+      'description',
+      'type',
+      'priority',
+      'scheduledFor',
+      'scheduledTime',
+      'machine',
+      'customer',
+      'address',
+      'pin',
+      'other',
+    ])
+    .catch('other'),
+  from: z.string().nullable().catch(null),
+  to: z.string().nullable().catch(null),
 });
 export type FieldChange = z.infer<typeof fieldChangeSchema>;
 
 export const eventSchema = z.object({
   id: z.string(),
   taskId: z.string(),
-  kind: z.enum(['status', 'note', 'edit', 'refused']),
+  kind: z.enum(['status', 'note', 'edit', 'refused', 'other']).catch('other'),
   /** Null on a note and on an edit. A refused step keeps the status it asked for in `toStatus`. */
-  fromStatus: statusSchema.nullable(),
-  toStatus: statusSchema.nullable(),
+  fromStatus: statusSchema.nullable().catch(null),
+  toStatus: statusSchema.nullable().catch(null),
   byUserId: z.string(),
   byName: z.string(),
   note: z.string().nullable(),
@@ -44,6 +49,13 @@ export const eventSchema = z.object({
   toTechnician: personSchema.nullable(),
   /** What an edit changed; empty on other kinds. */
   changes: z.array(fieldChangeSchema),
-  refusalCode: z.enum(['version_conflict', 'illegal_transition', 'visit_in_progress']).nullable(),
+  refusalCode: z
+    .enum(['version_conflict', 'illegal_transition', 'visit_in_progress'])
+    .nullable()
+    .catch(null),
+  /** On a refused step: the customer for whom the work was done, if that is known. */
+  workCustomerId: z.string().nullable(),
+  /** On a completion that the admin accepted: the refused entry that it came from. */
+  acceptedEventId: z.string().nullable(),
 });
 export type TaskEvent = z.infer<typeof eventSchema>;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../limits';
 import { statusSchema } from './status';
-import { customerSchema, machineSchema } from './customer';
+import { machineSchema, taskCustomerSchema } from './customer';
 import { userSchema } from './user';
 
 const taskTypeSchema = z.enum(['repair', 'maintenance'], 'The type is repair or maintenance');
@@ -12,6 +12,8 @@ export type Priority = z.infer<typeof prioritySchema>;
 
 export const taskSchema = z.object({
   id: z.string(),
+  /** Short enough to say on the phone. */
+  number: z.number(),
   customerId: z.string(),
   machineId: z.string().nullable(),
   machineText: z.string().nullable(),
@@ -20,20 +22,30 @@ export const taskSchema = z.object({
   description: z.string().nullable(),
   priority: prioritySchema,
   scheduledFor: z.string().nullable(),
+  /** HH:MM on the shop's wall clock. */
+  scheduledTime: z.string().nullable(),
+  /** The task that this one was booked from. */
+  followsTaskId: z.string().nullable(),
   status: statusSchema,
   technicianId: z.string().nullable(),
   resolutionNote: z.string().nullable(),
   cancelReason: z.string().nullable(),
   declineReason: z.string().nullable(),
+  /** Why the last visit was paused. Kept until the next visit starts or the task closes. */
+  pauseReason: z.string().nullable(),
   createdAt: z.string(),
   updatedAt: z.string(),
   completedAt: z.string().nullable(),
   version: z.number(),
   /** The version of the last decline, or of the admin's last status change. */
   assignedVersion: z.number(),
-  /** When the technician's phone confirmed that it has the latest assignment or cancellation. */
+  /** New whenever `assignedVersion` moves. Unlike a version, it does not recur after a restore. */
+  assignmentId: z.string(),
+  /** The version of the last edit that was made while a technician held the task, or 0. */
+  editedVersion: z.number(),
+  /** When the technician's phone confirmed the latest assignment, edit or cancellation. */
   seenAt: z.string().nullable(),
-  customer: customerSchema.omit({ createdBy: true, createdAt: true, updatedAt: true }),
+  customer: taskCustomerSchema.extend({ isDeleted: z.boolean() }),
   machine: machineSchema.nullable(),
   technician: userSchema.pick({ id: true, name: true, phone: true, state: true }).nullable(),
 });
@@ -50,12 +62,14 @@ const taskFields = z.strictObject({
   title: field.text(max, TITLE_TOO_SHORT).min(min, TITLE_TOO_SHORT),
   description: field.optionalText(LIMITS.freeText),
   priority: prioritySchema.optional(),
-  scheduledFor: field.calendarDay.nullish(),
+  scheduledFor: field.scheduledDay.nullish(),
+  scheduledTime: field.timeOfDay.nullish(),
   technicianId: field.id.nullish(),
 });
 
 export const newTaskInput = taskFields.extend({
   id: field.id.nullish(),
+  followsTaskId: field.id.nullish(),
   priority: prioritySchema.nullish().transform((priority) => priority ?? 'normal'),
 });
 export const taskEditInput = taskFields.partial().extend({ version: field.version });

@@ -3,7 +3,7 @@ import type { FieldChange } from '../records/event';
 import type { Task } from '../records/task';
 import { formatPosition, positionOf } from '../geometry';
 
-type Field = FieldChange['field'];
+type Field = Exclude<FieldChange['field'], 'other'>;
 export type TaskDetails = Pick<
   Task,
   | 'title'
@@ -11,6 +11,7 @@ export type TaskDetails = Pick<
   | 'type'
   | 'priority'
   | 'scheduledFor'
+  | 'scheduledTime'
   | 'machine'
   | 'machineText'
   | 'customer'
@@ -28,6 +29,7 @@ function readable(task: TaskDetails): Record<Field, string | null> {
     type: task.type,
     priority: task.priority,
     scheduledFor: task.scheduledFor,
+    scheduledTime: task.scheduledTime,
     machine: machineOf(task),
     customer: task.customer.name,
     address: task.customer.addressText,
@@ -39,7 +41,10 @@ function readable(task: TaskDetails): Record<Field, string | null> {
 export function describeEdits(before: TaskDetails, after: TaskDetails): FieldChange[] {
   const from = readable(before);
   const to = readable(after);
+  // Two customers can share a name, and one customer can be renamed.
+  const differs = (field: Field): boolean =>
+    field === 'customer' ? before.customer.id !== after.customer.id : from[field] !== to[field];
   return (Object.keys(from) as Field[])
-    .filter((field) => from[field] !== to[field])
+    .filter(differs)
     .map((field) => ({ field, from: from[field], to: to[field] }));
 }

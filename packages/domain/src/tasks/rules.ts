@@ -6,6 +6,8 @@ import type { Role } from '../records/user';
 import {
   HELD_STATUSES,
   isHeld,
+  isOnVisit,
+  isOpen,
   OPEN_STATUSES,
   type Status,
   STATUS_LABELS,
@@ -21,6 +23,7 @@ export type TaskState = Pick<
   | 'resolutionNote'
   | 'cancelReason'
   | 'declineReason'
+  | 'pauseReason'
   | 'completedAt'
   | 'seenAt'
 >;
@@ -143,6 +146,11 @@ function holderAfter(task: TaskState, change: Change): string | null {
   return change.toStatus === 'assigned' ? (change.technicianId ?? null) : task.technicianId;
 }
 
+function pauseReasonAfter(task: TaskState, rule: Rule, change: Change): string | null {
+  if (rule.action === 'pause') return change.note?.trim() || null;
+  return isOnVisit(rule.to) || !isOpen(rule.to) ? null : task.pauseReason;
+}
+
 function notificationsFor(before: TaskState, after: TaskState, rule: Rule): NotificationToSend[] {
   if (rule.by === 'technician')
     return rule.tellAdmins ? [{ kind: rule.tellAdmins, to: 'admins' }] : [];
@@ -193,6 +201,7 @@ export function applyChange<T extends TaskState>(
     completedAt: rule.to === 'completed' ? change.at : null,
     declineReason: null,
     cancelReason: null,
+    pauseReason: pauseReasonAfter(task, rule, change),
     ...(rule.note && { [rule.note.keptAs]: change.note?.trim() }),
   };
   return { ok: true, task: next, action: rule.action, notify: notificationsFor(task, next, rule) };

@@ -1,3 +1,38 @@
-import { type Migration, runScript } from './migration';
+import type { Engine } from '../database';
+import { keyType, type Migration, runScript } from './migration';
 
-export const scheduling: Migration = (sql) => runScript(sql, '');
+function schema(engine: Engine): string {
+  const key = keyType(engine);
+  return `
+    alter table tasks add column "scheduledTime" ${key};
+    alter table tasks add column "followsTaskId" ${key};
+    alter table tasks add column "pauseReason" text;
+    alter table tasks add column "assignmentId" ${key} not null default '';
+    alter table tasks add column "editedVersion" integer not null default 0;
+    alter table tasks add column "closedAddress" text;
+    alter table tasks add column "closedLat" double precision;
+    alter table tasks add column "closedLon" double precision;
+    alter table tasks add column "closedPinApproximate" integer;
+    alter table events add column "workCustomerId" ${key};
+    alter table events add column "acceptedEventId" ${key};
+    alter table events add column "formerCustomerId" ${key};
+
+    create index tasks_by_machine on tasks ("machineId", seq) where "machineId" is not null;
+    create index tasks_by_day on tasks ("scheduledFor", seq) where "scheduledFor" is not null;
+    create index tasks_by_completion on tasks ("completedAt") where "completedAt" is not null;
+    create index tasks_by_origin on tasks ("followsTaskId") where "followsTaskId" is not null
+  `;
+}
+
+/** The assignment's own entry names it, so the same backup always gets the same ids. */
+const NAME_ASSIGNMENTS = `
+  update tasks set "assignmentId" = coalesce(
+    (select min(id) from events
+      where "taskId" = tasks.id and kind = 'status' and version = tasks."assignedVersion"),
+    id)
+`;
+
+export const scheduling: Migration = async (sql, engine) => {
+  await runScript(sql, schema(engine));
+  await runScript(sql, NAME_ASSIGNMENTS);
+};

@@ -2,6 +2,7 @@ import type { AttentionItem, Priority, Status, TaskEvent, TaskType, Time } from 
 
 export interface TaskTables {
   tasks: {
+    /** Also the task's number. */
     seq: number;
     id: string;
     customerId: string;
@@ -12,13 +13,18 @@ export interface TaskTables {
     description: string | null;
     priority: Priority;
     scheduledFor: string | null;
+    scheduledTime: string | null;
+    followsTaskId: string | null;
     status: Status;
     technicianId: string | null;
     resolutionNote: string | null;
     cancelReason: string | null;
     declineReason: string | null;
+    pauseReason: string | null;
     version: number;
     assignedVersion: number;
+    assignmentId: string;
+    editedVersion: number;
     /** The version and time of the latest status entry. */
     statusVersion: number;
     statusAt: Time;
@@ -30,6 +36,11 @@ export interface TaskTables {
     updatedAt: Time;
     completedAt: Time | null;
     closedAt: Time | null;
+    /** Where the customer was when the task closed. Null while it is open. */
+    closedAddress: string | null;
+    closedLat: number | null;
+    closedLon: number | null;
+    closedPinApproximate: 0 | 1 | null;
     deletedAt: Time | null;
   };
   /** Kept in step with `tasks`, so that no count has to read the shop's history. */
@@ -56,6 +67,10 @@ export interface TaskTables {
     changes: string | null;
     refusalCode: TaskEvent['refusalCode'];
     refusalMessage: string | null;
+    workCustomerId: string | null;
+    acceptedEventId: string | null;
+    /** On an edit that gave the task to another customer. Empty where version 1.0 did not say who. */
+    formerCustomerId: string | null;
   };
   attention: {
     seq: number;
