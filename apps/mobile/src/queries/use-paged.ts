@@ -1,6 +1,11 @@
 import { LIMITS } from '@dispatch/domain';
-import { type keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import {
+  hashKey,
+  type keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 /** The part of a query that a loading or error state needs. */
 export interface Loadable {
@@ -8,10 +13,18 @@ export interface Loadable {
   refetch: () => unknown;
 }
 
+/** A page that was asked for and has not come yet. */
+export interface NextPage {
+  isLoading: boolean;
+  error: Error | null;
+  retry: () => void;
+}
+
 export interface Paged<Item> extends Loadable {
   items: Item[] | undefined;
   hasMore: boolean;
   loadMore: () => void;
+  nextPage: NextPage | undefined;
 }
 
 type FetchPage<Item> = (page: {
@@ -33,14 +46,37 @@ export function usePaged<Item>(
     getNextPageParam: (page) => page.nextCursor,
     ...options,
   });
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
+  const { data, isError, isFetchingNextPage, isRefetching, fetchNextPage, refetch } = query;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+
+  // A refresh can cancel the request, so the wish is kept until the list has grown.
+  const end = hashKey([queryKey, data?.pages.length]);
+  const [askedAt, setAskedAt] = useState<string>();
+  const [failure, setFailure] = useState<{ end: string; error: Error }>();
+  const isWanted = query.hasNextPage && askedAt === end;
+  const pageError = failure?.end === end ? failure.error : null;
+
+  const fetchMore = useCallback(() => {
+    void fetchNextPage().then(({ error }) => {
+      if (error) setFailure({ end, error });
+      // The request took the place of a refresh that was under way.
+      else if (isRefetching) void refetch({ cancelRefetch: false });
+    });
+  }, [end, fetchNextPage, isRefetching, refetch]);
+
+  useEffect(() => {
+    // After a failure, the next poll that succeeds clears the error, and so tries again.
+    if (isWanted && !isFetchingNextPage && !isError) fetchMore();
+  }, [isWanted, isFetchingNextPage, isError, fetchMore]);
+
   return {
     items,
-    error: query.error,
-    refetch: query.refetch,
+    error: query.error === pageError ? null : query.error,
+    refetch,
     hasMore: query.hasNextPage,
-    loadMore: () => {
-      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-    },
+    loadMore: useCallback(() => setAskedAt(end), [end]),
+    nextPage: isWanted
+      ? { isLoading: isFetchingNextPage, error: pageError ?? query.error, retry: fetchMore }
+      : undefined,
   };
 }

@@ -1,78 +1,94 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import type { Loadable, NextPage } from '@/queries/use-paged';
+import { colors, sizes, space } from '@/theme';
+import { Banner } from '../banner';
 import { EmptyState, type EmptyStateProps } from '../empty-state';
 import { surfaces } from '../layout';
-import { NotLoaded } from '../load-state';
-import { sizes, space } from '@/theme';
-import { ListCell } from './list-cell';
-import type { Loadable } from '@/queries/use-paged';
+import { NotLoaded, OutOfDateBanner } from '../load-state';
+import { VirtualList, type VirtualListProps } from './virtual-list';
 
-interface Props<Item> {
+const CARD_HEIGHT = 120;
+const NO_ITEMS = [] as const;
+
+interface Props<Item> extends Pick<
+  VirtualListProps<Item>,
+  'keyOf' | 'typeOf' | 'renderItem' | 'footer' | 'onEndReached' | 'gap' | 'contentStyle'
+> {
   /** Undefined until there is something to show. */
   items: readonly Item[] | undefined;
-  query: Loadable;
-  keyOf: (item: Item) => string;
-  typeOf?: (item: Item) => string;
-  /** While it keeps its identity, only the rows that changed are redrawn. */
-  renderItem: (item: Item) => ReactElement;
+  query: Loadable & { nextPage?: NextPage };
   empty: EmptyStateProps;
+  /** Banners that stay in sight above the list. Left out, it is "Not up to date". */
+  pinned?: ReactNode;
+  /** Scrolls away with the rows. */
   header?: ReactNode;
-  footer?: ReactElement | null;
-  onEndReached?: () => void;
+  rowHeight?: number;
+}
+
+/** What follows the last row while more rows are on their way, or have failed to come. */
+export function NextPageState({ page }: { page: NextPage | undefined }): ReactElement | null {
+  if (!page) return null;
+  if (!page.error) {
+    return <ActivityIndicator aria-label="Loading more" color={colors.muted} style={styles.more} />;
+  }
+  return (
+    <View style={styles.more}>
+      <Banner
+        icon="cloud-off"
+        title="Could not load the rest"
+        lines={[page.error.message]}
+        actions={[{ label: 'Retry', onPress: page.retry, isBusy: page.isLoading }]}
+      />
+    </View>
+  );
 }
 
 /** A list of cards with pull-to-refresh and its loading, empty and error states. */
 export function CardList<Item>({
   items,
   query,
-  keyOf,
-  typeOf,
-  renderItem,
   empty,
+  pinned = items && query.error && <OutOfDateBanner query={query} />,
   header,
   footer,
-  onEndReached,
+  rowHeight = CARD_HEIGHT,
+  gap = space.md,
+  contentStyle,
+  ...rows
 }: Props<Item>): ReactElement {
-  const [isPulled, setIsPulled] = useState(false);
-
-  const renderRow = useCallback(
-    ({ item }: { item: Item }) => <View style={styles.item}>{renderItem(item)}</View>,
-    [renderItem],
-  );
-
-  async function refresh(): Promise<void> {
-    setIsPulled(true);
-    await query.refetch();
-    setIsPulled(false);
-  }
-
   return (
     <View style={surfaces.page}>
-      <FlashList
-        data={items}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        CellRendererComponent={ListCell}
-        renderItem={renderRow}
-        ListHeaderComponent={<View style={styles.header}>{header}</View>}
-        ListEmptyComponent={items ? <EmptyState {...empty} /> : <NotLoaded query={query} />}
-        ListFooterComponent={footer}
-        contentContainerStyle={styles.content}
-        refreshing={isPulled}
-        onRefresh={refresh}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={2}
-        keyboardShouldPersistTaps="handled"
-        // Left on, a new first row would arrive above the top edge, out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
+      {pinned && (
+        <ScrollView style={styles.pinned} contentContainerStyle={styles.banners}>
+          {pinned}
+        </ScrollView>
+      )}
+      <VirtualList
+        {...rows}
+        items={items ?? NO_ITEMS}
+        rowHeight={rowHeight}
+        gap={gap}
+        header={header === null ? null : <View style={styles.header}>{header}</View>}
+        footer={
+          <>
+            {!items && <NotLoaded query={query} />}
+            {items?.length === 0 && <EmptyState {...empty} />}
+            <NextPageState page={query.nextPage} />
+            {footer}
+          </>
+        }
+        contentStyle={[styles.content, contentStyle]}
+        onRefresh={query.refetch}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
+  banners: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   content: { paddingHorizontal: space.lg, paddingBottom: sizes.floatingButton + space.xl },
-  header: { gap: space.sm, paddingTop: space.md, paddingBottom: space.sm },
-  item: { paddingBottom: space.md },
+  header: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.sm },
+  more: { paddingVertical: space.md },
 });

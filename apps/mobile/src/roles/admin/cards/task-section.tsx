@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 import { Button } from '@/components/button';
 import { Section } from '@/components/layout';
+import { NextPageState } from '@/components/lists/card-list';
 import { NotLoaded } from '@/components/load-state';
 import { fonts } from '@/theme';
 import { AdminTaskCard } from './admin-task-card';
@@ -24,7 +25,8 @@ export function TaskSection({ title, filter, onOpen }: Props): ReactElement {
       {tasks.items?.map((task) => (
         <AdminTaskCard key={task.id} task={task} onPress={() => onOpen(task.id)} />
       ))}
-      {tasks.hasMore && (
+      <NextPageState page={tasks.nextPage} />
+      {tasks.hasMore && !tasks.nextPage && (
         <Button isSmall look="tinted" label="Show older tasks" onPress={tasks.loadMore} />
       )}
     </Section>

@@ -5,7 +5,6 @@ import { AddButton } from '@/components/button';
 import { SearchField } from '@/components/forms/text-field';
 import { surfaces } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
-import { OutOfDateBanner } from '@/components/load-state';
 import { space } from '@/theme';
 import type { HomeProps } from '@/navigation/routes';
 import { TechnicianFilter } from '../../search/technician-filter';
@@ -58,7 +57,6 @@ export function Board({ open, selectedId }: HomeProps): ReactElement {
         empty={search.q || status || technicianId ? NO_MATCH : NO_TASKS}
         header={
           <>
-            {tasks.items && <OutOfDateBanner query={tasks} />}
             <NeedsAttention onOpen={openTask} onAssign={setAssigning} />
             <View style={styles.searchLine}>
               <View style={surfaces.grow}>

@@ -1,0 +1,78 @@
+import { useVirtualizer } from '@tanstack/react-virtual';
+import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import type { VirtualListProps } from './virtual-list';
+
+// FlashList reuses its cells out of order, and Tab follows the order of the page's elements.
+
+/** Enough that the next row is there when the keyboard moves on to it. */
+const ROWS_BEYOND_VIEW = 4;
+const ROWS_BEFORE_END = 25;
+
+const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', contain: 'strict' } as const;
+
+type RowProps<Item> = Pick<VirtualListProps<Item>, 'renderItem'> & { item: Item };
+
+const Row = memo(function Row<Item>({ item, renderItem }: RowProps<Item>): ReactElement {
+  return renderItem(item);
+}) as <Item>(props: RowProps<Item>) => ReactElement;
+
+export function VirtualList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  rowHeight,
+  gap = 0,
+  header,
+  footer,
+  contentStyle,
+  onEndReached,
+}: VirtualListProps<Item>): ReactElement {
+  const scroller = useRef<HTMLDivElement>(null);
+  const [headerHeight, setHeaderHeight] = useState(0);
+
+  // eslint-disable-next-line react-hooks/incompatible-library -- Nothing memoises what it returns.
+  const list = useVirtualizer({
+    count: items.length,
+    getScrollElement: () => scroller.current,
+    getItemKey: useCallback((index: number) => keyOf(items[index] as Item), [items, keyOf]),
+    estimateSize: () => rowHeight + gap,
+    overscan: ROWS_BEYOND_VIEW,
+    scrollMargin: headerHeight,
+    useFlushSync: false,
+  });
+  const rows = list.getVirtualItems();
+
+  const isNearEnd = (rows.at(-1)?.index ?? -Infinity) >= items.length - ROWS_BEFORE_END;
+  useEffect(() => {
+    if (isNearEnd) onEndReached?.();
+  }, [isNearEnd, items, onEndReached]);
+
+  return (
+    <div ref={scroller} style={SCROLLER}>
+      <View style={contentStyle}>
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+          {header}
+        </View>
+        <div style={{ position: 'relative', height: list.getTotalSize() }}>
+          {rows.map(({ key, index, start }) => (
+            <div
+              key={key}
+              ref={list.measureElement}
+              data-index={index}
+              style={{
+                position: 'absolute',
+                top: start - headerHeight,
+                width: '100%',
+                paddingBottom: gap,
+              }}
+            >
+              <Row item={items[index] as Item} renderItem={renderItem} />
+            </div>
+          ))}
+        </div>
+        {footer}
+      </View>
+    </div>
+  );
+}
