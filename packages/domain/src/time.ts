@@ -27,11 +27,17 @@ export function isStale(lastSeenMs: number, nowMs: number): boolean {
   return nowMs - lastSeenMs > STALE_AFTER_MS;
 }
 
+/** Such a time was written by a clock that ran ahead and has been corrected since. */
+export function isInFuture(atMs: number, nowMs: number): boolean {
+  return atMs > nowMs + CLOCK_TOLERANCE_MS;
+}
+
 /** Holds a phone's claimed time within what is possible, and says whether it moved much. */
 export function settleTime(
   claimedMs: number,
-  bounds: { notBefore?: number; now: number },
+  { notBefore = -Infinity, now }: { notBefore?: number; now: number },
 ): { at: number; timeUncertain: boolean } {
-  const at = Math.max(Math.min(claimedMs, bounds.now), bounds.notBefore ?? -Infinity);
+  const earliest = isInFuture(notBefore, now) ? -Infinity : notBefore;
+  const at = Math.max(Math.min(claimedMs, now), earliest);
   return { at, timeUncertain: Math.abs(at - claimedMs) > CLOCK_TOLERANCE_MS };
 }

@@ -1,10 +1,11 @@
+import type { Selectable } from 'kysely';
 import { nextSeq, type Sql } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
 
-export type Visit = Tables['visits'];
+export type Visit = Selectable<Tables['visits']>;
 
-export const NO_POSITION = { lat: null, lon: null, accuracyM: null, lastSeenAt: null };
+export const NO_POSITION = { lat: null, lon: null, accuracyM: null, lastSeenAt: null, checkpoints: null };
 
 const selectOpen = prepared((sql, { technicianId }: { technicianId: string }) =>
   sql
@@ -36,10 +37,11 @@ export async function startVisit(
     .execute();
 }
 
-export async function endVisit(sql: Sql, taskId: string, endedAt: number): Promise<void> {
+/** `ownEndReceivedAt` is now, if the technician ends it. */
+export async function endVisit(sql: Sql, taskId: string, endedAt: number, ownEndReceivedAt: number | null = null): Promise<void> {
   await sql
     .updateTable('visits')
-    .set({ endedAt, ...NO_POSITION })
+    .set({ endedAt, ownEndReceivedAt, ...NO_POSITION })
     .where('taskId', '=', taskId)
     .where('endedAt', 'is', null)
     .execute();

@@ -1,99 +1,84 @@
-import {
-  CLOCK_TOLERANCE_MS,
-  type LocationState,
-  type PingReceipt,
-  pingSchema,
-} from '@dispatch/domain';
+import { type PingReceipt, pingSchema } from '@dispatch/domain';
+import type { Handler } from '../context/handler';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
-import type { Tables } from '../database/tables';
-import type { Handler } from '../context/handler';
 import { latestNotificationId } from '../notifications/inbox';
 import { noteContact } from '../rows/user-rows';
 import { findOpenVisit, type Visit } from '../rows/visit-rows';
+import {
+  correctFutureTimes,
+  isTrackedElsewhere,
+  type PingRow,
+  saveOpenVisit,
+  type Upload,
+  withClaim,
+  withPings,
+  withReport,
+} from './open-visit';
+import { msOutside, placePing, type VisitSpan } from './placement';
 
-type PingRow = Tables['pings'];
-type Span = Pick<Visit, 'startedAt' | 'endedAt'>;
 type Rejection = PingReceipt['rejected'][number];
 
 const MAX_ID_ECHOED = 100;
 
-const selectEndedVisits = prepared((sql, of: { taskId: string; technicianId: string }) =>
+const selectVisits = prepared((sql, of: { taskId: string; technicianId: string }) =>
   sql
     .selectFrom('visits')
-    .select(['startedAt', 'endedAt'])
+    .select(['seq', 'startedAt', 'endedAt', 'ownEndReceivedAt', 'batches'])
     .where('taskId', '=', of.taskId)
     .where('technicianId', '=', of.technicianId)
-    .where('endedAt', 'is not', null),
+    .orderBy('seq', 'desc'),
 );
 
-const updateOpenVisit = prepared((sql, visit: Visit) =>
-  sql
-    .updateTable('visits')
-    .set({
-      location: visit.location,
-      lat: visit.lat,
-      lon: visit.lon,
-      accuracyM: visit.accuracyM,
-      lastSeenAt: visit.lastSeenAt,
-    })
-    .where('seq', '=', visit.seq)
-    .where('endedAt', 'is', null),
+const saveBatchCount = prepared((sql, visit: { seq: number; batches: number }) =>
+  sql.updateTable('visits').set({ batches: visit.batches }).where('seq', '=', visit.seq),
 );
-
-function isDuring({ startedAt, endedAt }: Span, at: number, slackMs: number): boolean {
-  return at >= startedAt - slackMs && at <= (endedAt ?? Infinity) + slackMs;
-}
 
 function idOf(item: unknown): string | null {
   const id = (item as { id?: unknown } | null)?.id;
   return typeof id === 'string' && id.length <= MAX_ID_ECHOED ? id : null;
 }
 
-/** Sorts a batch into the pings to store, those of them that belong to the open visit, and the rest. */
+/** Sorts a batch into the pings to store and the rest. */
 async function validatePings(
   sql: Sql,
-  batch: unknown[],
+  upload: Upload,
   { technicianId, open, now }: { technicianId: string; open: Visit | undefined; now: number },
-): Promise<{ accepted: PingRow[]; current: PingRow[]; rejected: Rejection[] }> {
+): Promise<{ accepted: PingRow[]; rejected: Rejection[] }> {
   const accepted: PingRow[] = [];
-  const current: PingRow[] = [];
   const rejected: Rejection[] = [];
-  const endedVisits = new Map<string, Span[]>();
+  const visitsByTask = new Map<string, VisitSpan[]>();
+  const takenOverAt = open && isTrackedElsewhere(open, upload) ? open.claimedAt : null;
 
-  for (const item of batch) {
-    const { data } = pingSchema.safeParse(item);
-    const claimed = data ? Date.parse(data.at) : NaN;
-    if (!data || claimed > now + CLOCK_TOLERANCE_MS) {
-      rejected.push({ id: idOf(item), code: data ? 'in_future' : 'invalid_request' });
+  for (const item of upload.pings) {
+    const { data: ping } = pingSchema.safeParse(item);
+    if (!ping) {
+      rejected.push({ id: idOf(item), code: 'invalid_request' });
       continue;
     }
-    const { taskId } = data;
-    const at = Math.min(claimed, now);
-    const isInOpen = (slackMs: number): boolean =>
-      open?.taskId === taskId && isDuring(open, at, slackMs);
+    const { id, taskId, lat, lon, accuracyM } = ping;
+    const isInOpenVisit = open?.taskId === taskId && msOutside(open, Date.parse(ping.at)) === 0;
+    if (!isInOpenVisit && !visitsByTask.has(taskId))
+      visitsByTask.set(taskId, await selectVisits(sql, { taskId, technicianId }));
 
-    let isCurrent = isInOpen(0);
-    if (!isCurrent) {
-      const ended =
-        endedVisits.get(taskId) ?? (await selectEndedVisits(sql, { taskId, technicianId }));
-      endedVisits.set(taskId, ended);
-      // Between a pause and a quick restart, the tolerance must not show the old visit as the new.
-      isCurrent = isInOpen(CLOCK_TOLERANCE_MS) && !ended.some((visit) => isDuring(visit, at, 0));
-      if (!isCurrent && !ended.some((visit) => isDuring(visit, at, CLOCK_TOLERANCE_MS))) {
-        rejected.push({ id: idOf(item), code: 'outside_visit' });
-        continue;
-      }
-    }
-    const ping = { ...data, technicianId, at };
-    accepted.push(ping);
-    if (isCurrent) current.push(ping);
+    const place = placePing(ping, isInOpenVisit ? [open] : (visitsByTask.get(taskId) ?? []), now);
+    if (typeof place === 'string') rejected.push({ id, code: place });
+    else if (place.visit.seq === open?.seq && place.at > (takenOverAt ?? Infinity))
+      rejected.push({ id, code: 'other_device' });
+    else
+      accepted.push({
+        ...{ id, taskId, technicianId, lat, lon, accuracyM },
+        at: place.at,
+        timeUncertain: place.timeUncertain ? 1 : 0,
+        visitSeq: place.visit.seq,
+        batch: place.visit.batches + 1,
+      });
   }
-  return { accepted, current, rejected };
+  return { accepted, rejected };
 }
 
-/** Returns the ids of the pings that were new. */
-async function insertPings(sql: Sql, pings: PingRow[]): Promise<string[]> {
+/** Returns the pings that were new. */
+async function insertPings(sql: Sql, pings: PingRow[]): Promise<PingRow[]> {
   if (pings.length === 0) return [];
   const rows = await sql
     .insertInto('pings')
@@ -101,51 +86,51 @@ async function insertPings(sql: Sql, pings: PingRow[]): Promise<string[]> {
     .onConflict((row) => row.doNothing())
     .returning('id')
     .execute();
-  return rows.map(({ id }) => id);
+  const newIds = new Set(rows.map(({ id }) => id));
+  return pings.filter(({ id }) => newIds.delete(id));
 }
 
-/** The dot follows the newest ping by time, so a late batch never moves it backwards. */
-function withReport(
-  visit: Visit,
-  pings: PingRow[],
-  location: LocationState | null | undefined,
-): Visit {
-  const next = { ...visit, location: location ?? visit.location };
-  for (const { lat, lon, accuracyM, at } of pings) {
-    if (at >= (next.lastSeenAt ?? -Infinity))
-      Object.assign(next, { lat, lon, accuracyM, lastSeenAt: at, location: next.location ?? 'on' });
+async function updateVisits(
+  sql: Sql,
+  upload: Upload,
+  { open, stored, now }: { open: Visit | undefined; stored: PingRow[]; now: number },
+): Promise<void> {
+  const batchCounts = new Map(stored.map(({ visitSeq, batch }) => [visitSeq, batch]));
+  if (open) {
+    const ownPings = stored.filter(({ visitSeq }) => visitSeq === open.seq);
+    const updated = isTrackedElsewhere(open, upload)
+      ? open
+      : withPings(withReport(open, upload, now), ownPings, now);
+    const batches = batchCounts.get(open.seq) ?? open.batches;
+    // Nothing is saved if the visit has ended since it was read; its count is then saved below.
+    const [saved] = await saveOpenVisit(sql, { ...updated, batches });
+    if (saved) batchCounts.delete(open.seq);
   }
-  return next;
+  for (const [seq, batches] of batchCounts)
+    if (seq && batches) await saveBatchCount(sql, { seq, batches });
 }
 
 export const sendPings: Handler<'sendPings'> = async (
   { db, feed, now: clock },
-  { caller, body },
+  { caller: { id: technicianId }, body: upload },
 ) => {
   const receipt = await db.writeUnordered(async (sql) => {
     const now = clock();
     // First, because its row lock makes one technician's batches take turns.
-    await noteContact(sql, { userId: caller.id, now });
-    const open = await findOpenVisit(sql, caller.id);
-    const { accepted, current, rejected } = await validatePings(sql, body.pings, {
-      technicianId: caller.id,
-      open,
-      now,
-    });
-
-    const storedIds = await insertPings(sql, accepted);
-    if (open) {
-      const unclaimed = new Set(storedIds);
-      const fresh = current.filter(({ id }) => unclaimed.delete(id));
-      await updateOpenVisit(sql, withReport(open, fresh, body.location));
-    }
+    await noteContact(sql, { userId: technicianId, now });
+    const found = await findOpenVisit(sql, technicianId);
+    const open = found && withClaim(await correctFutureTimes(sql, found, now), upload, now);
+    const { accepted, rejected } = await validatePings(sql, upload, { technicianId, open, now });
+    const stored = await insertPings(sql, accepted);
+    await updateVisits(sql, upload, { open, stored, now });
     return {
-      stored: storedIds.length,
-      duplicates: accepted.length - storedIds.length,
+      stored: stored.length,
+      duplicates: accepted.length - stored.length,
       rejected,
-      activeTaskId: open?.taskId ?? null,
-      activeTaskVersion: open?.taskVersion ?? null,
-      latestNotificationId: await latestNotificationId(sql, caller.id),
+      activeTaskId: found?.taskId ?? null,
+      activeTaskVersion: found?.taskVersion ?? null,
+      latestNotificationId: await latestNotificationId(sql, technicianId),
+      isTrackedElsewhere: !!open && isTrackedElsewhere(open, upload),
     };
   });
   if (receipt.activeTaskId || receipt.stored > 0) feed.positionsMoved();

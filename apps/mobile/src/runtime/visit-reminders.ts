@@ -6,7 +6,7 @@ import {
   type TrackerState,
   type Work,
 } from '@dispatch/client';
-import { HOUR, LONG_VISIT_MS } from '@dispatch/domain';
+import { HOUR, VISIT_REMINDER_MS } from '@dispatch/domain';
 import { isInForeground } from '@/platform/app-activity';
 import { reportCrash } from '@/platform/crash-reports';
 import { notify, withdrawNotification } from '@/platform/notifications';
@@ -26,9 +26,9 @@ export function runVisitReminders(
 
   async function remindOfLongVisit(visit: TrackerState['visit']): Promise<void> {
     if (!visit) return withdrawNotification(LONG_VISIT);
-    const delayMs = visit.startedAt + LONG_VISIT_MS - clock.now();
+    const delayMs = visit.startedAt + VISIT_REMINDER_MS - clock.now();
     if (delayMs <= 0) return;
-    const body = `“${visitTitle()}” has been open for ${LONG_VISIT_MS / HOUR} hours. Complete or pause it.`;
+    const body = `“${visitTitle()}” has been open for ${VISIT_REMINDER_MS / HOUR} hours. Complete or pause it.`;
     await notify(
       { id: LONG_VISIT, title: 'Still on a visit?', body, taskId: visit.taskId },
       delayMs,

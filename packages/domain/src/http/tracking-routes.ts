@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import * as ping from '../records/ping';
-import { type Route } from './route';
+import { filter, type Route } from './route';
+
+const trailCursor = z.string().regex(/^c(_\d{1,10}-\d{1,10})*$/, 'Give the cursor of an earlier reply');
 
 export const trackingRoutes = {
   sendPings: {
@@ -18,8 +20,9 @@ export const trackingRoutes = {
   },
   getTrail: {
     endpoint: 'GET /tasks/:id/trail',
-    summary: 'The pings of a task, by time',
+    summary: 'The pings of a task, by time; with `after`, only those that have arrived since',
     access: 'member',
-    reply: z.object({ points: z.array(ping.trailPointSchema) }),
+    query: z.strictObject({ after: filter(trailCursor) }),
+    reply: ping.trailSchema,
   },
 } as const satisfies Record<string, Route>;

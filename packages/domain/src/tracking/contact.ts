@@ -1,45 +1,53 @@
-import type { LiveTechnician, TrailPoint } from '../records/ping';
-import type { Position } from '../geometry';
-import { isLocationOff } from './sharing';
+import type { LiveTechnician } from '../records/ping';
+import { timeOrNull } from '../time';
+import { isLocationOff, isPastTrackingLimit } from './sharing';
 import { PING_INTERVAL_MS } from './thinning';
 
-/** One late report is bad luck; three missing in a row are a silence. */
-const SILENCE_MS = 3 * PING_INTERVAL_MS;
+/** One report may be late by chance. After three intervals, something is wrong. */
+export const SILENCE_MS = 3 * PING_INTERVAL_MS;
 
-export type ContactState = 'live' | 'approximate' | 'location_off' | 'no_fix' | 'no_contact';
+/** Satellites and Wi-Fi do better than this; a position from mobile masts does not. */
+const PRECISE_WITHIN_M = 200;
+
+export function isApproximate(accuracyM: number | null | undefined): boolean {
+  return (accuracyM ?? 0) > PRECISE_WITHIN_M;
+}
+
+/** Whether a position may be shown without its age. */
+export function isCurrentPosition(atMs: number, nowMs: number): boolean {
+  return nowMs - atMs <= SILENCE_MS;
+}
+
+export type ContactState =
+  | 'live'
+  | 'approximate'
+  | 'location_off'
+  | 'no_fix'
+  | 'uploads_failing'
+  | 'no_contact'
+  | 'past_limit';
+
+const msOf = (instant: string | null): number => timeOrNull(instant) ?? -Infinity;
 
 /** Why a technician's dot is, or is not, moving. */
 export function contactState(row: LiveTechnician, nowMs: number): ContactState {
+  const startedAt = msOf(row.startedAt);
   // A pocketed phone that is not tracking gets suspended, so its silence says nothing new.
+  if (isPastTrackingLimit(startedAt, nowMs)) return 'past_limit';
   if (isLocationOff(row.location)) return 'location_off';
 
-  const seenAt = row.lastSeenAt ? Date.parse(row.lastSeenAt) : -Infinity;
-  const heardAt = Math.max(seenAt, row.lastContactAt ? Date.parse(row.lastContactAt) : -Infinity);
+  const seenAt = msOf(row.lastSeenAt);
+  const heardAt = Math.max(seenAt, msOf(row.lastContactAt));
   if (nowMs - heardAt > SILENCE_MS) return 'no_contact';
+  if (isCurrentPosition(seenAt, nowMs))
+    return row.location === 'approximate' || isApproximate(row.accuracyM) ? 'approximate' : 'live';
+
+  const reportedAt = Math.max(startedAt, msOf(row.reportedAt));
+  if (heardAt - reportedAt > SILENCE_MS) return 'uploads_failing';
+  // A phone that is allowed only an approximate location gets a fix every few minutes.
   if (row.location === 'approximate') return 'approximate';
-  return heardAt - seenAt > SILENCE_MS ? 'no_fix' : 'live';
-}
-
-export interface TrailPart {
-  points: Position[];
-  /** Joins the two ends of a silence; the way between them is not known. */
-  isGap: boolean;
-}
-
-/** Cuts a trail, given by time, at its silences. Two technicians' trails are never joined. */
-export function splitTrail(points: readonly TrailPoint[]): TrailPart[] {
-  const parts: TrailPart[] = [];
-  const ends = new Map<string, { part: TrailPart; position: Position; at: number }>();
-  for (const point of points) {
-    const position = { lat: point.lat, lon: point.lon };
-    const at = Date.parse(point.at);
-    const end = ends.get(point.technicianId);
-    const continues = end && at - end.at <= SILENCE_MS;
-    const part: TrailPart = continues ? end.part : { points: [], isGap: false };
-    if (end && !continues) parts.push({ points: [end.position, position], isGap: true });
-    if (!continues) parts.push(part);
-    part.points.push(position);
-    ends.set(point.technicianId, { part, position, at });
-  }
-  return parts;
+  if (row.hasFix === false || (row.hasFix === null && heardAt - seenAt > SILENCE_MS))
+    return 'no_fix';
+  // The phone had a fix when it last reported. Only later contact shows that it is being held up.
+  return heardAt - seenAt > SILENCE_MS ? 'uploads_failing' : 'no_contact';
 }

@@ -1,4 +1,6 @@
 export * from './contact';
 export * from './fixes';
+export * from './progress';
 export * from './sharing';
 export * from './thinning';
+export * from './trail';

@@ -3,8 +3,12 @@ import { HOUR } from '../time';
 import type { Fix } from './fixes';
 import { distanceM, type Position } from '../geometry';
 
-/** A visit open for this long has probably been forgotten. */
-export const LONG_VISIT_MS = 4 * HOUR;
+/** How long a visit is open before its technician is reminded of it. */
+export const VISIT_REMINDER_MS = 4 * HOUR;
+/** How long before it needs the admin's attention. */
+export const LONG_VISIT_MS = 8 * HOUR;
+/** How long before no more positions are recorded or stored. */
+export const TRACKING_LIMIT_MS = 12 * HOUR;
 
 const ARRIVAL_RADIUS_M = 100;
 
@@ -26,6 +30,10 @@ export function locationStateOf(sharing: Sharing): LocationState {
 
 export function isLocationOff(state: LocationState | null): boolean {
   return state === 'off' || state === 'denied';
+}
+
+export function isPastTrackingLimit(visitStartMs: number, atMs: number): boolean {
+  return atMs - visitStartMs > TRACKING_LIMIT_MS;
 }
 
 /** The one answer to "should this phone track now?", for the screens and the background task. */

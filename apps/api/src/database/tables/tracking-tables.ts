@@ -1,4 +1,5 @@
 import type { LocationState, Time } from '@dispatch/domain';
+import type { Generated } from 'kysely';
 
 export interface TrackingTables {
   /** An open visit also holds its newest ping, so that the live map reads no pings. */
@@ -8,11 +9,23 @@ export interface TrackingTables {
     technicianId: string;
     startedAt: Time;
     endedAt: Time | null;
+    /** When the technician's own Complete or Pause arrived; null if an admin ended the visit. */
+    ownEndReceivedAt: Time | null;
+    /** The device that tracks the visit, and since when. */
+    deviceId: string | null;
+    claimedAt: Time | null;
+    /** The latest upload from that device, and what it said. */
+    reportedAt: Time | null;
     location: LocationState | null;
+    hasFix: 0 | 1 | null;
     lat: number | null;
     lon: number | null;
     accuracyM: number | null;
     lastSeenAt: Time | null;
+    /** JSON. */
+    checkpoints: string | null;
+    /** How many uploads have added to its trail. */
+    batches: Generated<number>;
   };
   pings: {
     taskId: string;
@@ -22,6 +35,10 @@ export interface TrackingTables {
     lon: number;
     accuracyM: number | null;
     at: Time;
+    timeUncertain: Generated<0 | 1>;
+    /** The visit, and which of its uploads brought the ping. Null on pings that 1.0 stored. */
+    visitSeq: number | null;
+    batch: number | null;
   };
 }
 

@@ -1,4 +1,4 @@
-import { distanceM, HOUR, LONG_VISIT_MS, MINUTE, SECOND } from '@dispatch/domain';
+import { distanceM, HOUR, VISIT_REMINDER_MS, MINUTE, SECOND } from '@dispatch/domain';
 import {
   deliverFixes,
   fixAt,
@@ -163,7 +163,7 @@ describe('during a visit', () => {
   test('a visit left open for hours brings a reminder, even to a closed app', async () => {
     const { task } = await onVisit('denied');
     killApp();
-    jest.setSystemTime(Date.now() + LONG_VISIT_MS - MINUTE);
+    jest.setSystemTime(Date.now() + VISIT_REMINDER_MS - MINUTE);
     expect(titles()).toEqual([]);
     jest.setSystemTime(Date.now() + MINUTE);
     expect(shownNotifications()).toMatchObject([
@@ -174,7 +174,7 @@ describe('during a visit', () => {
   test('a paused visit brings no reminder', async () => {
     const { task } = await onVisit();
     await step(task, 'accepted');
-    jest.setSystemTime(Date.now() + LONG_VISIT_MS + HOUR);
+    jest.setSystemTime(Date.now() + VISIT_REMINDER_MS + HOUR);
     expect(titles()).toEqual([]);
   });
 });

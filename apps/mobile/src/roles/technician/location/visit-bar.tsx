@@ -1,5 +1,5 @@
 import type { WorkTask } from '@dispatch/client';
-import { isOnVisit, LONG_VISIT_MS, STATUS_LABELS, visitStartIn } from '@dispatch/domain';
+import { isOnVisit, VISIT_REMINDER_MS, STATUS_LABELS, visitStartIn } from '@dispatch/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -17,7 +17,7 @@ import { useLocation, useWork } from '../use-technician';
 export function longVisitReminder({ status, events }: WorkTask, nowMs: number): string | null {
   const start = visitStartIn(events);
   const openFor = start && isOnVisit(status) ? nowMs - Date.parse(start.at) : 0;
-  return openFor >= LONG_VISIT_MS
+  return openFor >= VISIT_REMINDER_MS
     ? `This visit has been open for ${formatDuration(openFor)}`
     : null;
 }

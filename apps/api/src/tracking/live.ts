@@ -1,0 +1,102 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import {
+  instantOrNull,
+  isInFuture,
+  isStale,
+  type LiveTechnician,
+  positionOf,
+  type Reply,
+  toInstant,
+} from '@dispatch/domain';
+import type { Context } from '../context/context';
+import type { Handler } from '../context/handler';
+import { prepared } from '../database/prepared';
+import { NO_POSITION } from '../rows/visit-rows';
+import { checkpointsOf } from './open-visit';
+
+const selectOpenVisits = prepared((sql) =>
+  sql
+    .selectFrom('visits')
+    .innerJoin('users', 'users.id', 'visits.technicianId')
+    .innerJoin('tasks', 'tasks.id', 'visits.taskId')
+    .innerJoin('customers', 'customers.id', 'tasks.customerId')
+    .select([
+      'visits.technicianId',
+      'users.name',
+      'users.lastContactAt',
+      'visits.taskId',
+      'tasks.title',
+      'tasks.status',
+      'tasks.customerId',
+      'customers.name as customerName',
+      'customers.lat as pinLat',
+      'customers.lon as pinLon',
+      'visits.startedAt',
+      'visits.reportedAt',
+      'visits.location',
+      'visits.hasFix',
+      'visits.lat',
+      'visits.lon',
+      'visits.accuracyM',
+      'visits.lastSeenAt',
+      'visits.checkpoints',
+    ])
+    .where('visits.endedAt', 'is', null)
+    .where('users.state', '=', 'active')
+    .orderBy('visits.technicianId'),
+);
+
+type Row = Awaited<ReturnType<typeof selectOpenVisits>>[number];
+
+function toLiveTechnician(row: Row, now: number): LiveTechnician {
+  // A time that the server wrote while its clock was ahead says nothing about an age.
+  const known = (at: number | null): number | null =>
+    at === null || isInFuture(at, now) ? null : at;
+  const dot = known(row.lastSeenAt) === null ? NO_POSITION : row;
+  const [earlier] = checkpointsOf(dot);
+  return {
+    technicianId: row.technicianId,
+    name: row.name,
+    taskId: row.taskId,
+    taskTitle: row.title,
+    status: row.status,
+    customerId: row.customerId,
+    customerName: row.customerName,
+    destination: positionOf({ lat: row.pinLat, lon: row.pinLon }),
+    startedAt: toInstant(row.startedAt),
+    location: row.location,
+    lastContactAt: instantOrNull(known(row.lastContactAt)),
+    reportedAt: instantOrNull(known(row.reportedAt)),
+    hasFix: row.hasFix === null ? null : row.hasFix === 1,
+    lat: dot.lat,
+    lon: dot.lon,
+    accuracyM: dot.accuracyM,
+    lastSeenAt: instantOrNull(dot.lastSeenAt),
+    stale: isStale(dot.lastSeenAt ?? known(row.startedAt) ?? -Infinity, now),
+    progress:
+      earlier && earlier.at !== dot.lastSeenAt ? { ...earlier, at: toInstant(earlier.at) } : null,
+  };
+}
+
+async function readLive(context: Context): Promise<Reply<'listLive'>> {
+  const rows = await selectOpenVisits(context.db.sql, {});
+  const now = context.now();
+  return { technicians: rows.map((row) => toLiveTechnician(row, now)) };
+}
+
+const nextRead = new WeakMap<Context, Promise<Reply<'listLive'>>>();
+
+/**
+ * New positions wake every admin at the same moment, so requests that arrive together share one
+ * read. It starts after the last of them came, and is therefore never older than a request.
+ */
+export const listLive: Handler<'listLive'> = (context) => {
+  const read =
+    nextRead.get(context) ??
+    nextTurn().then(() => {
+      nextRead.delete(context);
+      return readLive(context);
+    });
+  nextRead.set(context, read);
+  return read;
+};

@@ -1,0 +1,103 @@
+import { type Checkpoint, checkpointsAfter, isInFuture, MINUTE, positionOf } from '@dispatch/domain';
+import type { Selectable } from 'kysely';
+import type { Call } from '../context/handler';
+import type { Sql } from '../database/database';
+import { prepared } from '../database/prepared';
+import type { Tables } from '../database/tables';
+import { NO_POSITION, type Visit } from '../rows/visit-rows';
+
+export type Upload = Call<'sendPings'>['body'];
+export type PingRow = Selectable<Tables['pings']>;
+
+const START_MARGIN_MS = 5 * MINUTE;
+
+export const saveOpenVisit = prepared((sql, visit: Visit) =>
+  sql
+    .updateTable('visits')
+    .set({
+      deviceId: visit.deviceId,
+      claimedAt: visit.claimedAt,
+      reportedAt: visit.reportedAt,
+      location: visit.location,
+      hasFix: visit.hasFix,
+      lat: visit.lat,
+      lon: visit.lon,
+      accuracyM: visit.accuracyM,
+      lastSeenAt: visit.lastSeenAt,
+      checkpoints: visit.checkpoints,
+      batches: visit.batches,
+    })
+    .where('seq', '=', visit.seq)
+    .where('endedAt', 'is', null)
+    .returning('seq'),
+);
+
+export function checkpointsOf({ checkpoints }: Pick<Visit, 'checkpoints'>): Checkpoint[] {
+  return checkpoints ? (JSON.parse(checkpoints) as Checkpoint[]) : [];
+}
+
+/**
+ * Moves back what the server wrote about a visit while its clock was ahead. Left as it is, the
+ * visit would refuse every true ping as too early, and its dot would outrank them.
+ */
+export async function correctFutureTimes(sql: Sql, visit: Visit, now: number): Promise<Visit> {
+  const latest = Math.max(visit.startedAt, visit.reportedAt ?? 0, visit.lastSeenAt ?? 0);
+  if (!isInFuture(latest, now)) return visit;
+
+  const aheadMs = latest - now;
+  await sql
+    .updateTable('pings')
+    .set((eb) => ({ at: eb('at', '-', aheadMs), timeUncertain: 1 as const }))
+    .where('taskId', '=', visit.taskId)
+    .where('technicianId', '=', visit.technicianId)
+    .where('at', '>', now)
+    .execute();
+  // How long the silence since the correction lasted is not known, so the start is put well back.
+  const startedAt =
+    visit.startedAt > now ? visit.startedAt - aheadMs - START_MARGIN_MS : visit.startedAt;
+  const corrected = { startedAt, ...NO_POSITION, reportedAt: null, claimedAt: startedAt };
+  await sql.updateTable('visits').set(corrected).where('seq', '=', visit.seq).execute();
+  return { ...visit, ...corrected };
+}
+
+/** The latest claim wins. Without one, a device gets only a visit that nobody has reported on. */
+export function withClaim(visit: Visit, { deviceId, claim, location }: Upload, now: number): Visit {
+  if (!deviceId) return visit;
+  if (claim?.taskId === visit.taskId) {
+    const claimedAt = Math.min(Date.parse(claim.at), now);
+    if (claimedAt >= (visit.claimedAt ?? -Infinity)) return { ...visit, deviceId, claimedAt };
+  }
+  return location && visit.deviceId === null && visit.reportedAt === null
+    ? { ...visit, deviceId }
+    : visit;
+}
+
+/** An upload that names no device always counts. */
+export function isTrackedElsewhere(visit: Visit, { deviceId }: Upload): boolean {
+  return !!deviceId && deviceId !== visit.deviceId && (visit.deviceId ?? visit.reportedAt) !== null;
+}
+
+export function withReport(visit: Visit, { location, hasFix }: Upload, now: number): Visit {
+  if (!location) return visit;
+  return { ...visit, reportedAt: now, location, hasFix: hasFix ? 1 : hasFix === false ? 0 : null };
+}
+
+/** The dot follows the newest ping by time, so a late batch never moves it backwards. */
+export function withPings(visit: Visit, pings: readonly PingRow[], now: number): Visit {
+  const newer = pings.filter(({ at }) => at >= (visit.lastSeenAt ?? -Infinity));
+  let checkpoints = checkpointsOf(visit);
+  let from = positionOf(visit);
+  for (const ping of newer.sort((a, b) => a.at - b.at)) {
+    checkpoints = checkpointsAfter(checkpoints, from, ping);
+    from = ping;
+  }
+  const newest = newer.at(-1);
+  if (!newest) return visit;
+  const { lat, lon, accuracyM, at } = newest;
+  return {
+    ...visit,
+    ...{ lat, lon, accuracyM, lastSeenAt: at, reportedAt: now },
+    location: visit.location ?? 'on',
+    checkpoints: JSON.stringify(checkpoints),
+  };
+}
