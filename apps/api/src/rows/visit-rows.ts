@@ -5,7 +5,13 @@ import type { Tables } from '../database/tables';
 
 export type Visit = Selectable<Tables['visits']>;
 
-export const NO_POSITION = { lat: null, lon: null, accuracyM: null, lastSeenAt: null, checkpoints: null };
+export const NO_POSITION = {
+  lat: null,
+  lon: null,
+  accuracyM: null,
+  lastSeenAt: null,
+  checkpoints: null,
+};
 
 const selectOpen = prepared((sql, { technicianId }: { technicianId: string }) =>
   sql
@@ -38,7 +44,12 @@ export async function startVisit(
 }
 
 /** `ownEndReceivedAt` is now, if the technician ends it. */
-export async function endVisit(sql: Sql, taskId: string, endedAt: number, ownEndReceivedAt: number | null = null): Promise<void> {
+export async function endVisit(
+  sql: Sql,
+  taskId: string,
+  endedAt: number,
+  ownEndReceivedAt: number | null = null,
+): Promise<void> {
   await sql
     .updateTable('visits')
     .set({ endedAt, ownEndReceivedAt, ...NO_POSITION })

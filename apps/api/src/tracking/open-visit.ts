@@ -1,4 +1,10 @@
-import { type Checkpoint, checkpointsAfter, isInFuture, MINUTE, positionOf } from '@dispatch/domain';
+import {
+  type Checkpoint,
+  checkpointsAfter,
+  isInFuture,
+  MINUTE,
+  positionOf,
+} from '@dispatch/domain';
 import type { Selectable } from 'kysely';
 import type { Call } from '../context/handler';
 import type { Sql } from '../database/database';

@@ -1,7 +1,10 @@
 import { CLOCK_TOLERANCE_MS, isInFuture, isPastTrackingLimit, type Ping } from '@dispatch/domain';
 import type { Visit } from '../rows/visit-rows';
 
-export type VisitSpan = Pick<Visit, 'seq' | 'startedAt' | 'endedAt' | 'ownEndReceivedAt' | 'batches'>;
+export type VisitSpan = Pick<
+  Visit,
+  'seq' | 'startedAt' | 'endedAt' | 'ownEndReceivedAt' | 'batches'
+>;
 
 export interface Placement {
   visit: VisitSpan;
@@ -47,5 +50,9 @@ export function placePing(
   const at = isOutside ? fitInto(visit, possible) : possible;
   if (at === null) return 'outside_visit';
   if (isPastTrackingLimit(visit.startedAt, at)) return 'past_limit';
-  return { visit, at, timeUncertain: !!ping.timeUncertain || isOutside || isInFuture(claimed, now) };
+  return {
+    visit,
+    at,
+    timeUncertain: !!ping.timeUncertain || isOutside || isInFuture(claimed, now),
+  };
 }

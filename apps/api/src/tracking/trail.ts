@@ -51,7 +51,9 @@ export const getTrail: Handler<'getTrail'> = ({ db, now }, { caller, id, query: 
       const grown = visits.filter(({ seq, batches }) => batches > batchesKnown(seq));
       if (grown.length === 0) return { points: [], cursor, isWhole };
       select = select.where((eb) =>
-        eb.or(grown.map(({ seq }) => eb('visitSeq', '=', seq).and('batch', '>', batchesKnown(seq)))),
+        eb.or(
+          grown.map(({ seq }) => eb('visitSeq', '=', seq).and('batch', '>', batchesKnown(seq))),
+        ),
       );
     }
     // The clean-up runs hourly, and what it has yet to delete is already nobody's to see.

@@ -2,7 +2,9 @@ import * as z from 'zod';
 import * as ping from '../records/ping';
 import { filter, type Route } from './route';
 
-const trailCursor = z.string().regex(/^c(_\d{1,10}-\d{1,10})*$/, 'Give the cursor of an earlier reply');
+const trailCursor = z
+  .string()
+  .regex(/^c(_\d{1,10}-\d{1,10})*$/, 'Give the cursor of an earlier reply');
 
 export const trackingRoutes = {
   sendPings: {

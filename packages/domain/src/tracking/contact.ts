@@ -46,8 +46,8 @@ export function contactState(row: LiveTechnician, nowMs: number): ContactState {
   if (heardAt - reportedAt > SILENCE_MS) return 'uploads_failing';
   // A phone that is allowed only an approximate location gets a fix every few minutes.
   if (row.location === 'approximate') return 'approximate';
-  if (row.hasFix === false || (row.hasFix === null && heardAt - seenAt > SILENCE_MS))
-    return 'no_fix';
-  // The phone had a fix when it last reported. Only later contact shows that it is being held up.
-  return heardAt - seenAt > SILENCE_MS ? 'uploads_failing' : 'no_contact';
+  if (row.hasFix === false) return 'no_fix';
+  // Contact ended with the positions, and has yet to be missing for long enough by itself.
+  if (heardAt - seenAt <= SILENCE_MS && nowMs - heardAt > PING_INTERVAL_MS) return 'no_contact';
+  return row.hasFix ? 'uploads_failing' : 'no_fix';
 }

@@ -27,7 +27,8 @@ export function splitTrail(points: readonly TrailPoint[]): TrailPart[] {
     const at = Date.parse(point.at);
     const end = ends.get(technicianId);
     const isJoined = end !== undefined && at - end.at <= SILENCE_MS;
-    if (end && !isJoined) parts.push({ points: [end.position, position], isGap: true, isUncertain });
+    if (end && !isJoined)
+      parts.push({ points: [end.position, position], isGap: true, isUncertain });
 
     let part = end?.part;
     if (!isJoined || part?.isUncertain !== isUncertain) {
