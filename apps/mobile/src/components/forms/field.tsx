@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { create } from 'zustand';
 import { colors, fonts } from '@/theme';
 
 export interface FieldProps {
@@ -21,6 +22,18 @@ export function FieldError({ error, isOnDark }: Omit<FieldProps, 'label'>): Reac
   );
 }
 
+/** How many fields show each error. */
+const useShownErrors = create<Record<string, number>>(() => ({}));
+
+function countShown(error: string, change: number): void {
+  useShownErrors.setState((shown) => ({ [error]: (shown[error] ?? 0) + change }));
+}
+
+/** The first of a form's errors that no field shows, because its field is not drawn. */
+export function useUnmarkedError(errors: string[]): string | undefined {
+  return useShownErrors((shown) => errors.find((error) => !shown[error]));
+}
+
 /** A label above an input, and its hint or error below. */
 export function Field({
   label,
@@ -29,6 +42,12 @@ export function Field({
   isOnDark,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useLayoutEffect(() => {
+    if (!error) return undefined;
+    countShown(error, 1);
+    return () => countShown(error, -1);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       <Text style={[fonts.label, isOnDark && styles.onDark]}>{label}</Text>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { Chip, Chips } from '../chip';
+import { useOnEnter } from '../page';
 import { Field } from './field';
 import { TextField, type TextFieldProps } from './text-field';
 
@@ -18,12 +19,14 @@ export function FormText<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const onEnter = useOnEnter();
   return (
     <TextField
       ref={ref}
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
+      onSubmitEditing={onEnter}
       error={fieldState.error?.message}
       {...props}
     />

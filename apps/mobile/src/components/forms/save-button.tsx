@@ -1,18 +1,30 @@
+import { ERRORS } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Button } from '../button';
-import { FieldError } from './field';
+import { type Clash, ClashPanel } from './clash-panel';
+import { FieldError, useUnmarkedError } from './field';
 
 interface Props {
-  form: { problem: string | undefined; isSaving: boolean };
+  form: {
+    problem: string | undefined;
+    fieldErrors: string[];
+    isSaving: boolean;
+    clashes?: Clash[];
+  };
   onPress: () => void;
   label?: string;
   isOnDark?: boolean;
 }
 
+/** Save, with whatever stands in its way: the field at fault may be scrolled out of sight. */
 export function SaveButton({ form, onPress, label = 'Save', isOnDark }: Props): ReactElement {
+  const { problem, fieldErrors, clashes: [clash, ...more] = [] } = form;
+  const unmarked = useUnmarkedError(fieldErrors);
+  const marked = fieldErrors.length > 0 ? ERRORS.invalid_request.message : undefined;
   return (
     <>
-      <FieldError error={form.problem} isOnDark={isOnDark} />
+      {clash && <ClashPanel key={clash.label} clash={clash} more={more.length} />}
+      <FieldError error={problem ?? unmarked ?? marked} isOnDark={isOnDark} />
       <Button label={label} isBusy={form.isSaving} onPress={onPress} />
     </>
   );

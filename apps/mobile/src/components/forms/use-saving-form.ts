@@ -1,5 +1,5 @@
 import { ApiError } from '@dispatch/client';
-import { ERRORS, type ErrorCode } from '@dispatch/domain';
+import type { ErrorCode } from '@dispatch/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import {
@@ -11,12 +11,15 @@ import {
 } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { messageOf } from '../format';
+import { useKeptAcrossSignIn } from './use-kept-across-sign-in';
 
-interface Options<Values extends FieldValues, Output> {
+export interface SavingOptions<Values extends FieldValues, Output> {
   schema: ZodType<Output, Values>;
   initial: NoInfer<Values>;
   /** The field beside which a refusal belongs, where the server names none. */
   fieldFor?: Partial<Record<ErrorCode, FieldPath<NoInfer<Values>>>>;
+  /** Keeps what was typed, under this name, while the user signs in again. Never for a password. */
+  keepAs?: string;
 }
 
 export interface SavingForm<Values extends FieldValues, Output> extends UseFormReturn<
@@ -27,8 +30,9 @@ export interface SavingForm<Values extends FieldValues, Output> extends UseFormR
   /** Makes the Save handler: it checks the input, runs once at a time, and shows what failed. */
   saveWith: (save: (output: Output) => Promise<unknown>) => () => void;
   isSaving: boolean;
-  /** Goes beside the Save button, since the field at fault may be scrolled out of sight. */
+  /** A failure that belongs to no field. */
   problem: string | undefined;
+  fieldErrors: string[];
 }
 
 /** A form checked by the same schema as the request. A failed save keeps what was typed. */
@@ -36,13 +40,18 @@ export function useSavingForm<Values extends FieldValues, Output>({
   schema,
   initial,
   fieldFor = {},
-}: Options<Values, Output>): SavingForm<Values, Output> {
+  keepAs,
+}: SavingOptions<Values, Output>): SavingForm<Values, Output> {
   const form = useForm<Values, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Values>,
   });
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isSubmitting, isDirty } = form.formState;
   const isRunning = useRef(false);
+  useKeptAcrossSignIn<Values>(keepAs, {
+    read: () => (isDirty ? form.getValues() : null),
+    restore: (values) => form.reset(values, { keepDefaultValues: true }),
+  });
 
   function showFailure(error: unknown): void {
     const named = error instanceof ApiError ? Object.entries(error.fields) : [];
@@ -61,9 +70,12 @@ export function useSavingForm<Values extends FieldValues, Output>({
     isRunning.current = false;
   };
 
-  const hasErrors = Object.keys(errors).length > 0;
-  const problem = errors.root?.message ?? (hasErrors ? ERRORS.invalid_request.message : undefined);
-  return { ...form, saveWith, isSaving: isSubmitting, problem };
+  const { root, ...named } = errors;
+  const fieldErrors = Object.values(named).flatMap((error) =>
+    // A list's error is on its items.
+    [error].flat().flatMap((item) => (typeof item?.message === 'string' ? item.message : [])),
+  );
+  return { ...form, saveWith, isSaving: isSubmitting, problem: root?.message, fieldErrors };
 }
 
 /** The values that differ from a saved record, so that a save overwrites nothing else. */

@@ -52,6 +52,7 @@ export function headline(event: TaskEvent): string {
     status: () => describeStatusChange(event),
     note: () => 'added a note',
     edit: () => 'changed the details',
+    other: () => 'updated it',
     refused: () => `sent “${stepName(event.toStatus)}”, which was refused`,
   };
   return `${inSentence(event.byName)} ${descriptions[event.kind]()}`;

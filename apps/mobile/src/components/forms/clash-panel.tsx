@@ -1,0 +1,111 @@
+import { type ReactElement, useEffect } from 'react';
+import {
+  Keyboard,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { colors, fonts, radii, space, tones } from '@/theme';
+import { Button } from '../button';
+import { Row } from '../layout';
+import { diffWords } from '../word-diff';
+
+/** A field that was changed both in the form and by someone else. */
+export interface Clash {
+  label: string;
+  /** The text that both started from, so that what each added can be marked. */
+  before?: string;
+  theirs: string;
+  mine: string;
+  keepMine: () => void;
+  takeTheirs: () => void;
+  combine?: () => void;
+}
+
+function Version({
+  title,
+  text,
+  before,
+}: {
+  title: string;
+  text: string;
+  before?: string;
+}): ReactElement {
+  const parts = diffWords(before ?? text, text).filter(({ kind }) => kind !== 'removed');
+  return (
+    <View role="group" aria-label={title} style={styles.version}>
+      <Text style={fonts.detail}>{title}</Text>
+      <Text selectable style={fonts.body}>
+        {parts.length === 0 && 'None'}
+        {parts.map((part, index) => (
+          <Text key={index} style={part.kind === 'added' && styles.added}>
+            {index === 0 ? part.text.trimStart() : part.text}
+          </Text>
+        ))}
+      </Text>
+    </View>
+  );
+}
+
+/** Shows both values of one clash whole, and asks which to keep. */
+export function ClashPanel({ clash, more }: { clash: Clash; more: number }): ReactElement {
+  const { height } = useWindowDimensions();
+  useEffect(() => {
+    // A phone has no room for both. In a browser this would take the cursor from the field.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
+
+  return (
+    <View style={styles.panel}>
+      <Text role="alert" style={[fonts.strong, styles.title]}>
+        {`Someone else also changed the ${clash.label.toLowerCase()}`}
+        {more > 0 && `, and ${more} more`}
+      </Text>
+      <ScrollView
+        tabIndex={0}
+        nestedScrollEnabled
+        style={{ maxHeight: height * TEXT_SHARE }}
+        contentContainerStyle={styles.versions}
+      >
+        <Version title="Theirs" text={clash.theirs} before={clash.before} />
+        <Version title="Yours" text={clash.mine} before={clash.before} />
+      </ScrollView>
+      <Row>
+        <Button isSmall look="onBanner" label="Use theirs" onPress={clash.takeTheirs} />
+        <Button isSmall look="onBanner" label="Keep mine" onPress={clash.keepMine} />
+        {clash.combine && (
+          <Button isSmall look="onBanner" label="Combine" onPress={clash.combine} />
+        )}
+      </Row>
+    </View>
+  );
+}
+
+/** Of the window's height. Longer texts scroll. */
+const TEXT_SHARE = 0.36;
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.warningBorder,
+    backgroundColor: tones.warning.tint,
+  },
+  title: { color: tones.warning.text },
+  versions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  version: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 240,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.small,
+    backgroundColor: colors.card,
+  },
+  added: { color: tones.good.text, backgroundColor: tones.good.tint },
+});
