@@ -1,22 +1,37 @@
 import { formatPosition, type Position } from '@dispatch/domain';
 import * as Linking from 'expo-linking';
 import { Platform, Share } from 'react-native';
-import { APP_SCHEME, coordinates, phoneLink, webDirections } from './link-targets';
+import { APP_SCHEME, phoneLink, placeParameter, webDirections, webPlace } from './link-targets';
 import { finishStartingFixes } from './location';
 import { showToast } from './toast';
 
 export const linkPrefixes: string[] = [APP_SCHEME];
 
 // `canOpenURL` is never asked: Android says no to any scheme that the manifest does not list.
-export async function openDirections(position: Position): Promise<void> {
+async function openMapsApp(
+  place: Position | string,
+  appleParameter: 'daddr' | 'q',
+  webLink: string,
+): Promise<void> {
   const mapsApp =
     Platform.OS === 'ios'
-      ? `https://maps.apple.com/?daddr=${coordinates(position)}`
-      : `geo:0,0?q=${coordinates(position)}`;
+      ? `https://maps.apple.com/?${appleParameter}=${placeParameter(place)}`
+      : `geo:0,0?q=${placeParameter(place)}`;
+  const description = typeof place === 'string' ? place : formatPosition(place);
   await finishStartingFixes();
   await Linking.openURL(mapsApp)
-    .catch(() => Linking.openURL(webDirections(position)))
-    .catch(() => showToast('No maps app found', { description: formatPosition(position) }));
+    .catch(() => Linking.openURL(webLink))
+    .catch(() => showToast('No maps app found', { description }));
+}
+
+/** Starts a route to a position or an address. */
+export function openDirections(to: Position | string): Promise<void> {
+  return openMapsApp(to, 'daddr', webDirections(to));
+}
+
+/** Shows a position or an address, with no route. */
+export function openInMaps(place: Position | string): Promise<void> {
+  return openMapsApp(place, 'q', webPlace(place));
 }
 
 export async function callPhone(phone: string): Promise<void> {

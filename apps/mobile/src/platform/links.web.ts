@@ -1,10 +1,14 @@
 import type { Position } from '@dispatch/domain';
-import { APP_SCHEME, phoneLink, webDirections } from './link-targets';
+import { APP_SCHEME, phoneLink, webDirections, webPlace } from './link-targets';
 
 export const linkPrefixes: string[] = [`${window.location.origin}/app`];
 
-export async function openDirections(position: Position): Promise<void> {
-  window.open(webDirections(position), '_blank', 'noopener,noreferrer');
+export async function openDirections(to: Position | string): Promise<void> {
+  window.open(webDirections(to), '_blank', 'noopener,noreferrer');
+}
+
+export async function openInMaps(place: Position | string): Promise<void> {
+  window.open(webPlace(place), '_blank', 'noopener,noreferrer');
 }
 
 export async function callPhone(phone: string): Promise<void> {

@@ -8,7 +8,10 @@ function digitValue(digit: string): number {
   return (code - zero) % 10;
 }
 
+/** Format marks, variation selectors, blank fillers, and control codes other than white space. */
+const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\ufffc]|(?![\t\n\r])\p{Cc}/gu;
+
 /** Rewrites any script's digits as 0–9, and drops the invisible marks that pasting brings along. */
 export function withPlainDigits(text: string): string {
-  return text.replace(/\p{Cf}/gu, '').replace(/\p{Nd}/gu, (digit) => String(digitValue(digit)));
+  return text.replace(INVISIBLE, '').replace(/\p{Nd}/gu, (digit) => String(digitValue(digit)));
 }

@@ -3,10 +3,30 @@ import { LIMITS } from '../limits';
 import { withPlainDigits } from './digits';
 
 const { min, max } = LIMITS.phoneDigits;
+const COUNTRY_CODE = /^\W*(?:\+|00) ?\d{1,3}\b/;
+const LIST_SEPARATOR = /[/\\,;|&\n\t]|\bor\b|\band\b/i;
+const EXTENSION = /\d\W*(?:x|ext|extension|#)\W*\d+\W*$/i;
 
-function tidyPhone(typed: string): string {
+const countDigits = (text: string): number => text.replace(/\D/g, '').length;
+const isWholeNumber = (text: string): boolean => countDigits(text.replace(COUNTRY_CODE, '')) >= min;
+
+/**
+ * A slash after an area code is part of one number. After a whole number it starts another, which
+ * may be only the digits that differ: "555-0100/01".
+ */
+function holdsSeveralNumbers(text: string): boolean {
+  const listed = text.split(LIST_SEPARATOR).filter((part) => countDigits(part) > 0);
   return (
-    withPlainDigits(typed.normalize('NFKC'))
+    listed.slice(0, -1).some(isWholeNumber) ||
+    [/ /, / \p{Pd} | {2}| (?=[(+])/u].some(
+      (gap) => text.split(gap).filter(isWholeNumber).length > 1,
+    )
+  );
+}
+
+function tidyPhone(text: string): string {
+  return (
+    text
       .replace(/^\s*(tel|phone)[.:\s]*/i, '')
       // "+49 (0) 89": the bracketed zero is not dialled after a country code.
       .replace(/^(\s*\(?(?:\+|00) ?\d{1,3}\)?)[\s-]*\(0\)/, '$1 ')
@@ -17,16 +37,29 @@ function tidyPhone(typed: string): string {
 }
 
 function hasDiallableLength(phone: string): boolean {
-  const digits = phone.replace(/\D/g, '').length;
-  return phone === '' || (digits >= min && digits <= max);
+  return phone === '' || (countDigits(phone) >= min && countDigits(phone) <= max);
 }
 
 export const optionalPhone = z
   .string('Enter a phone number as text')
   .max(LIMITS.name, { error: 'This is too long for a phone number', abort: true })
+  .overwrite((typed) => withPlainDigits(typed.normalize('NFKC')))
+  .refine((text) => !holdsSeveralNumbers(text), {
+    error: 'This looks like two phone numbers. Enter only one',
+    abort: true,
+  })
+  .refine((text) => !EXTENSION.test(text), {
+    error: 'An extension cannot be dialled. Enter the number without it',
+    abort: true,
+  })
   .overwrite(tidyPhone)
   .regex(/^\+?[\d ]*$/, { error: 'Use digits and spaces, with "+" only at the start', abort: true })
   .refine(hasDiallableLength, `A phone number has ${min} to ${max} digits`)
   .transform((phone) => phone || null)
   .nullable()
   .optional();
+
+/** Whether typed text is a phone number, or the start of one, rather than a name. */
+export function looksLikePhone(typed: string): boolean {
+  return /^\+?\d[\d ]{2,}$/.test(tidyPhone(withPlainDigits(typed.normalize('NFKC'))));
+}

@@ -1,7 +1,6 @@
 import type { Position } from '../geometry';
 import { withPlainDigits } from '../input/digits';
 import { latitude, longitude } from '../input/fields';
-import { coordinatesInLink, looksLikeLink } from './maps-link';
 
 export type PositionReading = { ok: true; position: Position } | { ok: false; reason: string };
 
@@ -28,7 +27,8 @@ function tidy(typed: string): string {
     .replace(/٫/g, '.')
     .replace(/[،、]/g, ',')
     .replace(/[()[\]\s]+/g, ' ')
-    .trim();
+    .trim()
+    .replace(/\.$/, '');
 }
 
 /** With no point in the text, a comma between digits is a decimal comma. */
@@ -60,15 +60,8 @@ function readAngles(text: string): [Angle, Angle] | null {
 const isNorthSouth = ({ hemisphere }: Angle): boolean => hemisphere === 'N' || hemisphere === 'S';
 const isEastWest = ({ hemisphere }: Angle): boolean => hemisphere === 'E' || hemisphere === 'W';
 
-/** Reads a position as people paste it: decimal, degrees and minutes, or a maps link. */
-export function readPosition(typed: string): PositionReading {
-  const text = looksLikeLink(typed) ? coordinatesInLink(typed) : typed;
-  if (text === null) {
-    return {
-      ok: false,
-      reason: 'This link holds no coordinates. Open it, then copy the coordinates of the place',
-    };
-  }
+/** Reads latitude and longitude as decimals, or as degrees and minutes. */
+export function readCoordinates(text: string): PositionReading {
   const angles = readAngles(withDecimalPoints(tidy(text)));
   if (!angles) return { ok: false, reason: UNREADABLE };
 

@@ -1,1 +1,3 @@
-export * from './coordinates';
+export type { PositionReading } from './coordinates';
+export * from './read-position';
+export * from './shop-area';

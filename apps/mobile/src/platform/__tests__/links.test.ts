@@ -12,6 +12,17 @@ test("Navigate opens the phone's own maps app at the pin", async () => {
   ]);
 });
 
+test('an address opens as a route or as a place, whatever it contains', async () => {
+  await links().openDirections('Hof #2 & 3,\nKöln');
+  await links().openInMaps('Hof #2 & 3,\nKöln');
+  const address = 'Hof%20%232%20%26%203%2C%20K%C3%B6ln';
+  expect(phone.openedLinks).toEqual(
+    isIos
+      ? [`https://maps.apple.com/?daddr=${address}`, `https://maps.apple.com/?q=${address}`]
+      : [`geo:0,0?q=${address}`, `geo:0,0?q=${address}`],
+  );
+});
+
 test('without a maps app it opens the browser, and without that it shows the coordinates', async () => {
   phone.unhandledLinks = /^geo:|apple/;
   await links().openDirections(PIN);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { inSentence } from '../direction';
 import { calendarDay, email, personName } from '../fields';
-import { optionalPhone } from '../phone';
+import { looksLikePhone, optionalPhone } from '../phone';
 import { foldForSearch } from '../search';
 
 test.each([
@@ -14,6 +14,10 @@ test.each([
   ['Tel. 089/5550123', '089 5550123'],
   ['(+49) (0)89 1234567', '+49 89 1234567'],
   ['0049 (0)89 1234567', '0049 89 1234567'],
+  ['089/555 7777', '089 555 7777'],
+  ['+49 33203 / 12345', '+49 33203 12345'],
+  ['+1 (555) 010-0199', '+1 555 010 0199'],
+  ['\u3164555\ufe0f\u034f 0100\u2800\u0003', '555 0100'],
   ['  ', null],
 ])('the phone number %s is tidied', (typed, tidy) => {
   expect(optionalPhone.parse(typed)).toBe(tidy);
@@ -23,6 +27,26 @@ test.each(['123456', '1234567890123456', '089 CALL ME', '089+1234567', '+'])(
   'the phone number %s is refused',
   (typed) => expect(optionalPhone.safeParse(typed).success).toBe(false),
 );
+
+test.each([
+  ['555-0100 / 555-0101', /two phone numbers/],
+  ['555-0100/01', /two phone numbers/],
+  ['555-0100 555-0101', /two phone numbers/],
+  ['555 0100 - 555 0101', /two phone numbers/],
+  ['555 0100 (555 0101)', /two phone numbers/],
+  ['555 0100\n555 0101', /two phone numbers/],
+  ['+49 89 5550100, +49 89 5550101', /two phone numbers/],
+  ['555-0100 ext. 12', /extension/],
+])('the phone number %j is refused with its cause', (typed, cause) => {
+  expect(optionalPhone.safeParse(typed).error!.issues).toMatchObject([
+    { message: expect.stringMatching(cause) },
+  ]);
+});
+
+test('a phone number is told from a name', () => {
+  expect(['+49 (0)89 555', '555-0100', '٠١٢٣'].every(looksLikePhone)).toBe(true);
+  expect(['3M', '24/7 Repairs', '7', ''].some(looksLikePhone)).toBe(false);
+});
 
 test('an e-mail address works in any case and with stray spaces', () => {
   expect(email.parse('\u00a0Desk@Example.COM \u200b')).toBe('desk@example.com');
