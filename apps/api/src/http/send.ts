@@ -25,15 +25,31 @@ function encode(value: object): Encoded {
   return encoded;
 }
 
+function startReply({ now }: Context, reply: FastifyReply, status: number): FastifyReply {
+  // Phones set their clocks by `Date`, so it comes from the clock that judges their steps.
+  return reply.code(status).headers(HEADERS).header('date', new Date(now()).toUTCString());
+}
+
+export function sendFile(
+  context: Context,
+  reply: FastifyReply,
+  { contentType, name }: { contentType: string; name: string },
+  bytes: Uint8Array,
+): FastifyReply {
+  return startReply(context, reply, 200)
+    .header('content-type', contentType)
+    .header('content-disposition', `attachment; filename="${name}"`)
+    .send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+}
+
 /** Sends any API reply. A GET that the caller already has is answered 304. */
 export function sendJson(
-  { now }: Context,
+  context: Context,
   reply: FastifyReply,
   status: number,
   value: object | undefined,
 ): FastifyReply {
-  // Phones set their clocks by `Date`, so it comes from the clock that judges their steps.
-  reply.code(status).headers(HEADERS).header('date', new Date(now()).toUTCString());
+  startReply(context, reply, status);
   if (value === undefined) return reply.send();
 
   const encoded = encode(value);

@@ -16,7 +16,7 @@ import { stopFixes } from '@/platform/location';
 import { StorageError, type StorageProblem } from '@/platform/storage-error';
 import { readToken } from '@/platform/token-vault';
 import { sharedDatabase } from './database';
-import { openInbox } from './inbox';
+import { type Inbox, openInbox } from './inbox';
 import { runLiveUpdates } from './live-updates';
 import type { Credentials } from './saved-sign-in';
 import { runTracking, type TechnicianRuntime } from './tracking';
@@ -27,6 +27,7 @@ export interface Session {
   serverUrl: string;
   api: Api;
   clock: ServerClock;
+  inbox: Inbox;
   /** The long poll, which runs only in the foreground. */
   onChange(listener: (topics: Topic[]) => void): () => void;
   /** Null for an admin, and with a storage problem. */
@@ -84,7 +85,7 @@ export async function openSession(
 
   return {
     session: {
-      ...{ user, serverUrl, api, clock, storageProblem },
+      ...{ user, serverUrl, api, clock, inbox, storageProblem },
       onChange: live.onChange,
       technician: tracking?.runtime ?? null,
     },

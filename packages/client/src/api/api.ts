@@ -1,5 +1,4 @@
 import {
-  errorBodySchema,
   LONG_POLL_MS,
   type Reply,
   type Route,
@@ -8,13 +7,14 @@ import {
   routes,
   SECOND,
 } from '@dispatch/domain';
-import axios, { type AxiosResponse, type CreateAxiosDefaults } from 'axios';
+import axios, { type CreateAxiosDefaults } from 'axios';
 import type * as z from 'zod';
 import type { ServerClock } from '../time/server-clock';
 import { ApiError, type AuthLoss, authLossOf, NetworkError } from './errors';
 import { exchange } from './exchange';
+import { readReply } from './read-reply';
 
-const REQUEST_TIMEOUT_MS = 10 * SECOND;
+const SILENCE_MS = 10 * SECOND;
 const REMEMBERED_REPLIES = 100;
 
 export type Body<Name extends RouteName> = Routes[Name] extends { body: infer Schema }
@@ -30,6 +30,8 @@ interface Args<Name extends RouteName> {
   query?: Query<Name>;
   body?: Body<Name>;
   signal?: AbortSignal;
+  /** For a file upload, from 0 to 1. */
+  onUploadProgress?(fraction: number): void;
 }
 
 export interface Api {
@@ -53,20 +55,11 @@ interface Remembered {
   reply: unknown;
 }
 
-/** Only the API's own shapes count: a Wi-Fi portal answers with any status it likes. */
-function readReply(route: Route, response: AxiosResponse<unknown>, known?: Remembered): unknown {
-  if (response.status === 304 && known) return known.reply;
-  if (response.status === (route.status ?? 200)) {
-    if (!route.reply) return undefined;
-    const reply = route.reply.safeParse(response.data);
-    if (reply.success) return reply.data;
-  }
-  const error = errorBodySchema.safeParse(response.data);
-  if (response.status < 400 || !error.success) {
-    throw new NetworkError(response.status >= 500 ? 'unreachable' : 'not_the_api');
-  }
-  const retryAfterMs = (Number(response.headers['retry-after']) || 0) * SECOND;
-  return new ApiError(response.status, error.data, retryAfterMs);
+function requestData(route: Route, body: unknown): unknown {
+  // Given a view, axios would send the whole buffer behind it.
+  if (route.upload) return new Uint8Array(body as Uint8Array).buffer;
+  // Without a body, axios labels a POST as a form, which the server does not take.
+  return body ?? (route.endpoint.startsWith('POST') ? {} : undefined);
 }
 
 export function createApi(options: ApiOptions): Api {
@@ -75,7 +68,8 @@ export function createApi(options: ApiOptions): Api {
     baseURL: options.serverUrl,
     adapter: options.adapter,
     validateStatus: null,
-    transitional: { clarifyTimeoutError: true },
+    // Only Node obeys this. Phones and browsers follow a redirect by themselves.
+    maxRedirects: 0,
   });
   const remembered = new Map<string, Remembered>();
 
@@ -96,13 +90,14 @@ export function createApi(options: ApiOptions): Api {
 
   async function call<Name extends RouteName>(
     name: Name,
-    { id = '', query, body, signal }: Args<Name> = {},
+    { id = '', query, body, signal, onUploadProgress }: Args<Name> = {},
   ): Promise<Reply<Name>> {
     const route: Route = routes[name];
     const [method, path = ''] = route.endpoint.split(' ');
     const url = path.replace(':id', encodeURIComponent(id));
     const isLongPoll = name === 'waitForChanges';
-    const key = method === 'GET' && !isLongPoll ? url + JSON.stringify(query ?? {}) : null;
+    const key =
+      method === 'GET' && !isLongPoll && !route.download ? url + JSON.stringify(query ?? {}) : null;
     const known = key ? remembered.get(key) : undefined;
     const token = route.access === 'public' ? null : await readToken();
 
@@ -114,14 +109,20 @@ export function createApi(options: ApiOptions): Api {
         method,
         url,
         params: query,
-        // Without a body, axios labels a POST as a form, which the server does not take.
-        data: body ?? (method === 'POST' ? {} : undefined),
-        timeout: REQUEST_TIMEOUT_MS + (isLongPoll ? LONG_POLL_MS : 0),
-        headers: { Authorization: token && `Bearer ${token}`, 'If-None-Match': known?.etag },
+        data: requestData(route, body),
+        responseType: route.download && 'arraybuffer',
+        headers: {
+          // The default lists three types, in every request of a metered phone.
+          Accept: '*/*',
+          Authorization: token && `Bearer ${token}`,
+          'If-None-Match': known?.etag,
+          ...(route.upload && { 'Content-Type': 'application/octet-stream' }),
+        },
+        onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
       },
-      signal,
+      { silenceMs: route.timeoutMs ?? SILENCE_MS + (isLongPoll ? LONG_POLL_MS : 0), signal },
     );
-    const reply = readReply(route, response, known);
+    const reply = response.status === 304 && known ? known.reply : readReply(route, response);
     clock.learn(String(response.headers.date), sentAt);
 
     if (reply instanceof ApiError) {

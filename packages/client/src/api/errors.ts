@@ -22,6 +22,9 @@ export class ApiError extends Error {
 const NETWORK_MESSAGES = {
   unreachable: 'Cannot reach the server. Check your connection',
   timeout: 'The server took too long to answer',
+  server_down: 'The server is not answering. Try again in a while',
+  redirected:
+    'This address leads somewhere else. The server may have moved, or this network may need a sign-in',
   not_the_api: 'The answer did not come from the server. This network may need a sign-in',
   cancelled: 'The request was cancelled',
   token_unreadable: 'Unlock the phone to reach the server',
@@ -40,9 +43,9 @@ export class NetworkError extends Error {
 
 export type AuthLoss = 'expired' | 'disabled';
 
-/** A mistyped password is a 401 too, and ends no sign-in. */
+/** By code, not status: a mistyped password and a gateway answer 401 too, and end no sign-in. */
 export function authLossOf(error: unknown): AuthLoss | null {
   if (!(error instanceof ApiError)) return null;
   if (error.code === 'account_disabled') return 'disabled';
-  return error.status === 401 && error.code !== 'invalid_credentials' ? 'expired' : null;
+  return error.code === 'unauthenticated' ? 'expired' : null;
 }

@@ -1,31 +1,41 @@
-import {
-  type AxiosInstance,
-  type AxiosRequestConfig,
-  type AxiosResponse,
-  isAxiosError,
-} from 'axios';
+import { MINUTE } from '@dispatch/domain';
+import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
 import type { DeviceClock } from '../time/device-clock';
 import { NetworkError } from './errors';
 
-/** One request and whatever answers it in time. A later answer is never looked at. */
+/**
+ * A phone's own timeout covers the whole call, so it must leave room for a slow reply. It frees the
+ * connection of an app in the background, where Android stops JavaScript's timers.
+ */
+const WHOLE_CALL_MS = 10 * MINUTE;
+
+/** Makes one request, and gives up when no byte has come for `silenceMs`. A later reply is ignored. */
 export function exchange(
   http: AxiosInstance,
   clock: DeviceClock,
-  request: AxiosRequestConfig & { timeout: number },
-  signal: AbortSignal | undefined,
+  request: AxiosRequestConfig,
+  { silenceMs, signal }: { silenceMs: number; signal?: AbortSignal },
 ): Promise<AxiosResponse<unknown>> {
   if (signal?.aborted) return Promise.reject(new NetworkError('cancelled'));
 
   return new Promise((resolve, reject) => {
     const connection = new AbortController();
-    // Under Node, axios's own timeout restarts with every byte. On Android it is the only one
-    // that runs in the background. So both are set.
-    const cancelTimer = clock.after(request.timeout, () => giveUp('timeout'));
     const cancel = (): void => giveUp('cancelled');
+    let heardAt = clock.now();
+    let cancelTimer: (() => void) | null = clock.after(silenceMs, () => giveUp('timeout'));
     signal?.addEventListener('abort', cancel);
 
-    function release(): void {
+    function onDownloadProgress(): void {
+      // axios delays progress events, so the last one can come after the reply.
+      if (!cancelTimer) return;
       cancelTimer();
+      heardAt = clock.now();
+      cancelTimer = clock.after(silenceMs, () => giveUp('timeout'));
+    }
+
+    function release(): void {
+      cancelTimer?.();
+      cancelTimer = null;
       signal?.removeEventListener('abort', cancel);
     }
 
@@ -35,13 +45,20 @@ export function exchange(
       connection.abort();
     }
 
-    http.request({ ...request, signal: connection.signal }).then(
-      (response) => {
-        release();
-        resolve(response);
-      },
-      (error: unknown) =>
-        giveUp(isAxiosError(error) && error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable'),
-    );
+    http
+      .request({
+        ...request,
+        timeout: WHOLE_CALL_MS,
+        onDownloadProgress,
+        signal: connection.signal,
+      })
+      .then(
+        (response) => {
+          release();
+          resolve(response);
+        },
+        // Android reports its own timeout as a plain network error, so the time that passed decides.
+        () => giveUp(clock.now() - heardAt >= silenceMs ? 'timeout' : 'unreachable'),
+      );
   });
 }

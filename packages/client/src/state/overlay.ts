@@ -53,6 +53,8 @@ function queuedEvent(
     toTechnician: after.technicianId ? holder : null,
     changes: [],
     refusalCode: null,
+    workCustomerId: null,
+    acceptedEventId: null,
     isQueued: true,
   };
 }

@@ -15,8 +15,18 @@ export const ERRORS = {
   version_conflict: { status: 409, message: 'This task was changed by the admin' },
   illegal_transition: { status: 409, message: 'The task cannot move to that status now' },
   visit_in_progress: { status: 409, message: 'Finish or pause your current visit first' },
+  task_lost: { status: 409, message: 'The server has lost this task, or that it was yours' },
+  server_restored: { status: 409, message: 'The server was restored from a backup' },
   id_reused: { status: 409, message: 'This id was already used for something else' },
   email_taken: { status: 409, message: 'Someone on the team already has this e-mail address' },
+  member_has_open_tasks: {
+    status: 409,
+    message: 'Move this technician’s open tasks to someone else first',
+  },
+  member_has_joined: {
+    status: 409,
+    message: 'This person has already joined. Disable the account instead',
+  },
   last_admin: { status: 409, message: 'At least one active admin must remain' },
   customer_has_no_pin: { status: 409, message: 'Place a pin for this customer first' },
   customer_has_open_tasks: { status: 409, message: 'This customer still has open tasks' },
@@ -40,5 +50,7 @@ export const errorBodySchema = z.object({
   resumable: z.boolean().optional(),
   /** On a refused step: the task as it stands, or null once it is no longer the caller's. */
   task: taskSchema.nullable().optional(),
+  /** The id of the step that this is the verdict on. A gateway's error cannot name it. */
+  stepId: z.string().optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

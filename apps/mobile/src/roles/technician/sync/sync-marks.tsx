@@ -26,7 +26,7 @@ export function SyncBadge({ mark }: { mark: SyncMark }): ReactElement | null {
   return mark === 'synced' ? null : <Badge {...SYNC_MARKS[mark]} />;
 }
 
-export function SyncButton({ open }: HomeProps): ReactElement {
+export function SyncButton({ open }: Pick<HomeProps, 'open'>): ReactElement {
   const icon = useWork(({ sync, isOffline }) => (isOffline ? 'cloud-off' : SYNC_MARKS[sync].icon));
   return (
     <IconButton
