@@ -1,17 +1,20 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { readAccountLink } from '@/account/account-link';
 import { LinkScreen } from '@/account/link-screen';
 import { SignInScreen } from '@/account/sign-in-screen';
 import { CrashBoundary } from '@/components/crash-boundary';
 import { startShowingToasts } from '@/components/toast-display';
-import { RoleNavigator } from '@/navigation/role-navigator';
 import { resetPageAddress, useOpeningLink } from '@/platform/page-address';
 import { Shell } from '@/components/shell';
 import { SessionProvider } from '@/queries/session';
-import { adminPlan } from '@/roles/admin/plan';
-import { technicianPlan } from '@/roles/technician/plan';
 import { restoreSession, sessionStore } from '@/runtime/session';
+
+/** A browser downloads only the screens of the role that signs in. */
+const ROLE_APPS = {
+  admin: lazy(() => import('@/roles/admin/admin-app')),
+  technician: lazy(() => import('@/roles/technician/technician-app')),
+};
 
 function CurrentScreen(): ReactElement | null {
   const state = useStore(sessionStore);
@@ -30,9 +33,12 @@ function CurrentScreen(): ReactElement | null {
   }
   if (state.phase === 'signed_out')
     return <SignInScreen reason={state.reason} lastServerUrl={state.serverUrl} />;
+  const RoleApp = ROLE_APPS[state.session.user.role];
   return (
     <SessionProvider key={state.session.user.id} session={state.session}>
-      <RoleNavigator plan={state.session.user.role === 'admin' ? adminPlan : technicianPlan} />
+      <Suspense>
+        <RoleApp />
+      </Suspense>
     </SessionProvider>
   );
 }

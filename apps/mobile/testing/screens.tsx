@@ -1,5 +1,5 @@
 import type * as Testing from '@testing-library/react-native/pure';
-import { pass, phone, quiet, startProcess } from './phone';
+import { isIos, pass, phone, quiet, startProcess } from './phone';
 import { PASSWORD, SERVER_URL } from './shop';
 
 // Drives the real App as a person would.
@@ -66,7 +66,9 @@ export async function launch() {
 export const button = (name: Name) => screen().queryByRole('button', { name });
 
 export async function tap(name: Name, role: 'button' | 'tab' | 'switch' = 'button') {
-  library().fireEvent.press(screen().getByRole(role, { name }));
+  // React Navigation announces a tab as a button on iOS, where the tab role does not work.
+  const announced = role === 'tab' && isIos ? 'button' : role;
+  library().fireEvent.press(screen().getByRole(announced, { name }));
   await settle();
 }
 

@@ -23,6 +23,7 @@ jest.doMock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.doMock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
 jest.doMock('expo-crypto', () => ({ getRandomBytes: (count: number) => randomBytes(count) }));
 jest.doMock('expo-constants', () => asDefault({ expoConfig: { extra: phone.buildSettings } }));
 jest.doMock('expo', () => ({

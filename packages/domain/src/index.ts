@@ -14,6 +14,7 @@ export * from './records/status';
 export * from './records/step';
 export * from './records/task';
 export * from './records/user';
+export * from './schedule';
 export * from './tasks';
 export * from './time';
 export * from './tracking';

@@ -9,8 +9,10 @@ export const LIMITS = {
   password: { min: 8, max: 200 },
   phoneDigits: { min: 7, max: 15 },
   page: { default: 50, max: 200 },
+  import: { bytes: 10 * 1024 * 1024, rows: 50_000 },
   pingsPerRequest: 500,
   pingDays: 30,
+  notificationDays: 30,
   linkDays: 7,
   history: { default: 20, max: 1000 },
 } as const;

@@ -18,6 +18,7 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
   const { user: member } = await shop.admin.call('invite', {
     body: { name: 'Invited', email: 'invited@example.com' },
   });
+  const withdrawn = await shop.invite('Withdrawn');
   const { cursor } = await shop.admin.call('waitForChanges');
 
   const at = new Date(nowMs).toISOString();
@@ -50,6 +51,9 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     setUp: { body: { ...link, name: 'Admin B', email: 'b@example.com' } },
     signIn: { body: { email: holder.email, password: PASSWORD } },
     acceptInvite: { body: link },
+    checkLink: { body: { token: link.token } },
+    withdrawInvite: { id: withdrawn.id },
+    readNotifications: { body: { throughId: randomUUID() } },
     signOut: {},
     me: {},
     editProfile: { body: { phone: '5550100', pushToken: 'device-1' } },

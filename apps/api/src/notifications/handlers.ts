@@ -1,4 +1,4 @@
-import { listNotifications } from './inbox';
+import { listNotifications, readNotifications } from './inbox';
 import { waitForChanges } from './long-poll';
 
-export const notificationHandlers = { listNotifications, waitForChanges };
+export const notificationHandlers = { listNotifications, readNotifications, waitForChanges };

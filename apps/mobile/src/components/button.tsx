@@ -58,11 +58,12 @@ interface IconButtonProps {
   icon: IconName;
   onPress: () => void;
   color?: string;
+  isRepeatable?: boolean;
 }
 
-export function IconButton({ label, icon, onPress, color }: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, color, ...press }: IconButtonProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.centred}>
+    <Touchable aria-label={label} {...press} style={styles.centred}>
       <Icon name={icon} size={24} color={color} />
     </Touchable>
   );

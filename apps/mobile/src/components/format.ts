@@ -6,9 +6,11 @@ import {
   MINUTE,
   type Priority,
   type Role,
+  type Task,
   type TaskType,
 } from '@dispatch/domain';
 import dayjs from 'dayjs';
+import { uses24HourClock } from '@/platform/clock-format';
 
 export const TYPE_LABELS: Record<TaskType, string> = {
   repair: 'Repair',
@@ -60,8 +62,30 @@ export function formatDay(day: string, nowMs: number): string {
   return dayjs(day).format(dayjs(day).isSame(nowMs, 'year') ? 'ddd D MMM' : 'D MMM YYYY');
 }
 
+/** A wall-clock `HH:MM` in the device's 12- or 24-hour habit. */
+export function formatTime(time: string): string {
+  if (uses24HourClock()) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** The time of day of an instant, on the viewer's clock. */
+export function formatClock(instant: string): string {
+  return formatTime(dayjs(instant).format('HH:mm'));
+}
+
 export function formatMoment(instant: string, nowMs: number): string {
-  return `${formatDay(dayOf(Date.parse(instant)), nowMs)} ${dayjs(instant).format('HH:mm')}`;
+  return `${formatDay(dayOf(Date.parse(instant)), nowMs)} ${formatClock(instant)}`;
+}
+
+/** When a task is booked for, such as "Today 14:30". */
+export function formatSchedule(
+  { scheduledFor, scheduledTime }: Pick<Task, 'scheduledFor' | 'scheduledTime'>,
+  nowMs: number,
+): string {
+  if (!scheduledFor) return 'No date';
+  const day = formatDay(scheduledFor, nowMs);
+  return scheduledTime ? `${day} ${formatTime(scheduledTime)}` : day;
 }
 
 export function formatDistance(metres: number): string {
@@ -75,6 +99,8 @@ const FIELD_LABELS: Record<FieldChange['field'], string> = {
   type: 'Issue type',
   priority: 'Priority',
   scheduledFor: 'Scheduled date',
+  scheduledTime: 'Time',
+  other: 'Another detail',
   machine: 'Machine',
   customer: 'Customer',
   address: 'Address',

@@ -11,10 +11,13 @@ const shortened = (text: string): string => {
     : text;
 };
 
-function show({ title, description, action }: Toast): void {
+const timers = new Map<string | number, ReturnType<typeof setTimeout>>();
+
+function show({ id: replaces, title, description, action }: Toast): void {
   const duration = (action ? 6 : 3) * SECOND;
   const id = toast(title, {
     description: description && shortened(description),
+    id: replaces,
     duration,
     action: action && {
       label: action.label,
@@ -25,7 +28,14 @@ function show({ title, description, action }: Toast): void {
     },
   });
   // The library's own timer stops under a pointer, and a touch screen's pointer never leaves.
-  setTimeout(() => toast.dismiss(id), 1.5 * duration);
+  clearTimeout(timers.get(id));
+  timers.set(
+    id,
+    setTimeout(() => {
+      timers.delete(id);
+      toast.dismiss(id);
+    }, 1.5 * duration),
+  );
 }
 
 export function startShowingToasts(): void {

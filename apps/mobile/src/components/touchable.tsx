@@ -7,14 +7,26 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sizes } from '@/theme';
+import { isSecondTap } from './double-tap';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   isSelected?: boolean;
+  /** For a control that stays put and is meant to be tapped in quick succession. */
+  isRepeatable?: boolean;
 }
 
-/** The base of every control: thumb-sized, announced as a button, and visibly pressed. */
-export function Touchable({ style, isSelected, ...props }: Props): ReactElement {
+/**
+ * The base of every control: thumb-sized, announced as a button, and visibly pressed. A tap often
+ * puts another control under the finger, so the second half of a double tap is ignored.
+ */
+export function Touchable({
+  style,
+  isSelected,
+  isRepeatable,
+  onPress,
+  ...props
+}: Props): ReactElement {
   return (
     <Pressable
       role="button"
@@ -22,6 +34,9 @@ export function Touchable({ style, isSelected, ...props }: Props): ReactElement 
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPress={(event) => {
+        if (isRepeatable || !isSecondTap(event)) onPress?.(event);
+      }}
       {...props}
     />
   );

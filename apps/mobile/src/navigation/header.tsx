@@ -7,10 +7,11 @@ import { colors, fonts, sizes, space } from '@/theme';
 interface Props {
   title?: string;
   onBack?: () => void;
-  action?: ReactNode;
+  actions?: ReactNode;
 }
 
-export function Header({ title, onBack, action }: Props): ReactElement {
+/** The stock header is as low as 32 points and clips a title in large text. */
+export function Header({ title, onBack, actions }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: top }]}>
@@ -24,7 +25,7 @@ export function Header({ title, onBack, action }: Props): ReactElement {
           {title}
         </Text>
       )}
-      <View style={styles.side}>{action}</View>
+      <View style={[styles.side, styles.actions]}>{actions}</View>
     </View>
   );
 }
@@ -36,6 +37,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     backgroundColor: colors.ink,
   },
-  side: { width: sizes.touch, height: sizes.header, justifyContent: 'center' },
+  side: {
+    width: 2 * sizes.touch,
+    height: sizes.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  actions: { justifyContent: 'flex-end' },
   title: { ...fonts.title, flex: 1, color: colors.onDark, textAlign: 'center' },
 });

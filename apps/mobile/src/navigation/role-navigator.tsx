@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -6,33 +5,37 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { Fragment, type ReactElement, useEffect, useMemo, useState } from 'react';
-import { useIsDesk } from '@/components/layout';
-import { colors } from '@/theme';
-import { onOpenTask } from '@/platform/alerts';
+import { View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { colors, sizes } from '@/theme';
+import { onOpenAlert } from '@/platform/alerts';
 import { linkingFor } from './linking';
 import type { RolePlan } from './role-plan';
-import { showTask } from './routes';
-import { TabBar } from './tab-bar';
-import { withBrowserHistory } from './tab-history';
+import { showNotifications, showTask } from './routes';
+import { Tabs } from './tab-navigator';
 import { TabStack } from './tab-stack';
-
-const Tabs = createBottomTabNavigator();
 
 const THEME = {
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.primary,
+    background: colors.page,
+    border: colors.border,
+  },
 };
 
 export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
   const linking = useMemo(() => linkingFor(plan), [plan]);
   const navigation = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
-  const isDesk = useIsDesk();
   const Gate = plan.Gate ?? Fragment;
 
   useEffect(() => {
     if (!isReady) return undefined;
-    return onOpenTask((id) => navigation.dispatch(showTask(id)));
+    return onOpenAlert((taskId) =>
+      navigation.dispatch(taskId ? showTask(taskId) : showNotifications()),
+    );
   }, [isReady, navigation]);
 
   return (
@@ -46,14 +49,22 @@ export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
           formatter: (options) => `${options?.title ?? 'Tasks'} · Service Dispatch`,
         }}
       >
-        <Tabs.Navigator
-          backBehavior="fullHistory"
-          UNSTABLE_router={withBrowserHistory}
-          tabBar={(props) => <TabBar {...props} plan={plan} isSideBar={isDesk} />}
-          screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
-        >
-          {plan.tabs.map((tab) => (
-            <Tabs.Screen key={tab.path} name={tab.path} options={{ title: tab.label }}>
+        <Tabs.Navigator>
+          {plan.tabs.map((tab, index) => (
+            <Tabs.Screen
+              key={tab.path}
+              name={tab.path}
+              options={{
+                title: tab.label,
+                tabBarAccessibilityLabel: tab.label,
+                tabBarIcon: ({ color }) => (
+                  <View>
+                    <Icon name={tab.icon} size={sizes.tabIcon} color={String(color)} />
+                    {index === 0 && plan.TabCount && <plan.TabCount />}
+                  </View>
+                ),
+              }}
+            >
               {() => <TabStack tab={tab} plan={plan} />}
             </Tabs.Screen>
           ))}

@@ -9,19 +9,28 @@ export interface TabPlan {
   label: string;
   icon: IconName;
   Home: ComponentType<HomeProps>;
-  /** Shown at a desk until a row is picked. A tab without it does not split. */
-  beside?: EmptyStateProps;
+  /**
+   * What fills the second pane at a desk until a row is picked. With `nothing`, the list has the
+   * whole width until then. A tab without it does not split.
+   */
+  beside?: EmptyStateProps | 'nothing';
 }
 
 type ScreenPlans = {
-  [Name in ScreenName]?: { title: string; path: string; Screen: ComponentType<ScreenProps<Name>> };
+  [Name in ScreenName]?: {
+    title: string;
+    path: string;
+    /** Its own query parameters. All others in its address are the list's filters. */
+    query?: string[];
+    Screen: ComponentType<ScreenProps<Name>>;
+  };
 };
 
 /** All that navigation needs to know about a role. The first tab lists its tasks. */
 export interface RolePlan {
   tabs: [TabPlan & { path: 'tasks' }, ...TabPlan[]];
   screens: ScreenPlans;
-  HeaderAction: ComponentType<HomeProps>;
+  HeaderAction: ComponentType<Pick<HomeProps, 'open'>>;
   /** Wraps the whole role. */
   Gate?: ComponentType<{ children: ReactNode }>;
   /** Shown over the first tab's icon. */

@@ -1,17 +1,23 @@
 import { CommonActions, type NavigationAction } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** What a tab's first screen keeps in the address. */
+export type Filters = Partial<Record<string, string>>;
+
 /** Every tab holds a stack with these screens, so that Back always leads to where one came from. */
 export type StackParams = {
-  Home: undefined;
+  Home: Filters | undefined;
   Task: { id: string };
-  NewTask: { customerId?: string } | undefined;
+  NewTask: { customerId?: string; machineId?: string } | undefined;
   EditTask: { id: string };
   Customer: { id: string };
   NewCustomer: undefined;
+  EditCustomer: { id: string };
+  ImportCustomers: undefined;
   Member: { id: string };
   Invite: undefined;
   Profile: undefined;
+  Notifications: undefined;
   Sync: undefined;
 };
 
@@ -29,9 +35,18 @@ export function showTask(id: string): NavigationAction {
   return CommonActions.navigate('tasks', { screen: 'Task', params: { id }, initial: false });
 }
 
+export function showNotifications(): NavigationAction {
+  return CommonActions.navigate('tasks', { screen: 'Notifications', initial: false });
+}
+
 /** A tab's first screen. At a desk it may sit beside the stack, so it is told how to navigate. */
 export interface HomeProps {
   open: (...destination: Destination) => void;
   /** The record that is open beside it. */
   selectedId?: string;
+  /** On a phone, and at a desk while a record is open beside it. */
+  isNarrow: boolean;
+  params: Filters;
+  /** Merges into `params`. Undefined removes a filter. */
+  setParams: (params: Filters) => void;
 }

@@ -1,19 +1,20 @@
 import {
   CommonActions,
   type NavigationAction,
-  type StackNavigationState,
+  type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CrashBoundary } from '@/components/crash-boundary';
 import { EmptyState } from '@/components/empty-state';
 import { surfaces, useIsDesk } from '@/components/layout';
+import { NotificationsBell, NotificationsScreen } from '@/components/notifications';
 import { colors, widths } from '@/theme';
 import { Header } from './header';
 import { Layer, LAYER_PRESENTATION } from './layer';
 import type { RolePlan, TabPlan } from './role-plan';
-import type { HomeProps, ScreenName, StackParams } from './routes';
+import type { Filters, HomeProps, ScreenName, StackParams } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -23,30 +24,62 @@ interface Props {
 }
 
 interface HomeFrameProps extends Props {
-  dispatch: (action: NavigationAction) => void;
-  state?: StackNavigationState<StackParams>;
+  navigation: {
+    dispatch(action: NavigationAction): void;
+    getState(): NavigationState | undefined;
+  };
+  params: Filters | undefined;
+  /** The screen that is open in the second pane. */
+  beside?: { params?: object };
+  isNarrow: boolean;
 }
 
-function HomeFrame({ tab, plan, dispatch, state }: HomeFrameProps): ReactElement {
-  const beside = state?.routes[1];
-  const open: HomeProps['open'] = (...[name, params]) => {
-    // Picking another row replaces what is open beside the list; a changed form still asks first.
-    if (state && beside) {
-      dispatch(
-        CommonActions.reset({
-          index: 1,
-          routes: [...state.routes.slice(0, 1), { name, params }],
-        } as never),
+const NO_FILTERS: Filters = {};
+
+function HomeFrame({
+  tab,
+  plan,
+  navigation,
+  params = NO_FILTERS,
+  beside,
+  isNarrow,
+}: HomeFrameProps): ReactElement {
+  const open = useCallback<HomeProps['open']>(
+    (...[name, params]) => {
+      const [list, other] = navigation.getState()?.routes ?? [];
+      // Picking another row replaces what is open beside the list; a changed form still asks first.
+      navigation.dispatch(
+        other
+          ? CommonActions.reset({ index: 1, routes: [list, { name, params }] } as never)
+          : CommonActions.navigate(name, params),
       );
-    } else dispatch(CommonActions.navigate(name, params));
-  };
-  const selectedId = beside?.params && 'id' in beside.params ? beside.params.id : undefined;
+    },
+    [navigation],
+  );
+  const setParams = useCallback(
+    (filters: Filters) =>
+      navigation.dispatch({
+        ...CommonActions.setParams(filters),
+        source: navigation.getState()?.routes[0]?.key,
+      }),
+    [navigation],
+  );
+  const isDesk = useIsDesk();
+  const selectedId = (beside?.params as { id?: string } | undefined)?.id;
   return (
     <>
-      <Header title={tab.label} action={<plan.HeaderAction open={open} />} />
-      <View style={[surfaces.grow, state && styles.divided]}>
+      <Header
+        title={tab.label}
+        actions={
+          <>
+            <NotificationsBell onPress={() => open('Notifications')} />
+            <plan.HeaderAction open={open} />
+          </>
+        }
+      />
+      <View style={[surfaces.grow, isDesk && isNarrow && styles.divided]}>
         <CrashBoundary>
-          <tab.Home open={open} selectedId={selectedId} />
+          <tab.Home {...{ open, selectedId, isNarrow, params, setParams }} />
         </CrashBoundary>
       </View>
     </>
@@ -55,7 +88,8 @@ function HomeFrame({ tab, plan, dispatch, state }: HomeFrameProps): ReactElement
 
 /** One tab: its list, and the screens opened from it. At a desk the two sit side by side. */
 export function TabStack({ tab, plan }: Props): ReactElement {
-  const placeholder = useIsDesk() ? tab.beside : undefined;
+  const isDesk = useIsDesk();
+  const placeholder = isDesk ? tab.beside : undefined;
 
   return (
     <Stack.Navigator
@@ -66,28 +100,50 @@ export function TabStack({ tab, plan }: Props): ReactElement {
           <CrashBoundary>{children}</CrashBoundary>
         </Layer>
       )}
-      layout={({ children, state, navigation }) => (
-        <Layer style={styles.panes}>
-          {placeholder && (
-            <View style={styles.list}>
-              <HomeFrame tab={tab} plan={plan} dispatch={navigation.dispatch} state={state} />
-            </View>
-          )}
-          <View style={surfaces.grow}>{children}</View>
-        </Layer>
-      )}
+      layout={({
+        children,
+        state: {
+          routes: [list, beside],
+        },
+        navigation,
+      }) => {
+        const isListAlone = placeholder === 'nothing' && !beside;
+        return (
+          <Layer style={styles.panes}>
+            {placeholder && (
+              <View style={isListAlone ? surfaces.grow : styles.list}>
+                <HomeFrame
+                  {...{ tab, plan, navigation, beside }}
+                  params={list?.params}
+                  isNarrow={!isListAlone}
+                />
+              </View>
+            )}
+            <View style={isListAlone ? styles.closed : surfaces.grow}>{children}</View>
+          </Layer>
+        );
+      }}
     >
       <Stack.Screen name="Home" options={{ title: tab.label }}>
-        {({ navigation }) =>
-          placeholder ? (
-            <>
-              <Header />
-              <EmptyState {...placeholder} />
-            </>
-          ) : (
-            <HomeFrame tab={tab} plan={plan} dispatch={navigation.dispatch} />
-          )
-        }
+        {({ navigation, route }) => {
+          if (!placeholder)
+            return (
+              <HomeFrame {...{ tab, plan, navigation }} params={route.params} isNarrow={!isDesk} />
+            );
+          return (
+            placeholder !== 'nothing' && (
+              <>
+                <Header />
+                <EmptyState {...placeholder} />
+              </>
+            )
+          );
+        }}
+      </Stack.Screen>
+      <Stack.Screen name="Notifications" options={{ title: 'Notifications' }}>
+        {({ navigation }) => (
+          <NotificationsScreen onOpenTask={(id) => navigation.navigate('Task', { id })} />
+        )}
       </Stack.Screen>
       {Object.entries(plan.screens).map(([name, { title, Screen }]) => (
         <Stack.Screen
@@ -104,5 +160,6 @@ export function TabStack({ tab, plan }: Props): ReactElement {
 const styles = StyleSheet.create({
   panes: { flexDirection: 'row' },
   list: { width: widths.list },
+  closed: { width: 0, overflow: 'hidden' },
   divided: { borderRightWidth: 1, borderRightColor: colors.border },
 });

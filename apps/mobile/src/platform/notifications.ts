@@ -1,10 +1,17 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { TaskAlert } from './alerts';
 
 // Local notifications only. Asking for a push token would contact a vendor.
 
 const CHANNEL = 'tasks';
+
+export interface TaskAlert {
+  id: string;
+  title: string;
+  body: string;
+  /** Null when there is nothing to open, as for a task that went to someone else. */
+  taskId: string | null;
+}
 
 /** Android 13 offers the permission only once a channel exists. */
 async function createChannel(): Promise<void> {
@@ -19,6 +26,16 @@ export async function askForNotifications(): Promise<void> {
   await createChannel();
   // Android 13 says "denied" before it has ever asked, so the status is no guide.
   await Notifications.requestPermissionsAsync();
+}
+
+/** Whether a notification would show. On Android, the app's one channel can be switched off alone. */
+export async function notificationState(): Promise<'allowed' | 'refused' | 'unavailable'> {
+  const { granted } = await Notifications.getPermissionsAsync();
+  const channel =
+    Platform.OS === 'android' ? await Notifications.getNotificationChannelAsync(CHANNEL) : null;
+  return granted && channel?.importance !== Notifications.AndroidImportance.NONE
+    ? 'allowed'
+    : 'refused';
 }
 
 /** Shows it at once, or after a delay. A later one with the same id takes its place. */

@@ -1,4 +1,6 @@
 export interface Toast {
+  /** A toast with the same id takes this one's place. */
+  id?: string;
   title: string;
   description?: string;
   action?: { label: string; onPress(): void };

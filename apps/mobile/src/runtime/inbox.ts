@@ -1,15 +1,16 @@
-import { createPushGateway, type Api } from '@dispatch/client';
-import { notificationHeadline, type Notification } from '@dispatch/domain';
-import { showAlert, type TaskAlert } from '@/platform/alerts';
+import { createPushGateway, type Api, type PushGateway } from '@dispatch/client';
+import { notificationHeadline, type Notification, taskToOpen } from '@dispatch/domain';
+import { showAlerts } from '@/platform/alerts';
 import { reportCrash } from '@/platform/crash-reports';
 import { newId } from '@/platform/ids';
+import { notificationState, type TaskAlert } from '@/platform/notifications';
 import { readPreference, writePreference } from '@/platform/preferences';
 import type { SignIn } from './saved-sign-in';
 
-export interface Inbox {
+export interface Inbox extends Pick<PushGateway, 'store' | 'markRead'> {
   /** Resolves once what is new is on show, since a background job may be frozen after it. */
   check(): Promise<void>;
-  /** Tells the server which device this is, unless it knows. Never rejects. */
+  /** Tells the server which device this is and whether it can ring, unless it knows. Never rejects. */
   register(): Promise<void>;
   close(): void;
 }
@@ -24,8 +25,8 @@ function toAlert(message: Notification): TaskAlert {
   return {
     id: message.id,
     title: notificationHeadline(message),
-    body: message.taskTitle,
-    taskId: message.kind === 'reassigned_away' ? null : message.taskId,
+    body: message.text ? `${message.taskTitle}: ${message.text}` : message.taskTitle,
+    taskId: taskToOpen(message),
   };
 }
 
@@ -38,21 +39,24 @@ export async function openInbox(api: Api, { user, serverUrl }: SignIn): Promise<
     deviceId,
     memory: { read: () => readPreference(key), write: (value) => writePreference(key, value) },
   });
-  let isRegistered = user.pushToken === deviceId;
-  let showing = Promise.resolve();
+  let registered = user.pushToken === deviceId ? user.hasAlerts : null;
+  const arrived: TaskAlert[] = [];
 
   return {
-    close: gateway.onMessage((message) => {
-      showing = showing.then(() => showAlert(toAlert(message))).catch(reportCrash);
-    }),
+    store: gateway.store,
+    markRead: gateway.markRead,
+    close: gateway.onMessage((message) => arrived.push(toAlert(message))),
     async check() {
-      await gateway.check().catch(reportCrash);
-      await showing;
+      await gateway
+        .check()
+        .then(() => showAlerts(arrived.splice(0)))
+        .catch(reportCrash);
     },
     async register() {
-      if (isRegistered) return;
-      isRegistered = true;
-      await gateway.registerToken().catch(() => (isRegistered = false));
+      const hasAlerts = (await notificationState().catch(reportCrash)) === 'allowed';
+      if (hasAlerts === registered) return;
+      registered = hasAlerts;
+      await gateway.registerToken({ hasAlerts }).catch(() => (registered = null));
     },
   };
 }

@@ -66,6 +66,9 @@ export const sizes = {
   header: 56,
 } as const;
 
+/** A second tap this soon and this near belongs to the first. */
+export const DOUBLE_TAP = { ms: 500, radius: 24 } as const;
+
 export const widths = {
   desk: 900,
   twoColumns: 1240,
@@ -86,6 +89,7 @@ const LEFT = { textAlign: 'left' } as const;
 
 export const fonts = {
   badge: { fontSize: 12, fontWeight: '600' },
+  caption: { ...LEFT, fontSize: 12, lineHeight: 16, color: colors.mutedOnFill },
   detail: { ...LEFT, fontSize: 13, lineHeight: 18, color: colors.muted },
   label: { ...LEFT, fontSize: 13, fontWeight: '600', color: colors.text },
   body: { ...LEFT, fontSize: 15, lineHeight: 21, color: colors.text },

@@ -8,12 +8,15 @@ function remove(which: (notification: LocalNotification) => boolean) {
 }
 
 export const notifications = {
-  AndroidImportance: { HIGH: 6 } as never,
+  AndroidImportance: { NONE: 2, HIGH: 6 } as never,
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' } as never,
   async setNotificationChannelAsync(id) {
     phone.channels.add(id);
     return null;
   },
+  getNotificationChannelAsync: async (id) =>
+    phone.channels.has(id) ? ({ id, importance: 6 } as never) : null,
+  getPermissionsAsync: async () => ({ granted: phone.notificationGrant === 'granted' }) as never,
   async requestPermissionsAsync() {
     const canAsk = phone.notificationGrant === 'undetermined' && (isIos || phone.channels.size > 0);
     if (canAsk) phone.notificationGrant = phone.notificationAnswer;

@@ -1,4 +1,5 @@
 import type { Notification } from '@dispatch/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/api';
 import { ApiError, NetworkError } from '../api/errors';
 import { oneAtATime, sharedRun } from '../one-at-a-time';
@@ -6,9 +7,18 @@ import { oneAtATime, sharedRun } from '../one-at-a-time';
 /** After a long absence, more alerts than this would only be swiped away. */
 const NEWEST = 20;
 
+export interface InboxState {
+  /** Newest first. Null until they have been read from the server. */
+  notifications: Notification[] | null;
+  unreadCount: number;
+}
+
 export interface PushGateway {
+  store: StoreApi<InboxState>;
+  /** Marks what the store holds as read, on all of the user's devices. Rejects like any call. */
+  markRead(): Promise<void>;
   /** Stores this device's id as the user's push token. Rejects like any call. */
-  registerToken(): Promise<void>;
+  registerToken(device?: { hasAlerts: boolean }): Promise<void>;
   /** Returns a function that removes the handler. */
   onMessage(handler: (message: Notification) => void): () => void;
   /** Reads the inbox and hands each new message over once. Never rejects for the network. */
@@ -25,9 +35,14 @@ export function createPushGateway(options: {
   const { api, memory } = options;
   const handlers = new Set<(message: Notification) => void>();
 
+  const store = createStore<InboxState>(() => ({ notifications: null, unreadCount: 0 }));
+
   async function deliver(): Promise<void> {
     if (handlers.size === 0) return;
-    const { notifications } = await api.call('listNotifications', { query: { limit: NEWEST } });
+    const { notifications, unreadCount } = await api.call('listNotifications', {
+      query: { limit: NEWEST },
+    });
+    store.setState({ notifications, unreadCount });
     const shown = await memory.read();
     // Ids rather than a position, since messages need not commit in their order.
     const ids = JSON.stringify(notifications.map(({ id }) => id));
@@ -35,14 +50,23 @@ export function createPushGateway(options: {
     await memory.write(ids);
     // What was there before the first sign-in on this device is not news.
     if (shown === null) return;
-    for (const message of notifications.filter(({ id }) => !shown.includes(id)).reverse()) {
+    for (const message of notifications
+      .filter(({ id, isRead }) => !isRead && !shown.includes(id))
+      .reverse()) {
       for (const handler of handlers) handler(message);
     }
   }
 
   return {
-    async registerToken() {
-      await api.call('editProfile', { body: { pushToken: options.deviceId } });
+    store,
+    async markRead() {
+      const [newest] = store.getState().notifications ?? [];
+      if (!newest || newest.isRead) return;
+      await api.call('readNotifications', { body: { throughId: newest.id } });
+      store.setState({ unreadCount: 0 });
+    },
+    async registerToken(device) {
+      await api.call('editProfile', { body: { pushToken: options.deviceId, ...device } });
     },
     onMessage(handler) {
       handlers.add(handler);

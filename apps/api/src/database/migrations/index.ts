@@ -7,6 +7,7 @@ import { scheduling } from './004-scheduling';
 import { steps } from './005-steps';
 import { tracking } from './006-tracking';
 import { search } from './007-search';
+import { notifications } from './008-notifications';
 
 /** Run in the order of their names, which the database remembers. Never edit a released one. */
 const MIGRATIONS = {
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   '005-steps': steps,
   '006-tracking': tracking,
   '007-search': search,
+  '008-notifications': notifications,
 };
 
 export function migrationsFor(engine: Engine): MigrationProvider {

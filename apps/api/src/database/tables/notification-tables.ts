@@ -9,6 +9,9 @@ export interface NotificationTables {
     taskId: string;
     taskTitle: string;
     byName: string;
+    taskCount: number;
+    text: string | null;
+    isRead: 0 | 1;
     at: Time;
   };
   changeCounters: { audience: string; topic: Topic; count: number };

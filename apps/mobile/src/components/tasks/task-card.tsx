@@ -1,12 +1,12 @@
-import { isOpen, type Task } from '@dispatch/domain';
+import { isOpen, isOverdue, machineOf, type Task } from '@dispatch/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useNow } from '@/queries/session';
+import { colors, fonts, statusTones } from '@/theme';
 import { DetailLine } from '../detail-line';
-import { dayOf, formatAgo, formatDay } from '../format';
+import { dayOf, formatMoment, formatSchedule } from '../format';
 import { Row } from '../layout';
 import { ListCard } from '../lists/list-card';
-import { colors, fonts, statusTones } from '@/theme';
 import { TaskBadges } from './task-summary';
 
 interface Props {
@@ -18,29 +18,22 @@ interface Props {
   action?: ReactNode;
 }
 
-// Only these two follow the clock, so that its tick does not redraw every card.
-
-function ScheduledDay({ task: { scheduledFor, status } }: { task: Task }): ReactElement {
+/** Only this follows the clock, so that its tick does not redraw every card. */
+export function TaskDate({ task }: { task: Task }): ReactElement {
   const now = useNow();
-  const isOverdue = scheduledFor !== null && isOpen(status) && scheduledFor < dayOf(now);
+  const isLate = isOverdue(task, dayOf(now));
   return (
-    <Text style={[fonts.label, isOverdue && styles.overdue]}>
-      {scheduledFor ? formatDay(scheduledFor, now) : 'No date'}
-      {isOverdue && ' · overdue'}
+    <Text style={[fonts.label, isLate && styles.overdue]}>
+      {task.completedAt
+        ? `Finished ${formatMoment(task.completedAt, now)}`
+        : formatSchedule(task, now)}
+      {isLate && ' · overdue'}
     </Text>
   );
 }
 
-function Age({ task }: { task: Task }): ReactElement {
-  return (
-    <DetailLine
-      isBrief
-      icon="schedule"
-    >{`Created ${formatAgo(task.createdAt, useNow())}`}</DetailLine>
-  );
-}
-
 export function TaskCard({ task, children, ...card }: Props): ReactElement {
+  const machine = machineOf(task);
   return (
     <ListCard
       {...card}
@@ -49,7 +42,7 @@ export function TaskCard({ task, children, ...card }: Props): ReactElement {
       stripe={statusTones[task.status].solid}
       top={
         <Row style={styles.top}>
-          <ScheduledDay task={task} />
+          <TaskDate task={task} />
           <TaskBadges task={task} />
         </Row>
       }
@@ -57,8 +50,19 @@ export function TaskCard({ task, children, ...card }: Props): ReactElement {
       <DetailLine isBrief icon="storefront">
         {task.customer.name}
       </DetailLine>
+      {machine && (
+        <DetailLine isBrief icon="precision-manufacturing">
+          {machine}
+        </DetailLine>
+      )}
+      {task.pauseReason && isOpen(task.status) && (
+        <DetailLine
+          isBrief
+          icon="pause-circle-outline"
+          color={colors.warning}
+        >{`Paused: ${task.pauseReason}`}</DetailLine>
+      )}
       {children}
-      <Age task={task} />
     </ListCard>
   );
 }

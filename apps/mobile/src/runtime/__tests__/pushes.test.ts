@@ -15,7 +15,7 @@ import { assignTask, shop } from '../../../testing/shop';
 
 function listenForOpening() {
   const opened = jest.fn();
-  require('@/platform/alerts').onOpenTask(opened);
+  require('@/platform/alerts').onOpenAlert(opened);
   return opened;
 }
 

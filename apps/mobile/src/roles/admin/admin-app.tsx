@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Profile } from '@/account/profile';
 import { IconButton } from '@/components/button';
 import { colors } from '@/theme';
+import { RoleNavigator } from '@/navigation/role-navigator';
 import type { RolePlan } from '@/navigation/role-plan';
 import type { HomeProps } from '@/navigation/routes';
 import { CustomerList } from './customers/customer-list';
@@ -15,7 +16,7 @@ import { InviteScreen } from './team/invite-screen';
 import { MemberScreen } from './team/member-screen';
 import { TeamList } from './team/team-list';
 
-function ProfileButton({ open }: HomeProps): ReactElement {
+function ProfileButton({ open }: Pick<HomeProps, 'open'>): ReactElement {
   return (
     <IconButton
       label="Profile"
@@ -26,18 +27,14 @@ function ProfileButton({ open }: HomeProps): ReactElement {
   );
 }
 
-export const adminPlan: RolePlan = {
+const PLAN: RolePlan = {
   tabs: [
     {
       path: 'tasks',
       label: 'Tasks',
       icon: 'assignment',
       Home: Board,
-      beside: {
-        icon: 'assignment',
-        title: 'Pick a task',
-        hint: 'Its timeline, map and actions show here.',
-      },
+      beside: 'nothing',
     },
     { path: 'map', label: 'Map', icon: 'map', Home: LiveMap },
     {
@@ -65,7 +62,12 @@ export const adminPlan: RolePlan = {
   ],
   screens: {
     Task: { title: 'Task', path: 'tasks/:id', Screen: TaskScreen },
-    NewTask: { title: 'New task', path: 'tasks/new', Screen: NewTaskScreen },
+    NewTask: {
+      title: 'New task',
+      path: 'tasks/new',
+      query: ['customerId', 'machineId'],
+      Screen: NewTaskScreen,
+    },
     EditTask: { title: 'Edit task', path: 'tasks/:id/edit', Screen: EditTaskScreen },
     Customer: { title: 'Customer', path: 'customers/:id', Screen: CustomerScreen },
     NewCustomer: { title: 'New customer', path: 'customers/new', Screen: NewCustomerScreen },
@@ -75,3 +77,7 @@ export const adminPlan: RolePlan = {
   },
   HeaderAction: ProfileButton,
 };
+
+export default function AdminApp(): ReactElement {
+  return <RoleNavigator plan={PLAN} />;
+}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { CornerCount } from '@/components/badge';
+import { RoleNavigator } from '@/navigation/role-navigator';
 import type { RolePlan } from '@/navigation/role-plan';
 import { MyMap } from './map/my-map';
 import { MyProfile } from './my-profile';
@@ -18,7 +19,7 @@ function NewTaskCount(): ReactElement {
   );
 }
 
-export const technicianPlan: RolePlan = {
+const PLAN: RolePlan = {
   tabs: [
     {
       path: 'tasks',
@@ -42,3 +43,7 @@ export const technicianPlan: RolePlan = {
   Gate: WorkGate,
   TabCount: NewTaskCount,
 };
+
+export default function TechnicianApp(): ReactElement {
+  return <RoleNavigator plan={PLAN} />;
+}

@@ -1,0 +1,45 @@
+import type { Task } from '../records/task';
+
+type StopTask = Pick<
+  Task,
+  'id' | 'customerId' | 'technicianId' | 'scheduledFor' | 'createdAt' | 'status'
+>;
+
+/** Folding two rows into one would cost a tap and save nothing. */
+const FOLD_FROM = 3;
+
+/** The tasks that one technician does at one customer on one day. */
+export interface Stop<T> {
+  key: string;
+  tasks: [T, ...T[]];
+  doneCount: number;
+}
+
+/** With no day, only tasks that were booked together share a stop. A cancelled task stands alone. */
+export function stopKeyOf(task: StopTask): string {
+  if (task.status === 'cancelled') return task.id;
+  return `${task.customerId} ${task.technicianId} ${task.scheduledFor ?? task.createdAt}`;
+}
+
+/** Each stop takes the place of its first task. Most stops have one. */
+export function groupIntoStops<T extends StopTask>(tasks: readonly T[]): Stop<T>[] {
+  const stops = new Map<string, Stop<T>>();
+  for (const task of tasks) {
+    const key = stopKeyOf(task);
+    const known = stops.get(key);
+    const stop: Stop<T> = known ?? { key, tasks: [task], doneCount: 0 };
+    if (known) stop.tasks.push(task);
+    if (task.status === 'completed') stop.doneCount += 1;
+    stops.set(key, stop);
+  }
+  return [...stops.values()];
+}
+
+/** Whether a list shows the stop as one row, rather than a row for each task. */
+export function isFolded({ tasks }: Stop<unknown>): boolean {
+  return tasks.length >= FOLD_FROM;
+}
+
+export function describeProgress({ tasks, doneCount }: Stop<unknown>): string {
+  return `${doneCount} of ${tasks.length} done`;
+}
