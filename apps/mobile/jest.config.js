@@ -13,6 +13,8 @@ const SHIPPED_AS_SOURCE = [
   'standard-navigation',
   'react-error-boundary',
   'uuid',
+  'supercluster',
+  'kdbush',
 ];
 
 const cacheDirectory = '<rootDir>/../../.cache/jest';
