@@ -29,10 +29,15 @@ export interface DraftOptions<Saved, Values extends FieldValues, Output> extends
   saved: Saved | undefined;
   valuesOf: (saved: Saved | undefined) => NoInfer<Values>;
   /** A field's value in words, for a clash. The default is the value itself. */
-  describe?: (name: Name<NoInfer<Values>>, values: NoInfer<Values>) => string | undefined;
+  describe?: (
+    name: Name<NoInfer<Values>>,
+    values: NoInfer<Values>,
+    saved: Saved | undefined,
+  ) => string | undefined;
   /** Sent again with the same id, it must return the record that was stored the first time. */
   create?: (output: NoInfer<Output>, id: string) => Promise<Saved>;
-  update: (changes: Partial<NoInfer<Output>>, saved: Saved) => Promise<Saved>;
+  /** `seen` is the copy that was on screen when Save was pressed; `saved` can be newer. */
+  update: (changes: Partial<NoInfer<Output>>, saved: Saved, seen: Saved) => Promise<Saved>;
   /** Gets the newer copy after a `version_conflict`. */
   reload?: (id: string, conflict: ApiError) => Promise<Saved>;
 }
@@ -46,6 +51,8 @@ export interface DraftForm<Saved, Values extends FieldValues, Output> extends Sa
   /** The copy that the form has merged so far. */
   saved: Saved | undefined;
   hasChanges: boolean;
+  /** A save failed in a way that leaves open whether it was stored. */
+  isUnconfirmed: boolean;
   clashes: Clash[];
   /** Drops what was typed in the field that holds this value. */
   revert: (name: Name<Values>) => void;
@@ -62,6 +69,10 @@ interface State<Saved, Values> extends Draft<Values> {
 
 function mayBeStored(error: unknown): boolean {
   return error instanceof NetworkError || (error instanceof ApiError && error.status >= 500);
+}
+
+function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 400 || error.status === 409);
 }
 
 /**
@@ -107,8 +118,10 @@ export function useDraftForm<Saved extends SavedRecord, Values extends FieldValu
     try {
       return await request();
     } catch (error) {
+      // Had an earlier attempt created the record, the server would have returned it.
+      const kept = !store.getState().saved && isRefusal(error) ? 0 : count;
       if (!mayBeStored(error))
-        store.setState(({ unanswered }) => ({ unanswered: unanswered.slice(0, count) }));
+        store.setState(({ unanswered }) => ({ unanswered: unanswered.slice(0, kept) }));
       throw error;
     }
   }
@@ -136,7 +149,8 @@ export function useDraftForm<Saved extends SavedRecord, Values extends FieldValu
     if (names.length === 0) return finish(saved, typed);
     const changes = pick(schema.parse(typed), names as Name<Output>[]);
     try {
-      return finish(await send(pick(typed, names), () => options.update(changes, saved)), typed);
+      const request = (): Promise<Saved> => options.update(changes, saved, state.saved ?? saved);
+      return finish(await send(pick(typed, names), request), typed);
     } catch (error) {
       const isConflict = error instanceof ApiError && error.code === 'version_conflict';
       if (!isConflict || !options.reload) throw error;
@@ -200,7 +214,7 @@ export function useDraftForm<Saved extends SavedRecord, Values extends FieldValu
   function clashIn(field: DraftField<Values>): Clash {
     const name = field.names[0] as Name<Values>;
     const words = (side: Values): string =>
-      options.describe?.(name, side) ?? String(side[name] ?? '').trim();
+      options.describe?.(name, side, state.saved) ?? String(side[name] ?? '').trim();
     const combined = (): Partial<Values> =>
       ({
         [name]: combineTexts(words(state.base), words(theirs), words(values)),
@@ -221,6 +235,7 @@ export function useDraftForm<Saved extends SavedRecord, Values extends FieldValu
     saveThen,
     saved: state.saved,
     hasChanges,
+    isUnconfirmed: state.unanswered.length > (mutation.isPending ? 1 : 0),
     clashes: merger.differing(state.base, theirs).map(clashIn),
     revert: (name) => {
       const field = fields.find(({ names }) => names.includes(name));

@@ -1,5 +1,6 @@
 import { noteProblem, type Rule, transitionInput } from '@dispatch/domain';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ErrorBanner } from '../banner';
 import { Button, type ButtonProps } from '../button';
 import { Chip, Chips } from '../chip';
 import { TextField } from '../forms/text-field';
@@ -30,7 +31,7 @@ function withPreset(note: string, preset: string, presets: string[]): string {
   return typed ? `${preset}. ${typed}` : preset;
 }
 
-/** Asks for the reason or note that goes with a status change. Closing keeps the text. */
+/** Asks for the reason or note that goes with a status change. */
 export function ReasonSheet({
   taskId,
   rule,
@@ -43,21 +44,26 @@ export function ReasonSheet({
   onClose,
   children,
 }: Props): ReactElement {
-  const [note, setNote] = useDraft(rule.action, taskId);
+  // A resolution is work, and outlives the sheet. A reason belongs to one occasion.
+  const resolution = useDraft(rule.action, taskId);
+  const reason = useState('');
+  const [note, setNote] = rule.to === 'completed' ? resolution : reason;
+  const [wasTried, setWasTried] = useState(false);
   const action = useAction();
+  const problem =
+    noteProblem(rule, note) ?? transitionInput.shape.note.safeParse(note).error?.issues[0]?.message;
+  const hasOwnWords = rule.to !== 'completed' && note.trim() !== '' && !presets?.includes(note);
 
   async function submit(): Promise<void> {
-    const problem =
-      noteProblem(rule, note) ??
-      transitionInput.shape.note.safeParse(note).error?.issues[0]?.message;
-    if (problem) throw new Error(problem);
+    setWasTried(true);
+    if (problem) return;
     await onSubmit(note.trim());
     setNote('');
     onClose();
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} hasChanges={hasOwnWords} onClose={onClose}>
       {children}
       {presets && (
         <Chips>
@@ -78,8 +84,9 @@ export function ReasonSheet({
         autoFocus={!presets}
         value={note}
         onChangeText={setNote}
-        error={action.error}
+        error={wasTried ? problem : null}
       />
+      <ErrorBanner message={action.error} />
       <Button {...button} isBusy={action.isBusy} onPress={() => action.run(submit)} />
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import { noteInput } from '@dispatch/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Button } from '../button';
 import { TextField } from '../forms/text-field';
 import { useDraft } from '../forms/use-draft';
@@ -14,10 +14,12 @@ interface Props {
 export function NoteComposer({ taskId, onAdd }: Props): ReactElement {
   const [draft, setDraft] = useDraft('note', taskId);
   const action = useAction();
+  const [wasRefused, setWasRefused] = useState(false);
+  const parsed = noteInput.shape.note.safeParse(draft);
 
   async function add(): Promise<void> {
-    const parsed = noteInput.shape.note.safeParse(draft);
-    if (!parsed.success) throw new Error(parsed.error.issues[0]?.message);
+    setWasRefused(!parsed.success);
+    if (!parsed.success) return;
     await onAdd(parsed.data);
     setDraft('');
   }
@@ -31,7 +33,7 @@ export function NoteComposer({ taskId, onAdd }: Props): ReactElement {
         value={draft}
         onChangeText={setDraft}
         readOnly={action.isBusy}
-        error={action.error}
+        error={wasRefused ? parsed.error?.issues[0]?.message : action.error}
       />
       <Row>
         <Button

@@ -12,7 +12,9 @@ const STEP_NAMES: Partial<Record<Status, string>> = {
 };
 
 /** A technician's step, by the button that made it. Null is a note. */
-export function stepName(toStatus: Status | null): string {
+export function stepName(toStatus: Status | null, fromStatus?: Status | null): string {
+  if (toStatus === 'accepted' && fromStatus === 'assigned') return 'Accept';
+  if (toStatus === 'accepted' && fromStatus && isOnVisit(fromStatus)) return 'Pause';
   return (toStatus && STEP_NAMES[toStatus]) ?? 'Note';
 }
 
@@ -53,7 +55,7 @@ export function headline(event: TaskEvent): string {
     note: () => 'added a note',
     edit: () => 'changed the details',
     other: () => 'updated it',
-    refused: () => `sent “${stepName(event.toStatus)}”, which was refused`,
+    refused: () => `sent “${stepName(event.toStatus, event.fromStatus)}”, which was refused`,
   };
   return `${inSentence(event.byName)} ${descriptions[event.kind]()}`;
 }
