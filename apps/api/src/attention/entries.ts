@@ -1,4 +1,12 @@
-import { type AttentionItem, isHeld, isOpen, MINUTE, type Task } from '@dispatch/domain';
+import {
+  type AttentionItem,
+  isHeld,
+  isOnVisit,
+  isOpen,
+  LONG_VISIT_MS,
+  MINUTE,
+  type Task,
+} from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../context/commit';
 import { nextSeq } from '../database/database';
@@ -6,29 +14,51 @@ import type { Tables } from '../database/tables';
 
 type Kind = AttentionItem['kind'];
 
-const NOT_SEEN_AFTER_MS = 10 * MINUTE;
+interface Condition {
+  kind: Kind;
+  holds(task: Task): boolean;
+  /** How long it must have held before the admins are shown it. */
+  showAfterMs?: number;
+  /** Whether this change raises it. Left out, any change that makes it hold does. */
+  isRaisedBy?(before: Task | null): boolean;
+}
 
-const CONDITIONS: Record<Exclude<Kind, 'refused'>, (task: Task) => boolean> = {
-  declined: (task) => task.declineReason !== null,
-  not_seen: (task) => task.status === 'assigned' && task.seenAt === null,
-  urgent_not_accepted: (task) =>
-    task.priority === 'urgent' && (task.status === 'unassigned' || task.status === 'assigned'),
-  technician_disabled: (task) => isHeld(task.status) && task.technician?.state === 'disabled',
-};
+const CONDITIONS: Condition[] = [
+  { kind: 'declined', holds: (task) => task.declineReason !== null },
+  {
+    kind: 'not_seen',
+    holds: (task) => task.status === 'assigned' && task.seenAt === null,
+    showAfterMs: 10 * MINUTE,
+  },
+  {
+    kind: 'urgent_not_accepted',
+    holds: (task) =>
+      task.priority === 'urgent' && (task.status === 'unassigned' || task.status === 'assigned'),
+  },
+  {
+    kind: 'technician_disabled',
+    holds: (task) => isHeld(task.status) && task.technician?.state === 'disabled',
+  },
+  {
+    kind: 'paused',
+    holds: (task) => task.pauseReason !== null,
+    // The reason stays on a task that is assigned anew, which is no new pause.
+    isRaisedBy: (before) => before !== null && isOnVisit(before.status),
+  },
+  { kind: 'long_visit', holds: (task) => isOnVisit(task.status), showAfterMs: LONG_VISIT_MS },
+];
 
-function kindsOf(task: Task | null): Kind[] {
-  const kinds = Object.keys(CONDITIONS) as (keyof typeof CONDITIONS)[];
-  return kinds.filter((kind) => task && CONDITIONS[kind](task));
+function conditionsOf(task: Task | null): Condition[] {
+  return CONDITIONS.filter(({ holds }) => task && holds(task));
 }
 
 type Entry = Pick<Tables['attention'], 'taskId' | 'kind' | 'technicianId' | 'note'> &
-  Partial<Pick<Tables['attention'], 'refusedStatus' | 'since'>>;
+  Partial<Pick<Tables['attention'], 'refusedStatus' | 'since' | 'showAt'>>;
 
-async function raiseAttention({ sql, now }: Transaction, entry: Entry): Promise<void> {
-  const showAt = entry.kind === 'not_seen' ? now + NOT_SEEN_AFTER_MS : now;
+export async function raiseAttention({ sql, now }: Transaction, entry: Entry): Promise<void> {
   await sql
     .insertInto('attention')
-    .values({ seq: nextSeq('attention'), id: newId(), since: now, showAt, ...entry })
+    .values({ seq: nextSeq('attention'), id: newId(), since: now, showAt: now, ...entry })
     .execute();
 }
 
@@ -56,14 +86,17 @@ export async function reviewAttention(
   tx: Transaction,
   before: Task | null,
   after: Task | null,
+  since = tx.now,
 ): Promise<void> {
   const isNewAssignment = before?.assignedVersion !== after?.assignedVersion;
-  const had = kindsOf(before);
-  const has = kindsOf(after);
+  const had = conditionsOf(before);
+  const has = conditionsOf(after);
 
-  const ended = had.filter((kind) => isNewAssignment || !has.includes(kind));
+  const ended = had.filter((old) => isNewAssignment || !has.includes(old)).map(({ kind }) => kind);
+  // A new date is the admin's answer to a pause.
+  if (before?.pauseReason && before.scheduledFor !== after?.scheduledFor) ended.push('paused');
   // Refused work is dealt with once an admin has moved the task. A decline is no admin's doing.
-  if (isNewAssignment && !after?.declineReason) ended.push('refused');
+  if (isNewAssignment && !after?.declineReason) ended.push('refused', 'recovered');
   if (before && ended.length > 0) {
     let stale = tx.sql
       .deleteFrom('attention')
@@ -76,13 +109,17 @@ export async function reviewAttention(
   }
 
   if (!after) return;
-  for (const kind of has.filter((kind) => isNewAssignment || !had.includes(kind))) {
-    const isDecline = kind === 'declined';
+  const begun = has.filter((condition) => isNewAssignment || !had.includes(condition));
+  for (const { kind, showAfterMs = 0, isRaisedBy } of begun) {
+    if (isRaisedBy && !isRaisedBy(before)) continue;
     await raiseAttention(tx, {
       taskId: after.id,
       kind,
-      technicianId: isDecline ? (before?.technicianId ?? null) : after.technicianId,
-      note: isDecline ? after.declineReason : null,
+      technicianId: kind === 'declined' ? (before?.technicianId ?? null) : after.technicianId,
+      note:
+        kind === 'declined' ? after.declineReason : kind === 'paused' ? after.pauseReason : null,
+      since,
+      showAt: showAfterMs > 0 ? Math.max(tx.now, since + showAfterMs) : tx.now,
     });
   }
 }

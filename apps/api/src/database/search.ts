@@ -1,20 +1,48 @@
-import { foldForSearch } from '@dispatch/domain';
+import { foldForSearch, foldPhoneForSearch, readingsOf } from '@dispatch/domain';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
+type Text = string | null | undefined;
+
+/** Folding can lengthen a name many times over, and an index entry or a cursor must stay short. */
+const SORT_LENGTH = 120;
+
 /** What goes into a `search` column. */
-export function searchText(...parts: (string | null | undefined)[]): string {
-  return foldForSearch(parts.filter(Boolean).join(' '));
+export function searchText(...parts: Text[]): string {
+  return parts.flatMap((part) => (part ? foldForSearch(part) : [])).join(' ');
 }
 
-/** True where the column holds every word of the query. `%` and `_` are plain text; a word's closing comma or full stop is not. */
+export function customerSearchColumns(customer: {
+  name: string;
+  addressText: string;
+  phone?: Text;
+}): { sortName: string; search: string; addressSearch: string } {
+  const name = foldForSearch(customer.name);
+  const addressSearch = foldForSearch(customer.addressText);
+  const phone = customer.phone ? ` ${foldPhoneForSearch(customer.phone)}` : '';
+  return {
+    sortName: [...name].slice(0, SORT_LENGTH).join(''),
+    search: `${name} ${addressSearch}${phone}`,
+    addressSearch,
+  };
+}
+
+/** A task's own words. Its customer's, machine's and technician's are not copied into it. */
+export function taskSearchText(
+  task: Record<'title' | 'description' | 'machineText' | 'resolutionNote' | 'closedAddress', Text>,
+): string {
+  const { title, description, machineText, resolutionNote, closedAddress } = task;
+  return searchText(title, description, machineText, resolutionNote, closedAddress);
+}
+
+/** The domain's `matchesSearch` for a column of folded text. `%` and `_` are plain text. */
 export function containsWords(column: string, query: string): RawBuilder<SqlBool> {
-  const words = [
-    ...new Set((foldForSearch(query).replace(/(?<=\S)[,.;]+(?= |$)/g, '') || query).split(' ')),
-  ];
-  const tests = words
-    // The longest word rules out the most rows.
-    .sort((a, b) => b.length - a.length)
-    .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
-    .map((pattern) => sql`${sql.ref(column)} like ${pattern} escape '\\'`);
-  return sql`(${sql.join(tests, sql` and `)})`;
+  const readings = readingsOf(query).map((words) => {
+    const tests = words
+      // The longest word rules out the most rows.
+      .sort((a, b) => b.length - a.length)
+      .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
+      .map((pattern) => sql`${sql.ref(column)} like ${pattern} escape '\\'`);
+    return sql.join(tests, sql` and `);
+  });
+  return sql`(${sql.join(readings, sql` or `)})`;
 }

@@ -2,7 +2,7 @@ import { type Actor, type Task, toInstant, instantOrNull } from '@dispatch/domai
 import { type InferResult, sql as raw } from 'kysely';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
-import { found } from '../foundation/request-error';
+import { found, RequestError } from '../foundation/request-error';
 
 /** A task with what only the server needs to know about it. */
 export interface StoredTask {
@@ -13,10 +13,10 @@ export interface StoredTask {
 }
 
 /** A closed task keeps the address and pin that it had when it closed. */
-const PLACE = [
+export const PLACE = [
   raw<string>`coalesce("closedAddress", "addressText")`.as('addressText'),
-  raw<number | null>`coalesce("closedLat", lat)`.as('lat'),
-  raw<number | null>`coalesce("closedLon", lon)`.as('lon'),
+  raw<number | null>`coalesce("closedLat", customers.lat)`.as('lat'),
+  raw<number | null>`coalesce("closedLon", customers.lon)`.as('lon'),
   raw<0 | 1>`coalesce("closedPinApproximate", "isPinApproximate")`.as('isPinApproximate'),
 ] as const;
 
@@ -139,14 +139,25 @@ export async function findTask(sql: Sql, id: string): Promise<StoredTask | undef
   return row && toStored(row);
 }
 
+export async function findTasks(sql: Sql, ids: string[]): Promise<Map<string, StoredTask>> {
+  if (ids.length === 0) return new Map();
+  const rows = await selectTasks(sql).select(STORED).where('tasks.id', 'in', ids).execute();
+  return new Map(rows.map((row) => [row.id, toStored(row)]));
+}
+
 export function isVisibleTo(actor: Actor, { task, isDeleted }: StoredTask): boolean {
   return !isDeleted && (actor.role === 'admin' || task.technicianId === actor.id);
 }
 
 /** What is outside the actor's scope is not found. */
-export async function loadVisibleTask(sql: Sql, actor: Actor, id: string): Promise<StoredTask> {
-  const stored = await findTask(sql, id);
+export function requireVisible(actor: Actor, stored: StoredTask | undefined): StoredTask {
+  if (stored?.isDeleted && isVisibleTo(actor, { ...stored, isDeleted: false }))
+    throw new RequestError('not_found', { message: 'This task was deleted' });
   return found(stored && isVisibleTo(actor, stored) ? stored : null);
+}
+
+export async function loadVisibleTask(sql: Sql, actor: Actor, id: string): Promise<StoredTask> {
+  return requireVisible(actor, await findTask(sql, id));
 }
 
 export async function openTasksOf(

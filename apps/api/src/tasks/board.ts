@@ -1,26 +1,36 @@
-import { type Status, STATUSES } from '@dispatch/domain';
+import { dayIn, type Status, STATUSES } from '@dispatch/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Sql } from '../database/database';
 import { containsWords } from '../database/search';
 import type { Tables } from '../database/tables';
-import type { Handler } from '../context/handler';
+import type { Call, Handler } from '../context/handler';
 import { pageOf, readCursor, seqCursor } from '../foundation/paging';
 import { storedCounts } from './counts';
 import { loadVisibleTask, selectTasks, toTask } from '../rows/task-rows';
 import { timelinesOf } from './timeline';
 
-type Filter = Partial<Record<'technicianId' | 'customerId' | 'q', string>>;
+type Filter = Call<'countTasks'>['query'];
 
-function matching(sql: Sql, filter: Filter): SelectQueryBuilder<Tables, 'tasks', object> {
+function matching(
+  sql: Sql,
+  filter: Filter,
+  now: number,
+): SelectQueryBuilder<Tables, 'tasks', object> {
   let select = sql.selectFrom('tasks').where('deletedAt', 'is', null);
-  if (filter.technicianId) select = select.where('technicianId', '=', filter.technicianId);
-  if (filter.customerId) select = select.where('customerId', '=', filter.customerId);
+  for (const key of ['technicianId', 'customerId', 'machineId', 'followsTaskId'] as const)
+    if (filter[key]) select = select.where(key, '=', filter[key]);
+  if (filter.from) select = select.where('scheduledFor', '>=', filter.from);
+  if (filter.to) select = select.where('scheduledFor', '<=', filter.to);
+  if (filter.due) select = select.where('closedAt', 'is', null);
+  if (filter.due === 'undated') select = select.where('scheduledFor', 'is', null);
+  if (filter.due === 'overdue')
+    select = select.where('scheduledFor', '<', dayIn(now, filter.timeZone));
   if (filter.q) select = select.where(containsWords('search', filter.q));
   return select;
 }
 
-export const listTasks: Handler<'listTasks'> = async ({ db }, { caller, query }) => {
-  let page = matching(db.sql, query)
+export const listTasks: Handler<'listTasks'> = async ({ db, now }, { caller, query }) => {
+  let page = matching(db.sql, query, now())
     .select('seq')
     .orderBy('seq', 'desc')
     .limit(query.limit + 1);
@@ -39,9 +49,10 @@ export const listTasks: Handler<'listTasks'> = async ({ db }, { caller, query })
   return { tasks: rows.map(toTask), nextCursor };
 };
 
-export const countTasks: Handler<'countTasks'> = async ({ db }, { query }) => {
-  const rows = query.q
-    ? await matching(db.sql, query)
+export const countTasks: Handler<'countTasks'> = async ({ db, now }, { query }) => {
+  const { technicianId, timeZone, ...others } = query;
+  const rows = Object.values(others).some(Boolean)
+    ? await matching(db.sql, query, now())
         .select((eb) => ['status', eb.fn.countAll<number>().as('count')])
         .groupBy('status')
         .execute()

@@ -1,14 +1,23 @@
+import { bookAgain, createTasks, moveTasks } from './batches';
 import { countTasks, getTask, listEvents, listTasks } from './board';
-import { createTask, deleteTask, editTask } from './editor';
+import { getDay } from './day';
+import { acceptWork, createTask, deleteTask, editTask } from './editor';
+import { listRepairs } from './repairs';
 import { listWorkloads } from './workload';
 
 export const taskHandlers = {
+  acceptWork,
+  bookAgain,
   countTasks,
-  getTask,
-  listEvents,
-  listTasks,
   createTask,
+  createTasks,
   deleteTask,
   editTask,
+  getDay,
+  getTask,
+  listEvents,
+  listRepairs,
+  listTasks,
   listWorkloads,
+  moveTasks,
 };

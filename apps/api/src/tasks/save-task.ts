@@ -5,12 +5,16 @@ import type { Transaction } from '../context/commit';
 import { nextSeq } from '../database/database';
 import { searchText } from '../database/search';
 import type { Tables } from '../database/tables';
-import { RequestError } from '../foundation/request-error';
+import { found, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
 import { recount } from './counts';
-import { selectTasks, type StoredTask, toTask } from '../rows/task-rows';
+import { findTask, selectTasks, type StoredTask, toTask } from '../rows/task-rows';
 
-type Columns = Pick<Tables['tasks'], Exclude<keyof Task & keyof Tables['tasks'], 'id'> | 'search'>;
+type ClosedPlace = 'closedAddress' | 'closedLat' | 'closedLon' | 'closedPinApproximate';
+type Columns = Pick<
+  Tables['tasks'],
+  Exclude<keyof Task & keyof Tables['tasks'], 'id'> | ClosedPlace | 'search'
+>;
 
 function searchTextOf(task: Task): string {
   const { name, addressText } = task.customer;
@@ -19,8 +23,13 @@ function searchTextOf(task: Task): string {
 
 function columnsOf(task: Task): Columns {
   const { id, number, customer, machine, technician, ...columns } = task;
+  const place = isOpen(task.status) ? null : customer;
   return {
     ...columns,
+    closedAddress: place && place.addressText,
+    closedLat: place && place.lat,
+    closedLon: place && place.lon,
+    closedPinApproximate: place && (place.isPinApproximate ? 1 : 0),
     search: searchTextOf(task),
     createdAt: Date.parse(task.createdAt),
     updatedAt: Date.parse(task.updatedAt),
@@ -41,9 +50,10 @@ async function updateDerivedRecords(
   tx: Transaction,
   before: Task | null,
   after: Task | null,
+  statusAt?: number,
 ): Promise<void> {
   await recount(tx.sql, before, after);
-  await reviewAttention(tx, before, after);
+  await reviewAttention(tx, before, after, statusAt);
   for (const task of [before, after]) if (task) announceTask(tx, task);
 
   const wasOpen = before !== null && isOpen(before.status);
@@ -97,6 +107,8 @@ export async function saveTask(
     .updateTable('tasks')
     .set({
       ...columnsOf(after),
+      // An assignment that has reached the phone needs no e-mail, even once an edit is unconfirmed.
+      ...(before.seenAt !== null && { remindedVersion: before.assignedVersion }),
       ...(statusAt !== undefined && {
         statusAt,
         statusVersion: after.version,
@@ -107,8 +119,10 @@ export async function saveTask(
     .where('version', '=', before.version)
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) throw new RequestError('version_conflict', { resumable: false });
-  await updateDerivedRecords(tx, before, after);
-  return after;
+  await updateDerivedRecords(tx, before, after, statusAt);
+  // A reopened task shows its customer as they are now.
+  const isReopened = isOpen(after.status) && !isOpen(before.status);
+  return isReopened ? found(await findTask(tx.sql, after.id)).task : after;
 }
 
 export async function setDeleted(tx: Transaction, task: Task, isDeleted: boolean): Promise<void> {

@@ -68,11 +68,10 @@ export async function findEvent(sql: Sql, id: string): Promise<EventRow | undefi
 const ABOUT_CUSTOMER: FieldChange['field'][] = ['customer', 'address', 'pin', 'machine'];
 
 /** A technician may know a task's present customer, but nothing of one that it had before. */
-function withoutFormerCustomers(events: TaskEvent[]): TaskEvent[] {
+function withoutFormerCustomers(events: TaskEvent[], rows: EventRow[]): TaskEvent[] {
   const switchedAt = new Map<string, number>();
-  for (const { taskId, version, changes } of events) {
-    if (changes.some(({ field }) => field === 'customer')) switchedAt.set(taskId, version);
-  }
+  for (const row of rows)
+    if (row.formerCustomerId !== null) switchedAt.set(row.taskId, row.version);
   return events.map((event) =>
     event.version > (switchedAt.get(event.taskId) ?? -1)
       ? event
@@ -89,7 +88,22 @@ export async function timelinesOf(
   if (taskIds.length === 0) return [];
   const rows = await selectEvents(sql).where('taskId', 'in', taskIds).orderBy('seq').execute();
   const events = rows.map((row) => toEvent(row, viewer));
-  return viewer.role === 'admin' ? events : withoutFormerCustomers(events);
+  const readable = viewer.role === 'admin' ? events : withoutFormerCustomers(events, rows);
+  return readable.filter(({ kind, changes }) => kind !== 'edit' || changes.length > 0);
+}
+
+/** Whom the task was for at an earlier version, or null where that was not recorded. */
+export async function customerIdAt(sql: Sql, task: Task, version: number): Promise<string | null> {
+  const nextSwitch = await sql
+    .selectFrom('events')
+    .select('formerCustomerId')
+    .where('taskId', '=', task.id)
+    .where('version', '>', version)
+    .where('formerCustomerId', 'is not', null)
+    .orderBy('seq')
+    .limit(1)
+    .executeTakeFirst();
+  return nextSwitch ? nextSwitch.formerCustomerId || null : task.customerId;
 }
 
 export async function everHeld(sql: Sql, technicianId: string, task: Task): Promise<boolean> {
@@ -109,14 +123,14 @@ export type Entry = Partial<
   Omit<Tables['events'], 'seq' | 'taskId' | 'kind' | 'byUserId' | 'version' | 'receivedAt'>
 >;
 
-/** `task` is the task as it stands after the entry. */
-export async function appendEvent(
+/** Returns the entry's id. `task` is the task as it stands after the entry. */
+export async function insertEvent(
   { sql, now }: Transaction,
   task: Task,
   by: Actor,
   kind: TaskEvent['kind'],
   { id = newId(), ...entry }: Entry,
-): Promise<TaskEvent> {
+): Promise<string> {
   await sql
     .insertInto('events')
     .values({
@@ -132,5 +146,15 @@ export async function appendEvent(
       ...entry,
     })
     .execute();
-  return toEvent(found(await findEvent(sql, id)), by);
+  return id;
+}
+
+export async function loadEvent(sql: Sql, viewer: Actor, id: string): Promise<TaskEvent> {
+  return toEvent(found(await findEvent(sql, id)), viewer);
+}
+
+/** As `insertEvent`, and returns the entry as its author reads it. */
+export async function appendEvent(...args: Parameters<typeof insertEvent>): Promise<TaskEvent> {
+  const [tx, , by] = args;
+  return loadEvent(tx.sql, by, await insertEvent(...args));
 }

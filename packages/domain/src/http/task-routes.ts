@@ -1,28 +1,52 @@
 import * as z from 'zod';
 import * as field from '../input/fields';
-import { attentionItemSchema, workloadSchema } from '../records/dispatch';
+import { LIMITS } from '../limits';
+import {
+  attentionItemSchema,
+  daySchema,
+  refusedTaskSchema,
+  repairSchema,
+  workloadSchema,
+} from '../records/dispatch';
 import { eventSchema } from '../records/event';
 import { statusSchema } from '../records/status';
 import * as task from '../records/task';
-import { filter, nextCursor, pageQuery, type Route, searchText } from './route';
+import { count, filter, nextCursor, pageQuery, type Route, searchText } from './route';
 
 const statusList = z
   .string()
   .transform((list) => list.split(',').map((status) => status.trim().toLowerCase()))
   .pipe(z.array(statusSchema));
 
-const taskCountsQuery = z.strictObject({ technicianId: filter(field.id), q: searchText });
+/** A shop has no time zone of its own, so the caller says where "today" is. */
+const zoneQuery = z.strictObject({ timeZone: filter(field.timeZone) });
 
-const tasksQuery = pageQuery.extend({
-  ...taskCountsQuery.shape,
-  status: filter(statusList),
+const taskCountsQuery = zoneQuery.extend({
+  technicianId: filter(field.id),
+  q: searchText,
   customerId: filter(field.id),
+  machineId: filter(field.id),
+  followsTaskId: filter(field.id),
+  from: filter(field.calendarDay),
+  to: filter(field.calendarDay),
+  due: filter(z.enum(['open', 'overdue', 'undated'], 'Give open, overdue or undated')),
 });
 
-const workloadQuery = z.strictObject({
+const tasksQuery = pageQuery.extend({ ...taskCountsQuery.shape, status: filter(statusList) });
+
+const workloadQuery = zoneQuery.extend({
   taskId: filter(field.id),
+  customerId: filter(field.id),
   day: filter(field.calendarDay),
 });
+
+const repairsQuery = z.strictObject({
+  machineId: filter(field.id),
+  limit: count({ default: 3, max: LIMITS.page.max }),
+});
+
+const tasks = z.array(task.taskSchema);
+const refused = z.array(refusedTaskSchema);
 
 export const taskRoutes = {
   listTasks: {
@@ -30,7 +54,7 @@ export const taskRoutes = {
     summary: 'Tasks, newest first',
     access: 'member',
     query: tasksQuery,
-    reply: z.object({ tasks: z.array(task.taskSchema), nextCursor }),
+    reply: z.object({ tasks, nextCursor }),
   },
   countTasks: {
     endpoint: 'GET /tasks/counts',
@@ -39,6 +63,13 @@ export const taskRoutes = {
     query: taskCountsQuery,
     reply: z.object({ counts: z.record(statusSchema, z.number()) }),
   },
+  getDay: {
+    endpoint: 'GET /tasks/day',
+    summary: "A day's tasks and technicians, with overdue, undated and unassigned work",
+    access: 'admin',
+    query: zoneQuery.extend({ date: filter(field.calendarDay) }),
+    reply: daySchema,
+  },
   createTask: {
     endpoint: 'POST /tasks',
     summary: 'Create a task, assigned or not',
@@ -46,6 +77,28 @@ export const taskRoutes = {
     body: task.newTaskInput,
     status: 201,
     reply: task.taskSchema,
+  },
+  createTasks: {
+    endpoint: 'POST /tasks/batch',
+    summary: 'Create up to 500 tasks, all or none',
+    access: 'admin',
+    body: task.newTasksInput,
+    status: 201,
+    reply: z.object({ tasks }),
+  },
+  moveTasks: {
+    endpoint: 'POST /tasks/move',
+    summary: 'Move up to 200 tasks to a technician or a day',
+    access: 'admin',
+    body: task.moveInput,
+    reply: z.object({ moved: tasks, refused }),
+  },
+  bookAgain: {
+    endpoint: 'POST /tasks/book-again',
+    summary: 'Make linked copies of up to 200 tasks',
+    access: 'admin',
+    body: task.bookAgainInput,
+    reply: z.object({ booked: tasks, refused }),
   },
   getTask: {
     endpoint: 'GET /tasks/:id',
@@ -66,6 +119,20 @@ export const taskRoutes = {
     access: 'admin',
     status: 204,
   },
+  acceptWork: {
+    endpoint: 'POST /tasks/:id/accept-work',
+    summary: 'Complete a task from a refused completion',
+    access: 'admin',
+    body: task.acceptWorkInput,
+    reply: task.taskSchema,
+  },
+  listRepairs: {
+    endpoint: 'GET /customers/:id/repairs',
+    summary: "The latest completed tasks of each of a customer's machines",
+    access: 'admin',
+    query: repairsQuery,
+    reply: z.object({ repairs: z.array(repairSchema) }),
+  },
   listEvents: {
     endpoint: 'GET /tasks/:id/events',
     summary: 'The timeline, oldest first',
@@ -74,21 +141,23 @@ export const taskRoutes = {
   },
   listWorkloads: {
     endpoint: 'GET /team/workload',
-    summary: 'Active technicians, least busy first',
+    summary: 'Active technicians, least busy first and away last',
     access: 'admin',
     query: workloadQuery,
     reply: z.object({ technicians: z.array(workloadSchema) }),
   },
   listAttention: {
     endpoint: 'GET /attention',
-    summary: 'What needs an admin, newest first',
+    summary: 'The tasks that need an admin, newest first',
     access: 'admin',
-    reply: z.object({ items: z.array(attentionItemSchema) }),
+    query: zoneQuery,
+    reply: z.object({ items: z.array(attentionItemSchema), total: z.number() }),
   },
   dismissAttention: {
     endpoint: 'DELETE /attention/:id',
     summary: 'Dismiss an entry for every admin',
     access: 'admin',
+    query: zoneQuery,
     status: 204,
   },
 } as const satisfies Record<string, Route>;

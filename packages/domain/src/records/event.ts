@@ -50,7 +50,7 @@ export const eventSchema = z.object({
   /** What an edit changed; empty on other kinds. */
   changes: z.array(fieldChangeSchema),
   refusalCode: z
-    .enum(['version_conflict', 'illegal_transition', 'visit_in_progress'])
+    .enum(['version_conflict', 'illegal_transition', 'visit_in_progress', 'task_lost'])
     .nullable()
     .catch(null),
   /** On a refused step: the customer for whom the work was done, if that is known. */

@@ -5,6 +5,8 @@ import { statusSchema } from './status';
 import { machineSchema, taskCustomerSchema } from './customer';
 import { userSchema } from './user';
 
+export { scheduledDay, timeOfDay } from '../input/fields';
+
 const taskTypeSchema = z.enum(['repair', 'maintenance'], 'The type is repair or maintenance');
 const prioritySchema = z.enum(['low', 'normal', 'urgent'], 'The priority is low, normal or urgent');
 export type TaskType = z.infer<typeof taskTypeSchema>;
@@ -72,4 +74,35 @@ export const newTaskInput = taskFields.extend({
   followsTaskId: field.id.nullish(),
   priority: prioritySchema.nullish().transform((priority) => priority ?? 'normal'),
 });
+export type NewTask = z.output<typeof newTaskInput>;
 export const taskEditInput = taskFields.partial().extend({ version: field.version });
+
+/** How many tasks one request can move or book again, and how many it can create. */
+export const BATCH_LIMITS = { selection: 200, creation: 500 } as const;
+
+function taskList<T extends z.ZodType>(item: T, max: number): z.ZodArray<T> {
+  const error = `Give 1 to ${max} tasks`;
+  return z.array(item, error).min(1, error).max(max, error);
+}
+
+export const newTasksInput = z.strictObject({
+  tasks: taskList(newTaskInput, BATCH_LIMITS.creation),
+});
+
+// An entry may carry other fields, so that a program can pass on the tasks that it has read.
+export const moveInput = taskFields
+  .pick({ technicianId: true, scheduledFor: true })
+  .extend({
+    tasks: taskList(z.object({ id: field.id, version: field.version }), BATCH_LIMITS.selection),
+  })
+  .refine((move) => move.technicianId !== undefined || move.scheduledFor !== undefined, {
+    path: ['technicianId'],
+    error: 'Give a technician, a day or both',
+  });
+
+export const bookAgainInput = taskFields.pick({ technicianId: true, scheduledTime: true }).extend({
+  tasks: taskList(z.object({ id: field.id, newId: field.id.nullish() }), BATCH_LIMITS.selection),
+  scheduledFor: field.scheduledDay.nullable(),
+});
+
+export const acceptWorkInput = z.strictObject({ version: field.version, eventId: field.id });

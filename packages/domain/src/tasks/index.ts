@@ -1,3 +1,7 @@
+export * from './days';
 export * from './durations';
+export * from './edit-rules';
 export * from './edits';
+export * from './receipt';
+export * from './refused-work';
 export * from './rules';

@@ -132,9 +132,16 @@ export function rulesFrom(status: Status, role: Role): Rule[] {
   return RULES.filter((rule) => rule.by === role && rule.from.includes(status));
 }
 
+function lengthOf(note: string | null | undefined): number {
+  return [...(note ?? '').trim()].length;
+}
+
 export function noteProblem(rule: Rule, note: string | null | undefined): string | null {
-  const length = [...(note ?? '').trim()].length;
-  return rule.note && length < rule.note.min ? rule.note.missing : null;
+  return rule.note && lengthOf(note) < rule.note.min ? rule.note.missing : null;
+}
+
+export function isResolutionNote(note: string | null): boolean {
+  return lengthOf(note) >= LIMITS.resolutionNoteMin;
 }
 
 function illegal(message: string): RuleViolation {
@@ -152,6 +159,7 @@ function pauseReasonAfter(task: TaskState, rule: Rule, change: Change): string |
 }
 
 function notificationsFor(before: TaskState, after: TaskState, rule: Rule): NotificationToSend[] {
+  if (rule.action === 'pause') return after.pauseReason ? [{ kind: 'paused', to: 'admins' }] : [];
   if (rule.by === 'technician')
     return rule.tellAdmins ? [{ kind: rule.tellAdmins, to: 'admins' }] : [];
 

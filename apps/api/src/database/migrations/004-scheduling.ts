@@ -9,6 +9,7 @@ function schema(engine: Engine): string {
     alter table tasks add column "pauseReason" text;
     alter table tasks add column "assignmentId" ${key} not null default '';
     alter table tasks add column "editedVersion" integer not null default 0;
+    alter table tasks add column "dismissedDay" ${key};
     alter table tasks add column "closedAddress" text;
     alter table tasks add column "closedLat" double precision;
     alter table tasks add column "closedLon" double precision;
@@ -17,6 +18,8 @@ function schema(engine: Engine): string {
     alter table events add column "acceptedEventId" ${key};
     alter table events add column "formerCustomerId" ${key};
 
+    create index open_tasks_by_customer on tasks ("customerId") where "closedAt" is null;
+    create index visits_by_start on visits ("startedAt");
     create index tasks_by_machine on tasks ("machineId", seq) where "machineId" is not null;
     create index tasks_by_day on tasks ("scheduledFor", seq) where "scheduledFor" is not null;
     create index tasks_by_completion on tasks ("completedAt") where "completedAt" is not null;

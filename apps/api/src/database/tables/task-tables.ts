@@ -30,6 +30,8 @@ export interface TaskTables {
     statusAt: Time;
     /** The assignment that was last e-mailed for not being seen. */
     remindedVersion: number;
+    /** The scheduled day for which an admin dismissed the overdue entry. */
+    dismissedDay: string | null;
     search: string;
     seenAt: Time | null;
     createdAt: Time;

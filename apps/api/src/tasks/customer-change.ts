@@ -1,0 +1,47 @@
+import { type Customer, taskCustomerSchema } from '@dispatch/domain';
+import { ADMINS } from '../context/change-feed';
+import type { Transaction } from '../context/commit';
+import type { Caller } from '../context/handler';
+import { openTasksOf } from '../rows/task-rows';
+import { saveDetails } from './edit-task';
+import { notifyOfChanges, type TaskChange } from './notifications';
+
+/**
+ * Tasks show, and are found by, their customer and machine. Call this after either has changed.
+ * It writes one row, however many tasks the customer has.
+ */
+export async function refreshTasksOf(
+  tx: Transaction,
+  customerId: string,
+  { machineId, isDeleted = false }: { machineId?: string; isDeleted?: boolean } = {},
+): Promise<void> {
+  void machineId;
+  // A deleted customer has only closed tasks, whose copies on the phones must lose phone and notes.
+  const holders = await tx.sql
+    .selectFrom('tasks')
+    .select('technicianId')
+    .distinct()
+    .where('customerId', '=', customerId)
+    .where('closedAt', isDeleted ? 'is not' : 'is', null)
+    .execute();
+  tx.announce(ADMINS, 'tasks');
+  for (const { technicianId } of holders) tx.announce(technicianId, 'tasks');
+}
+
+/** Call this after saving a customer. A move is an edit of each open task, so its holder is told. */
+export async function recordCustomerChange(
+  tx: Transaction,
+  by: Caller,
+  before: Customer,
+  after: Customer,
+): Promise<void> {
+  const hasMoved = (['addressText', 'lat', 'lon'] as const).some(
+    (key) => before[key] !== after[key],
+  );
+  const customer = { ...taskCustomerSchema.parse(before), isDeleted: false };
+  const changes: TaskChange[] = [];
+  for (const { task } of hasMoved ? await openTasksOf(tx.sql, 'customerId', after.id) : [])
+    changes.push(await saveDetails(tx, by, { ...task, customer }, task));
+  await notifyOfChanges(tx, by, changes);
+  await refreshTasksOf(tx, after.id);
+}

@@ -1,0 +1,83 @@
+import type * as z from 'zod';
+import { isHeld, isOpen } from '../records/status';
+import type { Task, taskEditInput } from '../records/task';
+
+export type TaskEdit = Omit<z.output<typeof taskEditInput>, 'version'>;
+/** Every field that an admin can edit. */
+export type EditableFields = Pick<Task, keyof TaskEdit>;
+type Schedule = Partial<Pick<Task, 'scheduledFor' | 'scheduledTime'>>;
+
+export interface EditViolation {
+  ok: false;
+  code: 'illegal_transition' | 'invalid_request';
+  field: keyof TaskEdit;
+  message: string;
+}
+
+export interface AllowedEdit {
+  ok: true;
+  details: EditableFields;
+  /** The edit assigns the task anew, or clears its technician. */
+  changesAssignment: boolean;
+}
+
+/** Why the task's customer and technician can no longer change, or null while they can. */
+export function lockedReason({ status }: Pick<Task, 'status'>): string | null {
+  if (isOpen(status)) return null;
+  return status === 'cancelled' ? 'Reopen this task first' : 'A completed task is final';
+}
+
+/** The message for the time field, or null. */
+export function scheduleProblem({ scheduledFor, scheduledTime }: Schedule): string | null {
+  return scheduledTime && !scheduledFor ? 'Choose a date for this time' : null;
+}
+
+/** The rules of editing: returns the task's fields after the edit, or the reason against it. */
+export function applyEdit(
+  task: EditableFields & Pick<Task, 'status'>,
+  edit: TaskEdit,
+): AllowedEdit | EditViolation {
+  const { customerId = task.customerId, technicianId = task.technicianId } = edit;
+  const isOtherCustomer = customerId !== task.customerId;
+  const isOtherTechnician = technicianId !== task.technicianId;
+  const locked = lockedReason(task);
+  if (locked && (isOtherCustomer || isOtherTechnician)) {
+    const field = isOtherCustomer ? 'customerId' : 'technicianId';
+    return { ok: false, code: 'illegal_transition', field, message: locked };
+  }
+
+  // A task has one machine, so a listed one replaces a typed one and the reverse.
+  const isNewText = Boolean(edit.machineText) && edit.machineText !== task.machineText;
+  const isNewMachine = Boolean(edit.machineId) && edit.machineId !== task.machineId;
+  const {
+    machineId = isOtherCustomer || isNewText ? null : task.machineId,
+    machineText = isNewMachine ? null : task.machineText,
+    type = task.type,
+    title = task.title,
+    description = task.description,
+    priority = task.priority,
+    scheduledFor = task.scheduledFor,
+    scheduledTime = scheduledFor === null ? null : task.scheduledTime,
+  } = edit;
+  const problem = scheduleProblem({ scheduledFor, scheduledTime });
+  if (problem)
+    return { ok: false, code: 'invalid_request', field: 'scheduledTime', message: problem };
+
+  return {
+    ok: true,
+    details: {
+      customerId,
+      machineId,
+      machineText,
+      type,
+      title,
+      description,
+      priority,
+      scheduledFor,
+      scheduledTime,
+      technicianId,
+    },
+    // Another customer is another job, which its technician has yet to accept.
+    changesAssignment: isOtherTechnician || (isOtherCustomer && isHeld(task.status)),
+  };
+}

@@ -1,0 +1,49 @@
+import type { TaskEvent } from '../records/event';
+import { isHeld } from '../records/status';
+import type { Task } from '../records/task';
+import { isResolutionNote, type NotificationToSend, type RuleViolation } from './rules';
+
+type RefusedStep = Pick<TaskEvent, 'kind' | 'toStatus' | 'note' | 'workCustomerId'>;
+type Target = Pick<Task, 'status' | 'customerId'>;
+
+function reasonAgainst(task: Target, step: RefusedStep): string | null {
+  if (step.kind !== 'refused' || step.toStatus !== 'completed')
+    return 'Only a refused completion can be accepted';
+  if (task.status === 'completed') return 'This task is already completed';
+  if (step.workCustomerId !== task.customerId)
+    return 'The task has gone to another customer since this work was assigned';
+  return isResolutionNote(step.note) ? null : 'This completion has no resolution note';
+}
+
+export function canAcceptWork(task: Target, step: RefusedStep): boolean {
+  return reasonAgainst(task, step) === null;
+}
+
+/** Completes the task for the technician whose completion was refused, with their time and note. */
+export function applyAcceptedWork(
+  task: Task,
+  step: RefusedStep & Pick<TaskEvent, 'byUserId' | 'at'>,
+): { ok: true; task: Task; notify: NotificationToSend[] } | RuleViolation {
+  const message = reasonAgainst(task, step);
+  if (message) return { ok: false, code: 'illegal_transition', message };
+
+  const version = task.version + 1;
+  const holder = isHeld(task.status) ? task.technicianId : null;
+  return {
+    ok: true,
+    task: {
+      ...task,
+      status: 'completed',
+      technicianId: step.byUserId,
+      resolutionNote: step.note,
+      completedAt: step.at,
+      version,
+      assignedVersion: version,
+      seenAt: null,
+      cancelReason: null,
+      declineReason: null,
+      pauseReason: null,
+    },
+    notify: holder ? [{ kind: 'reassigned_away', to: { userId: holder } }] : [],
+  };
+}
