@@ -1,9 +1,16 @@
-import { type Customer, positionOf } from '@dispatch/domain';
+import {
+  applyCustomerEdit,
+  type Customer,
+  type CustomerDetail,
+  type CustomerEdit,
+  type NewCustomer,
+} from '@dispatch/domain';
+import type { Insertable } from 'kysely';
 import { v7 as newId } from 'uuid';
-import { commit } from '../context/commit';
+import type { Transaction } from '../context/commit';
 import { searchText } from '../database/search';
 import type { Tables } from '../database/tables';
-import type { Handler } from '../context/handler';
+import type { Caller } from '../context/handler';
 import { found, invalid, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
 import { recordEdit } from '../tasks/editor';
@@ -29,64 +36,94 @@ function searchColumns({
   };
 }
 
-export const createCustomer: Handler<'createCustomer'> = (context, { caller, body }) =>
-  commit(context, async ({ sql, now, announce }) => {
-    const existing = body.id && (await findCustomer(sql, body.id, { evenDeleted: true }));
-    if (existing) return withMachines(sql, existing);
+export function newCustomerRow(
+  input: NewCustomer,
+  createdBy: string,
+  now: number,
+): Insertable<Tables['customers']> {
+  return {
+    ...input,
+    ...searchColumns(input),
+    id: input.id ?? newId(),
+    isPinApproximate: input.isPinApproximate && typeof input.lat === 'number' ? 1 : 0,
+    createdBy,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
 
-    const row = await sql
-      .insertInto('customers')
-      .values({
-        ...body,
-        ...searchColumns(body),
-        id: body.id ?? newId(),
-        createdBy: caller.id,
-        createdAt: now,
-        updatedAt: now,
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    announce(ADMINS, 'customers');
-    return { ...toCustomer(row), machines: [] };
-  });
+export async function createCustomer(
+  { sql, now, announce }: Transaction,
+  caller: Caller,
+  input: NewCustomer,
+): Promise<CustomerDetail> {
+  const existing = input.id && (await findCustomer(sql, input.id, { evenDeleted: true }));
+  if (existing) return withMachines(sql, existing);
 
-export const editCustomer: Handler<'editCustomer'> = (context, { caller, id, body }) =>
-  commit(context, async (tx) => {
-    const before = found(await findCustomer(tx.sql, id));
-    const after = { ...before, ...body };
-    if (positionOf(before) && !positionOf(after))
-      throw invalid('lat', 'A pin can be moved, but not cleared');
+  const row = await sql
+    .insertInto('customers')
+    .values(newCustomerRow(input, caller.id, now))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  announce(ADMINS, 'customers');
+  return { ...toCustomer(row), machines: [] };
+}
 
-    const hasMoved = (['addressText', 'lat', 'lon'] as const).some(
-      (key) => before[key] !== after[key],
-    );
-    // A new version makes the technician's next step show them where to go now.
-    for (const { task } of hasMoved ? await openTasksOf(tx.sql, 'customerId', id) : []) {
-      const edited = {
-        ...task,
-        customer: { ...task.customer, ...body },
-        version: task.version + 1,
-      };
-      await recordEdit(tx, caller, task, edited);
-      await saveTask(tx, task, edited);
-    }
-    const row = await tx.sql
-      .updateTable('customers')
-      .set({ ...body, ...searchColumns(after), updatedAt: tx.now })
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await refreshTasksOf(tx, id);
-    tx.announce(ADMINS, 'customers');
-    return withMachines(tx.sql, toCustomer(row));
-  });
+/** A new version of each open task makes the technician's next step show them where to go now. */
+async function recordMove(tx: Transaction, caller: Caller, moved: Customer): Promise<void> {
+  const { addressText, lat, lon, isPinApproximate } = moved;
+  for (const { task } of await openTasksOf(tx.sql, 'customerId', moved.id)) {
+    const edited = {
+      ...task,
+      customer: { ...task.customer, addressText, lat, lon, isPinApproximate },
+      version: task.version + 1,
+    };
+    await recordEdit(tx, caller, task, edited);
+    await saveTask(tx, task, edited);
+  }
+}
 
-export const deleteCustomer: Handler<'deleteCustomer'> = (context, { id }) =>
-  commit(context, async ({ sql, now, announce }) => {
-    found(await findCustomer(sql, id));
-    if ((await openTasksOf(sql, 'customerId', id)).length > 0)
-      throw new RequestError('customer_has_open_tasks');
-    await sql.updateTable('customers').set({ deletedAt: now }).where('id', '=', id).execute();
-    announce(ADMINS, 'customers');
-    return undefined;
-  });
+export async function editCustomer(
+  tx: Transaction,
+  caller: Caller,
+  id: string,
+  edit: CustomerEdit,
+): Promise<CustomerDetail> {
+  const before = found(await findCustomer(tx.sql, id));
+  if (edit.version !== undefined && edit.version !== before.version)
+    throw new RequestError('version_conflict', { message: 'Someone else changed this customer' });
+  const result = applyCustomerEdit(before, edit);
+  if (!result.ok) throw invalid(result.field, result.message);
+
+  const after = result.customer;
+  const differs = (field: keyof Customer): boolean => before[field] !== after[field];
+  if (!(Object.keys(after) as (keyof Customer)[]).some(differs))
+    return withMachines(tx.sql, before);
+  if (differs('addressText') || differs('lat') || differs('lon'))
+    await recordMove(tx, caller, after);
+
+  const { name, phone, notes, addressText, lat, lon } = after;
+  const row = await tx.sql
+    .updateTable('customers')
+    .set({
+      ...{ name, phone, notes, addressText, lat, lon },
+      ...searchColumns(after),
+      isPinApproximate: after.isPinApproximate ? 1 : 0,
+      version: before.version + 1,
+      updatedAt: tx.now,
+    })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await refreshTasksOf(tx, id);
+  tx.announce(ADMINS, 'customers');
+  return withMachines(tx.sql, toCustomer(row));
+}
+
+export async function deleteCustomer(tx: Transaction, id: string): Promise<undefined> {
+  found(await findCustomer(tx.sql, id));
+  if ((await openTasksOf(tx.sql, 'customerId', id)).length > 0)
+    throw new RequestError('customer_has_open_tasks');
+  await tx.sql.updateTable('customers').set({ deletedAt: tx.now }).where('id', '=', id).execute();
+  tx.announce(ADMINS, 'customers', 'tasks');
+}

@@ -1,4 +1,4 @@
-import { type NotNull, sql as raw } from 'kysely';
+import { sql as raw } from 'kysely';
 import * as z from 'zod';
 import type { Sql } from '../database/database';
 import { containsWords } from '../database/search';
@@ -7,7 +7,6 @@ import { pageOf, readCursor } from '../foundation/paging';
 import { found, RequestError } from '../foundation/request-error';
 import { findCustomer, toCustomer, withMachines } from '../rows/customer-rows';
 
-const PLACES = 10;
 const nameCursor = z.tuple([z.string().refine((name) => !name.includes('\0')), z.guid()]);
 
 export const listCustomers: Handler<'listCustomers'> = async ({ db }, { query }) => {
@@ -52,17 +51,3 @@ export const getCustomer: Handler<'getCustomer'> = async ({ db }, { caller, id }
     throw new RequestError('not_found');
   return withMachines(db.sql, found(await findCustomer(db.sql, id)));
 };
-
-export const geocode: Handler<'geocode'> = async ({ db }, { query }) => ({
-  results: await db.sql
-    .selectFrom('customers')
-    .select(['addressText', 'lat', 'lon'])
-    .where('deletedAt', 'is', null)
-    .where('lat', 'is not', null)
-    .where(containsWords('addressSearch', query.q))
-    .groupBy(['addressSearch', 'addressText', 'lat', 'lon'])
-    .orderBy('addressSearch')
-    .limit(PLACES)
-    .$narrowType<{ lat: NotNull; lon: NotNull }>()
-    .execute(),
-});

@@ -1,8 +1,7 @@
-import type { Machine } from '@dispatch/domain';
+import type { Machine, MachineEdit, NewMachine } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
-import { commit } from '../context/commit';
+import type { Transaction } from '../context/commit';
 import { nextSeq, type Sql } from '../database/database';
-import type { Handler } from '../context/handler';
 import { found, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
 import { refreshTasksOf } from '../tasks/save-task';
@@ -21,43 +20,43 @@ async function loadMachine(sql: Sql, id: string): Promise<Machine> {
   return machine;
 }
 
-export const addMachine: Handler<'addMachine'> = (context, { id: customerId, body }) =>
-  commit(context, async ({ sql, announce }) => {
-    found(await findCustomer(sql, customerId));
-    const id = body.id ?? newId();
-    await sql
-      .insertInto('machines')
-      .values({ ...body, seq: nextSeq('machines'), id, customerId })
-      .onConflict((row) => row.column('id').doNothing())
-      .execute();
-    const machine = await sql
-      .selectFrom('machines')
-      .select(MACHINE_COLUMNS)
-      .where('id', '=', id)
-      .executeTakeFirstOrThrow();
-    if (machine.customerId !== customerId) throw new RequestError('id_reused');
-    announce(ADMINS, 'customers');
-    return machine;
-  });
+export async function addMachine(
+  { sql, announce }: Transaction,
+  customerId: string,
+  input: NewMachine,
+): Promise<Machine> {
+  found(await findCustomer(sql, customerId));
+  const id = input.id ?? newId();
+  await sql
+    .insertInto('machines')
+    .values({ ...input, seq: nextSeq('machines'), id, customerId })
+    .onConflict((row) => row.column('id').doNothing())
+    .execute();
+  const machine = await sql
+    .selectFrom('machines')
+    .select(MACHINE_COLUMNS)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (machine.customerId !== customerId) throw new RequestError('id_reused');
+  announce(ADMINS, 'customers');
+  return machine;
+}
 
-export const editMachine: Handler<'editMachine'> = (context, { id, body }) =>
-  commit(context, async (tx) => {
-    const machine = { ...(await loadMachine(tx.sql, id)), ...body };
-    const { brand, model, serial } = machine;
-    await tx.sql
-      .updateTable('machines')
-      .set({ brand, model, serial })
-      .where('id', '=', id)
-      .execute();
-    await refreshTasksOf(tx, machine.customerId);
-    tx.announce(ADMINS, 'customers');
-    return machine;
-  });
+export async function editMachine(
+  tx: Transaction,
+  id: string,
+  edit: MachineEdit,
+): Promise<Machine> {
+  const machine = { ...(await loadMachine(tx.sql, id)), ...edit };
+  const { brand, model, serial } = machine;
+  await tx.sql.updateTable('machines').set({ brand, model, serial }).where('id', '=', id).execute();
+  await refreshTasksOf(tx, machine.customerId);
+  tx.announce(ADMINS, 'customers');
+  return machine;
+}
 
-export const removeMachine: Handler<'removeMachine'> = (context, { id }) =>
-  commit(context, async ({ sql, now, announce }) => {
-    await loadMachine(sql, id);
-    await sql.updateTable('machines').set({ deletedAt: now }).where('id', '=', id).execute();
-    announce(ADMINS, 'customers');
-    return undefined;
-  });
+export async function removeMachine(tx: Transaction, id: string): Promise<undefined> {
+  await loadMachine(tx.sql, id);
+  await tx.sql.updateTable('machines').set({ deletedAt: tx.now }).where('id', '=', id).execute();
+  tx.announce(ADMINS, 'customers');
+}

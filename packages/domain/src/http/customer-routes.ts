@@ -2,12 +2,21 @@ import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../limits';
 import * as customer from '../records/customer';
-import { nextCursor, pageQuery, type Route, searchText } from './route';
+import { filter, nextCursor, pageQuery, type Route, searchText } from './route';
 
 const customersQuery = pageQuery.extend({ q: searchText });
 
 const geocodeQuery = z.strictObject({
-  q: field.requiredText(LIMITS.search, 'Enter an address to look for'),
+  q: field.requiredText(LIMITS.address, 'Enter an address to look for'),
+});
+
+const similarQuery = z.strictObject({
+  phone: filter(field.text(LIMITS.name)),
+  addressText: filter(field.text(LIMITS.address)),
+});
+const similarSchema = z.object({
+  customer: customer.customerSchema,
+  same: z.array(z.enum(['phone', 'address'])),
 });
 
 export const customerRoutes = {
@@ -17,6 +26,19 @@ export const customerRoutes = {
     access: 'admin',
     query: customersQuery,
     reply: z.object({ customers: z.array(customer.customerSchema), nextCursor }),
+  },
+  listSimilarCustomers: {
+    endpoint: 'GET /customers/similar',
+    summary: 'Customers with this phone number or address',
+    access: 'admin',
+    query: similarQuery,
+    reply: z.object({ matches: z.array(similarSchema) }),
+  },
+  getShopArea: {
+    endpoint: 'GET /customers/area',
+    summary: "Where the customers' pins are: one place for each district, the busiest first",
+    access: 'admin',
+    reply: z.object({ places: z.array(z.object({ lat: z.number(), lon: z.number() })) }),
   },
   createCustomer: {
     endpoint: 'POST /customers',
@@ -68,7 +90,7 @@ export const customerRoutes = {
   },
   geocode: {
     endpoint: 'GET /geocode',
-    summary: 'Search the stored addresses that have a pin',
+    summary: 'Stored places with this address, or on its street or postcode',
     access: 'admin',
     query: geocodeQuery,
     reply: z.object({ results: z.array(customer.placeSchema) }),

@@ -1,7 +1,10 @@
 import * as z from 'zod';
+import { type Position, positionOf } from '../geometry';
 import * as field from '../input/fields';
 import { optionalPhone } from '../input/phone';
 import { LIMITS } from '../limits';
+
+export { looksLikePhone } from '../input/phone';
 
 export const machineSchema = z.object({
   id: z.string(),
@@ -19,7 +22,10 @@ export const customerSchema = z.object({
   addressText: z.string(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
+  /** The pin was borrowed from a place on the same street or postcode. */
+  isPinApproximate: z.boolean(),
   notes: z.string().nullable(),
+  version: z.number(),
   createdBy: z.string(),
   createdAt: z.string(),
   updatedAt: z.string(),
@@ -34,7 +40,13 @@ export const taskCustomerSchema = customerSchema
 export const customerDetailSchema = customerSchema.extend({ machines: z.array(machineSchema) });
 export type CustomerDetail = z.infer<typeof customerDetailSchema>;
 
-export const placeSchema = z.object({ addressText: z.string(), lat: z.number(), lon: z.number() });
+export const placeSchema = z.object({
+  addressText: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  /** Only the street or the postcode matched, or that place's own pin is approximate. */
+  approximate: z.boolean(),
+});
 export type Place = z.infer<typeof placeSchema>;
 
 const customerFields = z.strictObject({
@@ -44,13 +56,39 @@ const customerFields = z.strictObject({
   notes: field.optionalText(LIMITS.freeText),
   lat: field.latitude.nullish(),
   lon: field.longitude.nullish(),
+  isPinApproximate: z.boolean('Give true or false').optional(),
 });
 
 export const newCustomerInput = customerFields
   .extend({ id: field.id.nullish() })
   .superRefine(field.requireWholePosition);
 
-export const customerEditInput = customerFields.partial().superRefine(field.requireWholePosition);
+export const customerEditInput = customerFields
+  .partial()
+  .extend({ version: field.version.optional() })
+  .superRefine(field.requireWholePosition);
+
+export type NewCustomer = z.output<typeof newCustomerInput>;
+export type CustomerEdit = z.output<typeof customerEditInput>;
+
+/** Why a pin cannot change in this way, or null. */
+export function pinChangeProblem(before: Position | null, after: Position | null): string | null {
+  return before && !after ? 'A pin can be moved, but not cleared' : null;
+}
+
+/** A pin that is moved is exact, unless the edit says otherwise. */
+export function applyCustomerEdit(
+  before: Customer,
+  { version, ...edit }: CustomerEdit,
+): { ok: true; customer: Customer } | { ok: false; field: string; message: string } {
+  const after = { ...before, ...edit };
+  const message = pinChangeProblem(positionOf(before), positionOf(after));
+  if (message) return { ok: false, field: 'lat', message };
+  const isSamePin = before.lat === after.lat && before.lon === after.lon;
+  const isPinApproximate =
+    after.lat !== null && (edit.isPinApproximate ?? (isSamePin && before.isPinApproximate));
+  return { ok: true, customer: { ...after, isPinApproximate } };
+}
 
 const machineFields = z.strictObject({
   brand: field.requiredText(LIMITS.name, 'Enter the brand'),
@@ -60,6 +98,8 @@ const machineFields = z.strictObject({
 
 export const newMachineInput = machineFields.extend({ id: field.id.nullish() });
 export const machineEditInput = machineFields.partial();
+export type NewMachine = z.output<typeof newMachineInput>;
+export type MachineEdit = z.output<typeof machineEditInput>;
 
 export function describeMachine({ brand, model, serial }: Machine): string {
   return [brand, model, serial && `(${serial})`].filter(Boolean).join(' ');

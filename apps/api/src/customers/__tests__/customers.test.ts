@@ -27,7 +27,9 @@ onBothEngines((open) => {
       ]);
     await shop.addCustomer(fields);
     expect(await shop.admin.call('geocode', { query: { q: 'KÖNIG' } })).toEqual({
-      results: [{ addressText: '5 Königstraße', lat: customer.lat, lon: customer.lon }],
+      results: [
+        { addressText: '5 Königstraße', lat: customer.lat, lon: customer.lon, approximate: true },
+      ],
     });
   });
 
@@ -41,6 +43,82 @@ onBothEngines((open) => {
       expect(await edit(body)).toBe('invalid_request');
     expect(await edit({})).toBe('ok');
     expect(await shop.admin.call('getCustomer', { id })).toMatchObject({ lat: 0, lon: 0 });
+  });
+
+  test('an edit based on an old version is refused, and one that changes nothing is no version', async () => {
+    const shop = await open();
+    const { id, version } = await shop.addCustomer();
+    const edit = async (body: object) => (await shop.admin.try('editCustomer', { id, body })).body;
+    expect(await edit({ version, name: 'Corner Alterations' })).toMatchObject({ version });
+    expect(await edit({ version, notes: 'Ring twice' })).toMatchObject({ version: version + 1 });
+    expect(await edit({ version, notes: 'Side door' })).toMatchObject({ code: 'version_conflict' });
+    expect(await edit({ phone: '5550100' })).toMatchObject({ notes: 'Ring twice' });
+  });
+
+  test('an approximate pin says so on the task until it is moved', async () => {
+    const shop = await open();
+    const { id } = await shop.addCustomer({ isPinApproximate: true });
+    const task = await shop.addTask(undefined, { customerId: id });
+    const isApproximateAfter = async (body: object) => {
+      await shop.admin.call('editCustomer', { id, body });
+      return (await shop.task(task)).customer.isPinApproximate;
+    };
+    expect(await isApproximateAfter({ notes: 'Ring twice' })).toBe(true);
+    expect(await isApproximateAfter({ lat: 48.2, lon: 11.6 })).toBe(false);
+    expect(await isApproximateAfter({ lat: 48.3, lon: 11.6, isPinApproximate: true })).toBe(true);
+    expect(await isApproximateAfter({ isPinApproximate: false })).toBe(false);
+  });
+
+  test('address search offers the house, else its street or postcode as approximate', async () => {
+    const shop = await open();
+    for (const addressText of [
+      '12 Mill Lane, Leeds LS1 4AB',
+      '80 Mill Lane, Leeds',
+      '15 Mill Lane, York',
+      '3 Quay Road, Leeds LS1 4AB',
+      '14 Windmill Street, Hull',
+      'Königstraße 5, 80331 München',
+    ])
+      await shop.addCustomer({ addressText });
+    const search = async (q: string) =>
+      (await shop.admin.call('geocode', { query: { q } })).results.map(
+        ({ addressText, approximate }) => (approximate ? '~' : '') + addressText.split(',')[0],
+      );
+
+    expect((await search('12 mill ln'))[0]).toBe('12 Mill Lane');
+    expect((await search('2 Mill Lane'))[0]).toBe('~12 Mill Lane');
+    expect(await search('Unit 3, 14 Mill Lane Leeds LS1 4AB')).toEqual([
+      '~12 Mill Lane',
+      '~80 Mill Lane',
+      '~15 Mill Lane',
+      '~3 Quay Road',
+    ]);
+    expect(await search('Königstr. 5')).toEqual(['Königstraße 5']);
+    expect(await search('Konigstr 7, München')).toEqual(['~Königstraße 5']);
+    expect(await search('Marienplatz 1, 80331 München')).toEqual(['~Königstraße 5']);
+    expect(await search('9 Harbour Road, Leeds')).toEqual([]);
+  });
+
+  test('a customer with the same phone or address is found, however it is written', async () => {
+    const shop = await open();
+    await shop.addCustomer({ addressText: '12 Mill Lane, Leeds', phone: '+49 89 555 7777' });
+    const same = async (query) =>
+      (await shop.admin.call('listSimilarCustomers', { query })).matches.map((m) => m.same);
+    expect(await same({ phone: '089/555-7777' })).toEqual([['phone']]);
+    expect(await same({ phone: '0049895557777', addressText: '12, mill ln.' })).toEqual([
+      ['phone', 'address'],
+    ]);
+    for (const addressText of ['2 Mill Lane, Leeds', '12 Mill Lane, York', 'Mill Lane', ''])
+      expect(await same({ addressText, phone: '030 555 7777' })).toEqual([]);
+  });
+
+  test("the shop's area lists its districts, the busiest first", async () => {
+    const shop = await open();
+    for (const lat of [52.5, 48.11, 48.13]) await shop.addCustomer({ lat, lon: 11.5 });
+    expect((await shop.admin.call('getShopArea')).places).toEqual([
+      { lat: expect.closeTo(48.12), lon: 11.5 },
+      { lat: 52.5, lon: 11.5 },
+    ]);
   });
 
   test('a new address is an edit on each open task, so that the technician is told', async () => {

@@ -1,4 +1,8 @@
 import { type Migration, runScript } from './migration';
 
-export const customers: Migration = (sql) =>
-  runScript(sql, `alter table customers add column "isPinApproximate" integer not null default 0`);
+const SCHEMA = `
+  alter table customers add column "isPinApproximate" integer not null default 0;
+  alter table customers add column version integer not null default 1
+`;
+
+export const customers: Migration = (sql) => runScript(sql, SCHEMA);

@@ -11,6 +11,7 @@ export interface CustomerTables {
     lon: number | null;
     isPinApproximate: Generated<0 | 1>;
     notes: string | null;
+    version: Generated<number>;
     sortName: string;
     search: string;
     addressSearch: string;
