@@ -37,7 +37,7 @@ const POSTCODE =
 const isNumber = (word: string): boolean => /^\d+[a-z]?$/.test(word);
 
 function wordsIn(folded: string): string[] {
-  const spaced = folded.replace(/'/g, '').replace(/str(?:asse)?\b/g, ' str');
+  const spaced = folded.replace(/str(?:asse)?\b/g, ' str');
   return (spaced.match(WORD) ?? []).map((word) => SHORT_FORMS.get(word) ?? word);
 }
 

@@ -8,33 +8,14 @@ import {
 import type { Insertable } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../context/commit';
-import { searchText } from '../database/search';
+import { customerSearchColumns } from '../database/search';
 import type { Tables } from '../database/tables';
 import type { Caller } from '../context/handler';
 import { found, invalid, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
-import { recordEdit } from '../tasks/editor';
-import { refreshTasksOf, saveTask } from '../tasks/save-task';
+import { recordCustomerChange, refreshTasksOf } from '../tasks/customer-change';
 import { openTasksOf } from '../rows/task-rows';
 import { findCustomer, toCustomer, withMachines } from '../rows/customer-rows';
-
-/** Folding can lengthen a name many times over, and an index entry or a cursor must stay short. */
-const SORT_LENGTH = 120;
-
-function searchColumns({
-  name,
-  addressText,
-  phone,
-}: Pick<Customer, 'name' | 'addressText'> & { phone?: string | null }): Pick<
-  Tables['customers'],
-  'sortName' | 'search' | 'addressSearch'
-> {
-  return {
-    sortName: [...searchText(name)].slice(0, SORT_LENGTH).join(''),
-    search: searchText(name, addressText, phone?.replaceAll(' ', '')),
-    addressSearch: searchText(addressText),
-  };
-}
 
 export function newCustomerRow(
   input: NewCustomer,
@@ -43,7 +24,7 @@ export function newCustomerRow(
 ): Insertable<Tables['customers']> {
   return {
     ...input,
-    ...searchColumns(input),
+    ...customerSearchColumns(input),
     id: input.id ?? newId(),
     isPinApproximate: input.isPinApproximate && typeof input.lat === 'number' ? 1 : 0,
     createdBy,
@@ -69,20 +50,6 @@ export async function createCustomer(
   return { ...toCustomer(row), machines: [] };
 }
 
-/** A new version of each open task makes the technician's next step show them where to go now. */
-async function recordMove(tx: Transaction, caller: Caller, moved: Customer): Promise<void> {
-  const { addressText, lat, lon, isPinApproximate } = moved;
-  for (const { task } of await openTasksOf(tx.sql, 'customerId', moved.id)) {
-    const edited = {
-      ...task,
-      customer: { ...task.customer, addressText, lat, lon, isPinApproximate },
-      version: task.version + 1,
-    };
-    await recordEdit(tx, caller, task, edited);
-    await saveTask(tx, task, edited);
-  }
-}
-
 export async function editCustomer(
   tx: Transaction,
   caller: Caller,
@@ -99,15 +66,13 @@ export async function editCustomer(
   const differs = (field: keyof Customer): boolean => before[field] !== after[field];
   if (!(Object.keys(after) as (keyof Customer)[]).some(differs))
     return withMachines(tx.sql, before);
-  if (differs('addressText') || differs('lat') || differs('lon'))
-    await recordMove(tx, caller, after);
 
   const { name, phone, notes, addressText, lat, lon } = after;
   const row = await tx.sql
     .updateTable('customers')
     .set({
       ...{ name, phone, notes, addressText, lat, lon },
-      ...searchColumns(after),
+      ...customerSearchColumns(after),
       isPinApproximate: after.isPinApproximate ? 1 : 0,
       version: before.version + 1,
       updatedAt: tx.now,
@@ -115,7 +80,7 @@ export async function editCustomer(
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await refreshTasksOf(tx, id);
+  await recordCustomerChange(tx, caller, before, after);
   tx.announce(ADMINS, 'customers');
   return withMachines(tx.sql, toCustomer(row));
 }
@@ -125,5 +90,6 @@ export async function deleteCustomer(tx: Transaction, id: string): Promise<undef
   if ((await openTasksOf(tx.sql, 'customerId', id)).length > 0)
     throw new RequestError('customer_has_open_tasks');
   await tx.sql.updateTable('customers').set({ deletedAt: tx.now }).where('id', '=', id).execute();
-  tx.announce(ADMINS, 'customers', 'tasks');
+  await refreshTasksOf(tx, id, { isDeleted: true });
+  tx.announce(ADMINS, 'customers');
 }

@@ -17,12 +17,7 @@ export const listCustomers: Handler<'listCustomers'> = async ({ db }, { query })
     .orderBy('sortName')
     .orderBy('id')
     .limit(query.limit + 1);
-  if (query.q) {
-    // Phone numbers are searched as bare digits, however they are punctuated.
-    const digits = /^[+\d\s()./-]+$/.test(query.q) && query.q.replace(/\D/g, '');
-    const forms = [query.q, ...(digits ? [digits] : [])];
-    select = select.where((row) => row.or(forms.map((form) => containsWords('search', form))));
-  }
+  if (query.q) select = select.where(containsWords('search', query.q));
   if (query.cursor) {
     const [name, id] = readCursor(query.cursor, nameCursor);
     select = select.where(raw<boolean>`("sortName", id) > (${name}, ${id})`);

@@ -4,7 +4,7 @@ import type { Transaction } from '../context/commit';
 import { nextSeq, type Sql } from '../database/database';
 import { found, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
-import { refreshTasksOf } from '../tasks/save-task';
+import { refreshTasksOf } from '../tasks/customer-change';
 import { findCustomer, MACHINE_COLUMNS } from '../rows/customer-rows';
 
 async function loadMachine(sql: Sql, id: string): Promise<Machine> {

@@ -33,6 +33,22 @@ onBothEngines((open) => {
     });
   });
 
+  test.each([
+    [{ phone: '+49 89 555 7777' }, ['+49 (0)89 555-7777', '089/555 7777']],
+    [{ phone: '089 555 7777' }, ['+49 89 5557777']],
+    [{ name: 'أزرار خَيَّاط' }, ['ازرار', 'خياط']],
+    [{ name: '北町 縫製' }, ['北町縫製']],
+    [{ name: "Tailor's Loft" }, ['tailors loft']],
+  ])('after a change to %j, search finds %j', async (body, queries) => {
+    const shop = await open();
+    const { id } = await shop.addCustomer();
+    await shop.admin.call('editCustomer', { id, body });
+    for (const q of queries)
+      expect((await shop.admin.call('listCustomers', { query: { q } })).customers).toMatchObject([
+        { id },
+      ]);
+  });
+
   test('a pin can be placed and moved, but not cleared', async () => {
     const shop = await open();
     const { id } = await shop.addCustomer({ lat: undefined, lon: undefined });
@@ -155,7 +171,7 @@ onBothEngines((open) => {
     expect((await shop.admin.call('listCustomers')).customers).toEqual([]);
     expect((await shop.admin.call('geocode', { query: { q: 'mill' } })).results).toEqual([]);
     expect(await shop.admin.outcome('getCustomer', customer)).toBe('not_found');
-    expect((await shop.task(task)).customer).toEqual(task.customer);
+    expect((await shop.task(task)).customer).toEqual({ ...task.customer, isDeleted: true });
     await shop.admin.move(task, 'unassigned');
     expect((await shop.admin.call('listCustomers')).customers).toMatchObject([customer]);
   });
