@@ -1,17 +1,27 @@
-import type { Position, Sharing, Track } from '@dispatch/domain';
+import type { Position, Prompts, Sharing, Track } from '@dispatch/domain';
+import type { ClockWatch } from '../time/clock-jumps';
 
-export interface VisitProgress {
+export interface VisitProgress extends Prompts {
   visitId: string;
   track: Track;
-  arrivalPrompt: 'not_yet' | 'showing' | 'dismissed';
+}
+
+/** Whether this device is the one that tracks a visit. */
+export interface Claim {
+  taskId: string;
+  /** When a step or Take over was tapped here; null if neither was. */
+  at: string | null;
+  /** What the server said, and about which visit; null until it has. */
+  answer: { visitId: string; isGranted: boolean } | null;
 }
 
 /** What the tracker keeps across restarts. Each key is stored as one document. */
 export interface SavedTracking {
   sharing: Sharing & { switchedOnAt: number };
   progress: VisitProgress | null;
-  /** The id of the last Start travel that was tapped on this device. */
-  startedHere: string | null;
+  clockWatch: ClockWatch | null;
+  deviceId: string | null;
+  claim: Claim | null;
 }
 
 export const FIRST_TRACKING_DOCUMENTS: SavedTracking = {
@@ -22,7 +32,9 @@ export const FIRST_TRACKING_DOCUMENTS: SavedTracking = {
     servicesEnabled: true,
   },
   progress: null,
-  startedHere: null,
+  clockWatch: null,
+  deviceId: null,
+  claim: null,
 };
 
 /** What the tracker adds to a queued step. */

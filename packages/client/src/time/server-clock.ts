@@ -1,4 +1,4 @@
-import { SECOND } from '@dispatch/domain';
+import { CLOCK_TOLERANCE_MS, SECOND } from '@dispatch/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type DeviceClock, systemClock } from './device-clock';
 
@@ -12,12 +12,16 @@ export interface ServerClock {
   offset: StoreApi<number | null>;
   /** Takes the Date header of a valid reply that has just come, to a request sent at `sentAt`. */
   learn(dateHeader: string, sentAt: number): void;
+  /** Whether a reply has confirmed `offset` so lately that the clock cannot have jumped far since. */
+  isConfirmed(): boolean;
 }
 
 export function createServerClock(device: DeviceClock = systemClock): ServerClock {
   const offset = createStore<number | null>(() => null);
+  let learntAt = -Infinity;
   return {
     device,
+    isConfirmed: () => Math.abs(device.now() - learntAt) <= CLOCK_TOLERANCE_MS,
     offset,
     now: () => device.now() + (offset.getState() ?? 0),
     learn(dateHeader, sentAt) {
@@ -26,11 +30,12 @@ export function createServerClock(device: DeviceClock = systemClock): ServerCloc
       const trip = receivedAt - sentAt;
       if (Number.isNaN(date) || trip < 0 || trip > LONGEST_USEFUL_TRIP_MS) return;
 
-      // The header has whole seconds and was written at some point of the trip: a range is all
-      // that is known, and a difference that fits it stands.
+      // The header has whole seconds and was written at some point of the trip, so it gives only a
+      // range. A known difference within that range is kept.
       const least = date - receivedAt;
       const most = date + SECOND - sentAt;
       const fitting = [offset.getState() ?? 0, 0].find((ms) => ms >= least && ms <= most);
+      learntAt = receivedAt;
       offset.setState(fitting ?? Math.round((least + most) / 2), true);
     },
   };

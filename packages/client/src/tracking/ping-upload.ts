@@ -1,29 +1,81 @@
-import { locationStateOf, type PingReceipt } from '@dispatch/domain';
+import { locationStateOf, PING_INTERVAL_MS, type PingReceipt } from '@dispatch/domain';
+import type { Body } from '../api/api';
 import type { Context } from '../state/context';
 import { visitAmong } from '../state/overlay';
-import type { PingBatch } from '../storage/local-store';
+import type { PingBatch, Update } from '../storage/local-store';
+import type { Saved } from '../storage/saved';
+import { mayHaveJumped, needsClockCheck, retimed, startWatching } from '../time/clock-jumps';
+import { wasRefused } from './claims';
+import { type CurrentVisit, currentVisit } from './recording';
+
+/** A device with no claim reports once, to learn whether another tracks the visit. */
+function visitToReport(context: Context): CurrentVisit | null {
+  const current = currentVisit(context, context.local.saved.getState());
+  return current && !wasRefused(current.claim) ? current : null;
+}
 
 /** Names what this phone would report now. A change is sent at once; null has nothing to report. */
-export function currentReport({ local, overlay }: Context): string | null {
-  const saved = local.saved.getState();
-  const visit = visitAmong(overlay(saved));
-  return visit && `${visit.id} ${locationStateOf(saved.sharing)}`;
+export function currentReport(context: Context): string | null {
+  const current = visitToReport(context);
+  const location = locationStateOf(context.local.saved.getState().sharing);
+  return current && `${current.visit.id} ${location} ${current.claim?.at ?? ''}`;
+}
+
+function reportOf(
+  { clock, local }: Context,
+  { claim, progress }: CurrentVisit,
+): Partial<Body<'sendPings'>> {
+  const fixedAt = progress?.track.latest.at ?? -Infinity;
+  return {
+    location: locationStateOf(local.saved.getState().sharing),
+    hasFix: clock.now() - fixedAt <= PING_INTERVAL_MS,
+    ...(claim?.at && !claim.answer && { claim: { taskId: claim.taskId, at: claim.at } }),
+  };
+}
+
+function afterReceipt(
+  { clock }: Context,
+  saved: Saved,
+  sent: { batch: PingBatch; current: CurrentVisit | null; savedClaim: Saved['claim'] },
+  receipt: PingReceipt,
+): Update | null {
+  const update: Update = {};
+  if (sent.batch.pings.length > 0) update.sentPings = sent.batch;
+  if (mayHaveJumped(saved.clockWatch) && clock.isConfirmed())
+    update.clockWatch = startWatching(clock);
+
+  // A tap while the request was out has made a newer claim, which this does not answer.
+  if (sent.current?.visit.task.id === receipt.activeTaskId && saved.claim === sent.savedClaim) {
+    const { visit, claim } = sent.current;
+    const answer = { visitId: visit.id, isGranted: !receipt.isTrackedElsewhere };
+    if (claim?.answer?.isGranted !== answer.isGranted)
+      update.claim = { taskId: visit.task.id, at: claim?.at ?? null, answer };
+  }
+  return Object.keys(update).length > 0 ? update : null;
 }
 
 /** A ping that the receipt lists as rejected would be rejected again, so the whole batch goes. */
 export async function sendPings(
-  { api, local, overlay }: Context,
+  context: Context,
   batch: PingBatch,
   signal: AbortSignal,
 ): Promise<PingReceipt> {
-  const saved = local.saved.getState();
-  const visit = visitAmong(overlay(saved));
-  // A second device that was never asked for its location must not speak for the one on the road.
-  const isBystander =
-    saved.sharing.permission === 'undetermined' && visit?.id !== saved.startedHere;
-  const location = visit && !isBystander ? locationStateOf(saved.sharing) : undefined;
-  const receipt = await api.call('sendPings', { body: { pings: batch.pings, location }, signal });
-  if (batch.pings.length > 0) await local.commit(() => ({ sentPings: batch }));
+  const { api, clock, local } = context;
+  if (!local.saved.getState().deviceId) {
+    await local.commit(({ deviceId }) => ({ deviceId: deviceId ?? context.newId(clock.now()) }));
+  }
+  if (needsClockCheck(batch.pings, clock))
+    await api.call('sendPings', { body: { pings: [] }, signal });
+
+  const { deviceId, claim: savedClaim } = local.saved.getState();
+  const current = visitToReport(context);
+  const pings = batch.pings.map((ping) => retimed(ping, clock));
+  const receipt = await api.call('sendPings', {
+    body: { pings, deviceId, ...(current && reportOf(context, current)) },
+    signal,
+  });
+  const sent = { batch, current, savedClaim };
+  await local.commit((saved) => afterReceipt(context, saved, sent, receipt));
   return receipt;
 }
 

@@ -1,36 +1,48 @@
 import {
-  isAtPin,
-  MINUTE,
-  type Position,
+  isInFuture,
+  isPastTrackingLimit,
   positionOf,
+  promptsAfter,
   type RawFix,
   readFixes,
   shouldTrack,
   thin,
-  toInstant,
 } from '@dispatch/domain';
-import type { Context } from '../context';
+import type { Context } from '../state/context';
+import { type Visit, visitAmong } from '../state/overlay';
 import type { Update } from '../storage/local-store';
-import type { Saved, VisitProgress } from '../storage/saved';
-import { type Visit, visitAmong } from '../work/overlay';
+import type { Saved } from '../storage/saved';
+import type { Claim, VisitProgress } from '../storage/saved-tracking';
+import { type QueuedPing, readClock, timingOf } from '../time/clock-jumps';
+import { claimOn, tracksHere } from './claims';
 
-/** An older fix may be far from where the step is tapped. */
-const FRESH_FOR_STEP_MS = MINUTE;
-
-/** The visit that this phone should be tracking now, and what it has recorded of it. */
-export function tracked(
-  { link, overlay }: Context,
-  saved: Saved,
-): { visit: Visit; progress: VisitProgress | null } | null {
-  const visit = visitAmong(overlay(saved));
-  const { isSignedIn } = link.getState();
-  if (!shouldTrack({ ...saved.sharing, isSignedIn, hasVisit: !!visit }) || !visit) return null;
-  return { visit, progress: saved.progress?.visitId === visit.id ? saved.progress : null };
+export interface CurrentVisit {
+  visit: Visit;
+  claim: Claim | null;
+  /** What this device has recorded of it. */
+  progress: VisitProgress | null;
+  /** Whether this device should be tracking it now. */
+  isTracked: boolean;
 }
 
-export function positionForStep(context: Context, saved: Saved, now: number): Position | null {
-  const fix = tracked(context, saved)?.progress?.track.latest;
-  return fix && Math.abs(now - fix.at) <= FRESH_FOR_STEP_MS ? positionOf(fix) : null;
+export function currentVisit(
+  { clock, connection, overlay }: Context,
+  saved: Saved,
+): CurrentVisit | null {
+  const visit = visitAmong(overlay(saved));
+  if (!visit) return null;
+  const claim = claimOn(saved, visit);
+  return {
+    visit,
+    claim,
+    progress: saved.progress?.visitId === visit.id ? saved.progress : null,
+    isTracked: shouldTrack({
+      ...saved.sharing,
+      isSignedIn: connection.getState().isSignedIn,
+      visit: tracksHere(claim) ? visit : null,
+      now: clock.now(),
+    }),
+  };
 }
 
 export function afterFixes(
@@ -38,27 +50,31 @@ export function afterFixes(
   saved: Saved,
   delivered: readonly RawFix[],
 ): Update | null {
-  const current = tracked(context, saved);
-  if (!current) return null;
+  const current = currentVisit(context, saved);
+  if (!current?.isTracked) return null;
   const { visit, progress } = current;
-  const now = context.clock.now();
-  const fixes = readFixes(delivered, { now, offsetMs: context.clock.offset.getState() ?? 0 });
-  // The system may hand over a fix that it took while sharing was off.
-  const { switchedOnAt } = saved.sharing;
-  const notBefore = Math.max(visit.startedAt, switchedOnAt <= now ? switchedOnAt : 0);
+  const clockWatch = readClock(saved.clockWatch, context.clock);
+  const { offsetMs } = clockWatch;
+  const now = clockWatch.deviceAt + offsetMs;
+  const fixes = readFixes(delivered, { now, offsetMs }).filter(
+    ({ at }) => !isPastTrackingLimit(visit.startedAt, Math.min(at, now)),
+  );
+  // The system may hand over a fix that it took before the visit, or while sharing was off.
+  const starts = [visit.startedAt, saved.sharing.switchedOnAt];
+  const notBefore = Math.max(0, ...starts.filter((at) => !isInFuture(at, now)));
   const { track, keep } = thin(progress?.track ?? null, fixes, { notBefore, now });
   if (!track || track === progress?.track) return null;
 
-  const pin = positionOf(visit.task.customer);
-  const prompt = progress?.arrivalPrompt ?? 'not_yet';
-  const hasArrived = prompt === 'not_yet' && pin && isAtPin(track.latest, pin);
+  const { id: taskId, status, customer } = visit.task;
+  const prompts = promptsAfter(progress, track.latest, { status, pin: positionOf(customer) });
   return {
-    progress: { visitId: visit.id, track, arrivalPrompt: hasArrived ? 'showing' : prompt },
-    newPings: keep.map((fix) => ({
+    clockWatch,
+    progress: { visitId: visit.id, track, ...prompts },
+    newPings: keep.map((fix): QueuedPing => ({
       ...fix,
       id: context.newId(fix.at),
-      taskId: visit.task.id,
-      at: toInstant(fix.at),
+      taskId,
+      ...timingOf(fix, clockWatch),
     })),
   };
 }

@@ -1,9 +1,13 @@
-import { isOnVisit, type Status } from '@dispatch/domain';
+import { isOnVisit, MINUTE, positionOf, type Status } from '@dispatch/domain';
 import type { Body } from '../api/api';
 import type { Context } from '../state/context';
 import type { Saved, Step } from '../storage/saved';
 import type { SavedTracking, StepTracking } from '../storage/saved-tracking';
-import { positionForStep } from './recording';
+import { startWatching } from '../time/clock-jumps';
+import { currentVisit } from './recording';
+
+/** An older fix may be far from where the step is tapped. */
+const FRESH_FOR_STEP_MS = MINUTE;
 
 export const NO_TRACKING: StepTracking = { position: null };
 
@@ -14,12 +18,26 @@ export function trackingForTap(
   tap: { from: Status; toStatus: Status },
   now: number,
 ): StepTracking {
-  return { position: isOnVisit(tap.from) ? positionForStep(context, saved, now) : null };
+  const current = isOnVisit(tap.from) ? currentVisit(context, saved) : null;
+  const fix = current?.isTracked ? current.progress?.track.latest : undefined;
+  return fix && Math.abs(now - fix.at) <= FRESH_FOR_STEP_MS
+    ? { position: positionOf(fix) }
+    : NO_TRACKING;
 }
 
 /** Saved in the same transaction as a step that was tapped on this device. */
-export function trackingAfterStep(saved: Saved, step: Step): Partial<SavedTracking> {
-  return { startedHere: step.toStatus === 'en_route' ? step.id : saved.startedHere };
+export function trackingAfterStep(
+  saved: Saved,
+  { id, taskId, toStatus, at }: Step,
+  context?: Context,
+): Partial<SavedTracking> {
+  if (!toStatus) return {};
+  if (!isOnVisit(toStatus)) return saved.claim?.taskId === taskId ? { claim: null } : {};
+  return {
+    deviceId: saved.deviceId ?? id,
+    claim: { taskId, at, answer: null },
+    ...(toStatus === 'en_route' && { clockWatch: context ? startWatching(context.clock) : null }),
+  };
 }
 
 /** The tracker's part of a status step's request. */

@@ -1,7 +1,5 @@
 import type { LocationState } from '../records/ping';
 import { HOUR } from '../time';
-import type { Fix } from './fixes';
-import { distanceM, type Position } from '../geometry';
 
 /** How long a visit is open before its technician is reminded of it. */
 export const VISIT_REMINDER_MS = 4 * HOUR;
@@ -9,8 +7,6 @@ export const VISIT_REMINDER_MS = 4 * HOUR;
 export const LONG_VISIT_MS = 8 * HOUR;
 /** How long before no more positions are recorded or stored. */
 export const TRACKING_LIMIT_MS = 12 * HOUR;
-
-const ARRIVAL_RADIUS_M = 100;
 
 export interface DeviceLocation {
   permission: 'undetermined' | 'granted' | 'approximate' | 'denied';
@@ -36,11 +32,19 @@ export function isPastTrackingLimit(visitStartMs: number, atMs: number): boolean
   return atMs - visitStartMs > TRACKING_LIMIT_MS;
 }
 
-/** The one answer to "should this phone track now?", for the screens and the background task. */
-export function shouldTrack(facts: Sharing & { isSignedIn: boolean; hasVisit: boolean }): boolean {
-  return facts.isSignedIn && facts.hasVisit && !isLocationOff(locationStateOf(facts));
+interface TrackingFacts extends Sharing {
+  isSignedIn: boolean;
+  /** The technician's visit, if this device is the one that tracks it. */
+  visit: { startedAt: number } | null;
+  now: number;
 }
 
-export function isAtPin(fix: Fix, pin: Position): boolean {
-  return (fix.accuracyM ?? 0) <= 2 * ARRIVAL_RADIUS_M && distanceM(fix, pin) <= ARRIVAL_RADIUS_M;
+/** The one answer to "should this phone track now?", for the screens and the background task. */
+export function shouldTrack({ isSignedIn, visit, now, ...sharing }: TrackingFacts): boolean {
+  return (
+    isSignedIn &&
+    visit !== null &&
+    !isPastTrackingLimit(visit.startedAt, now) &&
+    !isLocationOff(locationStateOf(sharing))
+  );
 }

@@ -15,7 +15,7 @@ function fixAt(second: number, northM: number, eastM = 0, accuracyM: number | nu
 }
 
 const pingsOf = (fixes: Fix[]) =>
-  thin(null, fixes, { notBefore: START, now: fixes.at(-1)!.at }).keep;
+  thin(null, fixes, { notBefore: START, now: fixes.at(-1)!.at + 10 * SECOND }).keep;
 
 /** A made-up journey with stops and turns, and so many seconds from each fix to the next. */
 function route(
@@ -96,6 +96,7 @@ describe('on any route', () => {
           track = JSON.parse(JSON.stringify(result.track));
           pings.push(...result.keep);
         }
+        pings.push(...thin(track, [], { notBefore: START, now: Infinity }).keep);
         expect(JSON.stringify(pings)).toBe(JSON.stringify(pingsOf(fixes)));
       }),
     );
@@ -146,6 +147,27 @@ test("drift within a fix's accuracy keeps the pings coming, and the dot still", 
       },
     ),
   );
+});
+
+describe('the first fix after a gap', () => {
+  const northOf = (pings: Fix[]) => pings.map(({ lat }) => Math.round(lat * DEGREE_M));
+
+  test.each([25, 60, 1200])('of %i s leaves no trace if the next ones contradict it', (gap) => {
+    const fixes = [fixAt(0, 0), fixAt(gap, 1300), fixAt(gap + 4, 0), fixAt(gap + 8, 0)];
+    expect(northOf(pingsOf(fixes))).toEqual([0, 0]);
+  });
+
+  test('is kept, with its own time, once the next one agrees', () => {
+    const fixes = [fixAt(0, 0), fixAt(1200, 1300), fixAt(1205, 1400)];
+    expect(thin(null, fixes, { notBefore: START, now: fixes[2]!.at }).keep).toEqual(fixes);
+  });
+
+  test('is believed after 10 s if no other comes', () => {
+    const at = (second: number) => ({ notBefore: START, now: START + second * SECOND });
+    const { track, keep } = thin(null, [fixAt(0, 0), fixAt(1200, 1300)], at(1209));
+    expect(northOf(keep)).toEqual([0]);
+    expect(northOf(thin(track, [], at(1210)).keep)).toEqual([1300]);
+  });
 });
 
 test('a fix from before the visit is dropped', () => {
