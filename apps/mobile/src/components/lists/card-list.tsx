@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Loadable, NextPage } from '@/queries/use-paged';
 import { colors, sizes, space } from '@/theme';
 import { Banner } from '../banner';
 import { EmptyState, type EmptyStateProps } from '../empty-state';
 import { surfaces } from '../layout';
 import { NotLoaded, OutOfDateBanner } from '../load-state';
+import { FixedBanners } from '../page';
 import { VirtualList, type VirtualListProps } from './virtual-list';
 
 const CARD_HEIGHT = 120;
@@ -59,11 +60,7 @@ export function CardList<Item>({
 }: Props<Item>): ReactElement {
   return (
     <View style={surfaces.page}>
-      {pinned && (
-        <ScrollView style={styles.pinned} contentContainerStyle={styles.banners}>
-          {pinned}
-        </ScrollView>
-      )}
+      {pinned ? <FixedBanners>{pinned}</FixedBanners> : null}
       <VirtualList
         {...rows}
         items={items ?? NO_ITEMS}
@@ -86,8 +83,6 @@ export function CardList<Item>({
 }
 
 const styles = StyleSheet.create({
-  pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
-  banners: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
   content: { paddingHorizontal: space.lg, paddingBottom: sizes.floatingButton + space.xl },
   header: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.sm },
   more: { paddingVertical: space.md },

@@ -4,12 +4,13 @@ import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
 import { Sheet } from '@/components/sheets/sheet';
-import { useAction } from '@/components/use-action';
 import { confirmByTouch } from '@/platform/haptics';
 import { useWrite } from '../queries/use-write';
+import { taskName } from './batch';
 import { explainConflict, newerTaskIn } from './conflict';
 import { TechnicianPicker } from './technician-picker';
 import { UnderWayWarning } from './under-way-warning';
+import { useSheetAction } from './use-sheet-action';
 
 export function AssignSheet({
   task: opened,
@@ -22,7 +23,7 @@ export function AssignSheet({
   const [task, setTask] = useState(opened);
   const [isWarned, setIsWarned] = useState(false);
   const write = useWrite();
-  const action = useAction();
+  const action = useSheetAction(`${taskName(task)} may not have been assigned`);
 
   async function assign(technicianId: string | null): Promise<void> {
     await write('editTask', { id: task.id, body: { version: task.version, technicianId } }).catch(
@@ -32,12 +33,12 @@ export function AssignSheet({
       },
     );
     confirmByTouch();
-    onClose();
+    if (action.isOpen()) onClose();
   }
 
   return (
     <Sheet title={task.technicianId ? 'Reassign to' : 'Assign to'} onClose={onClose}>
-      <DetailLine icon="assignment">{task.title}</DetailLine>
+      <DetailLine icon="assignment">{taskName(task)}</DetailLine>
       <ErrorBanner message={action.error} />
       {isOnVisit(task.status) && !isWarned ? (
         <>

@@ -8,7 +8,7 @@ import {
 } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
-import { formatAgo, formatDistance } from '@/components/format';
+import { counted, formatAgo, formatDistance, joinParts } from '@/components/format';
 import { callPhone } from '@/platform/links';
 import { useNow } from '@/queries/session';
 import { useLiveRow } from '../queries/live';
@@ -37,5 +37,27 @@ export function UnderWayWarning({ task }: { task: Task }): ReactElement | null {
       ]}
       actions={[!!phone && { label: 'Call', icon: 'call', onPress: () => callPhone(phone) }]}
     />
+  );
+}
+
+const MOST_WARNINGS = 3;
+
+/** The warning for each visit among several tasks. */
+export function UnderWayWarnings({ tasks }: { tasks: readonly Task[] }): ReactElement {
+  const visits = tasks.filter((task) => isOnVisit(task.status));
+  const others = visits.slice(MOST_WARNINGS);
+  return (
+    <>
+      {visits.slice(0, MOST_WARNINGS).map((task) => (
+        <UnderWayWarning key={task.id} task={task} />
+      ))}
+      {others.length > 0 && (
+        <Banner
+          icon="directions-car"
+          title={`${counted(others.length, 'more visit')} under way`}
+          lines={[joinParts(...others.map((task) => task.technician?.name))]}
+        />
+      )}
+    </>
   );
 }

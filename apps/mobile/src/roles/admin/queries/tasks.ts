@@ -1,10 +1,13 @@
 import type { Query } from '@dispatch/client';
-import type { AttentionItem, Status, Task, TaskEvent, Workload } from '@dispatch/domain';
+import type { Day, Reply, Status, Task, TaskEvent, Workload } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
+
+/** The server needs it to know which day is today here. */
+export const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
 // A screen stays mounted under the one in front; `subscribed` stops its polling meanwhile.
 
@@ -13,7 +16,9 @@ export function useTasks(filter: Query<'listTasks'>): Paged<Task> {
   return usePaged(
     keys.tasks(filter),
     async (page) => {
-      const { tasks, nextCursor } = await api.call('listTasks', { query: { ...filter, ...page } });
+      const { tasks, nextCursor } = await api.call('listTasks', {
+        query: { ...filter, ...page, timeZone },
+      });
       return { items: tasks, nextCursor };
     },
     { subscribed: useIsFocused() },
@@ -24,20 +29,29 @@ export function useTaskCounts(query: Query<'countTasks'>): Record<Status, number
   const { api } = useSession();
   return useQuery({
     queryKey: keys.taskCounts(query),
-    queryFn: () => api.call('countTasks', { query }),
+    queryFn: () => api.call('countTasks', { query: { ...query, timeZone } }),
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
   }).data?.counts;
 }
 
-export function useAttention(): AttentionItem[] {
+/** A date's tasks and technicians, with the overdue, undated and unassigned work. */
+export function useDay(date: string): UseQueryResult<Day> {
   const { api } = useSession();
-  const query = useQuery({
-    queryKey: keys.attention,
-    queryFn: () => api.call('listAttention'),
+  return useQuery({
+    queryKey: ['tasks', 'day', date],
+    queryFn: () => api.call('getDay', { query: { date, timeZone } }),
     subscribed: useIsFocused(),
   });
-  return query.data?.items ?? [];
+}
+
+export function useAttention(): Reply<'listAttention'> | undefined {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: keys.attention,
+    queryFn: () => api.call('listAttention', { query: { timeZone } }),
+    subscribed: useIsFocused(),
+  }).data;
 }
 
 export function useTask(id: string): UseQueryResult<Task> {
@@ -62,6 +76,7 @@ export function useWorkloads(query: Query<'listWorkloads'>): UseQueryResult<Work
   const { api } = useSession();
   return useQuery({
     queryKey: keys.workloads(query),
-    queryFn: async () => (await api.call('listWorkloads', { query })).technicians,
+    queryFn: async () =>
+      (await api.call('listWorkloads', { query: { ...query, timeZone } })).technicians,
   });
 }

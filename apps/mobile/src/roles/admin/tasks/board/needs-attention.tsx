@@ -80,7 +80,7 @@ function Entry({ item, onOpen, onAssign }: Props & { item: AttentionItem }): Rea
 }
 
 export const NeedsAttention = memo(function NeedsAttention(props: Props): ReactElement | null {
-  const items = useAttention();
+  const items = useAttention()?.items ?? [];
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   if (items.length === 0) return null;
   return (

@@ -1,0 +1,103 @@
+import { inSentence, type Task } from '@dispatch/domain';
+import dayjs from 'dayjs';
+import { type ReactElement, useState } from 'react';
+import { ErrorBanner } from '@/components/banner';
+import { Chip, Chips } from '@/components/chip';
+import { DetailLine } from '@/components/detail-line';
+import { dayOf, formatDay } from '@/components/format';
+import { Field } from '@/components/forms/field';
+import { Sheet } from '@/components/sheets/sheet';
+import { newId } from '@/platform/ids';
+import { showToast } from '@/platform/toast';
+import { useNow } from '@/queries/session';
+import { useWrite } from '../queries/use-write';
+import { type BatchResult, describeTasks, inBatches } from './batch';
+import { BatchReport } from './batch-report';
+import { DayChoice } from './day-choice';
+import { useBatchSheet } from './use-batch-sheet';
+
+const MONTHS_OFFERED = [3, 6, 12];
+
+interface Props {
+  tasks: readonly Task[];
+  onClose: () => void;
+  onBooked?: (copies: Task[]) => void;
+}
+
+function presetsFrom(nowMs: number): Record<string, string> {
+  const inMonths = MONTHS_OFFERED.map((months): [string, string] => [
+    `In ${months} months`,
+    dayOf(dayjs(nowMs).add(months, 'month').valueOf()),
+  ]);
+  return { Tomorrow: dayOf(nowMs, 1), ...Object.fromEntries(inMonths) };
+}
+
+/** The one active technician who had all of the tasks, if there is one. */
+function formerTechnician(tasks: readonly Task[]): Task['technician'] {
+  const technician = tasks[0]?.technician;
+  const isShared = tasks.every((task) => task.technicianId === technician?.id);
+  return isShared && technician?.state === 'active' ? technician : null;
+}
+
+/** Makes a linked copy of one task or many, for a later day. */
+export function BookAgainSheet({ tasks: opened, onClose, onBooked }: Props): ReactElement {
+  const [tasks] = useState(opened);
+  // Kept for as long as the sheet is open, so that a second try after a lost reply adds nothing.
+  const [copyIds] = useState(() => new Map(opened.map(({ id }) => [id, newId()])));
+  const [technicianId, setTechnicianId] = useState<string>();
+  const write = useWrite();
+  const sheet = useBatchSheet(describeTasks(tasks), 'booked', onClose);
+  const now = useNow();
+  const former = formerTechnician(tasks);
+
+  async function book(scheduledFor: string): Promise<BatchResult> {
+    const result = await inBatches(tasks, async (batch) => {
+      const copies = batch.map(({ id }) => ({ id, newId: copyIds.get(id) }));
+      const body = { tasks: copies, scheduledFor, technicianId };
+      const { booked, refused } = await write('bookAgain', { body });
+      return { done: booked, refused };
+    });
+    // An earlier try may have been applied, so the day is the server's.
+    const day = result.done[0]?.scheduledFor;
+    if (day && result.refused.length === 0) {
+      showToast(`${describeTasks(result.done)} booked for ${formatDay(day, now)}`);
+      onBooked?.(result.done);
+    }
+    return result;
+  }
+
+  return (
+    <Sheet title="Book again" onClose={onClose}>
+      {sheet.report ? (
+        <BatchReport result={sheet.report} verb="booked" onClose={onClose} />
+      ) : (
+        <>
+          <DetailLine icon="assignment">{describeTasks(tasks)}</DetailLine>
+          <ErrorBanner message={sheet.error} />
+          <DayChoice
+            presets={presetsFrom(now)}
+            button={{ label: 'Book', isBusy: sheet.isBusy }}
+            onChoose={(day) => sheet.run(() => book(day))}
+          >
+            {former && (
+              <Field label="Technician">
+                <Chips>
+                  <Chip
+                    label="Decide later"
+                    isSelected={!technicianId}
+                    onPress={() => setTechnicianId(undefined)}
+                  />
+                  <Chip
+                    label={`${inSentence(former.name)} again`}
+                    isSelected={!!technicianId}
+                    onPress={() => setTechnicianId(former.id)}
+                  />
+                </Chips>
+              </Field>
+            )}
+          </DayChoice>
+        </>
+      )}
+    </Sheet>
+  );
+}
