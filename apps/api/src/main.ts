@@ -37,7 +37,7 @@ program
   .command('backup')
   .description('write a consistent copy of the SQLite database, also while it is in use')
   .argument('<file>')
-  .action((file: string) => console.log(backup(settings(), file)));
+  .action(async (file: string) => console.log(await backup(settings(), file)));
 
 program
   .command('move-to-postgres')

@@ -6,6 +6,7 @@ import { issueSetUpToken, linkTo } from './auth/links';
 import { createPasswords, type HashCost } from './foundation/passwords';
 import type { Context } from './context/context';
 import type { Database } from './database/database';
+import { createHealthCheck } from './database/health';
 import { openDatabase } from './database/open';
 import { buildApp } from './http/app';
 import { gracefulClose, listen } from './http/listener';
@@ -15,6 +16,7 @@ import { createMailer } from './foundation/mailer';
 import { mailUnseenAssignments } from './mail/reminders';
 import { createChangeFeed } from './context/change-feed';
 import { localUrl, type Settings } from './foundation/settings';
+import { deleteOldNotifications } from './notifications/clean-up';
 import { deleteOldPings } from './tracking/clean-up';
 
 const REMINDER_CHECK_MS = 20 * SECOND;
@@ -52,6 +54,7 @@ export async function startServer(
     settings,
     db,
     log,
+    health: createHealthCheck(db),
     feed: await createChangeFeed(db, log),
     passwords: createPasswords(options.hashCost),
     mailer: settings.mail && (await createMailer(settings.mail, log)),
@@ -59,9 +62,13 @@ export async function startServer(
     publicUrl: () => settings.publicUrl ?? url,
   };
   const app = await buildApp(context, options.webRoot);
+  app.addHook('onError', async (_, __, error) => {
+    if (db.isOutage(error)) context.health.noteOutage();
+  });
   const drain = gracefulClose(app);
   const stopJobs = [
     repeat(context, deleteOldPings, HOUR),
+    repeat(context, deleteOldNotifications, HOUR),
     repeat(context, forgetExpiredSignIns, HOUR),
     repeat(context, mailUnseenAssignments, REMINDER_CHECK_MS),
   ];

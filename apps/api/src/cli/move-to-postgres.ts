@@ -1,7 +1,9 @@
+import { writeFileSync } from 'node:fs';
 import BetterSqlite from 'better-sqlite3';
 import { sql as raw } from 'kysely';
 import type { Sql } from '../database/database';
-import { existingSqliteFile, openDatabase } from '../database/open';
+import { existingSqliteFile, lockDataFolder, movedMarker } from '../database/data-folder';
+import { openDatabase } from '../database/open';
 import { TABLE_ORDER, type Tables } from '../database/tables';
 import type { Settings } from '../foundation/settings';
 import { StartupError } from '../foundation/startup-error';
@@ -9,7 +11,7 @@ import { StartupError } from '../foundation/startup-error';
 /** Times the widest table's columns, this stays under PostgreSQL's 65,535 parameters. */
 const ROWS_PER_INSERT = 1000;
 
-/** Takes the file for itself, so that no server can write to it what the copy would miss. */
+/** Takes the file for itself, so that no other program can write what the copy would miss. */
 function openAlone(file: string): BetterSqlite.Database {
   const source = new BetterSqlite(file, { timeout: 1000 });
   try {
@@ -41,33 +43,41 @@ async function copyTable(
   return count;
 }
 
-/** All or nothing, into a database with no shop in it. The SQLite file is left as it was. */
+async function copyShop(dataDir: string, sql: Sql): Promise<number> {
+  if (await sql.selectFrom('users').select('id').limit(1).executeTakeFirst())
+    throw new StartupError('The PostgreSQL database already holds a shop: use an empty one');
+  const file = existingSqliteFile(dataDir);
+  const unlock = lockDataFolder(dataDir);
+  let source: BetterSqlite.Database | undefined;
+  try {
+    // Opening migrates, so both sides have the same tables.
+    await (await openDatabase({ dataDir, databaseUrl: null })).close();
+    source = openAlone(file);
+    let rows = 0;
+    for (const table of TABLE_ORDER) {
+      // A server that was tried on the empty database has left its set-up link there.
+      await sql.deleteFrom(table).execute();
+      rows += await copyTable(source, sql, table);
+      await raw`analyze ${raw.table(table)}`.execute(sql);
+    }
+    // Written before the commit: a crash in between leaves a refusal to start, never two shops.
+    writeFileSync(movedMarker(dataDir), 'This shop is in PostgreSQL now.\n', { flush: true });
+    return rows;
+  } finally {
+    source?.close();
+    unlock();
+  }
+}
+
+/** All or nothing, into a database with no shop in it. The SQLite file stays, marked as moved. */
 export async function moveToPostgres(settings: Settings): Promise<string> {
   if (!settings.databaseUrl)
     throw new StartupError('Set DATABASE_URL to the PostgreSQL database to move to');
-  const file = existingSqliteFile(settings.dataDir);
-  // Opening migrates, so both sides have the same tables.
-  await (await openDatabase({ ...settings, databaseUrl: null })).close();
-
   const target = await openDatabase(settings);
-  let source: BetterSqlite.Database | undefined;
   try {
-    const alone = (source = openAlone(file));
-    const total = await target.write(async (sql) => {
-      if (await sql.selectFrom('users').select('id').limit(1).executeTakeFirst())
-        throw new StartupError('The PostgreSQL database already holds a shop: use an empty one');
-      let rows = 0;
-      for (const table of TABLE_ORDER) {
-        // A server that was tried on the empty database has left its set-up link there.
-        await sql.deleteFrom(table).execute();
-        rows += await copyTable(alone, sql, table);
-        await raw`analyze ${raw.table(table)}`.execute(sql);
-      }
-      return rows;
-    });
-    return `Copied ${total} rows to PostgreSQL. Start the server with the same DATABASE_URL`;
+    const total = await target.write((sql) => copyShop(settings.dataDir, sql));
+    return `Copied ${total} rows to PostgreSQL. Start the server with the same DATABASE_URL, and back it up with pg_dump from now on`;
   } finally {
-    source?.close();
     await target.close();
   }
 }

@@ -1,6 +1,7 @@
 import { signInInput } from '@dispatch/domain';
 import { issueLinkToken, linkTo } from '../auth/links';
-import { existingSqliteFile, openDatabase } from '../database/open';
+import { existingSqliteFile } from '../database/data-folder';
+import { openDatabase } from '../database/open';
 import { localUrl, type Settings } from '../foundation/settings';
 import { StartupError } from '../foundation/startup-error';
 import { findUserRow } from '../rows/user-rows';

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Passwords } from '../foundation/passwords';
 import type { Database } from '../database/database';
+import type { HealthCheck } from '../database/health';
 import type { Mailer } from '../foundation/mailer';
 import type { ChangeFeed } from './change-feed';
 import type { Settings } from '../foundation/settings';
@@ -9,6 +10,7 @@ import type { Settings } from '../foundation/settings';
 export interface Context {
   settings: Settings;
   db: Database;
+  health: HealthCheck;
   feed: ChangeFeed;
   passwords: Passwords;
   mailer: Mailer | null;

@@ -1,10 +1,13 @@
-import { setTimeout as delay } from 'node:timers/promises';
-import { SECOND } from '@dispatch/domain';
+import { MINUTE, SECOND } from '@dispatch/domain';
 import type { Logger } from 'pino';
 import type { Settings } from './settings';
 
-/** Under the app's own 10 s, so an admin gets the link even when the mail server hangs. */
-const PATIENCE_MS = 6 * SECOND;
+/** Mail servers pause on purpose before they greet, and scan a message before they accept it. */
+const TIMEOUTS = {
+  connectionTimeout: 30 * SECOND,
+  greetingTimeout: 30 * SECOND,
+  socketTimeout: 2 * MINUTE,
+};
 
 export interface Email {
   to: { name: string; address: string };
@@ -13,10 +16,14 @@ export interface Email {
   text: string;
 }
 
-/** `refused` is final, `slow` may still arrive, and `failed` is worth another try. */
-type Delivery = 'sent' | 'refused' | 'slow' | 'failed';
+/**
+ * Only `failed` is worth another try. `refused` is final, and `unconfirmed` was handed over in full
+ * with no answer, so a second try may deliver it twice.
+ */
+export type Delivery = 'sent' | 'refused' | 'unconfirmed' | 'failed';
 
 export interface Mailer {
+  /** Waits for the mail server's answer, however slow. Never rejects. */
   send(email: Email): Promise<Delivery>;
 }
 
@@ -25,26 +32,26 @@ export async function createMailer(
   log: Logger,
 ): Promise<Mailer> {
   const { createTransport } = await import('nodemailer');
-  const reachMs = PATIENCE_MS / 2 - 250;
-  const transport = createTransport(
-    { url, connectionTimeout: reachMs, greetingTimeout: reachMs, socketTimeout: 30 * SECOND },
-    { from },
-  );
 
-  async function deliver(email: Email): Promise<Delivery> {
+  async function send(email: Email): Promise<Delivery> {
+    let isHandedOver = false;
+    // A lost connection gives the same error at every stage, so watch the message being read.
+    const transport = createTransport({ url, ...TIMEOUTS }, { from });
+    transport.use('stream', ({ message }, done) => {
+      message.processFunc((text) => text.once('end', () => (isHandedOver = true)));
+      done();
+    });
     try {
       await transport.sendMail(email);
       return 'sent';
     } catch (error) {
-      // The message would quote the recipient.
-      const { code, responseCode = 0 } = error as { code?: string; responseCode?: number };
-      log.warn({ code, responseCode }, 'An e-mail could not be sent');
+      // The error's message would quote the recipient.
+      const { code, responseCode } = error as { code?: string; responseCode?: number };
+      log.warn({ code, responseCode, isHandedOver }, 'An e-mail could not be sent');
+      if (!responseCode) return isHandedOver ? 'unconfirmed' : 'failed';
       return responseCode >= 500 && code !== 'EAUTH' ? 'refused' : 'failed';
     }
   }
 
-  return {
-    send: (email) =>
-      Promise.race([deliver(email), delay<Delivery>(PATIENCE_MS, 'slow', { ref: false })]),
-  };
+  return { send };
 }

@@ -1,7 +1,8 @@
 import type { Handler } from '../context/handler';
+import { RequestError } from '../foundation/request-error';
 
-export const health: Handler<'health'> = async ({ db }) => {
-  await db.sql.selectFrom('users').select('id').limit(1).execute();
+export const health: Handler<'health'> = async (context) => {
+  if (!(await context.health.isHealthy())) throw new RequestError('unavailable');
   return { ok: true };
 };
 

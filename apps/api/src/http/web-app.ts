@@ -7,15 +7,18 @@ import { RequestError } from '../foundation/request-error';
 /** These files have a hash in their name, so they never change. */
 const HASHED = /^\/app\/(_expo|assets)\//;
 
+const GOOGLE_HOSTS = [
+  'https://*.googleapis.com',
+  'https://*.gstatic.com',
+  'https://*.google.com',
+  'https://*.ggpht.com',
+  'https://*.googleusercontent.com',
+];
+
+/** Google's allowlist policy for its map script, without the inline scripts of its sample page. */
 const GOOGLE_MAP = {
-  script: ['https://maps.googleapis.com', 'https://maps.gstatic.com'],
-  data: [
-    'https://*.googleapis.com',
-    'https://*.gstatic.com',
-    'https://*.google.com',
-    'https://*.ggpht.com',
-    'https://*.googleusercontent.com',
-  ],
+  script: [...GOOGLE_HOSTS, "'unsafe-eval'", 'blob:'],
+  data: GOOGLE_HOSTS,
   style: ['https://fonts.googleapis.com'],
   font: ['https://fonts.gstatic.com'],
   frame: ['https://*.google.com'],

@@ -3,7 +3,7 @@ import type { Email } from '../foundation/mailer';
 
 type Recipient = Pick<User, 'name' | 'email'>;
 
-/** Keeps typed text on its line, where it cannot pose as part of the email. */
+/** Keeps typed text on its line, where it cannot pose as part of the e-mail. */
 function oneLine(text: string): string {
   return text.replace(/[\s\p{Cc}]+/gu, ' ');
 }

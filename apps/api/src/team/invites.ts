@@ -1,12 +1,16 @@
-import type { Reply } from '@dispatch/domain';
+import { type Reply, SECOND } from '@dispatch/domain';
 import { issueLinkToken, linkTo, voidLink } from '../auth/links';
 import { ADMINS } from '../context/change-feed';
 import { commit, type Transaction } from '../context/commit';
 import type { Context } from '../context/context';
 import type { Handler } from '../context/handler';
 import { found, RequestError } from '../foundation/request-error';
+import { withTimeLimit } from '../foundation/time-limit';
 import { linkEmail } from '../mail/emails';
 import { findUserRow, insertUser, loadUser } from '../rows/user-rows';
+
+/** Under the app's own 10 s, so an admin gets the link even when the mail server hangs. */
+const MAIL_WAIT_MS = 8 * SECOND;
 
 /** The link is stored before it is mailed, and is returned whether or not the mail got out. */
 async function sendLink(
@@ -21,8 +25,9 @@ async function sendLink(
   });
   const link = linkTo(context.publicUrl(), 'invite', token);
   if (!context.mailer) return { user, link, mail: 'not_set_up' };
-  const delivery = await context.mailer.send(linkEmail(user, link));
-  return { user, link, mail: delivery === 'sent' ? 'sent' : 'failed' };
+  const sending = context.mailer.send(linkEmail(user, link));
+  const delivery = await withTimeLimit(sending, MAIL_WAIT_MS, 'unconfirmed' as const);
+  return { user, link, mail: delivery === 'refused' ? 'failed' : delivery };
 }
 
 export const invite: Handler<'invite'> = (context, { body }) =>

@@ -2,7 +2,10 @@ import * as z from 'zod';
 import * as user from '../records/user';
 import { ok, type Route } from './route';
 
-const accountLink = z.object({ link: z.string(), mail: z.enum(['sent', 'failed', 'not_set_up']) });
+const accountLink = z.object({
+  link: z.string(),
+  mail: z.enum(['sent', 'unconfirmed', 'failed', 'not_set_up']),
+});
 
 export const accountRoutes = {
   health: {

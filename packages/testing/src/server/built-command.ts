@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { buildServer } from '@dispatch/api/build';
-import { runCommand, spawnServer } from './command';
+import { launch, runCommand, spawnServer } from './command';
 import { Shop } from '../shop/shop';
 
 type Env = Record<string, string>;
@@ -23,6 +23,8 @@ export function builtCommand() {
 
   return {
     run: (args: string[], env?: Env) => runCommand(cli, args, env),
+    /** Like `run`, for a test that signals the command while it works. */
+    start: (args: string[], env: Env) => launch([process.execPath, cli, ...args], env),
     serve,
     async serveShop(env: Env, runner?: string[]) {
       const server = await serve(env, runner);

@@ -24,7 +24,7 @@ export interface RunningServer {
   stop(signal?: NodeJS.Signals): Promise<Ended>;
 }
 
-function launch(
+export function launch(
   [program = '', ...args]: string[],
   env: Env,
   onOutput?: (stdout: string) => void,

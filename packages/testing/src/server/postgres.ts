@@ -1,7 +1,15 @@
 import { type ChildProcess, execFileSync, spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  chownSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -62,6 +70,8 @@ export interface Postgres {
   /** Stops with no checkpoint, as a crash does. */
   stop(): Promise<void>;
   start(): Promise<void>;
+  /** Keeps every connection open and answers none, until the result is called. Linux only. */
+  freeze(): () => void;
   remove(): Promise<void>;
 }
 
@@ -113,6 +123,14 @@ export async function startPostgres(binaries: string, { durable = false } = {}):
   return {
     start,
     stop,
+    freeze() {
+      const pid = Number(server?.pid);
+      process.kill(pid, 'SIGSTOP');
+      const children = readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8');
+      const pids = children.trim().split(' ').map(Number);
+      for (const child of pids) process.kill(child, 'SIGSTOP');
+      return () => [...pids, pid].forEach((each) => process.kill(each, 'SIGCONT'));
+    },
     async createDatabase() {
       const name = `shop_${(databases += 1)}`;
       const client = new pg.Client(urlOf('postgres'));

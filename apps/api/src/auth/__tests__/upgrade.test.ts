@@ -5,7 +5,7 @@ import { PASSWORD, Shop } from '@dispatch/testing/shop/shop';
 import BetterSqlite from 'better-sqlite3';
 import { expect, test } from 'vitest';
 import recorded from '../../database/__tests__/fixtures/first-release.json';
-import { sqliteFile } from '../../database/open';
+import { sqliteFile } from '../../database/data-folder';
 import { hashToken } from '../tokens';
 
 const FIXTURE = new URL('../../database/__tests__/fixtures/first-release.sqlite', import.meta.url);

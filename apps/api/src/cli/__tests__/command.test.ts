@@ -1,8 +1,9 @@
-import { mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { once } from 'node:events';
+import { mkdirSync, readdirSync, statSync, symlinkSync, watch, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { sqliteFile } from '../../database/open';
+import { sqliteFile } from '../../database/data-folder';
 import { builtCommand } from '@dispatch/testing/server/built-command';
 import type { Ended } from '@dispatch/testing/server/command';
 import { onPostgres, openShop, startForTest, tempFolder } from '@dispatch/testing/engines';
@@ -11,7 +12,7 @@ import { sampleCalls } from '@dispatch/testing/sample-calls';
 import { PASSWORD, tokenOf } from '@dispatch/testing/shop/shop';
 import { VERSION } from '../../foundation/settings';
 
-const { run, serve, serveShop } = builtCommand();
+const { run, start, serve, serveShop } = builtCommand();
 
 function expectOneLine({ code, stdout, stderr }: Ended, reason: RegExp) {
   expect(stderr).toMatch(reason);
@@ -66,6 +67,20 @@ test('a start that cannot work says why in one line', async () => {
   expectOneLine(await run([], { DATA_DIR, PORT: '0' }), /newer version/);
 });
 
+test('a second server on one SQLite file refuses, and the commands still work beside the first', async () => {
+  const DATA_DIR = tempFolder();
+  const { server, shop } = await serveShop({ DATA_DIR });
+  const alias = tempFolder();
+  symlinkSync(sqliteFile(DATA_DIR), sqliteFile(alias));
+  for (const folder of [DATA_DIR, alias])
+    expectOneLine(await run([], { DATA_DIR: folder, PORT: '0' }), /Another server is already/);
+  expect((await run(['backup', path.join(alias, 'copy')], { DATA_DIR })).code).toBe(0);
+  expect((await run(['reset-link', shop.admin.email], { DATA_DIR })).code).toBe(0);
+
+  await server.stop('SIGKILL');
+  expect(await shop.admin.at((await serve({ DATA_DIR })).url).outcome('me')).toBe('ok');
+});
+
 test('a sole admin who forgot their password gets a link from the command line', async () => {
   const DATA_DIR = tempFolder();
   const { nobody } = await openShop({ dataDir: DATA_DIR, now: Date.now });
@@ -116,6 +131,30 @@ test('a backup taken while the shop works restores whole, and never overwrites a
   ]);
 });
 
+test('an interrupted backup leaves nothing, and the next one clears up after a killed one', async () => {
+  const [DATA_DIR, folder] = [tempFolder(), tempFolder()];
+  const { server } = await openShop({ dataDir: DATA_DIR });
+  // Large enough that the copy is still being written when the signal comes.
+  await sql`create table filler as select zeroblob(100000000)`.execute(server.context.db.sql);
+  async function interrupt(signal: NodeJS.Signals) {
+    const watcher = watch(folder);
+    const command = start(['backup', path.join(folder, 'monday.sqlite')], { DATA_DIR });
+    await once(watcher, 'change');
+    command.kill(signal);
+    watcher.close();
+    return command.ended;
+  }
+
+  for (const signal of ['SIGINT', 'SIGTERM'] as const) {
+    expectOneLine(await interrupt(signal), /interrupted/);
+    expect(readdirSync(folder)).toEqual([]);
+  }
+  await interrupt('SIGKILL');
+  expect(readdirSync(folder)).toContainEqual(expect.stringContaining('.partial'));
+  await run(['backup', path.join(folder, 'tuesday.sqlite')], { DATA_DIR });
+  expect(readdirSync(folder)).toEqual(['tuesday.sqlite']);
+});
+
 onPostgres((postgres) => {
   test('one command moves a stopped shop to an empty PostgreSQL, where work carries on', async () => {
     const env = { DATA_DIR: tempFolder(), DATABASE_URL: await postgres().createDatabase() };
@@ -142,6 +181,14 @@ onPostgres((postgres) => {
     await shop.server.close();
     expect(await run(['move-to-postgres'], env)).toMatchObject({ code: 0, stderr: '' });
     expectOneLine(await run(['move-to-postgres'], env), /already holds a shop/);
+
+    const { DATA_DIR } = env;
+    const copy = path.join(tempFolder(), 'nightly.sqlite');
+    for (const args of [[], ['backup', copy], ['reset-link', holder.email]])
+      expectOneLine(await run(args, { DATA_DIR, PORT: '0' }), /was moved to PostgreSQL/);
+    const elsewhere = { DATA_DIR, DATABASE_URL: await postgres().createDatabase() };
+    expectOneLine(await run(['move-to-postgres'], elsewhere), /was moved to PostgreSQL/);
+    expect(readdirSync(path.dirname(copy))).toEqual([]);
 
     const { app } = await startForTest({ env, now: shop.clock.now });
     expect(await readAll(shop.admin.at(app))).toEqual(before);

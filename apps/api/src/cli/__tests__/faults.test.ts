@@ -1,13 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { connect } from 'node:net';
+import path from 'node:path';
 import type { Status } from '@dispatch/domain';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { builtCommand } from '@dispatch/testing/server/built-command';
 import { openShop, startForTest, tempFolder } from '@dispatch/testing/engines';
 import { pingOf } from '@dispatch/testing/shop/shop';
+import manifest from '../../../../../package.json';
 
 const { serve, serveShop } = builtCommand();
 
@@ -100,6 +103,7 @@ test('when no file can grow, writes are refused, reads go on and nothing is dama
       await phone.outcome('addNote', { id: task.id, body: { note: 'x'.repeat(5000) } }),
     );
   expect(outcomes.slice(-2)).toEqual(['ok', 'unavailable']);
+  expect(await phone.outcome('health')).toBe('unavailable');
   const timeline = await phone.timeline(task);
   expect(timeline.filter(({ kind }) => kind === 'note')).toHaveLength(outcomes.length - 1);
 
@@ -115,7 +119,8 @@ test('a full database keeps exactly what it acknowledged, and works again once t
   const task = await shop.addTask();
   const write = () =>
     shop.admin.outcome('addNote', { id: task.id, body: { note: 'x'.repeat(5000) } });
-  await sql`pragma max_page_count = 80`.execute(db);
+  const { rows } = await sql<{ page_count: number }>`pragma page_count`.execute(db);
+  await sql.raw(`pragma max_page_count = ${rows[0]!.page_count + 20}`).execute(db);
   const outcomes = [];
   for (let i = 0; i < 10; i++)
     outcomes.push(...(await Promise.all([write(), write(), write(), write()])));
@@ -124,7 +129,9 @@ test('a full database keeps exactly what it acknowledged, and works again once t
   expect(await shop.admin.timeline(task)).toHaveLength(
     outcomes.filter((code) => code === 'ok').length,
   );
+  expect(await shop.nobody.outcome('health')).toBe('unavailable');
   await sql`pragma max_page_count = 100000`.execute(db);
+  expect(await shop.nobody.outcome('health')).toBe('ok');
   expect(await write()).toBe('ok');
 });
 
@@ -153,6 +160,20 @@ test('SIGTERM finishes a request in progress, ends long polls and waits for no i
   ]);
   expect(await ended).toMatchObject({ code: 0, stderr: '' });
 });
+
+test('SIGTERM to npm start stops the server', async () => {
+  const project = tempFolder();
+  const scripts = { start: manifest.scripts.start };
+  writeFileSync(path.join(project, 'package.json'), JSON.stringify({ scripts }));
+  const npmStart = `cd "${project}" && ln -s "$(dirname "$0")/.." dist && exec npm start`;
+  const server = await serve({ HOME: project, npm_config_update_notifier: 'false' }, [
+    'sh',
+    '-c',
+    npmStart,
+  ]);
+  expect((await server.stop('SIGTERM')).code).toBe(0);
+  await expect(fetch(`${server.url}/health`)).rejects.toThrow('fetch failed');
+}, 30_000);
 
 test('a flood of oversized and tangled requests is refused within a 96 MB heap', async () => {
   const { server, shop } = await serveShop({ DATA_DIR: tempFolder() }, [

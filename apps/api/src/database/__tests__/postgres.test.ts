@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { builtCommand } from '@dispatch/testing/server/built-command';
 import { onPostgres, openShop, startForTest } from '@dispatch/testing/engines';
 import { holdPoll } from '@dispatch/testing/long-poll';
@@ -73,6 +73,22 @@ onPostgres((postgres) => {
     await technician.move(task, 'en_route');
     expect((await next.answer).topics).toContain('live');
   }, 20_000);
+
+  test.runIf(process.platform === 'linux')(
+    'with the database frozen, the health check answers and SIGTERM stops the server',
+    async () => {
+      const server = await serve(await freshEnv());
+      const { nobody } = new Shop(await Shop.setUp(server.url, server.setupToken!));
+      const thaw = postgres().freeze();
+      onTestFinished(thaw);
+      expect(await nobody.outcome('health')).toBe('unavailable');
+      expect(await server.stop('SIGTERM')).toMatchObject({
+        code: 0,
+        stderr: expect.stringContaining('without waiting for the database'),
+      });
+    },
+    30_000,
+  );
 
   test('writes that a crash interrupts are told to try again, and the rest are kept', async () => {
     const shop = await openShop({ env: await freshEnv() });

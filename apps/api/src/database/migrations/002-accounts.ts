@@ -9,6 +9,9 @@ export const accounts: Migration = (sql) =>
 
     alter table sessions add column "isRevoked" integer not null default 0;
     update sessions set "isRevoked" = 1
-      where "userId" in (select id from users where state = 'disabled')
+      where "userId" in (select id from users where state = 'disabled');
+
+    create table "healthProbe" (padding text not null);
+    insert into "healthProbe" values ('')
     `,
   );

@@ -20,6 +20,14 @@ export interface AccountTables {
   /** A link with no user sets up the first admin. */
   links: { tokenHash: string; userId: string | null; expiresAt: Time };
   signInFailures: { key: string; count: number; expiresAt: Time };
+  /** One row, which the health check rewrites. */
+  healthProbe: { padding: string };
 }
 
-export const ACCOUNT_TABLES = ['users', 'sessions', 'links', 'signInFailures'] as const;
+export const ACCOUNT_TABLES = [
+  'users',
+  'sessions',
+  'links',
+  'signInFailures',
+  'healthProbe',
+] as const;

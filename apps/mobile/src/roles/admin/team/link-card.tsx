@@ -10,6 +10,8 @@ import { shareLink } from '@/platform/links';
 
 const MAIL = {
   sent: (email: string) => `It was e-mailed to ${email}. You can also pass it on yourself.`,
+  unconfirmed: (email: string) =>
+    `The mail server has not confirmed the e-mail to ${email} yet. If it does not arrive, pass the link on yourself.`,
   failed: (email: string) => `The e-mail to ${email} could not be sent. Pass the link on yourself.`,
   not_set_up: (email: string) =>
     `This server sends no e-mail, so pass the link on to ${email} yourself.`,
