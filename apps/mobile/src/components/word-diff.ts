@@ -30,3 +30,23 @@ export function combineTexts(base: string, theirs: string, mine: string): string
     .join('')
     .trim();
 }
+
+const CONTEXT_WORDS = 5;
+const MOST_CHANGED_WORDS = 24;
+const MOST_PARTS = 9;
+
+/** Cuts a diff down to its first changes and the words beside them. */
+export function foldParts(whole: TextPart[]): { parts: TextPart[]; isFolded: boolean } {
+  const cut = whole.slice(0, MOST_PARTS).map(({ kind, text }, index) => {
+    const words = text.match(WORD) ?? [];
+    const isSame = kind === 'same';
+    const head = isSame ? (index === 0 ? 0 : CONTEXT_WORDS) : MOST_CHANGED_WORDS;
+    const tail = isSame && index < whole.length - 1 ? CONTEXT_WORDS : 0;
+    if (words.length <= head + tail + 2) return { kind, text };
+    const kept = [...words.slice(0, head), ' …', ...words.slice(words.length - tail)];
+    return { kind, text: kept.join('') };
+  });
+  const parts: TextPart[] =
+    whole.length > MOST_PARTS ? [...cut, { kind: 'same', text: ' …' }] : cut;
+  return { parts, isFolded: parts.some(({ text }, index) => text !== whole[index]?.text) };
+}

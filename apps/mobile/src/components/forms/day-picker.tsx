@@ -1,23 +1,22 @@
-import { taskEditInput } from '@dispatch/domain';
+import { scheduledDay, timeOfDay } from '@dispatch/domain';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
+import { formatTime } from '../format';
 import { PickerInput, type PickerInputProps } from './picker-input';
 
 type PickerProps = Omit<PickerInputProps, 'mode' | 'text'>;
 
-const { scheduledFor, scheduledTime } = taskEditInput.shape;
-
 /** What a `DayPicker` may hold. The API's own message would ask for YYYY-MM-DD. */
 export const pickedDay = z.iso
   .date('This date is unfinished or does not exist')
-  .nullable()
-  .pipe(scheduledFor.nonoptional());
+  .pipe(scheduledDay)
+  .nullable();
 
 export const pickedTime = z
   .string()
-  .nullable()
-  .refine((time) => scheduledTime.safeParse(time).success, 'This time is unfinished');
+  .refine((time) => timeOfDay.safeParse(time).success, 'This time is unfinished')
+  .nullable();
 
 /** Why a `DayPicker`'s value cannot be used. Null, which is "no date", can. */
 export function dayProblem(day: string | null): string | undefined {
@@ -31,5 +30,7 @@ export function DayPicker(props: PickerProps): ReactNode {
 }
 
 export function TimePicker(props: PickerProps): ReactNode {
-  return <PickerInput mode="time" text={props.value ?? 'Any time'} {...props} />;
+  return (
+    <PickerInput mode="time" text={props.value ? formatTime(props.value) : 'Any time'} {...props} />
+  );
 }

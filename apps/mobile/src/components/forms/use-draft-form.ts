@@ -51,7 +51,7 @@ export interface DraftForm<Saved, Values extends FieldValues, Output> extends Sa
   /** The copy that the form has merged so far. */
   saved: Saved | undefined;
   hasChanges: boolean;
-  /** A save failed in a way that leaves open whether it was stored. */
+  /** Creating failed in a way that leaves open whether the record was stored. */
   isUnconfirmed: boolean;
   clashes: Clash[];
   /** Drops what was typed in the field that holds this value. */
@@ -65,6 +65,7 @@ export interface DraftForm<Saved, Values extends FieldValues, Output> extends Sa
 interface State<Saved, Values> extends Draft<Values> {
   id: string;
   saved: Saved | undefined;
+  isUnconfirmed?: boolean;
 }
 
 function mayBeStored(error: unknown): boolean {
@@ -113,15 +114,15 @@ export function useDraftForm<Saved extends SavedRecord, Values extends FieldValu
 
   /** Notes what is sent until the server has answered. */
   async function send(sent: Partial<Values>, request: () => Promise<Saved>): Promise<Saved> {
-    const count = store.getState().unanswered.length;
     store.setState(({ unanswered }) => ({ unanswered: [...unanswered, sent] }));
     try {
       return await request();
     } catch (error) {
+      const { saved, unanswered } = store.getState();
       // Had an earlier attempt created the record, the server would have returned it.
-      const kept = !store.getState().saved && isRefusal(error) ? 0 : count;
-      if (!mayBeStored(error))
-        store.setState(({ unanswered }) => ({ unanswered: unanswered.slice(0, kept) }));
+      const earlier = !saved && isRefusal(error) ? [] : unanswered.slice(0, -1);
+      const open = mayBeStored(error) ? unanswered : earlier;
+      store.setState({ unanswered: open, isUnconfirmed: open.length > 0 });
       throw error;
     }
   }
@@ -235,7 +236,7 @@ export function useDraftForm<Saved extends SavedRecord, Values extends FieldValu
     saveThen,
     saved: state.saved,
     hasChanges,
-    isUnconfirmed: state.unanswered.length > (mutation.isPending ? 1 : 0),
+    isUnconfirmed: !!state.isUnconfirmed && !state.saved,
     clashes: merger.differing(state.base, theirs).map(clashIn),
     revert: (name) => {
       const field = fields.find(({ names }) => names.includes(name));
@@ -244,6 +245,9 @@ export function useDraftForm<Saved extends SavedRecord, Values extends FieldValu
     },
     isDeleted: !!state.saved && isGone(mutation.error),
     detach: () =>
-      store.setState({ id: newId(), saved: undefined, base: valuesOf(undefined), unanswered: [] }),
+      store.setState(
+        { id: newId(), saved: undefined, base: valuesOf(undefined), unanswered: [] },
+        true,
+      ),
   };
 }

@@ -1,30 +1,12 @@
 import type { TaskAction } from '@dispatch/domain';
-import { useEffect } from 'react';
-import { create } from 'zustand';
-import { reportCrash } from '@/platform/crash-reports';
-import { readPreference, writePreference } from '@/platform/preferences';
 import { useSession } from '@/queries/session';
+import { useStoredText } from '@/queries/use-stored-text';
 
-const useDrafts = create<Record<string, string>>(() => ({}));
-
-/** Text that outlives its screen and a restart. Each user has their own. */
+/** A half-written note on a task. Each user has their own. */
 export function useDraft(
   purpose: TaskAction | 'note',
   taskId: string,
 ): [string, (text: string) => void] {
-  const key = `draft:${useSession().user.id}:${purpose}:${taskId}`;
-  const text = useDrafts((drafts) => drafts[key] ?? '');
-
-  useEffect(() => {
-    readPreference(key)
-      .then((stored) => useDrafts.setState((drafts) => ({ [key]: drafts[key] ?? stored ?? '' })))
-      .catch(reportCrash);
-  }, [key]);
-
-  function setText(next: string): void {
-    useDrafts.setState({ [key]: next });
-    writePreference(key, next || null).catch(reportCrash);
-  }
-
+  const [text = '', setText] = useStoredText(`draft:${useSession().user.id}:${purpose}:${taskId}`);
   return [text, setText];
 }

@@ -1,12 +1,12 @@
-import { isOpen, machineOf, type Task } from '@dispatch/domain';
+import { isOpen, isOverdue, machineOf, type Task } from '@dispatch/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useNow } from '@/queries/session';
 import { Badge, StatusBadge } from '../badge';
 import { DetailLine } from '../detail-line';
-import { formatDay, joinParts, PRIORITY_LABELS, TYPE_LABELS } from '../format';
-import { Card, Row } from '../layout';
-import { colors, fonts, tones } from '@/theme';
+import { dayOf, formatSchedule, joinParts, PRIORITY_LABELS, TYPE_LABELS } from '../format';
+import { Card, Row, surfaces } from '../layout';
+import { colors, fonts, space, tones } from '@/theme';
 
 export function TaskBadges({ task, children }: { task: Task; children?: ReactNode }): ReactElement {
   return (
@@ -23,16 +23,28 @@ export function TaskBadges({ task, children }: { task: Task; children?: ReactNod
 interface Props {
   task: Task;
   badge?: ReactNode;
+  /** An icon button for the top right corner. */
+  corner?: ReactNode;
   children?: ReactNode;
 }
 
 /** What the job is, at the top of both roles' task screens. */
-export function TaskSummary({ task, badge, children }: Props): ReactElement {
+export function TaskSummary({ task, badge, corner, children }: Props): ReactElement {
   const now = useNow();
   const machine = machineOf(task);
+  const isLate = isOverdue(task, dayOf(now));
+  // Normal says nothing, and an open urgent task has its badge.
+  const namesPriority =
+    task.priority === 'low' || (task.priority === 'urgent' && !isOpen(task.status));
   return (
     <Card>
-      <TaskBadges task={task}>{badge}</TaskBadges>
+      <View style={styles.top}>
+        <Text selectable style={[fonts.strong, styles.number]}>{`#${task.number}`}</Text>
+        <View style={surfaces.grow}>
+          <TaskBadges task={task}>{badge}</TaskBadges>
+        </View>
+        {corner && <View style={styles.corner}>{corner}</View>}
+      </View>
       <Text role="heading" aria-level={2} selectable style={fonts.heading}>
         {task.title}
       </Text>
@@ -42,12 +54,21 @@ export function TaskSummary({ task, badge, children }: Props): ReactElement {
         </Text>
       )}
       <DetailLine icon="build">
-        {joinParts(TYPE_LABELS[task.type], `${PRIORITY_LABELS[task.priority]} priority`)}
+        {joinParts(
+          TYPE_LABELS[task.type],
+          namesPriority && `${PRIORITY_LABELS[task.priority]} priority`,
+        )}
       </DetailLine>
       {machine && <DetailLine icon="precision-manufacturing">{machine}</DetailLine>}
-      <DetailLine icon="event">
-        {task.scheduledFor ? formatDay(task.scheduledFor, now) : 'No date'}
+      <DetailLine icon="event" color={isLate ? colors.danger : undefined}>
+        {joinParts(formatSchedule(task, now), isLate && 'overdue')}
       </DetailLine>
+      {task.pauseReason && isOpen(task.status) && (
+        <DetailLine
+          icon="pause-circle-outline"
+          color={colors.warning}
+        >{`Paused: ${task.pauseReason}`}</DetailLine>
+      )}
       {task.resolutionNote && (
         <DetailLine
           icon="check-circle"
@@ -70,3 +91,9 @@ export function TaskSummary({ task, badge, children }: Props): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  number: { color: colors.muted },
+  corner: { margin: -space.sm },
+});

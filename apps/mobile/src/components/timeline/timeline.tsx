@@ -6,6 +6,8 @@ import { Badge } from '../badge';
 import { formatDuration, formatMoment } from '../format';
 import { Row, surfaces } from '../layout';
 import { colors, fonts, radii, space, statusTones, type Tone, tones } from '@/theme';
+import { relativeTo } from './edit-wording';
+import { TextChange } from './text-change';
 import { facts, headline, type TimelineEvent, timeRemark } from './wording';
 
 const TIMED = [
@@ -28,6 +30,8 @@ interface EntryProps {
 function Entry({ event, now, isCurrent, isLast }: EntryProps): ReactElement {
   const tone = toneOf(event);
   const remark = timeRemark(event);
+  const wordDay = relativeTo(now);
+  const description = event.changes.find(({ field }) => field === 'description');
   const isRefused = event.kind === 'refused';
   return (
     <View role="listitem" style={styles.entry}>
@@ -44,16 +48,19 @@ function Entry({ event, now, isCurrent, isLast }: EntryProps): ReactElement {
         {!isLast && <View style={styles.line} />}
       </View>
       <View style={[surfaces.grow, styles.body, isLast && styles.lastBody]}>
-        <Text style={[fonts.strong, isRefused && { color: tone.text }]}>{headline(event)}</Text>
+        <Text style={[fonts.strong, isRefused && { color: tone.text }]}>
+          {headline(event, wordDay)}
+        </Text>
         <Text style={fonts.detail}>
           {formatMoment(event.at, now)}
           {remark && <Text style={styles.remark}>{` · ${remark}`}</Text>}
         </Text>
-        {facts(event).map((fact) => (
-          <Text key={fact} style={fonts.detail}>
+        {facts(event, wordDay).map((fact, index) => (
+          <Text key={index} style={fonts.detail}>
             {fact}
           </Text>
         ))}
+        {description && <TextChange before={description.from ?? ''} after={description.to ?? ''} />}
         {event.note && (
           <Text selectable style={[fonts.body, styles.note]}>
             {event.note}

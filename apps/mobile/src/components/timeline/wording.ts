@@ -1,5 +1,6 @@
 import { inSentence, isOnVisit, MINUTE, type Status, type TaskEvent } from '@dispatch/domain';
-import { formatChange, formatDistance, formatDuration } from '../format';
+import { formatDistance, formatDuration } from '../format';
+import { changeSentence, type DayWording, describeChange } from './edit-wording';
 
 export type TimelineEvent = TaskEvent & { isQueued?: boolean };
 
@@ -24,6 +25,7 @@ function describeStatusChange({
   byUserId,
   fromTechnician,
   toTechnician,
+  acceptedEventId,
 }: TaskEvent): string {
   switch (toStatus) {
     case 'assigned':
@@ -43,17 +45,23 @@ function describeStatusChange({
     case 'on_site':
       return 'arrived';
     case 'completed':
-      return 'completed it';
-    default:
+      return acceptedEventId
+        ? `accepted the work of ${inSentence(toTechnician?.name)}, which completed it`
+        : 'completed it';
+    case 'cancelled':
       return 'cancelled it';
+    default:
+      return 'updated it';
   }
 }
 
-export function headline(event: TaskEvent): string {
+export function headline(event: TaskEvent, wordDay: DayWording): string {
+  const [change, ...more] = event.changes;
   const descriptions = {
     status: () => describeStatusChange(event),
     note: () => 'added a note',
-    edit: () => 'changed the details',
+    edit: () =>
+      change && more.length === 0 ? describeChange(change, wordDay) : 'changed the details',
     other: () => 'updated it',
     refused: () => `sent “${stepName(event.toStatus, event.fromStatus)}”, which was refused`,
   };
@@ -64,13 +72,14 @@ const REFUSALS: Record<NonNullable<TaskEvent['refusalCode']>, string> = {
   version_conflict: 'The task had changed before this arrived',
   illegal_transition: 'The task was not ready for this step',
   visit_in_progress: 'Another visit was in progress',
+  task_lost: 'The server had lost this task or its assignment in a restore',
 };
 
-/** The plain facts under an entry. */
-export function facts(event: TaskEvent): string[] {
-  const { distanceToPinM, refusalCode } = event;
+/** The lines under an entry's headline. */
+export function facts(event: TaskEvent, wordDay: DayWording): string[] {
+  const { changes, distanceToPinM, refusalCode } = event;
   return [
-    ...event.changes.map(formatChange),
+    ...(changes.length > 1 ? changes.map((change) => changeSentence(change, wordDay)) : []),
     ...(refusalCode ? [REFUSALS[refusalCode]] : []),
     ...(event.toStatus === 'on_site' && distanceToPinM !== null
       ? [`Tapped ${formatDistance(distanceToPinM)} from the pin`]

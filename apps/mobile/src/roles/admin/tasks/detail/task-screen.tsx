@@ -1,4 +1,5 @@
-import type { Task } from '@dispatch/domain';
+import type { Task, TaskEvent } from '@dispatch/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useRef } from 'react';
 import { Button } from '@/components/button';
 import { Card, Section } from '@/components/layout';
@@ -7,6 +8,7 @@ import { NotLoaded, OutOfDateBanner } from '@/components/load-state';
 import { Columns, Page } from '@/components/page';
 import { TaskPlace } from '@/components/map/task-place';
 import { TaskSummary } from '@/components/tasks/task-summary';
+import { UnreadNote } from '@/components/tasks/unread-note';
 import { NoteComposer } from '@/components/timeline/note-composer';
 import { Timeline } from '@/components/timeline/timeline';
 import type { ScreenProps } from '@/navigation/routes';
@@ -16,11 +18,19 @@ import { technicianPins } from '../../live/contact';
 import { useLiveRow, useTrail } from '../../queries/live';
 import { useWrite } from '../../queries/use-write';
 import { useEvents, useTask } from '../../queries/tasks';
+import { LinkedTasks } from './linked-tasks';
+import { PrintReport } from './print-report';
+import { RefusedWork } from './refused-work';
 import { TaskActions } from './task-actions';
 import { TechnicianLines } from './technician-lines';
 
-function TaskTimeline({ taskId }: { taskId: string }): ReactElement {
-  const events = useEvents(taskId);
+function TaskTimeline({
+  taskId,
+  events,
+}: {
+  taskId: string;
+  events: UseQueryResult<TaskEvent[]>;
+}): ReactElement {
   const write = useWrite();
   const unconfirmed = useRef<{ id: string; note: string } | null>(null);
 
@@ -43,10 +53,10 @@ function TaskTimeline({ taskId }: { taskId: string }): ReactElement {
 
 function Whereabouts({
   task,
-  onEditCustomer,
+  onOpenCustomer,
 }: {
   task: Task;
-  onEditCustomer: () => void;
+  onOpenCustomer: () => void;
 }): ReactElement {
   const live = useLiveRow(task);
   const trail = useTrail(task, live?.lastSeenAt);
@@ -57,7 +67,15 @@ function Whereabouts({
       technicianPin={pin}
       trail={trail}
       action={
-        <Button isSmall look="tinted" icon="storefront" label="Customer" onPress={onEditCustomer} />
+        !task.customer.isDeleted && (
+          <Button
+            isSmall
+            look="tinted"
+            icon="storefront"
+            label="Customer"
+            onPress={onOpenCustomer}
+          />
+        )
       }
     />
   );
@@ -66,15 +84,21 @@ function Whereabouts({
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactElement {
   const { id } = route.params;
   const query = useTask(id);
+  const events = useEvents(id);
   return (
     <Loaded query={query}>
       {(task) => (
-        <Page isWide key={id}>
-          <OutOfDateBanner query={query} />
+        <Page isWide key={id} banners={<OutOfDateBanner query={query} />}>
+          <RefusedWork task={task} events={events.data} />
+          <UnreadNote taskId={id} events={events.data} />
           <Columns
             top={
-              <TaskSummary task={task}>
+              <TaskSummary task={task} corner={<PrintReport task={task} events={events.data} />}>
                 <TechnicianLines task={task} />
+                <LinkedTasks
+                  task={task}
+                  onOpen={(other) => navigation.push('Task', { id: other })}
+                />
                 <TaskActions
                   task={task}
                   onEdit={() => navigation.navigate('EditTask', { id })}
@@ -85,10 +109,10 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
             aside={
               <Whereabouts
                 task={task}
-                onEditCustomer={() => navigation.navigate('Customer', { id: task.customerId })}
+                onOpenCustomer={() => navigation.navigate('Customer', { id: task.customerId })}
               />
             }
-            bottom={<TaskTimeline taskId={id} />}
+            bottom={<TaskTimeline taskId={id} events={events} />}
           />
         </Page>
       )}

@@ -1,20 +1,37 @@
-import { isOpen, type Task } from '@dispatch/domain';
+import { isOpen, receiptOf, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { DetailLine } from '@/components/detail-line';
 import { formatMoment } from '@/components/format';
-import { colors } from '@/theme';
 import { useNow } from '@/queries/session';
+import { colors } from '@/theme';
 import { ContactLine } from '../../live/contact';
 import { useLiveRow } from '../../queries/live';
+import { useTeam } from '../../queries/team';
+
+const SUBJECTS = { assignment: 'Assignment', edit: 'The edit', cancellation: 'Cancellation' };
+
+function Receipt({ task }: { task: Task }): ReactElement | null {
+  const now = useNow();
+  const receipt = receiptOf(task);
+  if (!receipt) return null;
+  const subject = SUBJECTS[receipt.about];
+  return receipt.seenAt ? (
+    <DetailLine icon="done-all">{`${subject} reached their phone: ${formatMoment(receipt.seenAt, now)}`}</DetailLine>
+  ) : (
+    <DetailLine
+      icon="hourglass-empty"
+      color={colors.warning}
+    >{`${subject} has not reached their phone yet`}</DetailLine>
+  );
+}
 
 /** Who has the task, and whether their phone knows. */
 export function TechnicianLines({ task }: { task: Task }): ReactElement {
-  const now = useNow();
   const live = useLiveRow(task);
-  const { technician, status, seenAt } = task;
+  const member = useTeam().data?.find(({ id }) => id === task.technicianId);
+  const { technician, status } = task;
   if (!technician) return <DetailLine icon="engineering">No technician</DetailLine>;
 
-  const news = status === 'cancelled' ? 'Cancellation' : 'Assignment';
   return (
     <>
       <DetailLine icon="engineering">{technician.name}</DetailLine>
@@ -23,13 +40,11 @@ export function TechnicianLines({ task }: { task: Task }): ReactElement {
           This account is disabled. Reassign the task.
         </DetailLine>
       )}
-      {seenAt ? (
-        <DetailLine icon="done-all">{`${news} reached their phone: ${formatMoment(seenAt, now)}`}</DetailLine>
-      ) : (
-        <DetailLine
-          icon="hourglass-empty"
-          color={colors.warning}
-        >{`${news} has not reached their phone yet`}</DetailLine>
+      <Receipt task={task} />
+      {status === 'assigned' && member?.hasAlerts === false && (
+        <DetailLine icon="notifications-off" color={colors.warning}>
+          Their phone does not ring for new tasks. Call if it is urgent.
+        </DetailLine>
       )}
       {live && <ContactLine row={live} />}
     </>

@@ -1,45 +1,28 @@
 import { type ReactElement, useState } from 'react';
-import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
-import { changedFrom } from '@/components/forms/use-saving-form';
 import { useIsDesk } from '@/components/layout';
+import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import type { ScreenProps } from '@/navigation/routes';
 import { confirmByTouch } from '@/platform/haptics';
-import { newId } from '@/platform/ids';
 import { showToast } from '@/platform/toast';
-import { useWrite } from '../../queries/use-write';
 import { TaskEditor } from './task-editor';
-import { type CheckedTask, useTaskForm } from './task-values';
+import { useTaskForm } from './use-task-form';
 
 export function NewTaskScreen({ route, navigation }: ScreenProps<'NewTask'>): ReactElement {
-  // Made once, so that saving again after a lost reply makes no second task.
-  const [id] = useState(newId);
   const [hasCustomerDraft, setHasCustomerDraft] = useState(false);
-  const form = useTaskForm({ customerId: route.params?.customerId });
-  const guard = useLeaveGuard(form.formState.isDirty || hasCustomerDraft);
-  const [attempts, setAttempts] = useState<CheckedTask[]>([]);
-  const write = useWrite();
+  const form = useTaskForm(undefined, route.params);
+  const guard = useLeaveGuard(form.hasChanges || hasCustomerDraft);
   const isDesk = useIsDesk();
 
-  const save = form.saveWith(async (values) => {
-    setAttempts([...attempts, values]);
-    const task = await write('createTask', { body: { ...values, id } });
-    // An earlier attempt may be the one that was stored. Only what was typed since is sent after it.
-    const typedSince: Partial<CheckedTask> = Object.assign(
-      {},
-      ...attempts.map((earlier) => changedFrom(earlier, values)),
-    );
-    const { customerId, machineId, technicianId, ...details } = typedSince;
-    // Once someone has acted on the task, who has it and for whom is no longer this form's to say.
-    const hasMovedOn = task.version > 1;
-    const changed = changedFrom(task, hasMovedOn ? details : typedSince);
-    if (changed) await write('editTask', { id, body: { ...changed, version: task.version } });
-    if (hasMovedOn)
-      showToast('This task was already saved', {
-        description: 'Check its customer and technician',
-      });
-    confirmByTouch();
-    guard.leave(() => (isDesk ? navigation.replace('Task', { id }) : navigation.goBack()));
-  });
+  function save(): void {
+    const count = form.getValues('machineIds').length;
+    form.saveThen(({ id }) => {
+      confirmByTouch();
+      if (count > 1) showToast(`${count} tasks created`);
+      guard.leave(() =>
+        isDesk && count <= 1 ? navigation.replace('Task', { id }) : navigation.goBack(),
+      );
+    })();
+  }
 
   return (
     <>

@@ -1,17 +1,24 @@
-import { type Customer, isOpen, type Task } from '@dispatch/domain';
+import { type Customer, lockedReason } from '@dispatch/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
+import { Text } from 'react-native';
+import { Banner } from '@/components/banner';
+import { PRIORITY_LABELS, TYPE_LABELS } from '@/components/format';
+import { FormChoice, FormText } from '@/components/forms/form-fields';
 import { SaveButton } from '@/components/forms/save-button';
 import { Page } from '@/components/page';
+import { fonts } from '@/theme';
 import { InlineCustomerEditor } from '../../customers/inline-customer-editor';
 import { useCustomer } from '../../queries/customers';
 import { CustomerField } from './customer-field';
-import { TaskFields } from './task-fields';
-import type { TaskForm } from './task-values';
+import { MachineField } from './machine-field';
+import { RepairsField } from './repairs-field';
+import { ScheduleFields } from './schedule-fields';
+import { TechnicianField } from './technician-field';
+import type { TaskForm } from './use-task-form';
 
 interface Props {
   form: TaskForm;
-  task?: Task;
   onSave: () => void;
   /** Told whether a customer is being entered, since leaving would lose that too. */
   onCustomerDraft: (isDrafting: boolean) => void;
@@ -22,17 +29,18 @@ interface Props {
 
 export function TaskEditor({
   form,
-  task,
   onSave,
   onCustomerDraft,
   warning,
   children,
 }: Props): ReactElement {
-  const { field, fieldState } = useController({ control: form.control, name: 'customerId' });
+  const { control, saved: task } = form;
+  const { field, fieldState } = useController({ control, name: 'customerId' });
+  const taskCount = useWatch({ control, name: 'machineIds' }).length;
   const loaded = useCustomer(field.value).data;
   // Shown at once, and also when its details cannot be loaded.
   const [picked, setPicked] = useState<Customer | null>(null);
-  const customer = loaded ?? picked ?? undefined;
+  const customer = loaded ?? (picked?.id === field.value ? picked : undefined);
   const [customerDraft, setCustomerDraft] = useState<{ name: string } | null>(null);
 
   function draftCustomer(draft: { name: string } | null): void {
@@ -43,10 +51,11 @@ export function TaskEditor({
   function choose(choice: Customer | null): void {
     const customerId = choice?.id ?? '';
     setPicked(choice);
-    if (customerId !== field.value)
-      form.setValue('machineId', customerId === task?.customerId ? task.machineId : null, {
-        shouldDirty: true,
-      });
+    if (customerId !== field.value) {
+      if (customerId === task?.customerId && !form.getValues('machineText'))
+        form.revert('machineIds');
+      else form.setValue('machineIds', []);
+    }
     field.onChange(customerId);
     draftCustomer(null);
   }
@@ -62,31 +71,61 @@ export function TaskEditor({
     );
   }
 
+  const footer = (
+    <>
+      {warning}
+      {taskCount > 1 && <Text style={fonts.detail}>{`${taskCount} machines, one task each`}</Text>}
+      <SaveButton form={form} onPress={onSave} />
+    </>
+  );
+  // A changed list of machines could no longer be matched with the tasks that may be stored.
+  if (form.isUnconfirmed && taskCount > 1) {
+    return (
+      <Page footer={footer}>
+        <Banner
+          icon="cloud-off"
+          title={`These ${taskCount} tasks may already be saved`}
+          lines={['No answer came. Save again to make sure: none is stored twice.']}
+        />
+      </Page>
+    );
+  }
+
   // A task keeps its customer and machine even after they have been deleted.
-  const isOwnCustomer = field.value === task?.customerId;
-  const machines = loaded?.machines ?? [];
-  const removedMachine =
-    isOwnCustomer && task.machine && !machines.some(({ id }) => id === task.machineId)
-      ? [task.machine]
-      : [];
+  const own = field.value === task?.customerId ? task : undefined;
+  const machines =
+    own?.machine && !loaded?.machines.some(({ id }) => id === own.machineId)
+      ? [own.machine, ...(loaded?.machines ?? [])]
+      : loaded?.machines;
+  const isLocked = !!task && lockedReason(task) !== null;
   return (
-    <Page
-      footer={
-        <>
-          {warning}
-          <SaveButton form={form} onPress={onSave} />
-        </>
-      }
-    >
+    <Page footer={footer} onEnter={onSave}>
       <CustomerField
-        chosen={customer ?? (isOwnCustomer ? task.customer : undefined)}
-        isFixed={task && !isOpen(task.status) && isOwnCustomer}
+        chosen={customer ?? own?.customer}
+        isFixed={isLocked && !!own}
         error={fieldState.error?.message}
         onChange={choose}
         onCreate={(name) => draftCustomer({ name })}
         onPlacePin={() => draftCustomer({ name: '' })}
       />
-      <TaskFields form={form} task={task} machines={[...removedMachine, ...machines]} />
+      <FormText
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Skips stitches on denim"
+      />
+      <FormChoice control={control} name="type" label="Issue type" choices={TYPE_LABELS} />
+      <MachineField
+        key={field.value}
+        form={form}
+        machines={machines}
+        allowsSeveral={!task && !form.isUnconfirmed}
+      />
+      <RepairsField form={form} isNew={!task} />
+      <FormText control={control} name="description" kind="multiline" label="Description" />
+      <FormChoice control={control} name="priority" label="Priority" choices={PRIORITY_LABELS} />
+      <ScheduleFields form={form} />
+      {!isLocked && <TechnicianField form={form} />}
       {children}
     </Page>
   );

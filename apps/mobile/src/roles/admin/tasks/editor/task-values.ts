@@ -1,29 +1,51 @@
-import { newTaskInput, type Task } from '@dispatch/domain';
-import type * as z from 'zod';
-import { type SavingForm, useSavingForm } from '@/components/forms/use-saving-form';
+import { newTaskInput, scheduleProblem, type Task } from '@dispatch/domain';
+import * as z from 'zod';
+import { pickedDay, pickedTime } from '@/components/forms/day-picker';
+import type { DraftField } from '@/components/forms/merge';
 
-type TaskValues = z.input<typeof newTaskInput>;
-export type CheckedTask = z.output<typeof newTaskInput>;
-export type TaskForm = SavingForm<TaskValues, CheckedTask>;
+export const taskFormSchema = newTaskInput
+  .pick({
+    customerId: true,
+    machineText: true,
+    type: true,
+    title: true,
+    description: true,
+    priority: true,
+    technicianId: true,
+  })
+  .extend({ machineIds: z.array(z.string()), scheduledFor: pickedDay, scheduledTime: pickedTime })
+  .superRefine((values, context) => {
+    const message = scheduleProblem(values);
+    if (message) context.addIssue({ code: 'custom', path: ['scheduledTime'], message });
+  });
+
+export type TaskValues = z.input<typeof taskFormSchema>;
+export type CheckedTask = z.output<typeof taskFormSchema>;
+
+export const TASK_FIELDS: DraftField<TaskValues>[] = [
+  { label: 'Customer', names: ['customerId'] },
+  { label: 'Title', names: ['title'], isText: true },
+  { label: 'Issue type', names: ['type'] },
+  { label: 'Machine', names: ['machineIds', 'machineText'] },
+  { label: 'Description', names: ['description'], isText: true },
+  { label: 'Priority', names: ['priority'] },
+  { label: 'Scheduled date', names: ['scheduledFor'] },
+  { label: 'Time', names: ['scheduledTime'] },
+  { label: 'Technician', names: ['technicianId'] },
+];
 
 export function valuesOf(task: Partial<Task>): TaskValues {
   return {
     customerId: task.customerId ?? '',
-    machineId: task.machineId ?? null,
-    machineText: task.machineText ?? '',
+    machineIds: task.machineId ? [task.machineId] : [],
+    // A listed machine is the one that counts, where a program has stored both.
+    machineText: (!task.machineId && task.machineText) || '',
     type: task.type ?? 'repair',
     title: task.title ?? '',
     description: task.description ?? '',
     priority: task.priority ?? 'normal',
     scheduledFor: task.scheduledFor ?? null,
+    scheduledTime: task.scheduledTime ?? null,
     technicianId: task.technicianId ?? null,
   };
-}
-
-export function useTaskForm(task: Partial<Task>): TaskForm {
-  return useSavingForm({
-    schema: newTaskInput,
-    initial: valuesOf(task),
-    fieldFor: { customer_has_no_pin: 'customerId', technician_not_active: 'technicianId' },
-  });
 }

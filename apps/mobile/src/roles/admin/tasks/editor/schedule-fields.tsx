@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Chip, Chips } from '@/components/chip';
+import { dayOf } from '@/components/format';
+import { DayPicker, TimePicker } from '@/components/forms/day-picker';
+import { Field } from '@/components/forms/field';
+import { useNow } from '@/queries/session';
+import { space } from '@/theme';
+import type { TaskForm } from './use-task-form';
+
+export function ScheduleFields({ form }: { form: TaskForm }): ReactElement {
+  const day = useController({ control: form.control, name: 'scheduledFor' });
+  const time = useController({ control: form.control, name: 'scheduledTime' });
+  const now = useNow();
+  const shortcuts = { 'No date': null, Today: dayOf(now), Tomorrow: dayOf(now, 1) };
+
+  function setDay(value: string | null): void {
+    day.field.onChange(value);
+    if (time.fieldState.invalid) void form.trigger('scheduledTime');
+  }
+
+  return (
+    <View style={styles.block}>
+      <View style={styles.inputs}>
+        <View style={styles.day}>
+          <Field label="Scheduled date" error={day.fieldState.error?.message}>
+            <DayPicker
+              label="Scheduled date"
+              value={day.field.value}
+              isInvalid={day.fieldState.invalid}
+              onChange={setDay}
+            />
+          </Field>
+        </View>
+        <View style={styles.time}>
+          <Field label="Time" error={time.fieldState.error?.message}>
+            <TimePicker
+              label="Time"
+              value={time.field.value}
+              isInvalid={time.fieldState.invalid}
+              onChange={time.field.onChange}
+            />
+          </Field>
+        </View>
+      </View>
+      <Chips>
+        {Object.entries(shortcuts).map(([label, value]) => (
+          <Chip
+            key={label}
+            label={label}
+            isSelected={day.field.value === value}
+            onPress={() => {
+              if (value === null) time.field.onChange(null);
+              setDay(value);
+            }}
+          />
+        ))}
+        {time.field.value !== null && (
+          <Chip label="No time" isSelected={false} onPress={() => time.field.onChange(null)} />
+        )}
+      </Chips>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: space.xs },
+  inputs: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  // iOS opens its calendar in place, and that needs the whole width.
+  day: { flexGrow: 4, flexBasis: Platform.OS === 'ios' ? '100%' : 170 },
+  time: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,141 @@
+import {
+  type CustomerDetail,
+  describeMachine,
+  isOnVisit,
+  lockedReason,
+  type Member,
+  STATUS_LABELS,
+  type Task,
+} from '@dispatch/domain';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { v5 as derivedId } from 'uuid';
+import { formatDay, formatTime, PRIORITY_LABELS, TYPE_LABELS } from '@/components/format';
+import { dayProblem, pickedTime } from '@/components/forms/day-picker';
+import { type DraftForm, useDraftForm } from '@/components/forms/use-draft-form';
+import type { StackParams } from '@/navigation/routes';
+import { keys } from '@/queries/keys';
+import { useSession } from '@/queries/session';
+import { repairsQuery, withoutRepairs, withRepairs } from './earlier-repairs';
+import {
+  type CheckedTask,
+  TASK_FIELDS,
+  taskFormSchema,
+  type TaskValues,
+  valuesOf,
+} from './task-values';
+
+export interface TaskForm extends DraftForm<Task, TaskValues, CheckedTask> {
+  /** Whether a new task's description gets its machine's earlier repairs. */
+  addsRepairs: boolean;
+  setAddsRepairs: (addsRepairs: boolean) => void;
+}
+
+/** The values that the form holds as ids and codes, as the screen words them. */
+function wordsFor(
+  values: TaskValues,
+  saved: Task | undefined,
+  queries: QueryClient,
+  now: number,
+): Partial<Record<keyof TaskValues, string>> {
+  const { customerId, machineIds, technicianId, scheduledFor: day, scheduledTime: time } = values;
+  const customer = queries.getQueryData<CustomerDetail>(keys.customer(customerId));
+  const machine = [saved?.machine, ...(customer?.machines ?? [])].find(
+    (known) => known && known.id === machineIds[0],
+  );
+  const technician = [saved?.technician, ...(queries.getQueryData<Member[]>(keys.team) ?? [])].find(
+    (known) => known?.id === technicianId,
+  );
+  const { name, addressText } =
+    (saved?.customerId === customerId ? saved.customer : customer) ?? {};
+  return {
+    customerId: [name, addressText].filter(Boolean).join(', '),
+    machineIds: machine ? describeMachine(machine) : (values.machineText ?? ''),
+    type: TYPE_LABELS[values.type],
+    priority: PRIORITY_LABELS[values.priority ?? 'normal'],
+    scheduledFor: day && !dayProblem(day) ? formatDay(day, now) : '',
+    scheduledTime: time && pickedTime.safeParse(time).success ? formatTime(time) : '',
+    technicianId: technician?.name ?? '',
+  };
+}
+
+/** Edits `latest`. Without one it creates a task, or one for each machine that is ticked. */
+export function useTaskForm(
+  latest: Task | undefined,
+  first: StackParams['NewTask'] = {},
+): TaskForm {
+  const { api, clock } = useSession();
+  const queries = useQueryClient();
+  const [addsRepairs, setAddsRepairs] = useState(true);
+
+  async function descriptionsFor(values: CheckedTask): Promise<(string | null)[]> {
+    const { customerId, machineIds, description = null } = values;
+    if (!addsRepairs || machineIds.length === 0) return [];
+    const repairs = await queries.ensureQueryData(repairsQuery(api, customerId, machineIds));
+    return machineIds.map((id) =>
+      withRepairs(
+        description,
+        repairs.filter(({ machineId }) => machineId === id),
+      ),
+    );
+  }
+
+  async function create(values: CheckedTask, id: string): Promise<Task> {
+    const { machineIds, ...details } = values;
+    const descriptions = await descriptionsFor(values);
+    const bodyFor = (index: number): typeof details & { id: string; machineId?: string } => ({
+      ...details,
+      // The same ids on every attempt, so that none is stored twice.
+      id: index === 0 ? id : derivedId(String(index), id),
+      machineId: machineIds[index],
+      description: descriptions[index] ?? details.description,
+    });
+    if (machineIds.length <= 1) return api.call('createTask', { body: bodyFor(0) });
+    const body = { tasks: machineIds.map((_, index) => bodyFor(index)) };
+    return (await api.call('createTasks', { body })).tasks[0] as Task;
+  }
+
+  async function update(changes: Partial<CheckedTask>, saved: Task, seen: Task): Promise<Task> {
+    if ('technicianId' in changes || 'customerId' in changes) stopIfMovedOn(saved, seen, changes);
+    const { machineIds, ...details } = changes;
+    const body = { ...details, ...(machineIds && { machineId: machineIds[0] ?? null }) };
+    // A new task is only edited after a lost reply, and then still needs its earlier repairs.
+    if (!latest && (machineIds || 'description' in changes)) {
+      const values = taskFormSchema.parse(form.getValues());
+      body.description = (await descriptionsFor(values))[0] ?? values.description;
+    }
+    return api.call('editTask', { id: saved.id, body: { ...body, version: saved.version } });
+  }
+
+  /** Taking a task from someone is not merged in silence when they have set off or finished. */
+  function stopIfMovedOn(saved: Task, seen: Task, changes: Partial<CheckedTask>): void {
+    const status = `This task is now ${STATUS_LABELS[saved.status]}`;
+    if (lockedReason(saved)) {
+      form.revert('technicianId');
+      form.revert('customerId');
+      if ('customerId' in changes) form.revert('machineIds');
+      throw new Error(
+        `${status}, so it keeps its customer and technician. Save again for the rest`,
+      );
+    }
+    if (isOnVisit(saved.status) && !isOnVisit(seen.status))
+      throw new Error(`${status}. Saving ends that visit`);
+  }
+
+  const form = useDraftForm({
+    noun: 'task',
+    schema: taskFormSchema,
+    fields: TASK_FIELDS,
+    saved: latest,
+    valuesOf: (task) => {
+      if (!task) return valuesOf(first);
+      return valuesOf(latest ? task : { ...task, description: withoutRepairs(task.description) });
+    },
+    describe: (name, values, saved) => wordsFor(values, saved, queries, clock.now())[name],
+    create,
+    update,
+    reload: async (id, conflict) => conflict.body.task ?? api.call('getTask', { id }),
+    fieldFor: { customer_has_no_pin: 'customerId', technician_not_active: 'technicianId' },
+  });
+  return { ...form, addsRepairs, setAddsRepairs };
+}
