@@ -28,16 +28,10 @@ export function StatusBadge({ status }: { status: Status }): ReactElement {
 }
 
 /** A number over the corner of an icon. */
-export function CornerCount({
-  count,
-  testID = 'count',
-}: {
-  count: number;
-  testID?: string;
-}): ReactElement | null {
+export function CornerCount({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
-    <View testID={testID} style={styles.corner}>
+    <View style={styles.corner}>
       <Text allowFontScaling={false} style={styles.count}>
         {count > 99 ? '99+' : count}
       </Text>

@@ -1,11 +1,15 @@
 import { type Notification, notificationHeadline, taskToOpen } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
+import { openLocationSettings } from '@/platform/links';
+import { notificationState } from '@/platform/notifications';
 import { useNow, useSession } from '@/queries/session';
 import { colors, fonts, radii, space } from '@/theme';
 import { CornerCount } from './badge';
+import { Banner } from './banner';
 import { EmptyState } from './empty-state';
 import { formatMoment, joinParts } from './format';
 import { Icon } from './icon';
@@ -23,9 +27,24 @@ export function NotificationsBell({ onPress }: { onPress: () => void }): ReactEl
     >
       <View>
         <Icon name="notifications-none" size={24} color={colors.onDark} />
-        <CornerCount count={count} testID="unread-count" />
+        <CornerCount count={count} />
       </View>
     </Touchable>
+  );
+}
+
+/** Shown while the phone would stay silent about a new task. */
+export function NotificationsOffBanner(): ReactElement | null {
+  // It is read again whenever the app returns to the front, as it does from the settings.
+  const { data } = useQuery({ queryKey: ['device', 'notifications'], queryFn: notificationState });
+  if (data !== 'refused' || !openLocationSettings) return null;
+  return (
+    <Banner
+      icon="notifications-off"
+      title="Notifications are off"
+      lines={['This phone stays silent when a task is assigned or cancelled.']}
+      actions={[{ label: 'Turn them on', onPress: openLocationSettings }]}
+    />
   );
 }
 

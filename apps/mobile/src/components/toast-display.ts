@@ -13,7 +13,11 @@ const shortened = (text: string): string => {
 
 const timers = new Map<string | number, ReturnType<typeof setTimeout>>();
 
-function show({ id: replaces, title, description, action }: Toast): void {
+function show({ id: replaces, title, description, action, staysUntilClosed }: Toast): void {
+  if (staysUntilClosed) {
+    const id = toast(title, { description, duration: Infinity, action: { label: 'Close', onClick: () => toast.dismiss(id) } });
+    return;
+  }
   const duration = (action ? 6 : 3) * SECOND;
   const id = toast(title, {
     description: description && shortened(description),

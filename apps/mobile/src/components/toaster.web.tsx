@@ -28,7 +28,8 @@ export function Toaster(): ReactNode {
       style={{ fontFamily: 'inherit' }}
       theme="dark"
       position={isDesk ? 'bottom-left' : 'bottom-center'}
-      visibleToasts={1}
+      visibleToasts={2}
+      expand
       offset={isDesk ? space.lg : BOTTOM_CLEARANCE}
       mobileOffset={BOTTOM_CLEARANCE}
       toastOptions={LOOK}

@@ -4,8 +4,7 @@ import {
   type ParamListBase,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { Fragment, type ReactElement, useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { Icon } from '@/components/icon';
 import { colors, sizes } from '@/theme';
 import { onOpenAlert } from '@/platform/alerts';
@@ -21,7 +20,7 @@ const THEME = {
     ...DefaultTheme.colors,
     primary: colors.primary,
     background: colors.page,
-    border: colors.border,
+    border: colors.border, notification: colors.danger,
   },
 };
 
@@ -29,7 +28,7 @@ export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
   const linking = useMemo(() => linkingFor(plan), [plan]);
   const navigation = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
-  const Gate = plan.Gate ?? Fragment;
+  const count = plan.useTabCount?.() || undefined;
 
   useEffect(() => {
     if (!isReady) return undefined;
@@ -39,7 +38,7 @@ export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
   }, [isReady, navigation]);
 
   return (
-    <Gate>
+    
       <NavigationContainer
         ref={navigation}
         theme={THEME}
@@ -57,12 +56,8 @@ export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
               options={{
                 title: tab.label,
                 tabBarAccessibilityLabel: tab.label,
-                tabBarIcon: ({ color }) => (
-                  <View>
-                    <Icon name={tab.icon} size={sizes.tabIcon} color={String(color)} />
-                    {index === 0 && plan.TabCount && <plan.TabCount />}
-                  </View>
-                ),
+                tabBarBadge: index === 0 ? count : undefined,
+tabBarIcon: ({ color }) => <Icon name={tab.icon} size={sizes.tabIcon} color={String(color)} />,
               }}
             >
               {() => <TabStack tab={tab} plan={plan} />}
@@ -70,6 +65,6 @@ export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
           ))}
         </Tabs.Navigator>
       </NavigationContainer>
-    </Gate>
+    
   );
 }

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ComponentType } from 'react';
 import type { EmptyStateProps } from '@/components/empty-state';
 import type { IconName } from '@/components/icon';
 import type { HomeProps, ScreenName, ScreenProps } from './routes';
@@ -31,8 +31,6 @@ export interface RolePlan {
   tabs: [TabPlan & { path: 'tasks' }, ...TabPlan[]];
   screens: ScreenPlans;
   HeaderAction: ComponentType<Pick<HomeProps, 'open'>>;
-  /** Wraps the whole role. */
-  Gate?: ComponentType<{ children: ReactNode }>;
-  /** Shown over the first tab's icon. */
-  TabCount?: ComponentType;
+  /** A hook for the number on the first tab's icon. */
+  useTabCount?: () => number;
 }

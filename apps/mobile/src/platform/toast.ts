@@ -3,6 +3,8 @@ export interface Toast {
   id?: string;
   title: string;
   description?: string;
+  /** For a failure whose screen has gone. */
+  staysUntilClosed?: boolean;
   action?: { label: string; onPress(): void };
 }
 

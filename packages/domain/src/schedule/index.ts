@@ -1,2 +1,3 @@
 export * from './due';
+export * from './next-job';
 export * from './stops';

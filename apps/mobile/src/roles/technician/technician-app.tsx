@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { CornerCount } from '@/components/badge';
 import { RoleNavigator } from '@/navigation/role-navigator';
 import type { RolePlan } from '@/navigation/role-plan';
 import { MyMap } from './map/my-map';
@@ -11,12 +10,8 @@ import { TaskScreen } from './tasks/task-screen';
 import { useWork } from './use-technician';
 import { WorkGate } from './work-gate';
 
-function NewTaskCount(): ReactElement {
-  return (
-    <CornerCount
-      count={useWork(({ tasks }) => tasks.filter((task) => task.status === 'assigned').length)}
-    />
-  );
+function useNewTaskCount(): number {
+  return useWork(({ tasks }) => tasks.filter((task) => task.status === 'assigned').length);
 }
 
 const PLAN: RolePlan = {
@@ -40,10 +35,9 @@ const PLAN: RolePlan = {
     Sync: { title: 'Sync', path: 'sync', Screen: SyncScreen },
   },
   HeaderAction: SyncButton,
-  Gate: WorkGate,
-  TabCount: NewTaskCount,
+  useTabCount: useNewTaskCount,
 };
 
 export default function TechnicianApp(): ReactElement {
-  return <RoleNavigator plan={PLAN} />;
+  return <WorkGate><RoleNavigator plan={PLAN} /></WorkGate>;
 }

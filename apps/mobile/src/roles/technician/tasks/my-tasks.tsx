@@ -1,17 +1,18 @@
 import { isOpen } from '@dispatch/domain';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '@/components/button';
-import { DetailLine } from '@/components/detail-line';
 import { EmptyState } from '@/components/empty-state';
-import { Row, SectionLabel } from '@/components/layout';
+import { dayOf } from '@/components/format';
 import { CardList } from '@/components/lists/card-list';
-import { TaskCard } from '@/components/tasks/task-card';
+import { NotificationsOffBanner } from '@/components/notifications';
 import { useAction } from '@/components/use-action';
 import type { HomeProps } from '@/navigation/routes';
+import { useNow } from '@/queries/session';
 import { LocationBanner } from '../location/location-banner';
 import { Notices } from '../sync/notices';
-import { OfflineBanner, SyncBadge } from '../sync/sync-marks';
+import { OfflineBanner } from '../sync/sync-marks';
 import { useTechnician, useWork } from '../use-technician';
+import { MyTasksRow } from './list-rows';
 import { inSections } from './sections';
 import { VisitBar } from '../location/visit-bar';
 
@@ -27,47 +28,41 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
   const hasLoaded = useWork((state) => state.hasLoaded);
   const lastError = useWork((state) => state.lastError);
   const hasOlderHistory = useWork((state) => state.hasOlderHistory);
-  const rows = useMemo(() => inSections(tasks), [tasks]);
+  const today = dayOf(useNow());
+  const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
+  const rows = useMemo(() => inSections(tasks, today, opened), [tasks, today, opened]);
   const older = useAction();
   const hasOnlyHistory = tasks.length > 0 && !tasks.some((task) => isOpen(task.status));
+
+  function toggle(key: string): void {
+    const next = new Set(opened);
+    if (!next.delete(key)) next.add(key);
+    setOpened(next);
+  }
 
   return (
     <>
       <CardList
         items={hasLoaded ? rows : undefined}
         query={{ error: lastError ? new Error(lastError) : null, refetch: () => work.retryNow() }}
-        keyOf={(row) => (typeof row === 'string' ? row : row.id)}
-        typeOf={(row) => typeof row}
+        keyOf={(row) => row.key}
+        typeOf={(row) => row.type}
         empty={NO_TASKS}
-        header={
+        pinned={
           <>
             {/* The task that is open beside this list shows these itself. */}
             {!selectedId && <OfflineBanner onDetails={() => open('Sync')} />}
-            {!selectedId && <LocationBanner isBrief />}
             <Notices about={(taskId) => taskId !== selectedId} />
+          </>
+        }
+        header={
+          <>
+            {!selectedId && <LocationBanner isBrief />}
+            <NotificationsOffBanner />
             {hasOnlyHistory && <EmptyState {...NO_TASKS} />}
           </>
         }
-        renderItem={(row) =>
-          typeof row === 'string' ? (
-            <SectionLabel>{row}</SectionLabel>
-          ) : (
-            <TaskCard
-              task={row}
-              isSelected={row.id === selectedId}
-              onPress={() => open('Task', { id: row.id })}
-            >
-              <DetailLine isBrief icon="place">
-                {row.customer.addressText}
-              </DetailLine>
-              {row.sync !== 'synced' && (
-                <Row>
-                  <SyncBadge mark={row.sync} />
-                </Row>
-              )}
-            </TaskCard>
-          )
-        }
+        renderItem={(row) => <MyTasksRow {...{ row, selectedId }} onOpenTask={(id) => open('Task', { id })} onToggle={toggle} />}
         footer={
           hasOlderHistory ? (
             <Button

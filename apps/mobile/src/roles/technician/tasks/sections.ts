@@ -1,27 +1,75 @@
 import type { WorkTask } from '@dispatch/client';
-import { isOnVisit, isOpen, type Priority } from '@dispatch/domain';
+import {
+  dueOf,
+  groupIntoStops,
+  inWorkOrder,
+  isFolded,
+  isOnVisit,
+  isOpen,
+  type Stop,
+} from '@dispatch/domain';
 
-const URGENCY: Record<Priority, number> = { urgent: 0, normal: 1, low: 2 };
-const NO_DAY = '9999';
+export type ListRow = { key: string } & (
+  | { type: 'heading'; title: string; toAccept: WorkTask[] }
+  | { type: 'day'; day: string; toAccept: WorkTask[] }
+  | { type: 'later'; count: number; isUnfolded: boolean }
+  /** `stop` also holds its tasks in other sections, and `tasks` only those in this one. */
+  | { type: 'stop'; stop: Stop<WorkTask>; tasks: WorkTask[]; isUnfolded: boolean }
+  | { type: 'task'; task: WorkTask; isInStop: boolean }
+);
 
-type Order = (a: WorkTask, b: WorkTask) => number;
+const closedAt = (task: WorkTask): number => Date.parse(task.completedAt ?? task.updatedAt);
+const isNew = ({ status }: WorkTask): boolean => status === 'assigned';
 
-const byUrgency: Order = (a, b) => URGENCY[a.priority] - URGENCY[b.priority];
-const byDay: Order = (a, b) => (a.scheduledFor ?? NO_DAY).localeCompare(b.scheduledFor ?? NO_DAY);
-const byAge: Order = (a, b) => a.createdAt.localeCompare(b.createdAt);
-const visitFirst: Order = (a, b) => Number(isOnVisit(b.status)) - Number(isOnVisit(a.status));
-const lastClosedFirst: Order = (a, b) =>
-  (b.completedAt ?? b.updatedAt).localeCompare(a.completedAt ?? a.updatedAt);
-const nextUp: Order = (a, b) => visitFirst(a, b) || byUrgency(a, b) || byDay(a, b) || byAge(a, b);
+/** The list's rows. `opened` has the keys of the folds that are open. An empty section is left out. */
+export function inSections(tasks: readonly WorkTask[], today: string, opened: ReadonlySet<string>): ListRow[] {
+  const wholeStops = new Map(groupIntoStops(tasks).map((stop) => [stop.key, stop]));
+  const taskRows = (part: WorkTask[], isInStop: boolean): ListRow[] => part.map((task) => ({ type: 'task', key: task.id, task, isInStop }));
 
-/** The list's rows: each section's heading, then its tasks. An empty section is left out. */
-export function inSections(tasks: readonly WorkTask[]): (string | WorkTask)[] {
-  const sections = {
-    New: tasks.filter(({ status }) => status === 'assigned').sort(nextUp),
-    Active: tasks.filter(({ status }) => status !== 'assigned' && isOpen(status)).sort(nextUp),
-    'Completed history': tasks.filter(({ status }) => !isOpen(status)).sort(lastClosedFirst),
-  };
-  return Object.entries(sections).flatMap(([heading, rows]) =>
-    rows.length > 0 ? [heading, ...rows] : [],
-  );
+  function rowsOf(section: string, part: WorkTask[]): ListRow[] {
+    return groupIntoStops(part).flatMap(({ key: stopKey, tasks: inPart }): ListRow[] => {
+      const stop = wholeStops.get(stopKey);
+      if (!stop || !isFolded(stop) || inPart.length === 1) return taskRows(inPart, false);
+      const key = `${section} ${stopKey}`;
+      const isUnfolded = opened.has(key);
+      // The machine that is being worked on is never folded away.
+      const shown = inPart.filter(({ status }) => isUnfolded || isOnVisit(status));
+      return [{ type: 'stop', key, stop, tasks: inPart, isUnfolded }, ...taskRows(shown, true)];
+    });
+  }
+
+  function laterRows(section: string, later: WorkTask[]): ListRow[] {
+    if (later.length === 0) return [];
+    const key = `${section} later`;
+    const days = opened.has(key) ? new Set(later.map((task) => task.scheduledFor ?? '')) : [];
+    return [
+      { type: 'later', key, count: later.length, isUnfolded: opened.has(key) },
+      ...[...days].flatMap((day): ListRow[] => {
+        const onDay = later.filter((task) => task.scheduledFor === day);
+        return [{ type: 'day', key: `${section} ${day}`, day, toAccept: onDay.filter(isNew) }, ...rowsOf(section, onDay)];
+      }),
+    ];
+  }
+
+  function section(title: string, all: WorkTask[]): ListRow[] {
+    if (all.length === 0) return [];
+    const due = all.filter((task) => !isLater(task));
+    return [
+      { type: 'heading', key: title, title, toAccept: due.filter(isNew) },
+      ...rowsOf(title, due),
+      ...laterRows(title, all.filter(isLater)),
+    ];
+  }
+
+  function isLater(task: WorkTask): boolean {
+    return isOpen(task.status) && !isOnVisit(task.status) && dueOf(task, today) === 'later';
+  }
+
+  const held = inWorkOrder(tasks, today);
+  const closed = tasks.filter(({ status }) => !isOpen(status));
+  return [
+    ...section('New', held.filter(isNew)),
+    ...section('Active', held.filter((task) => !isNew(task))),
+    ...section('Completed history', closed.sort((a, b) => closedAt(b) - closedAt(a))),
+  ];
 }

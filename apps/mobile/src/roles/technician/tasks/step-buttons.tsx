@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from '@/components/button';
 import { ReasonSheet, type ReasonWording } from '@/components/sheets/reason-sheet';
 import { space } from '@/theme';
 import { requireStored, useWork } from '../use-technician';
-import { useSteps } from './use-steps';
+import { useTakeSteps } from './use-steps';
 
 interface StepLook {
   button: Pick<ButtonProps, 'label' | 'look' | 'icon'>;
@@ -59,7 +59,7 @@ interface Props {
 
 /** The steps that the task rules allow next. */
 export function StepButtons({ task, onDeclined, onOpenTask }: Props): ReactElement {
-  const { take, isSettling } = useSteps(task);
+  const takeSteps = useTakeSteps();
   const visit = useWork((state) => state.visit);
   const [asking, setAsking] = useState<{ rule: Rule; wording: ReasonWording } | null>(null);
   const [result, setResult] = useState<StepResult>({ ok: true });
@@ -70,6 +70,8 @@ export function StepButtons({ task, onDeclined, onOpenTask }: Props): ReactEleme
       return look ? { rule, ...look } : [];
     })
     .sort((a, b) => Number(!a.isAside) - Number(!b.isAside));
+
+  const take = (rule: Rule, note?: string): Promise<StepResult> => takeSteps([{ taskId: task.id, from: task.status, toStatus: rule.to, note: note || undefined }]);
 
   async function submit(rule: Rule, note: string): Promise<void> {
     requireStored(await take(rule, note));
@@ -99,7 +101,6 @@ export function StepButtons({ task, onDeclined, onOpenTask }: Props): ReactEleme
             key={isAside ? 'aside' : 'next'}
             {...button}
             style={isAside ? styles.aside : styles.next}
-            disabled={isSettling}
             onPress={() =>
               sheet ? setAsking({ rule, wording: sheet }) : take(rule).then(setResult)
             }

@@ -1,3 +1,4 @@
+import type { WorkTask } from '@dispatch/client';
 import { isHeld, isOnVisit, positionOf } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
@@ -9,6 +10,7 @@ import { NotLoaded } from '@/components/load-state';
 import { Page } from '@/components/page';
 import { TaskPlace } from '@/components/map/task-place';
 import { TaskSummary } from '@/components/tasks/task-summary';
+import { UnreadNote } from '@/components/tasks/unread-note';
 import { NoteComposer } from '@/components/timeline/note-composer';
 import { Timeline } from '@/components/timeline/timeline';
 import type { ScreenProps } from '@/navigation/routes';
@@ -21,6 +23,7 @@ import { useOwnPin } from '../location/use-own-pin';
 import { Notices } from '../sync/notices';
 import { OfflineBanner, SyncBadge } from '../sync/sync-marks';
 import { requireStored, useLocation, useTechnician, useWork, useWorkTask } from '../use-technician';
+import { NextJob, StartOnSiteButton, useOffers } from './next-job';
 import { StepButtons } from './step-buttons';
 import { longVisitReminder } from '../location/visit-bar';
 
@@ -46,36 +49,24 @@ function VisitStatus({ taskId }: { taskId: string }): ReactElement {
   );
 }
 
-export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactElement {
-  const { id } = route.params;
-  const { work } = useTechnician();
-  const task = useWorkTask(id);
-  const hasLoaded = useWork((state) => state.hasLoaded);
-  const ownPin = useOwnPin();
-  const now = useNow();
+type Navigation = Pick<ScreenProps<'Task'>, 'navigation'>;
 
-  const messages = (
+function Messages({ taskId, navigation }: Navigation & { taskId: string }): ReactElement {
+  return (
     <>
       <OfflineBanner onDetails={() => navigation.navigate('Sync')} />
-      <Notices about={(taskId) => taskId === id} />
+      <Notices about={(id) => id === taskId} />
     </>
   );
-  if (!task) {
-    return (
-      <Page>
-        {messages}
-        {hasLoaded ? (
-          <EmptyState
-            icon="assignment-return"
-            title="This task is not on your list"
-            hint="It may have been given to someone else."
-          />
-        ) : (
-          <NotLoaded query={{ error: null, refetch: work.retryNow }} />
-        )}
-      </Page>
-    );
-  }
+}
+
+function TaskPage({ task, navigation }: Navigation & { task: WorkTask }): ReactElement {
+  const { id } = task;
+  const { work } = useTechnician();
+  const { next, canStartOnSite } = useOffers(task);
+  const ownPin = useOwnPin();
+  const now = useNow();
+  const openTask = (other: string): void => navigation.replace('Task', { id: other });
 
   function leaveDeclined(): void {
     showToast('Task declined');
@@ -85,24 +76,18 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
   const pin = positionOf(task.customer);
   const reminder = longVisitReminder(task, now);
   const isVisit = isOnVisit(task.status);
+  const footer = isHeld(task.status) ? (
+    <>
+      {isVisit && <VisitStatus taskId={id} />}
+      {canStartOnSite && <StartOnSiteButton task={task} look="tinted" label="Start this machine" />}
+      <StepButtons key={task.assignedVersion} task={task} onDeclined={leaveDeclined} onOpenTask={openTask} />
+    </>
+  ) : (
+    next && <NextJob completed={task} next={next} onOpenTask={openTask} />
+  );
   return (
-    <Page
-      key={id}
-      footer={
-        isHeld(task.status) && (
-          <>
-            {isVisit && <VisitStatus taskId={id} />}
-            <StepButtons
-              key={task.assignedVersion}
-              task={task}
-              onDeclined={leaveDeclined}
-              onOpenTask={(visitId) => navigation.replace('Task', { id: visitId })}
-            />
-          </>
-        )
-      }
-    >
-      {messages}
+    <Page banners={<Messages taskId={id} navigation={navigation} />} footer={footer}>
+      <UnreadNote taskId={id} events={task.events} />
       {reminder && (
         <Banner
           icon="schedule"
@@ -137,6 +122,23 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
           )}
         </Card>
       </Section>
+    </Page>
+  );
+}
+
+export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactElement {
+  const { id } = route.params;
+  const { work } = useTechnician();
+  const task = useWorkTask(id);
+  const hasLoaded = useWork((state) => state.hasLoaded);
+  if (task) return <TaskPage key={id} task={task} navigation={navigation} />;
+  return (
+    <Page banners={<Messages taskId={id} navigation={navigation} />}>
+      {hasLoaded ? (
+        <EmptyState icon="assignment-return" title="This task is not on your list" hint="It may have been given to someone else." />
+      ) : (
+        <NotLoaded query={{ error: null, refetch: work.retryNow }} />
+      )}
     </Page>
   );
 }

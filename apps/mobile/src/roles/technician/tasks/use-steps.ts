@@ -1,41 +1,19 @@
-import type { StepResult, WorkTask } from '@dispatch/client';
-import type { Rule } from '@dispatch/domain';
-import { useEffect, useState } from 'react';
+import type { StepResult, Tap } from '@dispatch/client';
 import { confirmByTouch } from '@/platform/haptics';
 import { useTechnician } from '../use-technician';
 
-/** The button changes its meaning under the thumb, so the second half of a double tap is ignored. */
-const DOUBLE_TAP_MS = 500;
-
-interface Steps {
-  take: (rule: Rule, note?: string) => Promise<StepResult>;
-  isSettling: boolean;
-}
-
-export function useSteps(task: WorkTask): Steps {
+/** Stores the steps of one tap, and asks for the location when the first visit starts. */
+export function useTakeSteps(): (taps: readonly Tap[]) => Promise<StepResult> {
   const { work, location, requestLocationPermission } = useTechnician();
-  const [settledStatus, setSettledStatus] = useState(task.status);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledStatus(task.status), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [task.status]);
-
-  async function take(rule: Rule, note?: string): Promise<StepResult> {
-    const result = await work.takeStep({
-      taskId: task.id,
-      from: task.status,
-      toStatus: rule.to,
-      note: note || undefined,
-    });
+  return async (taps) => {
+    const result = await work.takeSteps(taps);
     if (!result.ok) return result;
 
     confirmByTouch();
     const { sharingEnabled, permission } = location.getState();
-    if (rule.action === 'start_travel' && sharingEnabled && permission === 'undetermined')
-      void requestLocationPermission();
+    const startsVisit = taps.some(({ toStatus }) => toStatus === 'en_route');
+    if (startsVisit && sharingEnabled && permission === 'undetermined') void requestLocationPermission();
     return result;
-  }
-
-  return { take, isSettling: settledStatus !== task.status };
+  };
 }

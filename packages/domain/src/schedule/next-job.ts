@@ -1,0 +1,37 @@
+import { isOnVisit, type Status } from '../records/status';
+import type { Task } from '../records/task';
+import { HOUR } from '../time';
+import { dueOf, inWorkOrder } from './due';
+import { stopKeyOf } from './stops';
+
+/** After a longer break, the technician may well have left the site. */
+const STILL_ON_SITE_MS = HOUR;
+
+const WAY_TO_SITE: readonly Status[] = ['assigned', 'accepted', 'en_route', 'on_site'];
+
+/** The task that a technician has just completed, unless they have set off again. */
+export function justCompleted<T extends Task>(tasks: readonly T[], nowMs: number): T | undefined {
+  if (tasks.some(({ status }) => isOnVisit(status))) return undefined;
+  const finishedAt = ({ completedAt }: T): number => (completedAt ? Date.parse(completedAt) : 0);
+  const [latest] = [...tasks].sort((a, b) => finishedAt(b) - finishedAt(a));
+  return latest && nowMs - finishedAt(latest) <= STILL_ON_SITE_MS ? latest : undefined;
+}
+
+export function isSameStop(a: Task, b: Task): boolean {
+  return stopKeyOf(a) === stopKeyOf(b);
+}
+
+/** What follows a completed task: the stop's next machine, or else the next job that is due. */
+export function nextJob<T extends Task>(completed: T, tasks: readonly T[], today: string): T | undefined {
+  const waiting = inWorkOrder(tasks, today);
+  return (
+    waiting.find((task) => isSameStop(task, completed)) ??
+    waiting.find((task) => dueOf(task, today) !== 'later')
+  );
+}
+
+/** The status changes that start work on a task at which the technician already stands. */
+export function stepsToStartOnSite(status: Status): { from: Status; toStatus: Status }[] {
+  const way = WAY_TO_SITE.slice(WAY_TO_SITE.indexOf(status));
+  return way.slice(1).map((toStatus, index) => ({ from: way[index] ?? status, toStatus }));
+}
