@@ -15,7 +15,11 @@ const timers = new Map<string | number, ReturnType<typeof setTimeout>>();
 
 function show({ id: replaces, title, description, action, staysUntilClosed }: Toast): void {
   if (staysUntilClosed) {
-    const id = toast(title, { description, duration: Infinity, action: { label: 'Close', onClick: () => toast.dismiss(id) } });
+    const id = toast(title, {
+      description,
+      duration: Infinity,
+      action: { label: 'Close', onClick: () => toast.dismiss(id) },
+    });
     return;
   }
   const duration = (action ? 6 : 3) * SECOND;

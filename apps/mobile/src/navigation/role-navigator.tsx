@@ -20,7 +20,8 @@ const THEME = {
     ...DefaultTheme.colors,
     primary: colors.primary,
     background: colors.page,
-    border: colors.border, notification: colors.danger,
+    border: colors.border,
+    notification: colors.danger,
   },
 };
 
@@ -38,33 +39,33 @@ export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
   }, [isReady, navigation]);
 
   return (
-    
-      <NavigationContainer
-        ref={navigation}
-        theme={THEME}
-        linking={linking}
-        onReady={() => setIsReady(true)}
-        documentTitle={{
-          formatter: (options) => `${options?.title ?? 'Tasks'} · Service Dispatch`,
-        }}
-      >
-        <Tabs.Navigator>
-          {plan.tabs.map((tab, index) => (
-            <Tabs.Screen
-              key={tab.path}
-              name={tab.path}
-              options={{
-                title: tab.label,
-                tabBarAccessibilityLabel: tab.label,
-                tabBarBadge: index === 0 ? count : undefined,
-tabBarIcon: ({ color }) => <Icon name={tab.icon} size={sizes.tabIcon} color={String(color)} />,
-              }}
-            >
-              {() => <TabStack tab={tab} plan={plan} />}
-            </Tabs.Screen>
-          ))}
-        </Tabs.Navigator>
-      </NavigationContainer>
-    
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      linking={linking}
+      onReady={() => setIsReady(true)}
+      documentTitle={{
+        formatter: (options) => `${options?.title ?? 'Tasks'} · Service Dispatch`,
+      }}
+    >
+      <Tabs.Navigator>
+        {plan.tabs.map((tab, index) => (
+          <Tabs.Screen
+            key={tab.path}
+            name={tab.path}
+            options={{
+              title: tab.label,
+              tabBarAccessibilityLabel: tab.label,
+              tabBarBadge: index === 0 ? count : undefined,
+              tabBarIcon: ({ color }) => (
+                <Icon name={tab.icon} size={sizes.tabIcon} color={String(color)} />
+              ),
+            }}
+          >
+            {() => <TabStack tab={tab} plan={plan} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
   );
 }

@@ -22,7 +22,11 @@ export function isSameStop(a: Task, b: Task): boolean {
 }
 
 /** What follows a completed task: the stop's next machine, or else the next job that is due. */
-export function nextJob<T extends Task>(completed: T, tasks: readonly T[], today: string): T | undefined {
+export function nextJob<T extends Task>(
+  completed: T,
+  tasks: readonly T[],
+  today: string,
+): T | undefined {
   const waiting = inWorkOrder(tasks, today);
   return (
     waiting.find((task) => isSameStop(task, completed)) ??

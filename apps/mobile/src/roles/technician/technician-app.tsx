@@ -39,5 +39,9 @@ const PLAN: RolePlan = {
 };
 
 export default function TechnicianApp(): ReactElement {
-  return <WorkGate><RoleNavigator plan={PLAN} /></WorkGate>;
+  return (
+    <WorkGate>
+      <RoleNavigator plan={PLAN} />
+    </WorkGate>
+  );
 }

@@ -22,16 +22,32 @@ import { useTakeSteps } from './use-steps';
 
 type RowOf<Type> = Extract<ListRow, { type: Type }>;
 
-function Heading({ toAccept, children }: { toAccept: WorkTask[]; children: ReactNode }): ReactElement {
+function Heading({
+  toAccept,
+  children,
+}: {
+  toAccept: WorkTask[];
+  children: ReactNode;
+}): ReactElement {
   const takeSteps = useTakeSteps();
   const action = useAction();
-  const taps = toAccept.map(({ id, status }) => ({ taskId: id, from: status, toStatus: 'accepted' as const }));
+  const taps = toAccept.map(({ id, status }) => ({
+    taskId: id,
+    from: status,
+    toStatus: 'accepted' as const,
+  }));
   return (
     <>
       <Row style={styles.spread}>
         {children}
         {taps.length > 1 && (
-          <Button isSmall look="success" icon="done-all" label="Accept all" onPress={() => action.run(() => takeSteps(taps).then(requireStored))} />
+          <Button
+            isSmall
+            look="success"
+            icon="done-all"
+            label="Accept all"
+            onPress={() => action.run(() => takeSteps(taps).then(requireStored))}
+          />
         )}
       </Row>
       <FieldError error={action.error} />
@@ -44,10 +60,18 @@ function DayLabel({ day }: { day: string }): ReactElement {
 }
 
 function FoldIcon({ isUnfolded }: { isUnfolded: boolean }): ReactElement {
-  return <Icon name={isUnfolded ? 'expand-less' : 'expand-more'} size={24} color={colors.primary} />;
+  return (
+    <Icon name={isUnfolded ? 'expand-less' : 'expand-more'} size={24} color={colors.primary} />
+  );
 }
 
-function StopCard({ row: { stop, tasks, isUnfolded }, onPress }: { row: RowOf<'stop'>; onPress: () => void }): ReactElement {
+function StopCard({
+  row: { stop, tasks, isUnfolded },
+  onPress,
+}: {
+  row: RowOf<'stop'>;
+  onPress: () => void;
+}): ReactElement {
   const [first = stop.tasks[0]] = tasks;
   const waiting = tasks.find(({ sync }) => sync !== 'synced');
   const isUrgent = tasks.some(({ priority, status }) => priority === 'urgent' && isOpen(status));
@@ -68,9 +92,18 @@ function StopCard({ row: { stop, tasks, isUnfolded }, onPress }: { row: RowOf<'s
       }
       onPress={onPress}
     >
-      <DetailLine isBrief icon="precision-manufacturing">{`${counted(tasks.length, 'task')} · ${first.title}`}</DetailLine>
-      <DetailLine isBrief icon="place">{first.customer.addressText}</DetailLine>
-      {waiting && <Row><SyncBadge mark={waiting.sync} /></Row>}
+      <DetailLine
+        isBrief
+        icon="precision-manufacturing"
+      >{`${counted(tasks.length, 'task')} · ${first.title}`}</DetailLine>
+      <DetailLine isBrief icon="place">
+        {first.customer.addressText}
+      </DetailLine>
+      {waiting && (
+        <Row>
+          <SyncBadge mark={waiting.sync} />
+        </Row>
+      )}
     </ListCard>
   );
 }
@@ -85,13 +118,27 @@ interface Props {
 export function MyTasksRow({ row, selectedId, onOpenTask, onToggle }: Props): ReactElement {
   switch (row.type) {
     case 'heading':
-      return <Heading toAccept={row.toAccept}><SectionLabel>{row.title}</SectionLabel></Heading>;
+      return (
+        <Heading toAccept={row.toAccept}>
+          <SectionLabel>{row.title}</SectionLabel>
+        </Heading>
+      );
     case 'day':
-      return <Heading toAccept={row.toAccept}><DayLabel day={row.day} /></Heading>;
+      return (
+        <Heading toAccept={row.toAccept}>
+          <DayLabel day={row.day} />
+        </Heading>
+      );
     case 'later':
       return (
-        <Touchable aria-expanded={row.isUnfolded} onPress={() => onToggle(row.key)} style={styles.later}>
-          <Text style={[fonts.strong, surfaces.grow]}>{`Later · ${counted(row.count, 'task')}`}</Text>
+        <Touchable
+          aria-expanded={row.isUnfolded}
+          onPress={() => onToggle(row.key)}
+          style={styles.later}
+        >
+          <Text
+            style={[fonts.strong, surfaces.grow]}
+          >{`Later · ${counted(row.count, 'task')}`}</Text>
           <FoldIcon isUnfolded={row.isUnfolded} />
         </Touchable>
       );
@@ -101,9 +148,21 @@ export function MyTasksRow({ row, selectedId, onOpenTask, onToggle }: Props): Re
       const { task } = row;
       return (
         <View style={row.isInStop && styles.inStop}>
-          <TaskCard task={task} isSelected={task.id === selectedId} onPress={() => onOpenTask(task.id)}>
-            {!row.isInStop && <DetailLine isBrief icon="place">{task.customer.addressText}</DetailLine>}
-            {task.sync !== 'synced' && <Row><SyncBadge mark={task.sync} /></Row>}
+          <TaskCard
+            task={task}
+            isSelected={task.id === selectedId}
+            onPress={() => onOpenTask(task.id)}
+          >
+            {!row.isInStop && (
+              <DetailLine isBrief icon="place">
+                {task.customer.addressText}
+              </DetailLine>
+            )}
+            {task.sync !== 'synced' && (
+              <Row>
+                <SyncBadge mark={task.sync} />
+              </Row>
+            )}
           </TaskCard>
         </View>
       );
@@ -113,6 +172,12 @@ export function MyTasksRow({ row, selectedId, onOpenTask, onToggle }: Props): Re
 
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
-  later: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.lg, borderRadius: radii.card, backgroundColor: colors.fill },
+  later: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.fill,
+  },
   inStop: { marginLeft: space.lg },
 });

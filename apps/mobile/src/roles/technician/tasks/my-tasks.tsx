@@ -62,7 +62,13 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
             {hasOnlyHistory && <EmptyState {...NO_TASKS} />}
           </>
         }
-        renderItem={(row) => <MyTasksRow {...{ row, selectedId }} onOpenTask={(id) => open('Task', { id })} onToggle={toggle} />}
+        renderItem={(row) => (
+          <MyTasksRow
+            {...{ row, selectedId }}
+            onOpenTask={(id) => open('Task', { id })}
+            onToggle={toggle}
+          />
+        )}
         footer={
           hasOlderHistory ? (
             <Button

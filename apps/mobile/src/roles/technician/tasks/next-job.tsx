@@ -1,5 +1,14 @@
 import type { WorkTask } from '@dispatch/client';
-import { describeProgress, groupIntoStops, isHeld, isSameStop, justCompleted, machineOf, nextJob, stepsToStartOnSite } from '@dispatch/domain';
+import {
+  describeProgress,
+  groupIntoStops,
+  isHeld,
+  isSameStop,
+  justCompleted,
+  machineOf,
+  nextJob,
+  stepsToStartOnSite,
+} from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { ErrorBanner } from '@/components/banner';
@@ -21,7 +30,11 @@ export function StartOnSiteButton({ task, onStarted, ...button }: StartProps): R
   return (
     <>
       <ErrorBanner message={action.error} />
-      <Button {...button} icon="build" onPress={() => action.run(() => takeSteps(taps).then(requireStored).then(onStarted))} />
+      <Button
+        {...button}
+        icon="build"
+        onPress={() => action.run(() => takeSteps(taps).then(requireStored).then(onStarted))}
+      />
     </>
   );
 }
@@ -58,7 +71,10 @@ export function NextJob({ completed, next, onOpenTask }: Props): ReactElement {
   return (
     <>
       <View testID="next-job">
-        <Text numberOfLines={1} style={fonts.strong}>{`Next: ${(isHere && machineOf(next)) || next.title}`}</Text>
+        <Text
+          numberOfLines={1}
+          style={fonts.strong}
+        >{`Next: ${(isHere && machineOf(next)) || next.title}`}</Text>
         <Text numberOfLines={1} style={fonts.detail}>
           {isHere && stop
             ? joinParts(describeProgress(stop), next.title)

@@ -22,9 +22,14 @@ const closedAt = (task: WorkTask): number => Date.parse(task.completedAt ?? task
 const isNew = ({ status }: WorkTask): boolean => status === 'assigned';
 
 /** The list's rows. `opened` has the keys of the folds that are open. An empty section is left out. */
-export function inSections(tasks: readonly WorkTask[], today: string, opened: ReadonlySet<string>): ListRow[] {
+export function inSections(
+  tasks: readonly WorkTask[],
+  today: string,
+  opened: ReadonlySet<string>,
+): ListRow[] {
   const wholeStops = new Map(groupIntoStops(tasks).map((stop) => [stop.key, stop]));
-  const taskRows = (part: WorkTask[], isInStop: boolean): ListRow[] => part.map((task) => ({ type: 'task', key: task.id, task, isInStop }));
+  const taskRows = (part: WorkTask[], isInStop: boolean): ListRow[] =>
+    part.map((task) => ({ type: 'task', key: task.id, task, isInStop }));
 
   function rowsOf(section: string, part: WorkTask[]): ListRow[] {
     return groupIntoStops(part).flatMap(({ key: stopKey, tasks: inPart }): ListRow[] => {
@@ -46,7 +51,10 @@ export function inSections(tasks: readonly WorkTask[], today: string, opened: Re
       { type: 'later', key, count: later.length, isUnfolded: opened.has(key) },
       ...[...days].flatMap((day): ListRow[] => {
         const onDay = later.filter((task) => task.scheduledFor === day);
-        return [{ type: 'day', key: `${section} ${day}`, day, toAccept: onDay.filter(isNew) }, ...rowsOf(section, onDay)];
+        return [
+          { type: 'day', key: `${section} ${day}`, day, toAccept: onDay.filter(isNew) },
+          ...rowsOf(section, onDay),
+        ];
       }),
     ];
   }
@@ -69,7 +77,13 @@ export function inSections(tasks: readonly WorkTask[], today: string, opened: Re
   const closed = tasks.filter(({ status }) => !isOpen(status));
   return [
     ...section('New', held.filter(isNew)),
-    ...section('Active', held.filter((task) => !isNew(task))),
-    ...section('Completed history', closed.sort((a, b) => closedAt(b) - closedAt(a))),
+    ...section(
+      'Active',
+      held.filter((task) => !isNew(task)),
+    ),
+    ...section(
+      'Completed history',
+      closed.sort((a, b) => closedAt(b) - closedAt(a)),
+    ),
   ];
 }

@@ -71,7 +71,8 @@ export function StepButtons({ task, onDeclined, onOpenTask }: Props): ReactEleme
     })
     .sort((a, b) => Number(!a.isAside) - Number(!b.isAside));
 
-  const take = (rule: Rule, note?: string): Promise<StepResult> => takeSteps([{ taskId: task.id, from: task.status, toStatus: rule.to, note: note || undefined }]);
+  const take = (rule: Rule, note?: string): Promise<StepResult> =>
+    takeSteps([{ taskId: task.id, from: task.status, toStatus: rule.to, note: note || undefined }]);
 
   async function submit(rule: Rule, note: string): Promise<void> {
     requireStored(await take(rule, note));

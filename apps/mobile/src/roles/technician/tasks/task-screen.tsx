@@ -80,7 +80,12 @@ function TaskPage({ task, navigation }: Navigation & { task: WorkTask }): ReactE
     <>
       {isVisit && <VisitStatus taskId={id} />}
       {canStartOnSite && <StartOnSiteButton task={task} look="tinted" label="Start this machine" />}
-      <StepButtons key={task.assignedVersion} task={task} onDeclined={leaveDeclined} onOpenTask={openTask} />
+      <StepButtons
+        key={task.assignedVersion}
+        task={task}
+        onDeclined={leaveDeclined}
+        onOpenTask={openTask}
+      />
     </>
   ) : (
     next && <NextJob completed={task} next={next} onOpenTask={openTask} />
@@ -135,7 +140,11 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
   return (
     <Page banners={<Messages taskId={id} navigation={navigation} />}>
       {hasLoaded ? (
-        <EmptyState icon="assignment-return" title="This task is not on your list" hint="It may have been given to someone else." />
+        <EmptyState
+          icon="assignment-return"
+          title="This task is not on your list"
+          hint="It may have been given to someone else."
+        />
       ) : (
         <NotLoaded query={{ error: null, refetch: work.retryNow }} />
       )}

@@ -13,7 +13,8 @@ export function useTakeSteps(): (taps: readonly Tap[]) => Promise<StepResult> {
     confirmByTouch();
     const { sharingEnabled, permission } = location.getState();
     const startsVisit = taps.some(({ toStatus }) => toStatus === 'en_route');
-    if (startsVisit && sharingEnabled && permission === 'undetermined') void requestLocationPermission();
+    if (startsVisit && sharingEnabled && permission === 'undetermined')
+      void requestLocationPermission();
     return result;
   };
 }

@@ -3,10 +3,21 @@ import { inSections } from '../sections';
 const TODAY = '2027-03-10';
 let number = 0;
 const task = (id, status, fields = {}) => ({
-  id, status, number: (number += 1), customerId: id, technicianId: 'me', priority: 'normal',
-  scheduledFor: null, scheduledTime: null, createdAt: '2027-03-01T08:00:00Z', updatedAt: '2027-03-01T08:00:00Z', completedAt: null, ...fields,
+  id,
+  status,
+  number: (number += 1),
+  customerId: id,
+  technicianId: 'me',
+  priority: 'normal',
+  scheduledFor: null,
+  scheduledTime: null,
+  createdAt: '2027-03-01T08:00:00Z',
+  updatedAt: '2027-03-01T08:00:00Z',
+  completedAt: null,
+  ...fields,
 });
-const keysOf = (tasks, ...opened) => inSections(tasks, TODAY, new Set(opened)).map(({ key }) => key);
+const keysOf = (tasks, ...opened) =>
+  inSections(tasks, TODAY, new Set(opened)).map(({ key }) => key);
 
 test('due work leads each section, the visit leads Active, and the latest closed leads the history', () => {
   expect(
@@ -23,18 +34,26 @@ test('due work leads each section, the visit leads Active, and the latest closed
       task('done', 'completed', { completedAt: '2027-03-02T08:00:00Z' }),
       task('called off', 'cancelled', { updatedAt: '2027-03-03T08:00:00Z' }),
     ]).join(),
-  ).toBe('New,overdue,at nine,at two,any time today,urgent undated,undated,New later,Active,visit,waiting,Completed history,called off,done');
+  ).toBe(
+    'New,overdue,at nine,at two,any time today,urgent undated,undated,New later,Active,visit,waiting,Completed history,called off,done',
+  );
 });
 
 test('"Accept all" covers what is due, or one later day', () => {
-  const tasks = [null, TODAY, '2027-04-01', '2027-04-01', '2027-04-02'].map((scheduledFor, index) => task(`task ${index}`, 'assigned', { scheduledFor }));
-  const offers = inSections(tasks, TODAY, new Set(['New later'])).flatMap((row) => (row.toAccept ? [row.toAccept.map(({ id }) => id)] : []));
+  const tasks = [null, TODAY, '2027-04-01', '2027-04-01', '2027-04-02'].map((scheduledFor, index) =>
+    task(`task ${index}`, 'assigned', { scheduledFor }),
+  );
+  const offers = inSections(tasks, TODAY, new Set(['New later'])).flatMap((row) =>
+    row.toAccept ? [row.toAccept.map(({ id }) => id)] : [],
+  );
   expect(offers).toEqual([['task 1', 'task 0'], ['task 2', 'task 3'], ['task 4']]);
 });
 
 test('a stop folds to one row that counts its finished machines, and keeps the visit in sight', () => {
   const atMill = { customerId: 'mill', scheduledFor: TODAY };
-  const tasks = ['completed', 'on_site', 'accepted', 'accepted'].map((status, index) => task(`machine ${index}`, status, atMill));
+  const tasks = ['completed', 'on_site', 'accepted', 'accepted'].map((status, index) =>
+    task(`machine ${index}`, status, atMill),
+  );
   const [, stop, visit] = inSections(tasks, TODAY, new Set());
   expect(stop).toMatchObject({ type: 'stop', stop: { doneCount: 1, tasks: { length: 4 } } });
   expect(visit.key).toBe('machine 1');
