@@ -4,7 +4,7 @@ import type { Status } from '../records/status';
 /** How long a task has spent in a status over all its visits, counting a running one up to now. */
 export function timeSpentIn(
   status: Status,
-  events: readonly TaskEvent[],
+  events: readonly Pick<TaskEvent, 'kind' | 'toStatus' | 'at'>[],
   nowMs: number,
 ): number | null {
   const steps = events.filter((event) => event.kind === 'status');

@@ -6,7 +6,7 @@ import type { TestServer } from '@dispatch/testing/server/test-server';
 import { startForTest, tempFolder } from '@dispatch/testing/engines';
 import { Person } from '@dispatch/testing/shop/person';
 import { PASSWORD } from '@dispatch/testing/shop/shop';
-import { sqliteFile } from '../open';
+import { sqliteFile } from '../data-folder';
 import recorded from './fixtures/first-release.json';
 
 // The fixture is a shop as version 1.0.0 wrote it, with what that version answered about it.

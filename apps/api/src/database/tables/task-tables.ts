@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { AttentionItem, Priority, Status, TaskEvent, TaskType, Time } from '@dispatch/domain';
 
 export interface TaskTables {
@@ -32,6 +33,8 @@ export interface TaskTables {
     remindedVersion: number;
     /** The scheduled day for which an admin dismissed the overdue entry. */
     dismissedDay: string | null;
+    /** Rises across the shop with every change that search must learn of. */
+    changeSeq: Generated<number>;
     search: string;
     seenAt: Time | null;
     createdAt: Time;

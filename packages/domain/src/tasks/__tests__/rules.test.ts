@@ -17,6 +17,7 @@ const taskIn = (status) => ({
   resolutionNote: null,
   cancelReason: status === 'cancelled' ? 'Old reason' : null,
   declineReason: status === 'unassigned' ? 'Old reason' : null,
+  pauseReason: null,
   completedAt: null,
   seenAt: AT,
 });
@@ -47,8 +48,8 @@ const ALLOWED = {
   'holder assigned unassigned': [null, ['declined:admins']],
   'holder accepted en_route': ['holder', []],
   'holder en_route on_site': ['holder', []],
-  'holder en_route accepted': ['holder', []],
-  'holder on_site accepted': ['holder', []],
+  'holder en_route accepted': ['holder', ['paused:admins']],
+  'holder on_site accepted': ['holder', ['paused:admins']],
   'holder on_site completed': ['holder', ['completed:admins']],
 };
 
@@ -71,6 +72,7 @@ describe.each(Object.keys(actors))('the %s', (who) => {
       completedAt: to === 'completed' ? AT : null,
       resolutionNote: to === 'completed' ? 'A reason' : null,
       cancelReason: to === 'cancelled' ? 'A reason' : null,
+      pauseReason: to === 'accepted' && from !== 'assigned' ? 'A reason' : null,
       declineReason: who === 'holder' && to === 'unassigned' ? 'A reason' : null,
     });
     expect(outcome.notify.map(({ kind, to }) => `${kind}:${to.userId ?? to}`)).toEqual(told);
