@@ -45,7 +45,7 @@ export const renewLink: Handler<'renewLink'> = async (context, { id }) => {
 export const withdrawInvite: Handler<'withdrawInvite'> = (context, { id }) =>
   commit(context, async (tx) => {
     const row = found(await findUserRow(tx.sql, 'id', id));
-    if (row.passwordHash) throw new RequestError('illegal_transition');
+    if (row.passwordHash) throw new RequestError('member_has_joined');
     await voidLink(tx.sql, id);
     await tx.sql.deleteFrom('changeCounters').where('audience', '=', id).execute();
     await tx.sql.deleteFrom('users').where('id', '=', id).execute();

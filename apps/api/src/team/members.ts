@@ -38,7 +38,7 @@ async function checkEdit(
   if (after.email !== before.email) await requireFreeEmail(sql, after.email);
   // An admin cannot take a step, so the tasks could never be finished.
   if (after.role !== before.role && openTasks.length > 0)
-    throw conflictAt('role', 'illegal_transition');
+    throw conflictAt('role', 'member_has_open_tasks');
   // The write lock keeps two admins from removing each other at the same moment.
   if (isActiveAdmin(before) && !isActiveAdmin(after) && (await activeAdminIds(sql)).length === 1)
     throw after.role === 'admin'
