@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { HOUR, MINUTE } from '@dispatch/domain';
+import { PIN } from '@dispatch/testing/shop/shop';
 import {
   button,
   DESK,
-  expect,
   field,
   PHONE,
   pin,
@@ -14,53 +13,10 @@ import {
   test,
   text,
 } from './support/fixtures';
-import { PIN } from '@dispatch/testing/shop/shop';
+import { inspector } from './support/inspector';
 
 const LONG_WORD = 'Industrienähmaschinenreparaturwerkstatt';
 const longText = (length) => `${LONG_WORD}${LONG_WORD} und Söhne `.repeat(10).slice(0, length);
-
-function smallTargets() {
-  const scope = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
-  return [
-    ...scope.querySelectorAll('button, input, textarea, [role=button], [role=tab], [role=switch]'),
-  ]
-    .filter((control) => {
-      const { width, height } = control.getBoundingClientRect();
-      return width > 0 && Math.min(width, height) < 43.5;
-    })
-    .map((control) => control.outerHTML.slice(0, 160));
-}
-
-/** Checks what is on the screen, and leaves its picture in test-results/screens. */
-function inspector(page, prefix) {
-  return async (name, landmark) => {
-    await expect(landmark.first()).toBeVisible();
-    await page.screenshot({
-      path: `test-results/screens/${prefix}-${name}.png`,
-      animations: 'disabled',
-    });
-    const { violations } = await new AxeBuilder({ page })
-      .options({ resultTypes: ['violations'] })
-      .setLegacyMode()
-      .analyze();
-    const serious = violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    );
-    expect
-      .soft(
-        serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-        name,
-      )
-      .toEqual([]);
-    expect.soft(await page.evaluate(smallTargets), `${name}: targets below 44`).toEqual([]);
-    expect
-      .soft(
-        await page.evaluate(() => document.documentElement.scrollWidth - innerWidth),
-        `${name}: overflow`,
-      )
-      .toBe(0);
-  };
-}
 
 async function arrangeBusyDay(shop) {
   shop.passTime(-HOUR);
@@ -90,7 +46,6 @@ async function arrangeBusyDay(shop) {
 
   await shop.addTask(first, {
     ...usual,
-
     status: 'completed',
     title: 'Yearly service',
     type: 'maintenance',
@@ -103,7 +58,6 @@ async function arrangeBusyDay(shop) {
   );
   const long = await shop.addTask(second, {
     customerId: wordy.id,
-
     status: 'on_site',
     title: longText(100),
     description: longText(600),
@@ -112,7 +66,6 @@ async function arrangeBusyDay(shop) {
   await shop.ping(second, long, { lat: 48.149, lon: 11.543 });
   const visit = await shop.addTask(first, {
     ...usual,
-
     status: 'en_route',
     description: 'On heavy denim only. Needle already changed.',
   });
@@ -126,7 +79,6 @@ async function arrangeBusyDay(shop) {
   await shop.admin.call('addNote', { id: visit.id, body: { note: 'They close at five today.' } });
   const offer = await shop.addTask(first, {
     ...usual,
-
     title: 'Overlocker jams',
     priority: 'urgent',
   });

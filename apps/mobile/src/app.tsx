@@ -1,4 +1,4 @@
-import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { readAccountLink } from '@/account/account-link';
 import { LinkScreen } from '@/account/link-screen';
@@ -8,13 +8,8 @@ import { startShowingToasts } from '@/components/toast-display';
 import { resetPageAddress, useOpeningLink } from '@/platform/page-address';
 import { Shell } from '@/components/shell';
 import { SessionProvider } from '@/queries/session';
+import { RoleApp } from '@/roles/role-app';
 import { restoreSession, sessionStore } from '@/runtime/session';
-
-/** A browser downloads only the screens of the role that signs in. */
-const ROLE_APPS = {
-  admin: lazy(() => import('@/roles/admin/admin-app')),
-  technician: lazy(() => import('@/roles/technician/technician-app')),
-};
 
 function CurrentScreen(): ReactElement | null {
   const state = useStore(sessionStore);
@@ -33,12 +28,9 @@ function CurrentScreen(): ReactElement | null {
   }
   if (state.phase === 'signed_out')
     return <SignInScreen reason={state.reason} lastServerUrl={state.serverUrl} />;
-  const RoleApp = ROLE_APPS[state.session.user.role];
   return (
     <SessionProvider key={state.session.user.id} session={state.session}>
-      <Suspense>
-        <RoleApp />
-      </Suspense>
+      <RoleApp role={state.session.user.role} />
     </SessionProvider>
   );
 }

@@ -20,7 +20,6 @@ import {
   signInAs,
   tap,
   tapRow,
-  tapStep,
   type,
   withRealScreens,
 } from '../../testing/screens';
@@ -54,13 +53,13 @@ test('from an invite link to a completed repair, with the dot moving on the way'
   await tapRow(`task-${task.id}`);
   expectText(CUSTOMER.addressText, '48.12000, 11.50000');
 
-  await tapStep('Accept');
+  await tap('Accept');
   expect((await shop.events(task)).map(({ toStatus }) => toStatus)).toEqual([
     'assigned',
     'accepted',
   ]);
 
-  await tapStep('Start travel');
+  await tap('Start travel');
   expectText('Sharing your location');
   expect(button('Mark complete')).toBeNull();
   await tap('Navigate');
@@ -72,8 +71,8 @@ test('from an invite link to a completed repair, with the dot moving on the way'
   expect((await shop.liveRow())?.lat).toBeGreaterThan(48.1005);
 
   await setAppState('active');
-  await tapStep('Arrived');
-  await tapStep('Mark complete');
+  await tap('Arrived');
+  await tap('Mark complete');
   await tap('Save');
   expect((await shop.task(task)).status).toBe('on_site');
   await type('Resolution note', 'Timing adjusted');
@@ -95,7 +94,7 @@ test('a tapped notification opens its task from a cold start, where it can be de
   tapNotification(shownNotifications()[0]!);
   await launch();
 
-  await tapStep('Decline');
+  await tap('Decline');
   await tap('Out of area');
   await tap('Decline task');
   expectText('No tasks assigned');
@@ -111,13 +110,13 @@ test('a tapped notification opens its task from a cold start, where it can be de
 
 test('after a restart with no network, a completion is kept and arrives with its time', async () => {
   const { task } = await openAcceptedTask();
-  await tapStep('Start travel');
-  await tapStep('Arrived');
+  await tap('Start travel');
+  await tap('Arrived');
   killApp();
   phone.isOnline = false;
   await launch();
   await tapRow(`task-${task.id}`);
-  await tapStep('Mark complete');
+  await tap('Mark complete');
   await type('Resolution note', 'Belt replaced');
   const tappedAt = Date.now();
   await tap('Save');
@@ -136,7 +135,7 @@ test('setting off offline on a task that was cancelled meanwhile says so', async
   const { task } = await openAcceptedTask();
   await setOnline(false);
   await shop.cancel(task);
-  await tapStep('Start travel');
+  await tap('Start travel');
   await setOnline(true);
   await settle();
 
@@ -147,12 +146,12 @@ test('setting off offline on a task that was cancelled meanwhile says so', async
 
 test('a second visit is blocked, with a way back to the first', async () => {
   const { user } = await openAcceptedTask();
-  await tapStep('Start travel');
+  await tap('Start travel');
   const second = await assignTask(user, 'Noisy motor');
   await tap('Back');
   await tapRow(`task-${second.id}`);
-  await tapStep('Accept');
-  await tapStep('Start travel');
+  await tap('Accept');
+  await tap('Start travel');
 
   expectText('Finish or pause your current visit first');
   expect((await shop.task(second)).status).toBe('accepted');
@@ -163,11 +162,11 @@ test('a second visit is blocked, with a way back to the first', async () => {
 test('denied location gives a banner with the settings, and the other tabs tell the same', async () => {
   phone.locationAnswer = 'denied';
   await openAcceptedTask();
-  await tapStep('Start travel');
+  await tap('Start travel');
   expectText('Location is not allowed', 'Not sharing your location');
   await tap('Open settings');
   expect(phone.openedLinks).toEqual(['settings']);
-  await tapStep('Arrived');
+  await tap('Arrived');
   expect(await shop.liveRow()).toMatchObject({ status: 'on_site', location: 'denied' });
 
   await tap('Profile', 'tab');
@@ -189,12 +188,12 @@ test('denied location gives a banner with the settings, and the other tabs tell 
 test('on a full disk a tap says that it was not saved, and works once there is room', async () => {
   const { task } = await openAcceptedTask();
   phone.isDiskFull = true;
-  await tapStep('Start travel');
+  await tap('Start travel');
   expectText(/not.*saved|could not save/i);
   expect((await shop.task(task)).status).toBe('accepted');
 
   phone.isDiskFull = false;
-  await tapStep('Start travel');
+  await tap('Start travel');
   expectNoText(/not.*saved|could not save/i);
   expect((await shop.task(task)).status).toBe('en_route');
 });

@@ -78,6 +78,6 @@ const PLAN: RolePlan = {
   HeaderAction: ProfileButton,
 };
 
-export default function AdminApp(): ReactElement {
+export function AdminApp(): ReactElement {
   return <RoleNavigator plan={PLAN} />;
 }

@@ -38,7 +38,7 @@ const PLAN: RolePlan = {
   useTabCount: useNewTaskCount,
 };
 
-export default function TechnicianApp(): ReactElement {
+export function TechnicianApp(): ReactElement {
   return (
     <WorkGate>
       <RoleNavigator plan={PLAN} />
