@@ -1,6 +1,11 @@
-import type { RawFix } from '@dispatch/domain';
+import type { DeviceLocation, RawFix } from '@dispatch/domain';
 
 export type FixHandler = (fixes: RawFix[]) => Promise<void>;
+
+export interface LocationAccess extends DeviceLocation {
+  /** Whether the system would show its dialog; if not, only the settings can allow it. */
+  canAsk: boolean;
+}
 
 export const NO_POSITION = 'Your position could not be found. Check that location is switched on';
 

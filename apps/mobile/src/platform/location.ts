@@ -1,17 +1,21 @@
-import { SECOND, type DeviceLocation, type Position, type RawFix } from '@dispatch/domain';
+import { type DeviceLocation, FIX_INTERVAL_MS, type Position } from '@dispatch/domain';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { colors } from '@/theme';
-import { NO_POSITION, toFix, type FixHandler } from './fixes';
+import { NO_POSITION, toFix, type FixHandler, type LocationAccess } from './fixes';
 
 const TASK = 'visit-location';
 
 // No platform offers "30 s or 50 m": Android wants both, and iOS ignores the time. So this asks
 // for a dense stream, which the tracker thins.
-const UPDATES: Location.LocationTaskOptions = {
+const DENSE_STREAM = {
   accuracy: Location.Accuracy.High,
-  timeInterval: 5 * SECOND,
+  timeInterval: FIX_INTERVAL_MS,
   distanceInterval: 0,
+};
+
+const UPDATES: Location.LocationTaskOptions = {
+  ...DENSE_STREAM,
   // iOS would otherwise pause for good once the technician stands still.
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
@@ -28,12 +32,12 @@ function toPermission(response: Location.LocationPermissionResponse): DeviceLoca
   return isCoarse ? 'approximate' : 'granted';
 }
 
-export async function readDeviceLocation(): Promise<DeviceLocation> {
+export async function readDeviceLocation(): Promise<LocationAccess> {
   const [response, servicesEnabled] = await Promise.all([
     Location.getForegroundPermissionsAsync(),
     Location.hasServicesEnabledAsync(),
   ]);
-  return { permission: toPermission(response), servicesEnabled };
+  return { permission: toPermission(response), servicesEnabled, canAsk: response.canAskAgain };
 }
 
 export async function askForLocation(): Promise<void> {
@@ -64,17 +68,21 @@ export async function stopFixes(): Promise<void> {
   if (await TaskManager.isTaskRegisteredAsync(TASK)) await TaskManager.unregisterTaskAsync(TASK);
 }
 
-export async function currentFix(): Promise<RawFix> {
-  const { coords, timestamp } = await Location.getCurrentPositionAsync({
-    accuracy: Location.Accuracy.High,
-    mayShowUserSettingsDialog: false,
-  }).catch(() => Promise.reject(new Error(NO_POSITION)));
-  return toFix(coords, timestamp);
+/** Fixes for the screen alone, with no background task. Resolves to a way to stop them. */
+export async function watchFixes(handle: FixHandler): Promise<() => void> {
+  const subscription = await Location.watchPositionAsync(
+    { ...DENSE_STREAM, mayShowUserSettingsDialog: false },
+    ({ coords, timestamp }) => void handle([toFix(coords, timestamp)]),
+  );
+  return () => subscription.remove();
 }
 
 export async function currentPosition(): Promise<Position> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted) throw new Error('Location is not allowed. Allow it in the phone’s settings');
-  const { lat, lon } = await currentFix();
-  return { lat, lon };
+  const { coords } = await Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.High,
+    mayShowUserSettingsDialog: false,
+  }).catch(() => Promise.reject(new Error(NO_POSITION)));
+  return { lat: coords.latitude, lon: coords.longitude };
 }

@@ -1,13 +1,17 @@
-import { SECOND, type DeviceLocation, type Position, type RawFix } from '@dispatch/domain';
-import { NO_POSITION, toFix, type FixHandler } from './fixes';
+import {
+  type DeviceLocation,
+  FIX_INTERVAL_MS,
+  SECOND,
+  type Position,
+  type RawFix,
+} from '@dispatch/domain';
+import { NO_POSITION, toFix, type FixHandler, type LocationAccess } from './fixes';
 
 // With no cached answers allowed, a fix is as old as its arrival; browsers' own stamps disagree.
 const FRESH: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
-const ASK_AGAIN_MS = 5 * SECOND;
 
 let handleFixes: FixHandler = async () => {};
-let watchId: number | null = null;
-let askAgain: ReturnType<typeof setTimeout> | undefined;
+const running: (() => void)[] = [];
 /** Safari keeps saying "prompt" after the user has answered. */
 let lastAnswer: DeviceLocation['permission'] = 'undetermined';
 
@@ -20,9 +24,10 @@ function noteError(error: GeolocationPositionError): void {
   lastAnswer = error.code === error.PERMISSION_DENIED ? 'denied' : 'granted';
 }
 
-export async function readDeviceLocation(): Promise<DeviceLocation> {
+export async function readDeviceLocation(): Promise<LocationAccess> {
   const { state } = await navigator.permissions.query({ name: 'geolocation' });
-  return { permission: state === 'prompt' ? lastAnswer : state, servicesEnabled: true };
+  const permission = state === 'prompt' ? lastAnswer : state;
+  return { permission, servicesEnabled: true, canAsk: state === 'prompt' };
 }
 
 export async function askForLocation(): Promise<void> {
@@ -33,34 +38,65 @@ export function receiveFixes(handle: FixHandler): void {
   handleFixes = handle;
 }
 
-function watch(): void {
-  unwatch();
-  const deliver = (fixes: RawFix[]): void => {
+function watch(handle: FixHandler): () => void {
+  let watchId: number;
+  let askAgain: ReturnType<typeof setTimeout> | undefined;
+
+  function stop(): void {
+    clearTimeout(askAgain);
+    navigator.geolocation.clearWatch(watchId);
+  }
+
+  function deliver(fixes: RawFix[]): void {
     // A watch is silent while the device stands still, but a new one answers at once.
     clearTimeout(askAgain);
-    askAgain = setTimeout(watch, ASK_AGAIN_MS);
-    void handleFixes(fixes);
-  };
-  watchId = navigator.geolocation.watchPosition(
-    (position) => deliver([noteFix(position)]),
-    (error) => {
-      noteError(error);
-      deliver([]);
-    },
-    FRESH,
+    askAgain = setTimeout(() => {
+      stop();
+      start();
+    }, FIX_INTERVAL_MS);
+    void handle(fixes);
+  }
+
+  function start(): void {
+    watchId = navigator.geolocation.watchPosition(
+      (position) => deliver([noteFix(position)]),
+      (error) => {
+        noteError(error);
+        deliver([]);
+      },
+      FRESH,
+    );
+  }
+
+  start();
+  return stop;
+}
+
+export const watchFixes = async (handle: FixHandler): Promise<() => void> => watch(handle);
+
+/**
+ * A browser gives no fixes once its screen is off. It drops the lock when the page is hidden,
+ * and the fixes are started again on each return.
+ */
+function keepScreenOn(): () => void {
+  // A browser may lack the lock, or refuse it to save its battery.
+  const lock = navigator.wakeLock?.request('screen').catch(() => null);
+  return () => void lock?.then((held) => held?.release());
+}
+
+export async function startFixes(): Promise<void> {
+  void stopFixes();
+  running.push(
+    watch((fixes) => handleFixes(fixes)),
+    keepScreenOn(),
   );
 }
 
-function unwatch(): void {
-  clearTimeout(askAgain);
-  if (watchId !== null) navigator.geolocation.clearWatch(watchId);
-  watchId = null;
+export async function stopFixes(): Promise<void> {
+  for (const stop of running.splice(0)) stop();
 }
 
-export const startFixes = async (): Promise<void> => watch();
-export const stopFixes = async (): Promise<void> => unwatch();
-
-export function currentFix(): Promise<RawFix> {
+function currentFix(): Promise<RawFix> {
   return new Promise((resolve, reject) => {
     navigator.geolocation.getCurrentPosition(
       (position) => resolve(noteFix(position)),

@@ -1,5 +1,6 @@
 import type { SqlConnection } from '@dispatch/client';
 import { SECOND } from '@dispatch/domain';
+import { withReplaceableWorker } from './sqlite-worker';
 import { StorageError } from './storage-error';
 
 /** Long enough for the page before a reload to let go. */
@@ -22,11 +23,30 @@ function takeLock(name: string): Promise<void> {
   });
 }
 
-export async function openSqlite(name: string): Promise<SqlConnection> {
-  if (!window.isSecureContext) throw new StorageError('needs_https');
-  if (!holdsLock) await takeLock(name);
+/** Safari and Firefox give a private tab no files. */
+async function requireFileStorage(): Promise<void> {
+  try {
+    await navigator.storage.getDirectory();
+  } catch {
+    throw new StorageError('private_tab');
+  }
+}
+
+function inTime<T>(opening: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
     setTimeout(() => reject(new StorageError('failed')), OPEN_WAIT_MS);
-    import('expo-sqlite').then((sqlite) => sqlite.openDatabaseAsync(name)).then(resolve, reject);
+    opening.then(resolve, reject);
   });
+}
+
+export async function openSqlite(name: string): Promise<SqlConnection> {
+  if (!window.isSecureContext) throw new StorageError('needs_https');
+  await requireFileStorage();
+  if (!holdsLock) await takeLock(name);
+  const sqlite = await inTime(import('expo-sqlite'));
+  const connection = await withReplaceableWorker(() => inTime(sqlite.openDatabaseAsync(name)));
+  // Otherwise a browser that is short of space may delete unsent work. Firefox asks the user,
+  // so the answer is not waited for.
+  navigator.storage.persist().catch(() => undefined);
+  return connection;
 }

@@ -1,4 +1,4 @@
-export type StorageProblem = 'other_tab' | 'needs_https' | 'failed';
+export type StorageProblem = 'other_tab' | 'needs_https' | 'private_tab' | 'failed';
 
 export class StorageError extends Error {
   constructor(readonly problem: StorageProblem) {

@@ -1,35 +1,45 @@
-import { oneAtATime, type ServerClock, type Technician, type Work } from '@dispatch/client';
-import { SECOND, type Position, type RawFix, type Sharing } from '@dispatch/domain';
+import {
+  oneAtATime,
+  type ServerClock,
+  type Technician,
+  type TrackerState,
+  type Work,
+} from '@dispatch/client';
+import { type RawFix, SECOND } from '@dispatch/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isInForeground, onForegroundChange } from '@/platform/app-activity';
 import { reportCrash } from '@/platform/crash-reports';
-import {
-  askForLocation,
-  currentFix,
-  readDeviceLocation,
-  startFixes,
-  stopFixes,
-} from '@/platform/location';
+import { askForLocation, readDeviceLocation, startFixes, stopFixes } from '@/platform/location';
+import { createOwnPosition } from './own-position';
 import { runVisitReminders } from './visit-reminders';
 
 /** The quick settings can switch location off without the app leaving the screen. */
 const DEVICE_CHECK_MS = 10 * SECOND;
 
-export interface LocationView extends Sharing {
+export interface LocationView extends Omit<TrackerState, 'shouldTrack'> {
   /** The device has been told to deliver fixes, and has agreed. */
   isTracking: boolean;
-  position: (Position & { accuracyM: number | null }) | null;
-  arrivalPromptTaskId: string | null;
+  /** Since when, on the server's clock. */
+  trackingSince: number;
+  /** Whether asking for the permission would show the system's dialog. */
+  canAsk: boolean;
 }
 
 export interface TechnicianRuntime {
   work: Work;
+  /** Its `position` is the newest known, on a visit or off it. Check its age before showing it. */
   location: StoreApi<LocationView>;
-  /** Rejects if the phone cannot save the choice. */
+  /** Rejects if the phone cannot save the choice, as `takeOver` does. */
   setSharing(on: boolean): Promise<void>;
+  /** Makes this device the one that tracks the visit. */
+  takeOver(): Promise<void>;
   requestLocationPermission(): Promise<void>;
+  /** For Start travel: asks for the permission if sharing is on and lacks it. */
+  askForLocationIfNeeded(): Promise<void>;
   dismissArrivalPrompt(): void;
-  /** Finds the technician's own dot off a visit, if that is allowed. It is never recorded. */
+  dismissDeparturePrompt(): void;
+  /** Keeps the technician's own dot moving, until the function returned is called. */
+  watchOwnPosition(): () => void;
   locateOnce(): Promise<void>;
 }
 
@@ -48,14 +58,16 @@ export async function runTracking(
   clock: ServerClock,
 ): Promise<Tracking> {
   const inTurn = oneAtATime();
+  const own = createOwnPosition(tracker, clock, () => publish());
   let stream: 'unknown' | 'running' | 'stopped' = 'unknown';
-  let foundOnce: LocationView['position'] = null;
+  let trackingSince = clock.now();
+  let canAsk = true;
   let isStopped = false;
 
   function view(): LocationView {
-    const { shouldTrack, visit, position, ...rest } = tracker.store.getState();
+    const { shouldTrack, ...state } = tracker.store.getState();
     const isTracking = shouldTrack && stream === 'running';
-    return { ...rest, isTracking, position: position ?? foundOnce };
+    return { ...state, isTracking, trackingSince, canAsk, position: own.position() };
   }
   const location = createStore(view);
   const publish = (): void => location.setState(view(), true);
@@ -63,27 +75,34 @@ export async function runTracking(
   /** After sign-out the tracker refuses everything, which is no fault. */
   const report = (error: unknown): void => (isStopped ? undefined : reportCrash(error));
 
-  async function steer(): Promise<void> {
+  async function startOrStopFixes(): Promise<void> {
     if (isStopped) return;
     if (tracker.store.getState().shouldTrack) {
       if (stream === 'running' || !isInForeground()) return;
       await startFixes();
       stream = 'running';
+      trackingSince = clock.now();
     } else if (stream !== 'stopped') {
-      // The stream is all that keeps a hidden app awake, so its last words go out first.
+      // The stream is all that keeps a hidden app awake, so send the final report before stopping.
       if (!isInForeground() && (await tracker.recordInBackground([]))) return;
       await stopFixes();
       stream = 'stopped';
     }
   }
-  const settle = (): Promise<void> => inTurn(steer).catch(report).then(publish);
+  const settle = (): Promise<void> => inTurn(startOrStopFixes).catch(report).then(publish);
 
   async function checkDevice(): Promise<void> {
-    await readDeviceLocation().then(tracker.setDeviceLocation).catch(report);
+    try {
+      const access = await readDeviceLocation();
+      ({ canAsk } = access);
+      await tracker.setDeviceLocation(access);
+    } catch (error) {
+      report(error);
+    }
   }
 
   /** A reboot or the system may have ended the stream and left its registration. */
-  async function startAfresh(): Promise<void> {
+  async function restartFixes(): Promise<void> {
     await checkDevice();
     stream = 'unknown';
     await settle();
@@ -99,17 +118,34 @@ export async function runTracking(
     await settle();
   }
 
+  async function requestLocationPermission(): Promise<void> {
+    await askForLocation().catch(report);
+    await checkDevice();
+    await settle();
+  }
+
+  // `canAsk` is no guide here: Android's library also clears it when a dialog is only dismissed.
+  // Where the user has refused for good, asking shows nothing.
+  async function askForLocationIfNeeded(): Promise<void> {
+    await checkDevice();
+    const { sharingEnabled, permission } = tracker.store.getState();
+    if (sharingEnabled && (permission === 'undetermined' || permission === 'denied'))
+      await requestLocationPermission();
+  }
+
   // Nothing may be recorded under a permission that was withdrawn while the app was closed.
   await checkDevice();
   void settle();
   const reminders = runVisitReminders(tracker, work, clock);
   const deviceTimer = setInterval(() => {
-    if (tracker.store.getState().visit) void checkDevice().then(settle);
+    if (!tracker.store.getState().visit && !own.isWanted()) return;
+    void checkDevice()
+      .then(() => tracker.record([]).catch(report))
+      .then(settle);
   }, DEVICE_CHECK_MS);
   const stopListening = [
-    onForegroundChange((inFront) => inFront && void startAfresh()),
-    tracker.store.subscribe(({ shouldTrack, position }, before) => {
-      if (position) foundOnce = null;
+    onForegroundChange((inFront) => inFront && void restartFixes()),
+    tracker.store.subscribe(({ shouldTrack }, before) => {
       publish();
       if (shouldTrack !== before.shouldTrack) void settle();
     }),
@@ -124,26 +160,19 @@ export async function runTracking(
       clearInterval(deviceTimer);
       for (const stop of stopListening) stop();
       // A start that is under way must end before the sign-out's stop.
-      await Promise.all([settle(), reminders.stop()]);
+      await Promise.all([settle(), reminders.stop(), own.stop()]);
     },
     runtime: {
-      work,
-      location,
+      ...{ work, location, requestLocationPermission, askForLocationIfNeeded },
       setSharing: tracker.setSharing,
+      async takeOver() {
+        await tracker.takeOver();
+        void askForLocationIfNeeded();
+      },
       dismissArrivalPrompt: () => void tracker.dismissArrivalPrompt().catch(report),
-      async requestLocationPermission() {
-        await askForLocation().catch(report);
-        await checkDevice();
-        await settle();
-      },
-      async locateOnce() {
-        await checkDevice();
-        const { permission, shouldTrack } = tracker.store.getState();
-        if (shouldTrack || permission === 'undetermined' || permission === 'denied') return;
-        const fix = await currentFix().catch(() => null);
-        foundOnce = fix && { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM ?? null };
-        publish();
-      },
+      dismissDeparturePrompt: () => void tracker.dismissDeparturePrompt().catch(report),
+      watchOwnPosition: own.watch,
+      locateOnce: checkDevice,
     },
   };
 }

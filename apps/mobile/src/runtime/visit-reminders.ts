@@ -6,13 +6,20 @@ import {
   type TrackerState,
   type Work,
 } from '@dispatch/client';
-import { HOUR, VISIT_REMINDER_MS } from '@dispatch/domain';
+import { HOUR, TRACKING_LIMIT_MS, VISIT_REMINDER_MS } from '@dispatch/domain';
 import { isInForeground } from '@/platform/app-activity';
 import { reportCrash } from '@/platform/crash-reports';
 import { notify, withdrawNotification } from '@/platform/notifications';
 
-const LONG_VISIT = 'long-visit';
-const ARRIVAL = 'arrival';
+const TIMED_REMINDERS = [
+  { id: 'long-visit', title: 'Still on a visit?', afterMs: VISIT_REMINDER_MS },
+  { id: 'tracking-limit', title: 'Location sharing has stopped', afterMs: TRACKING_LIMIT_MS },
+];
+
+const PROMPTS = [
+  { id: 'arrival', title: 'Arrived?', key: 'arrivalPromptTaskId' },
+  { id: 'departure', title: 'Still on this visit?', key: 'departurePromptTaskId' },
+] as const;
 
 /** What the screens say in a banner, for a technician whose app is in a pocket. */
 export function runVisitReminders(
@@ -24,21 +31,21 @@ export function runVisitReminders(
   const run = (job: () => Promise<void>): Promise<void> => inTurn(job).catch(reportCrash);
   const visitTitle = (): string => work.store.getState().visit?.title ?? '';
 
-  async function remindOfLongVisit(visit: TrackerState['visit']): Promise<void> {
-    if (!visit) return withdrawNotification(LONG_VISIT);
-    const delayMs = visit.startedAt + VISIT_REMINDER_MS - clock.now();
-    if (delayMs <= 0) return;
-    const body = `“${visitTitle()}” has been open for ${VISIT_REMINDER_MS / HOUR} hours. Complete or pause it.`;
-    await notify(
-      { id: LONG_VISIT, title: 'Still on a visit?', body, taskId: visit.taskId },
-      delayMs,
-    );
+  async function scheduleReminders(visit: TrackerState['visit']): Promise<void> {
+    for (const { id, title, afterMs } of TIMED_REMINDERS) {
+      const delayMs = visit ? visit.startedAt + afterMs - clock.now() : 0;
+      const body = `“${visitTitle()}” has been open for ${afterMs / HOUR} hours. Complete or pause it.`;
+      if (!visit) await withdrawNotification(id);
+      else if (delayMs > 0) await notify({ id, title, body, taskId: visit.taskId }, delayMs);
+    }
   }
 
-  async function askIfArrived(taskId: string | null): Promise<void> {
-    if (!taskId) return withdrawNotification(ARRIVAL);
-    if (isInForeground()) return;
-    await notify({ id: ARRIVAL, title: 'Arrived?', body: visitTitle(), taskId });
+  async function ask(
+    { id, title }: (typeof PROMPTS)[number],
+    taskId: string | null,
+  ): Promise<void> {
+    if (!taskId) return withdrawNotification(id);
+    if (!isInForeground()) await notify({ id, title, body: visitTitle(), taskId });
   }
 
   async function tellOfEdit({ id, message, taskId, taskTitle }: Notice): Promise<void> {
@@ -52,12 +59,11 @@ export function runVisitReminders(
     );
     for (const notice of edits) void run(() => tellOfEdit(notice));
   });
-  void run(() => remindOfLongVisit(tracker.store.getState().visit));
-  const unsubscribe = tracker.store.subscribe(({ visit, arrivalPromptTaskId }, before) => {
-    if (visit?.id !== before.visit?.id) void run(() => remindOfLongVisit(visit));
-    if (arrivalPromptTaskId !== before.arrivalPromptTaskId) {
-      void run(() => askIfArrived(arrivalPromptTaskId));
-    }
+  void run(() => scheduleReminders(tracker.store.getState().visit));
+  const unsubscribe = tracker.store.subscribe((state, before) => {
+    if (state.visit?.id !== before.visit?.id) void run(() => scheduleReminders(state.visit));
+    for (const prompt of PROMPTS)
+      if (state[prompt.key] !== before[prompt.key]) void run(() => ask(prompt, state[prompt.key]));
   });
 
   return {

@@ -1,5 +1,5 @@
 import { SECOND } from '@dispatch/domain';
-import { dueFix } from './location';
+import { dueFix, feedWatchers } from './location';
 import { quiet } from './network';
 import { isIos, newProcess, phone } from './state';
 import { runTask } from './tasks';
@@ -76,6 +76,7 @@ export async function pass(ms: number, { metersPerSecond = 0 } = {}) {
     else jest.setSystemTime(Date.now() + step);
     const { lat, lon } = phone.position;
     phone.position = { lat: lat + (metersPerSecond * step) / SECOND / METERS_PER_DEGREE, lon };
+    feedWatchers();
     const fix = dueFix();
     if (fix) await deliverFixes([fix]);
     await quiet();

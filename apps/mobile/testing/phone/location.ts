@@ -1,22 +1,27 @@
 import { distanceM, MINUTE, SECOND } from '@dispatch/domain';
 import type * as Location from 'expo-location';
 import { LocationAccuracy } from 'expo-location/src/Location.types';
-import { isIos, phone } from './state';
+import { isIos, phone, subscribe } from './state';
 
 // Follows LocationModule.kt, LocationHelpers.kt, LocationTaskConsumer.kt, LocationModule.swift and
-// EXLocationTaskConsumer.m of the installed expo-location.
+// EXLocationTaskConsumer.m of the installed expo-location, and PermissionsService.kt of its core.
 
 /** Apple does not say how long it waits; any finite time shows the fault. */
 const IOS_PAUSES_AFTER_MS = 5 * MINUTE;
 
 const isAllowed = () => phone.locationGrant === 'precise' || phone.locationGrant === 'approximate';
 
+const showsDialog = () => !isAllowed() && phone.locationGrant !== 'denied';
+
 function permission() {
-  const isPrecise = phone.locationGrant === 'precise';
+  const grant = phone.locationGrant;
+  const isPrecise = grant === 'precise';
+  // Android says "denied" for anything it has once asked about. It takes a dismissal for a block.
+  const isUnasked = isIos ? showsDialog() : grant === 'undetermined';
   return {
-    status: isAllowed() ? 'granted' : phone.locationGrant,
+    status: isAllowed() ? 'granted' : isUnasked ? 'undetermined' : 'denied',
     granted: isAllowed(),
-    canAskAgain: phone.locationGrant !== 'denied',
+    canAskAgain: grant !== 'denied' && (isIos || grant !== 'dismissed'),
     expires: 'never',
     ...(isIos
       ? { ios: { scope: 'whenInUse', accuracy: isPrecise ? 'full' : 'reduced' } }
@@ -34,13 +39,20 @@ export const location = {
   Accuracy: LocationAccuracy,
   getForegroundPermissionsAsync: async () => permission(),
   async requestForegroundPermissionsAsync() {
-    if (phone.locationGrant === 'undetermined') phone.locationGrant = phone.locationAnswer;
+    if (showsDialog()) {
+      phone.locationDialogs += 1;
+      phone.locationGrant = phone.locationAnswer;
+    }
     return permission();
   },
   hasServicesEnabledAsync: async () => phone.isLocationOn,
   async getCurrentPositionAsync() {
     if (!isAllowed() || !phone.isLocationOn) throw new Error('Location is unavailable');
     return fixAt();
+  },
+  async watchPositionAsync(_options, callback) {
+    if (!isAllowed()) throw new Error('Not authorized to use location services');
+    return subscribe(phone.process.positionWatchers, callback as never);
   },
   async startLocationUpdatesAsync(name, options = {}) {
     if (!isAllowed()) throw new Error('Not authorized to use location services');
@@ -53,6 +65,12 @@ export const location = {
     if (phone.isLocationOn && !isHidden) phone.stream = { last: null, movedAt: Date.now() };
   },
 } satisfies Partial<typeof Location>;
+
+/** A watch needs no task, and gets nothing while the app is hidden. */
+export function feedWatchers() {
+  if (!isAllowed() || !phone.isLocationOn || phone.appState === 'background') return;
+  for (const watcher of phone.process.positionWatchers) watcher(fixAt());
+}
 
 /** The fix that the system would deliver this second, given the options that it was asked with. */
 export function dueFix() {

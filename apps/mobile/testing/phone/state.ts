@@ -6,7 +6,9 @@ import { outside } from '../outside';
 
 export const isIos = process.env.EXPO_OS === 'ios';
 
-type LocationGrant = 'undetermined' | 'precise' | 'approximate' | 'denied';
+/** `expired` follows "Only this time", and `dismissed` a dialog closed with no answer. */
+type LocationGrant =
+  'undetermined' | 'precise' | 'approximate' | 'denied' | 'expired' | 'dismissed';
 
 export interface LocalNotification {
   id: string;
@@ -27,6 +29,7 @@ export function newProcess() {
     networkListeners: new Set<Listener<object>>(),
     tapListeners: new Set<Listener<object>>(),
     linkListeners: new Set<Listener<{ url: string }>>(),
+    positionWatchers: new Set<Listener<object>>(),
     connections: 0,
     toasts: [] as { title: string; description?: string; action?: { onPress(): void } }[],
   };
@@ -48,6 +51,7 @@ export function newPhone() {
 
     isDiskFull: false,
     database: new outside.Sqlite(':memory:') as Sqlite.Database,
+    folders: new Map<string, { isExcludedFromBackup: boolean }>(),
     preferences: new Map<string, string>(),
     keychain: new Map<string, { value: string; isReadableWhenLocked: boolean }>(),
     /** `never_unlocked` is a phone that has been restarted and left alone. */
@@ -57,6 +61,7 @@ export function newPhone() {
     locationGrant: 'undetermined' as LocationGrant,
     /** What the user will tap in the permission dialog. */
     locationAnswer: 'precise' as LocationGrant,
+    locationDialogs: 0,
     isLocationOn: true,
     /** Survives a reboot, which the stream does not. */
     locationTask: null as { name: string; options: LocationTaskOptions } | null,

@@ -5,10 +5,15 @@ function refuseIfFull(isWrite = true) {
   if (phone.isDiskFull && isWrite) throw new Error('database or disk is full');
 }
 
+const DATABASE_FOLDER = '/app/Documents/SQLite';
+
 /** expo-sqlite over real SQLite. A killed process's connection does nothing more. */
 export const sqlite = {
+  defaultDatabaseDirectory: DATABASE_FOLDER,
   async openDatabaseAsync() {
-    const { process, database } = phone;
+    const { process, database, folders } = phone;
+    if (!folders.has(DATABASE_FOLDER))
+      folders.set(DATABASE_FOLDER, { isExcludedFromBackup: false });
     process.connections += 1;
     const run = async <T>(sql: string, job: () => T) => {
       if (phone.process !== process) return new Promise<never>(() => {});
@@ -24,6 +29,18 @@ export const sqlite = {
     };
   },
 };
+
+/** The app's own native modules. */
+export function requireOptionalNativeModule(name: string) {
+  if (name !== 'BackupExclusion' || !isIos) return null;
+  return {
+    async exclude(path: string) {
+      const folder = phone.folders.get(path);
+      if (!folder) throw new Error('The file doesn’t exist');
+      folder.isExcludedFromBackup = true;
+    },
+  };
+}
 
 export const asyncStorage = {
   getItem: async (key: string) => phone.preferences.get(key) ?? null,

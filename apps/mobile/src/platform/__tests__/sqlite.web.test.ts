@@ -3,19 +3,21 @@ import { SECOND } from '@dispatch/domain';
 const mockOpen = jest.fn();
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: mockOpen }));
 
-function open({ isSecureContext = true, isLockFree = true }) {
+function open({ isSecureContext = true, isLockFree = true, isPrivate = false }) {
   jest.useFakeTimers();
   jest.resetModules();
   const request = async (_name: string, _options: object, hold: () => Promise<void>) =>
     isLockFree ? hold() : Promise.reject(new Error('TimeoutError'));
   Object.assign(window, { isSecureContext });
-  Object.assign(navigator, { locks: { request } });
+  const getDirectory = async () => (isPrivate ? Promise.reject(new Error('SecurityError')) : {});
+  Object.assign(navigator, { locks: { request }, storage: { getDirectory } });
   Object.assign(AbortSignal, { timeout: () => undefined });
   return require('../sqlite').openSqlite('work.db');
 }
 
 test.each([
   ['needs_https', { isSecureContext: false }],
+  ['private_tab', { isPrivate: true }],
   ['other_tab', { isLockFree: false }],
 ])(
   'a browser that cannot keep work says why (%s), without touching the file',

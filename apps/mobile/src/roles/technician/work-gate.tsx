@@ -1,29 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
-import { EmptyState } from '@/components/empty-state';
-import { surfaces } from '@/components/layout';
-import { Header } from '@/navigation/header';
 import { enableOfflineStart } from '@/platform/offline-start';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
-import { signOut } from '@/runtime/session';
+import { StorageProblemScreen } from './storage-problem-screen';
 import { useTechnician } from './use-technician';
-
-const PROBLEMS = {
-  other_tab: {
-    title: 'The app is open in another tab',
-    hint: 'Use that tab, or close it and reload this one.',
-  },
-  needs_https: {
-    title: 'This address needs HTTPS',
-    hint: 'Without it, a browser cannot keep your work or share your location. Ask your admin for the https address.',
-  },
-  failed: {
-    title: 'This phone’s storage could not be opened',
-    hint: 'Free some space and open the app again. Nothing has been deleted.',
-  },
-};
 
 function KeepCurrent(): null {
   useEffect(enableOfflineStart, []);
@@ -36,18 +17,7 @@ function KeepCurrent(): null {
 /** A technician works only where their taps can be stored. */
 export function WorkGate({ children }: { children: ReactNode }): ReactElement {
   const { technician, storageProblem } = useSession();
-  if (!technician) {
-    return (
-      <View style={surfaces.page}>
-        <Header title="Service Dispatch" />
-        <EmptyState
-          icon="sd-storage"
-          {...PROBLEMS[storageProblem ?? 'failed']}
-          action={{ label: 'Sign out', onPress: signOut }}
-        />
-      </View>
-    );
-  }
+  if (!technician) return <StorageProblemScreen problem={storageProblem ?? 'failed'} />;
   return (
     <>
       <KeepCurrent />

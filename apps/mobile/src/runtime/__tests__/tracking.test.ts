@@ -1,4 +1,11 @@
-import { distanceM, HOUR, VISIT_REMINDER_MS, MINUTE, SECOND } from '@dispatch/domain';
+import {
+  distanceM,
+  HOUR,
+  MINUTE,
+  SECOND,
+  TRACKING_LIMIT_MS,
+  VISIT_REMINDER_MS,
+} from '@dispatch/domain';
 import {
   deliverFixes,
   fixAt,
@@ -39,12 +46,79 @@ describe('during a visit', () => {
   test('nothing is tracked before Start travel, even with permission', async () => {
     phone.locationGrant = 'precise';
     const { task } = await withAcceptedTask();
-    await technician().locateOnce();
+    const stopWatching = technician().watchOwnPosition();
     await pass(40 * SECOND, { metersPerSecond: 5 });
 
-    expect(locationView()).toMatchObject({ isTracking: false, position: { lat: 48.1 } });
+    expect(locationView().isTracking).toBe(false);
+    expect(distanceM(locationView().position!, phone.position)).toBeLessThan(1);
     expect(phone.locationTask).toBeNull();
+    expect(phone.requests).not.toContain('POST /pings');
+    expect(queuedPings()).toBe(0);
     expect(await shop.trail(task)).toEqual([]);
+
+    await setAppState('background');
+    expect(phone.process.positionWatchers.size).toBe(0);
+    await setAppState('active');
+    expect(phone.process.positionWatchers.size).toBe(1);
+    stopWatching();
+    await quiet();
+    expect(phone.process.positionWatchers.size).toBe(0);
+  });
+
+  test.each(['expired', 'dismissed'] as const)(
+    'a permission that was %s is asked for again at the next visit',
+    async (grant) => {
+      const { task } = await onVisit();
+      await step(task, 'accepted');
+      killApp();
+      phone.locationGrant = grant;
+      await openApp();
+      await step(task, 'en_route');
+      await technician().askForLocationIfNeeded();
+      await pass(5 * SECOND);
+
+      expect(phone.locationDialogs).toBe(2);
+      expect(await shop.liveRow()).toMatchObject({ location: 'on', lat: 48.1 });
+    },
+  );
+
+  test('a hidden app asks "Still on this visit?" once it has left the site', async () => {
+    const { task } = await onVisit();
+    await step(task, 'on_site');
+    await setAppState('background');
+    await pass(30 * SECOND, { metersPerSecond: 20 });
+    expect(titles()).toEqual([]);
+    await pass(40 * SECOND, { metersPerSecond: 20 });
+    expect(titles()).toEqual(['Still on this visit?']);
+
+    await step(task, 'completed', 'Timing adjusted');
+    expect(titles()).toEqual([]);
+  });
+
+  test.each(['active', 'background'] as const)(
+    'after 12 hours an app in the %s state stops the GPS, and says why',
+    async (state) => {
+      const { task } = await onVisit();
+      await pass(5 * SECOND);
+      await setAppState(state);
+      jest.setSystemTime(Date.now() + TRACKING_LIMIT_MS);
+      await pass(15 * SECOND, { metersPerSecond: 20 });
+
+      expect(phone.locationTask).toBeNull();
+      expect(locationView()).toMatchObject({ isTracking: false, isPastLimit: true });
+      expect(titles()).toContain('Location sharing has stopped');
+      expect(await shop.trail(task)).toHaveLength(1);
+    },
+  );
+
+  test('an iPhone keeps the outbox out of its backups, also one that 1.0 created', async () => {
+    await withAcceptedTask();
+    const [folder] = phone.folders.values();
+    folder!.isExcludedFromBackup = false;
+    killApp();
+    await openApp();
+    expect([...phone.folders.values()]).toEqual([{ isExcludedFromBackup: isIos }]);
+    expect(work().tasks).toHaveLength(1);
   });
 
   test('the dot follows a drive with the screen locked, with uploads 5 s apart or more', async () => {

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/touchable';
 import { useAction } from '@/components/use-action';
 import { useLocation, useTechnician } from '../use-technician';
 import { LocationBanner } from './location-banner';
-import { sharingOf } from './sharing';
+import { LIMIT_HOURS, useSharing } from './sharing';
 
 const LABEL = 'Share location during visits';
 const PERMISSIONS = {
@@ -23,7 +23,7 @@ export function SharingSettings(): ReactElement {
   const { setSharing } = useTechnician();
   const location = useLocation((view) => view);
   const isOn = location.sharingEnabled;
-  const sharing = sharingOf(location);
+  const sharing = useSharing();
   const action = useAction();
   return (
     <Section title="Location">
@@ -42,7 +42,7 @@ export function SharingSettings(): ReactElement {
           </View>
         </Touchable>
         <Text style={fonts.detail}>
-          {`Recorded only from Start travel until you complete or pause. Admins see your trail for ${LIMITS.pingDays} days.`}
+          {`Recorded only from Start travel until you complete or pause, and for ${LIMIT_HOURS} hours at most. Admins see your trail for ${LIMITS.pingDays} days.`}
         </Text>
         <DetailLine icon="lock-outline">{`Location permission: ${PERMISSIONS[location.permission]}`}</DetailLine>
         <DetailLine icon={sharing.icon}>{sharing.label}</DetailLine>

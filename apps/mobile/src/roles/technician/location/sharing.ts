@@ -1,14 +1,50 @@
+import { HOUR, isApproximate, isCurrentPosition, TRACKING_LIMIT_MS } from '@dispatch/domain';
 import type { IconName } from '@/components/icon';
+import { useNow } from '@/queries/session';
 import type { LocationView } from '@/runtime/session';
+import { useLocation } from '../use-technician';
 
-interface Sharing {
-  icon: IconName;
-  label: string;
+export const LIMIT_HOURS = TRACKING_LIMIT_MS / HOUR;
+
+export type SharingState =
+  | 'sharing'
+  | 'starting'
+  | 'approximate'
+  | 'no_fix'
+  | 'uploads_failing'
+  | 'elsewhere'
+  | 'past_limit'
+  | 'off';
+
+const WORDING: Record<SharingState, { icon: IconName; label: string }> = {
+  sharing: { icon: 'near-me', label: 'Sharing your location' },
+  starting: { icon: 'location-searching', label: 'Finding your position' },
+  approximate: { icon: 'gps-not-fixed', label: 'Sharing an approximate location' },
+  no_fix: { icon: 'gps-off', label: 'No GPS fix' },
+  uploads_failing: { icon: 'cloud-off', label: 'Your position is not reaching the admin' },
+  elsewhere: { icon: 'devices', label: 'Tracked on your other device' },
+  past_limit: { icon: 'location-off', label: `Sharing stopped after ${LIMIT_HOURS} hours` },
+  off: { icon: 'location-off', label: 'Not sharing your location' },
+};
+
+function sharingStateOf(view: LocationView, nowMs: number): SharingState {
+  const { position } = view;
+  if (view.isPastLimit) return 'past_limit';
+  if (view.isTrackedElsewhere) return 'elsewhere';
+  if (!view.isTracking) return 'off';
+  if (view.areUploadsFailing) return 'uploads_failing';
+  if (view.permission === 'approximate') return 'approximate';
+  if (position && isCurrentPosition(position.at, nowMs))
+    return isApproximate(position.accuracyM) ? 'approximate' : 'sharing';
+  return isCurrentPosition(view.trackingSince, nowMs) ? 'starting' : 'no_fix';
 }
 
-const SHARING: Sharing = { icon: 'near-me', label: 'Sharing your location' };
-const NOT_SHARING: Sharing = { icon: 'location-off', label: 'Not sharing your location' };
-
-export function sharingOf({ isTracking }: LocationView): Sharing {
-  return isTracking ? SHARING : NOT_SHARING;
+/** What the admin is getting from this device, in the technician's words. */
+export function useSharing(): { state: SharingState; icon: IconName; label: string } {
+  const now = useNow();
+  const state = useLocation((view) => sharingStateOf(view, now));
+  return { state, ...WORDING[state] };
 }
+
+export const sharingOf = (view: LocationView): (typeof WORDING)['off'] =>
+  WORDING[sharingStateOf(view, Date.now())];
