@@ -61,7 +61,7 @@ export default defineConfig(
     },
   },
   {
-    files: [...TESTS, '**/*.config.{js,cjs}'],
+    files: [...TESTS, '**/*.config.js', '**/*.cjs'],
     rules: {
       '@typescript-eslint/no-require-imports': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',

@@ -59,7 +59,11 @@ const SIDE_BAR: BottomTabNavigationOptions = {
   tabBarStyle: { flex: 1, minWidth: 0 },
   tabBarItemStyle: { marginBottom: space.xs },
   tabBarIconStyle: { height: sizes.touch - 14 },
-  tabBarLabelStyle: { fontSize: fonts.strong.fontSize, fontWeight: fonts.strong.fontWeight },
+  tabBarLabelStyle: {
+    fontSize: fonts.strong.fontSize,
+    fontWeight: fonts.strong.fontWeight,
+    fontFamily: 'System',
+  },
 };
 
 /** The stock bar has a fixed height, which large text would overflow. */
@@ -68,7 +72,7 @@ function useBottomBar(): BottomTabNavigationOptions {
   return {
     tabBarLabelPosition: 'below-icon',
     tabBarStyle: { height: sizes.touch + labelHeight + useSafeAreaInsets().bottom },
-    tabBarLabelStyle: fonts.badge,
+    tabBarLabelStyle: { ...fonts.badge, fontFamily: 'System' },
   };
 }
 
@@ -86,6 +90,7 @@ function TabNavigator({ children }: BottomTabNavigatorProps): ReactElement {
     backBehavior: 'fullHistory',
     screenOptions: {
       headerShown: false,
+      tabBarBadgeStyle: { ...fonts.badge, end: -space.md, fontFamily: 'System' },
       tabBarActiveTintColor: colors.primary,
       tabBarInactiveTintColor: colors.muted,
       ...(isDesk ? SIDE_BAR : bottomBar),

@@ -36,17 +36,22 @@ async function send(
   method: string,
   url: string,
   headers: Record<string, string>,
-  body: string | undefined,
+  body: string | Uint8Array<ArrayBuffer> | undefined,
 ) {
   if (typeof target !== 'string') {
-    const reply = await target.inject({ method: method as 'GET', url, headers, body });
-    return { status: reply.statusCode, headers: reply.headers, text: reply.body };
+    const reply = await target.inject({
+      method: method as 'GET',
+      url,
+      headers,
+      body: body && Buffer.from(body as string),
+    });
+    return { status: reply.statusCode, headers: reply.headers, bytes: reply.rawPayload };
   }
   const reply = await fetch(target + url, { method, headers, body });
   return {
     status: reply.status,
     headers: Object.fromEntries(reply.headers),
-    text: await reply.text(),
+    bytes: Buffer.from(await reply.arrayBuffer()),
   };
 }
 
@@ -75,18 +80,22 @@ export class Person {
     const route: Route = routes[name];
     const [method = '', pattern = ''] = route.endpoint.split(' ');
     const query = new URLSearchParams(args.query as Record<string, string>);
-    const { status, headers, text } = await send(
+    const file = ArrayBuffer.isView(args.body) ? (args.body as Uint8Array<ArrayBuffer>) : undefined;
+    const { status, headers, bytes } = await send(
       this.target,
       method,
       `${pattern.replace(':id', args.id ?? '')}?${query}`,
       {
         ...(this.token && { authorization: `Bearer ${this.token}` }),
-        ...(args.body !== undefined && { 'content-type': 'application/json' }),
+        ...(args.body !== undefined && {
+          'content-type': file ? 'application/octet-stream' : 'application/json',
+        }),
         ...args.headers,
       },
-      JSON.stringify(args.body),
+      file ?? JSON.stringify(args.body),
     );
-    const body = text ? JSON.parse(text) : undefined;
+    if (route.download && status === 200) return { status, headers, body: bytes as never };
+    const body = bytes.length > 0 ? JSON.parse(bytes.toString()) : undefined;
     if (status >= 400) {
       assert.deepEqual(errorBodySchema.parse(body), body);
       assert.equal(status, ERRORS[body.code as ErrorCode].status);

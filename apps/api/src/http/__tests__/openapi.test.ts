@@ -49,7 +49,7 @@ test('the OpenAPI document has every route, each with its errors', async () => {
 test("the manual's route table is the served one (vitest's --update rewrites it)", async () => {
   const rows = (await servedOperations()).map(
     ({ endpoint, tags, summary, parameters = [], requestBody }) => {
-      const body = requestBody?.content?.['application/json'].schema;
+      const body = requestBody?.content?.['application/json']?.schema;
       const fields = [
         ...parameters.filter((parameter) => parameter.in === 'query'),
         ...Object.keys(body?.properties ?? {}).map((name) => ({

@@ -173,6 +173,7 @@ export function MyTasksRow({ row, selectedId, onOpenTask, onToggle }: Props): Re
 const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   later: {
+    width: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.lg,
