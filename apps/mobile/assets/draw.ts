@@ -1,16 +1,15 @@
 // Draws every image in this folder: npm run draw -w apps/mobile
 /// <reference types="node" />
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { PNG } from 'pngjs';
-import { colors, statusTones } from '@/theme';
+import { colors } from '@/theme';
 
 /** Whether a point is inside; the picture spans -1 to 1 both ways. */
 type Shape = (x: number, y: number) => boolean;
 type Layer = [shape: Shape, color: string];
 
 const SAMPLES = 4;
-const PIN_POINTS = 36;
 
 const everything: Shape = () => true;
 const disc =
@@ -51,9 +50,7 @@ function draw(name: string, size: number, ...layers: Layer[]): void {
   for (let at = 0; at < size * size; at++) {
     image.data.set(pixel(layers, at % size, Math.floor(at / size), size), at * 4);
   }
-  const file = join(__dirname, `${name}.png`);
-  mkdirSync(dirname(file), { recursive: true });
-  writeFileSync(file, PNG.sync.write(image));
+  writeFileSync(join(__dirname, `${name}.png`), PNG.sync.write(image));
 }
 
 draw('icon', 1024, [everything, colors.ink], [mark(0.66), colors.darkBrand]);
@@ -61,23 +58,3 @@ draw('icon', 1024, [everything, colors.ink], [mark(0.66), colors.darkBrand]);
 draw('mark', 1024, [mark(0.44), colors.darkBrand]);
 draw('notification-icon', 96, [mark(0.92), colors.onDark]);
 draw('favicon', 48, [mark(1), colors.primary]);
-
-for (const [status, { solid }] of Object.entries(statusTones)) {
-  for (const scale of [1, 2, 3]) {
-    const suffix = `${status.replace('_', '-')}${scale === 1 ? '' : `@${scale}x`}`;
-    const size = PIN_POINTS * scale;
-    const rim = (radius: number): Layer[] => [
-      [disc(radius + 0.05), colors.borderStrong],
-      [disc(radius), colors.card],
-    ];
-    draw(`pins/customer-${suffix}`, size, ...rim(0.78), [disc(0.61), solid]);
-    draw(
-      `pins/technician-${suffix}`,
-      size,
-      ...rim(0.94),
-      [disc(0.84), solid],
-      [disc(0.66), colors.card],
-      [disc(0.42), solid],
-    );
-  }
-}

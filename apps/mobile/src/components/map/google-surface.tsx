@@ -5,13 +5,13 @@ import {
   useApiLoadingStatus,
   useMap,
 } from '@vis.gl/react-google-maps';
-import { useImperativeHandle, useState, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useState, type ReactNode } from 'react';
 import { create } from 'zustand';
-import { clampZoom, ZOOM, type Camera } from './camera';
-import { PinLayer } from './pin-layer';
+import { ZOOM } from './camera';
 import type { SurfaceProps } from './types';
+import { WebOverlay } from './web-overlay';
 
-type Props = SurfaceProps & { fallback: ReactNode };
+type Props = SurfaceProps & { renderGrid(hasFailed: boolean): ReactNode };
 
 /** Left to its default, the provider asks for a failed script again at every redraw. */
 const MAP_ONLY: string[] = [];
@@ -28,22 +28,22 @@ export function GoogleSurface({ apiKey, ...props }: Props & { apiKey: string }):
   );
 }
 
-function MapOrFallback({ fallback, ...props }: Props): ReactNode {
-  const isLoaded = useApiLoadingStatus() === APILoadingStatus.LOADED;
-  const isRefused = useIsRefused();
-  return isLoaded && !isRefused ? <LoadedMap {...props} /> : fallback;
+function MapOrFallback({ renderGrid, ...props }: Props): ReactNode {
+  const status = useApiLoadingStatus();
+  const hasFailed = useIsRefused() || status === APILoadingStatus.FAILED;
+  const isLoaded = status === APILoadingStatus.LOADED && !hasFailed;
+  return isLoaded ? <LoadedMap {...props} /> : renderGrid(hasFailed);
 }
 
-// The pins are the app's own layer: Google's markers would need a map id from its console.
-function LoadedMap({ ref, size, initialCamera, ...content }: SurfaceProps): ReactNode {
+function LoadedMap({ ref, ...props }: SurfaceProps): ReactNode {
+  const { getCamera, onTap, onTilesChange } = props;
   const map = useMap();
-  const [camera, setCamera] = useState(initialCamera);
-  const moveTo = ({ center, zoom }: Camera): void =>
-    map?.moveCamera({ center: { lat: center.lat, lng: center.lon }, zoom });
+  const [camera, setCamera] = useState(getCamera);
   useImperativeHandle(ref, () => ({
-    moveTo,
-    zoomBy: (levels) => moveTo({ ...camera, zoom: clampZoom(camera.zoom + levels) }),
+    moveTo: ({ center, zoom }) =>
+      map?.moveCamera({ center: { lat: center.lat, lng: center.lon }, zoom }),
   }));
+  useEffect(() => () => onTilesChange?.(false), [onTilesChange]);
 
   return (
     <>
@@ -52,17 +52,19 @@ function LoadedMap({ ref, size, initialCamera, ...content }: SurfaceProps): Reac
         defaultZoom={camera.zoom}
         minZoom={ZOOM.min}
         maxZoom={ZOOM.max}
+        isFractionalZoomEnabled
         disableDefaultUI
         // A tap on a shop's icon would look the place up at Google.
         clickableIcons={false}
+        onTilesLoaded={() => onTilesChange?.(true)}
         onCameraChanged={({ detail: { center, zoom } }) =>
           setCamera({ center: { lat: center.lat, lon: center.lng }, zoom })
         }
         onClick={({ detail: { latLng } }) => {
-          if (latLng) content.onPlace?.({ lat: latLng.lat, lon: latLng.lng });
+          if (latLng) onTap?.({ lat: latLng.lat, lon: latLng.lng });
         }}
       />
-      <PinLayer camera={camera} size={size} moveTo={moveTo} {...content} />
+      <WebOverlay camera={camera} {...props} />
     </>
   );
 }

@@ -1,61 +1,69 @@
 import { Map as PigeonMap, type PigeonProps, type TileComponentProps } from 'pigeon-maps';
 import {
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ComponentProps,
   type CSSProperties,
   type ReactElement,
   type ReactNode,
+  useImperativeHandle,
+  useRef,
+  useState,
 } from 'react';
-import { colors, space } from '@/theme';
-import { clampZoom, metersPerPixel, ZOOM, type Camera } from './camera';
-import { PinLayer } from './pin-layer';
+import { StyleSheet, Text, View } from 'react-native';
+import { openInMaps } from '@/platform/links';
+import { colors, fonts, space } from '@/theme';
+import { Touchable } from '../touchable';
+import { type Camera, metersPerPixel, ZOOM } from './camera';
 import type { SurfaceProps } from './types';
+import { WebOverlay } from './web-overlay';
 
 /** A map lower than this is part of a page, whose scrolling it must not swallow. */
 const FULL_MAP_HEIGHT = 400;
-const SCALE_BAR_MAX_PX = 150;
+const SCALE_BAR_MAX_PX = 72;
 
 const noTileAddress = (): string => '';
 
-/** The map with no key: pins and trails on squared paper, with no request to anyone. */
-export function GridSurface({ ref, size, initialCamera, ...content }: SurfaceProps): ReactNode {
+/** The map with no streets: pins and trails on squared paper, with no request to anyone. */
+export function GridSurface({ ref, note, ...props }: SurfaceProps & { note?: string }): ReactNode {
+  const { size, getCamera, mainPosition, onTap } = props;
   const map = useRef<PigeonMap>(null);
-  const [{ center, zoom }] = useState(initialCamera);
+  const [{ center, zoom }] = useState(getCamera);
   const isInPage = size.height < FULL_MAP_HEIGHT;
-  const moveTo = (camera: Camera): void =>
-    map.current?.setCenterZoomTarget([camera.center.lat, camera.center.lon], camera.zoom, true);
   useImperativeHandle(ref, () => ({
-    moveTo,
-    zoomBy(levels) {
-      const now = map.current?.state;
-      if (!now) return;
-      // Rounding onwards lets a second tap count while the first is still animating.
-      const from = levels > 0 ? Math.ceil(now.zoom) : Math.floor(now.zoom);
-      map.current?.setCenterZoomTarget(now.center, clampZoom(from + levels));
-    },
+    moveTo: (camera) =>
+      map.current?.setCenterZoomTarget([camera.center.lat, camera.center.lon], camera.zoom, true),
   }));
 
   return (
-    <PigeonMap
-      ref={map}
-      {...size}
-      defaultCenter={[center.lat, center.lon]}
-      defaultZoom={zoom}
-      minZoom={ZOOM.min}
-      maxZoom={ZOOM.max}
-      provider={noTileAddress}
-      tileComponent={GridTile}
-      attribution={false}
-      metaWheelZoom={isInPage}
-      metaWheelZoomWarning=""
-      twoFingerDrag={isInPage && !content.onPlace}
-      twoFingerDragWarning=""
-      onClick={({ latLng: [lat, lon] }) => content.onPlace?.({ lat, lon })}
-    >
-      <Overlay size={size} moveTo={moveTo} {...content} />
-    </PigeonMap>
+    <>
+      <PigeonMap
+        ref={map}
+        {...size}
+        defaultCenter={[center.lat, center.lon]}
+        defaultZoom={zoom}
+        minZoom={ZOOM.min}
+        maxZoom={ZOOM.max}
+        provider={noTileAddress}
+        tileComponent={GridTile}
+        attribution={false}
+        metaWheelZoom={isInPage}
+        metaWheelZoomWarning=""
+        twoFingerDrag={isInPage && !onTap}
+        twoFingerDragWarning=""
+        onClick={({ latLng: [lat, lon] }) => onTap?.({ lat, lon })}
+      >
+        <Overlay {...props} />
+      </PigeonMap>
+      {note && (
+        <View style={styles.foot}>
+          <Text style={styles.note}>{note}</Text>
+          <Touchable
+            onPress={() => openInMaps(mainPosition ?? getCamera().center)}
+            style={styles.link}
+          >
+            <Text style={[styles.note, styles.linkText]}>Open in Maps</Text>
+          </Touchable>
+        </View>
+      )}
+    </>
   );
 }
 
@@ -65,16 +73,16 @@ function GridTile({
   return <div style={{ ...TILE, left, top, width, height, display: active ? 'block' : 'none' }} />;
 }
 
-type OverlayProps = PigeonProps & Omit<ComponentProps<typeof PinLayer>, 'camera'>;
+type OverlayProps = PigeonProps & Omit<SurfaceProps, 'ref'>;
 
 /** Pigeon hands its children the view, also in the middle of a drag. */
-function Overlay({ pixelToLatLng, mapState, ...layer }: OverlayProps): ReactNode {
+function Overlay({ pixelToLatLng, mapState, ...props }: OverlayProps): ReactNode {
   if (!pixelToLatLng || !mapState) return null;
   const [lat, lon] = pixelToLatLng([mapState.width / 2, mapState.height / 2]);
   const camera = { center: { lat, lon }, zoom: mapState.zoom };
   return (
     <>
-      <PinLayer camera={camera} {...layer} />
+      <WebOverlay camera={camera} {...props} />
       <ScaleBar camera={camera} />
     </>
   );
@@ -105,12 +113,25 @@ const SCALE_BAR: CSSProperties = {
   left: space.md,
   bottom: space.md,
   boxSizing: 'border-box',
-  padding: '0 4px 2px',
-  border: `2px solid ${colors.mutedOnFill}`,
+  padding: '0 0 1px 2px',
+  border: `1px solid ${colors.mutedOnFill}`,
   borderTop: 0,
-  fontSize: 12,
-  fontWeight: 600,
+  fontSize: 11,
   color: colors.mutedOnFill,
   whiteSpace: 'nowrap',
   pointerEvents: 'none',
 };
+
+const styles = StyleSheet.create({
+  foot: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  note: { fontSize: fonts.badge.fontSize, color: colors.mutedOnFill, pointerEvents: 'none' },
+  link: { justifyContent: 'center', paddingLeft: space.sm, paddingRight: space.md },
+  linkText: { fontWeight: '600', color: colors.primary },
+});

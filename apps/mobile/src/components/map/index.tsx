@@ -7,6 +7,8 @@ import type { MapViewProps } from './types';
 
 export type { MapPin } from './types';
 
+export const useHasMapKey: () => boolean = hasMapKey;
+
 export function MapView(props: MapViewProps): ReactNode {
   // Mounting Google's map without a key crashes Android.
   return hasMapKey() ? <MapFrame Surface={PhoneSurface} {...props} /> : <PlacesPanel {...props} />;

@@ -1,41 +1,26 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ComponentProps,
-  type ComponentType,
-  type ReactNode,
-} from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from '../icon';
-import { colors, radii, shadows, sizes, space } from '@/theme';
-import { fitCamera, type Camera, type Size } from './camera';
-import type { MapViewProps, SurfaceHandle, SurfaceProps } from './types';
+import { distanceM, type Position } from '@dispatch/domain';
+import { type ComponentType, type ReactElement, useMemo, useRef, useState } from 'react';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { colors, fonts, radii, space } from '@/theme';
+import { type Camera, clampZoom, fitCamera, type Size, ZOOM } from './camera';
+import type { PinGroup } from './groups';
+import { MapControls } from './map-controls';
+import { usePinChooser } from './pin-chooser';
+import { PinLayer } from './pin-layer';
+import type { MapLine, MapPin, MapViewProps, SurfaceHandle, SurfaceProps } from './types';
+import { useFollowing } from './use-following';
+import { canPlaceAt, usePlacing } from './use-placing';
 
 type Props = MapViewProps & { Surface: ComponentType<SurfaceProps> };
 
-/** What every drawn map shares: its size, its controls, and when the view may move. */
-export function MapFrame({ Surface, label, fitKey, style, ...content }: Props): ReactNode {
-  const surface = useRef<SurfaceHandle>(null);
+/** A larger group is opened by zooming in, if that parts it. */
+const MOST_CHOICES = 8;
+const ONE_PLACE_M = 30;
+const NONE: never[] = [];
+
+/** What every drawn map shares: its size, its pins, its controls, and when the view may move. */
+export function MapFrame({ label, style, ...props }: Props): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
-  const hasPins = content.pins.length > 0;
-  const hasTrail = Boolean(content.trail?.length);
-
-  const showingAll = (within: Size): Camera =>
-    fitCamera(
-      [
-        ...content.pins.map((pin) => pin.position),
-        ...(content.trail ?? []).flatMap((segment) => segment.points),
-      ],
-      within,
-    );
-  const fitAll = (): void => {
-    if (size && hasPins) surface.current?.moveTo(showingAll(size));
-  };
-  const fitUnasked = useEffectEvent(fitAll);
-  useEffect(() => fitUnasked(), [hasPins, hasTrail, fitKey]);
-
   return (
     <View
       role="group"
@@ -46,52 +31,128 @@ export function MapFrame({ Surface, label, fitKey, style, ...content }: Props): 
         if (layout.width && layout.height) setSize({ width: layout.width, height: layout.height });
       }}
     >
-      {size && (
-        <View style={StyleSheet.absoluteFill}>
-          <Surface ref={surface} size={size} initialCamera={showingAll(size)} {...content} />
-        </View>
-      )}
-      <View style={styles.controls}>
-        <Control label="Zoom in" icon="add" onPress={() => surface.current?.zoomBy(1)} />
-        <Control label="Zoom out" icon="remove" onPress={() => surface.current?.zoomBy(-1)} />
-        {hasPins && <Control label="Fit all" icon="center-focus-strong" onPress={fitAll} />}
-      </View>
+      {size && <SizedMap size={size} {...props} />}
     </View>
   );
 }
 
-interface ControlProps {
-  label: string;
-  icon: ComponentProps<typeof Icon>['name'];
-  onPress(): void;
+const destinationOf = (pin: MapPin, pins: MapPin[]): MapPin | undefined =>
+  pin.destinationId ? pins.find(({ id }) => id === pin.destinationId) : undefined;
+
+function linesOf(pins: MapPin[], trail: NonNullable<Props['trail']>): MapLine[] {
+  return [
+    ...trail.map(({ points, isGap }): MapLine => ({ kind: isGap ? 'gap' : 'driven', points })),
+    ...pins.flatMap((pin): MapLine[] => {
+      const destination = pin.status === 'en_route' && destinationOf(pin, pins);
+      return destination ? [{ kind: 'ahead', points: [pin.position, destination.position] }] : [];
+    }),
+  ];
 }
 
-function Control({ label, icon, onPress }: ControlProps): ReactNode {
+function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): ReactElement {
+  const { Surface, size, pins, trail = NONE, followedId, onPinPress, onPlace } = props;
+  const surface = useRef<SurfaceHandle>(null);
+  const lines = useMemo(() => linesOf(pins, trail), [pins, trail]);
+  const picked = pins.find(({ id }) => id === followedId);
+  const followed = useMemo(
+    () =>
+      picked
+        ? [picked.position, destinationOf(picked, pins)?.position ?? picked.position]
+        : [...pins.map((pin) => pin.position), ...trail.flatMap(({ points }) => points)],
+    [picked, pins, trail],
+  );
+  const view = useFollowing({
+    surface,
+    size,
+    followed,
+    startNear: props.startNear ?? NONE,
+    resumeKey: `${props.fitKey} ${picked?.id}`,
+  });
+
+  function place(position: Position): void {
+    view.stop();
+    onPlace?.(position);
+  }
+  const placing = usePlacing({ getCamera: view.getCamera, moveTo: view.stop, onPlace: place });
+  const { openGroup, chooser } = usePinChooser(onPinPress);
+
+  function pressGroup(group: PinGroup): void {
+    const positions = group.pins.map((pin) => pin.position);
+    const closer = fitCamera(positions, size, ZOOM.max);
+    const isSpread = positions.some((at) => distanceM(at, group.position) > ONE_PLACE_M);
+    if (group.choices.length > MOST_CHOICES && isSpread) view.stop(closer);
+    else openGroup(group);
+  }
+
+  const renderPins = (camera: Camera, movingStyle?: ViewStyle): ReactElement => (
+    <>
+      <PinLayer
+        pins={pins}
+        camera={camera}
+        size={size}
+        movingStyle={movingStyle}
+        tapped={placing.tapped}
+        onShow={(center) => view.stop({ ...camera, center })}
+        onPress={onPinPress && pressGroup}
+        onPlace={onPlace && canPlaceAt(camera.zoom) ? place : undefined}
+      />
+      {onPlace && !canPlaceAt(camera.zoom) && (
+        <Text style={styles.hint}>Zoom in to place the pin</Text>
+      )}
+    </>
+  );
+
+  const [onlyCustomer, another] = pins.filter(({ kind }) => kind === 'customer');
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      style={({ pressed }) => [styles.control, pressed && styles.pressed]}
-      onPress={onPress}
-    >
-      <Icon name={icon} size={22} color={colors.text} />
-    </Pressable>
+    <>
+      <View style={StyleSheet.absoluteFill}>
+        <Surface
+          ref={surface}
+          size={size}
+          lines={lines}
+          renderPins={renderPins}
+          mainPosition={(picked ?? (another ? undefined : onlyCustomer))?.position}
+          getCamera={view.getCamera}
+          onCameraChange={view.onCameraChange}
+          onMoveByHand={() => {
+            placing.cancel();
+            view.stop();
+          }}
+          onTap={onPlace && placing.tap}
+          onTilesChange={props.onTilesChange}
+        />
+      </View>
+      <MapControls
+        isFollowingAll={view.isFollowing && !picked}
+        onZoom={(levels) => {
+          const { center, zoom } = view.getCamera();
+          view.stop({ center, zoom: clampZoom(zoom + levels) });
+        }}
+        onFitAll={
+          pins.length > 0
+            ? () => {
+                view.resume();
+                props.onFitAll?.();
+              }
+            : undefined
+        }
+      />
+      {chooser}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { minHeight: 180, overflow: 'hidden', backgroundColor: colors.fill },
-  controls: { position: 'absolute', top: space.md, right: space.md, gap: space.xs },
-  control: {
-    width: sizes.touch,
-    height: sizes.touch,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.card,
+  hint: {
+    ...fonts.label,
+    position: 'absolute',
+    top: space.md,
+    left: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.small,
     backgroundColor: colors.card,
-    boxShadow: shadows.card,
+    pointerEvents: 'none',
   },
-  pressed: { backgroundColor: colors.fill },
 });

@@ -1,108 +1,104 @@
-import type { CSSProperties, ReactNode } from 'react';
-import { colors } from '@/theme';
-import { metersPerPixel, toPoint, toPosition, type Camera, type Point, type Size } from './camera';
-import { accuracyFill, pinColor } from './pin-look';
-import type { MapContent, MapPin, TrailSegment } from './types';
-import { WebPin, type LabelSide } from './web-pin';
+import type { Position } from '@dispatch/domain';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { colors, radii } from '@/theme';
+import {
+  type Camera,
+  metersPerPixel,
+  type Point,
+  roundZoomDown,
+  type Size,
+  toPoint,
+  toPosition,
+} from './camera';
+import { GroupPin, MAX_FONT_SCALE } from './group-pin';
+import { groupPins, type PinGroup } from './groups';
+import { isInView, overlaps, pinBox, placeLabels } from './labels';
+import { reservedBoxes } from './map-controls';
+import { pinColor } from './pin-face';
+import type { MapPin } from './types';
 
-/** With more pins than this in view, labels would only cover each other. */
-const MOST_LABELS = 30;
-/** A smaller circle would hide behind its pin. */
-const SMALLEST_CIRCLE_PX = 18;
-const LABEL_REACH_PX = 170;
+/** A smaller circle would hide behind its pin, and a larger one only tint the whole map. */
+const CIRCLE_PX = { min: 20, max: 1500 };
+const TAP_MARK_PX = 12;
 
-interface Placed {
-  pin: MapPin;
-  point: Point;
-}
-
-interface Props extends MapContent {
+interface Props {
+  pins: MapPin[];
   camera: Camera;
   size: Size;
-  moveTo(camera: Camera): void;
+  movingStyle?: ViewStyle;
+  /** Where a pin is about to be placed. */
+  tapped: Position | null;
+  onShow(position: Position): void;
+  onPress?: (group: PinGroup) => void;
+  onPlace?: (position: Position) => void;
 }
 
-/** Everything that the browser draws on top of a map, whichever map that is. */
-export function PinLayer(props: Props): ReactNode {
-  const { camera, size, moveTo, pins, trail = [], onPinPress, onPlace } = props;
-  const isInView = ({ x, y }: Point): boolean =>
-    x >= 0 && y >= 0 && x <= size.width && y <= size.height;
-  const placed = pins.map((pin) => ({ pin, point: toPoint(pin.position, camera, size) }));
-  const inView = placed.filter(({ point }) => isInView(point));
+/**
+ * The pins of every form of the map, as views above it. Google's web markers need a map id from its
+ * console; react-native-maps' markers lose their picture on iOS, and cannot carry text on Android.
+ */
+export function PinLayer(props: Props): ReactElement {
+  const { pins, camera, size, movingStyle, tapped, onShow, onPress, onPlace } = props;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // A surface reports the zoom that it was given a little off.
+  const zoom = roundZoomDown(camera.zoom + 0.01);
+  const groups = useMemo(() => groupPins(pins, zoom), [pins, zoom]);
 
-  const path = (isGap: boolean): string =>
-    trail
-      .filter((segment) => segment.isGap === isGap)
-      .map((segment) => toPath(segment, camera, size))
-      .join('');
-  const driven = path(false);
+  const pointOf = (position: Position): Point => toPoint(position, camera, size);
+  // A technician out of view is kept, for the keyboard and the screen reader to reach.
+  const placed = groups
+    .map((group) => ({ group, point: pointOf(group.position) }))
+    .filter(
+      ({ group, point }) =>
+        group.pins[0].kind === 'technician' || overlaps(pinBox(point), { x: 0, y: 0, ...size }),
+    );
+  const labels = placeLabels(placed, size, reservedBoxes(size), fontScale);
 
   return (
-    <div style={LAYER}>
-      <svg aria-hidden {...size} fill="none" strokeLinecap="round" strokeLinejoin="round">
-        {placed.map(({ pin, point }) => {
-          const radius = (pin.accuracyM ?? 0) / metersPerPixel(camera);
-          return radius < SMALLEST_CIRCLE_PX ? null : (
-            <circle
-              key={pin.id}
-              cx={point.x}
-              cy={point.y}
-              r={radius}
-              fill={accuracyFill(pin)}
-              stroke={pinColor(pin)}
-              strokeOpacity={0.5}
-            />
-          );
-        })}
-        <path d={driven} stroke={colors.card} strokeWidth={8} />
-        <path d={path(true)} stroke={colors.muted} strokeWidth={3} strokeDasharray="2 8" />
-        <path d={driven} stroke={colors.accent} strokeWidth={4} />
-      </svg>
-      {placed.map(({ pin, point }) => (
-        <WebPin
-          key={pin.id}
-          pin={pin}
+    <View style={styles.layer}>
+      {pins.map((pin) => {
+        const radius = (pin.accuracyM ?? 0) / metersPerPixel(camera);
+        if (radius < CIRCLE_PX.min || radius > CIRCLE_PX.max) return null;
+        const look = { borderColor: `${pinColor(pin)}80`, backgroundColor: `${pinColor(pin)}24` };
+        return (
+          <View
+            key={pin.id}
+            testID="accuracy"
+            style={[styles.circle, around(pointOf(pin.position), radius), look, movingStyle]}
+          />
+        );
+      })}
+      {placed.map(({ group, point }) => (
+        <GroupPin
+          key={group.pins[0].id}
+          group={group}
           point={point}
-          labelSide={inView.length > MOST_LABELS ? null : labelSideOf({ pin, point }, inView)}
-          onPress={onPinPress && (() => onPinPress(pin.id))}
-          onFocus={() => isInView(point) || moveTo({ ...camera, center: pin.position })}
-          onDrop={
-            onPlace && pin.kind === 'customer'
-              ? (at) => onPlace(toPosition(at, camera, size))
-              : undefined
-          }
+          label={labels.get(group)}
+          movingStyle={movingStyle}
+          onFocus={() => isInView(point, size) || onShow(group.position)}
+          onPress={onPress && group.choices.length > 0 ? () => onPress(group) : undefined}
+          onDrop={onPlace && ((at) => onPlace(toPosition(at, camera, size)))}
         />
       ))}
-    </div>
+      {tapped && (
+        <View style={[styles.circle, styles.tapped, around(pointOf(tapped), TAP_MARK_PX)]} />
+      )}
+    </View>
   );
 }
 
-/** Away from the nearest pin, so that a technician who arrives does not cover the customer. */
-function labelSideOf({ pin, point }: Placed, all: Placed[]): LabelSide {
-  const distance = (other: Placed): number =>
-    Math.hypot(other.point.x - point.x, other.point.y - point.y);
-  const [nearest] = all
-    .filter((other) => other.pin !== pin && distance(other) < LABEL_REACH_PX)
-    .sort((a, b) => distance(a) - distance(b));
-  if (!nearest) return 'above';
-  const drop = point.y - nearest.point.y;
-  return drop > 0 || (drop === 0 && pin.id > nearest.pin.id) ? 'below' : 'above';
+function around({ x, y }: Point, radius: number): ViewStyle {
+  return {
+    width: 2 * radius,
+    height: 2 * radius,
+    borderRadius: radius,
+    transform: [{ translateX: x - radius }, { translateY: y - radius }],
+  };
 }
 
-function toPath({ points }: TrailSegment, camera: Camera, size: Size): string {
-  return points
-    .map((position, index) => {
-      const { x, y } = toPoint(position, camera, size);
-      return `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`;
-    })
-    .join('');
-}
-
-// `clip`, since the browser would scroll a `hidden` box towards a focused pin outside it.
-const LAYER: CSSProperties = {
-  position: 'absolute',
-  inset: 0,
-  overflow: 'clip',
-  contain: 'strict',
-  pointerEvents: 'none',
-};
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  circle: { position: 'absolute', left: 0, top: 0, borderWidth: 1, pointerEvents: 'none' },
+  tapped: { borderWidth: 2, borderColor: colors.accent, borderRadius: radii.round },
+});

@@ -1,47 +1,64 @@
 import { distanceM, formatPosition } from '@dispatch/domain';
 import type { ReactNode } from 'react';
-import { Image, Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
-import { formatDistance } from '../format';
+import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { colors, fonts, radii, sizes, space } from '@/theme';
-import { PIN_IMAGES } from './pin-images';
-import { shownStatus } from './pin-look';
+import { counted, formatDistance, joinParts } from '../format';
+import { ZOOM } from './camera';
+import { groupOf, groupPins, type PinGroup } from './groups';
+import { usePinChooser } from './pin-chooser';
+import { PinFace } from './pin-face';
 import type { MapPin, MapViewProps } from './types';
 
 /** What a phone shows in place of the map when the app was built with no map key. */
 export function PlacesPanel({ label, pins, onPinPress, style }: MapViewProps): ReactNode {
+  const { openGroup, chooser } = usePinChooser(onPinPress);
   const technicians = pins.filter((pin) => pin.kind === 'technician');
+  const customers = pins.filter((pin) => pin.kind === 'customer');
   const origin = technicians.length === 1 ? technicians[0] : undefined;
+  const groups = [...technicians.map((pin) => groupOf([pin])), ...groupPins(customers, ZOOM.max)];
   return (
     <View role="group" aria-label={label} style={[styles.panel, style]}>
       <ScrollView nestedScrollEnabled contentContainerStyle={styles.list}>
-        {pins.map((pin) => (
-          <Place key={pin.id} pin={pin} origin={origin} onPinPress={onPinPress} />
+        {groups.map((group) => (
+          <Place
+            key={group.pins[0].id}
+            group={group}
+            origin={origin}
+            onPress={onPinPress && group.choices.length > 0 ? () => openGroup(group) : undefined}
+          />
         ))}
-        <Text style={styles.note}>This version of the app lists places instead of a map.</Text>
+        <Text style={styles.note}>Streets need a map key, so places are listed here.</Text>
       </ScrollView>
+      {chooser}
     </View>
   );
 }
 
-type PlaceProps = Pick<MapViewProps, 'onPinPress'> & { pin: MapPin; origin: MapPin | undefined };
+interface PlaceProps {
+  group: PinGroup;
+  origin: MapPin | undefined;
+  onPress?: () => void;
+}
 
-function Place({ pin, origin, onPinPress }: PlaceProps): ReactNode {
+function Place({ group: { pins }, origin, onPress }: PlaceProps): ReactNode {
+  const [pin] = pins;
+  const caption = joinParts(pins.length > 1 && counted(pins.length, 'task'), pin.caption);
   return (
     <Pressable
       testID={pin.testID}
-      role={onPinPress && 'button'}
-      style={({ pressed }) => [styles.place, pressed && onPinPress && styles.pressed]}
-      onPress={() => onPinPress?.(pin.id)}
+      role={onPress && 'button'}
+      style={({ pressed }) => [styles.place, pressed && onPress && styles.pressed]}
+      onPress={onPress}
     >
-      <Image source={PIN_IMAGES[pin.kind][shownStatus(pin)]} />
+      <PinFace kind={pin.kind} status={pin.status} isStale={pin.isStale} />
       <View style={styles.words}>
         <Text style={fonts.strong}>{pin.title}</Text>
-        {pin.caption ? <Text style={fonts.detail}>{pin.caption}</Text> : null}
+        {caption ? <Text style={fonts.detail}>{caption}</Text> : null}
         <Text style={fonts.detail}>{formatPosition(pin.position)}</Text>
       </View>
       {origin && origin !== pin && (
         <Text style={fonts.label}>
-          {formatDistance(distanceM(origin.position, pin.position))} away
+          {`${formatDistance(distanceM(origin.position, pin.position))} ${origin.isStale ? 'away, when last seen' : 'away'}`}
         </Text>
       )}
     </Pressable>

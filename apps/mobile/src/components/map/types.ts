@@ -1,5 +1,5 @@
 import type { Position, Status } from '@dispatch/domain';
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Camera, Size } from './camera';
 
@@ -13,6 +13,14 @@ export interface MapPin {
   title: string;
   caption?: string;
   accuracyM?: number | null;
+  /** When a technician was at this position, on the server's clock. */
+  seenAt?: string;
+  /** The pin of the task that a technician is on. A line joins the two on the way. */
+  destinationId?: string;
+  /** Its row in the chooser of a group, where the title and caption would not tell it apart. */
+  choice?: { title: string; detail: string };
+  /** It opens nothing, so a tap goes to whatever lies under it. */
+  isInert?: boolean;
 }
 
 export interface TrailSegment {
@@ -20,30 +28,46 @@ export interface TrailSegment {
   isGap: boolean;
 }
 
-export interface MapContent {
+export interface MapLine {
+  kind: 'driven' | 'gap' | 'ahead';
+  points: Position[];
+}
+
+export interface MapViewProps {
+  label: string;
   pins: MapPin[];
   trail?: TrailSegment[];
+  /** The view follows this pin and its destination, and otherwise all pins and the trail. */
+  followedId?: string;
+  /** A change makes a view that was moved by hand follow again. */
+  fitKey?: string | number | null;
+  /** The view starts among these places while there is no pin. */
+  startNear?: Position[];
+  onFitAll?: () => void;
   onPinPress?: (id: string) => void;
   /** Makes a tap place the customer's pin, and lets that pin be dragged. */
   onPlace?: (position: Position) => void;
-}
-
-export interface MapViewProps extends MapContent {
-  label: string;
-  /** The view fits the pins and the trail when they first appear, and again whenever this changes. */
-  fitKey?: string | number | null;
+  /** Called with whether streets are drawn. */
+  onTilesChange?: (hasTiles: boolean) => void;
   style?: StyleProp<ViewStyle>;
 }
 
 export interface SurfaceHandle {
   moveTo(camera: Camera): void;
-  zoomBy(levels: number): void;
 }
 
 /** What each form of the map is given by the frame around it. */
-export interface SurfaceProps extends MapContent {
+export interface SurfaceProps extends Pick<MapViewProps, 'onTilesChange'> {
   ref: Ref<SurfaceHandle>;
   size: Size;
-  /** Read when the surface mounts. */
-  initialCamera: Camera;
+  /** The view to open on. A surface can mount again, or give way to another. */
+  getCamera(): Camera;
+  lines: MapLine[];
+  /** `movingStyle` is for whatever follows a position. */
+  renderPins(camera: Camera, movingStyle?: ViewStyle): ReactNode;
+  /** The place that "Open in Maps" shows, or else the middle of the view. */
+  mainPosition?: Position;
+  onCameraChange(camera: Camera): void;
+  onMoveByHand(): void;
+  onTap?: (position: Position) => void;
 }

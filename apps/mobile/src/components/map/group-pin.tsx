@@ -1,0 +1,208 @@
+import { type ReactElement, useState } from 'react';
+import {
+  type GestureResponderEvent,
+  Pressable,
+  StyleSheet,
+  Text,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { colors, fonts, radii, shadows, sizes, space } from '@/theme';
+import type { Point } from './camera';
+import type { PinGroup } from './groups';
+import { type Label, LABEL_TEXT } from './labels';
+import { PinFace } from './pin-face';
+import type { MapPin } from './types';
+
+/** Larger labels would leave no room for each other. */
+export const MAX_FONT_SCALE = 1.3;
+const MOST_NAMED = 3;
+/** How far the face of a further technician shows from behind the first. */
+const STACK_PX = 5;
+
+interface Props {
+  group: PinGroup;
+  point: Point;
+  label: Label | undefined;
+  movingStyle?: ViewStyle;
+  onFocus(): void;
+  onPress?: () => void;
+  onDrop?: (point: Point) => void;
+}
+
+const nameOf = ({ title, caption }: MapPin): string => (caption ? `${title}, ${caption}` : title);
+
+function groupName({ pins, choices }: PinGroup): string {
+  const names = [...new Set(pins.map(nameOf))].slice(0, MOST_NAMED).join('; ');
+  return choices.length > 1 ? `${choices.length} here: ${names}` : names;
+}
+
+function useDrag(point: Point, onDrop: Props['onDrop']): [Point, ViewProps] {
+  const [drag, setDrag] = useState<{ from: Point; to: Point } | null>(null);
+  const finger = ({ nativeEvent }: GestureResponderEvent): Point => ({
+    x: nativeEvent.pageX,
+    y: nativeEvent.pageY,
+  });
+  const at = drag
+    ? { x: point.x + drag.to.x - drag.from.x, y: point.y + drag.to.y - drag.from.y }
+    : point;
+  if (!onDrop) return [at, {}];
+  return [
+    at,
+    {
+      onStartShouldSetResponder: () => true,
+      onResponderGrant(event) {
+        setDrag({ from: finger(event), to: finger(event) });
+        // Keeps Android's scroll view from taking the gesture.
+        return true;
+      },
+      onResponderMove: (event) => drag && setDrag({ ...drag, to: finger(event) }),
+      onResponderTerminationRequest: () => false,
+      onResponderTerminate: () => setDrag(null),
+      onResponderRelease() {
+        setDrag(null);
+        if (Math.hypot(at.x - point.x, at.y - point.y) > 2) onDrop(at);
+      },
+    },
+  ];
+}
+
+/** One pin, or several at one place with their count. */
+export function GroupPin(props: Props): ReactElement {
+  const { group, point, label, movingStyle, onFocus, onPress, onDrop } = props;
+  const [{ x, y }, dragging] = useDrag(point, onDrop);
+  const [first, ...others] = group.pins;
+  const behind = others.filter((pin) => pin.kind === 'technician');
+  const isLabelled = (pin: MapPin): boolean => !!label?.entries.some(({ id }) => id === pin.id);
+
+  const content = (
+    <>
+      {behind.map((pin, index) => (
+        <View
+          key={pin.id}
+          testID={isLabelled(pin) ? undefined : pin.testID}
+          style={[styles.behind, { left: STACK_PX * (index > 0 ? -1 : 0) }]}
+        >
+          <PinFace kind={pin.kind} status={pin.status} isStale={pin.isStale} />
+        </View>
+      ))}
+      <PinFace kind={first.kind} status={first.status} isStale={first.isStale} />
+      {group.choices.length > 1 && (
+        <View style={styles.count}>
+          <Text allowFontScaling={false} style={styles.number}>
+            {group.choices.length}
+          </Text>
+        </View>
+      )}
+      {label && <PinLabel label={label} first={first} />}
+    </>
+  );
+  const shared = { testID: first.testID, 'aria-label': groupName(group) };
+  return (
+    <View
+      style={[
+        styles.place,
+        first.kind === 'technician' && [styles.onTop, movingStyle],
+        { transform: [{ translateX: x }, { translateY: y }] },
+      ]}
+    >
+      {onPress ? (
+        <Pressable
+          {...shared}
+          role="button"
+          onPress={onPress}
+          onFocus={onFocus}
+          style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View
+          {...shared}
+          {...dragging}
+          accessible
+          role="img"
+          style={[styles.target, onDrop ? styles.draggable : styles.inert]}
+        >
+          {content}
+        </View>
+      )}
+    </View>
+  );
+}
+
+function PinLabel({ label, first }: { label: Label; first: MapPin }): ReactElement {
+  const { x, y, width, height, entries } = label;
+  const text = { numberOfLines: 1, maxFontSizeMultiplier: MAX_FONT_SCALE };
+  return (
+    <View
+      testID="pin-label"
+      style={[
+        styles.label,
+        first.kind === 'technician' && styles.raised,
+        { left: x + sizes.touch / 2, top: y + sizes.touch / 2, width, height },
+      ]}
+    >
+      {entries.map(({ id, testID, title, caption }) => (
+        <View key={id} testID={id === first.id ? undefined : testID}>
+          <Text {...text} style={[styles.line, styles.title]}>
+            {title}
+          </Text>
+          {caption ? (
+            <Text {...text} style={styles.line}>
+              {caption}
+            </Text>
+          ) : null}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: -sizes.touch / 2,
+    top: -sizes.touch / 2,
+    pointerEvents: 'box-none',
+  },
+  onTop: { zIndex: 1 },
+  target: {
+    width: sizes.touch,
+    height: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    userSelect: 'none',
+  },
+  pressed: { opacity: 0.7 },
+  draggable: { cursor: 'pointer' },
+  inert: { pointerEvents: 'none' },
+  behind: { position: 'absolute' },
+  count: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    borderRadius: radii.round,
+    backgroundColor: colors.ink,
+  },
+  number: { ...fonts.badge, lineHeight: 18, color: colors.onDark, textAlign: 'center' },
+  label: {
+    position: 'absolute',
+    justifyContent: 'center',
+    paddingHorizontal: LABEL_TEXT.paddingX,
+    borderRadius: radii.small,
+    backgroundColor: `${colors.card}CC`,
+  },
+  raised: { backgroundColor: colors.card, boxShadow: shadows.floating },
+  line: {
+    fontSize: LABEL_TEXT.fontSize,
+    lineHeight: LABEL_TEXT.lineHeight,
+    color: colors.mutedOnFill,
+    textAlign: 'center',
+  },
+  title: { fontWeight: '600', color: colors.ink },
+});

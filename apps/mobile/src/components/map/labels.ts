@@ -1,0 +1,131 @@
+import { sizes } from '@/theme';
+import { counted } from '../format';
+import type { Point, Size } from './camera';
+import type { PinGroup } from './groups';
+import type { MapPin } from './types';
+
+export type LabelEntry = Pick<MapPin, 'id' | 'testID' | 'title' | 'caption'>;
+
+export interface Box extends Point, Size {}
+
+/** Its corner is counted from the middle of its pin. */
+export interface Label extends Box {
+  entries: LabelEntry[];
+}
+
+export const LABEL_TEXT = { fontSize: 12, lineHeight: 15, paddingX: 6, paddingY: 3 } as const;
+
+const MOST_TECHNICIANS = 3;
+const WIDEST_PX = 168;
+/** Beyond this, a map is read by its colours and counts, and only technicians are named. */
+const MOST_CUSTOMER_LABELS = 24;
+const REACH_PX = sizes.touch / 2;
+
+function customersEntry([first, ...others]: MapPin[]): LabelEntry[] {
+  if (!first) return [];
+  const { id, title, caption } = first;
+  const otherTitles = new Set(others.map((pin) => pin.title).filter((other) => other !== title));
+  if (otherTitles.size > 0) return [{ id, title, caption: `and ${otherTitles.size} more` }];
+  const isShared = others.every((pin) => pin.caption === caption);
+  return [{ id, title, caption: isShared ? caption : counted(others.length + 1, 'task') }];
+}
+
+/** What a group's label can say, from the most to the least. */
+function wordingsOf({ pins }: PinGroup): LabelEntry[][] {
+  const technicians = pins.filter((pin) => pin.kind === 'technician').slice(0, MOST_TECHNICIANS);
+  const customers = customersEntry(pins.filter((pin) => pin.kind === 'customer'));
+  const nameOnly = customers.map(({ id, title }) => ({ id, title }));
+  if (technicians.length === 0) return [customers, nameOnly];
+  return [[...technicians, ...nameOnly], technicians, technicians.slice(0, 1)];
+}
+
+/** In ems, on the generous side. The label is given this width, so a wrong guess only cuts the text. */
+function textWidth(text: string): number {
+  let ems = 0;
+  for (const letter of text) {
+    if (/[ .,:'·ijlrtfI]/.test(letter)) ems += 0.36;
+    else if (/[mwMW]/.test(letter) || letter >= '\u2E80') ems += 1;
+    else ems += letter === letter.toLowerCase() ? 0.61 : 0.74;
+  }
+  return ems * LABEL_TEXT.fontSize;
+}
+
+function sizeOf(entries: LabelEntry[], fontScale: number): Size {
+  const lines = entries.flatMap(({ title, caption }) => (caption ? [title, caption] : [title]));
+  const widest = Math.min(WIDEST_PX, Math.max(...lines.map(textWidth)) + 2);
+  return {
+    width: Math.ceil(widest * fontScale) + 2 * LABEL_TEXT.paddingX,
+    height: Math.ceil(lines.length * LABEL_TEXT.lineHeight * fontScale) + 2 * LABEL_TEXT.paddingY,
+  };
+}
+
+/** Above and below first, then to the sides, then shifted along them. */
+function cornersAround({ width, height }: Size): Point[] {
+  const [above, below] = [-REACH_PX - height, REACH_PX];
+  const [left, right] = [-REACH_PX - width, REACH_PX];
+  const inRows = (xs: number[]): Point[] => xs.flatMap((x) => [above, below].map((y) => ({ x, y })));
+  const atSides = (ys: number[]): Point[] => ys.flatMap((y) => [right, left].map((x) => ({ x, y })));
+  return [
+    ...inRows([-width / 2]),
+    ...atSides([-height / 2]),
+    ...inRows([-REACH_PX, REACH_PX - width]),
+    ...atSides([-height, 0]),
+    ...inRows([REACH_PX / 2, -REACH_PX / 2 - width]),
+  ];
+}
+
+export function overlaps(a: Box, b: Box): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
+export const pinBox = ({ x, y }: Point): Box => ({
+  x: x - REACH_PX,
+  y: y - REACH_PX,
+  width: sizes.touch,
+  height: sizes.touch,
+});
+
+export function isInView({ x, y }: Point, { width, height }: Size): boolean {
+  return x >= 0 && y >= 0 && x <= width && y <= height;
+}
+
+/**
+ * Gives each group in view, in order, a label that covers no pin, no other label and nothing in
+ * `reserved`. A group for which there is no room gets none.
+ */
+export function placeLabels(
+  placed: readonly { group: PinGroup; point: Point }[],
+  view: Size,
+  reserved: readonly Box[],
+  fontScale = 1,
+): Map<PinGroup, Label> {
+  // Whole pixels, so that rounding never makes a label overlap its own pin.
+  const rounded = placed.map(({ group, point }) => ({ group, point: { x: Math.round(point.x), y: Math.round(point.y) } }));
+  const inView = rounded.filter(({ point }) => isInView(point, view));
+  const taken = [...reserved, ...rounded.map(({ point }) => pinBox(point))];
+  const labels = new Map<PinGroup, Label>();
+
+  function findRoom(entries: LabelEntry[], point: Point): Label | undefined {
+    const size = sizeOf(entries, fontScale);
+    for (const corner of cornersAround(size)) {
+      const box = { ...size, x: point.x + corner.x, y: point.y + corner.y };
+      const fits = isInView(box, { width: view.width - size.width, height: view.height - size.height });
+      if (fits && !taken.some((other) => overlaps(box, other))) {
+        taken.push(box);
+        return { ...corner, ...size, entries };
+      }
+    }
+    return undefined;
+  }
+
+  for (const { group, point } of inView) {
+    if (group.pins[0].kind === 'customer' && inView.length > MOST_CUSTOMER_LABELS) continue;
+    for (const entries of wordingsOf(group)) {
+      const label = findRoom(entries, point);
+      if (!label) continue;
+      labels.set(group, label);
+      break;
+    }
+  }
+  return labels;
+}

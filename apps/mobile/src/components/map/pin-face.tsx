@@ -1,0 +1,38 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, statusTones } from '@/theme';
+import { Icon } from '../icon';
+import type { MapPin } from './types';
+
+type Look = Pick<MapPin, 'kind' | 'status' | 'isStale'>;
+
+/** A stale pin is grey, whatever its task's status. */
+export const pinColor = ({ status, isStale }: Look): string =>
+  statusTones[isStale ? 'cancelled' : status].solid;
+
+/** A customer is a disc with a white rim, and a technician a ring with a solid core. */
+export const PinFace = memo(function PinFace(look: Look): ReactElement {
+  const color = pinColor(look);
+  return look.kind === 'customer' ? (
+    <View style={[styles.face, styles.customer, { backgroundColor: color }]}>
+      {look.status === 'unassigned' && <Icon name="add" size={16} color={colors.ink} />}
+    </View>
+  ) : (
+    <View style={[styles.face, styles.technician, { borderColor: color }]}>
+      <View style={[styles.core, { backgroundColor: color }]} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  face: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderRadius: radii.round,
+    boxShadow: shadows.floating,
+  },
+  customer: { width: 28, height: 28, borderColor: colors.card },
+  technician: { width: 32, height: 32, backgroundColor: colors.card },
+  core: { width: 16, height: 16, borderRadius: radii.round },
+});

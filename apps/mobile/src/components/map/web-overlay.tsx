@@ -1,0 +1,69 @@
+import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import type { ViewStyle } from 'react-native';
+import { type Camera, cameraKey, toPoint } from './camera';
+import { LINE_LOOKS } from './line-looks';
+import type { MapLine, SurfaceProps } from './types';
+
+const GLIDE = { transitionDuration: '900ms', transitionTimingFunction: 'ease-in-out' };
+const PIN_GLIDE = { ...GLIDE, transitionProperty: 'transform' } as ViewStyle;
+const SETTLE_MS = 100;
+
+type Props = Pick<SurfaceProps, 'size' | 'lines' | 'renderPins' | 'onCameraChange'> & {
+  camera: Camera;
+};
+
+/** Everything that the browser draws on top of a map, whichever map that is. */
+export function WebOverlay(props: Props): ReactElement {
+  const { camera, size, lines, renderPins } = props;
+  const view = cameraKey(camera);
+  const key = `${view} ${size.width} ${size.height}`;
+  const [settledKey, setSettledKey] = useState('');
+  const report = useEffectEvent(() => props.onCameraChange(camera));
+  useEffect(() => report(), [view]);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledKey(key), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [key]);
+  // While the map itself moves, pins have to stick to it.
+  const glides = settledKey === key && !matchMedia('(prefers-reduced-motion: reduce)').matches;
+
+  const pathOf = ({ points }: MapLine): string =>
+    points
+      .map((position, index) => {
+        const { x, y } = toPoint(position, camera, size);
+        return `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`;
+      })
+      .join('');
+
+  return (
+    // The classes tell the grid that a press on a pin is not a press on the map.
+    <div className="pigeon-drag-block pigeon-click-block" style={LAYER}>
+      <svg aria-hidden {...size} fill="none" strokeLinecap="round" strokeLinejoin="round">
+        {Object.entries(LINE_LOOKS).map(([kind, { color, width, dashes }]) => (
+          <path
+            key={kind}
+            data-testid={`line-${kind}`}
+            d={lines
+              .filter((line) => line.kind === kind)
+              .map(pathOf)
+              .join('')}
+            stroke={color}
+            strokeWidth={width}
+            strokeDasharray={dashes?.join(' ')}
+            style={glides && kind === 'ahead' ? { ...GLIDE, transitionProperty: 'd' } : undefined}
+          />
+        ))}
+      </svg>
+      {renderPins(camera, glides ? PIN_GLIDE : undefined)}
+    </div>
+  );
+}
+
+// `clip`, since the browser would scroll a `hidden` box towards a focused pin outside it.
+const LAYER: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  overflow: 'clip',
+  contain: 'strict',
+  pointerEvents: 'none',
+};
