@@ -1,1 +1,2 @@
-export {};
+export * from './arrival';
+export * from './jobs-before';

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import {
   type GestureResponderEvent,
-  Pressable,
   StyleSheet,
   Text,
   View,
@@ -9,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, fonts, radii, shadows, sizes, space } from '@/theme';
+import { Touchable } from '../touchable';
 import type { Point } from './camera';
 import type { PinGroup } from './groups';
 import { type Label, LABEL_TEXT } from './labels';
@@ -82,7 +82,7 @@ export function GroupPin(props: Props): ReactElement {
         <View
           key={pin.id}
           testID={isLabelled(pin) ? undefined : pin.testID}
-          style={[styles.behind, { left: STACK_PX * (index > 0 ? -1 : 0) }]}
+          style={[styles.behind, { left: index === 0 ? 0 : -STACK_PX }]}
         >
           <PinFace kind={pin.kind} status={pin.status} isStale={pin.isStale} />
         </View>
@@ -108,15 +108,9 @@ export function GroupPin(props: Props): ReactElement {
       ]}
     >
       {onPress ? (
-        <Pressable
-          {...shared}
-          role="button"
-          onPress={onPress}
-          onFocus={onFocus}
-          style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-        >
+        <Touchable {...shared} onPress={onPress} onFocus={onFocus} style={styles.target}>
           {content}
-        </Pressable>
+        </Touchable>
       ) : (
         <View
           {...shared}
@@ -176,7 +170,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     userSelect: 'none',
   },
-  pressed: { opacity: 0.7 },
   draggable: { cursor: 'pointer' },
   inert: { pointerEvents: 'none' },
   behind: { position: 'absolute' },

@@ -8,5 +8,6 @@ export const LINE_LOOKS: Record<
 > = {
   gap: { color: colors.muted, width: 3, dashes: [2, 8] },
   ahead: { color: statusTones.en_route.text, width: 2, dashes: [6, 7] },
+  uncertain: { color: colors.muted, width: 4 },
   driven: { color: colors.accent, width: 4 },
 };

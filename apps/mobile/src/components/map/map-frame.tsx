@@ -41,7 +41,10 @@ const destinationOf = (pin: MapPin, pins: MapPin[]): MapPin | undefined =>
 
 function linesOf(pins: MapPin[], trail: NonNullable<Props['trail']>): MapLine[] {
   return [
-    ...trail.map(({ points, isGap }): MapLine => ({ kind: isGap ? 'gap' : 'driven', points })),
+    ...trail.map(({ points, isGap, isUncertain }): MapLine => {
+      if (isGap) return { kind: 'gap', points };
+      return { kind: isUncertain ? 'uncertain' : 'driven', points };
+    }),
     ...pins.flatMap((pin): MapLine[] => {
       const destination = pin.status === 'en_route' && destinationOf(pin, pins);
       return destination ? [{ kind: 'ahead', points: [pin.position, destination.position] }] : [];

@@ -1,13 +1,15 @@
-import { distanceM, formatPosition, positionOf, type Task } from '@dispatch/domain';
-import { useIsFocused } from '@react-navigation/native';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { distanceM, formatPosition, type Position, positionOf, type Task } from '@dispatch/domain';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Text, View } from 'react-native';
-import { type MapPin, MapView } from '.';
+import { useNow } from '@/queries/session';
+import { colors, fonts } from '@/theme';
+import { type MapPin, MapView, useHasMapKey } from '.';
+import { Button } from '../button';
 import { CallButton } from '../call-button';
 import { DetailLine } from '../detail-line';
-import { formatDistance } from '../format';
+import { formatAgo, formatDistance } from '../format';
 import { Card, Row, Section, surfaces } from '../layout';
-import { fonts } from '@/theme';
+import type { TrailSegment } from './types';
 
 export function customerPin(task: Task): MapPin[] {
   const position = positionOf(task.customer);
@@ -17,20 +19,39 @@ export function customerPin(task: Task): MapPin[] {
   ];
 }
 
+/** Always with its age: a distance that has stopped changing looks like one that is current. */
+function DistanceLine({ from, to }: { from: MapPin; to: Position }): ReactElement {
+  const now = useNow();
+  const distance = formatDistance(distanceM(from.position, to));
+  const age = from.seenAt ? `, as of ${formatAgo(from.seenAt, now)}` : '';
+  return (
+    <DetailLine icon="straighten" color={from.isStale ? colors.warning : undefined}>
+      {`${from.isApproximate ? 'Very roughly ' : ''}${distance} to go in a straight line${age}`}
+    </DetailLine>
+  );
+}
+
 interface Props {
   task: Task;
   technicianPin?: MapPin;
-  trail?: ComponentProps<typeof MapView>['trail'];
+  trail?: TrailSegment[];
   action?: ReactNode;
+  /** A map with no streets then waits behind a button. */
+  foldsWithNoKey?: boolean;
 }
 
-/** Where the job is. The address and coordinates are text, so they show when no map does. */
-export function TaskPlace({ task, technicianPin, trail, action }: Props): ReactElement {
+/** Where the job is. The address is always text, and so are the coordinates until streets show. */
+export function TaskPlace(props: Props): ReactElement {
+  const { task, technicianPin, trail, action, foldsWithNoKey } = props;
   const { customer } = task;
   const position = positionOf(customer);
-  const pins = [...customerPin(task), ...(technicianPin ? [technicianPin] : [])];
-  // Screens stay mounted under the one in front, and a native map is too heavy to keep there.
-  const isFocused = useIsFocused();
+  const [hasTiles, setHasTiles] = useState(false);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const isFoldable = !useHasMapKey() && foldsWithNoKey;
+  const isShown = !isFoldable || isUnfolded;
+  const pins = customerPin(task);
+  if (technicianPin) pins.push({ ...technicianPin, destinationId: task.id });
+
   return (
     <Section title="Customer">
       <Card>
@@ -38,28 +59,50 @@ export function TaskPlace({ task, technicianPin, trail, action }: Props): ReactE
           {customer.name}
         </Text>
         <DetailLine icon="place">{customer.addressText}</DetailLine>
-        {position && <DetailLine icon="my-location">{formatPosition(position)}</DetailLine>}
+        {customer.isPinApproximate && (
+          <DetailLine icon="not-listed-location" color={colors.warning}>
+            The pin is approximate. Go by the address.
+          </DetailLine>
+        )}
         {customer.notes && <DetailLine icon="sticky-note-2">{customer.notes}</DetailLine>}
-        {(action || customer.phone) && (
+        {position && technicianPin && task.status === 'en_route' && (
+          <DistanceLine from={technicianPin} to={position} />
+        )}
+        {(action || customer.phone || isFoldable) && (
           <Row>
             {action}
             <CallButton phone={customer.phone} />
+            {isFoldable && (
+              <Button
+                isSmall
+                look="quiet"
+                icon={isUnfolded ? 'expand-less' : 'expand-more'}
+                label={isUnfolded ? 'Hide map' : 'Show map'}
+                onPress={() => setIsUnfolded(!isUnfolded)}
+              />
+            )}
           </Row>
         )}
-        <View style={surfaces.insetMap}>
-          {isFocused && (
+        {isShown && (
+          <View style={surfaces.insetMap}>
             <MapView
               label="Map of the task"
               pins={pins}
               trail={trail}
-              fitKey={`${pins.length} ${position && formatPosition(position)}`}
+              fitKey={position && formatPosition(position)}
+              onTilesChange={setHasTiles}
               style={surfaces.grow}
             />
-          )}
-        </View>
-        {position && technicianPin && task.status === 'en_route' && (
-          <DetailLine icon="straighten">
-            {`${formatDistance(distanceM(technicianPin.position, position))} to go in a straight line${technicianPin.isStale ? ', when last seen' : ''}`}
+          </View>
+        )}
+        {trail?.some(({ isUncertain }) => isUncertain) && (
+          <DetailLine icon="schedule">
+            The times of the grey part are uncertain: the phone’s clock jumped.
+          </DetailLine>
+        )}
+        {position && !hasTiles && (
+          <DetailLine isBrief icon="my-location">
+            {formatPosition(position)}
           </DetailLine>
         )}
       </Card>

@@ -15,6 +15,7 @@ export interface MapPin {
   accuracyM?: number | null;
   /** When a technician was at this position, on the server's clock. */
   seenAt?: string;
+  isApproximate?: boolean;
   /** The pin of the task that a technician is on. A line joins the two on the way. */
   destinationId?: string;
   /** Its row in the chooser of a group, where the title and caption would not tell it apart. */
@@ -26,10 +27,11 @@ export interface MapPin {
 export interface TrailSegment {
   points: Position[];
   isGap: boolean;
+  isUncertain?: boolean;
 }
 
 export interface MapLine {
-  kind: 'driven' | 'gap' | 'ahead';
+  kind: 'driven' | 'uncertain' | 'gap' | 'ahead';
   points: Position[];
 }
 

@@ -1,13 +1,15 @@
 import {
   type ContactState,
   contactState,
+  isApproximate,
   isStale,
   type LiveTechnician,
   positionOf,
+  STATUS_LABELS,
 } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { DetailLine } from '@/components/detail-line';
-import { formatAgo, joinParts } from '@/components/format';
+import { formatAgo, formatDistance, joinParts } from '@/components/format';
 import type { IconName } from '@/components/icon';
 import { colors } from '@/theme';
 import type { MapPin } from '@/components/map';
@@ -18,6 +20,8 @@ const STATES: Record<ContactState, { words: string; icon: IconName }> = {
   approximate: { words: 'approximate location', icon: 'gps-not-fixed' },
   location_off: { words: 'location off', icon: 'location-off' },
   no_fix: { words: 'no GPS fix', icon: 'gps-off' },
+  uploads_failing: { words: 'positions not arriving', icon: 'sync-problem' },
+  past_limit: { words: 'sharing stopped after 12 hours', icon: 'timer-off' },
   no_contact: { words: 'no contact', icon: 'cloud-off' },
 };
 
@@ -30,6 +34,7 @@ export function technicianPins(rows: readonly LiveTechnician[], nowMs: number): 
   return rows.flatMap((row) => {
     const position = positionOf(row);
     if (!position || !row.lastSeenAt) return [];
+    const isCoarse = isApproximate(row.accuracyM);
     return {
       id: row.technicianId,
       testID: `technician-${row.technicianId}`,
@@ -39,7 +44,11 @@ export function technicianPins(rows: readonly LiveTechnician[], nowMs: number): 
       status: row.status,
       isStale: isStale(Date.parse(row.lastSeenAt), nowMs),
       title: row.name,
-      caption: lastSeen(row, nowMs),
+      caption: `${lastSeen(row, nowMs)}${isCoarse ? `, ±${formatDistance(row.accuracyM ?? 0)}` : ''}`,
+      seenAt: row.lastSeenAt,
+      isApproximate: isCoarse,
+      destinationId: row.taskId,
+      choice: { title: row.name, detail: joinParts(STATUS_LABELS[row.status], row.customerName, row.taskTitle) },
     };
   });
 }

@@ -1,11 +1,15 @@
 import {
   isOnVisit,
   type LiveTechnician,
+  mergeTrail,
   splitTrail,
   type Task,
   type TrailPart,
+  type TrailPoint,
 } from '@dispatch/domain';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 
@@ -23,16 +27,31 @@ export function useLiveRow({ id, status }: Task): LiveTechnician | undefined {
   return isOnVisit(status) ? data?.find((row) => row.taskId === id) : undefined;
 }
 
-/** Refetched when this task's own dot moves, not whenever anyone's does. */
-export function useTrail(
-  { id }: Task,
-  lastSeenAt: string | null | undefined,
-): TrailPart[] | undefined {
+interface KnownTrail {
+  points: readonly TrailPoint[];
+  cursor: string;
+}
+
+const partsOf = ({ points }: KnownTrail): TrailPart[] => splitTrail(points);
+
+/** Asks only for the points that it lacks, and at once when this task's own dot moves. */
+export function useTrail({ id }: Task, lastSeenAt: string | null | undefined): TrailPart[] | undefined {
   const { api } = useSession();
-  return useQuery({
-    queryKey: keys.trail(id, lastSeenAt),
-    queryFn: async () => splitTrail((await api.call('getTrail', { id })).points),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  }).data;
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  const queryKey = keys.trail(id);
+  const { data, refetch } = useQuery({
+    queryKey,
+    async queryFn(): Promise<KnownTrail> {
+      const known = queryClient.getQueryData<KnownTrail>(queryKey);
+      const reply = await api.call('getTrail', { id, query: { after: known?.cursor } });
+      return { points: mergeTrail(known?.points ?? [], reply), cursor: reply.cursor };
+    },
+    select: partsOf,
+    subscribed: isFocused,
+  });
+  useEffect(() => {
+    if (isFocused && lastSeenAt) void refetch({ cancelRefetch: false });
+  }, [isFocused, lastSeenAt, refetch]);
+  return data;
 }

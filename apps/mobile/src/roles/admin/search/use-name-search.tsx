@@ -1,6 +1,8 @@
-import { foldForSearch } from '@dispatch/domain';
+import { inSentence, matchesSearch } from '@dispatch/domain';
 import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 import { SearchField } from '@/components/forms/text-field';
+import { fonts } from '@/theme';
 import { useSearch } from './use-search';
 
 const SEARCH_FROM = 9;
@@ -12,14 +14,20 @@ export function useNameSearch<Person extends { name: string }>(
   people: Person[] = [],
 ): { searchField: ReactElement | null; matches: Person[] } {
   const { q, field } = useSearch();
-  const wanted = foldForSearch(q);
+  if (people.length < SEARCH_FROM) return { searchField: null, matches: people };
+
+  const matches = people.filter(({ name }) => !q || matchesSearch(name, q));
   return {
-    searchField:
-      people.length >= SEARCH_FROM ? (
+    searchField: (
+      <>
         <SearchField label={`Search ${people.length} technicians`} {...field} />
-      ) : null,
-    matches: people
-      .filter(({ name }) => !wanted || foldForSearch(name).includes(wanted))
-      .slice(0, MOST_SHOWN),
+        {matches.length === 0 && (
+          <Text role="status" style={fonts.body}>
+            {`No technician matches “${inSentence(q)}”. Try fewer letters.`}
+          </Text>
+        )}
+      </>
+    ),
+    matches: matches.slice(0, MOST_SHOWN),
   };
 }

@@ -1,0 +1,91 @@
+import {
+  describeProgress,
+  dueOf,
+  groupIntoStops,
+  isFolded,
+  isOnVisit,
+  isOpen,
+  type LiveTechnician,
+  machineOf,
+  STATUS_LABELS,
+  type Stop,
+  type Task,
+} from '@dispatch/domain';
+import { counted, formatTime, joinParts } from '@/components/format';
+import type { MapPin } from '@/components/map';
+import { customerPin } from '@/components/map/task-place';
+
+/** Undated work that someone holds can wait, and would only crowd the map. */
+export function isForToday(task: Task, today: string): boolean {
+  const due = dueOf(task, today);
+  if (!isOpen(task.status)) return false;
+  return (
+    due === 'today' ||
+    due === 'overdue' ||
+    isOnVisit(task.status) ||
+    (due === 'undated' && task.status === 'unassigned')
+  );
+}
+
+export function whenDue(task: Task, today: string): string | null {
+  if (dueOf(task, today) === 'overdue') return 'Overdue';
+  return task.scheduledTime && formatTime(task.scheduledTime);
+}
+
+function captionOf(task: Task, stop: Stop<Task>, today: string): string {
+  if (task.status === 'unassigned') {
+    const { length } = stop.tasks;
+    return joinParts('Unassigned', isFolded(stop) ? counted(length, 'task') : whenDue(task, today));
+  }
+  if (isFolded(stop)) return describeProgress(stop);
+  // The technician's own pin says who is coming.
+  return isOnVisit(task.status) ? '' : joinParts(whenDue(task, today), task.technician?.name);
+}
+
+/** The unassigned tasks that a tap on this one's pin assigns: its whole stop, if that is folded. */
+export function assignedTogether(id: string, tasks: readonly Task[]): Task[] {
+  const stop = groupIntoStops(tasks.filter(({ status }) => status === 'unassigned')).find((each) =>
+    each.tasks.some((task) => task.id === id),
+  );
+  if (!stop) return [];
+  return isFolded(stop) ? stop.tasks : stop.tasks.filter((task) => task.id === id);
+}
+
+/** A pin for each of today's open tasks. Those of one stop lie together, and share a label. */
+export function jobPins(tasks: readonly Task[], today: string): MapPin[] {
+  return groupIntoStops(tasks).flatMap((stop) => {
+    const isOnePin = isFolded(stop) && stop.tasks[0].status === 'unassigned';
+    return (isOnePin ? [stop.tasks[0]] : stop.tasks)
+      .filter((task) => isForToday(task, today))
+      .flatMap((task) => {
+        const caption = captionOf(task, stop, today);
+        const choice = {
+          title: joinParts(task.title, !isOnePin && machineOf(task)),
+          detail: joinParts(
+            task.customer.name,
+            isOnePin ? caption : STATUS_LABELS[task.status],
+            task.technician?.name,
+            whenDue(task, today),
+          ),
+        };
+        return customerPin(task).map((pin) => ({ ...pin, testID: `job-${task.id}`, caption, choice }));
+      });
+  });
+}
+
+/** The destinations that the day's tasks lack, because they have yet to load or to catch up. */
+export function missingDestinations(rows: readonly LiveTechnician[], jobs: MapPin[]): MapPin[] {
+  const known = new Set(jobs.map(({ id }) => id));
+  return rows.flatMap(({ taskId, destination, status, customerName }) =>
+    destination && !known.has(taskId)
+      ? {
+          id: taskId,
+          testID: `job-${taskId}`,
+          kind: 'customer',
+          position: destination,
+          status,
+          title: customerName,
+        }
+      : [],
+  );
+}

@@ -1,0 +1,41 @@
+import { isOnVisit, positionOf, type Task } from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { Button } from '@/components/button';
+import { TaskPlace } from '@/components/map/task-place';
+import { openDirections } from '@/platform/links';
+import { useOwnPin } from '../location/use-own-pin';
+
+/** The customer on a technician's task, and the ways to get there. */
+export function VisitPlace({ task }: { task: Task }): ReactElement {
+  const ownPin = useOwnPin();
+  const { addressText, isPinApproximate } = task.customer;
+  const pin = positionOf(task.customer);
+  return (
+    <TaskPlace
+      foldsWithNoKey
+      task={task}
+      technicianPin={isOnVisit(task.status) ? ownPin : undefined}
+      action={
+        <>
+          {isPinApproximate && (
+            <Button
+              isSmall
+              icon="signpost"
+              label="Navigate by address"
+              onPress={() => openDirections(addressText)}
+            />
+          )}
+          {pin && (
+            <Button
+              isSmall
+              look={isPinApproximate ? 'tinted' : 'primary'}
+              icon="directions"
+              label="Navigate"
+              onPress={() => openDirections(pin)}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
