@@ -1,6 +1,4 @@
-import { STATUS_LABELS } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
-import { joinParts } from '../format';
 import { Option } from '../lists/option';
 import { Sheet } from '../sheets/sheet';
 import type { PinGroup } from './groups';
@@ -26,11 +24,11 @@ export function usePinChooser(onPinPress: MapViewProps['onPinPress']): {
     },
     chooser: choices && (
       <Sheet title={`${choices.length} at this place`} onClose={() => setChoices(null)}>
-        {choices.map(({ id, kind, status, title, caption, choice }) => (
+        {choices.map(({ id, kind, title, caption, choice }) => (
           <Option
             key={id}
             title={choice?.title ?? title}
-            detail={choice?.detail ?? joinParts(STATUS_LABELS[status], caption)}
+            detail={choice?.detail ?? caption}
             icon={kind === 'technician' ? 'engineering' : 'chevron-right'}
             onPress={() => pick(id)}
           />

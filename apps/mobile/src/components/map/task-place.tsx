@@ -9,15 +9,8 @@ import { CallButton } from '../call-button';
 import { DetailLine } from '../detail-line';
 import { formatAgo, formatDistance } from '../format';
 import { Card, Row, Section, surfaces } from '../layout';
+import { taskPin } from './task-pin';
 import type { TrailSegment } from './types';
-
-export function customerPin(task: Task): MapPin[] {
-  const position = positionOf(task.customer);
-  if (!position) return [];
-  return [
-    { id: task.id, kind: 'customer', position, status: task.status, title: task.customer.name },
-  ];
-}
 
 /** Always with its age: a distance that has stopped changing looks like one that is current. */
 function DistanceLine({ from, to }: { from: MapPin; to: Position }): ReactElement {
@@ -49,7 +42,7 @@ export function TaskPlace(props: Props): ReactElement {
   const [isUnfolded, setIsUnfolded] = useState(false);
   const isFoldable = !useHasMapKey() && foldsWithNoKey;
   const isShown = !isFoldable || isUnfolded;
-  const pins = customerPin(task);
+  const pins = taskPin(task);
   if (technicianPin) pins.push({ ...technicianPin, destinationId: task.id });
 
   return (

@@ -6,14 +6,12 @@ import {
   isOnVisit,
   isOpen,
   type LiveTechnician,
-  machineOf,
-  STATUS_LABELS,
   type Stop,
   type Task,
 } from '@dispatch/domain';
 import { counted, formatTime, joinParts } from '@/components/format';
 import type { MapPin } from '@/components/map';
-import { customerPin } from '@/components/map/task-place';
+import { taskPin } from '@/components/map/task-pin';
 
 /** Undated work that someone holds can wait, and would only crowd the map. */
 export function isForToday(task: Task, today: string): boolean {
@@ -54,22 +52,13 @@ export function assignedTogether(id: string, tasks: readonly Task[]): Task[] {
 /** A pin for each of today's open tasks. Those of one stop lie together, and share a label. */
 export function jobPins(tasks: readonly Task[], today: string): MapPin[] {
   return groupIntoStops(tasks).flatMap((stop) => {
-    const isOnePin = isFolded(stop) && stop.tasks[0].status === 'unassigned';
-    return (isOnePin ? [stop.tasks[0]] : stop.tasks)
+    const [first] = stop.tasks;
+    const pins = stop.tasks
       .filter((task) => isForToday(task, today))
-      .flatMap((task) => {
-        const caption = captionOf(task, stop, today);
-        const choice = {
-          title: joinParts(task.title, !isOnePin && machineOf(task)),
-          detail: joinParts(
-            task.customer.name,
-            isOnePin ? caption : STATUS_LABELS[task.status],
-            task.technician?.name,
-            whenDue(task, today),
-          ),
-        };
-        return customerPin(task).map((pin) => ({ ...pin, testID: `job-${task.id}`, caption, choice }));
-      });
+      .flatMap((task) => taskPin(task, captionOf(task, stop, today)));
+    const isAssignedAsOne = isFolded(stop) && first.status === 'unassigned';
+    // With no choice of its own, the chooser names the customer and the number of tasks.
+    return isAssignedAsOne ? pins.slice(0, 1).map(({ choice, ...pin }) => pin) : pins;
   });
 }
 

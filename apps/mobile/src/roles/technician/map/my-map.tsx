@@ -1,24 +1,39 @@
-import { isHeld } from '@dispatch/domain';
+import { describeProgress, groupIntoStops, isFolded, isHeld, type Task } from '@dispatch/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { surfaces } from '@/components/layout';
-import { customerPin } from '@/components/map/task-place';
+import { formatSchedule } from '@/components/format';
+import { taskPin } from '@/components/map/task-pin';
 import type { HomeProps } from '@/navigation/routes';
-import { MapView } from '@/components/map';
+import { type MapPin, MapView } from '@/components/map';
+import { useNow } from '@/queries/session';
 import { LocationBanner } from '../location/location-banner';
 import { useOwnPin } from '../location/use-own-pin';
 import { VisitBar } from '../location/visit-bar';
 import { useLocation, useTechnician, useWork } from '../use-technician';
 
+function pinsOf(tasks: readonly Task[], now: number): MapPin[] {
+  return groupIntoStops(tasks).flatMap((stop) =>
+    stop.tasks
+      .filter(({ status }) => isHeld(status))
+      .flatMap((task) => {
+        const when = task.scheduledFor ? formatSchedule(task, now) : undefined;
+        return taskPin(task, isFolded(stop) ? describeProgress(stop) : when);
+      }),
+  );
+}
+
 export function MyMap({ open }: HomeProps): ReactElement {
   const { locateOnce, requestLocationPermission } = useTechnician();
-  const taskPins = useWork((state) => state.tasks)
-    .filter((task) => isHeld(task.status))
-    .flatMap(customerPin);
+  const now = useNow();
+  const taskPins = pinsOf(
+    useWork((state) => state.tasks),
+    now,
+  );
   const ownPin = useOwnPin();
-  const isOnVisit = useWork(({ visit }) => visit !== null);
+  const visitId = useWork(({ visit }) => visit?.id);
   const isUnasked = useLocation(({ permission }) => permission === 'undetermined');
 
   useFocusEffect(
@@ -38,7 +53,7 @@ export function MyMap({ open }: HomeProps): ReactElement {
             lines={['Their pins show here.']}
           />
         )}
-        {isUnasked && !isOnVisit && (
+        {isUnasked && !visitId && (
           <Banner
             tone="info"
             icon="my-location"
@@ -51,9 +66,8 @@ export function MyMap({ open }: HomeProps): ReactElement {
       </View>
       <MapView
         label="Your position and your tasks"
-        pins={ownPin ? [...taskPins, ownPin] : taskPins}
-        fitKey={`${taskPins.length} ${!!ownPin}`}
-        onPinPress={(id) => id !== ownPin?.id && open('Task', { id })}
+        pins={ownPin ? [...taskPins, { ...ownPin, isInert: true, destinationId: visitId }] : taskPins}
+        onPinPress={(id) => open('Task', { id })}
         style={surfaces.grow}
       />
       <VisitBar />

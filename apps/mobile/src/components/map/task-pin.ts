@@ -1,0 +1,21 @@
+import { machineOf, positionOf, STATUS_LABELS, type Task } from '@dispatch/domain';
+import { formatTime, joinParts } from '../format';
+import type { MapPin } from './types';
+
+/** A task's pin at its customer, or none if the customer has no position. */
+export function taskPin(task: Task, caption?: string): MapPin[] {
+  const { id, status, customer, scheduledTime, technician } = task;
+  const position = positionOf(customer);
+  if (!position) return [];
+  const choice = {
+    title: joinParts(task.title, machineOf(task)),
+    detail: joinParts(
+      customer.name,
+      STATUS_LABELS[status],
+      scheduledTime && formatTime(scheduledTime),
+      technician?.name,
+    ),
+  };
+  const title = customer.name;
+  return [{ id, testID: `job-${id}`, kind: 'customer', position, status, title, caption, choice }];
+}
