@@ -70,7 +70,11 @@ export function metersPerPixel({ center, zoom }: Camera): number {
   return (EQUATOR_M * Math.cos((center.lat * Math.PI) / 180)) / worldPixels(zoom);
 }
 
-export function fitCamera(positions: Position[], size: Size, closest: number = ZOOM.closestFit): Camera {
+export function fitCamera(
+  positions: Position[],
+  size: Size,
+  closest: number = ZOOM.closestFit,
+): Camera {
   const [first, ...others] = positions.map(flatten);
   if (!first) return WORLD;
   const box = { left: first.x, right: first.x, top: first.y, bottom: first.y };

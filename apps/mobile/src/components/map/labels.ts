@@ -63,8 +63,10 @@ function sizeOf(entries: LabelEntry[], fontScale: number): Size {
 function cornersAround({ width, height }: Size): Point[] {
   const [above, below] = [-REACH_PX - height, REACH_PX];
   const [left, right] = [-REACH_PX - width, REACH_PX];
-  const inRows = (xs: number[]): Point[] => xs.flatMap((x) => [above, below].map((y) => ({ x, y })));
-  const atSides = (ys: number[]): Point[] => ys.flatMap((y) => [right, left].map((x) => ({ x, y })));
+  const inRows = (xs: number[]): Point[] =>
+    xs.flatMap((x) => [above, below].map((y) => ({ x, y })));
+  const atSides = (ys: number[]): Point[] =>
+    ys.flatMap((y) => [right, left].map((x) => ({ x, y })));
   return [
     ...inRows([-width / 2]),
     ...atSides([-height / 2]),
@@ -100,7 +102,10 @@ export function placeLabels(
   fontScale = 1,
 ): Map<PinGroup, Label> {
   // Whole pixels, so that rounding never makes a label overlap its own pin.
-  const rounded = placed.map(({ group, point }) => ({ group, point: { x: Math.round(point.x), y: Math.round(point.y) } }));
+  const rounded = placed.map(({ group, point }) => ({
+    group,
+    point: { x: Math.round(point.x), y: Math.round(point.y) },
+  }));
   const inView = rounded.filter(({ point }) => isInView(point, view));
   const taken = [...reserved, ...rounded.map(({ point }) => pinBox(point))];
   const labels = new Map<PinGroup, Label>();
@@ -109,7 +114,10 @@ export function placeLabels(
     const size = sizeOf(entries, fontScale);
     for (const corner of cornersAround(size)) {
       const box = { ...size, x: point.x + corner.x, y: point.y + corner.y };
-      const fits = isInView(box, { width: view.width - size.width, height: view.height - size.height });
+      const fits = isInView(box, {
+        width: view.width - size.width,
+        height: view.height - size.height,
+      });
       if (fits && !taken.some((other) => overlaps(box, other))) {
         taken.push(box);
         return { ...corner, ...size, entries };

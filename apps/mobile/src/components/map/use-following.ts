@@ -23,7 +23,13 @@ interface Following {
 }
 
 /** Keeps positions in view until the user moves the map. */
-export function useFollowing({ surface, size, followed, startNear, resumeKey }: Options): Following {
+export function useFollowing({
+  surface,
+  size,
+  followed,
+  startNear,
+  resumeKey,
+}: Options): Following {
   const [resumeCount, setResumeCount] = useState(0);
   const run = `${resumeKey} ${resumeCount}`;
   const [stoppedRun, setStoppedRun] = useState<string | null>(null);

@@ -27,7 +27,8 @@ export function usePlacing(options: {
     const { zoom } = options.getCamera();
     setTapped(null);
     if (canPlaceAt(zoom)) options.onPlace(position);
-    else options.moveTo({ center: position, zoom: Math.min(zoom + ZOOM_IN_LEVELS, ZOOM.closestFit) });
+    else
+      options.moveTo({ center: position, zoom: Math.min(zoom + ZOOM_IN_LEVELS, ZOOM.closestFit) });
   });
 
   useEffect(() => {

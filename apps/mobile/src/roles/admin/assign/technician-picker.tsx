@@ -41,7 +41,7 @@ function describeDistance(distance: NonNullable<Workload['distance']>, now: numb
   const { metres, source, at, customerName } = distance;
   return source === 'live' && at
     ? `${formatDistance(metres)} from their live position, ${formatAgo(at, now)}`
-    : `${formatDistance(metres)} from their latest job today, ${inSentence(customerName)}`;
+    : `${formatDistance(metres)} from their latest job today, ${inSentence(customerName ?? '')}`;
 }
 
 const metresOf = ({ distance }: Workload): number => distance?.metres ?? Number.MAX_SAFE_INTEGER;
@@ -72,7 +72,11 @@ function PersonLines({ person }: { person: Workload }): ReactElement {
         </DetailLine>
       )}
       {distance && (
-        <DetailLine isBrief icon={distance.source === 'live' ? 'near-me' : 'place'} color={colors.text}>
+        <DetailLine
+          isBrief
+          icon={distance.source === 'live' ? 'near-me' : 'place'}
+          color={colors.text}
+        >
           {describeDistance(distance, now)}
         </DetailLine>
       )}
@@ -147,5 +151,7 @@ export function TechnicianPicker(props: Props): ReactElement {
     customerId: customerId || undefined,
     day: day ?? undefined,
   });
-  return workloads.data ? <People people={workloads.data} {...props} /> : <NotLoaded query={workloads} />;
+  if (!workloads.data) return <NotLoaded query={workloads} />;
+  // What an earlier sheet left in the cache must not fix the order.
+  return <People key={String(workloads.isFetchedAfterMount)} people={workloads.data} {...props} />;
 }

@@ -15,7 +15,11 @@ function Estimate({ task }: { task: Task }): ReactElement | null {
   const now = useNow();
   if (!row) return null;
   const range = estimateArrival(row, now);
-  return range && <DetailLine icon="timer">{`Arrives ${formatArrival(range)} (rough estimate)`}</DetailLine>;
+  return (
+    range && (
+      <DetailLine icon="timer">{`Arrives ${formatArrival(range)} (rough estimate)`}</DetailLine>
+    )
+  );
 }
 
 function PlaceInDay({ task }: { task: Task }): ReactElement | null {

@@ -48,7 +48,10 @@ export function technicianPins(rows: readonly LiveTechnician[], nowMs: number): 
       seenAt: row.lastSeenAt,
       isApproximate: isCoarse,
       destinationId: row.taskId,
-      choice: { title: row.name, detail: joinParts(STATUS_LABELS[row.status], row.customerName, row.taskTitle) },
+      choice: {
+        title: row.name,
+        detail: joinParts(STATUS_LABELS[row.status], row.customerName, row.taskTitle),
+      },
     };
   });
 }

@@ -117,7 +117,10 @@ const VisitCard = memo(function VisitCard({ row, isFollowed, open, onFollow }: V
   );
 });
 
-function FreeCard({ item, open }: { item: Item & { type: 'free' } } & Pick<Props, 'open'>): ReactElement {
+function FreeCard({
+  item,
+  open,
+}: { item: Item & { type: 'free' } } & Pick<Props, 'open'>): ReactElement {
   const { person, jobs, today } = item;
   const [next] = jobs;
   return (
@@ -210,7 +213,12 @@ const styles = StyleSheet.create({
     marginRight: space.xxl,
     marginBottom: 2,
   },
-  freeLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  freeLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
   name: { flexShrink: 1 },
   follow: {
     position: 'absolute',

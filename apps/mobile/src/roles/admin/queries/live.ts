@@ -35,7 +35,10 @@ interface KnownTrail {
 const partsOf = ({ points }: KnownTrail): TrailPart[] => splitTrail(points);
 
 /** Asks only for the points that it lacks, and at once when this task's own dot moves. */
-export function useTrail({ id }: Task, lastSeenAt: string | null | undefined): TrailPart[] | undefined {
+export function useTrail(
+  { id }: Task,
+  lastSeenAt: string | null | undefined,
+): TrailPart[] | undefined {
   const { api } = useSession();
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();

@@ -1,6 +1,5 @@
 import { describeProgress, groupIntoStops, isFolded, isHeld, type Task } from '@dispatch/domain';
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { surfaces } from '@/components/layout';
@@ -10,7 +9,7 @@ import type { HomeProps } from '@/navigation/routes';
 import { type MapPin, MapView } from '@/components/map';
 import { useNow } from '@/queries/session';
 import { LocationBanner } from '../location/location-banner';
-import { useOwnPin } from '../location/use-own-pin';
+import { useOwnPin, useWatchOwnPosition } from '../location/use-own-pin';
 import { VisitBar } from '../location/visit-bar';
 import { useLocation, useTechnician, useWork } from '../use-technician';
 
@@ -26,7 +25,7 @@ function pinsOf(tasks: readonly Task[], now: number): MapPin[] {
 }
 
 export function MyMap({ open }: HomeProps): ReactElement {
-  const { locateOnce, requestLocationPermission } = useTechnician();
+  const { requestLocationPermission } = useTechnician();
   const now = useNow();
   const taskPins = pinsOf(
     useWork((state) => state.tasks),
@@ -35,12 +34,7 @@ export function MyMap({ open }: HomeProps): ReactElement {
   const ownPin = useOwnPin();
   const visitId = useWork(({ visit }) => visit?.id);
   const isUnasked = useLocation(({ permission }) => permission === 'undetermined');
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isUnasked) void locateOnce();
-    }, [isUnasked, locateOnce]),
-  );
+  useWatchOwnPosition();
 
   return (
     <View style={surfaces.page}>
@@ -66,7 +60,9 @@ export function MyMap({ open }: HomeProps): ReactElement {
       </View>
       <MapView
         label="Your position and your tasks"
-        pins={ownPin ? [...taskPins, { ...ownPin, isInert: true, destinationId: visitId }] : taskPins}
+        pins={
+          ownPin ? [...taskPins, { ...ownPin, isInert: true, destinationId: visitId }] : taskPins
+        }
         onPinPress={(id) => open('Task', { id })}
         style={surfaces.grow}
       />
