@@ -1,5 +1,14 @@
-import { acceptInviteInput, LIMITS, setUpInput } from '@dispatch/domain';
-import type { ReactElement } from 'react';
+import { ApiError, createApi, createServerClock } from '@dispatch/client';
+import {
+  acceptInviteInput,
+  inSentence,
+  LIMITS,
+  type Reply,
+  setUpInput,
+  type User,
+} from '@dispatch/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { FormText } from '@/components/forms/form-fields';
@@ -7,6 +16,7 @@ import { SaveButton } from '@/components/forms/save-button';
 import { useSavingForm } from '@/components/forms/use-saving-form';
 import { openInPhoneApp } from '@/platform/links';
 import { fixedServerUrl } from '@/platform/server-address';
+import { createQueryClient } from '@/queries/query-client';
 import { signInWith } from '@/runtime/session';
 import type { AccountLink } from './account-link';
 import { AccountPage } from './account-page';
@@ -65,43 +75,83 @@ function InviteForm({ token, serverUrl, onDone }: FormProps): ReactElement {
   );
 }
 
+function useLinkCheck(serverUrl: string, token: string): UseQueryResult<Reply<'checkLink'>> {
+  const [queryClient] = useState(createQueryClient);
+  return useQuery(
+    {
+      queryKey: ['link', serverUrl, token],
+      queryFn: () =>
+        createApi({ serverUrl, clock: createServerClock() }).call('checkLink', { body: { token } }),
+      // Asked once: each check of a dead link counts against the address.
+      refetchInterval: false,
+      refetchOnWindowFocus: false,
+      refetchOnReconnect: false,
+      gcTime: 0,
+    },
+    queryClient,
+  );
+}
+
+function wordingFor(
+  account: Reply<'checkLink'>['account'],
+  serverUrl: string,
+): { title: string; intro: string } {
+  if (!account) {
+    return {
+      title: 'Set up your shop',
+      intro: 'Create the first admin account. You can invite the team next.',
+    };
+  }
+  const host = serverUrl.replace(/^\w+:\/\//, '');
+  return {
+    title: account.state === 'invited' ? 'Choose a password' : 'Choose a new password',
+    intro: `This link is for ${inSentence(account.name)}, who signs in as ${account.email} at ${host}.`,
+  };
+}
+
 interface Props {
   link: AccountLink;
-  signedInAs: string | null;
-  onDone: () => void;
+  signedInAs: Pick<User, 'id' | 'name'> | null;
+  /** `isSpent`: the link was used here, or turned out to be dead. */
+  onDone: (isSpent: boolean) => void;
 }
 
 /** Where a set-up, invite or password-reset link leads. */
 export function LinkScreen({ link, signedInAs, onDone }: Props): ReactElement {
   const serverUrl = fixedServerUrl ?? link.serverUrl;
-  const host = serverUrl.replace(/^\w+:\/\//, '');
-  const { Form, ...wording } =
-    link.kind === 'setup'
-      ? {
-          Form: SetUpForm,
-          title: 'Set up your shop',
-          intro: 'Create the first admin account. You can invite the team next.',
-        }
-      : {
-          Form: InviteForm,
-          title: 'Choose a password',
-          intro: `You will use it with your e-mail address at ${host}.`,
-        };
+  const { data, error, refetch, isFetching } = useLinkCheck(serverUrl, link.token);
+  const isDead = error instanceof ApiError && error.code === 'invalid_link';
+  const leave = (label: string): ReactElement => (
+    <Button
+      isSmall={!isDead}
+      look={isDead ? undefined : 'onDark'}
+      label={signedInAs ? 'Stay signed in' : label}
+      onPress={() => onDone(isDead)}
+    />
+  );
+
+  if (!data) {
+    return (
+      <AccountPage
+        title={isDead ? 'This link no longer works' : 'Checking your link'}
+        intro={error?.message ?? 'One moment.'}
+      >
+        {error && !isDead && <Button label="Retry" isBusy={isFetching} onPress={() => refetch()} />}
+        {leave('Go to sign-in')}
+      </AccountPage>
+    );
+  }
+  const Form = data.account ? InviteForm : SetUpForm;
   return (
-    <AccountPage {...wording}>
-      {signedInAs && (
+    <AccountPage {...wordingFor(data.account, serverUrl)}>
+      {signedInAs && signedInAs.id !== data.account?.id && (
         <Banner
-          title={`This device is signed in as ${signedInAs}`}
+          title={`This device is signed in as ${signedInAs.name}`}
           lines={['Going on signs that account out here.']}
         />
       )}
-      <Form token={link.token} serverUrl={serverUrl} onDone={onDone} />
-      <Button
-        isSmall
-        look="onDark"
-        label={signedInAs ? 'Stay signed in' : 'I already have a password'}
-        onPress={onDone}
-      />
+      <Form token={link.token} serverUrl={serverUrl} onDone={() => onDone(true)} />
+      {leave('I already have a password')}
     </AccountPage>
   );
 }

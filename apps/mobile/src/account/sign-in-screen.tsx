@@ -1,12 +1,13 @@
-import { ERRORS, signInInput } from '@dispatch/domain';
-import { type ReactElement, useState } from 'react';
+import { ERRORS, SECOND, signInInput } from '@dispatch/domain';
+import { type ReactElement, useEffect, useState } from 'react';
 import * as z from 'zod';
 import { Button } from '@/components/button';
 import { FormText } from '@/components/forms/form-fields';
 import { SaveButton } from '@/components/forms/save-button';
 import { useSavingForm } from '@/components/forms/use-saving-form';
+import { isInForeground } from '@/platform/app-activity';
 import { fixedServerUrl } from '@/platform/server-address';
-import { signInWith } from '@/runtime/session';
+import { recheckDisabledAccount, signInWith } from '@/runtime/session';
 import { readServerAddress } from './account-link';
 import { AccountPage } from './account-page';
 import { PasteLinkScreen } from './paste-link-screen';
@@ -15,6 +16,8 @@ const REASONS = {
   expired: 'Your sign-in has ended. Sign in again to carry on where you were.',
   disabled: ERRORS.account_disabled.message,
 };
+
+const RECHECK_MS = 5 * SECOND;
 
 const schema = signInInput.extend({
   server: z
@@ -37,6 +40,19 @@ export function SignInScreen({ reason, lastServerUrl }: Props): ReactElement {
   const submit = form.saveWith(({ server, ...body }) =>
     signInWith(server, (api) => api.call('signIn', { body })),
   );
+
+  const { reset } = form;
+  useEffect(() => {
+    if (reason !== 'disabled' || !lastServerUrl) return undefined;
+    const recheck = (): void => void (isInForeground() && recheckDisabledAccount(lastServerUrl));
+    const timer = setInterval(recheck, RECHECK_MS);
+    recheck();
+    return () => {
+      clearInterval(timer);
+      // Clears a refused attempt's "Account disabled" too, and keeps what was typed.
+      reset(undefined, { keepValues: true });
+    };
+  }, [reason, lastServerUrl, reset]);
 
   if (hasLink) return <PasteLinkScreen onDone={() => setHasLink(false)} />;
   const field = { control: form.control, isOnDark: true, onSubmitEditing: submit };

@@ -64,5 +64,15 @@ export async function saveUser({ id, serverUrl }: SignIn, user: User): Promise<v
 /** Either half is enough to end it, so a full disk or a locked keychain cannot keep it alive. */
 export async function forgetSignIn(signIn: SignIn, reason: AuthLoss | null): Promise<void> {
   if (!(await isCurrent(signIn.id))) return;
-  await Promise.all([write({ serverUrl: signIn.serverUrl, reason }), writeToken(null)]);
+  await Promise.all([
+    write({ serverUrl: signIn.serverUrl, reason }),
+    // The server has revoked a disabled account's token, which now only asks whether it still is.
+    reason !== 'disabled' && writeToken(null),
+  ]);
+}
+
+export async function forgetDisabled(): Promise<void> {
+  const saved = await read();
+  if (!saved || 'user' in saved) return;
+  await Promise.all([write({ ...saved, reason: 'expired' }), writeToken(null)]);
 }

@@ -1,4 +1,5 @@
 import {
+  ApiError,
   createApi,
   createServerClock,
   oneAtATime,
@@ -7,14 +8,17 @@ import {
 } from '@dispatch/client';
 import type { SignedIn, User } from '@dispatch/domain';
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import { stopPolls } from '@/platform/background-poll';
 import { reportCrash, setCrashReportUser } from '@/platform/crash-reports';
 import { stopFixes } from '@/platform/location';
 import { askForNotifications, withdrawAllNotifications } from '@/platform/notifications';
 import { builtInServerUrl } from '@/platform/server-address';
 import { dismissToasts } from '@/platform/toast';
+import { readToken } from '@/platform/token-vault';
 import { openSession, type OpenSession, type Session } from './open-session';
 import {
+  forgetDisabled,
   forgetSignIn,
   loadSignIn,
   saveSignIn,
@@ -46,14 +50,24 @@ async function begin(credentials: Credentials): Promise<void> {
   setCrashReportUser(credentials.user.id);
   const open = await openSession(credentials, {
     onAuthLost: (reason) => whileCurrent(() => end(reason)),
-    onStorageAvailable: () => whileCurrent(reopen),
+    onStorageAvailable: () =>
+      whileCurrent(async () => {
+        if (current?.open.session.storageProblem) await reopen();
+      }),
+  });
+  // One at a time, so that an older reply never replaces a newer one.
+  const profileReads = oneAtATime();
+  open.session.onChange((topics) => {
+    if (!topics.includes('team')) return;
+    // A read that fails is repeated when the long poll next starts, which reports every topic.
+    profileReads(() => open.session.api.call('me').then(updateUser)).catch(() => undefined);
   });
   current = { credentials, open };
   sessionStore.setState({ phase: 'signed_in', session: open.session }, true);
 }
 
 async function reopen(): Promise<void> {
-  if (!current?.open.session.storageProblem) return;
+  if (!current) return;
   await current.open.close();
   await begin(current.credentials);
 }
@@ -114,11 +128,26 @@ export function signOut(): Promise<void> {
   return inTurn(() => end(null));
 }
 
+/** Takes the server's newer copy of the signed-in user. */
 export function updateUser(user: User): Promise<void> {
   return inTurn(async () => {
-    if (current?.credentials.user.id !== user.id) return;
+    const before = current?.credentials.user;
+    if (!current || before?.id !== user.id || shallow(before, user)) return;
     current.credentials = { ...current.credentials, user };
+    await saveUser(current.credentials, user).catch(reportCrash);
+    if (user.role !== before.role) return reopen();
     sessionStore.setState({ phase: 'signed_in', session: { ...current.open.session, user } }, true);
-    await saveUser(current.credentials, user);
   });
+}
+
+/** Asks whether a disabled account still is, and once it is not, stops saying so. Never rejects. */
+export async function recheckDisabledAccount(serverUrl: string): Promise<void> {
+  const api = createApi({ serverUrl, clock: createServerClock(), getToken: readToken });
+  const answer = await api.call('me').catch((error: unknown) => error);
+  if (!(answer instanceof ApiError) || answer.code !== 'unauthenticated') return;
+  await inTurn(async () => {
+    if (current) return;
+    await forgetDisabled();
+    sessionStore.setState({ phase: 'signed_out', serverUrl, reason: 'expired' }, true);
+  }).catch(reportCrash);
 }

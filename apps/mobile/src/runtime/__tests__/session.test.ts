@@ -23,7 +23,7 @@ import {
   withAcceptedTask,
   work,
 } from '../../../testing/runtime';
-import { CUSTOMER, SERVER_URL, shop } from '../../../testing/shop';
+import { assignTask, CUSTOMER, SERVER_URL, shop } from '../../../testing/shop';
 
 const storedToken = () => phone.keychain.get('token')?.value;
 const asThePhone = () => new Person(shop.server.app, { token: storedToken() });
@@ -95,8 +95,33 @@ describe('starting', () => {
     const { user } = await withAcceptedTask();
     await runtime().updateUser({ ...session().user, phone: '+49 170 1234567' });
     killApp();
+    phone.isOnline = false;
     await openApp();
     expect(session().user).toMatchObject({ id: user.id, phone: '+49 170 1234567' });
+  });
+});
+
+describe('the profile', () => {
+  test('follows a change on another device at once, and one made while the app was closed', async () => {
+    const { user } = await withAcceptedTask();
+    await user.call('editProfile', { body: { phone: '5550100' } });
+    await quiet();
+    expect(session().user.phone).toBe('5550100');
+
+    killApp();
+    await shop.admin.call('setMemberState', { id: user.id, body: { name: 'Technician B' } });
+    await openApp();
+    expect(session().user.name).toBe('Technician B');
+  });
+
+  test('takes a new role with no new sign-in', async () => {
+    const { id, email } = await shop.hire('Admin B', { role: 'admin' });
+    await openApp();
+    await signIn({ email });
+    await shop.admin.call('setMemberState', { id, body: { role: 'technician' } });
+    await quiet();
+    await step(await assignTask(id).finally(quiet), 'accepted');
+    expect((await shop.admin.call('countTasks')).counts.accepted).toBe(1);
   });
 });
 
@@ -142,6 +167,21 @@ describe('when the sign-in ends', () => {
     expect((await shop.task(task)).status).toBe('en_route');
   });
 
+  test('work queued before the account was disabled arrives after the next sign-in', async () => {
+    const { user, task } = await withAcceptedTask();
+    const oldToken = asThePhone();
+    await setOnline(false);
+    await step(task, 'en_route');
+    await shop.setState(user, 'disabled');
+    await shop.setState(user, 'active');
+    await setOnline(true);
+    expect(sessionState()).toMatchObject({ phase: 'signed_out', reason: 'expired' });
+
+    await signIn(user);
+    expect((await shop.task(task)).status).toBe('en_route');
+    expect(await oldToken.outcome('me')).toBe('unauthenticated');
+  });
+
   test('another user sees and sends none of it', async () => {
     const { user, task } = await queueWorkThenExpire();
     await signIn(await shop.hire('Technician B'));
@@ -165,13 +205,13 @@ describe('when the sign-in ends', () => {
 
   test('signing out ends the token, the polls and the reminders', async () => {
     await onVisit();
-    const token = storedToken();
+    const oldToken = asThePhone();
     await runtime().signOut();
     await quiet();
     phone.requests = [];
     await pass(MINUTE);
 
-    await expect(shop.admin.call('me', { token })).rejects.toThrow('unauthenticated');
+    expect(await oldToken.outcome('me')).toBe('unauthenticated');
     expect(phone).toMatchObject({ requests: [], pollTask: null, notifications: [] });
   });
 
