@@ -2,6 +2,9 @@ import type { RouteName } from '@dispatch/domain';
 import { commit } from '../context/commit';
 import type { Handler } from '../context/handler';
 import { createCustomer, deleteCustomer, editCustomer } from './editor';
+import { exportCustomers } from './export/export-customers';
+import { exportTasks } from './export/export-tasks';
+import { getImportProgress, importCustomers } from './import/import-customers';
 import { getCustomer, listCustomers } from './lookup';
 import { addMachine, editMachine, removeMachine } from './machines';
 import { geocode, getShopArea } from './places';
@@ -13,6 +16,10 @@ export const customerHandlers = {
   getCustomer,
   geocode,
   getShopArea,
+  exportCustomers,
+  exportTasks,
+  importCustomers,
+  getImportProgress,
   createCustomer: (context, { caller, body }) =>
     commit(context, (tx) => createCustomer(tx, caller, body)),
   editCustomer: (context, { caller, id, body }) =>

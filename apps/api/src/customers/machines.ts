@@ -50,7 +50,7 @@ export async function editMachine(
   const machine = { ...(await loadMachine(tx.sql, id)), ...edit };
   const { brand, model, serial } = machine;
   await tx.sql.updateTable('machines').set({ brand, model, serial }).where('id', '=', id).execute();
-  await refreshTasksOf(tx, machine.customerId);
+  await refreshTasksOf(tx, machine.customerId, { machineId: id });
   tx.announce(ADMINS, 'customers');
   return machine;
 }

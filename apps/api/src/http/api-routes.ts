@@ -4,10 +4,10 @@ import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import * as z from 'zod';
 import { authenticate } from '../auth/sessions';
 import type { Context } from '../context/context';
-import type { Caller, Call, Handler } from '../context/handler';
+import type { Caller, Call } from '../context/handler';
 import { handlers } from './handlers';
 import { RequestError, rateLimited } from '../foundation/request-error';
-import { sendJson } from './send';
+import { sendFile, sendJson } from './send';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -15,10 +15,18 @@ declare module 'fastify' {
   }
 }
 
+type AnyHandler = (context: Context, call: Call<RouteName>) => Promise<object | undefined>;
+
 const pathParams = z.object({ id: z.guid().toLowerCase() });
 const ACCOUNTS_TRACKED = 20_000;
 
+const BINARY = { type: 'string', format: 'binary' };
+
 function schemaOf(name: string, route: Route): FastifySchema {
+  const { upload, download, body, reply = z.undefined() } = route;
+  const success = download
+    ? { content: { [download.contentType]: { schema: reply.meta(BINARY) } } }
+    : reply;
   return {
     operationId: name,
     summary: route.summary,
@@ -26,8 +34,9 @@ function schemaOf(name: string, route: Route): FastifySchema {
     security: route.access === 'public' ? [] : [{ bearer: [] }],
     ...(route.endpoint.includes(':id') && { params: pathParams }),
     ...(route.query && { querystring: route.query }),
-    ...(route.body && { body: route.body }),
-    response: { [route.status ?? 200]: route.reply ?? z.undefined(), default: errorBodySchema },
+    ...(body && { body: upload ? body.meta(BINARY) : body }),
+    ...(upload && { consumes: ['application/octet-stream'] }),
+    response: { [route.status ?? 200]: success, default: errorBodySchema },
   };
 }
 
@@ -57,15 +66,18 @@ export async function registerApiRoutes(app: FastifyInstance, context: Context):
       throw new RequestError('forbidden');
     if (route.endpoint.includes(':id') && !pathParams.safeParse(request.params).success)
       throw new RequestError('not_found');
+    if (route.upload && Number(request.headers['content-length']) > route.upload.maxBytes)
+      throw new RequestError('too_large', { message: route.upload.tooLarge });
   }
 
   for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {
     const [method = '', url = ''] = route.endpoint.split(' ');
-    const handler = handlers[name] as Handler<RouteName>;
+    const handler = handlers[name] as AnyHandler;
     app.route<{ Params: { id: string } }>({
       method,
       url,
       schema: schemaOf(name, route),
+      ...(route.upload && { bodyLimit: route.upload.maxBytes, config: { takesFile: true } }),
       onRequest: (request) => guard(route, request),
       async handler(request, reply) {
         const result = await handler(context, {
@@ -77,6 +89,8 @@ export async function registerApiRoutes(app: FastifyInstance, context: Context):
           onDisconnect: (listener) =>
             reply.raw.destroyed ? listener() : void reply.raw.once('close', listener),
         } as Call<RouteName>);
+        if (route.download && result instanceof Uint8Array)
+          return sendFile(context, reply, route.download, result);
         return sendJson(context, reply, route.status ?? 200, result);
       },
     });

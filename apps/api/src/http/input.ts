@@ -2,6 +2,12 @@ import type { FastifyInstance } from 'fastify';
 import type * as z from 'zod';
 import { RequestError } from '../foundation/request-error';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    takesFile?: boolean;
+  }
+}
+
 const MAX_DEPTH = 16;
 const MAX_VALUES = 20_000;
 const MAX_FIELDS_REPORTED = 20;
@@ -38,14 +44,15 @@ function errorForIssues(issues: z.core.$ZodIssue[]): RequestError {
         fields.set(key.slice(0, MAX_NAME_REPORTED), 'There is no such field');
       continue;
     }
-    if (issue.path.length === 0) return unreadable('Send a JSON object');
+    if (issue.path.length === 0)
+      return unreadable(issue.code === 'custom' ? issue.message : 'Send a JSON object');
     const name = String(issue.path[0]);
     if (!fields.has(name)) fields.set(name, issue.message);
   }
   return new RequestError('invalid_request', { fields: Object.fromEntries(fields) });
 }
 
-/** Reads JSON bodies, and checks bodies and queries against their routes' zod schemas. */
+/** Reads JSON bodies and files, and checks bodies and queries against their routes' zod schemas. */
 export function acceptInput(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
@@ -61,7 +68,8 @@ export function acceptInput(app: FastifyInstance): void {
       });
     },
   );
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => {
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, bytes, done) => {
+    if (request.routeOptions.config.takesFile) return done(null, bytes);
     done(bytes.length === 0 ? null : unreadable('Send the body as application/json'));
   });
 

@@ -2,7 +2,14 @@ import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../limits';
 import * as customer from '../records/customer';
-import { filter, nextCursor, pageQuery, type Route, searchText } from './route';
+import {
+  FILE_TOO_LARGE,
+  importFieldSchema,
+  importResultSchema,
+  XLSX_TYPE,
+} from '../records/import';
+import { MINUTE } from '../time';
+import { bytes, filter, nextCursor, pageQuery, type Route, searchText } from './route';
 
 const customersQuery = pageQuery.extend({ q: searchText });
 
@@ -18,6 +25,36 @@ const similarSchema = z.object({
   customer: customer.customerSchema,
   same: z.array(z.enum(['phone', 'address'])),
 });
+
+const importQuery = z.strictObject({
+  preview: filter(z.stringbool('Give true or false')),
+  /** What each column holds, from left to right, separated by commas. */
+  columns: filter(
+    field
+      .text(LIMITS.freeText)
+      .transform((list) => list.split(',').map((name) => name.trim() || 'skip'))
+      .pipe(z.array(importFieldSchema)),
+  ),
+  headerRow: filter(
+    z
+      .string()
+      .regex(/^\d{1,7}$/, 'Give the number of the row, or 0 for no header')
+      .transform(Number),
+  ),
+});
+
+const completedQuery = z
+  .strictObject({
+    from: filter(field.calendarDay),
+    to: filter(field.calendarDay),
+    timeZone: filter(field.timeZone),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: 'The last day comes before the first',
+  });
+
+const FILE_TIMEOUT_MS = 2 * MINUTE;
 
 export const customerRoutes = {
   listCustomers: {
@@ -94,5 +131,38 @@ export const customerRoutes = {
     access: 'admin',
     query: geocodeQuery,
     reply: z.object({ results: z.array(customer.placeSchema) }),
+  },
+  importCustomers: {
+    endpoint: 'POST /import/customers',
+    summary: 'Add the customers and machines of a CSV or XLSX file, all or nothing',
+    access: 'admin',
+    query: importQuery,
+    body: bytes,
+    upload: { maxBytes: LIMITS.import.bytes, tooLarge: FILE_TOO_LARGE },
+    timeoutMs: FILE_TIMEOUT_MS,
+    reply: importResultSchema,
+  },
+  getImportProgress: {
+    endpoint: 'GET /import/progress',
+    summary: 'How many records the running import has written, or null',
+    access: 'admin',
+    reply: z.object({ progress: z.object({ written: z.number(), total: z.number() }).nullable() }),
+  },
+  exportCustomers: {
+    endpoint: 'GET /export/customers.xlsx',
+    summary: 'All customers with their machines, as the import reads them',
+    access: 'admin',
+    download: { contentType: XLSX_TYPE, name: 'customers.xlsx' },
+    timeoutMs: FILE_TIMEOUT_MS,
+    reply: bytes,
+  },
+  exportTasks: {
+    endpoint: 'GET /export/tasks.xlsx',
+    summary: 'The tasks completed on a range of days',
+    access: 'admin',
+    query: completedQuery,
+    download: { contentType: XLSX_TYPE, name: 'completed-jobs.xlsx' },
+    timeoutMs: FILE_TIMEOUT_MS,
+    reply: bytes,
   },
 } as const satisfies Record<string, Route>;

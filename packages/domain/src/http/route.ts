@@ -15,9 +15,9 @@ export interface Route {
   status?: 201 | 204;
   reply?: z.ZodType;
   /** The body is a file's `bytes`, sent as application/octet-stream. */
-  upload?: { maxBytes: number };
+  upload?: { maxBytes: number; tooLarge: string };
   /** The reply is a file's `bytes`. Errors are JSON all the same. */
-  download?: { contentType: string };
+  download?: { contentType: string; name: string };
   /** How long a caller waits, where the usual time is too short. */
   timeoutMs?: number;
 }

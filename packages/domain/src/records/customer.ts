@@ -4,6 +4,7 @@ import * as field from '../input/fields';
 import { optionalPhone } from '../input/phone';
 import { LIMITS } from '../limits';
 
+export * from './import';
 export { looksLikePhone } from '../input/phone';
 
 export const machineSchema = z.object({

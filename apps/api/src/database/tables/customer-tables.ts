@@ -18,7 +18,9 @@ export interface CustomerTables {
     createdBy: string;
     createdAt: Time;
     updatedAt: Time;
+    /** Also set while the import that adds this row is still running. */
     deletedAt: Time | null;
+    importId: string | null;
   };
   machines: {
     seq: number;
@@ -28,7 +30,15 @@ export interface CustomerTables {
     model: string | null;
     serial: string | null;
     deletedAt: Time | null;
+    importId: string | null;
+  };
+  imports: {
+    id: string;
+    written: number;
+    total: number;
+    updatedAt: Time;
+    finishedAt: Time | null;
   };
 }
 
-export const CUSTOMER_TABLES = ['customers', 'machines'] as const;
+export const CUSTOMER_TABLES = ['customers', 'machines', 'imports'] as const;

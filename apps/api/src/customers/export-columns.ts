@@ -1,0 +1,14 @@
+/** The header of the customers' export, by which the import also knows such a file. */
+export const EXPORT_COLUMNS = [
+  { header: 'Name', width: 30 },
+  { header: 'Address', width: 44 },
+  { header: 'Phone', width: 20 },
+  { header: 'Latitude', width: 12 },
+  { header: 'Longitude', width: 12 },
+  { header: 'Pin is approximate', width: 18 },
+  { header: 'Notes', width: 36 },
+  { header: 'Machine brand', width: 16 },
+  { header: 'Machine model', width: 16 },
+  { header: 'Serial number', width: 16 },
+  { header: 'Customer ID', width: 38 },
+];

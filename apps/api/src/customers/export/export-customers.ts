@@ -1,0 +1,18 @@
+import type { Handler } from '../../context/handler';
+import type { Sql } from '../../database/database';
+import { allCustomers } from '../all-customers';
+import { EXPORT_COLUMNS } from '../export-columns';
+import { type CellValue, writeWorkbook } from './workbook';
+
+/** One row for each machine, and one for a customer who has none. */
+async function* customerRows(sql: Sql): AsyncGenerator<CellValue[]> {
+  for await (const [customer, machines] of allCustomers(sql)) {
+    const { id, name, addressText, phone, lat, lon, isPinApproximate, notes } = customer;
+    const own = [name, addressText, phone, lat, lon, isPinApproximate ? 'yes' : null, notes];
+    if (machines.length === 0) yield [...own, null, null, null, id];
+    for (const { brand, model, serial } of machines) yield [...own, brand, model, serial, id];
+  }
+}
+
+export const exportCustomers: Handler<'exportCustomers'> = ({ db }) =>
+  writeWorkbook('Customers', EXPORT_COLUMNS, customerRows(db.sql));

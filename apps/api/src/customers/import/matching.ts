@@ -1,0 +1,15 @@
+import { foldForSearch, type NewMachine } from '@dispatch/domain';
+import { addressKey } from '../address';
+
+const compact = (text: string | null | undefined): string =>
+  foldForSearch(text ?? '').replace(/[\s\p{P}]/gu, '');
+
+/** Equal for one customer: the same name at the same address, in any case and punctuation. */
+export function customerKey(customer: { name: string; addressText: string }): string {
+  return `${compact(customer.name) || customer.name}\n${addressKey(customer.addressText)}`;
+}
+
+/** Equal for machines that cannot be told apart. A customer may own several such. */
+export function machineKey({ brand, model, serial }: NewMachine): string {
+  return `${compact(brand)}${compact(model)}\n${compact(serial)}`;
+}

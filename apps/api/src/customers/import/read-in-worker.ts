@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
+import { type ErrorCode, SECOND } from '@dispatch/domain';
+import { RequestError } from '../../foundation/request-error';
+import type { CustomerFile, FileJob } from './read-file';
+import type { WorkerReply } from './worker';
+
+const TIME_LIMIT_MS = 60 * SECOND;
+const MEMORY_LIMIT_MB = 768;
+const PAST_A_LIMIT = ['ABORT_ERR', 'ERR_WORKER_OUT_OF_MEMORY'];
+
+/** Reading a large file takes seconds, so it has a thread of its own while the server answers on. */
+export async function readInWorker(job: FileJob): Promise<CustomerFile> {
+  const worker = new Worker(path.join(import.meta.dirname, 'import-worker.cjs'), {
+    workerData: job,
+    execArgv: [],
+    resourceLimits: { maxOldGenerationSizeMb: MEMORY_LIMIT_MB },
+  });
+  try {
+    const signal = AbortSignal.timeout(TIME_LIMIT_MS);
+    const [reply] = (await once(worker, 'message', { signal })) as [WorkerReply];
+    if ('error' in reply) throw new RequestError(reply.error.code as ErrorCode, reply.error);
+    return reply.file;
+  } catch (error) {
+    if (!PAST_A_LIMIT.includes((error as NodeJS.ErrnoException).code ?? '')) throw error;
+    throw new RequestError('too_large', {
+      message: 'This file holds too much to read. Split it, and import each part',
+    });
+  } finally {
+    void worker.terminate();
+  }
+}

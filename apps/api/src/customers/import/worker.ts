@@ -1,0 +1,17 @@
+import { parentPort, workerData } from 'node:worker_threads';
+import type { ErrorBody } from '@dispatch/domain';
+import { RequestError } from '../../foundation/request-error';
+import { type CustomerFile, type FileJob, readCustomerFile } from './read-file';
+
+export type WorkerReply = { file: CustomerFile } | { error: ErrorBody };
+
+async function answer(job: FileJob): Promise<WorkerReply> {
+  try {
+    return { file: await readCustomerFile(job) };
+  } catch (error) {
+    if (error instanceof RequestError) return { error: error.body };
+    throw error;
+  }
+}
+
+void answer(workerData as FileJob).then((reply) => parentPort?.postMessage(reply));
