@@ -26,14 +26,6 @@ export function customerSearchColumns(customer: {
   };
 }
 
-/** A task's own words. Its customer's, machine's and technician's are not copied into it. */
-export function taskSearchText(
-  task: Record<'title' | 'description' | 'machineText' | 'resolutionNote' | 'closedAddress', Text>,
-): string {
-  const { title, description, machineText, resolutionNote, closedAddress } = task;
-  return searchText(title, description, machineText, resolutionNote, closedAddress);
-}
-
 /** The domain's `matchesSearch` for a column of folded text. `%` and `_` are plain text. */
 export function containsWords(column: string, query: string): RawBuilder<SqlBool> {
   const readings = readingsOf(query).map((words) => {

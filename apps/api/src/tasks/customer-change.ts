@@ -3,6 +3,7 @@ import { ADMINS } from '../context/change-feed';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
 import { openTasksOf } from '../rows/task-rows';
+import { markOneTaskChanged } from '../search/changed-tasks';
 import { saveDetails } from './edit-task';
 import { notifyOfChanges, type TaskChange } from './notifications';
 
@@ -15,7 +16,7 @@ export async function refreshTasksOf(
   customerId: string,
   { machineId, isDeleted = false }: { machineId?: string; isDeleted?: boolean } = {},
 ): Promise<void> {
-  void machineId;
+  await markOneTaskChanged(tx.sql, machineId ? 'machineId' : 'customerId', machineId ?? customerId);
   // A deleted customer has only closed tasks, whose copies on the phones must lose phone and notes.
   const holders = await tx.sql
     .selectFrom('tasks')

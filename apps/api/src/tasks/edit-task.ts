@@ -41,7 +41,7 @@ export function assignTask(
 }
 
 /** Writes the timeline entry of the next version. Returns false when nobody could see a difference. */
-export async function insertEditEvent(
+async function insertEditEvent(
   tx: Transaction,
   by: Caller,
   before: Task,

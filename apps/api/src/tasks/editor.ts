@@ -55,5 +55,3 @@ export const acceptWork: Handler<'acceptWork'> = (context, { caller, id, body })
     return (await recordStatusChange(tx, caller, task, { ...outcome, task: completed }, entry))
       .task;
   });
-
-export { insertEditEvent as recordEdit } from './edit-task';

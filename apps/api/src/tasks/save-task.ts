@@ -1,27 +1,22 @@
-import { isOnVisit, isOpen, machineOf, type Task, toInstant, timeOrNull } from '@dispatch/domain';
+import { isOnVisit, isOpen, type Task, toInstant, timeOrNull } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
 import { reviewAttention } from '../attention/entries';
 import type { Transaction } from '../context/commit';
 import { nextSeq } from '../database/database';
-import { searchText } from '../database/search';
+import { NEXT_CHANGE } from '../search/changed-tasks';
 import type { Tables } from '../database/tables';
 import { found, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
 import { recount } from './counts';
-import { findTask, selectTasks, type StoredTask, toTask } from '../rows/task-rows';
+import { findTask, type StoredTask } from '../rows/task-rows';
 
 type ClosedPlace = 'closedAddress' | 'closedLat' | 'closedLon' | 'closedPinApproximate';
 type Columns = Pick<
   Tables['tasks'],
-  Exclude<keyof Task & keyof Tables['tasks'], 'id'> | ClosedPlace | 'search'
+  Exclude<keyof Task & keyof Tables['tasks'], 'id'> | ClosedPlace
 >;
 
-function searchTextOf(task: Task): string {
-  const { name, addressText } = task.customer;
-  return searchText(task.title, name, addressText, machineOf(task), task.description);
-}
-
-function columnsOf(task: Task): Columns {
+function columnsOf(task: Omit<Task, 'number'> & { number?: number }): Columns {
   const { id, number, customer, machine, technician, ...columns } = task;
   const place = isOpen(task.status) ? null : customer;
   return {
@@ -30,7 +25,6 @@ function columnsOf(task: Task): Columns {
     closedLat: place && place.lat,
     closedLon: place && place.lon,
     closedPinApproximate: place && (place.isPinApproximate ? 1 : 0),
-    search: searchTextOf(task),
     createdAt: Date.parse(task.createdAt),
     updatedAt: Date.parse(task.updatedAt),
     completedAt: timeOrNull(task.completedAt),
@@ -76,20 +70,20 @@ export async function insertTask(
   tx: Transaction,
   fields: Omit<Task, 'number'>,
 ): Promise<StoredTask> {
-  const task = { ...fields, number: 0 };
-  const progress = { statusVersion: task.version, statusAt: tx.now };
+  const progress = { statusVersion: fields.version, statusAt: tx.now };
   const { seq } = await tx.sql
     .insertInto('tasks')
     .values({
       seq: nextSeq('tasks'),
-      id: task.id,
-      ...columnsOf(task),
+      id: fields.id,
+      ...columnsOf(fields),
       ...progress,
       remindedVersion: 0,
+      changeSeq: NEXT_CHANGE,
     })
     .returning('seq')
     .executeTakeFirstOrThrow();
-  task.number = seq;
+  const task = { ...fields, number: seq };
   await updateDerivedRecords(tx, null, task);
   return { task, ...progress, isDeleted: false };
 }
@@ -107,6 +101,7 @@ export async function saveTask(
     .updateTable('tasks')
     .set({
       ...columnsOf(after),
+      changeSeq: NEXT_CHANGE,
       // An assignment that has reached the phone needs no e-mail, even once an edit is unconfirmed.
       ...(before.seenAt !== null && { remindedVersion: before.assignedVersion }),
       ...(statusAt !== undefined && {
@@ -128,7 +123,7 @@ export async function saveTask(
 export async function setDeleted(tx: Transaction, task: Task, isDeleted: boolean): Promise<void> {
   await tx.sql
     .updateTable('tasks')
-    .set({ deletedAt: isDeleted ? tx.now : null })
+    .set({ deletedAt: isDeleted ? tx.now : null, changeSeq: NEXT_CHANGE })
     .where('id', '=', task.id)
     .execute();
   await updateDerivedRecords(tx, isDeleted ? task : null, isDeleted ? null : task);
@@ -138,20 +133,4 @@ export async function markSeen(tx: Transaction, task: Task): Promise<void> {
   await tx.sql.updateTable('tasks').set({ seenAt: tx.now }).where('id', '=', task.id).execute();
   await reviewAttention(tx, task, { ...task, seenAt: toInstant(tx.now) });
   tx.announce(ADMINS, 'tasks');
-}
-
-/** Tasks show, and are found by, their customer and machine. Call this when either has changed. */
-export async function refreshTasksOf(tx: Transaction, customerId: string): Promise<void> {
-  const rows = await selectTasks(tx.sql)
-    .select('tasks.search')
-    .where('tasks.customerId', '=', customerId)
-    .execute();
-  for (const row of rows) {
-    const task = toTask(row);
-    const search = searchTextOf(task);
-    if (search !== row.search)
-      await tx.sql.updateTable('tasks').set({ search }).where('seq', '=', row.seq).execute();
-    tx.announce(ADMINS, 'tasks');
-    if (isOpen(task.status)) tx.announce(task.technicianId, 'tasks');
-  }
 }

@@ -5,3 +5,4 @@ export * from './edits';
 export * from './receipt';
 export * from './refused-work';
 export * from './rules';
+export * from './step-fit';

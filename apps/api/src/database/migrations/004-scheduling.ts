@@ -1,4 +1,5 @@
 import type { Engine } from '../database';
+import { readPastEdits } from './004-past-edits';
 import { keyType, type Migration, runScript } from './migration';
 
 function schema(engine: Engine): string {
@@ -35,7 +36,25 @@ const NAME_ASSIGNMENTS = `
     id)
 `;
 
+const KEEP_PAUSE_REASONS = `
+  update tasks set "pauseReason" = (select note from events
+    where "taskId" = tasks.id and kind = 'status' and version = tasks."statusVersion"
+      and "fromStatus" in ('en_route', 'on_site'))
+  where status = 'accepted'
+`;
+
+/** Shown eight hours into a visit that is open. The entry borrows the id of the visit's assignment. */
+const WATCH_OPEN_VISITS = `
+  insert into attention (seq, id, "taskId", kind, "technicianId", since, "showAt")
+  select (select coalesce(max(seq), 0) from attention) + row_number() over (order by visits.seq),
+    "assignmentId", "taskId", 'long_visit', visits."technicianId", "startedAt",
+    "startedAt" + 8 * 3600000
+  from visits join tasks on tasks.id = visits."taskId" where "endedAt" is null
+`;
+
 export const scheduling: Migration = async (sql, engine) => {
   await runScript(sql, schema(engine));
-  await runScript(sql, NAME_ASSIGNMENTS);
+  for (const script of [NAME_ASSIGNMENTS, KEEP_PAUSE_REASONS, WATCH_OPEN_VISITS])
+    await runScript(sql, script);
+  await readPastEdits(sql);
 };

@@ -1,4 +1,3 @@
-import type { Generated } from 'kysely';
 import type { AttentionItem, Priority, Status, TaskEvent, TaskType, Time } from '@dispatch/domain';
 
 export interface TaskTables {
@@ -34,8 +33,7 @@ export interface TaskTables {
     /** The scheduled day for which an admin dismissed the overdue entry. */
     dismissedDay: string | null;
     /** Rises across the shop with every change that search must learn of. */
-    changeSeq: Generated<number>;
-    search: string;
+    changeSeq: number;
     seenAt: Time | null;
     createdAt: Time;
     updatedAt: Time;
