@@ -4,7 +4,7 @@ import { location } from './phone/location';
 import { adapter, network, quiet } from './phone/network';
 import { notifications } from './phone/notifications';
 import { newPhone, phone, subscribe } from './phone/state';
-import { asyncStorage, secureStore, sqlite } from './phone/storage';
+import { asyncStorage, requireOptionalNativeModule, secureStore, sqlite } from './phone/storage';
 import { backgroundTask, taskManager } from './phone/tasks';
 import { openShop, shop } from './shop';
 
@@ -27,7 +27,7 @@ jest.doMock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock
 jest.doMock('expo-crypto', () => ({ getRandomBytes: (count: number) => randomBytes(count) }));
 jest.doMock('expo-constants', () => asDefault({ expoConfig: { extra: phone.buildSettings } }));
 jest.doMock('expo', () => ({
-  requireOptionalNativeModule: () => null,
+  requireOptionalNativeModule,
   registerRootComponent: (App: never) => (phone.process.App = App),
 }));
 

@@ -3,6 +3,16 @@ import type { RouteName } from '@dispatch/domain';
 import type { Args } from './shop/person';
 import { PASSWORD, PIN, pingOf, type Shop } from './shop/shop';
 
+/** A repair that was finished while its task was being cancelled. */
+async function addRefusedWork(shop: Shop) {
+  const technician = await shop.hire('Too late');
+  const onSite = await shop.addTask(technician, { status: 'on_site' });
+  const task = (await shop.cancel(onSite))!;
+  const eventId = randomUUID();
+  await technician.step(onSite, 'completed', { id: eventId, note: 'Set the timing' });
+  return { task, eventId };
+}
+
 /** A shop with something in every table, and a well-formed call of every route about one task. */
 export async function sampleCalls(shop: Shop, nowMs: number) {
   const holder = await shop.hire('Holder');
@@ -18,6 +28,7 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
   const { user: member } = await shop.admin.call('invite', {
     body: { name: 'Invited', email: 'invited@example.com' },
   });
+  const refused = await addRefusedWork(shop);
   const withdrawn = await shop.invite('Withdrawn');
   const { cursor } = await shop.admin.call('waitForChanges');
 
@@ -40,9 +51,19 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     description: 'Since Monday',
     priority: 'low',
     scheduledFor: '2026-03-05',
+    scheduledTime: '09:30',
     technicianId: holder.id,
   };
-  const filters = { q: 'mill', technicianId: holder.id };
+  const zone = { timeZone: 'Europe/Berlin' };
+  const days = { from: '2026-03-01', to: '2026-03-05' };
+  const filters = {
+    q: 'mill',
+    technicianId: holder.id,
+    machineId: machine.id,
+    due: 'open',
+    ...days,
+    ...zone,
+  };
   const page = { limit: 5, cursor: '' };
 
   const calls: Record<RouteName, Args> = {
@@ -55,6 +76,30 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     withdrawInvite: { id: withdrawn.id },
     readNotifications: { body: { throughId: randomUUID() } },
     signOut: {},
+    listSimilarCustomers: { query: { phone: '5550100', addressText: '12 Mill Lane' } },
+    getShopArea: {},
+    getDay: { query: { date: '2026-03-05', ...zone } },
+    listRepairs: { id: task.customerId, query: { machineId: machine.id, limit: 3 } },
+    createTasks: { body: { tasks: [{ id: undefined, ...details }] } },
+    moveTasks: {
+      body: {
+        tasks: [{ id: spare.task.id, version: 1 }],
+        technicianId: null,
+        scheduledFor: '2026-03-06',
+      },
+    },
+    bookAgain: {
+      body: {
+        tasks: [{ id: task.id, newId: undefined }],
+        scheduledFor: '2026-06-05',
+        scheduledTime: '09:30',
+        technicianId: null,
+      },
+    },
+    acceptWork: {
+      id: refused.task.id,
+      body: { version: refused.task.version, eventId: refused.eventId },
+    },
     me: {},
     editProfile: { body: { phone: '5550100', pushToken: 'device-1' } },
     changePassword: { body: { currentPassword: PASSWORD, newPassword: PASSWORD } },
@@ -66,7 +111,16 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
       body: { name: 'New', email: 'new@example.com', role: 'technician', phone: '5550100' },
     },
     renewLink: { id: member.id },
-    setMemberState: { id: member.id, body: { state: 'active' } },
+    setMemberState: {
+      id: member.id,
+      body: {
+        state: 'active',
+        name: 'Invited',
+        phone: '5550100',
+        role: 'technician',
+        awayUntil: '2026-03-09',
+      },
+    },
     listCustomers: { query: { ...page, q: 'mill' } },
     createCustomer: { body: { id: undefined, ...customer } },
     getCustomer: { id: task.customerId },
@@ -89,7 +143,7 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     addNote: { id: task.id, body: { id: undefined, note: 'A note', at } },
     listEvents: { id: task.id },
     getTrail: { id: task.id },
-    listAttention: {},
+    listAttention: { query: zone },
     dismissAttention: { id: randomUUID() },
     sendPings: { body: { pings: [pingOf(task, nowMs)], location: 'on' } },
     listLive: {},

@@ -12,6 +12,7 @@ import { TaskBadges } from './task-summary';
 interface Props {
   task: Task;
   onPress: () => void;
+  onLongPress?: () => void;
   isSelected?: boolean;
   /** The lines that differ by role. */
   children?: ReactNode;

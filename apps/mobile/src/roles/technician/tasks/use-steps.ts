@@ -1,20 +1,18 @@
 import type { StepResult, Tap } from '@dispatch/client';
+import { isOnVisit } from '@dispatch/domain';
 import { confirmByTouch } from '@/platform/haptics';
 import { useTechnician } from '../use-technician';
 
-/** Stores the steps of one tap, and asks for the location when the first visit starts. */
+/** Stores the steps of one tap, and asks for the location when a visit needs it. */
 export function useTakeSteps(): (taps: readonly Tap[]) => Promise<StepResult> {
-  const { work, location, requestLocationPermission } = useTechnician();
+  const { work, askForLocationIfNeeded } = useTechnician();
 
   return async (taps) => {
     const result = await work.takeSteps(taps);
     if (!result.ok) return result;
 
     confirmByTouch();
-    const { sharingEnabled, permission } = location.getState();
-    const startsVisit = taps.some(({ toStatus }) => toStatus === 'en_route');
-    if (startsVisit && sharingEnabled && permission === 'undetermined')
-      void requestLocationPermission();
+    if (taps.some(({ toStatus }) => isOnVisit(toStatus))) void askForLocationIfNeeded();
     return result;
   };
 }
