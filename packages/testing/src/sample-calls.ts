@@ -78,6 +78,13 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     signOut: {},
     listSimilarCustomers: { query: { phone: '5550100', addressText: '12 Mill Lane' } },
     getShopArea: {},
+    importCustomers: {
+      query: { preview: 'true' },
+      body: Buffer.from('Name,Address\nHem,1 Quay Road'),
+    },
+    getImportProgress: {},
+    exportCustomers: {},
+    exportTasks: { query: { ...days, ...zone } },
     getDay: { query: { date: '2026-03-05', ...zone } },
     listRepairs: { id: task.customerId, query: { machineId: machine.id, limit: 3 } },
     createTasks: { body: { tasks: [{ id: undefined, ...details }] } },

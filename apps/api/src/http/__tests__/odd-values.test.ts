@@ -25,7 +25,10 @@ const odd = fc.oneof(
 
 /** Each way to put one value into a well-formed call, so that it gets past the other checks. */
 function spoilers(call: Args): ((value: unknown) => Args)[] {
-  const body = call.body as Record<string, unknown> | undefined;
+  // A file has no fields, and the import's own tests spoil it.
+  const body = Buffer.isBuffer(call.body)
+    ? undefined
+    : (call.body as Record<string, unknown> | undefined);
   const inBody = (key: string, value: unknown) => ({ ...call, body: { ...body, [key]: value } });
   return [
     ...Object.keys(call.query ?? {}).map((key) => (value: unknown) => ({
