@@ -1,4 +1,5 @@
 import { button, expect, field, sheet, signIn, tab, test, text } from './support/fixtures';
+import { inspector } from './support/inspector';
 import { PASSWORD } from '@dispatch/testing/shop/shop';
 
 test('a disabled technician is told so at once, and can work again when enabled', async ({
@@ -20,6 +21,8 @@ test('a disabled technician is told so at once, and can work again when enabled'
 
   await button(desk, 'Enable').click();
   await expect(desk.getByTestId(`member-${technician.id}`)).toContainText('Active');
+  await expect(text(phone, 'Account disabled')).toBeHidden();
+  await expect(field(phone, 'E-mail')).toHaveValue(technician.email);
   await signIn(phone, ` ${technician.email.toUpperCase()} `);
   await expect(text(phone, 'No tasks assigned')).toBeVisible();
 });
@@ -48,16 +51,18 @@ test('a reset link works once, and ends the older sign-in', async ({ shop, open,
   await button(newPhone, 'I have an invite link').click();
   await field(newPhone, 'Invite link').fill(`Here you go: ${link}.`);
   await button(newPhone, 'Continue').click();
+  await expect(text(newPhone, `who signs in as ${technician.email}`)).toBeVisible();
   await field(newPhone, 'Password').fill('another password');
   await button(newPhone, 'Continue').click();
   await expect(text(newPhone, 'No tasks assigned')).toBeVisible();
   await expect(text(oldPhone, 'Your sign-in has ended')).toBeVisible();
 
-  await desk.goto(link);
+  await desk.goto((await shop.admin.call('renewLink', technician)).link);
   await expect(text(desk, 'signed in as Admin')).toBeVisible();
-  await field(desk, 'Password').fill('a third password');
-  await button(desk, 'Continue').click();
-  await expect(text(desk, 'This link is unknown, used or expired')).toBeVisible();
+  await inspector(desk, 'desk')('reset-link', field(desk, 'Password'));
+  await desk.goto(link);
+  await inspector(desk, 'desk')('dead-link', text(desk, 'This link is unknown, used or expired'));
+  await expect(field(desk, 'Password')).toBeHidden();
   await button(desk, 'Stay signed in').click();
   await expect(tab(desk, 'Team')).toBeVisible();
 });
@@ -68,7 +73,7 @@ test('an invite to a taken address is refused at its field, and nothing typed is
 }) => {
   const desk = await open(shop.admin, { path: '/app/team/invite' });
   await field(desk, 'Name').fill('Technician A');
-  await field(desk, 'E-mail').fill('DESK@example.com');
+  await field(desk, 'E-mail').fill(shop.admin.email.toUpperCase());
   await button(desk, 'Send invite').click();
   await expect(text(desk, 'already has this e-mail address')).toBeVisible();
   await expect(field(desk, 'E-mail')).toHaveAttribute('aria-invalid', 'true');
@@ -76,7 +81,10 @@ test('an invite to a taken address is refused at its field, and nothing typed is
 });
 
 test('the profile changes the phone number and password, and signs out', async ({ shop, open }) => {
-  const desk = await open(shop.admin);
+  const [desk, otherDevice] = await Promise.all([
+    open(shop.admin),
+    open(shop.admin, { path: '/app/tasks/profile' }),
+  ]);
   await button(desk, 'Profile').click();
   await button(desk, 'Change phone number').click();
   await field(desk, 'Phone').fill('12');
@@ -87,6 +95,7 @@ test('the profile changes the phone number and password, and signs out', async (
   await field(desk, 'Phone').fill('+49 (0)89 555-0100');
   await button(desk, 'Save').click();
   await expect(text(desk, '+49 89 555 0100')).toBeVisible();
+  await expect(text(otherDevice, '+49 89 555 0100')).toBeVisible();
 
   await button(desk, 'Change password').click();
   await field(desk, 'Current password').fill(PASSWORD);

@@ -5,6 +5,7 @@ import { forgetExpiredSignIns } from './auth/clean-up';
 import { issueSetUpToken, linkTo } from './auth/links';
 import { createPasswords, type HashCost } from './foundation/passwords';
 import type { Context } from './context/context';
+import { discardAbandonedImports } from './customers/import/write';
 import type { Database } from './database/database';
 import { createHealthCheck } from './database/health';
 import { openDatabase } from './database/open';
@@ -71,6 +72,7 @@ export async function startServer(
   const stopJobs = [
     repeat(context, deleteOldPings, HOUR),
     repeat(context, deleteOldNotifications, HOUR),
+    repeat(context, discardAbandonedImports, HOUR),
     repeat(context, forgetExpiredSignIns, HOUR),
     repeat(context, updateSearchIndex, MINUTE),
     repeat(context, mailUnseenAssignments, REMINDER_CHECK_MS),

@@ -1,6 +1,24 @@
 import * as z from 'zod';
+import * as field from '../input/fields';
 import * as user from '../records/user';
-import { ok, type Route } from './route';
+import { DAY } from '../time';
+import { filter, ok, type Route } from './route';
+
+const MAX_TOTALS_DAYS = 93;
+
+const totalsQuery = z
+  .strictObject({
+    from: field.scheduledDay,
+    to: field.scheduledDay,
+    timeZone: filter(field.timeZone),
+  })
+  .refine(
+    ({ from, to }) => from <= to && Date.parse(to) - Date.parse(from) < MAX_TOTALS_DAYS * DAY,
+    {
+      path: ['to'],
+      error: `Give a range of 1 to ${MAX_TOTALS_DAYS} days`,
+    },
+  );
 
 const accountLink = z.object({
   link: z.string(),
@@ -79,6 +97,13 @@ export const accountRoutes = {
     summary: 'Everyone, by name',
     access: 'admin',
     reply: z.object({ members: z.array(user.memberSchema) }),
+  },
+  listWorkTotals: {
+    endpoint: 'GET /team/totals',
+    summary: 'Jobs done, and time travelling and on site, for each person on these days',
+    access: 'admin',
+    query: totalsQuery,
+    reply: z.object({ totals: z.array(user.workTotalsSchema) }),
   },
   invite: {
     endpoint: 'POST /team/invites',

@@ -29,6 +29,15 @@ export function isAwayOn(day: string, { awayUntil }: Pick<User, 'awayUntil'>): b
 export const memberSchema = userSchema.extend({ openTaskCount: z.number() });
 export type Member = z.infer<typeof memberSchema>;
 
+/** What one person did on a range of days. */
+export const workTotalsSchema = z.object({
+  technicianId: z.string(),
+  jobsDone: z.number(),
+  travelMs: z.number(),
+  onSiteMs: z.number(),
+});
+export type WorkTotals = z.infer<typeof workTotalsSchema>;
+
 export const signedInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignedIn = z.infer<typeof signedInSchema>;
 

@@ -1,8 +1,9 @@
-import type { Member } from '@dispatch/domain';
+import { type Member, MINUTE, type WorkTotals } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
+import { timeZone } from './tasks';
 
 export function useTeam(): UseQueryResult<Member[]> {
   const { api } = useSession();
@@ -10,5 +11,17 @@ export function useTeam(): UseQueryResult<Member[]> {
     queryKey: keys.team,
     queryFn: async () => (await api.call('listTeam')).members,
     subscribed: useIsFocused(),
+  });
+}
+
+export function useWorkTotals(days: { from: string; to: string }): UseQueryResult<WorkTotals[]> {
+  const { api } = useSession();
+  const query = { from: days.from, to: days.to, timeZone };
+  return useQuery({
+    queryKey: ['team', 'totals', query],
+    queryFn: async () => (await api.call('listWorkTotals', { query })).totals,
+    subscribed: useIsFocused(),
+    // The totals show whole minutes, and a completion refreshes them at once.
+    refetchInterval: MINUTE,
   });
 }

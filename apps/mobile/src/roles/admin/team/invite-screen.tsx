@@ -1,8 +1,6 @@
 import { inviteInput, type Reply } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
-import { ROLE_LABELS } from '@/components/format';
-import { FormChoice, FormText } from '@/components/forms/form-fields';
 import { SaveButton } from '@/components/forms/save-button';
 import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import { useSavingForm } from '@/components/forms/use-saving-form';
@@ -10,12 +8,14 @@ import { Page } from '@/components/page';
 import type { ScreenProps } from '@/navigation/routes';
 import { useWrite } from '../queries/use-write';
 import { LinkCard } from './link-card';
+import { MemberFields } from './member-fields';
 
 export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElement {
   const [invited, setInvited] = useState<Reply<'invite'> | null>(null);
   const form = useSavingForm({
     schema: inviteInput,
     initial: { name: '', email: '', phone: '', role: 'technician' },
+    keepAs: 'invite',
   });
   const guard = useLeaveGuard(form.formState.isDirty && !invited);
   const write = useWrite();
@@ -28,19 +28,9 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElemen
       </Page>
     );
   }
-  const field = { control: form.control, onSubmitEditing: save };
   return (
     <Page footer={<SaveButton form={form} label="Send invite" onPress={save} />}>
-      <FormText {...field} name="name" kind="name" label="Name" autoFocus />
-      <FormText {...field} name="email" kind="email" label="E-mail" />
-      <FormText
-        {...field}
-        name="phone"
-        kind="phone"
-        label="Phone"
-        hint="Optional. Lets you call them from a task."
-      />
-      <FormChoice control={form.control} name="role" label="Role" choices={ROLE_LABELS} />
+      <MemberFields control={form.control} onSubmit={save} />
       {guard.question}
     </Page>
   );

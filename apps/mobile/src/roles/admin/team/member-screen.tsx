@@ -1,94 +1,63 @@
-import { HELD_STATUSES, type Member, type Reply } from '@dispatch/domain';
+import { HELD_STATUSES, isAwayOn, type Member } from '@dispatch/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Text } from 'react-native';
-import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
 import { DetailLine } from '@/components/detail-line';
 import { EmptyState } from '@/components/empty-state';
-import { counted, ROLE_LABELS } from '@/components/format';
-import { Card, Row } from '@/components/layout';
+import { dayOf, ROLE_LABELS } from '@/components/format';
+import { Card, Row, Section } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { Page } from '@/components/page';
-import { ConfirmButton } from '@/components/sheets/confirm-button';
-import { fonts } from '@/theme';
-import { useAction } from '@/components/use-action';
 import type { ScreenProps } from '@/navigation/routes';
+import { useNow } from '@/queries/session';
+import { colors, fonts } from '@/theme';
 import { TaskSection } from '../cards/task-section';
-import { useWrite } from '../queries/use-write';
-import { LinkCard } from './link-card';
-import { MemberBadge } from './member-badge';
+import { useLiveTechnicians } from '../queries/live';
 import { useTeam } from '../queries/team';
+import { AccountActions } from './account-actions';
+import { AwaySheet } from './away-sheet';
+import { EditMemberSheet } from './edit-member-sheet';
+import { ActivityLines, isWorking, MemberBadge } from './member-lines';
 
-function MemberPage({
-  member,
-  onOpenTask,
-}: {
-  member: Member;
-  onOpenTask: (id: string) => void;
-}): ReactElement {
-  const { id, name, email, phone, role, state, openTaskCount } = member;
-  const [link, setLink] = useState<Reply<'renewLink'> | null>(null);
-  const write = useWrite();
-  const action = useAction();
-
-  const setState = (next: 'active' | 'disabled'): Promise<void> =>
-    write('setMemberState', { id, body: { state: next } }).then(() => setLink(null));
-  const leftOver =
-    openTaskCount > 0
-      ? ` That leaves ${counted(openTaskCount, 'open task')} for you to reassign.`
-      : '';
+function MemberCard({ member }: { member: Member }): ReactElement {
+  const { name, email, phone, role, state, hasAlerts } = member;
+  const [sheet, setSheet] = useState<'edit' | 'away' | null>(null);
+  const { data: visits } = useLiveTechnicians(useIsFocused());
+  const isAway = isAwayOn(dayOf(useNow()), member);
+  const close = (): void => setSheet(null);
   return (
-    <Page>
-      <Card>
-        <Row>
-          <MemberBadge state={state} />
-        </Row>
-        <Text style={fonts.heading}>{name}</Text>
-        <DetailLine icon="badge">{ROLE_LABELS[role]}</DetailLine>
-        <DetailLine icon="mail-outline">{email}</DetailLine>
-        <ErrorBanner message={action.error} />
-        <Row>
-          <CallButton phone={phone} />
-          {state === 'disabled' ? (
-            <Button
-              isSmall
-              label="Enable"
-              isBusy={action.isBusy}
-              onPress={() => action.run(() => setState('active'))}
-            />
-          ) : (
-            <>
-              <Button
-                isSmall
-                look="tinted"
-                icon="link"
-                label={state === 'invited' ? 'Resend invite' : 'Reset password'}
-                isBusy={action.isBusy}
-                onPress={() => action.run(() => write('renewLink', { id }).then(setLink))}
-              />
-              <ConfirmButton
-                label="Disable"
-                question={{
-                  title: 'Disable this account?',
-                  consequence: `${name} is locked out at once, until you enable the account again.${leftOver}`,
-                  confirmLabel: 'Disable account',
-                  onConfirm: () => setState('disabled'),
-                }}
-              />
-            </>
-          )}
-        </Row>
-      </Card>
-      {link && <LinkCard key={link.link} {...link} email={email} />}
-      {role === 'technician' && (
-        <TaskSection
-          title="Open tasks"
-          filter={{ technicianId: id, status: HELD_STATUSES.join(',') }}
-          onOpen={onOpenTask}
-        />
+    <Card>
+      <Row>
+        <MemberBadge state={state} />
+      </Row>
+      <Text style={fonts.heading}>{name}</Text>
+      <DetailLine icon="badge">{ROLE_LABELS[role]}</DetailLine>
+      <DetailLine icon="mail-outline">{email}</DetailLine>
+      <ActivityLines member={member} visits={visits} />
+      {isWorking(member) && hasAlerts === false && (
+        <DetailLine icon="notifications-off" color={colors.warning}>
+          Their phone does not ring for new tasks. They use a browser, or have turned notifications
+          off.
+        </DetailLine>
       )}
-    </Page>
+      <Row>
+        <CallButton phone={phone} />
+        {isWorking(member) && (
+          <Button
+            isSmall
+            look="tinted"
+            icon="event-busy"
+            label={isAway ? 'Change absence' : 'Mark away'}
+            onPress={() => setSheet('away')}
+          />
+        )}
+        <Button isSmall look="tinted" icon="edit" label="Edit" onPress={() => setSheet('edit')} />
+      </Row>
+      {sheet === 'edit' && <EditMemberSheet member={member} onClose={close} />}
+      {sheet === 'away' && <AwaySheet member={member} onClose={close} />}
+    </Card>
   );
 }
 
@@ -97,13 +66,32 @@ export function MemberScreen({ route, navigation }: ScreenProps<'Member'>): Reac
     <Loaded query={useTeam()}>
       {(members) => {
         const member = members.find(({ id }) => id === route.params.id);
-        if (!member) return <EmptyState icon="search-off" title="Not found" />;
+        if (!member)
+          return (
+            <EmptyState
+              icon="search-off"
+              title="Not found"
+              hint="The invite may have been withdrawn."
+            />
+          );
         return (
-          <MemberPage
-            key={member.id}
-            member={member}
-            onOpenTask={(id) => navigation.navigate('Task', { id })}
-          />
+          <Page key={member.id}>
+            <MemberCard member={member} />
+            <Section title="Account">
+              <AccountActions
+                key={`${member.state} ${member.email}`}
+                member={member}
+                onWithdrawn={() => navigation.goBack()}
+              />
+            </Section>
+            {member.role === 'technician' && member.state !== 'invited' && (
+              <TaskSection
+                title="Open tasks"
+                filter={{ technicianId: member.id, status: HELD_STATUSES.join(',') }}
+                onOpen={(id) => navigation.navigate('Task', { id })}
+              />
+            )}
+          </Page>
         );
       }}
     </Loaded>

@@ -1,0 +1,105 @@
+import { MINUTE } from '@dispatch/domain';
+import { button, expect, field, PHONE, sheet, tab, test, text } from './support/fixtures';
+import { inspector } from './support/inspector';
+
+const card = (page, { id }) => page.getByTestId(`member-${id}`);
+
+/** Moves the shop's clock to the next Wednesday morning, so that a test stays within one week. */
+function toMidweek(shop) {
+  const day = new Date(shop.now());
+  day.setDate(day.getDate() + 1 + ((9 - day.getDay()) % 7));
+  shop.passTime(day.setHours(8, 0, 0, 0) - shop.now());
+}
+
+for (const [width, viewport] of Object.entries({
+  desk: { width: 1280, height: 800 },
+  phone: PHONE,
+})) {
+  test(`the team shows who does what, their totals and who is away, at ${width} width`, async ({
+    shop,
+    open,
+  }) => {
+    toMidweek(shop);
+    const team = [];
+    for (const letter of 'ABCDEF')
+      team.push(await shop.hire(`Technician ${letter}`, { phone: '5550100' }));
+    const [busy, driving, sick] = team;
+    const done = await shop.addTask(busy, { status: 'en_route' });
+    shop.passTime(25 * MINUTE);
+    await busy.move(done, 'on_site');
+    shop.passTime(95 * MINUTE);
+    await busy.move(done, 'completed');
+    await shop.addTask(busy, { status: 'on_site', title: 'Loud motor' });
+    await shop.addVisit(driving);
+    await shop.addTask(sick);
+    await sick.call('editProfile', { body: { hasAlerts: false } });
+
+    const page = await open(shop.admin, { path: '/app/team', viewport });
+    const check = inspector(page, width);
+    await expect(card(page, busy)).toContainText(/On site · Corner Alterations · Loud motor/);
+    await expect(card(page, busy)).toContainText(/Jobs done1Travelling25 minOn site1 h 3[56] min/);
+    await expect(card(page, driving)).toContainText('En route');
+    await check('team-totals', card(page, busy));
+    await button(page, 'Month').click();
+    await button(page, 'Previous month').click();
+    await page.reload();
+    await expect(card(page, busy)).toContainText(/Jobs done0Travelling0 min/);
+    await button(page, 'Next month').click();
+    await expect(card(page, busy)).toContainText(/Jobs done1/);
+
+    await card(page, sick).click();
+    await expect(text(page, 'Their phone does not ring')).toBeVisible();
+    await button(page, 'Mark away').click();
+    await field(page, 'Date').fill('2020-01-01');
+    await button(page, 'Save').click();
+    await check('team-away', text(page, 'Choose today or a later day'));
+    await button(page, 'Tomorrow').click();
+    await button(page, 'Save').click();
+    await expect(sheet(page)).toBeHidden();
+    await check('team-member', text(page, 'Away until tomorrow'));
+    const { technicians } = await shop.admin.call('listWorkloads');
+    expect(technicians.at(-1)).toMatchObject({ id: sick.id, isAway: true });
+
+    await button(page, 'Change absence').click();
+    await button(page, 'Back at work').click();
+    await expect(text(page, 'Away until tomorrow')).toHaveCount(0);
+
+    await button(page, 'Edit').click();
+    await button(sheet(page), 'Admin').click();
+    await button(page, 'Save').click();
+    await check('team-edit', text(page, 'open tasks to someone else first'));
+  });
+}
+
+test('a mistyped invite is corrected or withdrawn, and a new role reaches the open app', async ({
+  shop,
+  open,
+}) => {
+  const [invited, promoted] = [await shop.invite('Tecnician A'), await shop.hire('Technician B')];
+  const [desk, phone] = await Promise.all([
+    open(shop.admin, { path: `/app/team/${invited.id}` }),
+    open(promoted),
+  ]);
+  await button(desk, 'Edit').click();
+  await field(desk, 'Name').fill('Technician A');
+  await field(desk, 'E-mail').fill(promoted.email);
+  await shop.admin.call('setMemberState', { id: invited.id, body: { phone: '5550100' } });
+  await expect(field(desk, 'Phone')).toHaveValue('5550100');
+  await desk.keyboard.press('Enter');
+  await expect(text(desk, 'already has this e-mail address')).toBeVisible();
+  await field(desk, 'E-mail').fill('a@example.com');
+  await button(desk, 'Save').dblclick();
+  await expect(card(desk, invited)).toContainText(/Technician A.*a@example.com/);
+
+  await button(desk, 'Withdraw invite').click();
+  await button(desk, 'Withdraw').click();
+  await expect(card(desk, invited)).toBeHidden();
+  await expect(desk).toHaveURL('/app/team');
+
+  await card(desk, promoted).click();
+  await button(desk, 'Edit').click();
+  await button(sheet(desk), 'Admin').click();
+  await button(desk, 'Save').click();
+  await tab(phone, 'Team').click();
+  await expect(card(phone, promoted)).toContainText('Admin');
+});
