@@ -48,7 +48,7 @@ export function OutOfDateBanner({ query }: { query: Loadable }): ReactElement | 
     <Banner
       icon="cloud-off"
       title="Not up to date"
-      lines={[query.error.message, 'This is what was last loaded. It refreshes by itself.']}
+      lines={[`${query.error.message}. This is what was last loaded.`]}
     />
   );
 }

@@ -43,8 +43,11 @@ export function foldParts(whole: TextPart[]): { parts: TextPart[]; isFolded: boo
     const head = isSame ? (index === 0 ? 0 : CONTEXT_WORDS) : MOST_CHANGED_WORDS;
     const tail = isSame && index < whole.length - 1 ? CONTEXT_WORDS : 0;
     if (words.length <= head + tail + 2) return { kind, text };
-    const kept = [...words.slice(0, head), ' …', ...words.slice(words.length - tail)];
-    return { kind, text: kept.join('') };
+    const end = words
+      .slice(words.length - tail)
+      .join('')
+      .replace(/^[.,;:!?]*\s*/, '');
+    return { kind, text: `${words.slice(0, head).join('')} … ${end}`.trimEnd() };
   });
   const parts: TextPart[] =
     whole.length > MOST_PARTS ? [...cut, { kind: 'same', text: ' …' }] : cut;

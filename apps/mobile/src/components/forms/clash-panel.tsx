@@ -10,8 +10,12 @@ import {
 } from 'react-native';
 import { colors, fonts, radii, space, tones } from '@/theme';
 import { Button } from '../button';
-import { Row } from '../layout';
+import { Row, useIsDesk } from '../layout';
+import { MarkedText } from '../marked-text';
 import { diffWords } from '../word-diff';
+
+/** How much of the window's height a value may take. A longer one scrolls. */
+const TEXT_SHARE = { desk: 0.3, phone: 0.15 };
 
 /** A field that was changed both in the form and by someone else. */
 export interface Clash {
@@ -34,25 +38,21 @@ function Version({
   text: string;
   before?: string;
 }): ReactElement {
+  const { height } = useWindowDimensions();
+  const maxHeight = height * (useIsDesk() ? TEXT_SHARE.desk : TEXT_SHARE.phone);
   const parts = diffWords(before ?? text, text).filter(({ kind }) => kind !== 'removed');
   return (
     <View role="group" aria-label={title} style={styles.version}>
       <Text style={fonts.detail}>{title}</Text>
-      <Text selectable style={fonts.body}>
-        {parts.length === 0 && 'None'}
-        {parts.map((part, index) => (
-          <Text key={index} style={part.kind === 'added' && styles.added}>
-            {index === 0 ? part.text.trimStart() : part.text}
-          </Text>
-        ))}
-      </Text>
+      <ScrollView tabIndex={0} nestedScrollEnabled style={{ maxHeight }}>
+        {parts.length > 0 ? <MarkedText parts={parts} /> : <Text style={fonts.body}>None</Text>}
+      </ScrollView>
     </View>
   );
 }
 
 /** Shows both values of one clash whole, and asks which to keep. */
 export function ClashPanel({ clash, more }: { clash: Clash; more: number }): ReactElement {
-  const { height } = useWindowDimensions();
   useEffect(() => {
     // A phone has no room for both. In a browser this would take the cursor from the field.
     if (Platform.OS !== 'web') Keyboard.dismiss();
@@ -64,15 +64,10 @@ export function ClashPanel({ clash, more }: { clash: Clash; more: number }): Rea
         {`Someone else also changed the ${clash.label.toLowerCase()}`}
         {more > 0 && `, and ${more} more`}
       </Text>
-      <ScrollView
-        tabIndex={0}
-        nestedScrollEnabled
-        style={{ maxHeight: height * TEXT_SHARE }}
-        contentContainerStyle={styles.versions}
-      >
+      <View style={styles.versions}>
         <Version title="Theirs" text={clash.theirs} before={clash.before} />
         <Version title="Yours" text={clash.mine} before={clash.before} />
-      </ScrollView>
+      </View>
       <Row>
         <Button isSmall look="onBanner" label="Use theirs" onPress={clash.takeTheirs} />
         <Button isSmall look="onBanner" label="Keep mine" onPress={clash.keepMine} />
@@ -83,9 +78,6 @@ export function ClashPanel({ clash, more }: { clash: Clash; more: number }): Rea
     </View>
   );
 }
-
-/** Of the window's height. Longer texts scroll. */
-const TEXT_SHARE = 0.36;
 
 const styles = StyleSheet.create({
   panel: {
@@ -107,5 +99,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: colors.card,
   },
-  added: { color: tones.good.text, backgroundColor: tones.good.tint },
 });

@@ -37,6 +37,12 @@ export function PickerInput({
   onChange,
 }: PickerInputProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== lastValue) {
+    setLastValue(value);
+    // Left open, the picker would show a value that the field no longer has.
+    if (!value) setOpen(false);
+  }
   const instant = instantOf(mode, value);
   const pick = (_event: unknown, picked: Date): void =>
     onChange(dayjs(picked).format(FORMATS[mode]));

@@ -1,5 +1,5 @@
 import { ERRORS } from '@dispatch/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Button } from '../button';
 import { type Clash, ClashPanel } from './clash-panel';
 import { FieldError, useUnmarkedError } from './field';
@@ -21,11 +21,19 @@ export function SaveButton({ form, onPress, label = 'Save', isOnDark }: Props): 
   const { problem, fieldErrors, clashes: [clash, ...more] = [] } = form;
   const unmarked = useUnmarkedError(fieldErrors);
   const marked = fieldErrors.length > 0 ? ERRORS.invalid_request.message : undefined;
+  const [heldBy, setHeldBy] = useState<string>();
+  const unanswered = clash && clash.label === heldBy ? 'Choose what to keep, then save' : undefined;
+
+  function press(): void {
+    setHeldBy(clash?.label);
+    onPress();
+  }
+
   return (
     <>
       {clash && <ClashPanel key={clash.label} clash={clash} more={more.length} />}
-      <FieldError error={problem ?? unmarked ?? marked} isOnDark={isOnDark} />
-      <Button label={label} isBusy={form.isSaving} onPress={onPress} />
+      <FieldError error={unanswered ?? problem ?? unmarked ?? marked} isOnDark={isOnDark} />
+      <Button label={label} isBusy={form.isSaving} onPress={press} />
     </>
   );
 }

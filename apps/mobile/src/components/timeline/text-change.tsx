@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, fonts, radii, space, tones } from '@/theme';
+import { colors, fonts, radii, space } from '@/theme';
+import { MarkedText } from '../marked-text';
 import { Touchable } from '../touchable';
 import { diffWords, foldParts } from '../word-diff';
 
@@ -20,14 +21,7 @@ export function TextChange({ before, after }: { before: string; after: string })
           </View>
         ))
       ) : (
-        <Text selectable style={fonts.body}>
-          {parts.map(({ kind, text }, index) => (
-            <Text key={index}>
-              {index > 0 && /^\s/.test(text) && ' '}
-              <Text style={kind !== 'same' && styles[kind]}>{text.trimStart()}</Text>
-            </Text>
-          ))}
-        </Text>
+        <MarkedText parts={parts} />
       )}
       {isFolded && (
         <Touchable aria-expanded={isOpen} style={styles.toggle} onPress={() => setOpen(!isOpen)}>
@@ -47,12 +41,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill,
   },
   version: { paddingVertical: space.xs },
-  removed: {
-    color: tones.danger.text,
-    backgroundColor: tones.danger.tint,
-    textDecorationLine: 'line-through',
-  },
-  added: { color: tones.good.text, backgroundColor: tones.good.tint, fontWeight: '600' },
   toggle: { alignSelf: 'flex-start', justifyContent: 'center', marginVertical: -space.sm },
   link: { color: colors.primary },
 });

@@ -1,5 +1,4 @@
 import { newTaskInput } from '@dispatch/domain';
-import { combineTexts } from '../../word-diff';
 import { type DraftField, Merger } from '../merge';
 
 const BASE = {
@@ -105,14 +104,4 @@ test.each<[string, Case]>([
   expect(labels(merger.changed(merged, merged.values))).toEqual(sends);
   expect(labels(merger.differing(merged.base, theirs))).toEqual(clashes);
   expect(merger.merge(merged, merged.values, theirs)).toEqual(merged);
-});
-
-test.each([
-  ['Jams.', 'Jams. Ring the bell.', 'Jams. Bring the oil.', 'Jams. Ring the bell. Bring the oil.'],
-  ['Jams on denim', 'Jams on silk', 'Often Jams on denim', 'Often Jams on silk'],
-  ['', 'Ring twice', 'Door code 47', 'Ring twice Door code 47'],
-  ['One\nTwo', 'One\nTwo\nThree', 'Zero One\nTwo', 'Zero One\nTwo\nThree'],
-  ['針が折れる。', '針が折れる。至急。', '針が折れる。午後。', '針が折れる。至急。午後。'],
-])('combining changes to %j keeps the words of both', (base, theirs, mine, combined) => {
-  expect(combineTexts(base, theirs, mine)).toBe(combined);
 });

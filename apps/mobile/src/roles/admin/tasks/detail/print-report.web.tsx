@@ -6,7 +6,7 @@ import { colors } from '@/theme';
 import type { PrintReportProps } from './print-report';
 import { VisitReport } from './visit-report';
 
-/** In points, tried in turn. Only then are the oldest timeline entries left out. */
+/** In points, tried in turn. Only then are timeline entries left out. */
 const TYPE_SIZES = [10.5, 9.5, 8.5, 7.5];
 /** What both A4 and Letter leave inside the margins, in CSS pixels. */
 const PAGE_HEIGHT = (245 * 96) / 25.4;

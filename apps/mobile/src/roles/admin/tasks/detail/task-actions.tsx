@@ -1,12 +1,14 @@
 import {
   type TaskAction,
   isDeletable,
+  isOpen,
   rulesFrom,
   type Rule,
   type Status,
   type Task,
 } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
@@ -17,10 +19,14 @@ import { useAction } from '@/components/use-action';
 import { showToast } from '@/platform/toast';
 import { useWrite } from '../../queries/use-write';
 import { AssignSheet } from '../../assign/assign-sheet';
+import { BookAgainSheet } from '../../assign/book-again-sheet';
 import { explainConflict } from '../../assign/conflict';
+import { MoveSheet } from '../../assign/move-sheet';
 import { UnderWayWarning } from '../../assign/under-way-warning';
 
 const CANCEL_REASONS = ['Customer cancelled', 'Entered twice', 'Solved by phone'];
+/** The buttons fill their rows, so that the block has straight edges. */
+const TILE = { isSmall: true, style: { flexGrow: 1 } };
 
 export function DeleteTaskButton({
   task,
@@ -62,7 +68,7 @@ interface Props {
 export function TaskActions({ task, onEdit, onDeleted }: Props): ReactElement {
   const write = useWrite();
   const reopening = useAction();
-  const [sheet, setSheet] = useState<'assign' | 'cancel' | null>(null);
+  const [sheet, setSheet] = useState<'assign' | 'cancel' | 'day' | 'bookAgain' | null>(null);
   const close = (): void => setSheet(null);
 
   const ruleFor = (action: TaskAction): Rule | undefined =>
@@ -82,7 +88,7 @@ export function TaskActions({ task, onEdit, onDeleted }: Props): ReactElement {
       <Row>
         {ruleFor('assign') && (
           <Button
-            isSmall
+            {...TILE}
             icon="person-add"
             label={task.technicianId ? 'Reassign' : 'Assign'}
             onPress={() => setSheet('assign')}
@@ -90,21 +96,45 @@ export function TaskActions({ task, onEdit, onDeleted }: Props): ReactElement {
         )}
         {reopen && (
           <Button
-            isSmall
+            {...TILE}
             icon="replay"
             label="Reopen"
             isBusy={reopening.isBusy}
             onPress={() => reopening.run(() => moveTo(reopen.to))}
           />
         )}
-        <Button isSmall look="tinted" icon="edit" label="Edit" onPress={onEdit} />
-        {cancel && (
-          <Button isSmall look="danger" label="Cancel task" onPress={() => setSheet('cancel')} />
+        {task.pauseReason && isOpen(task.status) && (
+          <Button
+            {...TILE}
+            look="tinted"
+            icon="event"
+            label="New date"
+            onPress={() => setSheet('day')}
+          />
         )}
-        <CallButton phone={task.technician?.phone} label="Call technician" />
+        <Button {...TILE} look="tinted" icon="edit" label="Edit" onPress={onEdit} />
+        {!task.customer.isDeleted && (
+          <Button
+            {...TILE}
+            look="tinted"
+            icon="event-repeat"
+            label="Book again"
+            onPress={() => setSheet('bookAgain')}
+          />
+        )}
+        {task.technician?.phone && (
+          <View style={TILE.style}>
+            <CallButton phone={task.technician.phone} label="Call technician" />
+          </View>
+        )}
+        {cancel && (
+          <Button {...TILE} look="danger" label="Cancel task" onPress={() => setSheet('cancel')} />
+        )}
         {reopen && <DeleteTaskButton task={task} onDeleted={onDeleted} />}
       </Row>
       {sheet === 'assign' && <AssignSheet task={task} onClose={close} />}
+      {sheet === 'day' && <MoveSheet tasks={[task]} to="day" onClose={close} />}
+      {sheet === 'bookAgain' && <BookAgainSheet tasks={[task]} onClose={close} />}
       {sheet === 'cancel' && cancel && (
         <ReasonSheet
           taskId={task.id}

@@ -4,6 +4,7 @@ import { DetailLine } from '@/components/detail-line';
 import { formatMoment } from '@/components/format';
 import { useNow } from '@/queries/session';
 import { colors } from '@/theme';
+import { ArrivalLine } from '../../live/arrival';
 import { ContactLine } from '../../live/contact';
 import { useLiveRow } from '../../queries/live';
 import { useTeam } from '../../queries/team';
@@ -46,6 +47,7 @@ export function TechnicianLines({ task }: { task: Task }): ReactElement {
           Their phone does not ring for new tasks. Call if it is urgent.
         </DetailLine>
       )}
+      <ArrivalLine task={task} />
       {live && <ContactLine row={live} />}
     </>
   );

@@ -51,7 +51,7 @@ function Facts({ of }: { of: Record<string, string | null | undefined> }): React
 interface Props {
   task: Task;
   events: TaskEvent[];
-  /** How many of the newest timeline entries there is room for. */
+  /** How many timeline entries there is room for. Status changes go in first, then the newest. */
   entryCount: number;
 }
 
@@ -60,6 +60,10 @@ export function VisitReport({ task, events, entryCount }: Props): ReactElement {
   const now = useNow();
   const { customer, scheduledFor, scheduledTime } = task;
   const leftOut = events.length - entryCount;
+  const expendable = [
+    ...events.filter(({ kind }) => kind !== 'status'),
+    ...events.filter(({ kind }) => kind === 'status'),
+  ].slice(0, leftOut);
 
   function spent(status: Status): string | null {
     const duration = timeSpentIn(status, events, now);
@@ -113,20 +117,22 @@ export function VisitReport({ task, events, entryCount }: Props): ReactElement {
         </>
       )}
       {events.length > 0 && <h3>Timeline</h3>}
-      {leftOut > 0 && <p className="quiet">{`Earlier entries left out: ${leftOut}`}</p>}
       <dl>
-        {events.slice(leftOut).map((event) => [
-          <dt key="time">{fullMoment(event.at)}</dt>,
-          <dd key="entry">
-            {headline(event, fullDay)}
-            <p className="quiet brief">
-              {[...facts(event, fullDay), event.note !== task.resolutionNote && event.note]
-                .filter(Boolean)
-                .join('\n')}
-            </p>
-          </dd>,
-        ])}
+        {events
+          .filter((event) => !expendable.includes(event))
+          .map((event) => [
+            <dt key="time">{fullMoment(event.at)}</dt>,
+            <dd key="entry">
+              {headline(event, fullDay)}
+              <p className="quiet brief">
+                {[...facts(event, fullDay), event.note !== task.resolutionNote && event.note]
+                  .filter(Boolean)
+                  .join('\n')}
+              </p>
+            </dd>,
+          ])}
       </dl>
+      {leftOut > 0 && <p className="quiet">{`Entries left out for lack of room: ${leftOut}`}</p>}
     </article>
   );
 }

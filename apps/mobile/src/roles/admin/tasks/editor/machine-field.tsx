@@ -25,6 +25,7 @@ interface Props {
 export function MachineField({ form, machines, allowsSeveral }: Props): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'machineIds' });
   const ticked = field.value;
+  const tickedIds = new Set(ticked);
   const [search, setSearch] = useState('');
   const [rowCount, setRowCount] = useState(FIRST_ROWS);
 
@@ -38,11 +39,12 @@ export function MachineField({ form, machines, allowsSeveral }: Props): ReactEle
   );
   const shown = matches.slice(0, rowCount);
   // Ticked rows beyond the fold follow the others, so that no row moves when it is ticked.
-  const alsoTicked = search ? [] : matches.slice(rowCount).filter(({ id }) => ticked.includes(id));
+  const alsoTicked = search ? [] : matches.slice(rowCount).filter(({ id }) => tickedIds.has(id));
   const rows = alsoTicked.length <= FIRST_ROWS ? [...shown, ...alsoTicked] : shown;
-  const gone = machines ? ticked.filter((id) => !machines.some((known) => known.id === id)) : [];
+  const listedIds = new Set(options.map(({ id }) => id));
+  const gone = machines ? ticked.filter((id) => !listedIds.has(id)) : [];
   const isLong = options.length > FIRST_ROWS;
-  const unticked = matches.filter(({ id }) => !ticked.includes(id)).map(({ id }) => id);
+  const unticked = matches.filter(({ id }) => !tickedIds.has(id)).map(({ id }) => id);
 
   function tick(ids: string[]): void {
     field.onChange(ids);
@@ -50,7 +52,7 @@ export function MachineField({ form, machines, allowsSeveral }: Props): ReactEle
   }
 
   function toggle(id: string): void {
-    if (ticked.includes(id)) tick(ticked.filter((other) => other !== id));
+    if (tickedIds.has(id)) tick(ticked.filter((other) => other !== id));
     else tick(allowsSeveral ? [...ticked, id] : [id]);
   }
 
@@ -77,8 +79,8 @@ export function MachineField({ form, machines, allowsSeveral }: Props): ReactEle
             <Option
               key={id}
               title={name}
-              icon={allowsSeveral ? 'check-box-outline-blank' : undefined}
-              isSelected={ticked.includes(id)}
+              icon={allowsSeveral ? 'check-box-outline-blank' : 'radio-button-unchecked'}
+              isSelected={tickedIds.has(id)}
               onPress={() => toggle(id)}
             />
           ))}

@@ -10,7 +10,10 @@ import type { TaskForm } from './use-task-form';
 
 export function TechnicianField({ form }: { form: TaskForm }): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'technicianId' });
-  const day = useWatch({ control: form.control, name: 'scheduledFor' });
+  const [day, customerId] = useWatch({
+    control: form.control,
+    name: ['scheduledFor', 'customerId'],
+  });
   const team = useTeam();
   const [isPicking, setIsPicking] = useState(false);
   const name = field.value
@@ -35,6 +38,7 @@ export function TechnicianField({ form }: { form: TaskForm }): ReactElement {
           <TechnicianPicker
             taskId={form.saved?.id}
             day={dayProblem(day) ? null : day}
+            customerId={customerId || undefined}
             currentId={field.value ?? null}
             onPick={pick}
           />
