@@ -15,7 +15,8 @@ import { NO_POSITION, type Visit } from '../rows/visit-rows';
 export type Upload = Call<'sendPings'>['body'];
 export type PingRow = Selectable<Tables['pings']>;
 
-const START_MARGIN_MS = 5 * MINUTE;
+/** Pings from after a correction may be on their way; what is moved back must come before them. */
+const CORRECTION_MARGIN_MS = 5 * MINUTE;
 
 export const saveOpenVisit = prepared((sql, visit: Visit) =>
   sql
@@ -50,7 +51,7 @@ export async function correctFutureTimes(sql: Sql, visit: Visit, now: number): P
   const latest = Math.max(visit.startedAt, visit.reportedAt ?? 0, visit.lastSeenAt ?? 0);
   if (!isInFuture(latest, now)) return visit;
 
-  const aheadMs = latest - now;
+  const aheadMs = latest - now + CORRECTION_MARGIN_MS;
   await sql
     .updateTable('pings')
     .set((eb) => ({ at: eb('at', '-', aheadMs), timeUncertain: 1 as const }))
@@ -58,9 +59,7 @@ export async function correctFutureTimes(sql: Sql, visit: Visit, now: number): P
     .where('technicianId', '=', visit.technicianId)
     .where('at', '>', now)
     .execute();
-  // How long the silence since the correction lasted is not known, so the start is put well back.
-  const startedAt =
-    visit.startedAt > now ? visit.startedAt - aheadMs - START_MARGIN_MS : visit.startedAt;
+  const startedAt = visit.startedAt > now ? visit.startedAt - aheadMs : visit.startedAt;
   const corrected = { startedAt, ...NO_POSITION, reportedAt: null, claimedAt: startedAt };
   await sql.updateTable('visits').set(corrected).where('seq', '=', visit.seq).execute();
   return { ...visit, ...corrected };
@@ -102,7 +101,11 @@ export function withPings(visit: Visit, pings: readonly PingRow[], now: number):
   const { lat, lon, accuracyM, at } = newest;
   return {
     ...visit,
-    ...{ lat, lon, accuracyM, lastSeenAt: at, reportedAt: now },
+    lat,
+    lon,
+    accuracyM,
+    lastSeenAt: at,
+    reportedAt: now,
     location: visit.location ?? 'on',
     checkpoints: JSON.stringify(checkpoints),
   };

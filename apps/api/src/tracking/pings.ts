@@ -57,17 +57,24 @@ async function validatePings(
       continue;
     }
     const { id, taskId, lat, lon, accuracyM } = ping;
-    const isInOpenVisit = open?.taskId === taskId && msOutside(open, Date.parse(ping.at)) === 0;
+    const claimed = Date.parse(ping.at);
+    const isInOpenVisit = open?.taskId === taskId && msOutside(open, claimed) === 0;
     if (!isInOpenVisit && !visitsByTask.has(taskId))
       visitsByTask.set(taskId, await selectVisits(sql, { taskId, technicianId }));
 
-    const place = placePing(ping, isInOpenVisit ? [open] : (visitsByTask.get(taskId) ?? []), now);
+    const visits = isInOpenVisit ? [open] : (visitsByTask.get(taskId) ?? []);
+    const place = placePing(ping, visits, { claimed, now });
     if (typeof place === 'string') rejected.push({ id, code: place });
     else if (place.visit.seq === open?.seq && place.at > (takenOverAt ?? Infinity))
       rejected.push({ id, code: 'other_device' });
     else
       accepted.push({
-        ...{ id, taskId, technicianId, lat, lon, accuracyM },
+        id,
+        taskId,
+        technicianId,
+        lat,
+        lon,
+        accuracyM,
         at: place.at,
         timeUncertain: place.timeUncertain ? 1 : 0,
         visitSeq: place.visit.seq,

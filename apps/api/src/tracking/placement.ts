@@ -32,11 +32,10 @@ function fitInto(visit: VisitSpan, at: number): number | null {
 
 /** Finds the visit that a ping belongs to, among its task's, and the time to store it under. */
 export function placePing(
-  ping: Ping,
+  ping: Pick<Ping, 'clockJumped' | 'timeUncertain'>,
   visits: readonly VisitSpan[],
-  now: number,
+  { claimed, now }: { claimed: number; now: number },
 ): Placement | RejectionCode {
-  const claimed = Date.parse(ping.at);
   const hasJumped = ping.clockJumped || ping.timeUncertain;
   if (isInFuture(claimed, now) && !hasJumped) return 'in_future';
 

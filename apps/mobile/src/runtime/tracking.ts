@@ -40,7 +40,6 @@ export interface TechnicianRuntime {
   dismissDeparturePrompt(): void;
   /** Keeps the technician's own dot moving, until the function returned is called. */
   watchOwnPosition(): () => void;
-  locateOnce(): Promise<void>;
 }
 
 interface Tracking {
@@ -172,7 +171,6 @@ export async function runTracking(
       dismissArrivalPrompt: () => void tracker.dismissArrivalPrompt().catch(report),
       dismissDeparturePrompt: () => void tracker.dismissDeparturePrompt().catch(report),
       watchOwnPosition: own.watch,
-      locateOnce: checkDevice,
     },
   };
 }

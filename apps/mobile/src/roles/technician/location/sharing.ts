@@ -6,7 +6,7 @@ import { useLocation } from '../use-technician';
 
 export const LIMIT_HOURS = TRACKING_LIMIT_MS / HOUR;
 
-export type SharingState =
+type SharingState =
   | 'sharing'
   | 'starting'
   | 'approximate'
@@ -45,6 +45,3 @@ export function useSharing(): { state: SharingState; icon: IconName; label: stri
   const state = useLocation((view) => sharingStateOf(view, now));
   return { state, ...WORDING[state] };
 }
-
-export const sharingOf = (view: LocationView): (typeof WORDING)['off'] =>
-  WORDING[sharingStateOf(view, Date.now())];

@@ -52,5 +52,3 @@ const styles = StyleSheet.create({
   },
   text: { color: colors.onDark },
 });
-
-export const longVisitReminder = (..._: unknown[]): string | null => null;
