@@ -14,7 +14,15 @@ const NO_ITEMS = [] as const;
 
 interface Props<Item> extends Pick<
   VirtualListProps<Item>,
-  'keyOf' | 'typeOf' | 'renderItem' | 'footer' | 'onEndReached' | 'gap' | 'contentStyle'
+  | 'keyOf'
+  | 'typeOf'
+  | 'renderItem'
+  | 'footer'
+  | 'onEndReached'
+  | 'gap'
+  | 'topKey'
+  | 'currentKey'
+  | 'contentStyle'
 > {
   /** Undefined until there is something to show. */
   items: readonly Item[] | undefined;

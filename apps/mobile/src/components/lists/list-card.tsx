@@ -7,6 +7,7 @@ import { Touchable } from '../touchable';
 interface Props {
   title: string;
   onPress: () => void;
+  onLongPress?: () => void;
   /** The line above the title. */
   top?: ReactNode;
   badge?: ReactNode;
@@ -15,18 +16,22 @@ interface Props {
   action?: ReactNode;
   stripe?: string;
   isSelected?: boolean;
+  /** For a card that folds others away. */
+  isExpanded?: boolean;
   testID?: string;
 }
 
 export function ListCard({
   title,
   onPress,
+  onLongPress,
   top,
   badge,
   children,
   action,
   stripe,
   isSelected,
+  isExpanded,
   testID,
 }: Props): ReactElement {
   return (
@@ -38,7 +43,13 @@ export function ListCard({
         isSelected && styles.selected,
       ]}
     >
-      <Touchable onPress={onPress} aria-current={isSelected} style={styles.body}>
+      <Touchable
+        onPress={onPress}
+        onLongPress={onLongPress}
+        aria-current={isSelected}
+        aria-expanded={isExpanded}
+        style={styles.body}
+      >
         {top}
         <View style={styles.titleLine}>
           <Text numberOfLines={2} style={[fonts.title, surfaces.grow]}>

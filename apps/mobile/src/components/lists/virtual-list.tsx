@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 export interface VirtualListProps<Item> {
@@ -15,6 +15,10 @@ export interface VirtualListProps<Item> {
   header?: ReactElement | null;
   footer?: ReactElement | null;
   contentStyle?: StyleProp<ViewStyle>;
+  /** In a browser, this row is kept in view when the rows change their height around it. */
+  currentKey?: string;
+  /** When this changes, the list returns to its top. */
+  topKey?: string;
   onRefresh: () => unknown;
   /** Called some screens before the end. */
   onEndReached?: () => void;
@@ -30,10 +34,14 @@ export function VirtualList<Item>({
   header,
   footer,
   contentStyle,
+  topKey,
   onRefresh,
   onEndReached,
 }: VirtualListProps<Item>): ReactElement {
   const [isPulled, setIsPulled] = useState(false);
+  const list = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => list.current?.scrollToTop(), [topKey]);
 
   const renderRow = useCallback(
     ({ item }: { item: Item }) => <View style={{ paddingBottom: gap }}>{renderItem(item)}</View>,
@@ -48,6 +56,7 @@ export function VirtualList<Item>({
 
   return (
     <FlashList
+      ref={list}
       data={items}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -1,5 +1,13 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import type { VirtualListProps } from './virtual-list';
 
@@ -26,6 +34,8 @@ export function VirtualList<Item>({
   header,
   footer,
   contentStyle,
+  currentKey,
+  topKey,
   onEndReached,
 }: VirtualListProps<Item>): ReactElement {
   const scroller = useRef<HTMLDivElement>(null);
@@ -42,6 +52,14 @@ export function VirtualList<Item>({
     useFlushSync: false,
   });
   const rows = list.getVirtualItems();
+
+  useEffect(() => list.scrollToOffset(0), [list, topKey]);
+
+  const showCurrent = useEffectEvent(() => {
+    const index = currentKey ? items.findIndex((item) => keyOf(item) === currentKey) : -1;
+    if (index >= 0) list.scrollToIndex(index);
+  });
+  useEffect(() => showCurrent(), [rowHeight]);
 
   const isNearEnd = (rows.at(-1)?.index ?? -Infinity) >= items.length - ROWS_BEFORE_END;
   useEffect(() => {

@@ -23,7 +23,10 @@ interface Props {
 }
 
 /** The value that all the tasks have, if they agree. */
-function sharedBy(tasks: readonly Task[], field: 'technicianId' | 'scheduledFor'): string | null {
+function sharedBy(
+  tasks: readonly Task[],
+  field: 'technicianId' | 'customerId' | 'scheduledFor',
+): string | null {
   const value = tasks[0]?.[field] ?? null;
   return tasks.every((task) => task[field] === value) ? value : null;
 }
@@ -81,6 +84,7 @@ export function MoveSheet({ tasks: opened, to, onClose, onMoved }: Props): React
     return (
       <TechnicianPicker
         taskId={tasks.length === 1 ? tasks[0]?.id : undefined}
+        customerId={sharedBy(tasks, 'customerId') ?? undefined}
         day={sharedBy(tasks, 'scheduledFor')}
         currentId={sharedBy(tasks, 'technicianId')}
         canClear={tasks.some((task) => task.technicianId)}

@@ -1,7 +1,9 @@
 import { inSentence, type Task } from '@dispatch/domain';
+import { useQueryClient } from '@tanstack/react-query';
 import { formatDay } from '@/components/format';
 import { showToast } from '@/platform/toast';
 import { useSession } from '@/queries/session';
+import { showInDay } from '../queries/tasks';
 import { useWrite } from '../queries/use-write';
 import { type BatchResult, describeTasks, inBatches } from './batch';
 
@@ -11,12 +13,14 @@ export type Destination = { technicianId: string | null } | { scheduledFor: stri
 /** Moves tasks as the admin saw them: the server refuses one that has changed since. */
 export function useMove(): (tasks: readonly Task[], to: Destination) => Promise<BatchResult> {
   const write = useWrite();
+  const queryClient = useQueryClient();
   const { clock } = useSession();
 
   return async (tasks, to) => {
     const result = await inBatches(tasks, async (batch) => {
       const body = { ...to, tasks: batch.map(({ id, version }) => ({ id, version })) };
       const { moved, refused } = await write('moveTasks', { body });
+      showInDay(queryClient, moved);
       return { done: moved, refused };
     });
     const [first] = result.done;

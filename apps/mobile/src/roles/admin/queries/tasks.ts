@@ -1,7 +1,12 @@
 import type { Query } from '@dispatch/client';
 import type { Day, Reply, Status, Task, TaskEvent, Workload } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type QueryClient,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
@@ -35,14 +40,25 @@ export function useTaskCounts(query: Query<'countTasks'>): Record<Status, number
   }).data?.counts;
 }
 
+const DAY_KEY = ['tasks', 'day'];
+
 /** A date's tasks and technicians, with the overdue, undated and unassigned work. */
 export function useDay(date: string): UseQueryResult<Day> {
   const { api } = useSession();
   return useQuery({
-    queryKey: ['tasks', 'day', date],
+    queryKey: [...DAY_KEY, date],
     queryFn: () => api.call('getDay', { query: { date, timeZone } }),
     subscribed: useIsFocused(),
   });
+}
+
+/** Puts changed tasks in their lanes at once, ahead of the refresh that follows. */
+export function showInDay(queryClient: QueryClient, changed: readonly Task[]): void {
+  const byId = new Map(changed.map((task) => [task.id, task]));
+  queryClient.setQueriesData<Day>(
+    { queryKey: DAY_KEY },
+    (day) => day && { ...day, tasks: day.tasks.map((task) => byId.get(task.id) ?? task) },
+  );
 }
 
 export function useAttention(): Reply<'listAttention'> | undefined {

@@ -9,21 +9,16 @@ import { useNameSearch } from './use-name-search';
 
 interface Props {
   technicianId: string | undefined;
-  /** Offers only these. */
-  among?: string[];
   onChange: (technicianId: string | undefined) => void;
 }
 
 export const TechnicianFilter = memo(function TechnicianFilter({
   technicianId,
-  among,
   onChange,
 }: Props): ReactElement {
   const team = useTeam();
   const [isOpen, setIsOpen] = useState(false);
-  const technicians = team.data?.filter(
-    ({ id, role }) => role === 'technician' && (among?.includes(id) ?? true),
-  );
+  const technicians = team.data?.filter(({ role }) => role === 'technician');
   const { searchField, matches } = useNameSearch(technicians);
 
   function pick(id: string | undefined): void {

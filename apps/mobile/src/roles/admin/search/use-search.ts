@@ -9,9 +9,9 @@ interface Search {
   field: { value: string; onChangeText: (text: string) => void; maxLength: number };
 }
 
-export function useSearch(): Search {
-  const [value, onChangeText] = useState('');
-  const [q, setQ] = useState('');
+export function useSearch(initial = ''): Search {
+  const [value, onChangeText] = useState(initial);
+  const [q, setQ] = useState(initial);
 
   useEffect(() => {
     const timer = setTimeout(() => setQ(value.trim()), TYPING_PAUSE_MS);

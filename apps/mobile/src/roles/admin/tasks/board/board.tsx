@@ -1,80 +1,78 @@
-import { type Status, type Task } from '@dispatch/domain';
-import { type ReactElement, useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AddButton } from '@/components/button';
-import { SearchField } from '@/components/forms/text-field';
+import type { Task } from '@dispatch/domain';
+import {
+  type KeyboardEvent,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { View } from 'react-native';
 import { surfaces } from '@/components/layout';
-import { CardList } from '@/components/lists/card-list';
-import { space } from '@/theme';
 import type { HomeProps } from '@/navigation/routes';
-import { TechnicianFilter } from '../../search/technician-filter';
-import { useSearch } from '../../search/use-search';
-import { AdminTaskCard } from '../../cards/admin-task-card';
+import { useStoredText } from '@/queries/use-stored-text';
 import { AssignSheet } from '../../assign/assign-sheet';
-import { useTasks } from '../../queries/tasks';
-import { NeedsAttention } from './needs-attention';
-import { StatusChips } from './status-chips';
+import { NeedsAttention } from './attention/needs-attention';
+import { DayView } from './day/day-view';
+import { ListView } from './list/list-view';
+import type { BoardView, ToolbarProps } from './parts/toolbar';
+import { createSelection, SelectionContext } from './selection/selection';
+import { SelectionBar } from './selection/selection-bar';
 
-const NO_TASKS = {
-  icon: 'assignment',
-  title: 'No tasks yet, create the first one',
-  hint: 'Tap + to add a repair and assign it.',
-} as const;
-const NO_MATCH = {
-  icon: 'search-off',
-  title: 'No tasks match',
-  hint: 'Try other words, or another filter.',
-} as const;
+const VIEW_PREFERENCE = 'board-view';
 
-export function Board({ open, selectedId }: HomeProps): ReactElement {
-  const search = useSearch();
-  const [status, setStatus] = useState<Status>();
-  const [technicianId, setTechnicianId] = useState<string>();
+/** The Tasks tab: the same work as a List or as a Day. */
+export function Board({ open, ...home }: HomeProps): ReactElement {
+  const { params, setParams, isNarrow } = home;
+  const [lastView, rememberView] = useStoredText(VIEW_PREFERENCE);
+  const [selection] = useState(createSelection);
   const [assigning, setAssigning] = useState<Task | null>(null);
-
-  const filter = { q: search.q || undefined, technicianId };
-  const tasks = useTasks({ ...filter, status });
   const openTask = useCallback((id: string) => open('Task', { id }), [open]);
-  const renderTask = useCallback(
-    (task: Task) => (
-      <AdminTaskCard
-        task={task}
-        isSelected={task.id === selectedId}
-        onPress={() => openTask(task.id)}
-        onAssign={() => setAssigning(task)}
-      />
-    ),
-    [openTask, selectedId],
+  const addTask = (): void => open('NewTask');
+
+  // Tasks that have left the screen must not be moved along with the next selection.
+  const shown = JSON.stringify(params);
+  useEffect(() => selection.getState().clear(), [selection, shown]);
+
+  const attention = useMemo(
+    () => <NeedsAttention isNarrow={isNarrow} onOpen={openTask} onAssign={setAssigning} />,
+    [isNarrow, openTask],
   );
+
+  const chosenView = params.view ?? lastView;
+  if (chosenView === undefined) return <View style={surfaces.page} />;
+
+  const view: BoardView = chosenView === 'day' ? 'day' : 'list';
+  const CurrentView = view === 'day' ? DayView : ListView;
+  const toolbar: ToolbarProps = {
+    view,
+    onView(next) {
+      rememberView(next);
+      setParams({ view: next });
+    },
+    onAdd: isNarrow ? undefined : addTask,
+  };
+
+  const keys = {
+    onKeyDown({ key, target, currentTarget }: KeyboardEvent<HTMLElement>): void {
+      // A sheet's keys bubble here too, although it is elsewhere in the page.
+      if (key === 'Escape' && currentTarget.contains(target as Node)) selection.getState().clear();
+    },
+  };
 
   return (
-    <View style={surfaces.page}>
-      <CardList
-        items={tasks.items}
-        query={tasks}
-        keyOf={(task) => task.id}
-        onEndReached={tasks.loadMore}
-        empty={search.q || status || technicianId ? NO_MATCH : NO_TASKS}
-        header={
-          <>
-            <NeedsAttention onOpen={openTask} onAssign={setAssigning} />
-            <View style={styles.searchLine}>
-              <View style={surfaces.grow}>
-                <SearchField label="Search tasks" {...search.field} />
-              </View>
-              <TechnicianFilter technicianId={technicianId} onChange={setTechnicianId} />
-            </View>
-            <StatusChips {...filter} status={status} onChange={setStatus} />
-          </>
-        }
-        renderItem={renderTask}
-      />
-      <AddButton label="New task" onPress={() => open('NewTask')} />
-      {assigning && <AssignSheet task={assigning} onClose={() => setAssigning(null)} />}
-    </View>
+    <SelectionContext value={selection}>
+      <View style={surfaces.page} {...keys}>
+        {/* Before the rows, so that the keyboard need not pass them all to reach it. */}
+        <SelectionBar isNarrow={isNarrow} onAdd={isNarrow ? addTask : undefined} />
+        <CurrentView
+          {...home}
+          {...{ toolbar, attention }}
+          onOpen={openTask}
+          onAssign={setAssigning}
+        />
+        {assigning && <AssignSheet task={assigning} onClose={() => setAssigning(null)} />}
+      </View>
+    </SelectionContext>
   );
 }
-
-const styles = StyleSheet.create({
-  searchLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-});

@@ -2,24 +2,24 @@ import type { Query } from '@dispatch/client';
 import { type Status, STATUS_LABELS, STATUSES } from '@dispatch/domain';
 import { memo, type ReactElement } from 'react';
 import { Chip, Chips } from '@/components/chip';
-import { useIsDesk } from '@/components/layout';
-import { useTaskCounts } from '../../queries/tasks';
+import { useTaskCounts } from '../../../queries/tasks';
 
 interface Props extends Query<'countTasks'> {
-  status: Status | undefined;
+  status?: Status;
+  scrolls: boolean;
   onChange: (status: Status | undefined) => void;
 }
 
 export const StatusChips = memo(function StatusChips({
   status,
   onChange,
+  scrolls,
   ...filter
 }: Props): ReactElement {
   const counts = useTaskCounts(filter);
   const total = counts && Object.values(counts).reduce((sum, count) => sum + count);
-  const isDesk = useIsDesk();
   return (
-    <Chips scrolls={!isDesk}>
+    <Chips scrolls={scrolls}>
       <Chip label="All" count={total} isSelected={!status} onPress={() => onChange(undefined)} />
       {STATUSES.map((chip) => (
         <Chip

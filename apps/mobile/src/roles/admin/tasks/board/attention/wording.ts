@@ -1,0 +1,47 @@
+import { type AttentionItem, type AttentionReason, inSentence, type Task } from '@dispatch/domain';
+import { counted, formatDay, formatDuration, formatMoment, joinParts } from '@/components/format';
+import { stepName } from '@/components/timeline/wording';
+
+type RefusedStep = AttentionItem['refusedSteps'][number];
+
+const withNote = (words: string, note: string | null): string =>
+  note ? `${words}: ${note}` : words;
+
+function describeReason(reason: AttentionReason, task: Task, nowMs: number): string {
+  const name = inSentence(reason.technician?.name);
+  const problems: Record<AttentionReason['kind'], string> = {
+    refused: `“${stepName(reason.refusedStatus)}” by ${name} was refused`,
+    recovered: `Recovered from the phone of ${name} after a restore`,
+    technician_disabled: `The account of ${name} is disabled`,
+    declined: `Declined by ${name}`,
+    paused: `Paused by ${name}`,
+    long_visit: `${name} has been on this visit for ${formatDuration(nowMs - Date.parse(reason.since))}`,
+    overdue: joinParts(
+      task.scheduledFor ? `Overdue since ${formatDay(task.scheduledFor, nowMs)}` : 'Overdue',
+      name && `with ${name}`,
+    ),
+    urgent_not_accepted: name ? `Urgent, not accepted by ${name}` : 'Urgent, with no technician',
+    not_seen: `Has not reached the phone of ${name}`,
+    other: 'Open the task to see what has happened',
+  };
+  return withNote(problems[reason.kind], reason.note);
+}
+
+/** Every reason of an entry, the weightiest first. */
+export function describeReasons({ reasons, task }: AttentionItem, nowMs: number): string[] {
+  return reasons.map((reason) => describeReason(reason, task, nowMs));
+}
+
+/** The entry in one line, which says when there is more to read. */
+export function summarise(item: AttentionItem, nowMs: number): string {
+  const steps = item.refusedSteps.length;
+  return joinParts(
+    ...describeReasons(item, nowMs),
+    steps > 1 && `${counted(steps, 'step')} in all`,
+  );
+}
+
+export function describeStep(step: RefusedStep, nowMs: number): string {
+  const what = `${stepName(step.toStatus, step.fromStatus)} by ${inSentence(step.byName)}`;
+  return joinParts(formatMoment(step.at, nowMs), withNote(what, step.note));
+}

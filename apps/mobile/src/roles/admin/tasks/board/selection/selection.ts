@@ -1,0 +1,69 @@
+import type { Task } from '@dispatch/domain';
+import { createContext, useContext } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import { createStore, type StoreApi, useStore } from 'zustand';
+
+interface Selection {
+  /** Each task as it was when it was ticked, so that a later change to it is not overwritten. */
+  tasks: ReadonlyMap<string, Task>;
+  /** While true, a tap on a task ticks it instead of opening it. */
+  isSelecting: boolean;
+  start: () => void;
+  /** Ticks all of these, or unticks them if all are ticked. */
+  toggle: (tasks: readonly Task[]) => void;
+  clear: () => void;
+}
+
+export type SelectionStore = StoreApi<Selection>;
+export type Checked = boolean | 'mixed';
+
+export function createSelection(): SelectionStore {
+  return createStore<Selection>((set, get) => ({
+    tasks: new Map(),
+    isSelecting: false,
+    start: () => set({ isSelecting: true }),
+    toggle(toggled) {
+      const tasks = new Map(get().tasks);
+      const areAllTicked = toggled.every(({ id }) => tasks.has(id));
+      for (const task of toggled) {
+        if (areAllTicked) tasks.delete(task.id);
+        else tasks.set(task.id, task);
+      }
+      set({ tasks, isSelecting: tasks.size > 0 });
+    },
+    clear: () => set({ tasks: new Map(), isSelecting: false }),
+  }));
+}
+
+export const SelectionContext = createContext(createSelection());
+
+export function useSelection<Part>(part: (selection: Selection) => Part): Part {
+  return useStore(useContext(SelectionContext), part);
+}
+
+export function useChecked(tasks: readonly Task[]): Checked {
+  return useSelection(({ tasks: ticked }) => {
+    if (ticked.size === 0) return false;
+    const count = tasks.filter(({ id }) => ticked.has(id)).length;
+    return count > 0 && (count === tasks.length || 'mixed');
+  });
+}
+
+interface PressHandlers {
+  onPress: (event?: GestureResponderEvent) => void;
+  onLongPress: () => void;
+}
+
+/** A press opens. A long press, one with Ctrl, ⌘ or Shift, and any press while selecting, ticks. */
+export function useSelectingPress(tasks: readonly Task[], onOpen: () => void): PressHandlers {
+  const store = useContext(SelectionContext);
+  const toggle = (): void => store.getState().toggle(tasks);
+  return {
+    onPress(event) {
+      const { ctrlKey, metaKey, shiftKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>;
+      if (ctrlKey || metaKey || shiftKey || store.getState().isSelecting) toggle();
+      else onOpen();
+    },
+    onLongPress: toggle,
+  };
+}
