@@ -95,11 +95,13 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       await page.goto(server.setupLink);
       await button(page, 'Create account').click();
       await check('set-up', text(page, 'Enter a name'));
-      const { admin } = await server.setUp();
+      const shop = await server.setUp();
+      const { admin } = shop;
+      const { inviteToken } = await shop.invite();
       await button(page, 'I already have a password').click();
       await button(page, 'I have an invite link').click();
       await check('paste-link', field(page, 'Invite link'));
-      await field(page, 'Invite link').fill(`${server.url}/app/invite?token=unknown`);
+      await field(page, 'Invite link').fill(`${server.url}/app/invite?token=${inviteToken}`);
       await button(page, 'Continue').click();
       await check('invite', text(page, 'Choose a password'));
       await button(page, 'I already have a password').click();

@@ -78,6 +78,7 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     signOut: {},
     listSimilarCustomers: { query: { phone: '5550100', addressText: '12 Mill Lane' } },
     getShopArea: {},
+    listWorkTotals: { query: { ...days, ...zone } },
     importCustomers: {
       query: { preview: 'true' },
       body: Buffer.from('Name,Address\nHem,1 Quay Road'),

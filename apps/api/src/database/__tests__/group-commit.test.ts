@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { tempFolder } from '@dispatch/testing/engines';
-import { sqliteFile } from '../open';
+import { sqliteFile } from '../data-folder';
 import { openSqlite } from '../sqlite';
 
 async function openTwice() {

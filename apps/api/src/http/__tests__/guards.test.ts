@@ -57,6 +57,7 @@ const GUARDS: Record<RouteName, string[]> = {
   listLive: ADMINS,
   listSimilarCustomers: ADMINS,
   getShopArea: ADMINS,
+  listWorkTotals: ADMINS,
   importCustomers: ADMINS,
   getImportProgress: ADMINS,
   exportCustomers: ADMINS,
