@@ -1,3 +1,4 @@
 export type { PositionReading } from './coordinates';
 export * from './read-position';
 export * from './shop-area';
+export * from './arrival';

@@ -4,9 +4,6 @@ import * as field from '../input/fields';
 import { optionalPhone } from '../input/phone';
 import { LIMITS } from '../limits';
 
-export * from './import';
-export { looksLikePhone } from '../input/phone';
-
 export const machineSchema = z.object({
   id: z.string(),
   customerId: z.string(),

@@ -1,22 +1,97 @@
-import type { ReactElement } from 'react';
+import { type Customer, LIMITS } from '@dispatch/domain';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { Banner } from '@/components/banner';
+import { joinParts } from '@/components/format';
 import { FormText } from '@/components/forms/form-fields';
-import { PinField } from './pin-field';
+import { Option } from '@/components/lists/option';
+import { useSimilarCustomers } from '../queries/customers';
+import { PinField } from './pin/pin-field';
 import type { CustomerForm } from './use-customer-form';
 
-export function CustomerFields({
+const TYPING_PAUSE_MS = 300;
+
+function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+function SimilarCustomers({
   form,
-  isNew,
+  addressText,
+  onChoose,
 }: {
   form: CustomerForm;
-  isNew: boolean;
-}): ReactElement {
+  addressText: string;
+  onChoose: (customer: Customer) => void;
+}): ReactElement | null {
+  const phone = useSettled(useWatch({ control: form.control, name: 'phone' }) ?? '');
+  const matches = useSimilarCustomers({ phone, addressText }).filter(
+    // After a lost reply, the customer that is found may be this very one.
+    ({ customer }) => customer.id !== form.saved?.id,
+  );
+  if (matches.length === 0) return null;
+  return (
+    <Banner icon="content-copy" title="This may be a customer you already have">
+      {matches.map(({ customer, same }) => (
+        <Option
+          key={customer.id}
+          title={customer.name}
+          detail={joinParts(`Same ${same.join(' and ')}`, customer.addressText)}
+          icon="chevron-right"
+          onPress={() => onChoose(customer)}
+        />
+      ))}
+    </Banner>
+  );
+}
+
+interface Props {
+  form: CustomerForm;
+  /** Given for a new customer, who may turn out to be there already. */
+  onChooseExisting?: (customer: Customer) => void;
+}
+
+export function CustomerFields({ form, onChooseExisting }: Props): ReactElement {
   const { control } = form;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'pin' });
+  const isApproximate = useWatch({ control, name: 'isPinApproximate' });
+  const typedAddress = useWatch({ control, name: 'addressText' });
+  const address = useSettled(typedAddress.trim().slice(0, LIMITS.address));
   return (
     <>
-      <FormText control={control} name="name" kind="name" label="Name" autoFocus={isNew} />
+      <FormText
+        control={control}
+        name="name"
+        kind="name"
+        label="Name"
+        autoFocus={!!onChooseExisting}
+      />
       <FormText control={control} name="phone" kind="phone" label="Phone" />
       <FormText control={control} name="addressText" kind="name" label="Address" />
-      <PinField form={form} />
+      {onChooseExisting && (
+        <SimilarCustomers form={form} addressText={address} onChoose={onChooseExisting} />
+      )}
+      <PinField
+        inputRef={ref}
+        text={value}
+        isApproximate={isApproximate}
+        address={address}
+        error={fieldState.error?.message}
+        onKeepFarPin={form.keepFarPin}
+        onChange={(text, isPinApproximate) => {
+          form.setValue('isPinApproximate', isPinApproximate);
+          form.clearErrors('pin');
+          onChange(text);
+        }}
+      />
       <FormText
         control={control}
         name="notes"

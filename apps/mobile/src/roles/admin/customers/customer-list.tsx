@@ -2,22 +2,22 @@ import { positionOf } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/badge';
-import { AddButton } from '@/components/button';
+import { AddButton, Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
 import { SearchField } from '@/components/forms/text-field';
-import { surfaces } from '@/components/layout';
+import { Row, surfaces } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
 import { ListCard } from '@/components/lists/list-card';
-import { OutOfDateBanner } from '@/components/load-state';
 import { tones } from '@/theme';
 import type { HomeProps } from '@/navigation/routes';
 import { useSearch } from '../search/use-search';
 import { useCustomers } from '../queries/customers';
+import { ExportCustomersButton } from './export-buttons';
 
 const NO_CUSTOMERS = {
   icon: 'storefront',
   title: 'No customers yet',
-  hint: 'Tap + to add one, with a pin where their machines are.',
+  hint: 'Tap + to add one, or bring them all in from a spreadsheet.',
 } as const;
 const NO_MATCH = {
   icon: 'search-off',
@@ -28,6 +28,7 @@ const NO_MATCH = {
 export function CustomerList({ open, selectedId }: HomeProps): ReactElement {
   const search = useSearch();
   const customers = useCustomers(search.q);
+  const openImport = (): void => open('ImportCustomers');
   return (
     <View style={surfaces.page}>
       <CardList
@@ -35,11 +36,26 @@ export function CustomerList({ open, selectedId }: HomeProps): ReactElement {
         query={customers}
         keyOf={(customer) => customer.id}
         onEndReached={customers.loadMore}
-        empty={search.q ? NO_MATCH : NO_CUSTOMERS}
+        empty={
+          search.q
+            ? NO_MATCH
+            : { ...NO_CUSTOMERS, action: { label: 'Import', onPress: openImport } }
+        }
         header={
           <>
-            {customers.items && <OutOfDateBanner query={customers} />}
             <SearchField label="Search customers" {...search.field} />
+            {!!customers.items?.length && !search.q && (
+              <Row>
+                <Button
+                  isSmall
+                  look="tinted"
+                  icon="upload-file"
+                  label="Import"
+                  onPress={openImport}
+                />
+                <ExportCustomersButton />
+              </Row>
+            )}
           </>
         }
         renderItem={(customer) => (

@@ -1,106 +1,104 @@
-import type { CustomerDetail } from '@dispatch/domain';
+import { type CustomerDetail, positionOf } from '@dispatch/domain';
 import type { ReactElement } from 'react';
-import { Banner } from '@/components/banner';
+import { Text } from 'react-native';
 import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
-import { SaveButton } from '@/components/forms/save-button';
-import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
-import { Row, useIsDesk } from '@/components/layout';
+import { DetailLine } from '@/components/detail-line';
+import { Card, Row } from '@/components/layout';
+import { OutOfDateBanner } from '@/components/load-state';
 import { Loaded } from '@/components/loaded';
 import { Page } from '@/components/page';
 import { ConfirmButton } from '@/components/sheets/confirm-button';
 import type { ScreenProps } from '@/navigation/routes';
 import { showToast } from '@/platform/toast';
-import { TaskSection } from '../cards/task-section';
-import { useWrite } from '../queries/use-write';
-import { CustomerFields } from './customer-fields';
-import { Machines } from './machines';
+import { colors, fonts } from '@/theme';
 import { useCustomer } from '../queries/customers';
-import { useCustomerForm } from './use-customer-form';
+import { useWrite } from '../queries/use-write';
+import { CustomerTasks } from './customer-tasks';
+import { Machines } from './machines';
 
-export function NewCustomerScreen({ navigation }: ScreenProps<'NewCustomer'>): ReactElement {
-  const { form, saveThen } = useCustomerForm();
-  const guard = useLeaveGuard(form.formState.isDirty);
-  const isDesk = useIsDesk();
-  const save = saveThen(({ id }) =>
-    guard.leave(() => (isDesk ? navigation.replace('Customer', { id }) : navigation.goBack())),
-  );
-  return (
-    <Page footer={<SaveButton form={form} onPress={save} />}>
-      <CustomerFields isNew form={form} />
-      {guard.question}
-    </Page>
-  );
-}
+export { NewCustomerScreen } from './customer-editor';
 
-function CustomerEditor({
+function Summary({
   customer,
-  navigation,
-}: { customer: CustomerDetail } & Pick<ScreenProps<'Customer'>, 'navigation'>): ReactElement {
-  const { id, name } = customer;
-  const { form, saveThen, clashes } = useCustomerForm(customer);
-  const guard = useLeaveGuard(form.formState.isDirty);
-  const write = useWrite();
-
-  async function remove(): Promise<void> {
-    await write('deleteCustomer', { id });
-    showToast('Customer deleted');
-    guard.leave(navigation.goBack);
-  }
-
+  onAddTask,
+  onEdit,
+}: {
+  customer: CustomerDetail;
+  onAddTask: () => void;
+  onEdit: () => void;
+}): ReactElement {
+  const pinWarning = positionOf(customer)
+    ? customer.isPinApproximate && 'The pin is approximate.'
+    : 'No pin yet. Their first task asks for one.';
   return (
-    <Page
-      footer={
-        <>
-          {clashes.length > 0 && (
-            <Banner
-              title="Someone else has just changed this too"
-              lines={[...clashes, 'Saving replaces that with what you typed.']}
-            />
-          )}
-          <SaveButton form={form} onPress={saveThen(() => showToast('Customer saved'))} />
-        </>
-      }
-    >
+    <Card>
+      <Text selectable role="heading" aria-level={2} style={fonts.heading}>
+        {customer.name}
+      </Text>
+      <DetailLine icon="place">{customer.addressText}</DetailLine>
+      {pinWarning && (
+        <DetailLine icon="not-listed-location" color={colors.warning}>
+          {pinWarning}
+        </DetailLine>
+      )}
+      {customer.notes && <DetailLine icon="sticky-note-2">{customer.notes}</DetailLine>}
       <Row>
-        <Button
-          isSmall
-          look="tinted"
-          icon="add-task"
-          label="Add a task"
-          onPress={() => navigation.navigate('NewTask', { customerId: id })}
-        />
+        <Button isSmall icon="add-task" label="Add a task" onPress={onAddTask} />
+        <Button isSmall look="tinted" icon="edit" label="Edit" onPress={onEdit} />
         <CallButton phone={customer.phone} />
       </Row>
-      <CustomerFields form={form} isNew={false} />
-      <Machines customer={customer} />
-      <TaskSection
-        title="Tasks"
-        filter={{ customerId: id }}
-        onOpen={(taskId) => navigation.push('Task', { id: taskId })}
-      />
-      <Row>
-        <ConfirmButton
-          label="Delete"
-          icon="delete-outline"
-          question={{
-            title: 'Delete this customer?',
-            consequence: `${name} leaves the lists. Closed tasks keep the name and address.`,
-            confirmLabel: 'Delete customer',
-            onConfirm: remove,
-          }}
-        />
-      </Row>
-      {guard.question}
-    </Page>
+    </Card>
   );
 }
 
 export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): ReactElement {
+  const { id } = route.params;
+  const query = useCustomer(id);
+  const write = useWrite();
+  const openTask = (taskId: string): void => navigation.push('Task', { id: taskId });
+  const addTask = (machineId?: string): void =>
+    navigation.push('NewTask', { customerId: id, ...(machineId && { machineId }) });
+
+  async function remove(): Promise<void> {
+    await write('deleteCustomer', { id });
+    showToast('Customer deleted');
+    navigation.goBack();
+  }
+
   return (
-    <Loaded query={useCustomer(route.params.id)}>
+    <Loaded query={query}>
       {(customer) => (
-        <CustomerEditor key={customer.id} customer={customer} navigation={navigation} />
+        <Page key={id} banners={<OutOfDateBanner query={query} />}>
+          <Summary
+            customer={customer}
+            onAddTask={() => addTask()}
+            onEdit={() => navigation.push('EditCustomer', { id })}
+          />
+          <CustomerTasks
+            title="Open jobs"
+            filter={{ customerId: id, due: 'open' }}
+            onOpen={openTask}
+          />
+          <Machines customer={customer} onAddTask={addTask} onOpenTask={openTask} />
+          <CustomerTasks
+            title="History"
+            filter={{ customerId: id, status: 'completed,cancelled' }}
+            onOpen={openTask}
+          />
+          <Row>
+            <ConfirmButton
+              label="Delete"
+              icon="delete-outline"
+              question={{
+                title: 'Delete this customer?',
+                consequence: `${customer.name} leaves the lists. Closed tasks keep the name and address.`,
+                confirmLabel: 'Delete customer',
+                onConfirm: remove,
+              }}
+            />
+          </Row>
+        </Page>
       )}
     </Loaded>
   );

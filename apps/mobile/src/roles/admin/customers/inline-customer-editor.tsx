@@ -1,4 +1,4 @@
-import type { Customer } from '@dispatch/domain';
+import { type Customer, looksLikePhone } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
 import { Text } from 'react-native';
 import { Button } from '@/components/button';
@@ -19,20 +19,21 @@ interface Props {
 
 /** Takes the task editor's place for a moment, while the task's draft waits behind it. */
 export function InlineCustomerEditor({ customer, name, onSaved, onCancel }: Props): ReactElement {
-  const { form, saveThen } = useCustomerForm(customer, name);
-  const { isDirty } = form.formState;
+  // What was searched for is often the number that the caller rings from.
+  const form = useCustomerForm(customer, looksLikePhone(name) ? { phone: name } : { name });
+  const save = form.saveThen(onSaved);
   const [isAsking, setIsAsking] = useState(false);
   const stay = (): void => setIsAsking(false);
   return (
-    <Page footer={<SaveButton form={form} label="Save customer" onPress={saveThen(onSaved)} />}>
+    <Page onEnter={save} footer={<SaveButton form={form} label="Save customer" onPress={save} />}>
       <Text role="heading" aria-level={2} style={fonts.heading}>
         {customer?.name ?? 'New customer'}
       </Text>
-      <CustomerFields form={form} isNew={!customer} />
+      <CustomerFields form={form} onChooseExisting={customer ? undefined : onSaved} />
       <Button
         look="quiet"
         label="Return to the task"
-        onPress={isDirty ? () => setIsAsking(true) : onCancel}
+        onPress={form.hasChanges ? () => setIsAsking(true) : onCancel}
       />
       {isAsking && (
         <Sheet title="Leave this customer?" onClose={stay}>

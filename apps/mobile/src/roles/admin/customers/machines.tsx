@@ -1,87 +1,116 @@
 import {
   type CustomerDetail,
   describeMachine,
+  LIMITS,
   type Machine,
-  newMachineInput,
+  matchesSearch,
+  type Repair,
 } from '@dispatch/domain';
-import { type ReactElement, useState } from 'react';
-import { Button } from '@/components/button';
-import { FormText } from '@/components/forms/form-fields';
-import { SaveButton } from '@/components/forms/save-button';
-import { changedFrom, useSavingForm } from '@/components/forms/use-saving-form';
-import { Row, Section } from '@/components/layout';
-import { Option } from '@/components/lists/option';
-import { Confirmation } from '@/components/sheets/confirm-button';
-import { Sheet } from '@/components/sheets/sheet';
-import { newId } from '@/platform/ids';
-import { useWrite } from '../queries/use-write';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Button, IconButton } from '@/components/button';
+import { dayOf, formatDay, joinParts } from '@/components/format';
+import { FieldError } from '@/components/forms/field';
+import { SearchField } from '@/components/forms/text-field';
+import { Row, Section, surfaces } from '@/components/layout';
+import { Touchable } from '@/components/touchable';
+import { useShown } from '@/components/lists/use-shown';
+import { useNow } from '@/queries/session';
+import { colors, fonts, space } from '@/theme';
+import { useRepairs } from '../queries/customers';
+import { useSearch } from '../search/use-search';
+import { MachineSheet } from './machine-sheet';
 
-interface SheetProps {
-  customerId: string;
-  machine?: Machine;
-  onClose: () => void;
+const MACHINES_SHOWN = 5;
+const REPAIRS_SHOWN = 2;
+
+interface Actions {
+  onAddTask: (machineId: string) => void;
+  onOpenTask: (taskId: string) => void;
 }
 
-function MachineSheet({ customerId, machine, onClose }: SheetProps): ReactElement {
-  const [id] = useState(() => machine?.id ?? newId());
-  const [isRemoving, setIsRemoving] = useState(false);
-  const write = useWrite();
-  const form = useSavingForm({
-    schema: newMachineInput,
-    initial: {
-      brand: machine?.brand ?? '',
-      model: machine?.model ?? '',
-      serial: machine?.serial ?? '',
-    },
+function MachineCard({
+  machine,
+  latest,
+  onEdit,
+  onAddTask,
+  onOpenTask,
+}: Actions & { machine: Machine; latest: Repair[] | undefined; onEdit: () => void }): ReactElement {
+  const now = useNow();
+  const name = describeMachine(machine);
+  const [wantsAll, setWantsAll] = useState(false);
+  const all = useRepairs(
+    machine.customerId,
+    { machineId: machine.id, limit: LIMITS.page.max },
+    wantsAll,
+  );
+  const { shown, moreButton } = useShown((wantsAll ? all.data : undefined) ?? latest ?? [], {
+    first: REPAIRS_SHOWN,
+    label: 'Show earlier repairs',
+    onNearEnd: () => setWantsAll(true),
   });
-  const save = form.saveWith(async (values) => {
-    const saved =
-      machine ?? (await write('addMachine', { id: customerId, body: { ...values, id } }));
-    const body = changedFrom(saved, values);
-    if (body) await write('editMachine', { id, body });
-    onClose();
-  });
-
-  if (isRemoving) {
-    return (
-      <Sheet title="Remove this machine?" onClose={onClose}>
-        <Confirmation
-          consequence="Its tasks keep showing it."
-          confirmLabel="Remove machine"
-          onConfirm={() => write('removeMachine', { id }).then(onClose)}
-          onClose={() => setIsRemoving(false)}
-        />
-      </Sheet>
-    );
-  }
-  const field = { control: form.control, onSubmitEditing: save };
   return (
-    <Sheet
-      title={machine ? 'Machine' : 'New machine'}
-      hasChanges={form.formState.isDirty}
-      onClose={onClose}
-    >
-      <FormText {...field} name="brand" kind="name" label="Brand" autoFocus={!machine} />
-      <FormText {...field} name="model" kind="code" label="Model" />
-      <FormText {...field} name="serial" kind="code" label="Serial number" />
-      <SaveButton form={form} label="Save machine" onPress={save} />
-      {machine && (
-        <Button isSmall look="danger" label="Remove" onPress={() => setIsRemoving(true)} />
-      )}
-    </Sheet>
+    <View style={[surfaces.card, styles.card]}>
+      <View style={styles.top}>
+        <View style={surfaces.grow}>
+          <Text style={fonts.strong}>{name}</Text>
+          {latest?.length === 0 && <Text style={fonts.detail}>No repairs yet</Text>}
+          <FieldError error={all.error?.message} />
+        </View>
+        <IconButton
+          label={`Add a task for ${name}`}
+          icon="add-task"
+          color={colors.primary}
+          onPress={() => onAddTask(machine.id)}
+        />
+        <IconButton label={`Edit ${name}`} icon="edit" color={colors.primary} onPress={onEdit} />
+      </View>
+      {shown.map(({ taskId, completedAt, title, technicianName, resolutionNote }) => (
+        <Touchable key={taskId} onPress={() => onOpenTask(taskId)} style={styles.repair}>
+          <Text numberOfLines={1} style={fonts.detail}>
+            {joinParts(formatDay(dayOf(Date.parse(completedAt)), now), title, technicianName)}
+          </Text>
+          <Text numberOfLines={3} style={fonts.body}>
+            {resolutionNote}
+          </Text>
+        </Touchable>
+      ))}
+      {moreButton && <Row style={styles.more}>{moreButton}</Row>}
+    </View>
   );
 }
 
-export function Machines({ customer }: { customer: CustomerDetail }): ReactElement {
+export function Machines({
+  customer: { id, machines },
+  ...actions
+}: Actions & { customer: CustomerDetail }): ReactElement {
   const [editing, setEditing] = useState<{ machine?: Machine } | null>(null);
+  const search = useSearch();
+  const matching = useMemo(
+    () =>
+      machines.filter((machine) => !search.q || matchesSearch(describeMachine(machine), search.q)),
+    [machines, search.q],
+  );
+  const { shown, moreButton } = useShown(matching, {
+    first: MACHINES_SHOWN,
+    label: 'Show more machines',
+  });
+  // One more than is shown tells whether there are earlier ones.
+  const repairs = useRepairs(id, { limit: REPAIRS_SHOWN + 1 }, machines.length > 0).data;
+  const isLong = machines.length > MACHINES_SHOWN;
   return (
-    <Section title="Machines">
-      {customer.machines.map((machine) => (
-        <Option
+    <Section title={isLong ? `Machines (${machines.length})` : 'Machines'}>
+      {(isLong || !!search.q) && <SearchField label="Find a machine" {...search.field} />}
+      {matching.length === 0 && (
+        <Text style={fonts.detail}>{search.q ? 'No machine matches.' : 'None.'}</Text>
+      )}
+      {shown.map((machine) => (
+        <MachineCard
           key={machine.id}
-          title={describeMachine(machine)}
-          icon="edit"
-          onPress={() => setEditing({ machine })}
+          machine={machine}
+          latest={repairs?.filter(({ machineId }) => machineId === machine.id)}
+          onEdit={() => setEditing({ machine })}
+          {...actions}
         />
       ))}
       <Row>
@@ -92,14 +121,25 @@ export function Machines({ customer }: { customer: CustomerDetail }): ReactEleme
           label="Add machine"
           onPress={() => setEditing({})}
         />
+        {moreButton}
       </Row>
       {editing && (
         <MachineSheet
-          customerId={customer.id}
-          machine={editing.machine}
+          customerId={id}
+          // The newest copy, or the one that was opened if it has been removed since.
+          machine={
+            machines.find((machine) => machine.id === editing.machine?.id) ?? editing.machine
+          }
           onClose={() => setEditing(null)}
         />
       )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
+  top: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs },
+  repair: { paddingVertical: space.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  more: { paddingBottom: space.sm },
+});

@@ -1,19 +1,22 @@
 import {
   type Customer,
+  distanceIfFarM,
   formatPosition,
   newCustomerInput,
+  pinChangeProblem,
   positionOf,
   readPosition,
 } from '@dispatch/domain';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { changedFrom, type SavingForm, useSavingForm } from '@/components/forms/use-saving-form';
-import { newId } from '@/platform/ids';
-import { useWrite } from '../queries/use-write';
+import type { DraftField } from '@/components/forms/merge';
+import { type DraftForm, useDraftForm } from '@/components/forms/use-draft-form';
+import { useSession } from '@/queries/session';
+import { useShopArea } from '../queries/customers';
 
 const { name, addressText, phone, notes } = newCustomerInput.shape;
 
-/** The pin is typed or pasted as text; tapping the map only fills that text in. */
 const pin = z
   .string()
   .trim()
@@ -25,13 +28,21 @@ const pin = z
     return z.NEVER;
   });
 
-const schema = z.object({ name, addressText, phone, notes, pin });
-const schemaOncePinned = schema.extend({
-  pin: pin.refine(Boolean, 'A pin can be moved, but not removed'),
-});
-
+const schema = z.object({ name, addressText, phone, notes, pin, isPinApproximate: z.boolean() });
 type Values = z.input<typeof schema>;
-export type CustomerForm = SavingForm<Values, z.output<typeof schema>>;
+
+const FIELDS: DraftField<Values>[] = [
+  { label: 'Name', names: ['name'] },
+  { label: 'Phone', names: ['phone'] },
+  { label: 'Address', names: ['addressText'] },
+  { label: 'Pin', names: ['pin', 'isPinApproximate'] },
+  { label: 'Notes', names: ['notes'], isText: true },
+];
+
+export interface CustomerForm extends DraftForm<Customer, Values, z.output<typeof schema>> {
+  /** Set while the pin is far from all others. Nothing is saved until it is kept or changed. */
+  keepFarPin?: () => void;
+}
 
 function valuesOf(customer: Partial<Customer>): Values {
   const position = positionOf(customer);
@@ -41,79 +52,47 @@ function valuesOf(customer: Partial<Customer>): Values {
     phone: customer.phone ?? '',
     notes: customer.notes ?? '',
     pin: position ? formatPosition(position) : '',
+    isPinApproximate: customer.isPinApproximate ?? false,
   };
 }
 
-const LABELS: Record<keyof Values, string> = {
-  name: 'Name',
-  addressText: 'Address',
-  phone: 'Phone',
-  notes: 'Notes',
-  pin: 'Pin',
-};
-
-const namesOf = (values: Partial<Values> | null): (keyof Values)[] =>
-  Object.keys(values ?? {}) as (keyof Values)[];
-
-interface CustomerEditing {
-  form: CustomerForm;
-  saveThen: (onSaved: (customer: Customer) => void) => () => void;
-  /** What someone else has meanwhile saved in fields that were also changed here. */
-  clashes: string[];
-}
-
-/** Edits `latest`, and follows it in the fields left alone. Without one, it creates a customer. */
-export function useCustomerForm(latest?: Customer, firstName = ''): CustomerEditing {
-  const [id] = useState(() => latest?.id ?? newId());
-  const [base, setBase] = useState(latest);
-  const [clashes, setClashes] = useState<Partial<Values>>({});
-  const form = useSavingForm({
-    schema: base && positionOf(base) ? schemaOncePinned : schema,
-    initial: valuesOf(base ?? { name: firstName }),
+/** Edits `latest`. Without one it creates a customer, starting from `first`. */
+export function useCustomerForm(latest?: Customer, first: Partial<Customer> = {}): CustomerForm {
+  const { api } = useSession();
+  const form = useDraftForm({
+    noun: 'customer',
+    schema,
+    fields: FIELDS,
+    saved: latest,
+    valuesOf: (saved) => valuesOf(saved ?? first),
+    create: ({ pin: position, ...details }, id) =>
+      api.call('createCustomer', { body: { id, ...details, ...position } }),
+    update: ({ pin: position, ...details }, { id, version }) =>
+      api.call('editCustomer', { id, body: { ...details, ...position, version } }),
+    reload: (id) => api.call('getCustomer', { id }),
   });
-  const write = useWrite();
 
-  /** Shows `saved`, except where the form no longer holds what it did in `untouched`. */
-  function rebase(saved: Customer, untouched: Values): Partial<Values> | null {
-    const typed = changedFrom(untouched, form.getValues());
-    setBase(saved);
-    form.reset(valuesOf(saved));
-    for (const field of namesOf(typed)) form.setValue(field, typed?.[field], { shouldDirty: true });
-    return typed;
+  const area = useShopArea();
+  const [keptPin, setKeptPin] = useState('');
+  const typed = useWatch({ control: form.control, name: 'pin' });
+  const { data: position } = pin.safeParse(typed);
+  const isNewPin = typed !== keptPin && typed !== valuesOf(form.saved ?? {}).pin;
+  const isFar = !!position && isNewPin && distanceIfFarM(position, area) !== null;
+  const problem = isFar
+    ? 'Keep this pin or change it before you save'
+    : position === null && pinChangeProblem(positionOf(form.saved ?? {}), position);
+
+  function keepFarPin(): void {
+    setKeptPin(typed);
+    form.clearErrors('pin');
   }
 
-  const follow = useEffectEvent((newer: Customer) => {
-    if (!base || newer.updatedAt <= base.updatedAt) return;
-    const theirs = changedFrom(valuesOf(base), valuesOf(newer)) ?? {};
-    const both = namesOf(rebase(newer, valuesOf(base))).filter((field) => field in theirs);
-    setClashes({ ...clashes, ...Object.fromEntries(both.map((field) => [field, theirs[field]])) });
-  });
-  useEffect(() => {
-    // During a save, the newer copy is most likely our own.
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- it must move together with the form's own store
-    if (latest && !form.isSaving) follow(latest);
-  }, [latest, form.isSaving]);
-
-  const saveThen: CustomerEditing['saveThen'] = (onSaved) =>
-    form.saveWith(async ({ pin: position, ...details }) => {
-      const submitted = { ...form.getValues() };
-      // After a lost reply, creating returns the first attempt's record, which the edit then mends.
-      let saved =
-        base ?? (await write('createCustomer', { body: { id, ...details, ...position } }));
-      // The field shows a rounded pin, which must not count as a move.
-      const hasMoved = position && valuesOf(position).pin !== valuesOf(saved).pin;
-      const body = { ...changedFrom(saved, details), ...(hasMoved && position) };
-      if (Object.keys(body).length > 0) saved = await write('editCustomer', { id, body });
-      rebase(saved, submitted);
-      setClashes({});
-      onSaved(saved);
-    });
-
   return {
-    form,
-    saveThen,
-    clashes: namesOf(clashes).map(
-      (field) => `${LABELS[field]}: ${clashes[field]?.slice(0, 160) || 'none'}`,
-    ),
+    ...form,
+    keepFarPin: isFar ? keepFarPin : undefined,
+    saveThen: (onSaved) =>
+      problem
+        ? () => form.setError('pin', { message: problem }, { shouldFocus: true })
+        : form.saveThen(onSaved),
   };
 }

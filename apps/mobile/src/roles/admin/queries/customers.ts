@@ -1,9 +1,20 @@
-import type { Customer, CustomerDetail } from '@dispatch/domain';
+import type { Query } from '@dispatch/client';
+import {
+  type Customer,
+  type CustomerDetail,
+  MINUTE,
+  type Place,
+  type Position,
+  type Repair,
+  type Reply,
+} from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
+
+const NO_PLACES: Position[] = [];
 
 export function useCustomers(q: string): Paged<Customer> {
   const { api } = useSession();
@@ -23,6 +34,57 @@ export function useCustomer(id: string): UseQueryResult<CustomerDetail> {
     queryKey: keys.customer(id),
     queryFn: () => api.call('getCustomer', { id }),
     enabled: id !== '',
+    subscribed: useIsFocused(),
+  });
+}
+
+/** Where the shop's pins are, the busiest district first. Empty until it is known. */
+export function useShopArea(): Position[] {
+  const { api } = useSession();
+  const { data } = useQuery({
+    queryKey: ['customers', 'area'],
+    queryFn: () => api.call('getShopArea'),
+    refetchInterval: false,
+  });
+  return data?.places ?? NO_PLACES;
+}
+
+/** Known places with this address, or on its street or postcode. */
+export function useKnownPlaces(q: string): UseQueryResult<Place[]> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: ['customers', 'places', q],
+    queryFn: async () => (await api.call('geocode', { query: { q } })).results,
+    refetchInterval: false,
+  });
+}
+
+export function useSimilarCustomers(
+  query: Query<'listSimilarCustomers'>,
+): Reply<'listSimilarCustomers'>['matches'] {
+  const { api } = useSession();
+  const { data } = useQuery({
+    queryKey: ['customers', 'similar', query],
+    queryFn: () => api.call('listSimilarCustomers', { query }),
+    refetchInterval: false,
+    placeholderData: keepPreviousData,
+  });
+  return data?.matches ?? [];
+}
+
+/** The newest repairs, up to `limit` for each machine. */
+export function useRepairs(
+  id: string,
+  query: Query<'listRepairs'>,
+  enabled = true,
+): UseQueryResult<Repair[]> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: ['tasks', 'repairs', id, query],
+    queryFn: async () => (await api.call('listRepairs', { id, query })).repairs,
+    enabled,
+    // A factory's list is long, and the long poll tells of every change to it.
+    refetchInterval: MINUTE,
     subscribed: useIsFocused(),
   });
 }

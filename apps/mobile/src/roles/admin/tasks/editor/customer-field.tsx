@@ -1,21 +1,22 @@
-import { type Customer, positionOf } from '@dispatch/domain';
+import { type Customer, positionOf, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
+import { joinParts } from '@/components/format';
 import { Field } from '@/components/forms/field';
 import { SearchField } from '@/components/forms/text-field';
 import { Row } from '@/components/layout';
 import { Option } from '@/components/lists/option';
 import { NotLoaded } from '@/components/load-state';
 import { fonts } from '@/theme';
+import { PinRequest } from '../../customers/pin/pin-request';
 import { useCustomers } from '../../queries/customers';
 import { useSearch } from '../../search/use-search';
 
 const SUGGESTIONS = 4;
 
 interface Props {
-  chosen: Pick<Customer, 'name' | 'addressText' | 'lat' | 'lon'> | undefined;
+  chosen: Customer | Task['customer'] | undefined;
   /** A closed task keeps its customer. */
   isFixed?: boolean;
   error?: string;
@@ -75,7 +76,7 @@ export function CustomerField({
         <Option
           label={`Change customer: ${chosen.name}`}
           title={chosen.name}
-          detail={chosen.addressText}
+          detail={joinParts(chosen.addressText, chosen.isPinApproximate && 'approximate pin')}
           icon={isFixed ? undefined : 'swap-horiz'}
           disabled={isFixed}
           onPress={() => search.onChange(null)}
@@ -83,12 +84,12 @@ export function CustomerField({
       ) : (
         <CustomerSearch {...search} />
       )}
-      {chosen && !positionOf(chosen) && (
-        <Banner
-          icon="wrong-location"
-          title="This customer has no pin"
-          lines={['A technician needs one to find them.']}
-          actions={[{ label: 'Place a pin', onPress: onPlacePin }]}
+      {chosen && 'version' in chosen && !positionOf(chosen) && (
+        <PinRequest
+          key={chosen.id}
+          customer={chosen}
+          onSaved={search.onChange}
+          onOpenMap={onPlacePin}
         />
       )}
     </Field>

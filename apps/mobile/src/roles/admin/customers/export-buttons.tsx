@@ -1,0 +1,102 @@
+import { XLSX_TYPE } from '@dispatch/domain';
+import { type ReactElement, useState } from 'react';
+import { Text } from 'react-native';
+import { Button } from '@/components/button';
+import { dayOf } from '@/components/format';
+import { DayPicker, dayProblem } from '@/components/forms/day-picker';
+import { Field, FieldError } from '@/components/forms/field';
+import { Sheet } from '@/components/sheets/sheet';
+import { useAction } from '@/components/use-action';
+import { saveFile } from '@/platform/files';
+import { showToast } from '@/platform/toast';
+import { useSession } from '@/queries/session';
+import { fonts } from '@/theme';
+import { timeZone } from '../queries/tasks';
+
+/** Resolves false when the user decides not to keep the file. */
+async function saveWorkbook(name: string, bytes: Uint8Array): Promise<boolean> {
+  const isSaved = await saveFile(`${name}.xlsx`, XLSX_TYPE, bytes);
+  if (isSaved) showToast('Exported', { description: `${name}.xlsx` });
+  return isSaved;
+}
+
+export function ExportCustomersButton(): ReactElement {
+  const { api, clock } = useSession();
+  const { run, isBusy, error } = useAction();
+  const download = async (): Promise<boolean> =>
+    saveWorkbook(`customers-${dayOf(clock.now())}`, await api.call('exportCustomers'));
+  return (
+    <>
+      <Button
+        isSmall
+        look="tinted"
+        icon="download"
+        label="Export"
+        isBusy={isBusy}
+        onPress={() => run(download)}
+      />
+      <FieldError error={error} />
+    </>
+  );
+}
+
+/** Calendar days, both included. */
+interface Days {
+  from: string;
+  to: string;
+}
+
+function ExportJobsSheet({ onClose, ...first }: Days & { onClose: () => void }): ReactElement {
+  const { api } = useSession();
+  const { run, isBusy, error } = useAction();
+  const [from, setFrom] = useState<string | null>(first.from);
+  const [to, setTo] = useState<string | null>(first.to);
+  const fromProblem = from ? dayProblem(from) : 'Choose the first day';
+  const toProblem = to ? dayProblem(to) : 'Choose the last day';
+
+  async function download(): Promise<void> {
+    if (!from || !to || fromProblem || toProblem) return;
+    if (to < from) throw new Error('The last day comes before the first');
+    const bytes = await api.call('exportTasks', { query: { from, to, timeZone } });
+    if (await saveWorkbook(`completed-jobs-${from}-to-${to}`, bytes)) onClose();
+  }
+
+  return (
+    <Sheet title="Export completed jobs" onClose={onClose}>
+      <Text style={fonts.body}>
+        One row for each job, with its technician, times, minutes travelling and on site, and
+        resolution.
+      </Text>
+      <Field label="First day" error={fromProblem}>
+        <DayPicker label="First day" value={from} onChange={setFrom} isInvalid={!!fromProblem} />
+      </Field>
+      <Field label="Last day" error={toProblem}>
+        <DayPicker label="Last day" value={to} onChange={setTo} isInvalid={!!toProblem} />
+      </Field>
+      <FieldError error={error} />
+      <Button
+        icon="download"
+        label="Export as XLSX"
+        isBusy={isBusy}
+        onPress={() => run(download)}
+      />
+    </Sheet>
+  );
+}
+
+/** Starts from these days, which the admin can change. */
+export function ExportJobsButton(days: Days): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        isSmall
+        look="tinted"
+        icon="download"
+        label="Export jobs"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <ExportJobsSheet {...days} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

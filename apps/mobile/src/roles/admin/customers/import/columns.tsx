@@ -1,0 +1,111 @@
+import {
+  IMPORT_FIELDS,
+  type ImportColumn,
+  type ImportField,
+  type ImportResult,
+} from '@dispatch/domain';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Button } from '@/components/button';
+import { Chip, Chips } from '@/components/chip';
+import { joinParts } from '@/components/format';
+import { Icon } from '@/components/icon';
+import { Row, Section, surfaces } from '@/components/layout';
+import { Sheet } from '@/components/sheets/sheet';
+import { Touchable } from '@/components/touchable';
+import { colors, fonts, space } from '@/theme';
+import type { Corrections } from './use-import';
+
+const titleOf = ({ header }: ImportColumn, index: number): string =>
+  header || `Column ${index + 1}`;
+
+interface Props {
+  result: ImportResult;
+  disabled: boolean;
+  onCorrect: (corrections: Corrections) => void;
+}
+
+/** What each column of the file is taken for. A tap changes it. */
+export function ColumnList({ result, disabled, onCorrect }: Props): ReactElement {
+  const { columns, headerRow } = result;
+  const [chosenIndex, setChosenIndex] = useState(-1);
+  const chosen = columns[chosenIndex];
+  const fields = columns.map(({ field }) => field);
+
+  function choose(field: ImportField): void {
+    onCorrect({ columns: fields.map((old, index) => (index === chosenIndex ? field : old)) });
+    setChosenIndex(-1);
+  }
+
+  return (
+    <Section title="Columns">
+      <Text style={fonts.detail}>Tap a column to change what it is used for.</Text>
+      <View style={[surfaces.card, styles.list]}>
+        {columns.map((column, index) => {
+          const { field, examples } = column;
+          const color = field === 'skip' ? colors.muted : colors.primary;
+          // A contact list has dozens of columns that nobody filled in.
+          if (field === 'skip' && examples.length === 0) return null;
+          return (
+            <Touchable
+              key={index}
+              aria-label={`${titleOf(column, index)}: ${IMPORT_FIELDS[field]}`}
+              disabled={disabled}
+              onPress={() => setChosenIndex(index)}
+              style={styles.column}
+            >
+              <View style={surfaces.grow}>
+                <Text numberOfLines={1} style={fonts.strong}>
+                  {titleOf(column, index)}
+                </Text>
+                <Text numberOfLines={1} style={fonts.detail}>
+                  {joinParts(...examples) || 'Empty'}
+                </Text>
+              </View>
+              <Text style={[fonts.label, styles.field, { color }]}>{IMPORT_FIELDS[field]}</Text>
+              <Icon name="expand-more" color={color} />
+            </Touchable>
+          );
+        })}
+      </View>
+      <Row>
+        <Text style={[fonts.detail, surfaces.grow]}>
+          {headerRow > 0 ? `Row ${headerRow} is the header.` : 'Every row is a customer.'}
+        </Text>
+        <Button
+          isSmall
+          look="quiet"
+          label={headerRow > 0 ? 'There is no header' : 'There is a header'}
+          disabled={disabled}
+          onPress={() => onCorrect({ columns: fields, headerRow: headerRow > 0 ? 0 : undefined })}
+        />
+      </Row>
+      {chosen && (
+        <Sheet
+          title={`What is in “${titleOf(chosen, chosenIndex)}”?`}
+          onClose={() => setChosenIndex(-1)}
+        >
+          <Text numberOfLines={2} style={fonts.detail}>
+            {joinParts(...chosen.examples)}
+          </Text>
+          <Chips>
+            {(Object.keys(IMPORT_FIELDS) as ImportField[]).map((field) => (
+              <Chip
+                key={field}
+                label={IMPORT_FIELDS[field]}
+                isSelected={field === chosen.field}
+                onPress={() => choose(field)}
+              />
+            ))}
+          </Chips>
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  column: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
+  field: { maxWidth: '45%', textAlign: 'right' },
+});
