@@ -57,3 +57,23 @@ export async function endVisit(
     .where('endedAt', 'is', null)
     .execute();
 }
+
+/** The device that took a visit's latest step tracks it, unless another has taken over since. */
+export async function claimVisit(
+  sql: Sql,
+  {
+    taskId,
+    technicianId,
+    deviceId,
+    at,
+  }: Record<'taskId' | 'technicianId' | 'deviceId', string> & { at: number },
+): Promise<void> {
+  await sql
+    .updateTable('visits')
+    .set({ deviceId, claimedAt: at })
+    .where('taskId', '=', taskId)
+    .where('technicianId', '=', technicianId)
+    .where('endedAt', 'is', null)
+    .where((eb) => eb('claimedAt', 'is', null).or('claimedAt', '<=', at))
+    .execute();
+}

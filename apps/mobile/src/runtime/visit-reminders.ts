@@ -1,5 +1,4 @@
 import {
-  type Notice,
   oneAtATime,
   type ServerClock,
   type Tracker,
@@ -48,17 +47,6 @@ export function runVisitReminders(
     if (!isInForeground()) await notify({ id, title, body: visitTitle(), taskId });
   }
 
-  async function tellOfEdit({ id, message, taskId, taskTitle }: Notice): Promise<void> {
-    if (!isInForeground()) await notify({ id, title: message, body: taskTitle, taskId });
-  }
-
-  const stopWatchingNotices = work.store.subscribe(({ notices }, before) => {
-    // The other kinds come with a push of their own.
-    const edits = notices.filter(
-      (notice) => notice.kind === 'edited' && !before.notices.includes(notice),
-    );
-    for (const notice of edits) void run(() => tellOfEdit(notice));
-  });
   void run(() => scheduleReminders(tracker.store.getState().visit));
   const unsubscribe = tracker.store.subscribe((state, before) => {
     if (state.visit?.id !== before.visit?.id) void run(() => scheduleReminders(state.visit));
@@ -69,7 +57,6 @@ export function runVisitReminders(
   return {
     stop() {
       unsubscribe();
-      stopWatchingNotices();
       return run(async () => undefined);
     },
   };

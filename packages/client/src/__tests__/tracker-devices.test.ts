@@ -90,6 +90,17 @@ test('a phone that was offline during a take-over adds only its earlier pings', 
   expect(phone.tracking.isTrackedElsewhere).toBe(true);
 });
 
+test("a second device does not get the visit while the first one's reports are lost", async () => {
+  const { shop, phone, network, time, taskId } = await startWorkday();
+  network.spoil('/pings', FATES.lostRequest, 3);
+  await phone.tapThrough(taskId, 'accepted', 'en_route');
+  const tablet = new Phone(shop, phone.account);
+  await tablet.startWithLocationAllowed();
+  await time.pass(SECOND);
+
+  expect(tablet.tracking).toMatchObject({ shouldTrack: false, isTrackedElsewhere: true });
+});
+
 test('a visit that no device has reported on goes to the first that sees it', async () => {
   const { shop, phone, time, taskId, travel } = await startWorkday();
   const api = shop.apiFor(phone.account.token);

@@ -40,4 +40,6 @@ export const FIRST_TRACKING_DOCUMENTS: SavedTracking = {
 /** What the tracker adds to a queued step. */
 export interface StepTracking {
   position: Position | null;
+  /** On a step that starts or continues a visit, which this device then tracks. */
+  deviceId?: string;
 }

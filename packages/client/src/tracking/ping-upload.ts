@@ -50,6 +50,8 @@ function afterReceipt(
     const answer = { visitId: visit.id, isGranted: !receipt.isTrackedElsewhere };
     if (claim?.answer?.isGranted !== answer.isGranted)
       update.claim = { taskId: visit.task.id, at: claim?.at ?? null, answer };
+    // If this device takes over later, its first fix must become a ping.
+    if (!answer.isGranted) update.progress = null;
   }
   return Object.keys(update).length > 0 ? update : null;
 }

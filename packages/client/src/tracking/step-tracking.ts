@@ -20,27 +20,31 @@ export function trackingForTap(
 ): StepTracking {
   const current = isOnVisit(tap.from) ? currentVisit(context, saved) : null;
   const fix = current?.isTracked ? current.progress?.track.latest : undefined;
-  return fix && Math.abs(now - fix.at) <= FRESH_FOR_STEP_MS
-    ? { position: positionOf(fix) }
-    : NO_TRACKING;
+  const position = fix && Math.abs(now - fix.at) <= FRESH_FOR_STEP_MS ? positionOf(fix) : null;
+  return isOnVisit(tap.toStatus)
+    ? { position, deviceId: saved.deviceId ?? context.newId(now) }
+    : { position };
 }
 
 /** Saved in the same transaction as a step that was tapped on this device. */
 export function trackingAfterStep(
   saved: Saved,
-  { id, taskId, toStatus, at }: Step,
+  { deviceId, taskId, toStatus, at }: Step,
   context?: Context,
 ): Partial<SavedTracking> {
   if (!toStatus) return {};
   if (!isOnVisit(toStatus)) return saved.claim?.taskId === taskId ? { claim: null } : {};
   return {
-    deviceId: saved.deviceId ?? id,
+    deviceId: deviceId ?? saved.deviceId,
     claim: { taskId, at, answer: null },
     ...(toStatus === 'en_route' && { clockWatch: context ? startWatching(context.clock) : null }),
   };
 }
 
 /** The tracker's part of a status step's request. */
-export function trackingFieldsOf(step: StepTracking): Partial<Body<'transition'>> {
-  return { ...step.position };
+export function trackingFieldsOf({
+  position,
+  deviceId,
+}: StepTracking): Partial<Body<'transition'>> {
+  return { ...position, ...(deviceId && { deviceId }) };
 }
