@@ -1,3 +1,4 @@
+import type { User } from '@dispatch/domain';
 import { v7 } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import type { Api } from './api/api';
@@ -8,7 +9,7 @@ import { INITIAL_CONNECTION } from './state/connection';
 import { startSender } from './sync/sender';
 import type { ServerClock } from './time/server-clock';
 import { createTracker, type Tracker } from './tracking/tracker';
-import { createOverlay, type Self } from './state/overlay';
+import { createOverlay } from './state/overlay';
 import type { Work } from './work/types';
 import { createWork } from './work/work';
 
@@ -23,18 +24,21 @@ export interface Technician {
 export async function openTechnician(options: {
   database: LocalDatabase;
   serverUrl: string;
-  user: Self;
+  user: Pick<User, 'id' | 'name' | 'email'>;
   api: Api;
-  /** The one that `api` teaches. */
+  /** The same clock that `api` corrects. */
   clock: ServerClock;
   randomBytes(count: number): Uint8Array;
   /** A ping's receipt has shown that the inbox holds something new. */
   onInboxChanged?(): Promise<void>;
 }): Promise<Technician> {
   const { api, clock, user, randomBytes } = options;
-  const local = await openLocalStore(options.database, `${user.id} ${options.serverUrl}`);
+  const local = await openLocalStore(options.database, {
+    id: user.id,
+    account: `${user.email} ${options.serverUrl}`,
+  });
   const connection = createStore(() => INITIAL_CONNECTION);
-  local.keep('link', connection, (stored) => ({
+  local.keep('connection', connection, (stored) => ({
     ...INITIAL_CONNECTION,
     ...stored,
     isSignedIn: true,
@@ -47,10 +51,9 @@ export async function openTechnician(options: {
     clock,
     local,
     connection,
-    link: connection,
     overlay: createOverlay(user),
     newId: (atMs) => v7({ msecs: Math.max(0, atMs), random: randomBytes(16) }),
-    chance: () => (randomBytes(1)[0] ?? 0) / 255,
+    random: () => (randomBytes(1)[0] ?? 0) / 255,
     onInboxChanged: async () => options.onInboxChanged?.(),
   };
   const sender = startSender(context);

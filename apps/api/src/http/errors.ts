@@ -1,4 +1,5 @@
-import type { FastifyError, FastifyReply } from 'fastify';
+import { routes } from '@dispatch/domain';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context/context';
 import { RequestError } from '../foundation/request-error';
 import { sendJson } from './send';
@@ -14,9 +15,28 @@ function asRequestError({ db, log }: Context, error: FastifyError, route?: strin
   return new RequestError(db.isOutage(error) ? 'unavailable' : 'internal');
 }
 
+const STEP_ENDPOINTS: string[] = [routes.transition.endpoint, routes.addNote.endpoint];
+const MAX_ID_ECHOED = 100;
+
+/** Names the step that an error is the verdict on. Other errors only say "not now". */
+function stepNamedBy(
+  { method, routeOptions, body }: FastifyRequest,
+  failure: RequestError,
+): object {
+  const id = (body as { id?: unknown } | null | undefined)?.id;
+  const isVerdict =
+    STEP_ENDPOINTS.includes(`${method} ${routeOptions.url}`) &&
+    [400, 404, 409].includes(failure.status) &&
+    failure.body.code !== 'server_restored';
+  return isVerdict && typeof id === 'string' && id.length <= MAX_ID_ECHOED ? { stepId: id } : {};
+}
+
 export function sendError(context: Context, reply: FastifyReply, error: Error): FastifyReply {
   const failure = asRequestError(context, error as FastifyError, reply.request.routeOptions.url);
   if (failure.retryAfterSeconds) reply.header('retry-after', failure.retryAfterSeconds);
   if (failure.status === 401) reply.header('www-authenticate', 'Bearer');
-  return sendJson(context, reply, failure.status, failure.body);
+  return sendJson(context, reply, failure.status, {
+    ...failure.body,
+    ...stepNamedBy(reply.request, failure),
+  });
 }

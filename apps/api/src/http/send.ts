@@ -1,4 +1,6 @@
 import { hash } from 'node:crypto';
+import { constants, gzipSync } from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context/context';
 
@@ -11,8 +13,12 @@ const HEADERS = {
   'x-frame-options': 'DENY',
 };
 
+/** Below this, compression saves less than a reply's headers cost. */
+const COMPRESS_FROM_BYTES = 1024;
+
 interface Encoded {
   body: Buffer;
+  gzipped?: Buffer;
   etag?: string;
 }
 
@@ -59,5 +65,11 @@ export function sendJson(
     // Not equality: a proxy that compresses marks the tag as weak.
     if (reply.request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
   }
-  return reply.header('content-type', 'application/json; charset=utf-8').send(encoded.body);
+  reply.header('content-type', 'application/json; charset=utf-8');
+  const isCompressed =
+    encoded.body.length >= COMPRESS_FROM_BYTES &&
+    negotiate(reply.request.headers['accept-encoding'] ?? '', ['gzip']);
+  if (!isCompressed) return reply.send(encoded.body);
+  encoded.gzipped ??= gzipSync(encoded.body, { level: constants.Z_BEST_SPEED });
+  return reply.header('content-encoding', 'gzip').send(encoded.gzipped);
 }

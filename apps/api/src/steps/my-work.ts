@@ -1,41 +1,107 @@
-import { commit } from '../context/commit';
-import type { Handler } from '../context/handler';
-import { markSeen } from '../tasks/save-task';
+import { hash } from 'node:crypto';
+import {
+  confirmsReceipt,
+  isOnAssignment,
+  type Reply,
+  stopKeyOf,
+  TAG_LENGTH,
+  type Task,
+  type TaskEvent,
+} from '@dispatch/domain';
+import type { Transaction } from '../context/commit';
+import type { Call, Caller } from '../context/handler';
+import type { Sql } from '../database/database';
 import { findTask, isVisibleTo, openTasksOf, selectTasks, toTask } from '../rows/task-rows';
+import { markSeen } from '../tasks/save-task';
 import { timelinesOf } from '../tasks/timeline';
+import { requireKnownEntries } from './restores';
 
-export const myWork: Handler<'myWork'> = ({ db }, { caller, query: { history } }) =>
-  db.snapshot(async (sql) => {
-    const open = await openTasksOf(sql, 'technicianId', caller.id);
-    const closed = await selectTasks(sql)
-      .where('technicianId', '=', caller.id)
-      .where('closedAt', 'is not', null)
-      .where('tasks.deletedAt', 'is', null)
-      .orderBy('closedAt', 'desc')
-      .orderBy('tasks.seq', 'desc')
-      .limit(history + 1)
-      .execute();
-    const tasks = [...open.map(({ task }) => task), ...closed.slice(0, history).map(toTask)];
-    return {
-      tasks,
-      events: await timelinesOf(
-        sql,
-        caller,
-        tasks.map(({ id }) => id),
-      ),
-      hasOlderHistory: closed.length > history,
-    };
-  });
+/** The completed tasks that count towards "12 of 44 done" at a stop with open ones. */
+async function doneAtStops(sql: Sql, technicianId: string, open: Task[]): Promise<Task[]> {
+  if (open.length === 0) return [];
+  const days = [...new Set(open.flatMap(({ scheduledFor }) => scheduledFor ?? []))];
+  const undated = open.filter(({ scheduledFor }) => !scheduledFor);
+  const creations = [...new Set(undated.map(({ createdAt }) => Date.parse(createdAt)))];
+  const rows = await selectTasks(sql)
+    .where('tasks.customerId', 'in', [...new Set(open.map(({ customerId }) => customerId))])
+    .where('technicianId', '=', technicianId)
+    .where('status', '=', 'completed')
+    .where((eb) =>
+      eb.or([
+        ...(days.length > 0 ? [eb('scheduledFor', 'in', days)] : []),
+        ...(creations.length > 0 ? [eb('tasks.createdAt', 'in', creations)] : []),
+      ]),
+    )
+    .orderBy('tasks.seq', 'desc')
+    .execute();
+  const stops = new Set(open.map(stopKeyOf));
+  return rows.map(toTask).filter((task) => stops.has(stopKeyOf(task)));
+}
 
-export const confirmSeen: Handler<'confirmSeen'> = (context, { caller, body }) =>
-  commit(context, async (tx) => {
-    for (const { id, version } of body.tasks) {
-      const stored = await findTask(tx.sql, id);
-      if (!stored || !isVisibleTo(caller, stored)) continue;
-      const { task } = stored;
-      // A copy from before the latest assignment proves nothing about it.
-      const isLatest = version >= task.assignedVersion && version <= task.version;
-      if (isLatest && task.seenAt === null) await markSeen(tx, task);
-    }
-    return { ok: true };
+export async function readWork(
+  sql: Sql,
+  caller: Caller,
+  history: number,
+): Promise<Reply<'myWork'>> {
+  const open = (await openTasksOf(sql, 'technicianId', caller.id)).map(({ task }) => task);
+  const closed = await selectTasks(sql)
+    .where('technicianId', '=', caller.id)
+    .where('closedAt', 'is not', null)
+    .where('tasks.deletedAt', 'is', null)
+    .orderBy('closedAt', 'desc')
+    .orderBy('tasks.seq', 'desc')
+    .limit(history + 1)
+    .execute();
+  const hasOlderHistory = closed.length > history;
+  const tasks = new Map(
+    [
+      ...open,
+      ...closed.slice(0, history).map(toTask),
+      ...(hasOlderHistory ? await doneAtStops(sql, caller.id, open) : []),
+    ].map((task) => [task.id, task]),
+  );
+  const events = await timelinesOf(sql, caller, [...tasks.keys()]);
+  return { tasks: [...tasks.values()], events, hasOlderHistory };
+}
+
+/**
+ * A tag is a hash of what the phone is shown, not a place in a sequence. So it covers every way in
+ * which a task can change, and means the same in every process and after any restore.
+ */
+export async function readWorkChanges(
+  sql: Sql,
+  caller: Caller,
+  { tags, history, knownEntryIds }: Call<'syncWork'>['body'],
+): Promise<Reply<'syncWork'>> {
+  await requireKnownEntries(sql, knownEntryIds);
+  const { tasks, events, hasOlderHistory } = await readWork(sql, caller, history);
+  const timelines = new Map<string, TaskEvent[]>(tasks.map(({ id }) => [id, []]));
+  for (const event of events) timelines.get(event.taskId)?.push(event);
+
+  const copies = tasks.map((task) => {
+    const copy = { task, events: timelines.get(task.id) ?? [] };
+    return { tag: hash('sha1', JSON.stringify(copy), 'base64url').slice(0, TAG_LENGTH), ...copy };
   });
+  const current = new Set(copies.map(({ tag }) => tag));
+  const known = new Set(tags.match(new RegExp(`.{${TAG_LENGTH}}`, 'gs')));
+  return {
+    changed: copies.filter(({ tag }) => !known.has(tag)),
+    staleTags: [...known].filter((tag) => !current.has(tag)),
+    hasOlderHistory,
+    newestEntryId: events.at(-1)?.id ?? null,
+  };
+}
+
+export async function confirmSeen(
+  tx: Transaction,
+  caller: Caller,
+  copies: Call<'confirmSeen'>['body']['tasks'],
+): Promise<void> {
+  for (const copy of copies) {
+    const stored = await findTask(tx.sql, copy.id);
+    if (!stored || !isVisibleTo(caller, stored)) continue;
+    const { task } = stored;
+    const isLatest = isOnAssignment(copy, task) && confirmsReceipt(task, copy.version);
+    if (isLatest && task.seenAt === null) await markSeen(tx, task);
+  }
+}

@@ -1,10 +1,7 @@
-import { watchChanges, type Api, type ServerClock, type Work } from '@dispatch/client';
-import { SECOND, type Topic } from '@dispatch/domain';
+import { keepCurrent, type Api, type ServerClock, type Work } from '@dispatch/client';
+import type { Topic } from '@dispatch/domain';
 import { isInForeground, onForegroundChange, onReconnect } from '@/platform/app-activity';
 import type { Inbox } from './inbox';
-
-/** For a network whose proxy swallows long polls. */
-const INBOX_POLL_MS = 15 * SECOND;
 
 interface LiveUpdates {
   onChange(listener: (topics: Topic[]) => void): () => void;
@@ -21,26 +18,21 @@ export function runLiveUpdates(parts: {
   const { api, clock, inbox, work } = parts;
   const listeners = new Set<(topics: Topic[]) => void>();
   let stopWatching: (() => void) | undefined;
-  let inboxTimer: ReturnType<typeof setInterval> | undefined;
 
   function onChange(topics: Topic[]): void {
-    if (topics.includes('tasks') || topics.includes('customers')) void work?.refresh();
-    if (topics.includes('notifications')) void inbox.check();
     void inbox.register();
     for (const listener of listeners) listener(topics);
   }
 
   function pause(): void {
     stopWatching?.();
-    clearInterval(inboxTimer);
   }
 
   function resume(): void {
     pause();
     void work?.retryNow();
     if (!isInForeground()) return;
-    stopWatching = watchChanges({ api, clock, onChange });
-    inboxTimer = setInterval(inbox.check, INBOX_POLL_MS);
+    stopWatching = keepCurrent({ api, clock, work, checkInbox: inbox.check, onChange });
   }
 
   const stopListening = [

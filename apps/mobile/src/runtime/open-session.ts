@@ -8,14 +8,13 @@ import {
   type Technician,
 } from '@dispatch/client';
 import type { RawFix, Topic, User } from '@dispatch/domain';
-import { onForegroundChange } from '@/platform/app-activity';
 import { startPolls } from '@/platform/background-poll';
 import { reportCrash } from '@/platform/crash-reports';
 import { randomBytes } from '@/platform/ids';
 import { stopFixes } from '@/platform/location';
 import { StorageError, type StorageProblem } from '@/platform/storage-error';
 import { readToken } from '@/platform/token-vault';
-import { sharedDatabase } from './database';
+import { sharedDatabase, waitForDatabase } from './database';
 import { type Inbox, openInbox } from './inbox';
 import { runLiveUpdates } from './live-updates';
 import type { Credentials } from './saved-sign-in';
@@ -77,10 +76,7 @@ export async function openSession(
 
   const tracking = technician && (await runTracking(technician, clock));
   const live = runLiveUpdates({ api, clock, inbox, work: technician?.work });
-  // Closing the other tab, or freeing some space, ends with a return to this app.
-  const stopRetryingStorage = onForegroundChange((inFront) => {
-    if (inFront && storageProblem) sharedDatabase().then(onStorageAvailable, () => undefined);
-  });
+  const stopRetryingStorage = storageProblem && waitForDatabase(onStorageAvailable);
   startPolls().catch(reportCrash);
 
   return {
@@ -97,7 +93,7 @@ export async function openSession(
       await tracking?.settle();
     },
     async close() {
-      stopRetryingStorage();
+      stopRetryingStorage?.();
       live.stop();
       inbox.close();
       const closing = technician?.close();

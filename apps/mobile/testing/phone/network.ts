@@ -6,6 +6,7 @@ let underWay = 0;
 let exchanges = 0;
 
 export const network = {
+  getNetworkStateAsync: async () => ({ isConnected: phone.isOnline }),
   addNetworkStateListener: (listener: (state: object) => void) =>
     subscribe(phone.process.networkListeners, listener),
 };

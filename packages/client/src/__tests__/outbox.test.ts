@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, SECOND, toInstant } from '@dispatch/domain';
 import { describe, expect, test } from 'vitest';
-import { errorAnswer, FATES } from '@dispatch/testing/phone/network';
+import { errorAnswer, FATES, verdictAnswer } from '@dispatch/testing/phone/network';
 import { startWorkday } from '@dispatch/testing/phone/workday';
 
 describe('a tap', () => {
@@ -138,6 +138,12 @@ describe('a step that gets no verdict', () => {
     ["a portal's 401", { answer: { status: 401, data: 'Unauthorized' } }],
     ["a proxy's 404", { answer: { status: 404, data: '<html>No such site</html>' } }],
     ['JSON of another shape', { answer: { status: 200, data: '{"ok":true}' } }],
+    ["a gateway's JSON 404", errorAnswer(404, 'not_found')],
+    ["a gateway's JSON 400", errorAnswer(400, 'bad_request')],
+    ["a gateway's JSON 401", errorAnswer(401, 'no_api_key')],
+    ["a gateway's JSON 409", errorAnswer(409, 'version_conflict')],
+    ['a redirect', { answer: { status: 301, data: '' } }],
+    ['a redirect that turns the POST into a GET', FATES.redirected],
     ['a 408', errorAnswer(408, 'timeout')],
     ['a 413', errorAnswer(413, 'too_large')],
     ['a 429', errorAnswer(429, 'rate_limited')],
@@ -241,9 +247,10 @@ describe('a step that gets no verdict', () => {
   });
 });
 
-test('a step that the server will never take is set aside, readable, and the rest go on', async () => {
-  const { phone, network, time, taskId, timeline } = await startWorkday();
-  network.spoil('/notes', errorAnswer(400, 'invalid_request'));
+test('a step that the server will never take is set aside while the rest go on, and can be sent again', async () => {
+  const { shop, phone, network, time, taskId, timeline } = await startWorkday();
+  const writtenAt = toInstant(time.now());
+  network.fate = (request) => (request.path.endsWith('/notes') ? verdictAnswer(request) : {});
   await phone.app.work.addNote(taskId, 'Needs a new belt');
   await phone.tap(taskId, 'accepted');
   await time.pass(SECOND);
@@ -256,4 +263,14 @@ test('a step that the server will never take is set aside, readable, and the res
       steps: [{ note: 'Needs a new belt' }],
     },
   ]);
+
+  await phone.start();
+  network.set(FATES.delivered);
+  await phone.app.work.sendAgain(phone.state.notices[0]!.id);
+  await time.pass(SECOND);
+  expect((await shop.events(taskId)).at(-1)).toMatchObject({
+    note: 'Needs a new belt',
+    at: writtenAt,
+  });
+  expect(phone.state).toMatchObject({ notices: [], sync: 'synced' });
 });

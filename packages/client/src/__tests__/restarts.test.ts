@@ -1,6 +1,7 @@
 import { MINUTE, SECOND, toInstant } from '@dispatch/domain';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { FATES } from '@dispatch/testing/phone/network';
+import { TimedShop } from '@dispatch/testing/phone/timed-shop';
 import { startWorkday } from '@dispatch/testing/phone/workday';
 
 test('two tasks completed offline keep their own notes and times through a restart', async () => {
@@ -65,16 +66,33 @@ describe('queued work', () => {
     expect(await timeline()).toEqual(['status accepted']);
   });
 
-  test('is never sent to another server', async () => {
+  test('is never sent to another shop', async () => {
     const { phone, network, taskId, timeline } = await startWorkday();
     network.set(FATES.offline);
     await phone.tap(taskId, 'accepted');
 
+    const otherShop = await TimedShop.open();
+    onTestFinished(() => otherShop.server.close());
     phone.serverUrl = 'https://other.example.com';
+    phone.account = await otherShop.hire();
     await phone.start();
     expect(phone.state).toMatchObject({ hasLoaded: false, tasks: [], steps: [] });
     await phone.reconnect();
     expect(await timeline()).toEqual([]);
+  });
+
+  test('follows its shop to a new address', async () => {
+    const { phone, network, taskId, timeline } = await startWorkday();
+    network.set(FATES.offline);
+    await phone.tap(taskId, 'accepted');
+    await phone.app.close();
+
+    phone.serverUrl = 'https://new.example.com';
+    await phone.signInAgain();
+    await phone.start();
+    expect(phone.state).toMatchObject({ sync: 'saved', steps: [{ toStatus: 'accepted' }] });
+    await phone.reconnect();
+    expect(await timeline()).toEqual(['status accepted']);
   });
 
   test('stays queued while a locked phone cannot read its token, and nobody is signed out', async () => {

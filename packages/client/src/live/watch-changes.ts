@@ -9,6 +9,8 @@ export function watchChanges(options: {
   api: Api;
   clock: ServerClock;
   onChange(topics: Topic[]): void;
+  /** True once a poll has been held open and answered; false after a failure. */
+  onWorking?(isWorking: boolean): void;
 }): () => void {
   const watching = new AbortController();
   const { signal } = watching;
@@ -18,6 +20,7 @@ export function watchChanges(options: {
 
   function retry(error: unknown): void {
     if (signal.aborted || authLossOf(error)) return;
+    options.onWorking?.(false);
     const refusal = error instanceof ApiError ? error : null;
     if (refusal?.code === 'invalid_request') cursor = undefined;
     failures += 1;
@@ -30,6 +33,7 @@ export function watchChanges(options: {
       if (signal.aborted) return;
       // Anything may have changed between the caller's last read and the first cursor.
       const topics = cursor === undefined ? [...topicSchema.options] : reply.topics;
+      options.onWorking?.(cursor !== undefined);
       cursor = reply.cursor;
       failures = 0;
       poll();

@@ -1,79 +1,117 @@
-import { PING_INTERVAL_MS, SECOND } from '@dispatch/domain';
-import { ApiError, authLossOf, NetworkError } from '../api/errors';
-import type { Saved } from '../storage/saved';
+import { ApiError, NetworkError } from '../api/errors';
 import { backoffMs, timeLeft } from '../time/waits';
 
 const PINGS_PER_BATCH = { least: 10, most: 200 };
-const UPLOAD_SPACING_MS = 5 * SECOND;
 const STORAGE_FAILED = 'This phone could not save. Free some storage space';
 
-/** How talking to the server has been going. Times are the device's, except `lastSyncAt`. */
-export interface Connection {
-  /** Failed attempts in a row to send what is queued. */
+/** Why a request did not get through. */
+export interface Problem {
+  reason: NetworkError['reason'] | 'busy' | 'server_error' | 'storage';
+  message: string;
+}
+
+/** Failed attempts in a row, and the wait after the last. `failedAt` is null once that is cut short. */
+export interface Retry {
   failures: number;
   failedAt: number | null;
   backoffMs: number;
+}
+
+/** The key of the pings among the retries, whose other keys are task ids. */
+export const PINGS = 'pings';
+
+/** How talking to the server has been going. Times are the device's, except `lastSyncAt`. */
+export interface Connection {
+  /** What the last request said about the connection as a whole. */
+  problem: Problem | null;
+  /** Set while unsent work cannot reach the server. All of it waits. */
+  outage: Retry | null;
+  /** One for each task whose next step has failed, and for the pings. The others can pass. */
+  retries: Record<string, Retry & { problem: Problem }>;
   batchSize: number;
   uploadedAt: number | null;
   /** The visit and location state last reported. */
   reported: string | null;
   latestNotificationId: string | null;
-  isOffline: boolean;
+  /** When a hanging request was last given up for a reconnect. */
+  abandonedAt: number | null;
   isSignedIn: boolean;
-  lastError: string | null;
   lastSyncAt: string | null;
 }
 
 export const INITIAL_CONNECTION: Connection = {
-  failures: 0,
-  failedAt: null,
-  backoffMs: 0,
+  problem: null,
+  outage: null,
+  retries: {},
   batchSize: PINGS_PER_BATCH.most,
   uploadedAt: null,
   reported: null,
   latestNotificationId: null,
-  isOffline: false,
+  abandonedAt: null,
   isSignedIn: true,
-  lastError: null,
   lastSyncAt: null,
 };
 
-/** How long until the outbox has a request to make; null if it has none in sight. */
-export function timeUntilDue(
-  connection: Connection,
-  queue: Pick<Saved, 'steps' | 'pingCount'>,
-  report: string | null,
-  now: number,
-): number | null {
-  if (!connection.isSignedIn) return null;
-  const backoff = timeLeft(connection.failedAt, connection.backoffMs, now);
-  if (queue.steps.length > 0) return backoff;
-  if (queue.pingCount === 0 && report === null) return null;
-  // When tracking stops, the system may suspend the app before another turn comes.
-  if (report === null || report !== connection.reported) return backoff;
-  const spacing = queue.pingCount > 0 ? UPLOAD_SPACING_MS : PING_INTERVAL_MS;
-  return Math.max(backoff, timeLeft(connection.uploadedAt, spacing, now));
+function networkProblem(reason: NetworkError['reason']): Problem {
+  return { reason, message: new NetworkError(reason).message };
 }
 
-/** What any failed request says about the connection. */
-export function connectionStateFor(error: unknown): Partial<Connection> {
-  const isFromRequest = error instanceof NetworkError || error instanceof ApiError;
-  return {
-    isOffline: error instanceof NetworkError,
-    lastError: isFromRequest ? error.message : STORAGE_FAILED,
-    ...(authLossOf(error) && { isSignedIn: false }),
-  };
+export function problemFor(error: unknown): Problem {
+  if (error instanceof NetworkError) return networkProblem(error.reason);
+  if (!(error instanceof ApiError)) return { reason: 'storage', message: STORAGE_FAILED };
+  const { status, message } = error;
+  if (status === 429) return { reason: 'busy', message: 'The server is busy' };
+  if (status === 500) return { reason: 'server_error', message };
+  if (status === 408) return networkProblem('timeout');
+  // This API would have given a verdict, so "Not found" and the like are a gateway's words.
+  return networkProblem(status > 500 ? 'server_down' : 'not_the_api');
 }
 
-export function backedOff(
+/** Whether other requests would fail too. A filter or a fault may object to just this one. */
+export function isOutage({ reason }: Problem): boolean {
+  return reason !== 'not_the_api' && reason !== 'server_error';
+}
+
+export function retryWait(retry: Retry | null | undefined, now: number): number {
+  return retry ? timeLeft(retry.failedAt, retry.backoffMs, now) : 0;
+}
+
+/** Failed attempts in a row to send a task's next step, or the pings. */
+export function failuresOf({ outage, retries }: Connection, key: string): number {
+  return Math.max(outage?.failures ?? 0, retries[key]?.failures ?? 0);
+}
+
+export function afterFailure(
   connection: Connection,
-  error: unknown,
-  now: number,
-  chance: number,
+  { key, error, now, random }: { key: string; error: unknown; now: number; random: number },
 ): Partial<Connection> {
-  const failures = connection.failures + 1;
-  const asked = error instanceof ApiError ? error.retryAfterMs : 0;
-  return { failures, failedAt: now, backoffMs: Math.max(asked, backoffMs(failures, chance)) };
+  const problem = problemFor(error);
+  const askedMs = error instanceof ApiError ? error.retryAfterMs : 0;
+  function again(retry: Retry | null | undefined): Retry {
+    const failures = (retry?.failures ?? 0) + 1;
+    return { failures, failedAt: now, backoffMs: Math.max(askedMs, backoffMs(failures, random)) };
+  }
+  const own = { ...again(connection.retries[key]), problem };
+  if (!isOutage(problem)) return { retries: { ...connection.retries, [key]: own } };
+  // The outage does the waiting. The time of the failure gives the next turn to another task.
+  const retries = { ...connection.retries, [key]: { ...own, backoffMs: 0 } };
+  return { problem, outage: again(connection.outage), retries };
+}
+
+export function afterDelivery({ retries }: Connection, key: string): Partial<Connection> {
+  const { [key]: delivered, ...others } = retries;
+  return { outage: null, retries: delivered ? others : retries };
+}
+
+/** Ends the outage's wait, and those of the given tasks or of all. The failures still count. */
+export function withoutWaits(
+  { outage, retries }: Connection,
+  keys: readonly string[] = Object.keys(retries),
+): Partial<Connection> {
+  const entries = Object.entries(retries).map(
+    ([key, retry]) => [key, keys.includes(key) ? { ...retry, failedAt: null } : retry] as const,
+  );
+  return { outage: outage && { ...outage, failedAt: null }, retries: Object.fromEntries(entries) };
 }
 
 /** A weak signal may carry a small batch where a large one always times out. */

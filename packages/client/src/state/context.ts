@@ -12,11 +12,10 @@ export interface Context {
   clock: ServerClock;
   local: LocalStore;
   connection: StoreApi<Connection>;
-  link: StoreApi<Connection>;
   overlay: Overlay;
   /** A UUID that sorts by the given time. */
   newId(atMs: number): string;
   /** From 0 to 1. */
-  chance(): number;
+  random(): number;
   onInboxChanged(): Promise<void>;
 }

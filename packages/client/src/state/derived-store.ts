@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Context } from './context';
 
-/** A store that follows the saved state and the connection, and speaks only when its own view changes. */
+/** A store that follows the saved state and the connection, and notifies only when its own view changes. */
 export function derivedStore<T>(
   { local, connection }: Context,
   derive: (previous?: T) => T,

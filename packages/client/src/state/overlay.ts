@@ -1,5 +1,7 @@
 import {
   applyChange,
+  fitOfStep,
+  isOnAssignment,
   isOnVisit,
   type Task,
   type TaskEvent,
@@ -32,12 +34,13 @@ function queuedEvent(
   after: Task,
   self: Self,
 ): TaskWithQueuedSteps['events'][number] {
-  const holder = step.toStatus && { id: self.id, name: self.name };
+  const isStatus = step.kind === 'status';
+  const holder = isStatus ? { id: self.id, name: self.name } : null;
   return {
     id: step.id,
     taskId: step.taskId,
-    kind: step.toStatus ? 'status' : 'note',
-    fromStatus: step.toStatus && before.status,
+    kind: step.kind,
+    fromStatus: isStatus ? before.status : null,
     toStatus: step.toStatus,
     byUserId: self.id,
     byName: self.name,
@@ -59,7 +62,7 @@ function queuedEvent(
   };
 }
 
-function draw(copy: TaskCopy, steps: readonly Step[], self: Self): TaskWithQueuedSteps {
+function withSteps(copy: TaskCopy, steps: readonly Step[], self: Self): TaskWithQueuedSteps {
   let { task } = copy;
   let base = task.version;
   const events: TaskWithQueuedSteps['events'] = [...copy.events];
@@ -67,9 +70,10 @@ function draw(copy: TaskCopy, steps: readonly Step[], self: Self): TaskWithQueue
     // Its reply was lost, and a refresh has brought its outcome since.
     if (copy.events.some(({ id }) => id === step.id)) continue;
     const before = task;
-    const { toStatus, note, at } = step;
-    if (toStatus) {
-      if (step.base < copy.task.assignedVersion) continue;
+    if (step.kind === 'status') {
+      const { toStatus, note, at, assignmentId } = step;
+      if (!isOnAssignment({ assignmentId, version: step.base }, copy.task)) continue;
+      if (fitOfStep(step, task.status) !== 'applies') continue;
       const outcome = applyChange(
         task,
         { id: self.id, role: 'technician' },
@@ -86,20 +90,20 @@ function draw(copy: TaskCopy, steps: readonly Step[], self: Self): TaskWithQueue
 
 export type Overlay = (saved: Pick<Saved, 'copies' | 'steps'>) => TaskWithQueuedSteps[];
 
-/** Lays the queued steps over the server's copies, redrawing only the tasks that changed. */
+/** Lays the queued steps over the server's copies, reusing the result for each task that has not changed. */
 export function createOverlay(self: Self): Overlay {
-  const drawings = new WeakMap<TaskCopy, { steps: Step[]; drawn: TaskWithQueuedSteps }>();
+  const cache = new WeakMap<TaskCopy, { steps: Step[]; result: TaskWithQueuedSteps }>();
   let last: (Pick<Saved, 'copies' | 'steps'> & { tasks: TaskWithQueuedSteps[] }) | undefined;
 
-  function drawOnce(copy: TaskCopy, queue: readonly Step[]): TaskWithQueuedSteps {
+  function cachedWithSteps(copy: TaskCopy, queue: readonly Step[]): TaskWithQueuedSteps {
     const steps = queue.filter(({ taskId }) => taskId === copy.task.id);
-    const known = drawings.get(copy);
+    const known = cache.get(copy);
     if (known?.steps.length === steps.length && known.steps.every((step, i) => step === steps[i])) {
-      return known.drawn;
+      return known.result;
     }
-    const drawn = draw(copy, steps, self);
-    drawings.set(copy, { steps, drawn });
-    return drawn;
+    const result = withSteps(copy, steps, self);
+    cache.set(copy, { steps, result });
+    return result;
   }
 
   const newestFirst = (
@@ -110,7 +114,7 @@ export function createOverlay(self: Self): Overlay {
   return ({ copies, steps }) => {
     if (last?.copies !== copies || last.steps !== steps) {
       const tasks = copies
-        .map((copy) => drawOnce(copy, steps))
+        .map((copy) => cachedWithSteps(copy, steps))
         .filter(({ task }) => task.technicianId === self.id)
         .sort(newestFirst);
       last = { copies, steps, tasks };
@@ -120,9 +124,9 @@ export function createOverlay(self: Self): Overlay {
 }
 
 export function visitAmong(tasks: readonly TaskWithQueuedSteps[]): Visit | null {
-  const drawn = tasks.find(({ task }) => isOnVisit(task.status));
-  if (!drawn) return null;
-  const { task, events } = drawn;
+  const visiting = tasks.find(({ task }) => isOnVisit(task.status));
+  if (!visiting) return null;
+  const { task, events } = visiting;
   const start = visitStartIn(events);
   return { id: start?.id ?? task.id, task, startedAt: Date.parse(start?.at ?? task.updatedAt) };
 }

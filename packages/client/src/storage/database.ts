@@ -39,9 +39,10 @@ export async function openLocalDatabase(sql: SqlConnection): Promise<LocalDataba
   }
   for (const [index, migration] of MIGRATIONS.entries()) {
     if (index < version) continue;
-    await inTransaction(sql, () =>
-      sql.execAsync(`${migration} PRAGMA user_version = ${index + 1}`),
-    );
+    await inTransaction(sql, async () => {
+      await migration(sql);
+      await sql.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
   const queue = oneAtATime();
   return { use: (job) => queue(() => job(sql)) };

@@ -1,10 +1,18 @@
 import type { Ping } from '@dispatch/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { inTransaction, type LocalDatabase } from './database';
-import { FIRST_DOCUMENTS, type Saved, type Step, type TaskCopy } from './saved';
+import {
+  FIRST_DOCUMENTS,
+  isStartTravel,
+  type Saved,
+  type SentStep,
+  type Step,
+  type TaskCopy,
+} from './saved';
 import { type Tables, tablesOf } from './tables';
 
 const TASK_PREFIX = 'task:';
+const ACCOUNT = 'account';
 
 export interface PingBatch {
   pings: Ping[];
@@ -21,7 +29,7 @@ export interface LocalStore {
   saved: StoreApi<Saved>;
   /** Works out an update from the latest state, writes it in one transaction, then shows it. */
   commit(decide: (saved: Saved) => Update | null): Promise<void>;
-  /** The oldest pings; null while a step waits, since that step may be their Start travel. */
+  /** The oldest pings; null while a Start travel waits, since it may be theirs. */
   nextPings(limit: number): Promise<PingBatch | null>;
   /** A store for what is worth keeping across restarts, but must go on working on a full disk. */
   keep<T>(name: string, store: StoreApi<T>, restore: (stored: T) => T): void;
@@ -44,6 +52,13 @@ async function writeList<T>(
   for (const id of gone.keys()) await remove(id);
 }
 
+/** Whether a step that is new to the queue stands before one that was in it. */
+function goesInFront(before: readonly Step[], after: readonly Step[]): boolean {
+  const queued = new Set(before.map(({ id }) => id));
+  const firstNew = after.findIndex(({ id }) => !queued.has(id));
+  return firstNew >= 0 && after.slice(firstNew).some(({ id }) => queued.has(id));
+}
+
 async function writeChanges(tables: Tables, before: Saved, after: Saved): Promise<void> {
   const nameOf = (copy: TaskCopy): string => TASK_PREFIX + copy.task.id;
   await writeList(
@@ -52,12 +67,16 @@ async function writeChanges(tables: Tables, before: Saved, after: Saved): Promis
     (copy) => tables.putDocument(nameOf(copy), copy),
     tables.removeDocument,
   );
+  // A row keeps its place, so the steps that go in front of others need all rows written anew.
+  const isReordered = after.steps !== before.steps && goesInFront(before.steps, after.steps);
+  if (isReordered) for (const { id } of before.steps) await tables.removeFromOutbox(id);
   await writeList(
-    [before.steps, after.steps],
+    [isReordered ? [] : before.steps, after.steps],
     (step) => step.id,
     (step) => tables.putInOutbox('status', step),
     tables.removeFromOutbox,
   );
+  await writeList([before.sent, after.sent], (step) => step.id, tables.putSent, tables.removeSent);
   for (const name of Object.keys(FIRST_DOCUMENTS) as (keyof Saved)[]) {
     if (before[name] !== after[name]) await tables.putDocument(name, after[name]);
   }
@@ -72,14 +91,24 @@ async function readSaved(tables: Tables, documents: Map<string, unknown>): Promi
       name.startsWith(TASK_PREFIX) ? [copy as TaskCopy] : [],
     ),
     steps: (await tables.readOutbox<Step>('status')).map(({ item }) => item),
+    sent: await tables.readSent<SentStep>(),
     pingCount: await tables.countPings(),
   };
 }
 
-export async function openLocalStore(database: LocalDatabase, owner: string): Promise<LocalStore> {
+/** A user's id is unique among all shops, so their work follows a server to a new address. */
+export async function openLocalStore(
+  database: LocalDatabase,
+  { id: owner, account }: { id: string; account: string },
+): Promise<LocalStore> {
   const { documents, first } = await database.use(async (sql) => {
     const tables = tablesOf(sql, owner);
-    const documents = await tables.readDocuments();
+    let documents = await tables.readDocuments();
+    if (documents.size === 0) {
+      // A restore can lose an account. Invited again, its technician has a new id.
+      await tables.adopt(ACCOUNT, account);
+      documents = await tables.readDocuments();
+    }
     return { documents, first: await readSaved(tables, documents) };
   });
   const saved = createStore(() => first);
@@ -88,7 +117,7 @@ export async function openLocalStore(database: LocalDatabase, owner: string): Pr
   const whileOpen: LocalDatabase['use'] = (job) =>
     isClosed ? Promise.reject(new Error('The technician has signed out')) : database.use(job);
 
-  return {
+  const store: LocalStore = {
     saved,
     commit: (decide) =>
       whileOpen(async (sql) => {
@@ -108,7 +137,7 @@ export async function openLocalStore(database: LocalDatabase, owner: string): Pr
       }),
     nextPings: (limit) =>
       whileOpen(async (sql) => {
-        if (saved.getState().steps.length > 0) return null;
+        if (saved.getState().steps.some(isStartTravel)) return null;
         const rows = await tablesOf(sql, owner).readOutbox<Ping>('ping', limit);
         return { pings: rows.map(({ item }) => item), lastSeq: rows.at(-1)?.seq ?? 0 };
       }),
@@ -130,4 +159,10 @@ export async function openLocalStore(database: LocalDatabase, owner: string): Pr
       return database.use(async () => undefined);
     },
   };
+  store.keep(
+    ACCOUNT,
+    createStore(() => account),
+    () => account,
+  );
+  return store;
 }

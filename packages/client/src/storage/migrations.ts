@@ -1,6 +1,7 @@
-/** Entry N takes a phone's database from `user_version` N to N + 1. Append; never reorder. */
-export const MIGRATIONS: readonly string[] = [
-  `CREATE TABLE outbox (
+import { toFormat2 } from './format-2';
+import type { SqlConnection } from './database';
+
+const FORMAT_1 = `CREATE TABLE outbox (
      seq INTEGER PRIMARY KEY AUTOINCREMENT,
      owner TEXT NOT NULL,
      id TEXT NOT NULL UNIQUE,
@@ -13,5 +14,10 @@ export const MIGRATIONS: readonly string[] = [
      name TEXT NOT NULL,
      value TEXT NOT NULL,
      PRIMARY KEY (owner, name)
-   );`,
+   );`;
+
+/** Entry N takes a phone's database from `user_version` N to N + 1. Append; never reorder. */
+export const MIGRATIONS: readonly ((sql: SqlConnection) => Promise<void>)[] = [
+  (sql) => sql.execAsync(FORMAT_1),
+  toFormat2,
 ];

@@ -1,15 +1,38 @@
-import type { FieldChange, Status, Task, TaskEvent } from '@dispatch/domain';
+import type { FieldChange, LostTask, Status, Task, TaskEvent } from '@dispatch/domain';
 import { FIRST_TRACKING_DOCUMENTS, type SavedTracking, type StepTracking } from './saved-tracking';
 
-export interface QueuedStep {
+export type StepContent =
+  /** `fromStatus` is what was on screen. Release 1.0 did not record it. */
+  | { kind: 'status'; fromStatus: Status | null; toStatus: Status; note: string | null }
+  | { kind: 'note'; fromStatus: null; toStatus: null; note: string };
+
+export type QueuedStep = StepContent & {
   id: string;
   taskId: string;
   taskTitle: string;
-  /** Null for a note. */
-  toStatus: Status | null;
-  note: string | null;
   at: string;
-}
+};
+
+/** What a step remembers of its task, since it can outlive both the phone's and the server's copy. */
+export type TaskSummary = Pick<LostTask, 'type' | 'machineText' | 'customer'>;
+
+export type Step = QueuedStep &
+  StepTracking & {
+    /** The version of the task that the technician was looking at. */
+    base: number;
+    /** The assignment that they were looking at. Release 1.0 did not record it. */
+    assignmentId: string | null;
+    summary: TaskSummary;
+    /** The server had it once, and lost it in a restore. */
+    isResent?: true;
+  };
+
+export type StatusStep = Extract<Step, { kind: 'status' }>;
+
+export const isStartTravel = (step: StepContent): boolean => step.toStatus === 'en_route';
+
+/** A step that the server has acknowledged. It is kept in case the server is restored. */
+export type SentStep = Step & { sentAt: number };
 
 /** One for each task and kind. It stays until dismissed. */
 export interface Notice {
@@ -20,34 +43,41 @@ export interface Notice {
   taskTitle: string;
   message: string;
   changes: FieldChange[];
-  steps: Pick<QueuedStep, 'id' | 'toStatus' | 'note' | 'at'>[];
+  steps: Step[];
 }
 
-export interface Step extends QueuedStep, StepTracking {
-  /** The version of the task that the technician was looking at. */
-  base: number;
+/** Tells the technician of a restore. It stays until dismissed. */
+export interface RestoreReport {
+  resentCount: number;
+  /** The titles of the tasks that the server had lost. */
+  lostTitles: string[];
 }
 
 /** A task as the server last gave it. */
 export interface TaskCopy {
   task: Task;
   events: TaskEvent[];
+  /** The server's name for exactly this copy. One that a step's reply has changed has none. */
+  tag?: string;
 }
 
-/** What a phone keeps for one technician on one server. It is replaced, never changed in place. */
+/** What a phone keeps for one technician. It is replaced, never changed in place. */
 export interface Saved extends SavedTracking {
   copies: readonly TaskCopy[];
   steps: readonly Step[];
+  /** In the order in which they were acknowledged. */
+  sent: readonly SentStep[];
   pingCount: number;
   /** Null until the first refresh. */
-  snapshot: { hasOlderHistory: boolean } | null;
+  snapshot: { hasOlderHistory: boolean; newestEntryId: string | null } | null;
   notices: Notice[];
+  restore: RestoreReport | null;
 }
 
 /** The parts that are each stored as one document. */
 export const FIRST_DOCUMENTS = {
   snapshot: null,
   notices: [],
+  restore: null,
   ...FIRST_TRACKING_DOCUMENTS,
 } satisfies Partial<Saved>;
-export type { VisitProgress } from './saved-tracking';

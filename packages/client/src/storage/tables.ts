@@ -1,4 +1,4 @@
-import type { SqlConnection } from './database';
+import { inTransaction, type SqlConnection } from './database';
 
 /** One owner's rows. No other code holds SQL, so no query can forget whose work it touches. */
 export interface Tables {
@@ -12,6 +12,12 @@ export interface Tables {
   removeFromOutbox(id: string): Promise<unknown>;
   removePingsThrough(seq: number): Promise<unknown>;
   countPings(): Promise<number>;
+  /** Oldest first. */
+  readSent<Item>(): Promise<Item[]>;
+  putSent(item: { id: string }): Promise<unknown>;
+  removeSent(id: string): Promise<unknown>;
+  /** Takes over all rows of the owner whose document has this value, if there is one. */
+  adopt(name: string, value: unknown): Promise<void>;
 }
 
 type OutboxKind = 'status' | 'ping';
@@ -60,6 +66,36 @@ export function tablesOf(sql: SqlConnection, owner: string): Tables {
         [owner],
       );
       return row?.count ?? 0;
+    },
+    async readSent() {
+      const rows = await sql.getAllAsync<{ payload: string }>(
+        'SELECT payload FROM sent_steps WHERE owner = ? ORDER BY seq',
+        [owner],
+      );
+      return rows.map(({ payload }) => JSON.parse(payload));
+    },
+    putSent: (item) =>
+      sql.runAsync('INSERT OR REPLACE INTO sent_steps (owner, id, payload) VALUES (?, ?, ?)', [
+        owner,
+        item.id,
+        JSON.stringify(item),
+      ]),
+    removeSent: (id) =>
+      sql.runAsync('DELETE FROM sent_steps WHERE owner = ? AND id = ?', [owner, id]),
+    async adopt(name, value) {
+      const [former] = await sql.getAllAsync<{ owner: string }>(
+        'SELECT owner FROM documents WHERE name = ? AND value = ?',
+        [name, JSON.stringify(value)],
+      );
+      if (!former) return;
+      await inTransaction(sql, async () => {
+        for (const table of ['outbox', 'sent_steps', 'documents']) {
+          await sql.runAsync(`UPDATE ${table} SET owner = ? WHERE owner = ?`, [
+            owner,
+            former.owner,
+          ]);
+        }
+      });
     },
   };
 }

@@ -1,4 +1,11 @@
-import { describeEdits, ERRORS, type FieldChange, isHeld, type Task } from '@dispatch/domain';
+import {
+  describeEdits,
+  ERRORS,
+  type FieldChange,
+  isHeld,
+  isOnAssignment,
+  type Task,
+} from '@dispatch/domain';
 import type { Notice, Saved, Step } from '../storage/saved';
 
 /** The earlier news about the same task that each kind makes untrue, or says again. */
@@ -31,13 +38,24 @@ function withNotice(
 /** Keeps a step that leaves the outbox unapplied where its technician can still read it. */
 export function noticeOfStep(
   notices: Notice[],
-  { id, taskId, taskTitle, toStatus, note, at }: Step,
+  step: Step,
   kind: 'refused' | 'set_aside',
   message: string,
 ): Notice[] {
+  const { taskId, taskTitle } = step;
   return withNotice(notices, { kind, taskId, taskTitle, message }, ({ steps }) => ({
-    steps: [...steps, { id, toStatus, note, at }],
+    steps: [...steps, step],
   }));
+}
+
+/** For steps that are back in the outbox, and will get a new verdict. */
+export function withoutSteps(notices: Notice[], steps: readonly Step[]): Notice[] {
+  const ids = new Set(steps.map(({ id }) => id));
+  return notices.flatMap((notice) => {
+    const left = notice.steps.filter(({ id }) => !ids.has(id));
+    if (left.length === notice.steps.length) return [notice];
+    return left.length > 0 ? [{ ...notice, steps: left }] : [];
+  });
 }
 
 function combine(earlier: FieldChange[], later: FieldChange[]): FieldChange[] {
@@ -53,10 +71,10 @@ export function noticeOfChange(
   { notices, steps }: Pick<Saved, 'notices' | 'steps'>,
   before: Task,
   after: Task | null | undefined,
+  message: string = ERRORS.version_conflict.message,
 ): Notice[] {
-  const { message } = ERRORS.version_conflict;
   if (!isHeld(before.status)) return notices;
-  if (after?.assignedVersion !== before.assignedVersion) {
+  if (!after || !isOnAssignment(before, after)) {
     // An unanswered offer just goes, as it also does after the technician's own decline.
     if (before.status === 'assigned') return notices;
     const about = { taskId: before.id, taskTitle: before.title, message };
@@ -64,7 +82,7 @@ export function noticeOfChange(
   }
 
   const isTakenOn = before.status !== 'assigned' || steps.some(({ taskId }) => taskId === after.id);
-  const changes = after.version > before.version ? describeEdits(before, after) : [];
+  const changes = after.version === before.version ? [] : describeEdits(before, after);
   if (!isTakenOn || changes.length === 0) return notices;
 
   return withNotice(

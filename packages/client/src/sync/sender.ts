@@ -1,191 +1,232 @@
-import { LIMITS, type PingReceipt, SECOND, toInstant } from '@dispatch/domain';
+import { LIMITS, SECOND, toInstant } from '@dispatch/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { authLossOf } from '../api/errors';
+import {
+  afterDelivery,
+  afterFailure,
+  type Problem,
+  problemFor,
+  withoutWaits,
+} from '../state/connection';
 import type { Context } from '../state/context';
-import { oneAtATime, sharedRun } from '../one-at-a-time';
-import type { Step } from '../storage/saved';
 import { timeLeft } from '../time/waits';
-import { currentReport, matchesReceipt, sendPings } from '../tracking/ping-upload';
-import { backedOff, batchSizeAfter, timeUntilDue, connectionStateFor } from '../state/connection';
-import { fetchWork, sendStep } from './requests';
+import { currentReport } from '../tracking/ping-upload';
+import { refreshWork } from './refresh';
+import { isRestore, recoverFromRestore } from './restore';
+import { nextRequest, type OutboxRequest, retryKeyOf } from './schedule';
+import { sendStep } from './send-step';
+import { followReceipt, uploadPings } from './upload';
 
 /** At a reconnect, a request that has been out this long is taken to hang on the old network. */
 const HANGING_AFTER_MS = 2 * SECOND;
-/** A slow link that keeps announcing itself would otherwise never finish a request. */
+/** A slow connection that keeps announcing itself would otherwise never finish a request. */
 const ABANDON_AT_MOST_EVERY_MS = 30 * SECOND;
 
+type Request = OutboxRequest | { kind: 'refresh' };
+
+/** Times are the device's. */
+export type SenderState =
+  | { phase: 'idle' }
+  | { phase: 'sending'; kind: Request['kind']; since: number; cancel(): void }
+  /** With no problem, it waits for the next upload's turn. */
+  | { phase: 'waiting'; until: number; problem: Problem | null; cancel(): void }
+  | { phase: 'signed_out' }
+  | { phase: 'stopped' };
+
 export interface Sender {
+  state: StoreApi<SenderState>;
   /** Sends what is due, and resolves when nothing more is. */
   flush(): Promise<void>;
-  refresh(): Promise<void>;
-  /** Ends the backoff. */
-  hurry(): void;
+  /** Resolves to whether it worked. */
+  refresh(): Promise<boolean>;
+  /** For a tap: these tasks' steps wait neither for a retry time nor for a refresh. */
+  sendNow(taskIds: readonly string[]): void;
   retryNow(): Promise<void>;
-  loadOlderHistory(): Promise<void>;
+  loadOlderHistory(): Promise<boolean>;
   stop(): void;
 }
 
-/** Makes every request of one technician's phone, one at a time, and decides when. */
+/**
+ * Makes every request of one technician's phone, and decides when. They go one at a time, because
+ * a refresh that overtook a step's reply would bring back the task as it was before the step.
+ */
 export function startSender(context: Context): Sender {
   const { clock, connection, local } = context;
-  // A refresh that overtook a step's reply would bring back the task as it was before the step.
-  const lane = oneAtATime();
-  let underWay: { controller: AbortController; since: number } | null = null;
-  let draining: Promise<void> | null = null;
-  let cancelTimer: (() => void) | undefined;
+  const state = createStore<SenderState>(() => ({ phase: 'idle' }));
+  const refreshCallers: ((succeeded: boolean) => void)[] = [];
+  const receiptsBeingFollowed = new Set<Promise<void>>();
   let history: number = LIMITS.history.default;
-  let hasMissedChanges = false;
-  let abandonedAt: number | null = null;
-  let isStopped = false;
 
-  const waitMs = (): number | null =>
-    timeUntilDue(
+  const next = (): ReturnType<typeof nextRequest> =>
+    nextRequest(
       connection.getState(),
       local.saved.getState(),
       currentReport(context),
       clock.device.now(),
     );
 
-  /** Resolves to whether the job ended well. `onFailure` is not called for a cancelled one. */
-  async function attempt(
-    job: (signal: AbortSignal) => Promise<void>,
-    onFailure?: (error: unknown) => void,
-  ): Promise<boolean> {
-    if (!connection.getState().isSignedIn) return false;
-    const controller = new AbortController();
-    underWay = { controller, since: clock.device.now() };
+  async function perform(request: Request, signal: AbortSignal): Promise<void> {
     try {
-      await job(controller.signal);
-      connection.setState(({ failures, lastError, lastSyncAt }) => ({
-        isOffline: false,
-        lastError: failures > 0 ? lastError : null,
-        lastSyncAt: local.saved.getState().steps.length > 0 ? lastSyncAt : toInstant(clock.now()),
-      }));
-      return true;
+      if (request.kind === 'refresh') await refreshWork(context, { history, signal });
+      else if (request.kind === 'step') {
+        if (!(await sendStep(context, request.step, signal))) void refresh();
+      } else {
+        const receipt = await uploadPings(context, signal);
+        if (receipt) track(followReceipt(context, receipt, refresh));
+      }
     } catch (error) {
-      if (controller.signal.aborted) return false;
-      connection.setState(connectionStateFor(error));
-      if (!authLossOf(error)) onFailure?.(error);
-      return false;
-    } finally {
-      underWay = null;
+      if (!isRestore(error)) throw error;
+      await recoverFromRestore(context, { history, signal });
+      void refresh();
     }
   }
 
-  function backOff(error: unknown): void {
-    connection.setState((state) => backedOff(state, error, clock.device.now(), context.chance()));
+  function track(following: Promise<void>): void {
+    receiptsBeingFollowed.add(following);
+    void following.finally(() => receiptsBeingFollowed.delete(following));
   }
 
-  async function pull(): Promise<boolean> {
-    const wasOffline = connection.getState().isOffline;
-    const succeeded = await attempt((signal) => fetchWork(context, history, signal));
-    if (succeeded) hasMissedChanges = false;
+  function noteSuccess(request: Request): void {
     // Not every platform announces that the network is back.
-    if (succeeded && wasOffline) hurry();
-    return succeeded;
+    if (connection.getState().problem) connection.setState((before) => withoutWaits(before));
+    connection.setState((before) => ({
+      ...(request.kind !== 'refresh' && afterDelivery(before, retryKeyOf(request))),
+      problem: null,
+      lastSyncAt:
+        local.saved.getState().steps.length > 0 ? before.lastSyncAt : toInstant(clock.now()),
+    }));
   }
 
-  async function deliverStep(step: Step): Promise<void> {
-    await attempt(async (signal) => {
-      if (!(await sendStep(context, step, signal))) hasMissedChanges = true;
-      connection.setState({ failures: 0, failedAt: null });
-    }, backOff);
-    if (hasMissedChanges && local.saved.getState().steps.length === 0) await pull();
+  function noteFailure(request: Request, error: unknown): void {
+    if (authLossOf(error)) return connection.setState({ isSignedIn: false });
+    const isUnsentWork =
+      request.kind === 'step' || (request.kind === 'pings' && local.saved.getState().pingCount > 0);
+    if (!isUnsentWork) return connection.setState({ problem: problemFor(error) });
+    const failure = { key: retryKeyOf(request), error, now: clock.device.now() };
+    connection.setState((before) => afterFailure(before, { ...failure, random: context.random() }));
   }
 
-  /** A phone in a pocket has no long poll: the receipt is how it learns of a cancellation or an edit. */
-  async function followHints(receipt: PingReceipt): Promise<void> {
-    const { latestNotificationId } = receipt;
-    const saved = local.saved.getState();
-    const isCurrent = matchesReceipt(context, receipt);
-    const hasMail = latestNotificationId !== connection.getState().latestNotificationId;
-    if (!hasMail && (isCurrent || saved.steps.length > 0)) return;
-    if (!(await pull()) || !hasMail) return;
-    connection.setState({ latestNotificationId });
-    await context.onInboxChanged().catch(() => undefined);
-  }
-
-  async function upload(): Promise<void> {
-    const { batchSize } = connection.getState();
-    const sent = { uploadedAt: clock.device.now(), reported: currentReport(context) };
-    const hadPings = local.saved.getState().pingCount > 0;
-    let receipt: PingReceipt | undefined;
-    await attempt(
-      async (signal) => {
-        const batch = await local.nextPings(batchSize);
-        if (!batch) return;
-        receipt = await sendPings(context, batch, signal);
-        const isBacklog = batch.pings.length === batchSize && local.saved.getState().pingCount > 0;
-        connection.setState({
-          ...(!isBacklog && sent),
-          failures: 0,
-          failedAt: null,
-          batchSize: batchSizeAfter(batchSize),
-        });
-      },
-      (error) => {
-        // A report with no pings is not unsent work: the next one replaces it.
-        connection.setState(hadPings ? { batchSize: batchSizeAfter(batchSize, error) } : sent);
-        if (hadPings) backOff(error);
-      },
+  async function send(request: Request): Promise<void> {
+    const controller = new AbortController();
+    const cancel = (): void => controller.abort();
+    state.setState(
+      { phase: 'sending', kind: request.kind, since: clock.device.now(), cancel },
+      true,
     );
-    if (receipt) await followHints(receipt);
+    // Those who ask during a refresh get the next one, since this one may miss what they ask about.
+    const callers = request.kind === 'refresh' ? refreshCallers.splice(0) : [];
+    try {
+      await perform(request, controller.signal);
+      noteSuccess(request);
+      for (const resolve of callers) resolve(true);
+    } catch (error) {
+      if (controller.signal.aborted) refreshCallers.unshift(...callers);
+      else {
+        noteFailure(request, error);
+        for (const resolve of callers) resolve(false);
+      }
+    }
+    decide();
   }
 
-  async function sendNext(): Promise<void> {
-    if (waitMs() !== 0) return;
-    const [step] = local.saved.getState().steps;
-    await (step ? deliverStep(step) : upload());
+  /** Steps go first, then a refresh that was asked for, then pings. */
+  function decide(): void {
+    const isStopped = state.getState().phase === 'stopped';
+    if (isStopped || !connection.getState().isSignedIn) {
+      for (const resolve of refreshCallers.splice(0)) resolve(false);
+      return state.setState({ phase: isStopped ? 'stopped' : 'signed_out' }, true);
+    }
+    const upcoming = next();
+    const due = upcoming?.waitMs === 0 ? upcoming.request : null;
+    if (refreshCallers.length > 0 && due?.kind !== 'step') return void send({ kind: 'refresh' });
+    if (due) return void send(due);
+    if (!upcoming) return state.setState({ phase: 'idle' }, true);
+
+    const { request, waitMs } = upcoming;
+    const { problem, retries } = connection.getState();
+    state.setState(
+      {
+        phase: 'waiting',
+        until: clock.device.now() + waitMs,
+        problem: problem ?? retries[retryKeyOf(request)]?.problem ?? null,
+        cancel: clock.device.after(waitMs, wake),
+      },
+      true,
+    );
   }
 
-  async function drain(): Promise<void> {
-    do await lane(sendNext);
-    while (waitMs() === 0);
-    draining = null;
-    void flush();
+  function wake(): void {
+    const current = state.getState();
+    if (current.phase === 'waiting') current.cancel();
+    if (current.phase !== 'sending') decide();
   }
 
-  function flush(): Promise<void> {
-    if (draining) return draining;
-    cancelTimer?.();
-    const wait = waitMs();
-    if (wait === 0) return (draining = drain());
-    if (wait !== null) cancelTimer = clock.device.after(wait, flush);
-    return Promise.resolve();
+  function refresh(): Promise<boolean> {
+    return new Promise((resolve) => {
+      refreshCallers.push(resolve);
+      wake();
+    });
   }
 
-  function hurry(): void {
-    connection.setState({ failedAt: null });
-    void flush();
+  async function flush(): Promise<void> {
+    wake();
+    if (state.getState().phase === 'sending') {
+      await new Promise<void>((resolve) => {
+        const unsubscribe = state.subscribe(({ phase }) => {
+          if (phase === 'sending') return;
+          unsubscribe();
+          resolve();
+        });
+      });
+    }
+    await Promise.all(receiptsBeingFollowed);
   }
 
-  const refresh = sharedRun(lane, async () => void (await pull()));
-  local.saved.subscribe(flush);
-  void flush();
+  function abandonHangingRequest(): void {
+    const current = state.getState();
+    const now = clock.device.now();
+    const isHanging =
+      current.phase === 'sending' && timeLeft(current.since, HANGING_AFTER_MS, now) === 0;
+    const { abandonedAt } = connection.getState();
+    if (!isHanging || timeLeft(abandonedAt, ABANDON_AT_MOST_EVERY_MS, now) > 0) return;
+    connection.setState({ abandonedAt: now });
+    current.cancel();
+  }
+
+  local.saved.subscribe(wake);
+  wake();
 
   return {
+    state,
     flush,
     refresh,
-    hurry,
+    sendNow(taskIds) {
+      connection.setState((before) => withoutWaits(before, taskIds));
+      const current = state.getState();
+      const isStepDue = next()?.request.kind === 'step' && next()?.waitMs === 0;
+      if (isStepDue && current.phase === 'sending' && current.kind === 'refresh') current.cancel();
+      wake();
+    },
     async retryNow() {
-      if (isStopped) return;
-      const now = clock.device.now();
-      const mayAbandon = timeLeft(abandonedAt, ABANDON_AT_MOST_EVERY_MS, now) === 0;
-      if (mayAbandon && underWay && timeLeft(underWay.since, HANGING_AFTER_MS, now) === 0) {
-        abandonedAt = now;
-        underWay.controller.abort();
-      }
-      connection.setState({ isSignedIn: true, failedAt: null, uploadedAt: null });
-      await Promise.all([flush(), refresh()]);
+      if (state.getState().phase === 'stopped') return;
+      abandonHangingRequest();
+      connection.setState((before) => ({
+        ...withoutWaits(before),
+        isSignedIn: true,
+        uploadedAt: null,
+      }));
+      await Promise.all([refresh(), flush()]);
     },
     loadOlderHistory() {
       history = Math.min(LIMITS.history.max, history + LIMITS.history.default);
       return refresh();
     },
     stop() {
-      isStopped = true;
+      const current = state.getState();
       connection.setState({ isSignedIn: false });
-      underWay?.controller.abort();
-      cancelTimer?.();
+      state.setState({ phase: 'stopped' }, true);
+      if ('cancel' in current) current.cancel();
+      decide();
     },
   };
 }

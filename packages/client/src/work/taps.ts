@@ -1,8 +1,9 @@
 import { applyChange, isOnVisit, noteInput, toInstant, transitionInput } from '@dispatch/domain';
 import type { Context } from '../state/context';
+import type { TaskWithQueuedSteps } from '../state/overlay';
+import { summaryOf } from '../state/task-summary';
 import type { Saved, Step } from '../storage/saved';
 import { NO_TRACKING, trackingForTap } from '../tracking/step-tracking';
-import type { TaskWithQueuedSteps } from '../state/overlay';
 import type { StepResult, Tap } from './types';
 
 /** The step to queue, or the reason against it. */
@@ -23,42 +24,53 @@ function badNote({ issues }: { issues: { message: string }[] }): Decision {
   return { ok: false, code: 'invalid_request', message: issues.map((i) => i.message).join('. ') };
 }
 
-type Target = { task: Pick<TaskWithQueuedSteps['task'], 'id' | 'title'>; base: number };
+type Target = Pick<Step, 'taskId' | 'taskTitle' | 'base' | 'assignmentId' | 'summary'>;
 
-function stepOn({ task, base }: Target, context: Context, now: number): Step {
+function targetOf({ task, base }: TaskWithQueuedSteps): Target {
+  const assignmentId = task.assignmentId || null;
+  return { taskId: task.id, taskTitle: task.title, base, assignmentId, summary: summaryOf(task) };
+}
+
+/** What was being typed when a task was taken away can still be sent, while its notice shows. */
+function formerTarget({ notices, sent }: Saved, taskId: string): Target | undefined {
+  const taskTitle = notices.find((notice) => notice.taskId === taskId)?.taskTitle;
+  if (taskTitle === undefined) return undefined;
+  const { summary } = sent.filter((step) => step.taskId === taskId).at(-1) ?? {};
   return {
-    id: context.newId(now),
-    taskId: task.id,
-    taskTitle: task.title,
-    toStatus: null,
-    note: null,
-    at: toInstant(now),
-    base,
-    ...NO_TRACKING,
+    taskId,
+    taskTitle,
+    base: 0,
+    assignmentId: null,
+    summary: summary ?? { type: 'repair', customer: null },
   };
 }
 
 export function decideStep(context: Context, saved: Saved, tap: Tap, now: number): Decision {
   const tasks = context.overlay(saved);
-  const drawn = tasks.find(({ task }) => task.id === tap.taskId);
-  if (!drawn) return NOT_YOURS;
-  if (drawn.task.status !== tap.from) return ALREADY_MOVED;
+  const shown = tasks.find(({ task }) => task.id === tap.taskId);
+  if (!shown) return NOT_YOURS;
+  if (shown.task.status !== tap.from) return ALREADY_MOVED;
 
   const input = transitionInput.safeParse({ toStatus: tap.toStatus, note: tap.note });
   if (!input.success) return badNote(input.error);
   const { toStatus, note = null } = input.data;
-  const hasOtherVisit = tasks.some((other) => other !== drawn && isOnVisit(other.task.status));
+  const at = toInstant(now);
+  const hasOtherVisit = tasks.some((other) => other !== shown && isOnVisit(other.task.status));
   const outcome = applyChange(
-    drawn.task,
+    shown.task,
     { id: context.self.id, role: 'technician' },
-    { toStatus, note, at: toInstant(now), hasOtherVisit },
+    { toStatus, note, at, hasOtherVisit },
   );
   if (!outcome.ok) return outcome;
 
   return {
-    ...stepOn(drawn, context, now),
+    id: context.newId(now),
+    kind: 'status',
+    fromStatus: tap.from,
     toStatus,
     note,
+    at,
+    ...targetOf(shown),
     ...trackingForTap(context, saved, tap, now),
   };
 }
@@ -69,14 +81,19 @@ export function decideNote(
   { taskId, note }: { taskId: string; note: string },
   now: number,
 ): Decision {
-  // What was being typed when a task was taken away can still be sent, while its notice shows.
-  const notice = saved.notices.find((about) => about.taskId === taskId);
-  const target =
-    context.overlay(saved).find(({ task }) => task.id === taskId) ??
-    (notice && { task: { id: taskId, title: notice.taskTitle }, base: 0 });
+  const shown = context.overlay(saved).find(({ task }) => task.id === taskId);
+  const target = shown ? targetOf(shown) : formerTarget(saved, taskId);
   if (!target) return NOT_YOURS;
   const input = noteInput.safeParse({ note });
-  return input.success
-    ? { ...stepOn(target, context, now), note: input.data.note }
-    : badNote(input.error);
+  if (!input.success) return badNote(input.error);
+  return {
+    id: context.newId(now),
+    kind: 'note',
+    fromStatus: null,
+    toStatus: null,
+    note: input.data.note,
+    at: toInstant(now),
+    ...target,
+    ...NO_TRACKING,
+  };
 }

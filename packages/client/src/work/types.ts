@@ -1,7 +1,9 @@
 import type { RuleViolation, Status, Task } from '@dispatch/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import type { TaskWithQueuedSteps } from '../state/overlay';
-import type { Notice, QueuedStep } from '../storage/saved';
+import type { Problem } from '../state/connection';
+import type { Notice, QueuedStep, RestoreReport } from '../storage/saved';
+import type { SenderState } from '../sync/sender';
 
 export type SyncMark = 'synced' | 'saved' | 'not_synced';
 
@@ -19,11 +21,16 @@ export interface WorkState {
   visit: WorkTask | null;
   hasOlderHistory: boolean;
   notices: Notice[];
+  restore: RestoreReport | null;
   steps: readonly QueuedStep[];
+  /** By task id: why its next step does not get through, although the server answers. */
+  blocked: Record<string, string>;
   pingCount: number;
   sync: SyncMark;
   /** The last request got no valid reply. */
   isOffline: boolean;
+  /** What is wrong with the connection as a whole. */
+  problem: Problem | null;
   lastError: string | null;
   lastSyncAt: string | null;
 }
@@ -43,6 +50,8 @@ export interface Tap {
 /** The technician's one store and outbox. */
 export interface Work {
   store: StoreApi<WorkState>;
+  /** What the sender is doing, or why it waits. */
+  senderState: StoreApi<SenderState>;
   /** Resolves once the step is stored. It never waits for the network. */
   takeStep(tap: Tap): Promise<StepResult>;
   /** Stores all of the steps or none. Each is checked as if the earlier ones had been taken. */
@@ -54,4 +63,9 @@ export interface Work {
   retryNow(): Promise<void>;
   loadOlderHistory(): Promise<void>;
   dismissNotice(id: string): Promise<void>;
+  dismissRestore(): Promise<void>;
+  /** Takes a note that does not get through out of the way of the steps behind it. */
+  setAside(stepId: string): Promise<void>;
+  /** Puts a notice's set-aside steps back in the outbox. */
+  sendAgain(noticeId: string): Promise<void>;
 }

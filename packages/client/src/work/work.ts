@@ -1,59 +1,26 @@
-import { isOnVisit, isOpen, LIMITS } from '@dispatch/domain';
+import { afterDelivery } from '../state/connection';
 import type { Context } from '../state/context';
-import { derivedStore, reuse } from '../state/derived-store';
 import type { Saved } from '../storage/saved';
+import { withoutSteps } from '../sync/notices';
 import type { Sender } from '../sync/sender';
-import type { TaskWithQueuedSteps } from '../state/overlay';
+import { afterSetAside } from '../sync/verdicts';
 import { trackingAfterStep } from '../tracking/step-tracking';
 import { decideNote, decideStep, type Decision } from './taps';
-import type { StepResult, SyncMark, Work, WorkState, WorkTask } from './types';
+import type { StepResult, Work } from './types';
+import { createWorkStore } from './view';
 
-const FAILURES_UNTIL_NOT_SYNCED = 5;
 const NOT_SAVED: StepResult = {
   ok: false,
   code: 'not_saved',
   message: 'This was not saved. Free some storage space on the phone and try again',
 };
 
+type Decide = (saved: Saved, now: number) => Decision;
+
 export function createWork(context: Context, sender: Sender): Work {
-  const { clock, connection, local, overlay } = context;
-  const shown = new WeakMap<TaskWithQueuedSteps, WorkTask>();
+  const { clock, connection, local } = context;
 
-  function show(drawn: TaskWithQueuedSteps, waiting: SyncMark): WorkTask {
-    const sync = drawn.hasQueuedSteps ? waiting : 'synced';
-    const known = shown.get(drawn);
-    const task = known?.sync === sync ? known : { ...drawn.task, events: drawn.events, sync };
-    shown.set(drawn, task);
-    return task;
-  }
-
-  function view(previous?: WorkState): WorkState {
-    const saved = local.saved.getState();
-    const { snapshot, notices, steps, pingCount } = saved;
-    const { failures, isOffline, lastError, lastSyncAt } = connection.getState();
-    const waiting = failures >= FAILURES_UNTIL_NOT_SYNCED ? 'not_synced' : 'saved';
-    const tasks = overlay(saved).map((drawn) => show(drawn, waiting));
-    // On a good connection a ping or two is always waiting its turn, which is no news.
-    const isWaiting = steps.length > 0 || (pingCount > 0 && failures > 0);
-    const closedCount = tasks.filter(({ status }) => !isOpen(status)).length;
-    return {
-      hasLoaded: snapshot !== null,
-      tasks: reuse(previous?.tasks, tasks),
-      visit: tasks.find(({ status }) => isOnVisit(status)) ?? null,
-      hasOlderHistory: !!snapshot?.hasOlderHistory && closedCount < LIMITS.history.max,
-      notices,
-      steps,
-      pingCount,
-      sync: isWaiting ? waiting : 'synced',
-      isOffline,
-      lastError,
-      lastSyncAt,
-    };
-  }
-
-  type Decide = (saved: Saved, now: number) => Decision;
-
-  async function queue(deciders: readonly Decide[]): Promise<StepResult> {
+  async function queue(taskIds: string[], deciders: readonly Decide[]): Promise<StepResult> {
     const now = clock.now();
     let result: StepResult = { ok: true };
     try {
@@ -65,34 +32,59 @@ export function createWork(context: Context, sender: Sender): Work {
             result = decision;
             return null;
           }
-          saved = {
-            ...saved,
-            ...trackingAfterStep(saved, decision),
-            steps: [...saved.steps, decision],
-          };
+          const tracking = trackingAfterStep(saved, decision, context);
+          saved = { ...saved, ...tracking, steps: [...saved.steps, decision] };
         }
         return saved;
       });
     } catch {
       return NOT_SAVED;
     }
-    if (result.ok) sender.hurry();
+    if (result.ok) sender.sendNow(taskIds);
     return result;
   }
 
   const takeSteps: Work['takeSteps'] = (taps) =>
-    queue(taps.map((tap) => (saved, now) => decideStep(context, saved, tap, now)));
+    queue(
+      taps.map(({ taskId }) => taskId),
+      taps.map((tap) => (saved, now) => decideStep(context, saved, tap, now)),
+    );
+
+  async function setAside(stepId: string): Promise<void> {
+    const step = local.saved.getState().steps.find(({ id }) => id === stepId);
+    if (!step) return;
+    const reason =
+      connection.getState().retries[step.taskId]?.problem.message ?? 'You set it aside';
+    await local.commit((saved) =>
+      saved.steps.some(({ id }) => id === stepId) ? afterSetAside(saved, step, reason) : null,
+    );
+    connection.setState((before) => afterDelivery(before, step.taskId));
+    sender.sendNow([]);
+  }
+
+  async function sendAgain(noticeId: string): Promise<void> {
+    await local.commit(({ notices, steps }) => {
+      const notice = notices.find(({ id, kind }) => id === noticeId && kind === 'set_aside');
+      if (!notice) return null;
+      return { steps: [...notice.steps, ...steps], notices: withoutSteps(notices, notice.steps) };
+    });
+    sender.sendNow([]);
+  }
 
   return {
-    store: derivedStore(context, view),
+    store: createWorkStore(context),
+    senderState: sender.state,
     takeStep: (tap) => takeSteps([tap]),
     takeSteps,
     addNote: (taskId, note) =>
-      queue([(saved, now) => decideNote(context, saved, { taskId, note }, now)]),
-    refresh: sender.refresh,
+      queue([taskId], [(saved, now) => decideNote(context, saved, { taskId, note }, now)]),
+    refresh: async () => void (await sender.refresh()),
     retryNow: sender.retryNow,
-    loadOlderHistory: sender.loadOlderHistory,
+    loadOlderHistory: async () => void (await sender.loadOlderHistory()),
     dismissNotice: (id) =>
       local.commit(({ notices }) => ({ notices: notices.filter((notice) => notice.id !== id) })),
+    dismissRestore: () => local.commit(() => ({ restore: null })),
+    setAside,
+    sendAgain,
   };
 }

@@ -2,11 +2,21 @@ import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../limits';
 import { eventSchema } from '../records/event';
-import { noteInput, transitionInput } from '../records/step';
+import {
+  knownEntryIds,
+  lostTaskInput,
+  noteInput,
+  restoreNoticeSchema,
+  TAG_LENGTH,
+  transitionInput,
+} from '../records/step';
 import { taskSchema } from '../records/task';
 import { count, ok, type Route } from './route';
 
 const workQuery = z.strictObject({ history: count(LIMITS.history) });
+
+const MAX_TAGS = 20_000;
+const ids = z.array(field.id).max(LIMITS.page.max);
 
 export const stepRoutes = {
   myWork: {
@@ -20,12 +30,35 @@ export const stepRoutes = {
       hasOlderHistory: z.boolean(),
     }),
   },
+  syncWork: {
+    endpoint: 'POST /me/work',
+    summary: 'The part of your work that differs from the copies that you have',
+    access: 'technician',
+    body: z.object({
+      tags: z
+        .string()
+        .max(MAX_TAGS * TAG_LENGTH)
+        .refine(({ length }) => length % TAG_LENGTH === 0, 'Join whole tags'),
+      history: count(LIMITS.history),
+      knownEntryIds,
+    }),
+    reply: z.object({
+      changed: z.array(
+        z.object({ tag: z.string(), task: taskSchema, events: z.array(eventSchema) }),
+      ),
+      staleTags: z.array(z.string()),
+      hasOlderHistory: z.boolean(),
+      newestEntryId: z.string().nullable(),
+    }),
+  },
   confirmSeen: {
     endpoint: 'POST /me/seen',
     summary: 'Confirm that these versions of your tasks are on the phone',
     access: 'technician',
     body: z.object({
-      tasks: z.array(z.object({ id: field.id, version: field.version })).max(LIMITS.page.max),
+      tasks: z
+        .array(z.object({ id: field.id, version: field.version, assignmentId: field.id.nullish() }))
+        .max(LIMITS.page.max),
     }),
     reply: ok,
   },
@@ -42,5 +75,31 @@ export const stepRoutes = {
     access: 'member',
     body: noteInput,
     reply: z.object({ event: eventSchema }),
+  },
+  reportRestore: {
+    endpoint: 'POST /me/restore',
+    summary: 'Report a restore, and learn which of these steps and tasks it lost',
+    access: 'technician',
+    body: z.object({ stepIds: ids, taskIds: ids }),
+    reply: z.object({ lostStepIds: z.array(z.string()), lostTaskIds: z.array(z.string()) }),
+  },
+  recoverTask: {
+    endpoint: 'POST /me/lost-tasks',
+    summary: 'Hand the admins a task that a restore lost, so that your steps on it can be kept',
+    access: 'technician',
+    body: lostTaskInput,
+    reply: ok,
+  },
+  getRestoreNotice: {
+    endpoint: 'GET /restore-notice',
+    summary: 'Whether phones have noticed a restore',
+    access: 'admin',
+    reply: z.object({ notice: restoreNoticeSchema.nullable() }),
+  },
+  dismissRestoreNotice: {
+    endpoint: 'DELETE /restore-notice',
+    summary: 'Dismiss the notice of a restore for all admins',
+    access: 'admin',
+    status: 204,
   },
 } as const satisfies Record<string, Route>;

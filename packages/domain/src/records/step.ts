@@ -2,22 +2,80 @@ import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../limits';
 import { statusSchema } from './status';
+import { taskSchema } from './task';
+
+/** A tag stands for one state of one task and its timeline. Lists of them are sent joined. */
+export const TAG_LENGTH = 6;
+
+/** Entries that the caller knows the server had. If one is gone, the server was restored. */
+export const knownEntryIds = z.array(field.id).max(LIMITS.page.max).nullish();
 
 // Steps ignore fields they do not know: a phone newer than its server must still deliver its work.
-export const transitionInput = z
-  .object({
-    toStatus: statusSchema,
-    id: field.id.nullish(),
+const stepFields = {
+  id: field.id.nullish(),
+  at: field.instant.nullish(),
+  /** The customer that was on screen. */
+  customerId: field.id.nullish(),
+};
+
+const statusStep = z.object({
+  toStatus: statusSchema,
+  /** The status that was on screen. It tells Accept from Pause, and a repeat from a mistake. */
+  fromStatus: statusSchema.nullish(),
+  ...stepFields,
+  note: field.optionalText(LIMITS.freeText),
+  lat: field.latitude.nullish(),
+  lon: field.longitude.nullish(),
+});
+
+/** After Start travel come at most an arrival, and a completion or a pause. */
+const STEPS_AFTER_START = 2;
+
+export const transitionInput = statusStep
+  .extend({
     version: field.version.nullish(),
-    note: field.optionalText(LIMITS.freeText),
-    lat: field.latitude.nullish(),
-    lon: field.longitude.nullish(),
-    at: field.instant.nullish(),
+    assignmentId: field.id.nullish(),
+    knownEntryIds,
+    /** With the Start travel of a visit that is already over: its later status steps. */
+    restOfVisit: z
+      .array(statusStep.superRefine(field.requireWholePosition))
+      .max(STEPS_AFTER_START)
+      .nullish(),
   })
   .superRefine(field.requireWholePosition);
 
 export const noteInput = z.object({
   note: field.requiredText(LIMITS.freeText, 'Write a note'),
-  id: field.id.nullish(),
-  at: field.instant.nullish(),
+  ...stepFields,
+  knownEntryIds,
 });
+
+/** What a phone can tell of a task that the server no longer has. */
+export const lostTaskInput = z.object({
+  id: field.id,
+  title: field.text(LIMITS.title.max),
+  type: taskSchema.shape.type,
+  priority: taskSchema.shape.priority.optional(),
+  machineText: field.optionalText(LIMITS.address),
+  description: field.optionalText(LIMITS.freeText),
+  scheduledFor: field.calendarDay.nullish(),
+  scheduledTime: field.timeOfDay.nullish(),
+  customer: z
+    .object({
+      id: field.id,
+      name: field.text(LIMITS.name),
+      addressText: field.text(LIMITS.address),
+      lat: field.latitude.nullable(),
+      lon: field.longitude.nullable(),
+    })
+    .superRefine(field.requireWholePosition)
+    .nullable(),
+});
+export type LostTask = z.input<typeof lostTaskInput>;
+
+/** Shown to the admins from when a phone notices a restore until one of them dismisses it. */
+export const restoreNoticeSchema = z.object({
+  noticedAt: z.string(),
+  technicianNames: z.array(z.string()),
+});
+export type RestoreNotice = z.infer<typeof restoreNoticeSchema>;

@@ -23,15 +23,28 @@ export interface Fate {
   isOffline?: boolean;
   /** Given by something in between; the server never hears of the request. */
   answer?: Answer;
+  /** A 301 that the phone follows, with a GET. */
+  isRedirected?: boolean;
+  /** Each way. The reply then comes bit by bit. */
+  bytesPerSecond?: number;
 }
 
 export const errorAnswer = (status: number, code: string, headers = {}): Fate => ({
   answer: { status, data: { code, message: `Refused: ${code}` }, headers },
 });
 
+/** As the API answers a step that it will never take. */
+export const verdictAnswer = ({ body }: Request): Fate => ({
+  answer: {
+    status: 400,
+    data: { code: 'invalid_request', message: 'Refused: invalid_request', stepId: body?.id },
+  },
+});
+
 export const FATES = {
   delivered: {},
   offline: { isOffline: true },
+  redirected: { isRedirected: true },
   lostRequest: { upMs: Infinity },
   lostReply: { downMs: Infinity },
   portal: {
@@ -85,7 +98,7 @@ export class Network {
   readonly log: { sentAt: number; request: Request; answer?: Answer }[] = [];
 
   constructor(
-    private readonly server: TestServer,
+    private readonly shop: { server: TestServer },
     private readonly time: FakeTime,
   ) {}
 
@@ -112,9 +125,20 @@ export class Network {
       const { upMs = USUAL_LEG_MS, downMs = USUAL_LEG_MS } = fate;
       if (fate.isOffline) return reject(new Error('Network Error'));
       if (upMs === Infinity) return;
-      this.time.after(upMs, async () => {
-        const answer = fate.answer ?? (entry.answer = await serve(this.server, entry.request));
-        if (downMs < Infinity) this.time.after(downMs, () => resolve(responseTo(config, answer)));
+      const transferMs = (data: unknown) =>
+        Math.round((1000 * String(data ?? '').length) / (fate.bytesPerSecond ?? Infinity));
+      this.time.after(upMs + transferMs(config.data), async () => {
+        const { server } = this.shop;
+        const answer = fate.isRedirected
+          ? await serve(server, { ...entry.request, method: 'GET', body: undefined })
+          : (fate.answer ?? (entry.answer = await serve(server, entry.request)));
+        if (downMs === Infinity) return;
+        const lastByteMs = downMs + transferMs(answer.data);
+        for (let ms = downMs; ms < lastByteMs; ms += 1000) {
+          const progress = { loaded: 1, bytes: 1, lengthComputable: false };
+          this.time.after(ms, () => config.onDownloadProgress?.(progress));
+        }
+        this.time.after(lastByteMs, () => resolve(responseTo(config, answer)));
       });
     });
 }

@@ -161,6 +161,7 @@ onBothEngines((open) => {
       message: 'This task was changed by the admin',
       resumable: false,
       task: cancelled,
+      stepId: step.id,
     });
     expect((await technician.step(onSite, 'completed', step)).body).toEqual(refusal.body);
     expect((await admin.timeline(task)).filter(({ kind }) => kind === 'refused')).toMatchObject([

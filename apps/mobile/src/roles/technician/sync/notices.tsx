@@ -2,8 +2,9 @@ import type { Notice } from '@dispatch/client';
 import type { Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
-import { formatChange, formatMoment, joinParts } from '@/components/format';
+import { formatMoment, joinParts } from '@/components/format';
 import { useDraft } from '@/components/forms/use-draft';
+import { changeSentence, relativeTo } from '@/components/timeline/edit-wording';
 import { stepName } from '@/components/timeline/wording';
 import { useAction } from '@/components/use-action';
 import { useNow } from '@/queries/session';
@@ -13,7 +14,7 @@ const OUTCOMES = {
   edited: 'Your progress is kept.',
   withdrawn: null,
   refused: 'The admin can see what you sent:',
-  set_aside: 'The server could not take this, so tell your admin:',
+  set_aside: 'The admin has not got this. Send it again, or tell them:',
 };
 
 function standingOf(task: Task | undefined): string | null {
@@ -45,27 +46,36 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
   const now = useNow();
   const action = useAction();
 
+  const isSetAside = kind === 'set_aside';
   const send = (): Promise<void> =>
     work.addNote(taskId, stranded).then(requireStored).then(clearStranded);
   const dismiss = (): Promise<void> => work.dismissNotice(id).then(clearStranded);
   return (
     <Banner
       tone={kind === 'edited' ? 'info' : 'danger'}
-      title={kind === 'set_aside' ? 'Needs attention' : message}
+      title={isSetAside ? 'Needs attention' : message}
       lines={[
         notice.taskTitle,
-        kind === 'set_aside' ? message : kind !== 'edited' && standingOf(task),
-        ...notice.changes.map(formatChange),
+        isSetAside ? message : kind !== 'edited' && standingOf(task),
+        ...notice.changes.map((change) => changeSentence(change, relativeTo(now))),
         OUTCOMES[kind],
         ...notice.steps.map((step) =>
-          joinParts(stepName(step.toStatus), formatMoment(step.at, now), step.note),
+          joinParts(
+            stepName(step.toStatus, step.fromStatus),
+            formatMoment(step.at, now),
+            step.note,
+          ),
         ),
         stranded && `You had typed, and not sent: ${stranded}`,
         action.error,
       ]}
       actions={[
         stranded !== '' && { label: 'Send it to the admin', onPress: () => action.run(send) },
-        { label: stranded ? 'Discard it' : 'Dismiss', onPress: () => action.run(dismiss) },
+        isSetAside && { label: 'Send again', onPress: () => action.run(() => work.sendAgain(id)) },
+        {
+          label: stranded || isSetAside ? 'Discard it' : 'Dismiss',
+          onPress: () => action.run(dismiss),
+        },
       ]}
     />
   );

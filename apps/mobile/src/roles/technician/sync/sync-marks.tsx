@@ -4,9 +4,11 @@ import { Badge } from '@/components/badge';
 import { Banner } from '@/components/banner';
 import { IconButton } from '@/components/button';
 import { counted } from '@/components/format';
+import { useAction } from '@/components/use-action';
 import { colors, tones } from '@/theme';
 import type { HomeProps } from '@/navigation/routes';
-import { useWork } from '../use-technician';
+import { useTechnician, useWork } from '../use-technician';
+import { useProblem } from './use-problem';
 
 export const SYNC_MARKS = {
   synced: { label: 'Synced', icon: 'cloud-done', tone: tones.good },
@@ -38,16 +40,44 @@ export function SyncButton({ open }: Pick<HomeProps, 'open'>): ReactElement {
   );
 }
 
-export function OfflineBanner({ onDetails }: { onDetails: () => void }): ReactElement | null {
-  const isOffline = useWork((state) => state.isOffline);
-  const isStuck = useWork(({ sync }) => sync === 'not_synced');
-  if (!isOffline && !isStuck) return null;
+function RestoreBanner(): ReactElement | null {
+  const { work } = useTechnician();
+  const restore = useWork((state) => state.restore);
+  const action = useAction();
+  if (!restore) return null;
+  const { resentCount, lostTitles } = restore;
   return (
     <Banner
-      icon="cloud-off"
-      title={isOffline ? 'You are offline' : 'The server is not taking your work'}
-      lines={['Your work is kept and sent later.']}
-      actions={[isStuck && { label: 'See what is waiting', onPress: onDetails }]}
+      tone="info"
+      icon="settings-backup-restore"
+      title="The server was restored from a backup"
+      lines={[
+        resentCount > 0 &&
+          `This phone kept ${counted(resentCount, 'step')} that the server lost, and sends such work again by itself.`,
+        lostTitles.length > 0 && `Lost, and handed back to the admin: ${lostTitles.join(', ')}.`,
+        'Recent changes by the admin may be undone, so check your tasks.',
+        action.error,
+      ]}
+      actions={[{ label: 'Dismiss', onPress: () => action.run(work.dismissRestore) }]}
     />
+  );
+}
+
+/** Says why the screen may be behind the server, or the server behind the screen. */
+export function OfflineBanner({ onDetails }: { onDetails: () => void }): ReactElement {
+  const problem = useProblem();
+  const isStuck = useWork(({ sync }) => sync === 'not_synced');
+  return (
+    <>
+      {(problem || isStuck) && (
+        <Banner
+          icon="cloud-off"
+          title={problem?.title ?? 'Some of your work is not getting through'}
+          lines={[problem?.advice, 'Your work is kept and sent later.']}
+          actions={[isStuck && { label: 'See what is waiting', onPress: onDetails }]}
+        />
+      )}
+      <RestoreBanner />
+    </>
   );
 }

@@ -1,0 +1,93 @@
+import type { Status } from '@dispatch/domain';
+import { RequestError } from '../foundation/request-error';
+import { type EventRow, findEvent, loadEvent, toEvent } from '../tasks/timeline';
+import { recordNote } from './notes';
+import { refusalError } from './refusals';
+import { type StatusStep, type StepRequest, taskForCaller, type Verdict } from './step';
+
+/** The entry that stands for a step's id, and the status that the step asked for. */
+async function findStep(
+  { tx }: StepRequest,
+  id: string,
+): Promise<{ row: EventRow; toStatus: Status | null } | undefined> {
+  const own = await findEvent(tx.sql, id);
+  if (own) return { row: own, toStatus: own.toStatus };
+  const repeat = await tx.sql
+    .selectFrom('repeatedSteps')
+    .select(['eventId', 'toStatus'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const row = repeat && (await findEvent(tx.sql, repeat.eventId));
+  return row && { row, toStatus: repeat.toStatus };
+}
+
+/** The outcome that this step had the first time, if its id came before. */
+export async function earlierVerdict(request: StepRequest): Promise<Verdict | undefined> {
+  const { caller, stored, step } = request;
+  const earlier = step.id ? await findStep(request, step.id) : undefined;
+  if (!earlier) return undefined;
+  const { row, toStatus } = earlier;
+  const isSameStep =
+    row.taskId === stored.task.id &&
+    row.byUserId === caller.id &&
+    row.kind !== 'edit' &&
+    toStatus === (step.kind === 'status' ? step.toStatus : null);
+  if (!isSameStep) return new RequestError('id_reused');
+  if (row.refusalCode)
+    return refusalError(request, row.refusalCode, row.refusalMessage ?? undefined);
+  return { task: taskForCaller(request), event: toEvent(row, caller) };
+}
+
+interface OwnEntry {
+  id: string;
+  note: string | null;
+}
+
+/** The caller's latest entry that took the task to this status. */
+export function ownEntry(
+  { tx, caller, stored }: StepRequest,
+  toStatus: Status,
+): Promise<OwnEntry | undefined> {
+  return tx.sql
+    .selectFrom('events')
+    .select(['id', 'note'])
+    .where('taskId', '=', stored.task.id)
+    .where('byUserId', '=', caller.id)
+    .where('kind', '=', 'status')
+    .where('toStatus', '=', toStatus)
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** The caller's decline, if that is how the assignment ended on which this step was tapped. */
+export async function ownDecline(request: StepRequest<StatusStep>): Promise<OwnEntry | undefined> {
+  const { tx, caller, stored, step } = request;
+  if (!step.fromStatus || typeof step.version !== 'number') return undefined;
+  const next = await tx.sql
+    .selectFrom('events')
+    .select(['id', 'note', 'byUserId', 'toStatus'])
+    .where('taskId', '=', stored.task.id)
+    .where('kind', '=', 'status')
+    .where('version', '>', step.version)
+    .orderBy('seq')
+    .limit(1)
+    .executeTakeFirst();
+  return next?.byUserId === caller.id && next.toStatus === 'unassigned' ? next : undefined;
+}
+
+/** Answers with the entry that the step repeats. Words that the entry lacks are kept as a note. */
+export async function acceptRepeat(
+  request: StepRequest<StatusStep>,
+  earlier: OwnEntry,
+): Promise<Verdict> {
+  const { tx, caller, step } = request;
+  const { id, toStatus, note, at } = step;
+  const event =
+    note && note !== earlier.note
+      ? await recordNote({ ...request, step: { kind: 'note', note, at } })
+      : await loadEvent(tx.sql, caller, earlier.id);
+  if (id)
+    await tx.sql.insertInto('repeatedSteps').values({ id, toStatus, eventId: event.id }).execute();
+  return { task: taskForCaller(request), event };
+}

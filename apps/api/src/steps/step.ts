@@ -1,0 +1,38 @@
+import { type Reply, settleTime, type Task, timeOrNull } from '@dispatch/domain';
+import type { Transaction } from '../context/commit';
+import type { Call, Caller } from '../context/handler';
+import type { RequestError } from '../foundation/request-error';
+import { isVisibleTo, type StoredTask } from '../rows/task-rows';
+import type { Entry } from '../tasks/timeline';
+
+export type StatusStep = Call<'transition'>['body'] & { kind: 'status' };
+export type NoteStep = Call<'addNote'>['body'] & { kind: 'note' };
+export type Step = StatusStep | NoteStep;
+
+export interface StepRequest<Kind extends Step = Step> {
+  tx: Transaction;
+  caller: Caller;
+  stored: StoredTask;
+  step: Kind;
+}
+
+/** A refusal is returned, not thrown, so that its timeline entry commits. */
+export type Verdict = Reply<'transition'> | RequestError;
+
+export function taskForCaller({ caller, stored }: StepRequest): Task | null {
+  return isVisibleTo(caller, stored) ? stored.task : null;
+}
+
+/** The step's id, note and time, the last held between `notBefore` and now. */
+export function entryOf(
+  { tx, stored, step }: StepRequest,
+  notBefore = Date.parse(stored.task.createdAt),
+): Entry & { at: number } {
+  const time = settleTime(timeOrNull(step.at) ?? tx.now, { notBefore, now: tx.now });
+  return {
+    id: step.id ?? undefined,
+    note: step.note ?? null,
+    at: time.at,
+    timeUncertain: time.timeUncertain ? 1 : 0,
+  };
+}

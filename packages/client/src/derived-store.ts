@@ -1,1 +1,0 @@
-export { derivedStore, reuse } from './state/derived-store';

@@ -1,0 +1,21 @@
+import { LIMITS, type LostTask, machineOf, type Task } from '@dispatch/domain';
+import type { Step, TaskSummary } from '../storage/saved';
+
+/** Leaves out the customer's phone and notes, since a step is kept after its task has gone. */
+export function summaryOf(task: Task): TaskSummary {
+  const { id, name, addressText, lat, lon } = task.customer;
+  return {
+    type: task.type,
+    machineText: machineOf(task)?.slice(0, LIMITS.address) ?? null,
+    customer: { id, name, addressText, lat, lon },
+  };
+}
+
+export function lostTaskFromCopy(task: Task): LostTask {
+  const { id, title, priority, description, scheduledFor, scheduledTime } = task;
+  return { ...summaryOf(task), id, title, priority, description, scheduledFor, scheduledTime };
+}
+
+export function lostTaskFromStep({ taskId, taskTitle, summary }: Step): LostTask {
+  return { ...summary, id: taskId, title: taskTitle };
+}

@@ -1,0 +1,77 @@
+import { LIMITS, type Reply } from '@dispatch/domain';
+import type { Context } from '../state/context';
+import type { Update } from '../storage/local-store';
+import type { Saved, TaskCopy } from '../storage/saved';
+import { noticeOfChange } from './notices';
+import { knownEntryIds, withoutExpired } from './sent-steps';
+
+export interface RefreshOptions {
+  /** How many closed tasks to keep. */
+  history: number;
+  signal: AbortSignal;
+}
+
+export function fetchChanges(
+  { api, local }: Context,
+  { history, signal }: RefreshOptions,
+  known: string[],
+): Promise<Reply<'syncWork'>> {
+  const tags = local.saved.getState().copies.map(({ tag }) => tag ?? '');
+  return api.call('syncWork', {
+    body: { tags: tags.join(''), history, knownEntryIds: known },
+    signal,
+  });
+}
+
+/**
+ * Brings the copies up to date, or returns null if they are. It never touches the queued steps, so
+ * it never moves a base. `cause` is what the technician is told about a change.
+ */
+export function afterChanges(
+  saved: Saved,
+  reply: Reply<'syncWork'>,
+  cause?: string,
+): Update | null {
+  const { changed, staleTags, hasOlderHistory, newestEntryId } = reply;
+  const stale = new Set(staleTags);
+  const fresh = new Map(changed.map((copy) => [copy.task.id, copy]));
+  const kept: TaskCopy[] = [];
+  let { notices } = saved;
+  for (const copy of saved.copies) {
+    const next = fresh.get(copy.task.id);
+    if (!next && copy.tag && !stale.has(copy.tag)) kept.push(copy);
+    else notices = noticeOfChange({ notices, steps: saved.steps }, copy.task, next?.task, cause);
+  }
+  const isSame =
+    changed.length === 0 &&
+    kept.length === saved.copies.length &&
+    hasOlderHistory === saved.snapshot?.hasOlderHistory &&
+    newestEntryId === saved.snapshot.newestEntryId;
+  if (isSame) return null;
+  return { copies: [...kept, ...changed], notices, snapshot: { hasOlderHistory, newestEntryId } };
+}
+
+/** Assignments, edits and cancellations are confirmed only once they are on the phone's disk. */
+async function confirmSeen({ api, local }: Context, signal: AbortSignal): Promise<void> {
+  const tasks = local.saved
+    .getState()
+    .copies.filter(({ task }) => task.seenAt === null)
+    .slice(0, LIMITS.page.max)
+    .map(({ task: { id, version, assignmentId } }) => ({
+      id,
+      version,
+      assignmentId: assignmentId || null,
+    }));
+  if (tasks.length > 0) await api.call('confirmSeen', { body: { tasks }, signal });
+}
+
+export async function refreshWork(context: Context, options: RefreshOptions): Promise<void> {
+  const { clock, local } = context;
+  const reply = await fetchChanges(context, options, knownEntryIds(local.saved.getState()));
+  await local.commit((saved) => {
+    const sent = withoutExpired(saved.sent, clock.now());
+    const update = afterChanges(saved, reply);
+    return update || sent !== saved.sent ? { ...update, sent } : null;
+  });
+  await confirmSeen(context, options.signal);
+}

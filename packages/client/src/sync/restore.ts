@@ -1,0 +1,75 @@
+import { ERRORS, isHeld, LIMITS, type Reply } from '@dispatch/domain';
+import { ApiError } from '../api/errors';
+import type { Context } from '../state/context';
+import { lostTaskFromCopy } from '../state/task-summary';
+import type { Update } from '../storage/local-store';
+import type { Saved, Step } from '../storage/saved';
+import { withoutSteps } from './notices';
+import { afterChanges, fetchChanges, type RefreshOptions } from './refresh';
+
+interface Losses {
+  stepIds: Set<string>;
+  taskIds: Set<string>;
+}
+
+export function isRestore(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'server_restored';
+}
+
+/** Asks at least once, since that also tells the admins. */
+async function findLosses({ api, local }: Context, signal: AbortSignal): Promise<Losses> {
+  const { copies, sent, steps } = local.saved.getState();
+  const workedOn = new Set([...sent, ...steps].map(({ taskId }) => taskId));
+  const stepIds = sent.map(({ id }) => id);
+  const taskIds = copies
+    .filter(({ task }) => isHeld(task.status) || workedOn.has(task.id))
+    .map(({ task }) => task.id);
+
+  const losses: Losses = { stepIds: new Set(), taskIds: new Set() };
+  do {
+    const { max } = LIMITS.page;
+    const body = { stepIds: stepIds.splice(0, max), taskIds: taskIds.splice(0, max) };
+    const { lostStepIds, lostTaskIds } = await api.call('reportRestore', { body, signal });
+    for (const id of lostStepIds) losses.stepIds.add(id);
+    for (const id of lostTaskIds) losses.taskIds.add(id);
+  } while (stepIds.length + taskIds.length > 0);
+  return losses;
+}
+
+/** The older copies and the steps that go on top of them are saved together, so no progress vanishes. */
+function afterRestore(saved: Saved, losses: Losses, changes: Reply<'syncWork'>): Update {
+  const resent = saved.sent
+    .filter(({ id }) => losses.stepIds.has(id))
+    .map(({ sentAt, ...step }): Step => ({ ...step, isResent: true }));
+  const lostTitles = saved.copies
+    .filter(({ task }) => losses.taskIds.has(task.id))
+    .map(({ task }) => task.title);
+  const notices = withoutSteps(saved.notices, resent);
+  return {
+    notices,
+    ...afterChanges({ ...saved, notices }, changes, ERRORS.server_restored.message),
+    steps: [...resent, ...saved.steps],
+    sent: saved.sent.filter(({ id }) => !losses.stepIds.has(id)),
+    restore: {
+      resentCount: (saved.restore?.resentCount ?? 0) + resent.length,
+      lostTitles: [...(saved.restore?.lostTitles ?? []), ...lostTitles],
+    },
+  };
+}
+
+/**
+ * Gives a restored server back the tasks that it lost, and queues again the steps that it lost. If
+ * this is cut short, the next request is answered `server_restored` again.
+ */
+export async function recoverFromRestore(context: Context, options: RefreshOptions): Promise<void> {
+  const { api, local } = context;
+  const { signal } = options;
+  const losses = await findLosses(context, signal);
+  for (const { task } of local.saved.getState().copies) {
+    if (losses.taskIds.has(task.id)) {
+      await api.call('recoverTask', { body: lostTaskFromCopy(task), signal });
+    }
+  }
+  const changes = await fetchChanges(context, options, []);
+  await local.commit((saved) => afterRestore(saved, losses, changes));
+}

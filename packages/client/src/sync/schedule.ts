@@ -1,0 +1,71 @@
+import { isOnVisit, PING_INTERVAL_MS, SECOND } from '@dispatch/domain';
+import { type Connection, PINGS, retryWait } from '../state/connection';
+import { isStartTravel, type Saved, type Step } from '../storage/saved';
+import { timeLeft } from '../time/waits';
+
+/** Each upload costs four times a ping in headers, so pings on the move go up in twos. */
+const UPLOAD_SPACING_MS = 10 * SECOND;
+
+export type OutboxRequest = { kind: 'step'; step: Step } | { kind: 'pings' };
+
+export const retryKeyOf = (request: OutboxRequest): string =>
+  request.kind === 'step' ? request.step.taskId : PINGS;
+
+/** A step of unknown origin may be a pause, so it counts. */
+function isPartOfVisit({ kind, fromStatus, toStatus }: Step): boolean {
+  return kind === 'status' && (isOnVisit(toStatus) || !fromStatus || isOnVisit(fromStatus));
+}
+
+/** The first step of each task, except a Start travel that has an earlier visit before it. */
+function sendableSteps(steps: readonly Step[]): Step[] {
+  const taskIds = new Set<string>();
+  const sendable: Step[] = [];
+  let hasEarlierVisit = false;
+  for (const step of steps) {
+    if (!taskIds.has(step.taskId) && !(isStartTravel(step) && hasEarlierVisit)) sendable.push(step);
+    taskIds.add(step.taskId);
+    hasEarlierVisit ||= isPartOfVisit(step);
+  }
+  return sendable;
+}
+
+/** Null when there is nothing to upload, or the pings' Start travel may still be queued. */
+function timeUntilUpload(
+  connection: Connection,
+  { steps, pingCount }: Saved,
+  report: string | null,
+  now: number,
+): number | null {
+  if (steps.some(isStartTravel) || (pingCount === 0 && report === null)) return null;
+  // When tracking stops, the system may suspend the app before another turn comes.
+  if (report === null || report !== connection.reported) return 0;
+  return timeLeft(connection.uploadedAt, pingCount > 0 ? UPLOAD_SPACING_MS : PING_INTERVAL_MS, now);
+}
+
+/** The outbox's next request and how long until it is due; null if it has none in sight. */
+export function nextRequest(
+  connection: Connection,
+  saved: Saved,
+  report: string | null,
+  now: number,
+): { request: OutboxRequest; waitMs: number } | null {
+  const { outage, retries } = connection;
+  const failedAt = ({ taskId }: Step): number => retries[taskId]?.failedAt ?? -Number.MAX_VALUE;
+  const due = (
+    request: OutboxRequest,
+    leastMs = 0,
+  ): { request: OutboxRequest; waitMs: number } => ({
+    request,
+    waitMs: Math.max(leastMs, retryWait(outage, now), retryWait(retries[retryKeyOf(request)], now)),
+  });
+
+  // Tasks that keep failing take turns, so that none holds up the others.
+  const candidates = sendableSteps(saved.steps)
+    .sort((a, b) => failedAt(a) - failedAt(b))
+    .map((step) => due({ kind: 'step', step }));
+  const uploadMs = timeUntilUpload(connection, saved, report, now);
+  if (uploadMs !== null) candidates.push(due({ kind: 'pings' }, uploadMs));
+
+  const soonest = Math.min(...candidates.map(({ waitMs }) => waitMs));
+  return candidates.find(({ waitMs }) => waitMs === soonest) ?? null;
+}

@@ -1,0 +1,74 @@
+import { isOnVisit, type Task, type TaskEvent } from '@dispatch/domain';
+import type { Body } from '../api/api';
+import type { Context } from '../state/context';
+import { lostTaskFromStep } from '../state/task-summary';
+import { isStartTravel, type Saved, type StatusStep, type Step } from '../storage/saved';
+import { trackingFieldsOf } from '../tracking/step-tracking';
+import { knownEntryIds } from './sent-steps';
+import { afterSuccess, afterVerdict, isVerdictOn } from './verdicts';
+
+function statusFieldsOf(step: StatusStep): Body<'transition'> {
+  const { id, fromStatus, toStatus, note, at, summary } = step;
+  const customerId = summary.customer?.id;
+  return { id, fromStatus, toStatus, note, at, customerId, ...trackingFieldsOf(step) };
+}
+
+/** Lets the server take a visit that is over, although a later one is open on another device. */
+function restOfVisit({ steps }: Saved, start: Step): Body<'transition'>[] | undefined {
+  const later = steps
+    .slice(steps.findIndex(({ id }) => id === start.id) + 1)
+    .filter((step) => step.kind === 'status')
+    .filter(
+      ({ taskId, assignmentId }) => taskId === start.taskId && assignmentId === start.assignmentId,
+    );
+  const end = later.slice(0, 2).findIndex(({ toStatus }) => !isOnVisit(toStatus));
+  return end < 0 ? undefined : later.slice(0, end + 1).map(statusFieldsOf);
+}
+
+function post(
+  { api, local }: Context,
+  step: Step,
+  signal: AbortSignal,
+): Promise<{ task?: Task | null; event: TaskEvent }> {
+  const saved = local.saved.getState();
+  const known = knownEntryIds(saved);
+  if (step.kind === 'note') {
+    const { id, note, at, summary } = step;
+    const body = { id, note, at, customerId: summary.customer?.id, knownEntryIds: known };
+    return api.call('addNote', { id: step.taskId, body, signal });
+  }
+  const body = {
+    ...statusFieldsOf(step),
+    version: step.base,
+    assignmentId: step.assignmentId,
+    knownEntryIds: known,
+    restOfVisit: isStartTravel(step) ? restOfVisit(saved, step) : undefined,
+  };
+  return api.call('transition', { id: step.taskId, body, signal });
+}
+
+/**
+ * Sends one step and stores what came of it. Resolves to whether that was just what the phone
+ * expected; if not, the server knows something that the phone does not.
+ */
+export async function sendStep(
+  context: Context,
+  step: Step,
+  signal: AbortSignal,
+): Promise<boolean> {
+  const { api, clock, local } = context;
+  try {
+    const reply = await post(context, step, signal).catch(async (error: unknown) => {
+      // The server knows every former holder of a task, unless a restore has made it forget.
+      if (!isVerdictOn(step, error) || error.code !== 'not_found') throw error;
+      await api.call('recoverTask', { body: lostTaskFromStep(step), signal });
+      return post(context, step, signal);
+    });
+    await local.commit((saved) => afterSuccess(saved, step, reply, clock.now()));
+    return reply.event.id === step.id;
+  } catch (error) {
+    if (!isVerdictOn(step, error)) throw error;
+    await local.commit((saved) => afterVerdict(saved, step, error, clock.now()));
+    return false;
+  }
+}

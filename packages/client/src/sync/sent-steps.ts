@@ -1,0 +1,25 @@
+import { DAY } from '@dispatch/domain';
+import type { Saved, SentStep, Step } from '../storage/saved';
+
+const KEPT_MS = 14 * DAY;
+
+export function withoutExpired(sent: readonly SentStep[], now: number): readonly SentStep[] {
+  const kept = sent.filter(({ sentAt }) => now - sentAt <= KEPT_MS);
+  return kept.length === sent.length ? sent : kept;
+}
+
+/** Moves a step that is now on the server from the outbox to the sent steps. */
+export function acknowledge(saved: Saved, step: Step, now: number): Pick<Saved, 'steps' | 'sent'> {
+  return {
+    steps: saved.steps.filter(({ id }) => id !== step.id),
+    sent: [...saved.sent, { ...step, sentAt: now }],
+  };
+}
+
+/**
+ * Goes with each step and refresh. A restore takes away the newest entries first, and the server
+ * takes a step only while it has the one sent before, so these two stand for all earlier ones.
+ */
+export function knownEntryIds({ sent, snapshot }: Saved): string[] {
+  return [...new Set([sent.at(-1)?.id, snapshot?.newestEntryId])].flatMap((id) => id ?? []);
+}

@@ -1,1 +1,0 @@
-export { type Visit, visitAmong } from '../state/overlay';

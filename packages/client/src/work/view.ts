@@ -1,0 +1,65 @@
+import { isOnVisit, isOpen, LIMITS } from '@dispatch/domain';
+import type { StoreApi } from 'zustand/vanilla';
+import { type Connection, failuresOf, isOutage, PINGS } from '../state/connection';
+import type { Context } from '../state/context';
+import { derivedStore, reuse } from '../state/derived-store';
+import type { TaskWithQueuedSteps } from '../state/overlay';
+import type { SyncMark, WorkState, WorkTask } from './types';
+
+const FAILURES_UNTIL_NOT_SYNCED = 5;
+
+function markFor(connection: Connection, waitingKeys: string[]): SyncMark {
+  if (waitingKeys.length === 0) return 'synced';
+  const isStuck = waitingKeys.some(
+    (key) => failuresOf(connection, key) >= FAILURES_UNTIL_NOT_SYNCED,
+  );
+  return isStuck ? 'not_synced' : 'saved';
+}
+
+/** The store that the technician's screens read. */
+export function createWorkStore(context: Context): StoreApi<WorkState> {
+  const { local, overlay } = context;
+  const cache = new WeakMap<TaskWithQueuedSteps, WorkTask>();
+
+  function toWorkTask(source: TaskWithQueuedSteps, connection: Connection): WorkTask {
+    const sync = markFor(connection, source.hasQueuedSteps ? [source.task.id] : []);
+    const known = cache.get(source);
+    const task = known?.sync === sync ? known : { ...source.task, events: source.events, sync };
+    cache.set(source, task);
+    return task;
+  }
+
+  return derivedStore<WorkState>(context, (previous) => {
+    const saved = local.saved.getState();
+    const connection = context.connection.getState();
+    const { snapshot, notices, restore, steps, pingCount } = saved;
+    const { problem, retries, lastSyncAt } = connection;
+    const tasks = overlay(saved).map((source) => toWorkTask(source, connection));
+    const closedCount = tasks.filter(({ status }) => !isOpen(status)).length;
+
+    const waitingKeys = steps.map(({ taskId }) => taskId);
+    // On a good connection a ping or two is always waiting its turn, which is no news.
+    if (pingCount > 0 && failuresOf(connection, PINGS) > 0) waitingKeys.push(PINGS);
+    const failing = Object.entries(retries).filter(([key]) => waitingKeys.includes(key));
+    const blocked = failing
+      .filter(([key, retry]) => key !== PINGS && !(problem && isOutage(retry.problem)))
+      .map(([taskId, retry]) => [taskId, retry.problem.message]);
+
+    return {
+      hasLoaded: snapshot !== null,
+      tasks: reuse(previous?.tasks, tasks),
+      visit: tasks.find(({ status }) => isOnVisit(status)) ?? null,
+      hasOlderHistory: !!snapshot?.hasOlderHistory && closedCount < LIMITS.history.max,
+      notices,
+      restore,
+      steps,
+      blocked: reuse(previous?.blocked, Object.fromEntries(blocked)),
+      pingCount,
+      sync: markFor(connection, waitingKeys),
+      isOffline: problem !== null && problem.reason !== 'storage',
+      problem: reuse(previous?.problem, problem),
+      lastError: (problem ?? failing[0]?.[1].problem)?.message ?? null,
+      lastSyncAt,
+    };
+  });
+}
