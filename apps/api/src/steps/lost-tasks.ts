@@ -1,4 +1,4 @@
-import { type Task, taskCustomerSchema } from '@dispatch/domain';
+import { type Task, taskCustomerSchema, timeOrNull } from '@dispatch/domain';
 import { raiseAttention } from '../attention/entries';
 import type { Transaction } from '../context/commit';
 import type { Call, Caller } from '../context/handler';
@@ -20,7 +20,9 @@ async function recreateTask(tx: Transaction, caller: Caller, lost: LostTask): Pr
   const known = await createCustomer(tx, caller, lost.customer ?? UNKNOWN_CUSTOMER);
   const customer = { ...taskCustomerSchema.parse(known), isDeleted: false };
   const input = { ...lost, priority: lost.priority ?? 'normal' };
-  return (await insertTask(tx, unassignedTask(tx.now, input, customer))).task;
+  // No entry may be older than its task, so the task keeps its first age.
+  const createdAt = Math.min(timeOrNull(lost.createdAt) ?? tx.now, tx.now);
+  return (await insertTask(tx, unassignedTask(createdAt, input, customer))).task;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { DAY, type TaskEvent } from '@dispatch/domain';
+import type { TaskEvent } from '@dispatch/domain';
 import { raiseRefusal } from '../attention/entries';
 import { RequestError } from '../foundation/request-error';
 import { notify } from '../notifications/inbox';
@@ -7,9 +7,6 @@ import { customerIdAt, insertEvent } from '../tasks/timeline';
 import { entryOf, type StepRequest, taskForCaller } from './step';
 
 type RefusalCode = NonNullable<TaskEvent['refusalCode']>;
-
-/** Work on a task that a restore lost is older than the task that stands in for it. */
-const OLDEST_RECOVERED_WORK_MS = 365 * DAY;
 
 export function refusalError(
   request: StepRequest,
@@ -40,10 +37,7 @@ export async function refuse(
 
   const { task } = stored;
   if (stored.isDeleted) await setDeleted(tx, task, false);
-  const entry = entryOf(
-    request,
-    code === 'task_lost' ? tx.now - OLDEST_RECOVERED_WORK_MS : undefined,
-  );
+  const entry = entryOf(request);
   const statuses =
     step.kind === 'status'
       ? { fromStatus: step.fromStatus ?? task.status, toStatus: step.toStatus }

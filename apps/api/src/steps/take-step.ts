@@ -1,8 +1,9 @@
-import { fitOfStep, isOnAssignment, STATUS_LABELS } from '@dispatch/domain';
+import { fitOfStep, isOnAssignment, STATUS_LABELS, timeOrNull } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
 import { found, RequestError } from '../foundation/request-error';
 import { findTask, loadVisibleTask } from '../rows/task-rows';
+import { claimVisit } from '../rows/visit-rows';
 import { everHeld } from '../tasks/timeline';
 import { wasRecoveredFrom } from './lost-tasks';
 import { recordNote } from './notes';
@@ -84,5 +85,12 @@ export async function takeStep(
   const earlier = await earlierVerdict(request);
   if (earlier) return earlier;
   if (step.kind === 'note') return judgeNote({ ...request, step });
-  return (caller.role === 'admin' ? judgeAdminsStep : judgeTechniciansStep)({ ...request, step });
+  if (caller.role === 'admin') return judgeAdminsStep({ ...request, step });
+
+  const verdict = await judgeTechniciansStep({ ...request, step });
+  if (step.deviceId && !(verdict instanceof RequestError)) {
+    const at = Math.min(timeOrNull(step.at) ?? tx.now, tx.now);
+    await claimVisit(tx.sql, { taskId, technicianId: caller.id, deviceId: step.deviceId, at });
+  }
+  return verdict;
 }

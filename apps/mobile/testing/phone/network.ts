@@ -1,3 +1,4 @@
+import { types } from 'node:util';
 import type { AxiosAdapter } from 'axios';
 import { shop, SERVER_URL } from '../shop';
 import { phone, subscribe } from './state';
@@ -31,13 +32,14 @@ export const adapter: AxiosAdapter = async (config) => {
       url: config.url,
       query: Object.fromEntries(query.map(([name, value]) => [name, String(value)])),
       headers: config.headers.toJSON() as Record<string, string>,
-      payload: config.data,
+      payload: types.isArrayBuffer(config.data) ? Buffer.from(config.data) : config.data,
     })
     .finally(() => (underWay -= isLongPoll ? 0 : 1));
   exchanges += 1;
   if (phone.process !== process) return new Promise(() => {});
   checkLine();
-  const { statusCode: status, body: data } = response;
+  const { statusCode: status, body, rawPayload } = response;
+  const data = config.responseType === 'arraybuffer' ? new Uint8Array(rawPayload).buffer : body;
   return { status, statusText: '', data, headers: response.headers as never, config };
 };
 

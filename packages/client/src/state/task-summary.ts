@@ -6,6 +6,7 @@ export function summaryOf(task: Task): TaskSummary {
   const { id, name, addressText, lat, lon } = task.customer;
   return {
     type: task.type,
+    createdAt: task.createdAt,
     machineText: machineOf(task)?.slice(0, LIMITS.address) ?? null,
     customer: { id, name, addressText, lat, lon },
   };
@@ -16,6 +17,6 @@ export function lostTaskFromCopy(task: Task): LostTask {
   return { ...summaryOf(task), id, title, priority, description, scheduledFor, scheduledTime };
 }
 
-export function lostTaskFromStep({ taskId, taskTitle, summary }: Step): LostTask {
-  return { ...summary, id: taskId, title: taskTitle };
+export function lostTaskFromStep({ taskId, taskTitle, summary, at }: Step): LostTask {
+  return { createdAt: at, ...summary, id: taskId, title: taskTitle };
 }

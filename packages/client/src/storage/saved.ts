@@ -14,7 +14,7 @@ export type QueuedStep = StepContent & {
 };
 
 /** What a step remembers of its task, since it can outlive both the phone's and the server's copy. */
-export type TaskSummary = Pick<LostTask, 'type' | 'machineText' | 'customer'>;
+export type TaskSummary = Pick<LostTask, 'type' | 'machineText' | 'customer' | 'createdAt'>;
 
 export type Step = QueuedStep &
   StepTracking & {

@@ -23,6 +23,8 @@ const statusStep = z.object({
   /** The status that was on screen. It tells Accept from Pause, and a repeat from a mistake. */
   fromStatus: statusSchema.nullish(),
   ...stepFields,
+  /** The device that took the step, which then tracks the visit. */
+  deviceId: field.id.nullish(),
   note: field.optionalText(LIMITS.freeText),
   lat: field.latitude.nullish(),
   lon: field.longitude.nullish(),
@@ -60,6 +62,7 @@ export const lostTaskInput = z.object({
   description: field.optionalText(LIMITS.freeText),
   scheduledFor: field.calendarDay.nullish(),
   scheduledTime: field.timeOfDay.nullish(),
+  createdAt: field.instant.nullish(),
   customer: z
     .object({
       id: field.id,
