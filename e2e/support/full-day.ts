@@ -1,6 +1,6 @@
 import { dayIn, DAY } from '@dispatch/domain';
 
-export const TIME_ZONE = 'UTC';
+const TIME_ZONE = 'UTC';
 
 const CUSTOMERS = [
   'Corner Alterations',
@@ -77,4 +77,18 @@ export async function arrangeRound(shop, technician, { machines, done }) {
   for (const task of tasks.slice(0, done))
     await technician.move(task, 'accepted', 'en_route', 'on_site', 'completed');
   return tasks;
+}
+
+export const LAPTOP = { viewport: { width: 1280, height: 800 }, timezoneId: TIME_ZONE };
+export const lane = (page, owner) => page.getByTestId(`lane-${owner.id ?? owner}`);
+export const tickBox = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
+export const attentionToggle = (page) => page.getByRole('button', { name: /^Needs attention/ });
+
+/** How many tasks are wholly on the screen. */
+export function countInView(page) {
+  return page
+    .getByTestId(/^task-/)
+    .evaluateAll(
+      (rows) => rows.filter((row) => row.getBoundingClientRect().bottom <= innerHeight).length,
+    );
 }

@@ -75,6 +75,7 @@ export function BookAgainSheet({ tasks: opened, onClose, onBooked }: Props): Rea
           <DetailLine icon="assignment">{describeTasks(tasks)}</DetailLine>
           <ErrorBanner message={sheet.error} />
           <DayChoice
+            isFutureOnly
             presets={presetsFrom(now)}
             button={{ label: 'Book', isBusy: sheet.isBusy }}
             onChoose={(day) => sheet.run(() => book(day))}

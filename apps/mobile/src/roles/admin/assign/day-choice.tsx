@@ -4,6 +4,7 @@ import { Chip, Chips } from '@/components/chip';
 import { dayOf, formatDay } from '@/components/format';
 import { DayPicker, dayProblem } from '@/components/forms/day-picker';
 import { Field } from '@/components/forms/field';
+import { useNow } from '@/queries/session';
 
 const LABEL = 'Date';
 
@@ -12,6 +13,8 @@ interface Props {
   presets: Record<string, string>;
   button: Pick<ButtonProps, 'label' | 'look' | 'isBusy'>;
   onChoose: (day: string) => void;
+  /** Days before today are refused. */
+  isFutureOnly?: boolean;
   /** A tap on a preset is enough, where choosing changes nothing. */
   isImmediate?: boolean;
   /** Shown above the button. */
@@ -29,12 +32,18 @@ export function DayChoice({
   presets,
   button,
   onChoose,
+  isFutureOnly,
   isImmediate,
   children,
 }: Props): ReactElement {
   const [day, setDay] = useState<string | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const problem = day === null ? 'Choose a date' : dayProblem(day);
+  const today = dayOf(useNow());
+  const isTooEarly = isFutureOnly && day !== null && day < today;
+  const problem =
+    day === null
+      ? 'Choose a date'
+      : (dayProblem(day) ?? (isTooEarly ? 'Choose today or a later day' : undefined));
   const error = wasSubmitted ? problem : undefined;
 
   function submit(): void {
