@@ -1,10 +1,15 @@
 import type { DeviceClock } from '@dispatch/client';
-import { type Drive, endOf, movedBy } from './drives';
-import { type Account, openSampleShop } from './sample-shop';
+import { type Drive, endOf } from './drives';
+import { playMorning } from './morning';
+import { type CustomerKey, CUSTOMERS, FACTORY_ROUND, LETTERS } from './sample-day';
+import { type Account, openSampleShop, type SampleShop } from './sample-shop';
+import type { ShopClock } from './shop-clock';
 import { startSimulatedTechnician } from './simulated-technician';
 
-const TOWN_CENTRE = { lat: 52.4797, lon: -1.9027 };
-const SIMULATED = ['B', 'C', 'D'];
+export const TOWN_CENTRE = { lat: 52.4797, lon: -1.9027 };
+const CALLERS = (Object.keys(CUSTOMERS) as CustomerKey[]).filter(
+  (key) => key !== FACTORY_ROUND.customer,
+);
 
 export interface Demo {
   admin: Account;
@@ -13,52 +18,50 @@ export interface Demo {
   stop(): Promise<void>;
 }
 
+async function addJourneysEnd({ admin }: SampleShop, drive: Drive): Promise<string> {
+  const { lat, lon } = endOf(drive);
+  const body = { name: 'Journey’s End Tailoring', addressText: 'Where the recording ends', lat, lon };
+  return (await admin.api.call('createCustomer', { body })).id;
+}
+
 /** Turns an empty server into a shop at work. With a recording, Technician B drives along it. */
 export async function startDemo(options: {
   serverUrl: string;
   setupToken: string;
+  /** The one that the server runs on. */
+  clock: ShopClock;
   device: DeviceClock;
   drive?: Drive;
 }): Promise<Demo> {
-  const { serverUrl, device, drive } = options;
+  const { serverUrl, clock, device, drive } = options;
   const centre = drive?.[0] ?? TOWN_CENTRE;
   const shop = await openSampleShop(serverUrl, options.setupToken, centre);
+  const recording = drive && { customerId: await addJourneysEnd(shop, drive), drive };
+  const whereabouts = await playMorning({ shop, clock, centre, recording });
 
-  const technician = await shop.hire('A');
-  const technicianId = technician.user.id;
-  await shop.addJob({ technicianId });
-  await shop.addJob({ technicianId, priority: 'urgent' });
-  await shop.addJob({ priority: 'low' });
-
-  async function recordedJourney(along: Drive): Promise<{ customerId: string; drive: Drive }> {
-    const { lat, lon } = endOf(along);
-    const body = {
-      name: 'Journey’s End Tailoring',
-      addressText: 'Where the recording ends',
-      lat,
-      lon,
-    };
-    return { customerId: (await shop.api.call('createCustomer', { body })).id, drive: along };
-  }
-
+  let callCount = 0;
+  const [visitor, ...simulated] = LETTERS;
   const stops = await Promise.all(
-    SIMULATED.map(async (letter, index) => {
-      const account = await shop.hire(letter);
-      const recording = drive && index === 0 ? await recordedJourney(drive) : undefined;
-      const askForWork = (): ReturnType<typeof shop.addJob> =>
-        shop.addJob({
-          technicianId: account.user.id,
-          ...(recording && { customerId: recording.customerId }),
-        });
-      await askForWork();
-      const start = movedBy(centre, 0, 150 * index);
-      return startSimulatedTechnician({ serverUrl, account, device, start, recording, askForWork });
+    simulated.map((letter) => {
+      const account = shop.technicians[letter];
+      return startSimulatedTechnician({
+        serverUrl,
+        account,
+        device,
+        today: clock.day(),
+        start: whereabouts[letter],
+        askForWork() {
+          const job = shop.jobFor(CALLERS[callCount++ % CALLERS.length] ?? 'corner');
+          const body = { ...job, technicianId: account.user.id, scheduledFor: clock.day() };
+          return shop.admin.api.call('createTask', { body });
+        },
+      });
     }),
   );
 
   return {
     admin: shop.admin,
-    technician,
+    technician: shop.technicians[visitor],
     stop: async () => void (await Promise.all(stops.map((stop) => stop()))),
   };
 }

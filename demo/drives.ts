@@ -9,7 +9,7 @@ export interface Waypoint extends Position {
 export type Drive = [Waypoint, ...Waypoint[]];
 
 const DEGREE_M = 111_195;
-const TOWN_SPEED_M_PER_S = 14;
+const TOWN_SPEED_M_PER_S = 10;
 const BLOCKS = 4;
 
 export function movedBy({ lat, lon }: Position, northM: number, eastM: number): Position {

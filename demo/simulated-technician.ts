@@ -8,12 +8,13 @@ import {
   type WorkTask,
 } from '@dispatch/client';
 import { openSqlite } from '@dispatch/client/node-sqlite';
-import { type Position, positionOf, SECOND, type SignedIn, type Status } from '@dispatch/domain';
+import { dueOf, inWorkOrder, MINUTE, type Position, positionOf, SECOND, type SignedIn, type Status } from '@dispatch/domain';
 import { type Drive, endOf, madeUpDrive, positionOn } from './drives';
+import type { Whereabouts } from './morning';
+import { resolutionFor } from './sample-shop';
 
 const TICK_MS = 2 * SECOND;
-const READING_MS = 4 * SECOND;
-const REPAIR_MS = 40 * SECOND;
+const REPAIR_MS = 3 * MINUTE;
 const BREAK_MS = 6 * SECOND;
 
 /** Works through whatever is assigned, with the app's own outbox and tracker. Returns "stop". */
@@ -21,12 +22,11 @@ export async function startSimulatedTechnician(options: {
   serverUrl: string;
   account: SignedIn;
   device: DeviceClock;
-  start: Position;
-  /** The way to one customer. All other ways are made up. */
-  recording?: { customerId: string; drive: Drive };
+  today: string;
+  start: Whereabouts;
   askForWork(): Promise<unknown>;
 }): Promise<() => Promise<void>> {
-  const { serverUrl, account, device, recording } = options;
+  const { serverUrl, account, device, today, start } = options;
   const clock = createServerClock(device);
   const { work, tracker, close } = await openTechnician({
     database: await openLocalDatabase(openSqlite()),
@@ -38,24 +38,27 @@ export async function startSimulatedTechnician(options: {
   });
   await tracker.setDeviceLocation({ permission: 'granted', servicesEnabled: true });
 
-  let position = options.start;
+  let position: Position = positionOn(start.drive, start.spentMs);
   let doing: { what: string; since: number; drive: Drive } | undefined;
 
-  function driveFor(task: WorkTask | undefined): Drive {
-    if (task?.status !== 'en_route') return madeUpDrive(position, position);
-    if (task.customerId === recording?.customerId) return recording.drive;
-    return madeUpDrive(position, positionOf(task.customer) ?? position);
+  function begin(what: string, task: WorkTask | undefined): NonNullable<typeof doing> {
+    const since = device.now();
+    if (task?.status !== 'en_route') return { what, since, drive: madeUpDrive(position, position) };
+    // The drive that was under way when the demo opened carries on.
+    if (!doing) return { what, since: since - start.spentMs, drive: start.drive };
+    return { what, since, drive: madeUpDrive(position, positionOf(task.customer) ?? position) };
   }
 
   async function act(): Promise<void> {
     // Only a retry finds out that a disabled account has been enabled again.
     await (work.store.getState().lastError ? work.retryNow() : work.refresh());
-    const { visit, tasks } = work.store.getState();
-    const oldest = (wanted: Status): WorkTask | undefined =>
-      tasks.findLast(({ status }) => status === wanted);
-    const task = visit ?? oldest('accepted') ?? oldest('assigned');
+    const tasks = inWorkOrder(work.store.getState().tasks, today);
+    const offered = tasks.find(({ status }) => status === 'assigned');
+    if (offered) await work.takeStep({ taskId: offered.id, from: 'assigned', toStatus: 'accepted' });
+
+    const task = tasks.find((each) => !each.pauseReason && dueOf(each, today) !== 'later');
     const what = [task?.id, task?.status, task?.customer.lat, task?.customer.lon].join();
-    if (doing?.what !== what) doing = { what, since: device.now(), drive: driveFor(task) };
+    if (doing?.what !== what) doing = begin(what, task);
     const spentMs = device.now() - doing.since;
     const { lat, lon } = (position = positionOn(doing.drive, spentMs));
     await tracker.record([{ lat, lon, accuracyM: 8, timestamp: device.now() }]);
@@ -65,10 +68,9 @@ export async function startSimulatedTechnician(options: {
       return;
     }
     const next: Partial<Record<Status, [afterMs: number, toStatus: Status, note?: string]>> = {
-      assigned: [READING_MS, 'accepted'],
-      accepted: [0, 'en_route'],
+      accepted: [BREAK_MS, 'en_route'],
       en_route: [endOf(doing.drive).afterMs, 'on_site'],
-      on_site: [REPAIR_MS, 'completed', 'Adjusted, oiled and tested on scrap fabric'],
+      on_site: [REPAIR_MS, 'completed', resolutionFor(task.title)],
     };
     const step = next[task.status];
     if (!step || spentMs < step[0]) return;
