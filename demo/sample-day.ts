@@ -55,7 +55,7 @@ export const JOBS: Job[] = [
     { customer: 'laundry', daysLater: -1, state: 'accepted' },
     { customer: 'corner', time: '12:00', priority: 'urgent' },
     { customer: 'patchwork', time: '14:00' },
-    { customer: 'theatre', time: '16:00', state: 'accepted' },
+    { customer: 'oak', time: '16:00', state: 'accepted' },
   ),
   ...lane(
     'B',
@@ -63,7 +63,7 @@ export const JOBS: Job[] = [
     { customer: 'laundry', time: '10:00', state: 'completed' },
     { customer: 'school', time: '11:30', state: 'en_route' },
     { customer: 'saddlery', time: '13:30', state: 'accepted' },
-    { customer: 'laundry', time: '15:30', state: 'accepted' },
+    { customer: 'leather', time: '15:30', state: 'accepted' },
   ),
   ...lane(
     'C',
@@ -77,6 +77,7 @@ export const JOBS: Job[] = [
     { customer: 'oak', time: '10:00', state: 'paused' },
     { customer: 'bridal', time: '11:30', state: 'en_route', priority: 'urgent' },
     { customer: 'kites', time: '14:30', state: 'accepted' },
+    { customer: 'sails', time: '16:30', state: 'accepted' },
   ),
   ...lane(
     'E',
@@ -87,10 +88,11 @@ export const JOBS: Job[] = [
   ),
   ...lane(
     'F',
-    { customer: 'bridal', time: '08:30', state: 'completed' },
+    { customer: 'kites', time: '08:30', state: 'completed' },
     { customer: 'patchwork', time: '10:00', state: 'completed' },
     { customer: 'sails', time: '11:30', state: 'en_route' },
     { customer: 'curtains', time: '13:00', state: 'accepted' },
+    { customer: 'bridal', time: '15:30', state: 'accepted' },
   ),
   { customer: 'theatre', time: '13:00', priority: 'urgent' },
   { customer: 'kites', daysLater: -1 },

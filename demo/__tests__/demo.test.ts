@@ -28,7 +28,7 @@ test("the demo opens on a full day, and the simulated technicians work on but le
   const { tasks, technicians, today } = await readDay();
   const stops = groupIntoStops(tasks);
   expect(technicians).toHaveLength(6);
-  expect(stops.length).toBeGreaterThanOrEqual(28);
+  expect(stops.length).toBe(30);
   expect(stops.filter(isFolded)).toMatchObject([{ doneCount: 5 }]);
   expect(tasks.filter((task) => isOverdue(task, today))).toHaveLength(2);
   expect(tasks.filter(({ status }) => status === 'unassigned')).toHaveLength(3);
