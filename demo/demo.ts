@@ -20,7 +20,12 @@ export interface Demo {
 
 async function addJourneysEnd({ admin }: SampleShop, drive: Drive): Promise<string> {
   const { lat, lon } = endOf(drive);
-  const body = { name: 'Journey’s End Tailoring', addressText: 'Where the recording ends', lat, lon };
+  const body = {
+    name: 'Journey’s End Tailoring',
+    addressText: 'Where the recording ends',
+    lat,
+    lon,
+  };
   return (await admin.api.call('createCustomer', { body })).id;
 }
 

@@ -72,7 +72,11 @@ export async function playMorning(options: Options): Promise<Record<Letter, Wher
     whereabouts[who] = { drive, spentMs };
   }
 
-  function play({ technician: who, state, time = OPENING_TIME }: Job, task: Task, workMs: number): void {
+  function play(
+    { technician: who, state, time = OPENING_TIME }: Job,
+    task: Task,
+    workMs: number,
+  ): void {
     if (!who || !state) return;
     step(clock.at('07:30'), who, task, 'accepted');
     if (state === 'accepted') return;
@@ -82,7 +86,8 @@ export async function playMorning(options: Options): Promise<Record<Letter, Wher
     const drive = isRecorded
       ? recording.drive
       : madeUpDrive(endOf(whereabouts[who].drive), destination);
-    if (state === 'en_route') return travel(opening - (isRecorded ? 0 : DRIVEN_MS), who, task, drive);
+    if (state === 'en_route')
+      return travel(opening - (isRecorded ? 0 : DRIVEN_MS), who, task, drive);
 
     const arrival = clock.at(time);
     travel(arrival - endOf(drive).afterMs, who, task, drive);
@@ -118,7 +123,11 @@ export async function playMorning(options: Options): Promise<Record<Letter, Wher
     const startsAt = new Date(clock.at(FACTORY_ROUND.time) + machine * MACHINE_MS);
     const time = startsAt.toTimeString().slice(0, 5);
     const underWay = machine === done ? 'on_site' : 'accepted';
-    play({ ...FACTORY_ROUND, time, state: machine < done ? 'completed' : underWay }, task, MACHINE_MS - MINUTE);
+    play(
+      { ...FACTORY_ROUND, time, state: machine < done ? 'completed' : underWay },
+      task,
+      MACHINE_MS - MINUTE,
+    );
   }
 
   for (const job of JOBS) {

@@ -25,7 +25,12 @@ export type CustomerKey = keyof typeof CUSTOMERS;
 /** Type, title, description and resolution. */
 export const FAULTS = [
   ['repair', 'Skipped stitches', 'Worst on seams with four layers.', 'Set the hook timing'],
-  ['maintenance', 'Yearly service', 'Clean, oil and check the timing.', 'Cleaned, oiled and tested'],
+  [
+    'maintenance',
+    'Yearly service',
+    'Clean, oil and check the timing.',
+    'Cleaned, oiled and tested',
+  ],
   ['repair', 'Upper thread breaks', 'Began after a needle broke.', 'Polished a burr off the hook'],
   ['repair', 'Motor only hums', 'The handwheel moves freely.', 'Replaced the capacitor'],
   ['maintenance', 'Replace the belt', 'The belt is on the workshop shelf.', 'Fitted a new belt'],

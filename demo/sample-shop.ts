@@ -2,7 +2,14 @@ import { randomBytes } from 'node:crypto';
 import { type Api, type Body, createApi, createServerClock } from '@dispatch/client';
 import type { Position, SignedIn } from '@dispatch/domain';
 import { movedBy } from './drives';
-import { type CustomerKey, CUSTOMERS, FACTORY_ROUND, FAULTS, type Letter, LETTERS } from './sample-day';
+import {
+  type CustomerKey,
+  CUSTOMERS,
+  FACTORY_ROUND,
+  FAULTS,
+  type Letter,
+  LETTERS,
+} from './sample-day';
 
 export interface Account extends SignedIn {
   password: string;
@@ -70,7 +77,9 @@ export async function openSampleShop(
     const machineIds: string[] = [];
     while (machineIds.length < (isFactory ? FACTORY_ROUND.machines : 1)) {
       const serial = isFactory ? `L${101 + machineIds.length}` : null;
-      machineIds.push((await admin.api.call('addMachine', { id, body: { brand, model, serial } })).id);
+      machineIds.push(
+        (await admin.api.call('addMachine', { id, body: { brand, model, serial } })).id,
+      );
     }
     return { id, machineIds };
   });

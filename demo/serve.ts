@@ -11,7 +11,10 @@ import { createShopClock } from './shop-clock';
 const WEB_ROOT = fileURLToPath(new URL('../dist/web', import.meta.url));
 
 /** Serves the demo shop from a temporary folder, until the process ends. */
-export async function serveDemo(options: { port?: string; drive?: Drive }): Promise<Demo & { url: string }> {
+export async function serveDemo(options: {
+  port?: string;
+  drive?: Drive;
+}): Promise<Demo & { url: string }> {
   if (!existsSync(WEB_ROOT)) throw new Error('The browser app is not built yet: npm run prepare');
 
   const dataDir = mkdtempSync(path.join(tmpdir(), 'dispatch-demo-'));

@@ -8,7 +8,16 @@ import {
   type WorkTask,
 } from '@dispatch/client';
 import { openSqlite } from '@dispatch/client/node-sqlite';
-import { dueOf, inWorkOrder, MINUTE, type Position, positionOf, SECOND, type SignedIn, type Status } from '@dispatch/domain';
+import {
+  dueOf,
+  inWorkOrder,
+  MINUTE,
+  type Position,
+  positionOf,
+  SECOND,
+  type SignedIn,
+  type Status,
+} from '@dispatch/domain';
 import { type Drive, endOf, madeUpDrive, positionOn } from './drives';
 import type { Whereabouts } from './morning';
 import { resolutionFor } from './sample-shop';
@@ -37,6 +46,9 @@ export async function startSimulatedTechnician(options: {
     randomBytes,
   });
   await tracker.setDeviceLocation({ permission: 'granted', servicesEnabled: true });
+  // The morning's steps were not taken on this device.
+  await work.refresh();
+  await tracker.takeOver();
 
   let position: Position = positionOn(start.drive, start.spentMs);
   let doing: { what: string; since: number; drive: Drive } | undefined;
@@ -54,7 +66,8 @@ export async function startSimulatedTechnician(options: {
     await (work.store.getState().lastError ? work.retryNow() : work.refresh());
     const tasks = inWorkOrder(work.store.getState().tasks, today);
     const offered = tasks.find(({ status }) => status === 'assigned');
-    if (offered) await work.takeStep({ taskId: offered.id, from: 'assigned', toStatus: 'accepted' });
+    if (offered)
+      await work.takeStep({ taskId: offered.id, from: 'assigned', toStatus: 'accepted' });
 
     const task = tasks.find((each) => !each.pauseReason && dueOf(each, today) !== 'later');
     const what = [task?.id, task?.status, task?.customer.lat, task?.customer.lon].join();

@@ -34,8 +34,8 @@ test("the demo opens on a full day, and the simulated technicians work on but le
   expect(tasks.filter(({ status }) => status === 'unassigned')).toHaveLength(3);
   expect(tasks.filter(({ pauseReason }) => pauseReason)).toHaveLength(1);
   const driving = tasks.filter(({ status }) => status === 'en_route');
-  const [ofB, ofD] = ['Technician B', 'Technician D'].map(
-    (name) => driving.find(({ technician }) => technician?.name === name)!,
+  const [ofB, ofD] = ['Technician B', 'Technician D'].map((name) =>
+    driving.find(({ technician }) => technician?.name === name)!,
   );
   const trailOf = async ({ id }: { id: string }) => (await api.call('getTrail', { id })).points;
   const drivenBefore = (await trailOf(ofD!)).length;

@@ -1,12 +1,5 @@
-import { type ReactElement, useState } from 'react';
-import {
-  type GestureResponderEvent,
-  StyleSheet,
-  Text,
-  View,
-  type ViewProps,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { colors, fonts, radii, shadows, sizes, space } from '@/theme';
 import { Touchable } from '../touchable';
 import type { Point } from './camera';
@@ -14,12 +7,16 @@ import type { PinGroup } from './groups';
 import { type Label, LABEL_TEXT } from './labels';
 import { PinFace } from './pin-face';
 import type { MapPin } from './types';
+import { useDrag } from './use-drag';
 
 /** Larger labels would leave no room for each other. */
 export const MAX_FONT_SCALE = 1.3;
 const MOST_NAMED = 3;
-/** How far the face of a further technician shows from behind the first. */
-const STACK_PX = 5;
+/** Where the faces of a group's other members show from behind a technician. */
+const BEHIND = [
+  { left: -2, top: 2 },
+  { left: -2, top: 12 },
+];
 
 interface Props {
   group: PinGroup;
@@ -38,42 +35,17 @@ function groupName({ pins, choices }: PinGroup): string {
   return choices.length > 1 ? `${choices.length} here: ${names}` : names;
 }
 
-function useDrag(point: Point, onDrop: Props['onDrop']): [Point, ViewProps] {
-  const [drag, setDrag] = useState<{ from: Point; to: Point } | null>(null);
-  const finger = ({ nativeEvent }: GestureResponderEvent): Point => ({
-    x: nativeEvent.pageX,
-    y: nativeEvent.pageY,
-  });
-  const at = drag
-    ? { x: point.x + drag.to.x - drag.from.x, y: point.y + drag.to.y - drag.from.y }
-    : point;
-  if (!onDrop) return [at, {}];
-  return [
-    at,
-    {
-      onStartShouldSetResponder: () => true,
-      onResponderGrant(event) {
-        setDrag({ from: finger(event), to: finger(event) });
-        // Keeps Android's scroll view from taking the gesture.
-        return true;
-      },
-      onResponderMove: (event) => drag && setDrag({ ...drag, to: finger(event) }),
-      onResponderTerminationRequest: () => false,
-      onResponderTerminate: () => setDrag(null),
-      onResponderRelease() {
-        setDrag(null);
-        if (Math.hypot(at.x - point.x, at.y - point.y) > 2) onDrop(at);
-      },
-    },
-  ];
-}
-
 /** One pin, or several at one place with their count. */
 export function GroupPin(props: Props): ReactElement {
   const { group, point, label, movingStyle, onFocus, onPress, onDrop } = props;
   const [{ x, y }, dragging] = useDrag(point, onDrop);
   const [first, ...others] = group.pins;
-  const behind = others.filter((pin) => pin.kind === 'technician');
+  const behind = [
+    ...others.filter((pin) => pin.kind === 'technician'),
+    ...(first.kind === 'technician'
+      ? others.filter((pin) => pin.kind === 'customer').slice(0, 1)
+      : []),
+  ];
   const isLabelled = (pin: MapPin): boolean => !!label?.entries.some(({ id }) => id === pin.id);
 
   const content = (
@@ -82,7 +54,7 @@ export function GroupPin(props: Props): ReactElement {
         <View
           key={pin.id}
           testID={isLabelled(pin) ? undefined : pin.testID}
-          style={[styles.behind, { left: index === 0 ? 0 : -STACK_PX }]}
+          style={[styles.behind, BEHIND[Math.min(index, 1)]]}
         >
           <PinFace kind={pin.kind} status={pin.status} isStale={pin.isStale} />
         </View>
@@ -96,6 +68,13 @@ export function GroupPin(props: Props): ReactElement {
         </View>
       )}
       {label && <PinLabel label={label} first={first} />}
+      {!label && first.shortCaption && (
+        <View style={styles.tag}>
+          <Text allowFontScaling={false} numberOfLines={1} style={styles.tagText}>
+            {first.shortCaption}
+          </Text>
+        </View>
+      )}
     </>
   );
   const shared = { testID: first.testID, 'aria-label': groupName(group) };
@@ -103,7 +82,7 @@ export function GroupPin(props: Props): ReactElement {
     <View
       style={[
         styles.place,
-        first.kind === 'technician' && [styles.onTop, movingStyle],
+        first.kind === 'technician' && [!first.isInert && styles.onTop, movingStyle],
         { transform: [{ translateX: x }, { translateY: y }] },
       ]}
     >
@@ -183,6 +162,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
   },
   number: { ...fonts.badge, lineHeight: 18, color: colors.onDark, textAlign: 'center' },
+  tag: {
+    position: 'absolute',
+    bottom: -2,
+    paddingHorizontal: 3,
+    borderRadius: radii.small,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  tagText: { fontSize: 11, lineHeight: 14, fontWeight: '600', color: colors.ink },
   label: {
     position: 'absolute',
     justifyContent: 'center',

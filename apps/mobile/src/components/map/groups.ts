@@ -1,4 +1,4 @@
-import type { Position } from '@dispatch/domain';
+import { isOnVisit, type Position } from '@dispatch/domain';
 import Supercluster from 'supercluster';
 import { sizes } from '@/theme';
 import type { MapPin } from './types';
@@ -16,11 +16,12 @@ const WHOLE_WORLD: [number, number, number, number] = [-180, -90, 180, 90];
 
 function rankOf({ kind, status }: MapPin): number {
   if (kind === 'technician') return 0;
-  return status === 'unassigned' ? 1 : 2;
+  if (status === 'unassigned') return 1;
+  return isOnVisit(status) ? 2 : 3;
 }
 
 export function groupOf(pins: PinGroup['pins']): PinGroup {
-  const destinations = new Set(pins.map((pin) => !pin.isInert && pin.destinationId));
+  const destinations = new Set(pins.map((pin) => pin.destinationId));
   return {
     pins,
     choices: pins.filter((pin) => !pin.isInert && !destinations.has(pin.id)),
@@ -34,7 +35,7 @@ export function groupOf(pins: PinGroup['pins']): PinGroup {
  * groups are nearer than a touch target.
  */
 export function groupPins(pins: readonly MapPin[], zoom: number): PinGroup[] {
-  const ranked = [...pins].sort((a, b) => rankOf(a) - rankOf(b));
+  const ranked = pins.filter((pin) => !pin.isInert).sort((a, b) => rankOf(a) - rankOf(b));
   const level = Math.floor(zoom);
   const clusters = new Supercluster<{ rank: number }>({
     minZoom: level,
@@ -49,7 +50,7 @@ export function groupPins(pins: readonly MapPin[], zoom: number): PinGroup[] {
     })),
   );
 
-  return clusters
+  const groups = clusters
     .getClusters(WHOLE_WORLD, level)
     .map(({ properties }) =>
       'cluster' in properties
@@ -64,4 +65,5 @@ export function groupPins(pins: readonly MapPin[], zoom: number): PinGroup[] {
       const [first, ...others] = ranks.flatMap((rank) => ranked[rank] ?? []);
       return first ? groupOf([first, ...others]) : [];
     });
+  return [...pins.filter((pin) => pin.isInert).map((pin) => groupOf([pin])), ...groups];
 }

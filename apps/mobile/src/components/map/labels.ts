@@ -1,5 +1,5 @@
+import { distanceM } from '@dispatch/domain';
 import { sizes } from '@/theme';
-import { counted } from '../format';
 import type { Point, Size } from './camera';
 import type { PinGroup } from './groups';
 import type { MapPin } from './types';
@@ -16,27 +16,35 @@ export interface Label extends Box {
 export const LABEL_TEXT = { fontSize: 12, lineHeight: 15, paddingX: 6, paddingY: 3 } as const;
 
 const MOST_TECHNICIANS = 3;
-const WIDEST_PX = 168;
+const SAME_PLACE_M = 150;
+const WIDEST_PX = 176;
 /** Beyond this, a map is read by its colours and counts, and only technicians are named. */
 const MOST_CUSTOMER_LABELS = 24;
 const REACH_PX = sizes.touch / 2;
 
 function customersEntry([first, ...others]: MapPin[]): LabelEntry[] {
   if (!first) return [];
-  const { id, title, caption } = first;
+  const { id, title } = first;
   const otherTitles = new Set(others.map((pin) => pin.title).filter((other) => other !== title));
-  if (otherTitles.size > 0) return [{ id, title, caption: `and ${otherTitles.size} more` }];
-  const isShared = others.every((pin) => pin.caption === caption);
-  return [{ id, title, caption: isShared ? caption : counted(others.length + 1, 'task') }];
+  const caption = otherTitles.size > 0 ? `and ${otherTitles.size} more` : first.caption;
+  return [{ id, title, caption }];
 }
 
 /** What a group's label can say, from the most to the least. */
-function wordingsOf({ pins }: PinGroup): LabelEntry[][] {
+function wordingsOf({ pins, position }: PinGroup): LabelEntry[][] {
+  const [{ id, kind, title, shortCaption }] = pins;
+  const customers = pins.filter((pin) => pin.kind === 'customer');
+  if (kind === 'customer') return [customersEntry(customers), [{ id, title }]];
+
   const technicians = pins.filter((pin) => pin.kind === 'technician').slice(0, MOST_TECHNICIANS);
-  const customers = customersEntry(pins.filter((pin) => pin.kind === 'customer'));
-  const nameOnly = customers.map(({ id, title }) => ({ id, title }));
-  if (technicians.length === 0) return [customers, nameOnly];
-  return [[...technicians, ...nameOnly], technicians, technicians.slice(0, 1)];
+  // Naming a customer whom they only pass would read as if they were there.
+  const visited = customers.filter((pin) => distanceM(pin.position, position) <= SAME_PLACE_M);
+  return [
+    [...technicians, ...customersEntry(visited)],
+    technicians,
+    technicians.slice(0, 1),
+    [{ id, title, caption: shortCaption }],
+  ];
 }
 
 /** In ems, on the generous side. The label is given this width, so a wrong guess only cuts the text. */
@@ -45,7 +53,7 @@ function textWidth(text: string): number {
   for (const letter of text) {
     if (/[ .,:'·ijlrtfI]/.test(letter)) ems += 0.36;
     else if (/[mwMW]/.test(letter) || letter >= '\u2E80') ems += 1;
-    else ems += letter === letter.toLowerCase() ? 0.61 : 0.74;
+    else ems += letter === letter.toLowerCase() ? 0.6 : 0.74;
   }
   return ems * LABEL_TEXT.fontSize;
 }
@@ -91,15 +99,34 @@ export function isInView({ x, y }: Point, { width, height }: Size): boolean {
   return x >= 0 && y >= 0 && x <= width && y <= height;
 }
 
+/** Small boxes along the first stretch of a line, where its pin's label would lie. */
+export function boxesAlong(from: Point, to: Point): Box[] {
+  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  return [30, 45, 60, 80]
+    .filter((px) => px < length)
+    .map((px) => ({
+      x: from.x + ((to.x - from.x) * px) / length,
+      y: from.y + ((to.y - from.y) * px) / length,
+      width: 1,
+      height: 1,
+    }));
+}
+
+interface Room {
+  view: Size;
+  reserved: readonly Box[];
+  /** Covered only when there is no other place. */
+  avoided?: readonly Box[];
+  fontScale?: number;
+}
+
 /**
- * Gives each group in view, in order, a label that covers no pin, no other label and nothing in
- * `reserved`. A group for which there is no room gets none.
+ * Gives each group in view, in order, a label that covers no pin, no other label and nothing that
+ * is reserved. A group for which there is no room gets none.
  */
 export function placeLabels(
   placed: readonly { group: PinGroup; point: Point }[],
-  view: Size,
-  reserved: readonly Box[],
-  fontScale = 1,
+  { view, reserved, avoided = [], fontScale = 1 }: Room,
 ): Map<PinGroup, Label> {
   // Whole pixels, so that rounding never makes a label overlap its own pin.
   const rounded = placed.map(({ group, point }) => ({
@@ -112,18 +139,14 @@ export function placeLabels(
 
   function findRoom(entries: LabelEntry[], point: Point): Label | undefined {
     const size = sizeOf(entries, fontScale);
-    for (const corner of cornersAround(size)) {
-      const box = { ...size, x: point.x + corner.x, y: point.y + corner.y };
-      const fits = isInView(box, {
-        width: view.width - size.width,
-        height: view.height - size.height,
-      });
-      if (fits && !taken.some((other) => overlaps(box, other))) {
-        taken.push(box);
-        return { ...corner, ...size, entries };
-      }
-    }
-    return undefined;
+    const corners = { width: view.width - size.width, height: view.height - size.height };
+    const free = cornersAround(size)
+      .map(({ x, y }) => ({ ...size, x: point.x + x, y: point.y + y }))
+      .filter((box) => isInView(box, corners) && !taken.some((other) => overlaps(box, other)));
+    const box = free.find((each) => !avoided.some((other) => overlaps(each, other))) ?? free[0];
+    if (!box) return undefined;
+    taken.push(box);
+    return { ...size, x: box.x - point.x, y: box.y - point.y, entries };
   }
 
   for (const { group, point } of inView) {

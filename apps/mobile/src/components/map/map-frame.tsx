@@ -91,6 +91,7 @@ function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): React
     <>
       <PinLayer
         pins={pins}
+        lines={lines}
         camera={camera}
         size={size}
         movingStyle={movingStyle}

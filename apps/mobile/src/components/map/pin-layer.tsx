@@ -13,10 +13,10 @@ import {
 } from './camera';
 import { GroupPin, MAX_FONT_SCALE } from './group-pin';
 import { groupPins, type PinGroup } from './groups';
-import { isInView, overlaps, pinBox, placeLabels } from './labels';
+import { boxesAlong, isInView, overlaps, pinBox, placeLabels } from './labels';
 import { reservedBoxes } from './map-controls';
 import { pinColor } from './pin-face';
-import type { MapPin } from './types';
+import type { MapLine, MapPin } from './types';
 
 /** A smaller circle would hide behind its pin, and a larger one only tint the whole map. */
 const CIRCLE_PX = { min: 20, max: 1500 };
@@ -24,6 +24,7 @@ const TAP_MARK_PX = 12;
 
 interface Props {
   pins: MapPin[];
+  lines: MapLine[];
   camera: Camera;
   size: Size;
   movingStyle?: ViewStyle;
@@ -39,7 +40,7 @@ interface Props {
  * console; react-native-maps' markers lose their picture on iOS, and cannot carry text on Android.
  */
 export function PinLayer(props: Props): ReactElement {
-  const { pins, camera, size, movingStyle, tapped, onShow, onPress, onPlace } = props;
+  const { pins, lines, camera, size, movingStyle, tapped, onShow, onPress, onPlace } = props;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   // A surface reports the zoom that it was given a little off.
   const zoom = roundZoomDown(camera.zoom + 0.01);
@@ -53,7 +54,17 @@ export function PinLayer(props: Props): ReactElement {
       ({ group, point }) =>
         group.pins[0].kind === 'technician' || overlaps(pinBox(point), { x: 0, y: 0, ...size }),
     );
-  const labels = placeLabels(placed, size, reservedBoxes(size), fontScale);
+  const avoided = lines.flatMap(({ kind, points: [start, end] }) => {
+    if (kind !== 'ahead' || !start || !end) return [];
+    const [from, to] = [pointOf(start), pointOf(end)];
+    return [...boxesAlong(from, to), ...boxesAlong(to, from)];
+  });
+  const labels = placeLabels(placed, {
+    view: size,
+    reserved: reservedBoxes(size),
+    avoided,
+    fontScale,
+  });
 
   return (
     <View style={styles.layer}>

@@ -8,8 +8,9 @@ export function taskPin(task: Task, caption?: string): MapPin[] {
   const position = positionOf(customer);
   if (!position) return [];
   const choice = {
-    title: joinParts(task.title, machineOf(task)),
+    title: task.title,
     detail: joinParts(
+      machineOf(task),
       customer.name,
       STATUS_LABELS[status],
       scheduledTime && formatTime(scheduledTime),

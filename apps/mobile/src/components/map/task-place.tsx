@@ -1,14 +1,14 @@
 import { distanceM, formatPosition, type Position, positionOf, type Task } from '@dispatch/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { useNow } from '@/queries/session';
-import { colors, fonts } from '@/theme';
+import { colors, fonts, space } from '@/theme';
 import { type MapPin, MapView, useHasMapKey } from '.';
-import { Button } from '../button';
 import { CallButton } from '../call-button';
 import { DetailLine } from '../detail-line';
 import { formatAgo, formatDistance } from '../format';
 import { Card, Row, Section, surfaces } from '../layout';
+import { Touchable } from '../touchable';
 import { taskPin } from './task-pin';
 import type { TrailSegment } from './types';
 
@@ -44,6 +44,11 @@ export function TaskPlace(props: Props): ReactElement {
   const isShown = !isFoldable || isUnfolded;
   const pins = taskPin(task);
   if (technicianPin) pins.push({ ...technicianPin, destinationId: task.id });
+  const coordinates = position && !hasTiles && (
+    <DetailLine isBrief icon="my-location">
+      {formatPosition(position)}
+    </DetailLine>
+  );
 
   return (
     <Section title="Customer">
@@ -61,20 +66,21 @@ export function TaskPlace(props: Props): ReactElement {
         {position && technicianPin && task.status === 'en_route' && (
           <DistanceLine from={technicianPin} to={position} />
         )}
-        {(action || customer.phone || isFoldable) && (
+        {(action || customer.phone) && (
           <Row>
             {action}
             <CallButton phone={customer.phone} />
-            {isFoldable && (
-              <Button
-                isSmall
-                look="quiet"
-                icon={isUnfolded ? 'expand-less' : 'expand-more'}
-                label={isUnfolded ? 'Hide map' : 'Show map'}
-                onPress={() => setIsUnfolded(!isUnfolded)}
-              />
-            )}
           </Row>
+        )}
+        {isFoldable && (
+          <Touchable
+            aria-label={isUnfolded ? 'Hide map' : 'Show map'}
+            onPress={() => setIsUnfolded(!isUnfolded)}
+            style={styles.fold}
+          >
+            <View style={surfaces.grow}>{coordinates}</View>
+            <Text style={[fonts.label, styles.link]}>{isUnfolded ? 'Hide map' : 'Show map'}</Text>
+          </Touchable>
         )}
         {isShown && (
           <View style={surfaces.insetMap}>
@@ -93,12 +99,13 @@ export function TaskPlace(props: Props): ReactElement {
             The times of the grey part are uncertain: the phone’s clock jumped.
           </DetailLine>
         )}
-        {position && !hasTiles && (
-          <DetailLine isBrief icon="my-location">
-            {formatPosition(position)}
-          </DetailLine>
-        )}
+        {!isFoldable && coordinates}
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  fold: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.sm },
+  link: { color: colors.primary },
+});

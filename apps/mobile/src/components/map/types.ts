@@ -12,6 +12,8 @@ export interface MapPin {
   isStale?: boolean;
   title: string;
   caption?: string;
+  /** A word or two, for when there is no room for the caption. */
+  shortCaption?: string;
   accuracyM?: number | null;
   /** When a technician was at this position, on the server's clock. */
   seenAt?: string;
@@ -20,7 +22,7 @@ export interface MapPin {
   destinationId?: string;
   /** Its row in the chooser of a group, where the title and caption would not tell it apart. */
   choice?: { title: string; detail: string };
-  /** It opens nothing, so a tap goes to whatever lies under it. */
+  /** It opens nothing, so it joins no group and lies under the others. */
   isInert?: boolean;
 }
 

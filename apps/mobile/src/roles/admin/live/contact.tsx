@@ -4,6 +4,8 @@ import {
   isApproximate,
   isStale,
   type LiveTechnician,
+  HOUR,
+  MINUTE,
   positionOf,
   STATUS_LABELS,
 } from '@dispatch/domain';
@@ -29,6 +31,11 @@ function lastSeen({ lastSeenAt }: LiveTechnician, nowMs: number): string {
   return lastSeenAt ? `last seen ${formatAgo(lastSeenAt, nowMs)}` : 'no position yet';
 }
 
+function shortAge(ms: number): string {
+  if (ms < MINUTE) return 'now';
+  return ms < HOUR ? `${Math.floor(ms / MINUTE)} min` : `${Math.floor(ms / HOUR)} h`;
+}
+
 /** Ages by the clock rather than by the server's flag, so a pin also turns grey with no connection. */
 export function technicianPins(rows: readonly LiveTechnician[], nowMs: number): MapPin[] {
   return rows.flatMap((row) => {
@@ -45,6 +52,7 @@ export function technicianPins(rows: readonly LiveTechnician[], nowMs: number): 
       isStale: isStale(Date.parse(row.lastSeenAt), nowMs),
       title: row.name,
       caption: `${lastSeen(row, nowMs)}${isCoarse ? `, ±${formatDistance(row.accuracyM ?? 0)}` : ''}`,
+      shortCaption: shortAge(nowMs - Date.parse(row.lastSeenAt)),
       seenAt: row.lastSeenAt,
       isApproximate: isCoarse,
       destinationId: row.taskId,

@@ -1,4 +1,5 @@
 import {
+  byDue,
   describeProgress,
   dueOf,
   groupIntoStops,
@@ -51,7 +52,7 @@ export function assignedTogether(id: string, tasks: readonly Task[]): Task[] {
 
 /** A pin for each of today's open tasks. Those of one stop lie together, and share a label. */
 export function jobPins(tasks: readonly Task[], today: string): MapPin[] {
-  return groupIntoStops(tasks).flatMap((stop) => {
+  return groupIntoStops([...tasks].sort(byDue(today))).flatMap((stop) => {
     const [first] = stop.tasks;
     const pins = stop.tasks
       .filter((task) => isForToday(task, today))

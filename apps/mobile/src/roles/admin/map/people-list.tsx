@@ -108,9 +108,11 @@ const VisitCard = memo(function VisitCard({ row, isFollowed, open, onFollow }: V
           aria-label={`Follow ${row.name}`}
           isSelected={isFollowed}
           onPress={() => onFollow(isFollowed ? undefined : row.technicianId)}
-          style={[styles.follow, isFollowed && styles.following]}
+          style={styles.follow}
         >
-          <Icon name="center-focus-strong" size={22} color={colors.primary} />
+          <View style={[styles.followIcon, isFollowed && styles.following]}>
+            <Icon name="center-focus-strong" color={isFollowed ? colors.onDark : colors.primary} />
+          </View>
         </Touchable>
       )}
     </View>
@@ -127,7 +129,7 @@ function FreeCard({
     <Touchable
       testID={`free-${person.id}`}
       onPress={() => (next ? open('Task', { id: next.id }) : open('Member', { id: person.id }))}
-      style={[surfaces.card, styles.body]}
+      style={[surfaces.card, styles.body, styles.wide]}
     >
       <View style={styles.freeLine}>
         <Text numberOfLines={1} style={[fonts.strong, styles.name]}>
@@ -219,6 +221,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  wide: { width: '100%' },
   name: { flexShrink: 1 },
   follow: {
     position: 'absolute',
@@ -228,7 +231,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.card,
   },
-  following: { backgroundColor: colors.primaryTint },
+  followIcon: { padding: space.xs, borderRadius: radii.small },
+  following: { backgroundColor: colors.primary },
   heading: { paddingTop: space.sm },
   nobody: { gap: space.xs, paddingVertical: space.sm },
 });
