@@ -138,6 +138,16 @@ export async function playMorning(options: Options): Promise<Record<Letter, Wher
     else play(job, await book(), REPAIR_MS);
   }
 
+  // The admin has kept up with the news until a little while ago.
+  script.push([
+    opening - 35 * MINUTE,
+    async () => {
+      const { api } = shop.admin;
+      const [latest] = (await api.call('listNotifications')).notifications;
+      if (latest) await api.call('readNotifications', { body: { throughId: latest.id } });
+    },
+  ]);
+
   for (const [time, act] of script.sort(([a], [b]) => a - b)) {
     clock.set(Math.max(time, clock.now()));
     await act();

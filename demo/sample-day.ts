@@ -56,7 +56,7 @@ const lane = (technician: Letter, ...jobs: Job[]): Job[] =>
 export const JOBS: Job[] = [
   ...lane(
     'A',
-    { customer: 'theatre', time: '08:30', state: 'completed' },
+    { customer: 'curtains', time: '08:30', state: 'completed' },
     { customer: 'laundry', daysLater: -1, state: 'accepted' },
     { customer: 'corner', time: '12:00', priority: 'urgent' },
     { customer: 'patchwork', time: '14:00' },

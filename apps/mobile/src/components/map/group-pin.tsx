@@ -22,6 +22,8 @@ interface Props {
   group: PinGroup;
   point: Point;
   label: Label | undefined;
+  /** A destination that has joined the group, drawn where it is so that the line still ends on it. */
+  ahead?: { pin: MapPin; point: Point };
   movingStyle?: ViewStyle;
   onFocus(): void;
   onPress?: () => void;
@@ -37,19 +39,31 @@ function groupName({ pins, choices }: PinGroup): string {
 
 /** One pin, or several at one place with their count. */
 export function GroupPin(props: Props): ReactElement {
-  const { group, point, label, movingStyle, onFocus, onPress, onDrop } = props;
+  const { group, point, label, ahead, movingStyle, onFocus, onPress, onDrop } = props;
   const [{ x, y }, dragging] = useDrag(point, onDrop);
   const [first, ...others] = group.pins;
+  const customer =
+    first.kind === 'technician' && !ahead && others.find(({ kind }) => kind === 'customer');
   const behind = [
-    ...others.filter((pin) => pin.kind === 'technician'),
-    ...(first.kind === 'technician'
-      ? others.filter((pin) => pin.kind === 'customer').slice(0, 1)
-      : []),
+    ...others.filter(({ kind }) => kind === 'technician'),
+    ...(customer ? [customer] : []),
   ];
   const isLabelled = (pin: MapPin): boolean => !!label?.entries.some(({ id }) => id === pin.id);
 
   const content = (
     <>
+      {ahead && (
+        <View
+          testID={isLabelled(ahead.pin) ? undefined : ahead.pin.testID}
+          style={[
+            styles.behind,
+            movingStyle,
+            { transform: [{ translateX: ahead.point.x - x }, { translateY: ahead.point.y - y }] },
+          ]}
+        >
+          <PinFace kind="customer" status={ahead.pin.status} />
+        </View>
+      )}
       {behind.map((pin, index) => (
         <View
           key={pin.id}

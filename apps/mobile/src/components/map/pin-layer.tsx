@@ -21,6 +21,7 @@ import type { MapLine, MapPin } from './types';
 /** A smaller circle would hide behind its pin, and a larger one only tint the whole map. */
 const CIRCLE_PX = { min: 20, max: 1500 };
 const TAP_MARK_PX = 12;
+const AVOIDED_TRAIL_POINTS = 40;
 
 interface Props {
   pins: MapPin[];
@@ -49,22 +50,29 @@ export function PinLayer(props: Props): ReactElement {
   const pointOf = (position: Position): Point => toPoint(position, camera, size);
   // A technician out of view is kept, for the keyboard and the screen reader to reach.
   const placed = groups
-    .map((group) => ({ group, point: pointOf(group.position) }))
+    .map((group) => {
+      const [{ status, destinationId }] = group.pins;
+      const pin =
+        status === 'en_route' ? group.pins.find(({ id }) => id === destinationId) : undefined;
+      const ahead = pin && { pin, point: pointOf(pin.position) };
+      return { group, point: pointOf(group.position), ahead };
+    })
     .filter(
       ({ group, point }) =>
         group.pins[0].kind === 'technician' || overlaps(pinBox(point), { x: 0, y: 0, ...size }),
     );
-  const avoided = lines.flatMap(({ kind, points: [start, end] }) => {
-    if (kind !== 'ahead' || !start || !end) return [];
-    const [from, to] = [pointOf(start), pointOf(end)];
-    return [...boxesAlong(from, to), ...boxesAlong(to, from)];
+  const avoided = lines.flatMap(({ kind, points }) => {
+    const [from, to] = points.slice(0, 2).map(pointOf);
+    if (kind === 'ahead' && from && to) return [...boxesAlong(from, to), ...boxesAlong(to, from)];
+    return points
+      .slice(-AVOIDED_TRAIL_POINTS)
+      .map((at) => ({ ...pointOf(at), width: 1, height: 1 }));
   });
-  const labels = placeLabels(placed, {
-    view: size,
-    reserved: reservedBoxes(size),
-    avoided,
-    fontScale,
-  });
+  const reserved = [
+    ...reservedBoxes(size),
+    ...placed.flatMap(({ ahead }) => (ahead ? pinBox(ahead.point) : [])),
+  ];
+  const labels = placeLabels(placed, { view: size, reserved, avoided, fontScale });
 
   return (
     <View style={styles.layer}>
@@ -80,12 +88,13 @@ export function PinLayer(props: Props): ReactElement {
           />
         );
       })}
-      {placed.map(({ group, point }) => (
+      {placed.map(({ group, point, ahead }) => (
         <GroupPin
           key={group.pins[0].id}
           group={group}
           point={point}
           label={labels.get(group)}
+          ahead={ahead}
           movingStyle={movingStyle}
           onFocus={() => isInView(point, size) || onShow(group.position)}
           onPress={onPress && group.choices.length > 0 ? () => onPress(group) : undefined}
