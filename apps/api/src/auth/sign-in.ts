@@ -25,8 +25,8 @@ async function requireLink(
 export const checkLink: Handler<'checkLink'> = async (context, call) => {
   const { userId } = await requireLink(context, call);
   if (!userId) return { account: null };
-  const { id, name, email, state } = await loadUser(context.db.sql, userId);
-  return { account: { id, name, email, state } };
+  const { id, name, email } = await loadUser(context.db.sql, userId);
+  return { account: { id, name, email } };
 };
 
 /** Sets a password from a link and signs in. `accountFor` gives the account that it opens. */

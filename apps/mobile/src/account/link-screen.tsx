@@ -104,7 +104,7 @@ function wordingFor(
   }
   const host = serverUrl.replace(/^\w+:\/\//, '');
   return {
-    title: account.state === 'invited' ? 'Choose a password' : 'Choose a new password',
+    title: 'Choose a password',
     intro: `This link is for ${inSentence(account.name)}, who signs in as ${account.email} at ${host}.`,
   };
 }
@@ -133,7 +133,7 @@ export function LinkScreen({ link, signedInAs, onDone }: Props): ReactElement {
   if (!data) {
     return (
       <AccountPage
-        title={isDead ? 'This link no longer works' : 'Checking your link'}
+        title={isDead ? 'Link not valid' : 'Checking your link'}
         intro={error?.message ?? 'One moment.'}
       >
         {error && !isDead && <Button label="Retry" isBusy={isFetching} onPress={() => refetch()} />}

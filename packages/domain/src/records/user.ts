@@ -49,7 +49,7 @@ export const linkInput = z.object({ token: linkToken });
 
 /** Whom a link is for. A set-up link has no account yet. */
 export const linkCheckSchema = z.object({
-  account: userSchema.pick({ id: true, name: true, email: true, state: true }).nullable(),
+  account: userSchema.pick({ id: true, name: true, email: true }).nullable(),
 });
 
 export const acceptInviteInput = linkInput.extend({ password: field.newPassword });
@@ -70,7 +70,7 @@ export const memberEditInput = z
     phone: optionalPhone,
     role: roleSchema,
     state: z.enum(['active', 'disabled'], 'The state is active or disabled'),
-    awayUntil: field.calendarDay.nullable(),
+    awayUntil: field.scheduledDay.nullable(),
   })
   .partial();
 export type MemberEdit = z.output<typeof memberEditInput>;

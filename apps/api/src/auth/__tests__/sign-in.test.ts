@@ -78,7 +78,7 @@ onBothEngines((open) => {
     const shop = await open();
     const { id, name, email, inviteToken: token } = await shop.invite();
     expect(await shop.nobody.call('checkLink', { body: { token } })).toEqual({
-      account: { id, name, email, state: 'invited' },
+      account: { id, name, email },
     });
     await shop.nobody.call('acceptInvite', { body: { token, password: PASSWORD } });
     expect(await shop.nobody.outcome('checkLink', { body: { token } })).toBe('invalid_link');

@@ -35,7 +35,7 @@ test('an invite names its account, and is not met again when the system repeats 
   phone.isOnline = true;
   await openLink(link);
   await settle();
-  expectText('This link no longer works');
+  expectText('Link not valid');
   expect(button('Continue')).toBeNull();
   await tap('Stay signed in');
   expectText('No tasks assigned');

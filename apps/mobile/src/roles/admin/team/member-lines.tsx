@@ -10,9 +10,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { DetailLine } from '@/components/detail-line';
-import { dayOf, formatDay, joinParts } from '@/components/format';
+import { dayOf, joinParts } from '@/components/format';
 import { useNow } from '@/queries/session';
 import { colors, fonts, space, statusTones, tones } from '@/theme';
+import { formatAway } from '../cards/away';
 
 export const isWorking = ({ role, state }: Member): boolean =>
   role === 'technician' && state === 'active';
@@ -45,7 +46,7 @@ export function ActivityLines({ member, visits, isBrief }: ActivityProps): React
     <>
       {isAway && awayUntil && (
         <DetailLine isBrief={isBrief} icon="event-busy" color={colors.warning}>
-          {`Away until ${formatDay(awayUntil, now).replace(/^To/, 'to')}`}
+          {formatAway(awayUntil, now)}
         </DetailLine>
       )}
       {visit && (

@@ -28,7 +28,7 @@ export function shiftPeriod({ unit, from }: Period, steps: number): Period {
 
 export function formatPeriod({ unit, from, to }: Period, nowMs: number): string {
   const [first, last] = [dayjs(from), dayjs(to)];
-  if (unit === 'month') return first.format('MMMM YYYY');
+  if (unit === 'month') return first.format('MMM YYYY');
   const start = first.format(first.isSame(last, 'month') ? 'D' : 'D MMM');
   return `${start} – ${last.format(last.isSame(nowMs, 'year') ? 'D MMM' : 'D MMM YYYY')}`;
 }
