@@ -1,12 +1,84 @@
-import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withAppDelegate, withDangerousMod, withEntitlementsPlist } from 'expo/config-plugins';
+import { version } from '../../package.json';
 
 const APP_ID = 'com.example.servicedispatch';
 const DARK = '#111827';
 const LOCATION_REASON =
   'While you are on a visit, your position is shared with your dispatcher. It is never recorded between visits.';
+const MOTION_REASON = 'Service Dispatch does not read your motion activity.';
 
-const setting = (name: string): string | undefined => process.env[name]?.trim() || undefined;
+/** A file, because EAS, Xcode and Android Studio all read this config without the user's shell. */
+const SETTINGS_FILE = 'build-settings.json';
+const MAP_KEYS = { android: 'GOOGLE_MAPS_ANDROID_KEY', ios: 'GOOGLE_MAPS_IOS_KEY' } as const;
+const SETTING_NAMES = [
+  ...(['APP_ID', 'SERVER_URL', 'ALLOW_PLAIN_HTTP', 'SENTRY_DSN'] as const),
+  ...(['BUILD_NUMBER', 'EAS_PROJECT_ID'] as const),
+  ...Object.values(MAP_KEYS),
+];
+const PLATFORMS = ['android', 'ios'] as const;
+
+type Settings = Partial<Record<(typeof SETTING_NAMES)[number], string>>;
+
+function readJson(file: string): Record<string, unknown> | undefined {
+  try {
+    return existsSync(file) ? JSON.parse(readFileSync(file, 'utf8')) : undefined;
+  } catch (error) {
+    throw new Error(`Cannot read ${file}: ${(error as Error).message}`);
+  }
+}
+
+/** The environment overrides the file. */
+function readSettings(projectRoot: string): Settings {
+  const stored = readJson(path.join(projectRoot, SETTINGS_FILE)) ?? {};
+  const unknown = Object.keys(stored).find((key) => !SETTING_NAMES.some((name) => name === key));
+  if (unknown) throw new Error(`${SETTINGS_FILE} has no setting called ${unknown}`);
+  return Object.fromEntries(
+    SETTING_NAMES.map((name) => [
+      name,
+      process.env[name]?.trim() || String(stored[name] ?? '').trim() || undefined,
+    ]),
+  );
+}
+
+/** Both stores refuse a number that they have seen. Minutes since 2026 rise with every build. */
+function buildNumberFrom({ BUILD_NUMBER }: Settings): number {
+  if (!BUILD_NUMBER) return Math.floor((Date.now() - Date.UTC(2026, 0)) / 60_000);
+  if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER))
+    throw new Error(`BUILD_NUMBER must be a whole number, but is "${BUILD_NUMBER}"`);
+  return Number(BUILD_NUMBER);
+}
+
+/** Where a generated native project keeps what the app will be told about its build. */
+const recordFile = (projectRoot: string, platform: string): string =>
+  path.join(projectRoot, platform, 'built-with.json');
+
+/**
+ * Runs only while a native project is generated, so the browser app and the tests need no settings.
+ * The record keeps the app in step with that project, whatever later reads this config: an app that
+ * believes in a map key which its manifest lacks crashes.
+ */
+function withSettingsCheck(config: ExpoConfig, settings: Settings, record: object): ExpoConfig {
+  for (const platform of PLATFORMS) {
+    config = withDangerousMod(config, [
+      platform,
+      (mod) => {
+        const required = ['APP_ID', 'SERVER_URL', MAP_KEYS[platform]] as const;
+        const missing = required.filter((name) => !settings[name]);
+        if (missing.length > 0) {
+          throw new Error(
+            `Set ${missing.join(', ')} in apps/mobile/${SETTINGS_FILE}, then run "npx expo prebuild --clean" again. "none" builds with no server address or no map`,
+          );
+        }
+        writeFileSync(recordFile(mod.modRequest.projectRoot, platform), JSON.stringify(record));
+        return mod;
+      },
+    ]);
+  }
+  return config;
+}
 
 /** Notifications are local. With the push entitlement, a free Apple account could not sign. */
 function withoutRemotePush(config: ExpoConfig): ExpoConfig {
@@ -16,13 +88,44 @@ function withoutRemotePush(config: ExpoConfig): ExpoConfig {
   });
 }
 
-export default function appConfig(): ExpoConfig {
+const END_OF_LAUNCH = '    return super.application(application, didFinishLaunchingWithOptions:';
+const BACKGROUND_START = `#if !DEBUG
+    // A launch for the background poll connects no scene, so nothing else would start JavaScript.
+    DispatchQueue.main.asyncAfter(deadline: .now() + 2) {
+      if application.connectedScenes.isEmpty {
+        factory.rootViewFactory.initializeReactHost(
+          launchOptions: nil,
+          bundleConfiguration: factory.bundleConfiguration,
+          devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
+      }
+    }
+#endif
+
+`;
+
+/** A scene that connects later reuses the running host. Debug builds leave it to the dev launcher. */
+function withBackgroundStart(config: ExpoConfig): ExpoConfig {
+  return withAppDelegate(config, (mod) => {
+    const { contents } = mod.modResults;
+    if (!contents.includes(END_OF_LAUNCH))
+      throw new Error("Expo's AppDelegate has changed: update withBackgroundStart");
+    if (!contents.includes(BACKGROUND_START))
+      mod.modResults.contents = contents.replace(END_OF_LAUNCH, BACKGROUND_START + END_OF_LAUNCH);
+    return mod;
+  });
+}
+
+export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  const settings = readSettings(projectRoot);
+  const setting = (name: keyof Settings): string | undefined =>
+    settings[name] === 'none' ? undefined : settings[name];
   const appId = setting('APP_ID') ?? APP_ID;
   const serverUrl = setting('SERVER_URL');
-  const androidMapKey = setting('GOOGLE_MAPS_ANDROID_KEY');
-  const iosMapKey = setting('GOOGLE_MAPS_IOS_KEY');
-  const allowsPlainHttp = setting('ALLOW_PLAIN_HTTP') === '1';
+  const androidMapKey = setting(MAP_KEYS.android);
+  const iosMapKey = setting(MAP_KEYS.ios);
+  const allowsPlainHttp = ['1', 'true'].includes(setting('ALLOW_PLAIN_HTTP') ?? '');
   const easProjectId = setting('EAS_PROJECT_ID');
+  const buildNumber = buildNumberFrom(settings);
 
   if (serverUrl && !/^https?:\/\/\S+$/.test(serverUrl)) {
     throw new Error(`SERVER_URL must start with https://, but is "${serverUrl}"`);
@@ -31,11 +134,17 @@ export default function appConfig(): ExpoConfig {
     throw new Error('Phones refuse a plain http:// SERVER_URL unless ALLOW_PLAIN_HTTP=1 is set');
   }
 
-  return withoutRemotePush({
+  const forApp = {
+    serverUrl,
+    sentryDsn: setting('SENTRY_DSN'),
+    hasMapKey: { android: Boolean(androidMapKey), ios: Boolean(iosMapKey) },
+  };
+  const records = PLATFORMS.map((name) => [name, readJson(recordFile(projectRoot, name))]);
+  const config: ExpoConfig = {
     name: 'Service Dispatch',
     slug: 'service-dispatch',
     scheme: 'servicedispatch',
-    version: '1.0.0',
+    version,
     orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: './assets/icon.png',
@@ -43,14 +152,20 @@ export default function appConfig(): ExpoConfig {
     web: { bundler: 'metro', output: 'single', lang: 'en', favicon: './assets/favicon.png' },
     ios: {
       bundleIdentifier: appId,
+      buildNumber: String(buildNumber),
       config: { usesNonExemptEncryption: false },
       infoPlist: {
-        NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsPlainHttp },
+        // Local networking lets a development build reach its bundler. iOS ignores the first key
+        // when the second is present, so only one is given.
+        NSAppTransportSecurity: allowsPlainHttp
+          ? { NSAllowsArbitraryLoads: true }
+          : { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
         NSLocalNetworkUsageDescription: 'To reach your dispatch server on this network.',
       },
     },
     android: {
       package: appId,
+      versionCode: buildNumber,
       adaptiveIcon: {
         foregroundImage: './assets/mark.png',
         monochromeImage: './assets/mark.png',
@@ -76,7 +191,8 @@ export default function appConfig(): ExpoConfig {
           // A visit always starts in the foreground, so "Always" is never asked for.
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // Never shown, but the library links CoreMotion and the store then demands the text.
+          motionUsagePermission: MOTION_REASON,
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
           androidForegroundServiceIcon: './assets/notification-icon.png',
@@ -88,7 +204,11 @@ export default function appConfig(): ExpoConfig {
         'expo-splash-screen',
         { image: './assets/mark.png', imageWidth: 240, backgroundColor: DARK },
       ],
-      ['expo-build-properties', { android: { usesCleartextTraffic: allowsPlainHttp } }],
+      [
+        'expo-build-properties',
+        // An app built with Xcode 27 does not launch without scenes.
+        { android: { usesCleartextTraffic: allowsPlainHttp }, ios: { enableSceneSupport: true } },
+      ],
       [
         'react-native-maps',
         { androidGoogleMapsApiKey: androidMapKey, iosGoogleMapsApiKey: iosMapKey },
@@ -96,10 +216,10 @@ export default function appConfig(): ExpoConfig {
       'expo-background-task',
     ],
     extra: {
-      serverUrl,
-      sentryDsn: setting('SENTRY_DSN'),
-      hasMapKey: { android: Boolean(androidMapKey), ios: Boolean(iosMapKey) },
+      ...forApp,
+      ...Object.fromEntries(records),
       ...(easProjectId && { eas: { projectId: easProjectId } }),
     },
-  });
+  };
+  return withSettingsCheck(withBackgroundStart(withoutRemotePush(config)), settings, forApp);
 }

@@ -6,8 +6,6 @@ import type { Database } from './database';
 import { migrationsFor } from './migrations';
 import { openSqlite } from './sqlite';
 
-export { sqliteFile } from './data-folder';
-
 /** Unless told, Kysely takes a migration table in any other schema of the database for its own. */
 async function ownSchema({ engine, sql }: Database): Promise<string | undefined> {
   if (engine === 'sqlite') return undefined;

@@ -161,16 +161,19 @@ test('SIGTERM finishes a request in progress, ends long polls and waits for no i
   expect(await ended).toMatchObject({ code: 0, stderr: '' });
 });
 
-test('SIGTERM to npm start stops the server', async () => {
+test('npm start passes on its arguments, and SIGTERM to it stops the server', async () => {
   const project = tempFolder();
   const scripts = { start: manifest.scripts.start };
   writeFileSync(path.join(project, 'package.json'), JSON.stringify({ scripts }));
-  const npmStart = `cd "${project}" && ln -s "$(dirname "$0")/.." dist && exec npm start`;
-  const server = await serve({ HOME: project, npm_config_update_notifier: 'false' }, [
+  const env = { HOME: project, npm_config_update_notifier: 'false' };
+  const npmStart = (args = '') => [
     'sh',
     '-c',
-    npmStart,
-  ]);
+    `cd "${project}" && ln -sfn "$(dirname "$0")/.." dist && exec npm start -- ${args}`,
+  ];
+  await expect(serve(env, npmStart('backup copy.sqlite'))).rejects.toThrow('There is no database');
+
+  const server = await serve(env, npmStart());
   expect((await server.stop('SIGTERM')).code).toBe(0);
   await expect(fetch(`${server.url}/health`)).rejects.toThrow('fetch failed');
 }, 30_000);

@@ -39,6 +39,13 @@ describe('starting', () => {
     expect(phone.requests).toEqual([]);
   });
 
+  test("a native project's own settings outrank those that were read later", async () => {
+    const own = { serverUrl: SERVER_URL };
+    phone.buildSettings = { serverUrl: 'https://other.example.com', android: own, ios: own };
+    await openApp();
+    expect(sessionState()).toMatchObject({ serverUrl: SERVER_URL });
+  });
+
   test('the token is kept in the keychain and nowhere else', async () => {
     await withAcceptedTask();
     expect(await asThePhone().call('me')).toMatchObject({
