@@ -44,6 +44,11 @@ for (const [width, viewport] of Object.entries({
     await button(page, 'Previous month').click();
     await page.reload();
     await expect(card(page, busy)).toContainText(/Jobs done0Travelling0 min/);
+    await button(page, 'Export jobs').click();
+    await expect(field(page, 'First day')).toHaveValue(
+      new URL(page.url()).searchParams.get('from'),
+    );
+    await button(page, 'Close').click();
     await button(page, 'Next month').click();
     await expect(card(page, busy)).toContainText(/Jobs done1/);
 

@@ -1,5 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -13,7 +21,12 @@ type Element = { $: Record<string, string> };
 /** A copy of the app's configuration, away from this checkout's own settings and native projects. */
 function newProject(settings?: Settings) {
   const root = mkdtempSync(path.join(home, 'checkout-'));
-  for (const file of ['package.json', 'apps/mobile/package.json', 'apps/mobile/app.config.ts', 'apps/mobile/assets'])
+  for (const file of [
+    'package.json',
+    'apps/mobile/package.json',
+    'apps/mobile/app.config.ts',
+    'apps/mobile/assets',
+  ])
     cpSync(path.join(REPOSITORY, file), path.join(root, file), { recursive: true });
   for (const folder of ['node_modules', 'apps/mobile/node_modules'])
     if (existsSync(path.join(REPOSITORY, folder)))
@@ -24,10 +37,10 @@ function newProject(settings?: Settings) {
 }
 
 function expo(project: string, command: string, env: Settings = {}) {
-  const { PATH = '', HOME = '' } = process.env;
+  const basics = { PATH: process.env.PATH, HOME: home };
   return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...command.split(' ')], {
     cwd: project,
-    env: { PATH, HOME, ...env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...basics, ...env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: 'pipe',
   });
 }
@@ -73,7 +86,11 @@ describe('a build with no settings', () => {
       Object.keys(infoPlist)
         .filter((key) => key.endsWith('UsageDescription'))
         .sort(),
-    ).toEqual(['NSLocalNetworkUsageDescription', 'NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription']);
+    ).toEqual([
+      'NSLocalNetworkUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
+    ]);
     expect(entitlements).toEqual({});
   });
 
@@ -89,7 +106,10 @@ describe('a build with no settings', () => {
 
   test('refuses plain HTTP beyond a development machine, and knows of no map key, server or Sentry address', () => {
     expect(build.application.$['android:usesCleartextTraffic']).toBe('false');
-    expect(build.ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true });
+    expect(build.ios.infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
     expect(build.mapKey).toBeUndefined();
     expect(build.extra).toEqual({ hasMapKey: { android: false, ios: false } });
   });
@@ -122,13 +142,15 @@ test('a server address that phones would refuse stops the build', () => {
 });
 
 test('a mistyped setting is named', () => {
-  expect(() => introspect({}, newProject({ SERVER_ULR: 'none' }))).toThrow('no setting called SERVER_ULR');
+  expect(() => introspect({}, newProject({ SERVER_ULR: 'none' }))).toThrow(
+    'no setting called SERVER_ULR',
+  );
 });
 
 test('a native project is not generated without its settings', () => {
-  expect(() => expo(newProject({ APP_ID: 'com.example.shop' }), 'prebuild --no-install -p ios')).toThrow(
-    'Set SERVER_URL, GOOGLE_MAPS_IOS_KEY in apps/mobile/build-settings.json',
-  );
+  expect(() =>
+    expo(newProject({ APP_ID: 'com.example.shop' }), 'prebuild --no-install -p ios'),
+  ).toThrow('Set SERVER_URL, GOOGLE_MAPS_IOS_KEY in apps/mobile/build-settings.json');
 });
 
 describe('generated native projects', () => {

@@ -12,6 +12,7 @@ import { ListCard } from '@/components/lists/list-card';
 import { OutOfDateBanner } from '@/components/load-state';
 import type { HomeProps } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
+import { ExportJobsButton } from '../customers/export-buttons';
 import { useLiveTechnicians } from '../queries/live';
 import { useTeam, useWorkTotals } from '../queries/team';
 import { ActivityLines, isWorking, MemberBadge, TotalsRow } from './member-lines';
@@ -83,6 +84,7 @@ export function TeamList({ open, selectedId, params, setParams }: HomeProps): Re
             </>
           )
         }
+        header={hasOnlyAdmins === false && <ExportJobsButton from={period.from} to={period.to} />}
         footer={hasOnlyAdmins ? <EmptyState {...NO_TECHNICIANS} /> : null}
         renderItem={cardOf}
       />
