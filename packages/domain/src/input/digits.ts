@@ -1,3 +1,4 @@
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const DIGIT = /\p{Nd}/u;
 
 /** Unicode keeps each script's digits in runs of ten, so a digit's value is its place in the run. */
@@ -13,5 +14,6 @@ const INVISIBLE = /[\p{Cf}\p{Default_Ignorable_Code_Point}\u2800\ufffc]|(?![\t\n
 
 /** Rewrites any script's digits as 0–9, and drops the invisible marks that pasting brings along. */
 export function withPlainDigits(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text;
   return text.replace(INVISIBLE, '').replace(/\p{Nd}/gu, (digit) => String(digitValue(digit)));
 }

@@ -25,9 +25,7 @@ const ADDRESS_FIELDS: ImportField[] = [
 /** A cell without what spreadsheets and their users add: placeholders, and wrappers for digits. */
 export function tidyCell(cell: string, field: ImportField): string {
   const text = cell
-    .replace(/^\s*="(.*)"\s*$/s, '$1')
-    .replace(/^'(?=[=+\d(-])/, '')
-    .replace(/[\u200b\u2060\ufeff]/g, '')
+    .replace(/^\s*="(.*)"\s*$|^'(?=[=+\d(-])|[\u200b\u2060\ufeff]/gs, '$1')
     .replace(/\r\n?/g, '\n')
     .trim();
   if (NO_VALUE.test(text) && !(NAME_FIELDS.includes(field) && NAME_LIKE_NO_VALUE.test(text)))
@@ -35,6 +33,7 @@ export function tidyCell(cell: string, field: ImportField): string {
   if (field === 'notes') return text;
   // A program that took the column for numbers writes 5550100 as 5550100.0.
   if (DIGIT_FIELDS.includes(field) && /^\+?\d+[.,]0$/.test(text)) return text.slice(0, -2);
+  if (!/[^\S ]| {2}/.test(text)) return text;
   const lineBreak = ADDRESS_FIELDS.includes(field) ? ', ' : field === 'phone' ? ' / ' : ' ';
   return text
     .split('\n')

@@ -4,8 +4,7 @@ import { addRow, HEADER_SEARCH_ROWS, type Row, unreadable } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 100_000;
-const NOT_UTF8 =
-  'This file is not UTF-8 text. In your spreadsheet, save it as "CSV UTF-8" or as XLSX';
+const HOW_TO_SAVE = 'In your spreadsheet, save it as "CSV UTF-8" or as XLSX';
 /** Excel takes this line as an instruction, and shows no row for it. */
 const DELIMITER_LINE = /^"?sep=."?\r?\n/i;
 
@@ -19,12 +18,10 @@ const FORGIVING: Options = {
 
 function decode(bytes: Uint8Array): string {
   try {
-    const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-    if (!text.includes('\0')) return text;
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    // Reported below.
+    throw unreadable(`This file is not UTF-8 text. ${HOW_TO_SAVE}`);
   }
-  throw unreadable(NOT_UTF8);
 }
 
 /** The one that gives the best header. With no known header, the one that splits rows most evenly. */
@@ -47,6 +44,8 @@ function delimiterOf(text: string): string {
 
 export function readCsv(bytes: Uint8Array): Row[] {
   const text = decode(bytes).replace(DELIMITER_LINE, '');
+  if (text.includes('\0'))
+    throw unreadable(`This file holds NUL characters, which text does not. ${HOW_TO_SAVE}`);
   const rows: Row[] = [];
   let count = 0;
   try {

@@ -25,7 +25,7 @@ export interface RowValues {
 }
 
 const { phone: phoneInput, lat: latitude, lon: longitude } = newCustomerInput.shape;
-const DECIMAL = /^[+-]?\d+(\.\d+)?(e-\d+)?$/i;
+const DECIMAL = /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i;
 
 function readColumnPair(latText: string, lonText: string): PositionReading {
   if (!latText || !lonText) return { ok: false, reason: 'Give both latitude and longitude' };
