@@ -1,8 +1,7 @@
-import { isCurrentPosition, VISIT_REMINDER_MS } from '@dispatch/domain';
+import { HOUR, isCurrentPosition, VISIT_REMINDER_MS } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { DetailLine } from '@/components/detail-line';
-import { formatDuration } from '@/components/format';
 import { useNow } from '@/queries/session';
 import { colors } from '@/theme';
 import { useLocation, useTechnician } from '../use-technician';
@@ -26,7 +25,7 @@ export function useLongVisitReminder(): string | null {
   const now = useNow();
   const openForMs = now - (useLocation(({ visit }) => visit?.startedAt) ?? now);
   return openForMs >= VISIT_REMINDER_MS
-    ? `This visit has been open for ${formatDuration(openForMs)}`
+    ? `This visit has been open for ${Math.floor(openForMs / HOUR)} hours`
     : null;
 }
 
