@@ -30,14 +30,14 @@ export function trackingForTap(
 export function trackingAfterStep(
   saved: Saved,
   { deviceId, taskId, toStatus, at }: Step,
-  context?: Context,
+  context: Context,
 ): Partial<SavedTracking> {
   if (!toStatus) return {};
   if (!isOnVisit(toStatus)) return saved.claim?.taskId === taskId ? { claim: null } : {};
   return {
     deviceId: deviceId ?? saved.deviceId,
     claim: { taskId, at, answer: null },
-    ...(toStatus === 'en_route' && { clockWatch: context ? startWatching(context.clock) : null }),
+    ...(toStatus === 'en_route' && { clockWatch: startWatching(context.clock) }),
   };
 }
 

@@ -8,6 +8,7 @@ import {
   toInstant,
 } from '@dispatch/domain';
 import type { StoreApi } from 'zustand/vanilla';
+import { failuresOf, PINGS } from '../state/connection';
 import type { Context } from '../state/context';
 import { derivedStore, reuse } from '../state/derived-store';
 import { startWatching } from '../time/clock-jumps';
@@ -58,7 +59,7 @@ function viewOf(context: Context, previous?: TrackerState): TrackerState {
   const { sharingEnabled, permission, servicesEnabled } = saved.sharing;
   const { visit, claim = null, progress, isTracked = false } = currentVisit(context, saved) ?? {};
   const task = isTracked ? visit?.task : undefined;
-  const { failures } = context.connection.getState();
+  const failures = failuresOf(context.connection.getState(), PINGS);
   return {
     sharingEnabled,
     permission,
@@ -93,9 +94,9 @@ export function createTracker(context: Context, sender: { flush(): Promise<void>
 
   /** Android limits the time that an app's jobs may take, so none waits on a failing network. */
   function waitForUpload(): Promise<void> {
-    const { failures, isOffline } = connection.getState();
+    const state = connection.getState();
     const upload = sender.flush();
-    if (failures > 0 || isOffline) return Promise.resolve();
+    if (state.problem !== null || failuresOf(state, PINGS) > 0) return Promise.resolve();
     return new Promise((resolve) => {
       const cancelTimer = clock.device.after(BACKGROUND_UPLOAD_MS, resolve);
       void upload.then(cancelTimer).then(resolve);
