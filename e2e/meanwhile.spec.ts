@@ -70,6 +70,7 @@ test('a whole refused visit is one entry for the admin, led by its completion', 
     ).rejects.toThrow('version_conflict');
   }
   const desk = await open(shop.admin, { path: `/app/tasks/${id}` });
+  await desk.getByRole('button', { name: /^Needs attention/ }).click();
   await expect(attention(desk)).toHaveText([/“Mark complete”.*Set the timing/]);
   await expect(timeline(desk).filter({ hasText: 'was refused' })).toHaveCount(3);
 });

@@ -1,4 +1,4 @@
-import { diff3Merge, diffComm } from 'node-diff3';
+import { diffArrays } from 'diff/lib/diff/array.js';
 
 /** A word or a mark, with the space before it. Chinese and Japanese go by character. */
 const WORD = /\s*(?:[\u3040-\u9fff]|[\p{L}\p{M}\p{N}]+(?:[.,:'’-][\p{L}\p{M}\p{N}]+)*|\S)/gu;
@@ -8,27 +8,69 @@ function wordsOf(text: string): string[] {
   return ` ${text.trim()}`.match(WORD) ?? [];
 }
 
+/** Past this many changed words a text counts as rewritten, which bounds the time that a diff takes. */
+const MOST_EDITS = 600;
+
 export interface TextPart {
   kind: 'same' | 'removed' | 'added';
   text: string;
 }
 
+function runsOf(before: string, after: string): { kind: TextPart['kind']; words: string[] }[] {
+  const [from, to] = [wordsOf(before), wordsOf(after)];
+  return (
+    diffArrays(from, to, { maxEditLength: MOST_EDITS })?.map(({ added, removed, value }) => ({
+      kind: added ? 'added' : removed ? 'removed' : 'same',
+      words: value,
+    })) ?? [
+      { kind: 'removed', words: from },
+      { kind: 'added', words: to },
+    ]
+  );
+}
+
 export function diffWords(before: string, after: string): TextPart[] {
-  return diffComm(wordsOf(before), wordsOf(after))
-    .flatMap(({ common = [], buffer1 = [], buffer2 = [] }): TextPart[] => [
-      { kind: 'same', text: common.join('') },
-      { kind: 'removed', text: buffer1.join('') },
-      { kind: 'added', text: buffer2.join('') },
-    ])
+  return runsOf(before, after)
+    .map(({ kind, words }) => ({ kind, text: words.join('') }))
     .filter(({ text }) => text !== '');
+}
+
+/** For each word of `base`, and for its end: what an edit put before it, and whether it stayed. */
+function editsByWord(base: string, edited: string): { added: string; isKept: boolean }[] {
+  const edits = [];
+  let added = '';
+  for (const { kind, words } of runsOf(base, edited)) {
+    for (const word of words) {
+      if (kind === 'added') added += word;
+      else {
+        edits.push({ added, isKept: kind === 'same' });
+        added = '';
+      }
+    }
+  }
+  return [...edits, { added, isKept: true }];
 }
 
 /** Applies both sets of changes to `base`. Where they overlap, it keeps both: theirs, then mine. */
 export function combineTexts(base: string, theirs: string, mine: string): string {
-  return diff3Merge(wordsOf(theirs), wordsOf(base), wordsOf(mine))
-    .flatMap(({ ok, conflict }) => (conflict ? [...conflict.a, ...conflict.b] : (ok ?? [])))
-    .join('')
-    .trim();
+  const [theirEdits, myEdits] = [editsByWord(base, theirs), editsByWord(base, mine)];
+  let combined = '';
+  // The three versions of the stretch since the last word that both sides kept.
+  let [old, their, my] = ['', '', ''];
+  for (const [index, word] of [...wordsOf(base), ''].entries()) {
+    const [theirEdit, myEdit] = [theirEdits[index], myEdits[index]];
+    their += theirEdit?.added;
+    my += myEdit?.added;
+    if (theirEdit?.isKept && myEdit?.isKept) {
+      combined += [...new Set([their, my])].filter((version) => version !== old).join('') + word;
+      [old, their, my] = ['', '', ''];
+    } else {
+      old += word;
+      if (theirEdit?.isKept) their += word;
+      if (myEdit?.isKept) my += word;
+    }
+  }
+  return combined.trim();
 }
 
 const CONTEXT_WORDS = 5;

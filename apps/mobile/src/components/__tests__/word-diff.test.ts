@@ -3,6 +3,8 @@ import { combineTexts, diffWords, foldParts } from '../word-diff';
 test.each([
   ['Jams.', 'Jams. Ring the bell.', 'Jams. Bring the oil.', 'Jams. Ring the bell. Bring the oil.'],
   ['Jams on denim', 'Jams on silk', 'Often Jams on denim', 'Often Jams on silk'],
+  ['Jams on denim', 'Jams on silk', 'Jams on wool', 'Jams on silk wool'],
+  ['Jams on thick denim', 'Jams on denim', 'Hums on thick denim', 'Hums on denim'],
   ['', 'Ring twice', 'Door code 47', 'Ring twice Door code 47'],
   ['One\nTwo', 'One\nTwo\nThree', 'Zero One\nTwo', 'Zero One\nTwo\nThree'],
   ['針が折れる。', '針が折れる。至急。', '針が折れる。午後。', '針が折れる。至急。午後。'],
@@ -29,4 +31,11 @@ test('one changed word shows with five words on each side', () => {
 test('a short text is not folded, and a long new one is', () => {
   expect(folded('Jams on denim', 'Jams on silk')).toEqual(['Jams on|-denim|+silk', false]);
   expect(folded('', words(0, 100))).toEqual([`+${words(0, 24)} …`, true]);
+});
+
+test('a rewritten text is one removal and one addition', () => {
+  expect(diffWords(words(0, 700), words(700, 1400)).map(({ kind }) => kind)).toEqual([
+    'removed',
+    'added',
+  ]);
 });

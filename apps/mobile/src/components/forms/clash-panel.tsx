@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import {
   Keyboard,
   Platform,
@@ -41,10 +41,24 @@ function Version({
   const { height } = useWindowDimensions();
   const maxHeight = height * (useIsDesk() ? TEXT_SHARE.desk : TEXT_SHARE.phone);
   const parts = diffWords(before ?? text, text).filter(({ kind }) => kind !== 'removed');
+  const scroller = useRef<ScrollView>(null);
+
+  // Two long versions mostly start alike, so each opens near its first difference.
+  function showFirstChange(_width: number, textHeight: number): void {
+    const alike = parts[0]?.kind === 'same' ? parts[0].text.length / text.length : 0;
+    scroller.current?.scrollTo({ y: textHeight * alike - maxHeight / 2, animated: false });
+  }
+
   return (
     <View role="group" aria-label={title} style={styles.version}>
       <Text style={fonts.detail}>{title}</Text>
-      <ScrollView tabIndex={0} nestedScrollEnabled style={{ maxHeight }}>
+      <ScrollView
+        ref={scroller}
+        onContentSizeChange={showFirstChange}
+        tabIndex={0}
+        nestedScrollEnabled
+        style={{ maxHeight }}
+      >
         {parts.length > 0 ? <MarkedText parts={parts} /> : <Text style={fonts.body}>None</Text>}
       </ScrollView>
     </View>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useLayoutEffect } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { create } from 'zustand';
 import { colors, fonts } from '@/theme';
@@ -31,7 +31,9 @@ function countShown(error: string, change: number): void {
 
 /** The first of a form's errors that no field shows, because its field is not drawn. */
 export function useUnmarkedError(errors: string[]): string | undefined {
-  return useShownErrors((shown) => errors.find((error) => !shown[error]));
+  const unmarked = useShownErrors((shown) => errors.find((error) => !shown[error]));
+  // A field can learn of its error a render later than its form does.
+  return useDeferredValue(unmarked) === unmarked ? unmarked : undefined;
 }
 
 /** A label above an input, and its hint or error below. */

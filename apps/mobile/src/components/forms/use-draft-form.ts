@@ -37,7 +37,7 @@ export interface DraftOptions<Saved, Values extends FieldValues, Output> extends
   /** Sent again with the same id, it must return the record that was stored the first time. */
   create?: (output: NoInfer<Output>, id: string) => Promise<Saved>;
   /** `seen` is the copy that was on screen when Save was pressed; `saved` can be newer. */
-  update: (changes: Partial<NoInfer<Output>>, saved: Saved, seen: Saved) => Promise<Saved>;
+  update: (changes: Partial<NoInfer<Output>>, saved: Saved, seen?: Saved) => Promise<Saved>;
   /** Gets the newer copy after a `version_conflict`. */
   reload?: (id: string, conflict: ApiError) => Promise<Saved>;
 }
@@ -150,7 +150,7 @@ export function useDraftForm<Saved extends SavedRecord, Values extends FieldValu
     if (names.length === 0) return finish(saved, typed);
     const changes = pick(schema.parse(typed), names as Name<Output>[]);
     try {
-      const request = (): Promise<Saved> => options.update(changes, saved, state.saved ?? saved);
+      const request = (): Promise<Saved> => options.update(changes, saved, state.saved);
       return finish(await send(pick(typed, names), request), typed);
     } catch (error) {
       const isConflict = error instanceof ApiError && error.code === 'version_conflict';

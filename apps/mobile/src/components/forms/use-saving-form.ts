@@ -77,14 +77,3 @@ export function useSavingForm<Values extends FieldValues, Output>({
   );
   return { ...form, saveWith, isSaving: isSubmitting, problem: root?.message, fieldErrors };
 }
-
-/** The values that differ from a saved record, so that a save overwrites nothing else. */
-export function changedFrom<Values extends object>(
-  saved: { [Name in keyof Values]?: unknown },
-  values: Values,
-): Partial<Values> | null {
-  const changed = Object.entries(values).filter(
-    ([name, value]) => value !== undefined && value !== saved[name as keyof Values],
-  );
-  return changed.length > 0 ? (Object.fromEntries(changed) as Partial<Values>) : null;
-}

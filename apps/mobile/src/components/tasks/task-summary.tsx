@@ -39,7 +39,10 @@ export function TaskSummary({ task, badge, corner, children }: Props): ReactElem
   return (
     <Card>
       <View style={styles.top}>
-        <Text selectable style={[fonts.strong, styles.number]}>{`#${task.number}`}</Text>
+        {/* A copy that release 1.0 stored has no number until it is refreshed. */}
+        {task.number > 0 && (
+          <Text selectable style={[fonts.strong, styles.number]}>{`#${task.number}`}</Text>
+        )}
         <View style={surfaces.grow}>
           <TaskBadges task={task}>{badge}</TaskBadges>
         </View>

@@ -14,6 +14,7 @@ import { Timeline } from '@/components/timeline/timeline';
 import type { ScreenProps } from '@/navigation/routes';
 import { newId } from '@/platform/ids';
 import { useNow } from '@/queries/session';
+import { ArrivalPin } from '../../customers/pin/arrival-pin';
 import { technicianPins } from '../../live/contact';
 import { useLiveRow, useTrail } from '../../queries/live';
 import { useWrite } from '../../queries/use-write';
@@ -91,6 +92,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
         <Page isWide key={id} banners={<OutOfDateBanner query={query} />}>
           <RefusedWork task={task} events={events.data} />
           <UnreadNote taskId={id} events={events.data} />
+          <ArrivalPin task={task} events={events.data} />
           <Columns
             top={
               <TaskSummary task={task} corner={<PrintReport task={task} events={events.data} />}>

@@ -95,7 +95,7 @@ export function useTaskForm(
     return (await api.call('createTasks', { body })).tasks[0] as Task;
   }
 
-  async function update(changes: Partial<CheckedTask>, saved: Task, seen: Task): Promise<Task> {
+  async function update(changes: Partial<CheckedTask>, saved: Task, seen?: Task): Promise<Task> {
     if ('technicianId' in changes || 'customerId' in changes) stopIfMovedOn(saved, seen, changes);
     const { machineIds, ...details } = changes;
     const body = { ...details, ...(machineIds && { machineId: machineIds[0] ?? null }) };
@@ -108,7 +108,7 @@ export function useTaskForm(
   }
 
   /** Taking a task from someone is not merged in silence when they have set off or finished. */
-  function stopIfMovedOn(saved: Task, seen: Task, changes: Partial<CheckedTask>): void {
+  function stopIfMovedOn(saved: Task, seen: Task | undefined, changes: Partial<CheckedTask>): void {
     const status = `This task is now ${STATUS_LABELS[saved.status]}`;
     if (lockedReason(saved)) {
       form.revert('technicianId');
@@ -118,7 +118,7 @@ export function useTaskForm(
         `${status}, so it keeps its customer and technician. Save again for the rest`,
       );
     }
-    if (isOnVisit(saved.status) && !isOnVisit(seen.status))
+    if (isOnVisit(saved.status) && !(seen && isOnVisit(seen.status)))
       throw new Error(`${status}. Saving ends that visit`);
   }
 
