@@ -46,7 +46,7 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
     const check = inspector(phone, `${width}-technician-day`);
     await expect(phone.getByTestId(/^(task|stop)-/)).toHaveText([
       /overdue.*Broken needle bar/,
-      /9:00.AM.*0 of 3 done.*Riverside/,
+      /9:00.AM.*Riverside.*0 of 3 done/,
       /3:00.PM.*Loose belt/,
     ]);
     await check('list', button(phone, 'Accept all'));

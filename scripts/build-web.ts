@@ -5,18 +5,24 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { exportApp } from './expo';
 import { filesIn } from './files';
+import { writeIconSubset } from './icon-subset';
 
 const APP_FILE = /\.(js|css|html|ttf|wasm)$/;
+
+/** A technician with no signal needs none of these. */
+const ONLINE_ONLY = /[/\\](admin-app|google-surface|sentry-sdk)-/;
 
 const appFilesIn = (outDir: string): string[] =>
   filesIn(outDir).filter((file) => APP_FILE.test(file));
 
 async function addServiceWorker(outDir: string, revision: string): Promise<void> {
-  const files = appFilesIn(outDir).map((file) => ({
-    url: path.relative(outDir, file).replaceAll(path.sep, '/'),
-    // Every other file has a hash in its name.
-    revision: file.endsWith('.html') ? revision : null,
-  }));
+  const files = appFilesIn(outDir)
+    .filter((file) => !ONLINE_ONLY.test(file))
+    .map((file) => ({
+      url: path.relative(outDir, file).replaceAll(path.sep, '/'),
+      // Every other file has a hash in its name.
+      revision: file.endsWith('.html') ? revision : null,
+    }));
   await build({
     entryPoints: ['apps/mobile/service-worker.ts'],
     outdir: outDir,
@@ -33,6 +39,7 @@ async function compress(file: string): Promise<void> {
 }
 
 export async function buildWeb(outDir: string, revision: string): Promise<void> {
+  await writeIconSubset();
   exportApp(outDir, '--platform', 'web');
   await addServiceWorker(outDir, revision);
   await Promise.all(appFilesIn(outDir).map(compress));

@@ -6,7 +6,7 @@ import { buildWeb } from './build-web';
 import { filesIn } from './files';
 
 const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts', 'packages/domain'];
-const NOT_INPUTS = /^(node_modules|__tests__|testing|android|ios|dist|\..*)$/;
+const NOT_INPUTS = /^(node_modules|__tests__|testing|android|ios|generated|dist|\..*)$/;
 
 function fingerprint(inputs: string[]): string {
   const hash = createHash('sha256');

@@ -1,5 +1,5 @@
-import * as sdk from '@sentry/react-native';
 import { builtInSentryDsn } from './build-settings';
+import * as sdk from './sentry-sdk';
 
 export type Sentry = typeof sdk;
 

@@ -3,5 +3,5 @@ import { readWebSettings } from './web-settings';
 
 export const loadSentry: typeof Phone.loadSentry = async () => {
   const { sentryDsn: dsn } = await readWebSettings();
-  return dsn ? { sdk: await import('@sentry/react-native'), dsn } : null;
+  return dsn ? { sdk: await import('./sentry-sdk'), dsn } : null;
 };

@@ -1,26 +1,22 @@
 import type { WorkTask } from '@dispatch/client';
-import { describeProgress, isOpen } from '@dispatch/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
 import { counted, formatDay } from '@/components/format';
 import { FieldError } from '@/components/forms/field';
 import { Icon } from '@/components/icon';
 import { Row, SectionLabel, surfaces } from '@/components/layout';
-import { ListCard } from '@/components/lists/list-card';
-import { TaskCard, TaskDate } from '@/components/tasks/task-card';
+import { StopCard } from '@/components/tasks/stop-card';
+import { TaskCard } from '@/components/tasks/task-card';
 import { Touchable } from '@/components/touchable';
 import { useAction } from '@/components/use-action';
 import { useNow } from '@/queries/session';
-import { colors, fonts, radii, space, statusTones, tones } from '@/theme';
+import { colors, fonts, radii, space } from '@/theme';
 import { SyncBadge } from '../sync/sync-marks';
 import { requireStored } from '../use-technician';
 import type { ListRow } from './sections';
 import { useTakeSteps } from './use-steps';
-
-type RowOf<Type> = Extract<ListRow, { type: Type }>;
 
 function Heading({
   toAccept,
@@ -59,52 +55,27 @@ function DayLabel({ day }: { day: string }): ReactElement {
   return <Text style={fonts.strong}>{formatDay(day, useNow())}</Text>;
 }
 
-function FoldIcon({ isUnfolded }: { isUnfolded: boolean }): ReactElement {
-  return (
-    <Icon name={isUnfolded ? 'expand-less' : 'expand-more'} size={24} color={colors.primary} />
-  );
-}
-
-function StopCard({
-  row: { stop, tasks, isUnfolded },
-  onPress,
+function TaskLines({
+  tasks,
+  hasAddress,
 }: {
-  row: RowOf<'stop'>;
-  onPress: () => void;
+  tasks: WorkTask[];
+  hasAddress: boolean;
 }): ReactElement {
-  const [first = stop.tasks[0]] = tasks;
   const waiting = tasks.find(({ sync }) => sync !== 'synced');
-  const isUrgent = tasks.some(({ priority, status }) => priority === 'urgent' && isOpen(status));
   return (
-    <ListCard
-      testID={`stop-${first.id}`}
-      title={first.customer.name}
-      stripe={statusTones[first.status].solid}
-      badge={<FoldIcon isUnfolded={isUnfolded} />}
-      top={
-        <Row style={styles.spread}>
-          <TaskDate task={first} />
-          <Row>
-            {isUrgent && <Badge label="Urgent" icon="priority-high" tone={tones.danger} />}
-            <Badge label={describeProgress(stop)} icon="layers" tone={tones.info} />
-          </Row>
-        </Row>
-      }
-      onPress={onPress}
-    >
-      <DetailLine
-        isBrief
-        icon="precision-manufacturing"
-      >{`${counted(tasks.length, 'task')} · ${first.title}`}</DetailLine>
-      <DetailLine isBrief icon="place">
-        {first.customer.addressText}
-      </DetailLine>
+    <>
+      {hasAddress && tasks[0] && (
+        <DetailLine isBrief icon="place">
+          {tasks[0].customer.addressText}
+        </DetailLine>
+      )}
       {waiting && (
         <Row>
           <SyncBadge mark={waiting.sync} />
         </Row>
       )}
-    </ListCard>
+    </>
   );
 }
 
@@ -139,11 +110,20 @@ export function MyTasksRow({ row, selectedId, onOpenTask, onToggle }: Props): Re
           <Text
             style={[fonts.strong, surfaces.grow]}
           >{`Later · ${counted(row.count, 'task')}`}</Text>
-          <FoldIcon isUnfolded={row.isUnfolded} />
+          <Icon name={row.isUnfolded ? 'expand-less' : 'expand-more'} color={colors.primary} />
         </Touchable>
       );
     case 'stop':
-      return <StopCard row={row} onPress={() => onToggle(row.key)} />;
+      return (
+        <StopCard
+          stop={row.stop}
+          summary={row.progress}
+          isUnfolded={row.isUnfolded}
+          onPress={() => onToggle(row.key)}
+        >
+          <TaskLines hasAddress tasks={row.stop.tasks} />
+        </StopCard>
+      );
     case 'task': {
       const { task } = row;
       return (
@@ -153,16 +133,7 @@ export function MyTasksRow({ row, selectedId, onOpenTask, onToggle }: Props): Re
             isSelected={task.id === selectedId}
             onPress={() => onOpenTask(task.id)}
           >
-            {!row.isInStop && (
-              <DetailLine isBrief icon="place">
-                {task.customer.addressText}
-              </DetailLine>
-            )}
-            {task.sync !== 'synced' && (
-              <Row>
-                <SyncBadge mark={task.sync} />
-              </Row>
-            )}
+            <TaskLines tasks={[task]} hasAddress={!row.isInStop} />
           </TaskCard>
         </View>
       );

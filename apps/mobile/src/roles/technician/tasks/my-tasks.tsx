@@ -1,10 +1,11 @@
 import { isOpen } from '@dispatch/domain';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { dayOf } from '@/components/format';
 import { CardList } from '@/components/lists/card-list';
 import { NotificationsOffBanner } from '@/components/notifications';
+import { useUnfolded } from '@/components/tasks/stops';
 import { useAction } from '@/components/use-action';
 import type { HomeProps } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
@@ -29,16 +30,10 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
   const lastError = useWork((state) => state.lastError);
   const hasOlderHistory = useWork((state) => state.hasOlderHistory);
   const today = dayOf(useNow());
-  const [opened, setOpened] = useState<ReadonlySet<string>>(new Set());
+  const [opened, toggle] = useUnfolded();
   const rows = useMemo(() => inSections(tasks, today, opened), [tasks, today, opened]);
   const older = useAction();
   const hasOnlyHistory = tasks.length > 0 && !tasks.some((task) => isOpen(task.status));
-
-  function toggle(key: string): void {
-    const next = new Set(opened);
-    if (!next.delete(key)) next.add(key);
-    setOpened(next);
-  }
 
   return (
     <>

@@ -1,5 +1,6 @@
 import type { WorkTask } from '@dispatch/client';
 import {
+  describeProgress,
   dueOf,
   groupIntoStops,
   inWorkOrder,
@@ -13,8 +14,8 @@ export type ListRow = { key: string } & (
   | { type: 'heading'; title: string; toAccept: WorkTask[] }
   | { type: 'day'; day: string; toAccept: WorkTask[] }
   | { type: 'later'; count: number; isUnfolded: boolean }
-  /** `stop` also holds its tasks in other sections, and `tasks` only those in this one. */
-  | { type: 'stop'; stop: Stop<WorkTask>; tasks: WorkTask[]; isUnfolded: boolean }
+  /** `stop` holds the tasks in this section, and `progress` counts those in the others too. */
+  | { type: 'stop'; stop: Stop<WorkTask>; progress: string; isUnfolded: boolean }
   | { type: 'task'; task: WorkTask; isInStop: boolean }
 );
 
@@ -32,14 +33,17 @@ export function inSections(
     part.map((task) => ({ type: 'task', key: task.id, task, isInStop }));
 
   function rowsOf(section: string, part: WorkTask[]): ListRow[] {
-    return groupIntoStops(part).flatMap(({ key: stopKey, tasks: inPart }): ListRow[] => {
-      const stop = wholeStops.get(stopKey);
-      if (!stop || !isFolded(stop) || inPart.length === 1) return taskRows(inPart, false);
-      const key = `${section} ${stopKey}`;
+    return groupIntoStops(part).flatMap((stop): ListRow[] => {
+      const whole = wholeStops.get(stop.key) ?? stop;
+      if (!isFolded(whole) || stop.tasks.length === 1) return taskRows(stop.tasks, false);
+      const key = `${section} ${stop.key}`;
       const isUnfolded = opened.has(key);
       // The machine that is being worked on is never folded away.
-      const shown = inPart.filter(({ status }) => isUnfolded || isOnVisit(status));
-      return [{ type: 'stop', key, stop, tasks: inPart, isUnfolded }, ...taskRows(shown, true)];
+      const shown = stop.tasks.filter(({ status }) => isUnfolded || isOnVisit(status));
+      return [
+        { type: 'stop', key, stop, progress: describeProgress(whole), isUnfolded },
+        ...taskRows(shown, true),
+      ];
     });
   }
 

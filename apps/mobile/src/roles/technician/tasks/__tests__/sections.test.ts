@@ -55,7 +55,7 @@ test('a stop folds to one row that counts its finished machines, and keeps the v
     task(`machine ${index}`, status, atMill),
   );
   const [, stop, visit] = inSections(tasks, TODAY, new Set());
-  expect(stop).toMatchObject({ type: 'stop', stop: { doneCount: 1, tasks: { length: 4 } } });
+  expect(stop).toMatchObject({ type: 'stop', progress: '1 of 4 done' });
   expect(visit.key).toBe('machine 1');
   expect(keysOf(tasks)).not.toContain('machine 2');
   expect(keysOf(tasks, stop.key)).toContain('machine 2');
