@@ -78,6 +78,11 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     signOut: {},
     listSimilarCustomers: { query: { phone: '5550100', addressText: '12 Mill Lane' } },
     getShopArea: {},
+    syncWork: { body: { tags: '' } },
+    reportRestore: { body: { stepIds: [randomUUID()], taskIds: [randomUUID()] } },
+    recoverTask: { body: { id: randomUUID(), title: 'Lost job', type: 'repair', customer: null } },
+    getRestoreNotice: {},
+    dismissRestoreNotice: {},
     listWorkTotals: { query: { ...days, ...zone } },
     importCustomers: {
       query: { preview: 'true' },

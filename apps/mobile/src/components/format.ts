@@ -1,6 +1,5 @@
 import {
   DAY,
-  type FieldChange,
   HOUR,
   inSentence,
   MINUTE,
@@ -91,22 +90,4 @@ export function formatSchedule(
 export function formatDistance(metres: number): string {
   const rounded = Math.round(metres);
   return rounded < 1000 ? `${rounded} m` : `${(metres / 1000).toFixed(1)} km`;
-}
-
-const FIELD_LABELS: Record<FieldChange['field'], string> = {
-  title: 'Title',
-  description: 'Description',
-  type: 'Issue type',
-  priority: 'Priority',
-  scheduledFor: 'Scheduled date',
-  scheduledTime: 'Time',
-  other: 'Another detail',
-  machine: 'Machine',
-  customer: 'Customer',
-  address: 'Address',
-  pin: 'Pin',
-};
-
-export function formatChange({ field, from, to }: FieldChange): string {
-  return `${FIELD_LABELS[field]}: ${inSentence(from ?? 'none')} → ${inSentence(to ?? 'none')}`;
 }

@@ -52,7 +52,16 @@ onBothEngines((open) => {
   test('no odd value in any field of any route is a server error', async () => {
     const shop = await open({ env: { REQUESTS_PER_MINUTE: '0' } });
     const { holder, task, calls } = await sampleCalls(shop, shop.clock.ms);
-    const asHolder = ['myWork', 'confirmSeen', 'sendPings', 'transition', 'addNote'];
+    const asHolder = [
+      'myWork',
+      'syncWork',
+      'reportRestore',
+      'recoverTask',
+      'confirmSeen',
+      'sendPings',
+      'transition',
+      'addNote',
+    ];
     let seed = 0;
     let accepted = 0;
 
