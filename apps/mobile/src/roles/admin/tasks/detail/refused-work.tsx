@@ -33,7 +33,7 @@ export function RefusedWork({
       icon="assignment-turned-in"
       title={`${inSentence(work.byName)} has already done this work · ${formatMoment(work.at, now)}`}
       lines={[
-        `It came in after the task had changed. Accepting completes the task${holder ? `, and tells ${inSentence(holder.name)}` : ''}.`,
+        `It was refused when it came in. Accepting completes the task${holder ? `, and tells ${inSentence(holder.name)}` : ''}.`,
       ]}
       actions={[
         { label: 'Accept this work', icon: 'check', isBusy: action.isBusy, onPress: accept },

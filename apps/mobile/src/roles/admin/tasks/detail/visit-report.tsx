@@ -69,8 +69,9 @@ export function VisitReport({ task, events, entryCount }: Props): ReactElement {
     const duration = timeSpentIn(status, events, now);
     return duration === null ? null : formatDuration(duration);
   }
+  // Where the admin accepted refused work, its Arrived may have been refused too.
   const arrival = events.findLast(
-    ({ kind, toStatus }) => kind === 'status' && toStatus === 'on_site',
+    ({ toStatus, byUserId }) => toStatus === 'on_site' && byUserId === task.technicianId,
   );
 
   return (
