@@ -24,6 +24,7 @@ jest.doMock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 jest.doMock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
+jest.doMock('expo-file-system', () => require('./phone/files').fileSystem);
 jest.doMock('expo-crypto', () => ({ getRandomBytes: (count: number) => randomBytes(count) }));
 jest.doMock('expo-constants', () => asDefault({ expoConfig: { extra: phone.buildSettings } }));
 jest.doMock('expo', () => ({

@@ -103,10 +103,11 @@ export function TabStack({ tab, plan }: Props): ReactElement {
       layout={({
         children,
         state: {
-          routes: [list, beside],
+          routes: [list, ...above],
         },
         navigation,
       }) => {
+        const beside = above.findLast(({ name }) => name === above[0]?.name);
         const isListAlone = placeholder === 'nothing' && !beside;
         return (
           <Layer style={styles.panes}>

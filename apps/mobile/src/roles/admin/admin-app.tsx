@@ -6,7 +6,9 @@ import { RoleNavigator } from '@/navigation/role-navigator';
 import type { RolePlan } from '@/navigation/role-plan';
 import type { HomeProps } from '@/navigation/routes';
 import { CustomerList } from './customers/customer-list';
-import { CustomerScreen, NewCustomerScreen } from './customers/customer-screen';
+import { EditCustomerScreen, NewCustomerScreen } from './customers/customer-editor';
+import { CustomerScreen } from './customers/customer-screen';
+import { ImportScreen } from './customers/import/import-screen';
 import { LiveMap } from './map/live-map';
 import { Board } from './tasks/board/board';
 import { TaskScreen } from './tasks/detail/task-screen';
@@ -45,7 +47,7 @@ const PLAN: RolePlan = {
       beside: {
         icon: 'storefront',
         title: 'Pick a customer',
-        hint: 'Their pin, machines and tasks show here.',
+        hint: 'Their open jobs, machines and history show here.',
       },
     },
     {
@@ -71,6 +73,12 @@ const PLAN: RolePlan = {
     EditTask: { title: 'Edit task', path: 'tasks/:id/edit', Screen: EditTaskScreen },
     Customer: { title: 'Customer', path: 'customers/:id', Screen: CustomerScreen },
     NewCustomer: { title: 'New customer', path: 'customers/new', Screen: NewCustomerScreen },
+    EditCustomer: {
+      title: 'Edit customer',
+      path: 'customers/:id/edit',
+      Screen: EditCustomerScreen,
+    },
+    ImportCustomers: { title: 'Import customers', path: 'customers/import', Screen: ImportScreen },
     Member: { title: 'Team member', path: 'team/:id', Screen: MemberScreen },
     Invite: { title: 'Invite', path: 'team/invite', Screen: InviteScreen },
     Profile: { title: 'Profile', path: 'profile', Screen: () => <Profile /> },
