@@ -217,7 +217,7 @@ describe('the background job', () => {
     const { shop, phone, network, time, taskId, inBackground } = await startVisit();
     network.set(FATES.lostRequest);
     await inBackground(1000);
-    await time.pass(15 * SECOND);
+    await time.pass(20 * SECOND);
 
     for (let job = 1; job <= 24; job++) {
       const startedAt = time.now();
