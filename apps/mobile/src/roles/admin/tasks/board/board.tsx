@@ -12,6 +12,7 @@ import { surfaces } from '@/components/layout';
 import type { HomeProps } from '@/navigation/routes';
 import { useStoredText } from '@/queries/use-stored-text';
 import { AssignSheet } from '../../assign/assign-sheet';
+import { RestoreBanner } from '../../restore/restore-banner';
 import { NeedsAttention } from './attention/needs-attention';
 import { DayView } from './day/day-view';
 import { ListView } from './list/list-view';
@@ -35,7 +36,12 @@ export function Board({ open, ...home }: HomeProps): ReactElement {
   useEffect(() => selection.getState().clear(), [selection, shown]);
 
   const attention = useMemo(
-    () => <NeedsAttention isNarrow={isNarrow} onOpen={openTask} onAssign={setAssigning} />,
+    () => (
+      <>
+        <RestoreBanner />
+        <NeedsAttention isNarrow={isNarrow} onOpen={openTask} onAssign={setAssigning} />
+      </>
+    ),
     [isNarrow, openTask],
   );
 

@@ -2,10 +2,11 @@ import { inWorkOrder, isOpen, STATUS_LABELS } from '@dispatch/domain';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { counted, formatDay, formatTime, joinParts } from '@/components/format';
+import { counted, formatTime, joinParts } from '@/components/format';
 import { Icon, type IconName } from '@/components/icon';
 import { surfaces } from '@/components/layout';
 import { colors, fonts, sizes, space, statusTones } from '@/theme';
+import { formatAway } from '../../../cards/away';
 import { CheckBox } from '../selection/check-box';
 import { type DaySettings, useDaySettings } from './day-context';
 import { LANE_HEAD_WIDTH, TILE_HEIGHTS } from './density';
@@ -31,7 +32,7 @@ function activitiesOf(lane: Lane, { date, today }: DaySettings): Activity[] {
   if (lane.isDisabled)
     activities.push({ icon: 'block', words: 'Account disabled', color: colors.danger });
   if (awayUntil) {
-    const words = `Away until ${formatDay(awayUntil, dayjs(today).valueOf())}`;
+    const words = formatAway(awayUntil, dayjs(today).valueOf());
     activities.push({ icon: 'event-busy', words, color: colors.warning });
   }
   if (visit) {
