@@ -5,10 +5,11 @@ import {
   canAcceptWork,
   DAY,
   dayIn,
+  isOnVisit,
   LIMITS,
+  OPEN_STATUSES,
   type Task,
   toInstant,
-  VISIT_STATUSES,
 } from '@dispatch/domain';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { ADMINS } from '../context/change-feed';
@@ -21,13 +22,15 @@ import { findTasks } from '../rows/task-rows';
 
 type RefusedStep = Tables['events'] & { byName: string };
 
+/** Late work that someone is already at needs no admin. */
+const WAITING_STATUSES = OPEN_STATUSES.filter((status) => !isOnVisit(status));
+
 /** Overdue work is not stored as an entry, since it depends on the reader's day. */
 function needsNewDay(eb: ExpressionBuilder<Tables, 'tasks'>, today: string): Expression<SqlBool> {
   return eb.and([
     eb('scheduledFor', '<', today),
-    eb('closedAt', 'is', null),
     eb('deletedAt', 'is', null),
-    eb('status', 'not in', VISIT_STATUSES),
+    eb('status', 'in', WAITING_STATUSES),
     eb('dismissedDay', 'is distinct from', eb.ref('scheduledFor')),
   ]);
 }
@@ -68,18 +71,22 @@ async function storedEntries(
 
 /** Every refused step of the technicians whose refused work awaits an admin. */
 function refusedSteps(sql: Sql): Promise<RefusedStep[]> {
+  const awaiting = sql.selectFrom('attention').where('kind', '=', 'refused');
   return sql
-    .selectFrom('attention')
-    .innerJoin('events', (join) =>
-      join
-        .onRef('events.taskId', '=', 'attention.taskId')
-        .onRef('events.byUserId', '=', 'attention.technicianId'),
-    )
+    .selectFrom('events')
     .innerJoin('users', 'users.id', 'events.byUserId')
     .selectAll('events')
     .select('users.name as byName')
-    .where('attention.kind', '=', 'refused')
-    .where('events.kind', '=', 'refused')
+    .where('kind', '=', 'refused')
+    .where('taskId', 'in', awaiting.select('taskId'))
+    .where((eb) =>
+      eb.exists(
+        awaiting
+          .select('id')
+          .where('taskId', '=', eb.ref('events.taskId'))
+          .where('technicianId', '=', eb.ref('events.byUserId')),
+      ),
+    )
     .orderBy('events.seq')
     .execute();
 }
@@ -120,8 +127,9 @@ export const listAttention: Handler<'listAttention'> = ({ db, now }, { query }) 
       .selectFrom('tasks')
       .select('id')
       .where((eb) => needsNewDay(eb, dayIn(now(), query.timeZone)))
-      .orderBy('scheduledFor', 'desc')
-      .orderBy('id', 'desc')
+      // Sorting by the bare column would lead SQLite to read every past day through its index.
+      .orderBy((eb) => eb.fn.coalesce('scheduledFor', eb.val('')), 'desc')
+      .orderBy('seq', 'desc')
       .execute();
     const overdue = new Set(overdueRows.map(({ id }) => id));
     // Tasks that are only overdue come last, so that a backlog pushes nothing else off the list.

@@ -9,122 +9,168 @@ import type { TaskFilter } from '../database/task-filter';
 import type { ChangedTask } from './changed-tasks';
 import { EMPTY_SLOT, type Slot, WordIndex } from './word-index';
 
-/** A task refers to its customer's, machine's and technician's words, so a rename changes one slot. */
-interface IndexedTask {
-  own: Slot;
-  customer: Slot;
-  machine: Slot;
-  technician: Slot;
-  /** Its place in `STATUSES`. */
-  status: number;
-  scheduledFor: string | null;
-  followsTaskId: string | null;
-}
+const OWNERS = ['customerId', 'machineId', 'technicianId'] as const;
+type Owner = (typeof OWNERS)[number];
+type Test = (number: number) => boolean;
 
-type Test = (task: IndexedTask) => boolean;
+/** In place of a status. */
+const DELETED = -1;
 
-/** Every task's words and the fields that the board filters by, in memory. */
+/**
+ * Every task's words and the fields that the board filters by, in memory. A task refers to its
+ * customer's, machine's and technician's words, so a rename changes one slot.
+ */
 export class TaskIndex {
   private readonly words = new WordIndex();
-  /** By task number. A deleted task has no entry. */
-  private readonly tasks: (IndexedTask | undefined)[] = [undefined];
+  private readonly slotsById: Record<Owner, Map<string, Slot>> = {
+    customerId: new Map(),
+    machineId: new Map(),
+    technicianId: new Map(),
+  };
+  private readonly technicianNames = new Map<string, string>();
+  /** One array for each field, by task number: these are scanned far faster than objects. */
+  private readonly slots: Record<Owner | 'own', Slot[]> = {
+    own: [],
+    customerId: [],
+    machineId: [],
+    technicianId: [],
+  };
+  /** Places in `STATUSES`. */
+  private readonly statuses: number[] = [];
+  private readonly days: (string | null)[] = [];
+  private readonly followedIds: (string | null)[] = [];
+  /** A list and its counts are asked for together. */
+  private lastSearch: { q: string; matches: Uint8Array } | null = null;
 
-  setTechnician(id: string, name: string): Slot {
-    return this.words.set(id, [name]);
+  setTechnician(id: string, name: string): void {
+    if (this.technicianNames.get(id) === name) return;
+    this.technicianNames.set(id, name);
+    this.setOwner('technicianId', id, [name]);
   }
 
   setTask(row: ChangedTask): void {
-    const { words } = this;
-    const { seq, customerId, machineId, technicianId, phone, scheduledFor, followsTaskId } = row;
+    const { seq: number, customerId, machineId, technicianId, phone } = row;
+    const { slots } = this;
+    while (this.statuses.length <= number) {
+      for (const column of Object.values(slots)) column.push(EMPTY_SLOT);
+      this.statuses.push(DELETED);
+      this.days.push(null);
+      this.followedIds.push(null);
+    }
+    const own = [
+      row.title,
+      row.description,
+      row.machineText,
+      row.resolutionNote,
+      row.closedAddress,
+    ];
     const digits = phone && row.customerDeletedAt === null ? foldPhoneForSearch(phone) : null;
-    const { title, description, machineText, resolutionNote, closedAddress } = row;
-    const task: IndexedTask = {
-      own: words.set(seq, [title, description, machineText, resolutionNote, closedAddress]),
-      customer: words.set(`customer ${customerId}`, [row.name, row.addressText, digits]),
-      machine: machineId
-        ? words.set(`machine ${machineId}`, [row.brand, row.model, row.serial])
-        : EMPTY_SLOT,
-      technician: technicianId
-        ? (words.slotOf(technicianId) ?? this.setTechnician(technicianId, ''))
-        : EMPTY_SLOT,
-      status: STATUSES.indexOf(row.status),
-      scheduledFor,
-      followsTaskId,
-    };
-    while (this.tasks.length < seq) this.tasks.push(undefined);
-    this.tasks[seq] = row.deletedAt === null ? task : undefined;
-  }
-
-  /** Numbers of matching tasks below `before`, newest first. The one that `q` numbers is not among them. */
-  page(q: string, filter: TaskFilter, limit: number, before = Infinity): number[] {
-    const numbers: number[] = [];
-    this.scan(q, filter, before, (number) => numbers.push(number) < limit);
-    return numbers;
+    slots.own[number] = this.words.set(slots.own[number] ?? EMPTY_SLOT, own);
+    slots.customerId[number] = this.setOwner('customerId', customerId, [
+      row.name,
+      row.addressText,
+      digits,
+    ]);
+    slots.machineId[number] = this.setOwner('machineId', machineId, [
+      row.brand,
+      row.model,
+      row.serial,
+    ]);
+    slots.technicianId[number] =
+      this.slotOf('technicianId', technicianId) ?? this.setOwner('technicianId', technicianId, []);
+    this.statuses[number] = row.deletedAt === null ? STATUSES.indexOf(row.status) : DELETED;
+    this.days[number] = row.scheduledFor;
+    this.followedIds[number] = row.followsTaskId;
   }
 
   /** The task whose number the query is, if the filter lets it through. */
   numbered(q: string, filter: TaskFilter): number | null {
     const number = taskNumberIn(q) ?? 0;
-    const task = this.tasks[number];
-    return task && this.testsOf(filter).every((test) => test(task)) ? number : null;
+    const exists = (this.statuses[number] ?? DELETED) !== DELETED;
+    return exists && this.testOf(filter)?.(number) !== false ? number : null;
+  }
+
+  /** The numbers of the other matching tasks below `before`, newest first. */
+  page(q: string, filter: TaskFilter, limit: number, before = Infinity): number[] {
+    const [matches, passes] = [this.search(q), this.testOf(filter)];
+    const numbers: number[] = [];
+    for (let n = Math.min(before, matches.length) - 1; n > 0 && numbers.length < limit; n--)
+      if (matches[n] && (!passes || passes(n))) numbers.push(n);
+    return numbers;
   }
 
   count(q: string, filter: TaskFilter): { status: Status; count: number }[] {
-    const counts = STATUSES.map((status) => ({ status, count: 0 }));
-    const add = (number: number): boolean => {
-      const row = counts[this.tasks[number]?.status ?? -1];
-      if (row) row.count += 1;
-      return true;
-    };
-    this.scan(q, filter, Infinity, add);
+    const [matches, passes, { statuses }] = [this.search(q), this.testOf(filter), this];
     const numbered = this.numbered(q, filter);
-    if (numbered) add(numbered);
-    return counts;
+    const counts = new Uint32Array(STATUSES.length);
+    for (let n = 1; n < matches.length; n++)
+      if (matches[n] ? !passes || passes(n) : n === numbered)
+        (counts[statuses[n] as number] as number)++;
+    return STATUSES.map((status, place) => ({ status, count: counts[place] ?? 0 }));
   }
 
-  /** Calls `visit` for each match, newest first, for as long as it returns true. */
-  private scan(
-    q: string,
-    filter: TaskFilter,
-    before: number,
-    visit: (number: number) => boolean,
-  ): void {
-    const readings = readingsOf(q).map((words) => words.map((word) => this.words.holding(word)));
-    const tests = this.testsOf(filter);
-    const numbered = taskNumberIn(q);
-    for (let number = Math.min(before, this.tasks.length) - 1; number > 0; number--) {
-      const task = this.tasks[number];
-      if (!task || number === numbered || !holdsAny(task, readings)) continue;
-      if (tests.every((test) => test(task)) && !visit(number)) return;
+  private slotOf(owner: Owner, id: string | null): Slot | undefined {
+    return id ? this.slotsById[owner].get(id) : EMPTY_SLOT;
+  }
+
+  private setOwner(owner: Owner, id: string | null, parts: (string | null)[]): Slot {
+    this.lastSearch = null;
+    if (!id) return EMPTY_SLOT;
+    const slot = this.words.set(this.slotOf(owner, id) ?? EMPTY_SLOT, parts);
+    this.slotsById[owner].set(id, slot);
+    return slot;
+  }
+
+  /** By task number: 1 where the task holds the query's words, and is not the one that it numbers. */
+  private search(q: string): Uint8Array {
+    if (this.lastSearch?.q === q) return this.lastSearch.matches;
+    const matches = new Uint8Array(this.statuses.length);
+    for (const words of readingsOf(q)) this.markHolders(words, matches);
+    matches[taskNumberIn(q) ?? 0] = 0;
+    this.lastSearch = { q, matches };
+    return matches;
+  }
+
+  private markHolders(words: string[], matches: Uint8Array): void {
+    const marksOfWords: Uint8Array[] = [];
+    // The longest word rules out the most tasks.
+    for (const word of words.toSorted((a, b) => b.length - a.length)) {
+      const marks = this.words.holding(word);
+      if (!marks) return;
+      marksOfWords.push(marks);
+    }
+    const { statuses } = this;
+    const { own, customerId, machineId, technicianId } = this.slots;
+    const holds = (marks: Uint8Array | undefined, n: number): unknown =>
+      marks &&
+      (marks[own[n] as Slot] ||
+        marks[customerId[n] as Slot] ||
+        marks[machineId[n] as Slot] ||
+        marks[technicianId[n] as Slot]);
+    for (let n = 1; n < matches.length; n++) {
+      let held = 0;
+      while (held < marksOfWords.length && holds(marksOfWords[held], n)) held++;
+      if (held === marksOfWords.length && statuses[n] !== DELETED) matches[n] = 1;
     }
   }
 
-  /** The same conditions as `filteredTasks` puts in SQL. */
-  private testsOf(filter: TaskFilter): Test[] {
+  /** The same conditions as `filteredTasks` puts in SQL, or null when there are none. */
+  private testOf(filter: TaskFilter): Test | null {
     const { statuses, followsTaskId, from, to, before } = filter;
     const tests: Test[] = [];
-    for (const [field, key] of [
-      ['technician', filter.technicianId],
-      ['customer', filter.customerId && `customer ${filter.customerId}`],
-      ['machine', filter.machineId && `machine ${filter.machineId}`],
-    ] as const) {
-      const slot = key && this.words.slotOf(key);
-      if (key) tests.push((task) => task[field] === slot);
+    const testDay = (test: (day: string) => boolean): unknown =>
+      tests.push((n) => typeof this.days[n] === 'string' && test(this.days[n]));
+    for (const owner of OWNERS.filter((name) => filter[name])) {
+      const slot = this.slotOf(owner, filter[owner] ?? null);
+      tests.push((n) => this.slots[owner][n] === slot);
     }
-    const isAllowed = STATUSES.map((status) => statuses?.includes(status));
-    if (statuses) tests.push((task) => isAllowed[task.status] === true);
-    if (followsTaskId) tests.push((task) => task.followsTaskId === followsTaskId);
-    if (filter.isUndated) tests.push((task) => task.scheduledFor === null);
-    if (from) tests.push(({ scheduledFor: day }) => day !== null && day >= from);
-    if (to) tests.push(({ scheduledFor: day }) => day !== null && day <= to);
-    if (before) tests.push(({ scheduledFor: day }) => day !== null && day < before);
-    return tests;
+    const places = statuses?.map((status) => STATUSES.indexOf(status));
+    if (places) tests.push((n) => places.includes(this.statuses[n] ?? DELETED));
+    if (followsTaskId) tests.push((n) => this.followedIds[n] === followsTaskId);
+    if (filter.isUndated) tests.push((n) => this.days[n] === null);
+    if (from) testDay((day) => day >= from);
+    if (to) testDay((day) => day <= to);
+    if (before) testDay((day) => day < before);
+    return tests.length > 0 ? (n) => tests.every((test) => test(n)) : null;
   }
-}
-
-function holdsAny(task: IndexedTask, readings: Uint8Array[][]): boolean {
-  const { own, customer, machine, technician } = task;
-  return readings.some((words) =>
-    words.every((marks) => marks[own] || marks[customer] || marks[machine] || marks[technician]),
-  );
 }
