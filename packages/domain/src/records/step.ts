@@ -55,7 +55,7 @@ export const noteInput = z.object({
 /** What a phone can tell of a task that the server no longer has. */
 export const lostTaskInput = z.object({
   id: field.id,
-  title: field.text(LIMITS.title.max),
+  title: field.requiredText(LIMITS.title.max, 'Give the title'),
   type: taskSchema.shape.type,
   priority: taskSchema.shape.priority.optional(),
   machineText: field.optionalText(LIMITS.address),
@@ -66,7 +66,7 @@ export const lostTaskInput = z.object({
   customer: z
     .object({
       id: field.id,
-      name: field.text(LIMITS.name),
+      name: field.personName,
       addressText: field.text(LIMITS.address),
       lat: field.latitude.nullable(),
       lon: field.longitude.nullable(),

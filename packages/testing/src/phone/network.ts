@@ -25,8 +25,8 @@ export interface Fate {
   answer?: Answer;
   /** A 301 that the phone follows, with a GET. */
   isRedirected?: boolean;
-  /** Each way. The reply then comes bit by bit. */
-  bytesPerSecond?: number;
+  /** From the reply's first byte to its last. */
+  transferMs?: number;
 }
 
 export const errorAnswer = (status: number, code: string, headers = {}): Fate => ({
@@ -45,6 +45,7 @@ export const FATES = {
   delivered: {},
   offline: { isOffline: true },
   redirected: { isRedirected: true },
+  filtered: { answer: { status: 403, data: '<html>Blocked by policy</html>' } },
   lostRequest: { upMs: Infinity },
   lostReply: { downMs: Infinity },
   portal: {
@@ -90,15 +91,16 @@ export function directAdapter(server: TestServer): AxiosAdapter {
 }
 
 const USUAL_LEG_MS = 20;
+const PROGRESS_EVERY_MS = 4000;
 
 /** One phone's connection to the real server, in fake time. */
 export class Network {
   fate: (request: Request) => Fate = () => FATES.delivered;
   /** `answer` is set once the server has answered, whether or not the phone hears it. */
-  readonly log: { sentAt: number; request: Request; answer?: Answer }[] = [];
+  readonly log: { sentAt: number; request: Request; answer?: Answer; answeredAt?: number }[] = [];
 
   constructor(
-    private readonly shop: { server: TestServer },
+    private readonly server: TestServer,
     private readonly time: FakeTime,
   ) {}
 
@@ -125,16 +127,15 @@ export class Network {
       const { upMs = USUAL_LEG_MS, downMs = USUAL_LEG_MS } = fate;
       if (fate.isOffline) return reject(new Error('Network Error'));
       if (upMs === Infinity) return;
-      const transferMs = (data: unknown) =>
-        Math.round((1000 * String(data ?? '').length) / (fate.bytesPerSecond ?? Infinity));
-      this.time.after(upMs + transferMs(config.data), async () => {
-        const { server } = this.shop;
+      this.time.after(upMs, async () => {
+        const { server } = this;
         const answer = fate.isRedirected
           ? await serve(server, { ...entry.request, method: 'GET', body: undefined })
           : (fate.answer ?? (entry.answer = await serve(server, entry.request)));
+        entry.answeredAt = this.time.now();
         if (downMs === Infinity) return;
-        const lastByteMs = downMs + transferMs(answer.data);
-        for (let ms = downMs; ms < lastByteMs; ms += 1000) {
+        const lastByteMs = downMs + (fate.transferMs ?? 0);
+        for (let ms = downMs; ms < lastByteMs; ms += PROGRESS_EVERY_MS) {
           const progress = { loaded: 1, bytes: 1, lengthComputable: false };
           this.time.after(ms, () => config.onDownloadProgress?.(progress));
         }

@@ -37,7 +37,7 @@ export class Phone {
     public account: SignedIn,
     readonly disk = openSqlite(),
   ) {
-    this.network = new Network(shop, shop.time);
+    this.network = new Network(shop.server, shop.time);
   }
 
   get isRunning() {

@@ -2,6 +2,7 @@ import { createApi, createServerClock } from '@dispatch/client';
 import { startTestServer, type TestServer } from '../server/test-server';
 import type { Person } from '../shop/person';
 import { Shop } from '../shop/shop';
+import { backUp } from './backup';
 import { FakeTime } from './fake-time';
 import { directAdapter } from './network';
 
@@ -20,6 +21,11 @@ export class TimedShop extends Shop {
     const env = { REQUESTS_PER_MINUTE: '0' };
     const server = await startTestServer({ now: time.now, env, ...options });
     return new TimedShop(await Shop.setUp(server.app, server.setupToken), server, time);
+  }
+
+  /** Returns the function that restores the backup. */
+  backUp() {
+    return backUp(this.server);
   }
 
   /** The app's own client, on a perfect connection. */

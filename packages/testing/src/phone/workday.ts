@@ -34,6 +34,14 @@ export async function startWorkday({ skewMs = 0, listen = false } = {}) {
       return events.slice(1).map(({ kind, toStatus }) => [kind, toStatus].join(' ').trim());
     },
 
+    /** Another device of the same technician, which has refreshed once. */
+    async secondDevice() {
+      const device = new Phone(shop, phone.account);
+      await device.signInAgain();
+      await device.startWithLocationAllowed();
+      return device;
+    },
+
     async secondTask() {
       const { id } = await shop.addTask(technicianId, { title: 'Yearly service' });
       await phone.refresh();

@@ -1,29 +1,35 @@
-import { rulesFrom, SECOND } from '@dispatch/domain';
-import type { StepResult } from '@dispatch/client/work/types';
+import { isHeld, type Rule, rulesFrom, SECOND } from '@dispatch/domain';
+import type { StepResult, WorkTask } from '@dispatch/client';
 import { FATES } from '../phone/network';
 import type { Phone } from '../phone/phone';
 import { PIN } from '../shop/shop';
 import type { Dice } from './dice';
-import { faultFor, type Weather, WEATHERS, wrongClock } from './faults';
+import { type Fault, faultFor, type Weather, WEATHERS, wrongClock } from './faults';
 import { Witness } from './witness';
 
-/** A technician with an unlucky phone. */
+/** A technician on one unlucky device. */
 export class FieldWorker {
   readonly witness: Witness;
   private weather: Weather = 'good';
   private mishap: { kind: 'kill' | 'failed write'; writesLeft: number } | null = null;
   private fixCount = 0;
+  private lastFault: Fault | undefined;
+  /** A task whose notes a filter answers with its own page. */
+  private filteredId: string | null = null;
   private onKill?: () => void;
 
   constructor(
     readonly phone: Phone,
+    readonly isOnlyDevice: boolean,
     private readonly dice: Dice,
     private readonly record: (event: string) => void,
   ) {
-    this.witness = new Witness(phone);
+    this.witness = new Witness(phone, isOnlyDevice);
     phone.randomBytes = dice.bytes;
-    phone.network.fate = ({ method }) => {
-      const fault = faultFor(this.weather, method === 'GET', dice);
+    phone.network.fate = (request) => {
+      if (request.path.endsWith(`${this.filteredId}/notes`)) return FATES.filtered;
+      const fault = faultFor(this.weather, request, dice);
+      this.lastFault = fault?.name;
       if (fault) record(fault.name);
       return fault?.fate ?? FATES.delivered;
     };
@@ -46,7 +52,7 @@ export class FieldWorker {
     if (this.dice.percent(50))
       this.phone.skewMs = wrongClock(this.dice, this.phone.shop.time.now());
     await this.phone.startWithLocationAllowed();
-    this.witness.watchScreen();
+    this.watch();
     this.changeWeather();
   }
 
@@ -56,7 +62,9 @@ export class FieldWorker {
     const { phone, dice } = this;
     const { work } = phone.app;
     await dice.weighted<() => unknown>([
-      [36, () => this.tap()],
+      [30, () => this.tap()],
+      [5, () => this.doWholeJob()],
+      [2, () => this.meetFilter()],
       [5, () => this.writeNote()],
       [phone.state.visit ? 16 : 2, () => this.drive()],
       [12, () => void work.refresh()],
@@ -91,7 +99,17 @@ export class FieldWorker {
     if (phone.isRunning || phone.authLoss) return;
     this.record('restart');
     await this.unlessKilled(phone.start());
-    if (phone.isRunning) this.witness.watchScreen();
+    if (phone.isRunning) this.watch();
+  }
+
+  private watch() {
+    this.witness.watchScreen();
+    this.phone.app.work.store.subscribe(({ problem }, before) => {
+      const hasTimedOut = problem?.reason === 'timeout' && problem !== before.problem;
+      if (hasTimedOut && this.lastFault === 'slow link') {
+        this.witness.problems.push('slow: a reply was timed out while it was arriving');
+      }
+    });
   }
 
   /** Undefined if the app died, or could not save, before it answered. */
@@ -100,11 +118,26 @@ export class FieldWorker {
     return Promise.race([job.catch(() => undefined), killed]);
   }
 
+  private isRefreshing() {
+    const sender = this.phone.app.work.senderState.getState();
+    return sender.phase === 'sending' && sender.kind === 'refresh';
+  }
+
   /** What the technician is told must be what is on the disk. */
   private async queue(name: string, tap: () => Promise<StepResult>) {
     const { steps, problems } = this.witness;
     const before = steps.length;
+    const hasLeft = () =>
+      this.phone.network.log.some(({ request }) => request.body?.id === steps.at(-1)!.id);
+    const wasIdleButForRefresh = this.phone.state.steps.length === 0 && this.isRefreshing();
     const result = await this.unlessKilled(tap());
+    if (result?.ok && wasIdleButForRefresh) {
+      this.record('tap during a refresh');
+      await this.phone.shop.time.pass(0);
+      if (this.phone.isRunning && this.isRefreshing() && !hasLeft()) {
+        problems.push(`slow: "${name}" waited behind a refresh`);
+      }
+    }
     if (result?.ok) this.record(name);
     if (result && Number(result.ok) !== steps.length - before) {
       problems.push(`saved: "${name}" answered ${JSON.stringify(result)}, unlike the disk`);
@@ -120,7 +153,11 @@ export class FieldWorker {
       }),
     );
     if (choices.length === 0) return void phone.app.work.refresh();
-    const { task, rule } = dice.weighted(choices);
+    await this.take(dice.weighted(choices));
+  }
+
+  private async take({ task, rule }: { task: WorkTask; rule: Rule }) {
+    const { phone, dice } = this;
     const note = rule.note && `Reason ${dice.int(0, 1e9)}`;
     const tap = { taskId: task.id, from: task.status, toStatus: rule.to, note };
     for (let taps = dice.percent(10) ? 2 : 1; taps > 0 && phone.isRunning; taps--) {
@@ -129,13 +166,58 @@ export class FieldWorker {
     if (rule.action === 'start_travel') await this.drive();
   }
 
-  private async writeNote() {
-    const task = this.dice.pick(this.phone.state.tasks);
+  /** In a basement: from where the task stands to its completion, with no signal. */
+  async doWholeJob() {
+    await this.reopenIfNeeded();
+    const { visit, tasks } = this.phone.state;
+    const id = (visit ?? this.dice.pick(tasks.filter(({ status }) => isHeld(status))))?.id ?? '';
+    this.weather = 'offline';
+    await this.takeInTurn(id, ['accept', 'start_travel', 'arrive', 'complete']);
+    await this.phone.shop.time.pass(15 * SECOND);
+    return id;
+  }
+
+  /** Back in the van, with this device: sets off to a task other than the one just done. */
+  async setOffAfter(doneId: string) {
+    await this.reopenIfNeeded();
+    const next = this.phone.state.tasks.find(({ id, status }) => id !== doneId && isHeld(status));
+    this.weather = 'good';
+    if (next) await this.takeInTurn(next.id, ['accept', 'start_travel']);
+  }
+
+  private async takeInTurn(id: string, actions: Rule['action'][]) {
+    const { phone } = this;
+    for (const action of actions) {
+      const task = phone.isRunning ? phone.shown(id) : undefined;
+      const rule =
+        task && rulesFrom(task.status, 'technician').find((each) => each.action === action);
+      if (task && rule) await this.take({ task, rule });
+    }
+  }
+
+  /** One task's note is blocked on a network that is otherwise good. Another's must get through. */
+  private async meetFilter() {
+    const { phone } = this;
+    const [first, second] = phone.state.tasks;
+    if (!first || !second || this.mishap || phone.state.steps.length > 0) return;
+    this.record('filter');
+    this.weather = 'good';
+    this.filteredId = first.id;
+    await this.writeNote(first);
+    await this.writeNote(second);
+    await phone.shop.time.pass(45 * SECOND);
+    const { steps, restore } = phone.state;
+    if (!phone.authLoss && !restore && steps.some(({ taskId }) => taskId === second.id)) {
+      this.witness.problems.push("blocked: one task's note held up another's");
+    }
+    this.filteredId = null;
+  }
+
+  private async writeNote(task = this.dice.pick(this.phone.state.tasks)) {
     const note = `Note ${this.dice.int(0, 1e9)}`;
     if (task) await this.queue('note', () => this.phone.app.work.addNote(task.id, note));
   }
 
-  /** No two fixes share a latitude, so a ping can be found again in a trail. */
   private async drive() {
     const { phone } = this;
     for (let left = this.dice.int(1, 5); left > 0; left--) {

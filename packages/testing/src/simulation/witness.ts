@@ -1,6 +1,6 @@
-import { isOnVisit, type Ping, type Status } from '@dispatch/domain';
-import type { SqlValue } from '@dispatch/client/storage/database';
 import type { QueuedStep, WorkState } from '@dispatch/client';
+import type { SqlValue } from '@dispatch/client/storage/database';
+import type { Ping, Status } from '@dispatch/domain';
 import type { Phone } from '../phone/phone';
 
 export interface WitnessedStep {
@@ -8,8 +8,9 @@ export interface WitnessedStep {
   taskId: string;
   toStatus: Status | null;
   note: string | null;
-  /** The assignment that was on screen. */
-  assignedVersion: number;
+  /** The assignment and the customer that were on screen. */
+  assignmentId: string;
+  customerId: string;
   trueAt: number;
   hadSteadyClock: boolean;
 }
@@ -20,7 +21,7 @@ export interface WitnessedPing extends Ping {
   trueAt: number;
 }
 
-/** Notes what one technician tapped and was shown, and what their phone wrote down. */
+/** Notes what was tapped and shown on one device, and what the device wrote down. */
 export class Witness {
   readonly steps: WitnessedStep[] = [];
   readonly pings: WitnessedPing[] = [];
@@ -33,7 +34,10 @@ export class Witness {
   private readonly shown = new Set<string>();
   private atCommit: (() => void)[] = [];
 
-  constructor(private readonly phone: Phone) {}
+  constructor(
+    private readonly phone: Phone,
+    private readonly isOnlyDevice: boolean,
+  ) {}
 
   /** Call after each start of the app. */
   watchScreen() {
@@ -51,12 +55,9 @@ export class Witness {
 
   private sawStep({ id, taskId, toStatus, note }: QueuedStep) {
     if (this.steps.some((known) => known.id === id)) return;
+    const { assignmentId, customerId } = this.phone.shown(taskId)!;
     const step = {
-      id,
-      taskId,
-      toStatus,
-      note,
-      assignedVersion: this.phone.shown(taskId)!.assignedVersion,
+      ...{ id, taskId, toStatus, note, assignmentId, customerId },
       trueAt: this.phone.shop.time.now(),
       hadSteadyClock: this.hasSteadyClock,
     };
@@ -64,27 +65,33 @@ export class Witness {
   }
 
   private sawPing(ping: Ping) {
-    const last = this.steps.findLast((step) => step.taskId === ping.taskId && step.toStatus);
-    if (!this.phone.tracking.sharingEnabled || !last || !isOnVisit(last.toStatus!)) {
+    const { sharingEnabled, visit } = this.phone.tracking;
+    if (!sharingEnabled || this.phone.state.visit?.id !== ping.taskId) {
       this.problems.push(`privacy: ping ${ping.id} was recorded off a visit or with sharing off`);
     }
-    const start = this.steps.findLast(({ toStatus }) => toStatus === 'en_route');
     const trueAt = this.phone.shop.time.now();
-    this.atCommit.push(() => this.pings.push({ ...ping, visitId: start?.id ?? '', trueAt }));
+    this.atCommit.push(() => this.pings.push({ ...ping, visitId: visit?.id ?? '', trueAt }));
   }
 
-  /** Until the admin steps in, a task shows the status that its technician last tapped. */
+  /** A restore can reopen an earlier visit, for which the one-visit rule then refuses a later one. */
+  private wasHeldBack(taskId: string) {
+    return this.phone.network
+      .sent(`${taskId}/transition`)
+      .some(({ answer }) => String(answer?.data).includes('visit_in_progress'));
+  }
+
+  /** Until someone else steps in, a task shows the status last tapped, also through a restore. */
   private checkProgress({ tasks, steps }: WorkState) {
     for (const { id } of steps) this.shown.add(id);
-    const tapped = this.steps.filter(({ id }) => this.shown.has(id));
-    for (const { id, status, assignedVersion, events } of tasks) {
+    const tapped = this.steps.filter(({ id, toStatus }) => toStatus && this.shown.has(id));
+    for (const { id, status, assignmentId, events } of tasks) {
       if (new Set(events.map((event) => event.id)).size < events.length) {
         this.problems.push(`screen: task ${id} showed an entry twice`);
       }
-      const last = tapped.findLast((step) => step.taskId === id && step.toStatus);
-      const shouldShow = last?.assignedVersion === assignedVersion ? last.toStatus : null;
-      const isUntouched = status === 'assigned' || status === 'cancelled';
-      if (shouldShow ? status === shouldShow : isUntouched) continue;
+      const shouldShow = tapped.findLast((step) => step.assignmentId === assignmentId)?.toStatus;
+      const isUntouched = ['assigned', 'cancelled', 'completed'].includes(status);
+      if (!this.isOnlyDevice || (shouldShow ? status === shouldShow : isUntouched)) continue;
+      if (this.wasHeldBack(id)) continue;
       this.problems.push(`screen: task ${id} showed ${status}, not ${shouldShow ?? 'untouched'}`);
     }
   }

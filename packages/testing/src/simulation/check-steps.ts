@@ -1,0 +1,176 @@
+import {
+  CLOCK_TOLERANCE_MS,
+  isOnVisit,
+  SECOND,
+  type Status,
+  type TaskEvent,
+} from '@dispatch/domain';
+import type { FieldWorker } from './field-worker';
+import type { ServerRecords } from './records';
+import type { WitnessedStep } from './witness';
+
+/** Everything that is known when a history ends. */
+export interface Ending extends ServerRecords {
+  workers: FieldWorker[];
+  assignments: Map<string, string>;
+  restoredAt: number[];
+}
+
+const WAY: (Status | null | undefined)[] = ['accepted', 'en_route', 'on_site', 'completed'];
+
+export const statusEvents = (events: TaskEvent[]) => events.filter(({ kind }) => kind === 'status');
+const nameOf = (step: WitnessedStep) => `step ${step.id} (${step.toStatus ?? 'note'})`;
+
+/** Whether the visit that this Start travel began was over before every other open one began. */
+function endedBeforeOthers(
+  start: WitnessedStep,
+  worker: FieldWorker,
+  refusal: TaskEvent,
+  { timelines }: Ending,
+) {
+  const { steps } = worker.witness;
+  const end = steps
+    .slice(steps.indexOf(start))
+    .find(
+      ({ assignmentId, toStatus }) =>
+        assignmentId === start.assignmentId && toStatus && !isOnVisit(toStatus),
+    );
+  const firstTry = worker.phone.network.log.find(
+    ({ request, answer }) =>
+      request.body?.id === start.id && String(answer?.data).includes('visit_in_progress'),
+  );
+  if (!end?.hadSteadyClock || !firstTry || end.trueAt >= firstTry.sentAt) return false;
+  return [...timelines.values()].every((events) => {
+    const before = statusEvents(events).filter(
+      ({ receivedAt }) => receivedAt <= refusal.receivedAt,
+    );
+    const last = before.at(-1);
+    if (last?.byUserId !== worker.id || !isOnVisit(last.toStatus!)) return true;
+    const otherStart = before.findLast(({ toStatus }) => toStatus === 'en_route')!;
+    return end.trueAt + 10 * SECOND < Date.parse(otherStart.at);
+  });
+}
+
+/** A step on its own assignment is refused only where a second device or a restore got in between. */
+function isFairRefusal(
+  step: WitnessedStep,
+  worker: FieldWorker,
+  event: TaskEvent,
+  earlier: TaskEvent[],
+  ending: Ending,
+) {
+  if (!step.toStatus || (worker.isOnlyDevice && ending.restoredAt.length === 0)) return false;
+  if (event.refusalCode === 'visit_in_progress')
+    return !endedBeforeOthers(step, worker, event, ending);
+  const goal = WAY.indexOf(step.toStatus);
+  const wasAlreadyDone = goal >= 0 && WAY.indexOf(earlier.at(-1)?.toStatus) >= goal;
+  return event.refusalCode === 'illegal_transition' && !wasAlreadyDone;
+}
+
+function* checkVerdict(step: WitnessedStep, worker: FieldWorker, event: TaskEvent, ending: Ending) {
+  const events = ending.timelines.get(step.taskId)!;
+  const earlier = statusEvents(events.slice(0, events.indexOf(event)));
+  const assignment = earlier.findLast(
+    (e) => e.byUserId !== worker.id || e.toStatus === 'unassigned',
+  );
+  const mayApply = step.toStatus
+    ? assignment !== undefined && assignment.id === ending.assignments.get(step.assignmentId)
+    : earlier.at(-1)?.toTechnician?.id === worker.id && earlier.at(-1)?.toStatus !== 'cancelled';
+
+  if (event.kind !== 'refused') {
+    if (!mayApply) yield `unseen: ${nameOf(step)} landed on an assignment that was not on screen`;
+    return;
+  }
+  if (mayApply && !isFairRefusal(step, worker, event, earlier, ending)) {
+    yield `false conflict: ${nameOf(step)} was refused as ${event.refusalCode}`;
+  }
+  if (event.workCustomerId !== step.customerId) yield `customer: ${nameOf(step)} names another`;
+  if (event.lat !== null) yield `privacy: ${nameOf(step)} was refused and kept its position`;
+}
+
+function* checkTold(step: WitnessedStep, worker: FieldWorker, event: TaskEvent, ending: Ending) {
+  const isShown = worker.phone.state.notices.some(({ steps }) =>
+    steps.some(({ id }) => id === step.id),
+  );
+  const wasDismissed = worker.witness.dismissed.has(step.id);
+  const restores = ending.restoredAt.filter((at) => at >= step.trueAt);
+  // A request that wanders across a restore gets a second verdict, which nobody hears.
+  const hasWandered = worker.phone.network.log.some(
+    ({ request, sentAt, answeredAt = 0 }) =>
+      request.body?.id === step.id && restores.some((at) => sentAt <= at && at <= answeredAt),
+  );
+  if (hasWandered) return;
+  if (event.kind === 'refused') {
+    if (!isShown && !wasDismissed)
+      yield `visible: ${nameOf(step)} was refused and its technician not told`;
+  } else if (isShown || (wasDismissed && restores.length === 0)) {
+    yield `false conflict: ${nameOf(step)} was applied, but shown as refused`;
+  }
+}
+
+function* checkStep(step: WitnessedStep, worker: FieldWorker, ending: Ending): Generator<string> {
+  const events = ending.timelines.get(step.taskId)!;
+  const repeated = events.find(({ id }) => id === ending.repeats.get(step.id));
+  if (repeated) {
+    if (step.note && step.note !== repeated.note) yield `once: ${nameOf(step)} lost its note`;
+    return;
+  }
+  const event = events.find(({ id }) => id === step.id);
+  if (!event) return yield `once: ${nameOf(step)} is not on the server`;
+  if (event.toStatus !== step.toStatus || event.note !== step.note) {
+    yield `once: ${nameOf(step)} arrived altered`;
+  }
+  yield* checkVerdict(step, worker, event, ending);
+  yield* checkTold(step, worker, event, ending);
+
+  // A status cannot be older than the one before it, which another device may have set later.
+  const previous = statusEvents(events.slice(0, events.indexOf(event))).at(-1);
+  const isHeldBack = !worker.isOnlyDevice && event.kind === 'status' && event.at === previous?.at;
+  const isTrue = Math.abs(Date.parse(event.at) - step.trueAt) <= CLOCK_TOLERANCE_MS;
+  if (step.hadSteadyClock && !isHeldBack && (!isTrue || event.timeUncertain)) {
+    yield `time: ${nameOf(step)} lost its true time`;
+  }
+}
+
+function* checkOrder(worker: FieldWorker, ending: Ending) {
+  const tappedAnywhere = new Set(
+    ending.workers.flatMap(({ witness }) => witness.steps.map(({ id }) => id)),
+  );
+  const standIns = new Set(ending.repeats.values());
+  for (const [taskId, events] of ending.timelines) {
+    const isRecoveryNote = ({ kind, toTechnician }: TaskEvent) => kind === 'note' && toTechnician;
+    const own = events.filter((event) => event.byUserId === worker.id && !isRecoveryNote(event));
+    if (own.some(({ id }) => !tappedAnywhere.has(id) && !standIns.has(id))) {
+      yield `once: the timeline of ${taskId} has an entry that nobody tapped`;
+    }
+    // The status steps of a visit that is taken whole go ahead of its notes.
+    const mayPassNotes = !worker.isOnlyDevice || ending.restoredAt.length > 0;
+    const places = (steps: WitnessedStep[]) =>
+      steps.map((step) => own.findIndex(({ id }) => id === step.id)).filter((place) => place >= 0);
+    const { steps } = worker.witness;
+    const groups = mayPassNotes
+      ? [steps.filter((s) => s.toStatus), steps.filter((s) => !s.toStatus)]
+      : [steps];
+    if (groups.map(places).some((list) => list.some((place, i) => place < (list[i - 1] ?? 0)))) {
+      yield `order: the timeline of ${taskId} is not in the order of the taps`;
+    }
+    const times = statusEvents(events).map(({ at }) => at);
+    if (times.join() !== times.toSorted().join()) yield `time: ${taskId} runs backwards`;
+  }
+}
+
+/** Every step that was ever saved on this device is on the server, once, and rightly judged. */
+export function* checkSteps(worker: FieldWorker, ending: Ending) {
+  for (const step of worker.witness.steps) yield* checkStep(step, worker, ending);
+  yield* checkOrder(worker, ending);
+  if (worker.phone.state.restore && ending.restoredAt.length === 0) {
+    yield 'restore: a phone reported one that never happened';
+  }
+  if (
+    worker.phone.state.restore &&
+    ending.restoredAt.length === 1 &&
+    !ending.reporters.has(worker.id)
+  ) {
+    yield 'restore: the admins were not told';
+  }
+}

@@ -1,0 +1,43 @@
+import { timelinesOf } from '@dispatch/api/tasks/timeline';
+import type { TaskEvent } from '@dispatch/domain';
+import type { TimedShop } from '../phone/timed-shop';
+
+/** What the server holds when a history ends. The API would hide deleted tasks. */
+export interface ServerRecords {
+  /** By task id. */
+  timelines: Map<string, TaskEvent[]>;
+  /** For each step that repeated its technician's own, the id of the entry that stands for it. */
+  repeats: Map<string, string>;
+  pingIds: Set<string>;
+  /** The technicians whose phones have told the admins of a restore. */
+  reporters: Set<string>;
+}
+
+export async function readRecords(shop: TimedShop, taskIds: string[]): Promise<ServerRecords> {
+  const { sql } = shop.server.context.db;
+  const timelines = new Map<string, TaskEvent[]>(taskIds.map((id) => [id, []]));
+  for (const event of await timelinesOf(sql, shop.admin.user, taskIds)) {
+    timelines.get(event.taskId)!.push(event);
+  }
+  const repeats = await sql.selectFrom('repeatedSteps').select(['id', 'eventId']).execute();
+  const pings = await sql.selectFrom('pings').select('id').where('taskId', 'in', taskIds).execute();
+  const reports = await sql.selectFrom('restoreReports').select('technicianId').execute();
+  return {
+    timelines,
+    repeats: new Map(repeats.map(({ id, eventId }) => [id, eventId])),
+    pingIds: new Set(pings.map(({ id }) => id)),
+    reporters: new Set(reports.map(({ technicianId }) => technicianId)),
+  };
+}
+
+/** Each task's present assignment id, with the timeline entry that began that assignment. */
+export function readAssignments(shop: TimedShop, taskIds: string[]) {
+  return shop.server.context.db.sql
+    .selectFrom('tasks')
+    .innerJoin('events', 'events.taskId', 'tasks.id')
+    .select(['assignmentId', 'events.id as entryId'])
+    .where('tasks.id', 'in', taskIds)
+    .where('kind', '=', 'status')
+    .whereRef('events.version', '=', 'assignedVersion')
+    .execute();
+}
