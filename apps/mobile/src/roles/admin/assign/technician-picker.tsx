@@ -9,6 +9,7 @@ import { NotLoaded } from '@/components/load-state';
 import { useNow } from '@/queries/session';
 import { useStoredText } from '@/queries/use-stored-text';
 import { colors, statusTones } from '@/theme';
+import { formatAway } from '../cards/away';
 import { useWorkloads } from '../queries/tasks';
 import { useNameSearch } from '../search/use-name-search';
 
@@ -68,7 +69,7 @@ function PersonLines({ person }: { person: Workload }): ReactElement {
     <>
       {isAway && awayUntil && (
         <DetailLine isBrief icon="event-busy" color={colors.warning}>
-          {`Away until ${formatDay(awayUntil, now).replace(/^To/, 'to')}`}
+          {formatAway(awayUntil, now)}
         </DetailLine>
       )}
       {distance && (
