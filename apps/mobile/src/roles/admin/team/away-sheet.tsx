@@ -26,7 +26,6 @@ export function AwaySheet({ member, onClose }: Props): ReactElement {
 
   const save = (awayUntil: string | null): void =>
     void action.run(async () => {
-      if (awayUntil && awayUntil < dayOf(now)) throw new Error('Choose today or a later day');
       await write('setMemberState', { id, body: { awayUntil } });
       if (action.isOpen()) onClose();
     });
@@ -40,6 +39,7 @@ export function AwaySheet({ member, onClose }: Props): ReactElement {
         {`Choose the last day that ${name} is away. Until then they come last when you assign.${kept}`}
       </Text>
       <DayChoice
+        isFutureOnly
         presets={nearDays(now, 0)}
         button={{ label: 'Save', isBusy: action.isBusy }}
         onChoose={save}
