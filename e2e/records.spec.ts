@@ -10,6 +10,7 @@ import {
   test,
   text,
 } from './support/fixtures';
+import { inspector } from './support/inspector';
 import { loseOneReply } from './support/network';
 
 test('the board filters by status, technician and text, with counts', async ({ shop, open }) => {
@@ -125,14 +126,21 @@ test('a pin is placed by search, location, tap and drag, and a bad one is explai
   });
   const coordinates = field(desk, 'Coordinates or maps link');
   await field(desk, 'Name').fill('Next Door');
-  await field(desk, 'Address').fill('MILL road');
+  await field(desk, 'Address').fill('14 MILL lane');
   await coordinates.fill('https://maps.app.goo.gl/abc');
-  await button(desk, 'Save').click();
   await expect(text(desk, 'This link holds no coordinates')).toBeVisible();
 
+  await coordinates.fill('11.58, 48.14');
+  await button(desk, 'Save').click();
+  await expect(text(desk, 'Keep this pin or change it')).toBeVisible();
+  await inspector(desk, 'desk')('far-pin', text(desk, 'km from all your other customers'));
+  await button(desk, 'Swap them').click();
+  await expect(coordinates).toHaveValue('48.14000, 11.58000');
+
   await button(desk, 'Search known places').click();
-  await button(desk, '12 Mill Lane 48.13700, 11.57500').click();
+  await desk.getByRole('button', { name: /^12 Mill Lane Approximate/ }).click();
   await expect(coordinates).toHaveValue('48.13700, 11.57500');
+  await expect(text(desk, 'This pin is approximate')).toBeVisible();
   await button(desk, 'Use my location').click();
   await expect(coordinates).toHaveValue('48.11900, 11.57500');
 
@@ -148,6 +156,10 @@ test('a pin is placed by search, location, tap and drag, and a bad one is explai
   await desk.mouse.move(x + 150, y, { steps: 5 });
   await desk.mouse.up();
   await expect.poll(longitude).toBeGreaterThan(11.575);
+  await field(desk, 'Name').press('Enter');
+  await expect(button(desk, 'Add a task')).toBeVisible();
+  const { customers } = await shop.admin.call('listCustomers', { query: { q: 'next' } });
+  expect(customers).toMatchObject([{ isPinApproximate: false }]);
 });
 
 test('machines are added, edited, picked and removed; a customer with open tasks stays', async ({
@@ -159,17 +171,16 @@ test('machines are added, edited, picked and removed; a customer with open tasks
   await button(desk, 'Add machine').click();
   await field(desk, 'Brand').fill('Juki');
   await button(desk, 'Save machine').click();
-  await button(desk, 'Juki').click();
+  await button(desk, 'Edit Juki').click();
   await field(desk, 'Model').fill('DDL-8700');
   await button(desk, 'Save machine').click();
-  await button(desk, 'Add a task').click();
+  await button(desk, 'Add a task for Juki DDL-8700').click();
   await field(desk, 'Title').fill('Yearly service');
-  await button(desk, 'Juki DDL-8700').click();
   await button(desk, 'Save').click();
   await expect(button(desk, 'Cancel task')).toBeVisible();
   await button(desk, 'Back').click();
 
-  await button(desk, 'Juki DDL-8700').click();
+  await button(desk, 'Edit Juki DDL-8700').click();
   await button(desk, 'Remove').click();
   await button(desk, 'Remove machine').click();
   await expect(desk.getByRole('dialog')).toHaveCount(0);
@@ -182,6 +193,38 @@ test('machines are added, edited, picked and removed; a customer with open tasks
   await shop.move(shop.admin, task, 'cancelled', 'Sold the machine');
   await button(desk, 'Delete customer').click();
   await expect(text(desk, 'No customers yet')).toBeVisible();
+});
+
+test('the customer editor follows another admin’s changes, and asks where both typed', async ({
+  shop,
+  open,
+}) => {
+  const { id } = await shop.addCustomer({ lat: 48.1371234567, lon: 11.5751234567 });
+  const desk = await open(shop.admin, { path: `/app/customers/${id}` });
+  await button(desk, 'Edit').click();
+  await field(desk, 'Notes').fill('Ring twice');
+  await field(desk, 'Name').fill('Corner Alterations ');
+  const theirs = { name: 'Corner Tailors', notes: 'Door code 4711', phone: '089 5550123' };
+  await shop.admin.call('editCustomer', { id, body: theirs });
+
+  await expect(field(desk, 'Phone')).toHaveValue('089 5550123');
+  await expect(desk.getByRole('group', { name: 'Theirs' })).toContainText('Door code 4711');
+  await button(desk, 'Save').dblclick();
+  expect(await shop.admin.call('getCustomer', { id })).toMatchObject(theirs);
+  await button(desk, 'Keep mine').click();
+  await button(desk, 'Save').click();
+  await expect(text(desk, 'Customer saved')).toBeVisible();
+  expect(await shop.admin.call('getCustomer', { id })).toMatchObject({
+    ...theirs,
+    notes: 'Ring twice',
+    lat: 48.1371234567,
+  });
+
+  await shop.addCustomer({ name: 'Harbour Sails', addressText: '3 Quay Street' });
+  await expect(text(desk, '3 Quay Street')).toBeVisible();
+  await field(desk, 'Search customers').fill('(089) 555-01');
+  await expect(text(desk, '3 Quay Street')).toBeHidden();
+  await expect(button(desk, /^Corner Tailors/)).toBeVisible();
 });
 
 test('a changed form asks before it is left by Back or by another row', async ({ shop, open }) => {
