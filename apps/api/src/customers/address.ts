@@ -6,6 +6,8 @@ export interface Address {
   /** With no comma after it, the town may be part of this. */
   street: string[];
   houseNumber: string;
+  /** The names after the street: district, town, country. */
+  area: string[];
   postcode: string;
 }
 
@@ -59,10 +61,11 @@ export function readAddress(text: string): Address {
     0,
     parts.findIndex((part) => part.some(isNumber)),
   );
-  const near = [parts[numbered], parts[numbered - 1], parts[numbered + 1]].map(namesIn);
+  const at = [numbered, numbered - 1, numbered + 1].find((i) => namesIn(parts[i]).length > 0) ?? 0;
   return {
     words: wordsIn(folded),
-    street: near.find((names) => names.length > 0) ?? [],
+    street: namesIn(parts[at]),
+    area: parts.slice(at + 1).flatMap((part) => namesIn(part)),
     houseNumber: parts[numbered]?.filter(isNumber).join('-') ?? '',
     postcode: postcode?.[0] ?? '',
   };
@@ -79,9 +82,13 @@ export function streetNameOf({ street }: Address): string | undefined {
   return names.sort((a, b) => b.length - a.length)[0];
 }
 
+/** Every town has a Mill Lane, so one in another town is another street. */
 export function isSameStreet(a: Address, b: Address): boolean {
   const shared = Math.min(a.street.length, b.street.length);
+  const isElsewhere =
+    a.area.length > 0 && b.area.length > 0 && !a.area.some((word) => b.area.includes(word));
   return (
+    (!isElsewhere || isSamePostcode(a, b)) &&
     a.street.slice(0, shared).every((word, index) => word === b.street[index]) &&
     a.street.slice(0, shared).some((word) => !STREET_TYPES.has(word))
   );

@@ -109,6 +109,7 @@ onBothEngines((open) => {
       '~15 Mill Lane',
       '~3 Quay Road',
     ]);
+    expect(await search('70 Mill Lane, Leeds')).toEqual(['~80 Mill Lane', '~12 Mill Lane']);
     expect(await search('Königstr. 5')).toEqual(['Königstraße 5']);
     expect(await search('Konigstr 7, München')).toEqual(['~Königstraße 5']);
     expect(await search('Marienplatz 1, 80331 München')).toEqual(['~Königstraße 5']);

@@ -17,8 +17,6 @@ import { useWrite } from '../queries/use-write';
 import { CustomerTasks } from './customer-tasks';
 import { Machines } from './machines';
 
-export { NewCustomerScreen } from './customer-editor';
-
 function Summary({
   customer,
   onAddTask,
