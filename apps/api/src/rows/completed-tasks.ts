@@ -1,4 +1,12 @@
-import { DAY, dayIn, type Task, type TaskEvent, timeSpentIn, toInstant } from '@dispatch/domain';
+import {
+  DAY,
+  dayIn,
+  type Task,
+  type TimedEntry,
+  timeSpentIn,
+  toInstant,
+  workedSteps,
+} from '@dispatch/domain';
 import { sql as raw } from 'kysely';
 import type { Sql } from '../database/database';
 import { BATCH_SIZE, readInBatches } from '../foundation/batches';
@@ -20,19 +28,17 @@ export interface CompletedTask {
   onSiteMs: number | null;
 }
 
-type StatusEntry = Pick<TaskEvent, 'kind' | 'toStatus' | 'at'>;
-
-async function statusEntriesOf(sql: Sql, tasks: Task[]): Promise<Map<string, StatusEntry[]>> {
-  const entries = new Map(tasks.map(({ id }) => [id, [] as StatusEntry[]]));
+async function stepsOf(sql: Sql, tasks: Task[]): Promise<Map<string, TimedEntry[]>> {
+  const entries = new Map(tasks.map(({ id }) => [id, [] as TimedEntry[]]));
   const rows = await sql
     .selectFrom('events')
-    .select(['taskId', 'kind', 'toStatus', 'at'])
+    .select(['taskId', 'kind', 'toStatus', 'at', 'id', 'byUserId', 'acceptedEventId'])
     .where('taskId', 'in', [...entries.keys()])
-    .where('kind', '=', 'status')
+    .where('kind', 'in', ['status', 'refused'])
     .orderBy('seq')
     .execute();
-  for (const { taskId, kind, toStatus, at } of rows)
-    entries.get(taskId)?.push({ kind, toStatus, at: toInstant(at) });
+  for (const { taskId, at, ...entry } of rows)
+    entries.get(taskId)?.push({ ...entry, at: toInstant(at) });
   return entries;
 }
 
@@ -61,15 +67,16 @@ export async function* completedTasks(
     return rows.map(toTask);
   });
   for await (const tasks of batches) {
-    const entries = await statusEntriesOf(sql, tasks);
+    const entries = await stepsOf(sql, tasks);
     for (const task of tasks) {
       const completedMs = Date.parse(task.completedAt ?? '');
       if (isOutside(completedMs)) continue;
       const own = entries.get(task.id) ?? [];
+      const steps = workedSteps(own);
       yield {
         task,
-        travelStartedAt: own.find(({ toStatus }) => toStatus === 'en_route')?.at ?? null,
-        arrivedAt: own.find(({ toStatus }) => toStatus === 'on_site')?.at ?? null,
+        travelStartedAt: steps.find(({ toStatus }) => toStatus === 'en_route')?.at ?? null,
+        arrivedAt: steps.find(({ toStatus }) => toStatus === 'on_site')?.at ?? null,
         travelMs: timeSpentIn('en_route', own, completedMs),
         onSiteMs: timeSpentIn('on_site', own, completedMs),
       };

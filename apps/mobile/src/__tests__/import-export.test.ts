@@ -1,5 +1,5 @@
 import { isIos, phone } from '../../testing/phone';
-import { files } from '../../testing/phone/files';
+import type * as Files from '../../testing/phone/files';
 import { expectText, signInAs, tap, tapStep, withRealScreens } from '../../testing/screens';
 import { shop } from '../../testing/shop';
 
@@ -7,6 +7,7 @@ withRealScreens();
 
 test('an admin on a phone imports a spreadsheet, and exports the customers again', async () => {
   await signInAs(shop.admin);
+  const { files }: typeof Files = require('../../testing/phone/files');
   await tap('Customers', 'tab');
   await tapStep('Import');
   await tapStep('Choose a file');

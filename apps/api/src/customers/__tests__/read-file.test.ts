@@ -64,6 +64,10 @@ test.each(
     ),
     'quoted line breaks': csv(', ', (text) => `"${text.replace('Hem and', 'Hem\r\nand')}"`),
     placeholders: csv(',', (text) => text || ['N/A', '-', 'NULL', '#N/A'][text.length % 4]!),
+    'the address only in the first of several rows': csv().replace(
+      /3 Quay[^\n]*,Pfaff/,
+      ',,,,,,Pfaff',
+    ),
     exponents: csv().replaceAll('51.05', '5.105E+01'),
     'digits kept as formulas': csv(',', (text) => text.replace(/^0\d+$/, '="$&"')),
     'the header again on each page': csv().replace('\n北', `\n${HEADER.join()}\n北`),

@@ -56,6 +56,8 @@ export class CustomerGroups {
 
   add(row: number, values: RowValues): void {
     const { name, addressText, phones, machine } = values;
+    if (!addressText && name === this.above?.customer.fields.name)
+      return this.merge(this.above, row, values);
     // A list with merged cells names each customer once, above their further machines.
     const continued = !name && !addressText && phones.length === 0 && machine && this.above;
     if (continued) {
