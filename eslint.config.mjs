@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { floors } from './scripts/eslint-floors.mjs';
 
 const TESTS = ['**/__tests__/**', '**/testing/**', 'e2e/**'];
 const UI = ['react', 'react/*', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-*/*'];
@@ -25,14 +26,14 @@ const noClient = ban(
   '@dispatch/mobile',
 );
 const noDevice = ban('Only src/platform touches the device.', ...DEVICE);
-const noRoles = ban('Shared code knows no role.', '**/roles/**');
-const noScreens = ban('This runs with no screen.', '@/components/*', '@/queries/*', '@/account/*');
+const noTestCode = ban('Test support stays out of the product.', '@dispatch/testing/*');
+const noReact = ban('The background task runs this with no React.', 'react');
 
 function restrict(files, ...patterns) {
   return {
     files: [files],
     ignores: TESTS,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [noTestCode, ...patterns] }] },
   };
 }
 
@@ -67,6 +68,12 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'off',
     },
   },
+  {
+    files: ['{apps,packages}/*/src/**'],
+    ignores: ['**/__tests__/**'],
+    plugins: { local: { rules: { floors } } },
+    rules: { 'local/floors': 'error' },
+  },
   // Playwright's fixtures call a function named `use`, which is not React's.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   restrict(
@@ -78,26 +85,7 @@ export default defineConfig(
   restrict('packages/client/src/**', noServer, ban('The client runs anywhere.', 'node:*', ...UI)),
   restrict('apps/api/**', noClient, ban('The server draws nothing.', ...UI)),
   restrict('apps/mobile/src/**', noServer, noDevice),
-  restrict('apps/mobile/src/{account,components,queries}/**', noServer, noDevice, noRoles),
-  restrict('apps/mobile/src/platform/**', noServer, noRoles),
-  restrict(
-    'apps/mobile/src/runtime/**',
-    noServer,
-    noDevice,
-    noRoles,
-    noScreens,
-    ban('The background task runs this with no React.', 'react'),
-  ),
-  restrict(
-    'apps/mobile/src/roles/admin/**',
-    noServer,
-    noDevice,
-    ban('One role never imports the other.', '**/technician/**'),
-  ),
-  restrict(
-    'apps/mobile/src/roles/technician/**',
-    noServer,
-    noDevice,
-    ban('One role never imports the other.', '**/admin/**'),
-  ),
+  restrict('apps/mobile/src/platform/**', noServer),
+  restrict('apps/mobile/src/runtime/**', noServer, noDevice, noReact),
+  restrict('demo/**'),
 );
