@@ -34,6 +34,7 @@ export class GoogleMap {
   }
 
   click = (at: Literal) => this.emit('click', { latLng: latLng(at), stop() {} });
+  loadTiles = () => this.emit('tilesloaded');
   setOptions = (options: object) => Object.assign(this.options, options);
   getDiv = () => this.element;
   getCenter = () => latLng(this.options.center);
