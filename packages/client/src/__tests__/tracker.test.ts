@@ -21,6 +21,13 @@ type Visit = Awaited<ReturnType<typeof startVisit>>;
 const gaps = (times: number[]) => times.slice(1).map((at, index) => at - times[index]!);
 
 describe("the admin's dot", () => {
+  test('appears as soon as the first fix is there', async () => {
+    const { phone, time, row } = await startVisit();
+    await phone.app.tracker.record([phone.fixAt(northOfPin(1000))]);
+    await time.pass(100);
+    expect(contactState(await row(), time.now())).toBe('live');
+  });
+
   test('never turns grey while the technician stands still for 22 minutes', async () => {
     const { shop, time, taskId, travel, row } = await startVisit();
     for (let minute = 0; minute < 22; minute++) {
@@ -103,7 +110,7 @@ describe('uploads', () => {
       await phone.app.tracker.record([phone.fixAt(northOfPin(1000 + 30 * second))]);
       await time.pass(SECOND);
     }
-    const uploads = network.sent('/pings');
+    const uploads = network.sent('/pings').slice(1);
     expect(new Set(gaps(uploads.map(({ sentAt }) => sentAt)))).toEqual(new Set([10 * SECOND]));
     const ids = uploads
       .flatMap(({ request }) => request.body!.pings as { id: string }[])

@@ -18,7 +18,8 @@ function visitToReport(context: Context): CurrentVisit | null {
 export function currentReport(context: Context): string | null {
   const current = visitToReport(context);
   const location = locationStateOf(context.local.saved.getState().sharing);
-  return current && `${current.visit.id} ${location} ${current.claim?.at ?? ''}`;
+  // With the first fix among the changes, the dot appears without waiting for the next upload.
+  return current && [current.visit.id, location, current.claim?.at, !!current.progress].join(' ');
 }
 
 function reportOf(
