@@ -5,12 +5,11 @@ import type { FastifyReply } from 'fastify';
 import type { Context } from '../context/context';
 
 // Short on purpose: an unchanged poll is little more than these. The app's pages get helmet's set.
-const HEADERS = {
-  'cache-control': 'no-store',
+const HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
+/** For the replies that a browser can be sent to by a link or a frame. */
+const GET_HEADERS = {
+  ...HEADERS,
   'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  'referrer-policy': 'no-referrer',
-  'x-content-type-options': 'nosniff',
-  'x-frame-options': 'DENY',
 };
 
 /** Below this, compression saves less than a reply's headers cost. */
@@ -32,8 +31,9 @@ function encode(value: object): Encoded {
 }
 
 function startReply({ now }: Context, reply: FastifyReply, status: number): FastifyReply {
+  const headers = reply.request.method === 'GET' ? GET_HEADERS : HEADERS;
   // Phones set their clocks by `Date`, so it comes from the clock that judges their steps.
-  return reply.code(status).headers(HEADERS).header('date', new Date(now()).toUTCString());
+  return reply.code(status).headers(headers).header('date', new Date(now()).toUTCString());
 }
 
 export function sendFile(

@@ -4,10 +4,11 @@ import type { Context } from '../context/context';
 import type { Caller, Handler } from '../context/handler';
 import { RequestError } from '../foundation/request-error';
 import { recoverTask } from './lost-tasks';
-import { confirmSeen, readWork, readWorkChanges } from './my-work';
+import { confirmSeen, readWork } from './my-work';
 import { dismissRestoreNotice, readRestoreNotice, reportRestore } from './restores';
 import type { Step } from './step';
 import { takeStep } from './take-step';
+import { readWorkChanges } from './work-changes';
 
 async function commitStep(
   context: Context,

@@ -1,12 +1,9 @@
-import { hash } from 'node:crypto';
 import {
   confirmsReceipt,
   isOnAssignment,
   type Reply,
   stopKeyOf,
-  TAG_LENGTH,
   type Task,
-  type TaskEvent,
 } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Call, Caller } from '../context/handler';
@@ -14,7 +11,6 @@ import type { Sql } from '../database/database';
 import { findTask, isVisibleTo, openTasksOf, selectTasks, toTask } from '../rows/task-rows';
 import { markSeen } from '../tasks/save-task';
 import { timelinesOf } from '../tasks/timeline';
-import { requireKnownEntries } from './restores';
 
 /** The completed tasks that count towards "12 of 44 done" at a stop with open ones. */
 async function doneAtStops(sql: Sql, technicianId: string, open: Task[]): Promise<Task[]> {
@@ -62,34 +58,6 @@ export async function readWork(
   );
   const events = await timelinesOf(sql, caller, [...tasks.keys()]);
   return { tasks: [...tasks.values()], events, hasOlderHistory };
-}
-
-/**
- * A tag is a hash of what the phone is shown, not a place in a sequence. So it covers every way in
- * which a task can change, and means the same in every process and after any restore.
- */
-export async function readWorkChanges(
-  sql: Sql,
-  caller: Caller,
-  { tags, history, knownEntryIds }: Call<'syncWork'>['body'],
-): Promise<Reply<'syncWork'>> {
-  await requireKnownEntries(sql, knownEntryIds);
-  const { tasks, events, hasOlderHistory } = await readWork(sql, caller, history);
-  const timelines = new Map<string, TaskEvent[]>(tasks.map(({ id }) => [id, []]));
-  for (const event of events) timelines.get(event.taskId)?.push(event);
-
-  const copies = tasks.map((task) => {
-    const copy = { task, events: timelines.get(task.id) ?? [] };
-    return { tag: hash('sha1', JSON.stringify(copy), 'base64url').slice(0, TAG_LENGTH), ...copy };
-  });
-  const current = new Set(copies.map(({ tag }) => tag));
-  const known = new Set(tags.match(new RegExp(`.{${TAG_LENGTH}}`, 'gs')));
-  return {
-    changed: copies.filter(({ tag }) => !known.has(tag)),
-    staleTags: [...known].filter((tag) => !current.has(tag)),
-    hasOlderHistory,
-    newestEntryId: events.at(-1)?.id ?? null,
-  };
 }
 
 export async function confirmSeen(

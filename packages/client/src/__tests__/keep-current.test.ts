@@ -30,8 +30,8 @@ test('an open app polls rarely while the long poll works', async () => {
   const before = [network.sent('/me/work').length, inbox.checks] as const;
   await time.pass(10 * MINUTE);
 
-  expect(network.sent('/me/work').length - before[0]).toBe(5);
-  expect(inbox.checks - before[1]).toBe(5);
+  expect(network.sent('/me/work').length - before[0]).toBe(2);
+  expect(inbox.checks - before[1]).toBe(2);
 });
 
 test('where a proxy swallows long polls, a new job still comes within 5 s', async () => {

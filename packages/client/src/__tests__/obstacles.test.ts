@@ -138,6 +138,24 @@ describe('on a slow link', () => {
     expect(phone.shown(goneId)).toBeUndefined();
   });
 
+  test('a server that has forgotten what the phone holds is told, and still sends only the change', async () => {
+    const { shop, phone, network, taskId, secondTask } = await startWorkday();
+    await secondTask();
+    await phone.refresh();
+    const { adapter } = network;
+    network.adapter = (config) =>
+      adapter({ ...config, data: config.data.replace('"listId":"', '"listId":"x') });
+    await shop.edit(taskId, { title: 'Loose belt' });
+    await phone.refresh();
+
+    const replies = network.sent('/me/work').map(({ answer }) => JSON.parse(String(answer!.data)));
+    expect(replies.slice(-2)).toMatchObject([
+      { listId: null },
+      { changed: [{ task: { id: taskId } }] },
+    ]);
+    expect(phone.state.tasks.map(({ title }) => title)).toEqual(['Yearly service', 'Loose belt']);
+  });
+
   test("Android's timeout, which looks like any network error, counts as a timeout", async () => {
     const { time } = await startWorkday();
     // In the background, Android runs none of the app's timers.

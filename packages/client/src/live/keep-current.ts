@@ -8,7 +8,7 @@ import { watchChanges } from './watch-changes';
 /** For a network whose proxy swallows long polls. */
 const POLL_MS = { work: 5 * SECOND, inbox: 15 * SECOND };
 /** While the long poll works, a poll finds nothing and only costs data. */
-const SLOW_POLL_MS = 2 * MINUTE;
+const SLOW_POLL_MS = 5 * MINUTE;
 
 /** Keeps the inbox, and a technician's work, up to date until the returned function is called. */
 export function keepCurrent(parts: {

@@ -57,7 +57,7 @@ export interface RestoreReport {
 export interface TaskCopy {
   task: Task;
   events: TaskEvent[];
-  /** The server's name for exactly this copy. One that a step's reply has changed has none. */
+  /** The server's name for this copy as the last refresh gave it. */
   tag?: string;
 }
 
@@ -69,7 +69,11 @@ export interface Saved extends SavedTracking {
   sent: readonly SentStep[];
   pingCount: number;
   /** Null until the first refresh. */
-  snapshot: { hasOlderHistory: boolean; newestEntryId: string | null } | null;
+  snapshot: {
+    hasOlderHistory: boolean;
+    newestEntryId: string | null;
+    listId: string | null;
+  } | null;
   notices: Notice[];
   restore: RestoreReport | null;
 }

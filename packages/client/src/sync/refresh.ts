@@ -11,16 +11,16 @@ export interface RefreshOptions {
   signal: AbortSignal;
 }
 
-export function fetchChanges(
+export async function fetchChanges(
   { api, local }: Context,
   { history, signal }: RefreshOptions,
   known: string[],
 ): Promise<Reply<'syncWork'>> {
-  const tags = local.saved.getState().copies.map(({ tag }) => tag ?? '');
-  return api.call('syncWork', {
-    body: { tags: tags.join(''), history, knownEntryIds: known },
-    signal,
-  });
+  const { copies, snapshot } = local.saved.getState();
+  const ask = (have: { listId: string } | { tags: string }): Promise<Reply<'syncWork'>> =>
+    api.call('syncWork', { body: { ...have, history, knownEntryIds: known }, signal });
+  const reply = snapshot?.listId ? await ask({ listId: snapshot.listId }) : null;
+  return reply?.listId ? reply : ask({ tags: copies.map(({ tag }) => tag ?? '').join('') });
 }
 
 /**
@@ -32,7 +32,7 @@ export function afterChanges(
   reply: Reply<'syncWork'>,
   cause?: string,
 ): Update | null {
-  const { changed, staleTags, hasOlderHistory, newestEntryId } = reply;
+  const { changed, staleTags, hasOlderHistory, newestEntryId, listId } = reply;
   const stale = new Set(staleTags);
   const fresh = new Map(changed.map((copy) => [copy.task.id, copy]));
   const kept: TaskCopy[] = [];
@@ -46,9 +46,13 @@ export function afterChanges(
     changed.length === 0 &&
     kept.length === saved.copies.length &&
     hasOlderHistory === saved.snapshot?.hasOlderHistory &&
-    newestEntryId === saved.snapshot.newestEntryId;
+    listId === saved.snapshot.listId;
   if (isSame) return null;
-  return { copies: [...kept, ...changed], notices, snapshot: { hasOlderHistory, newestEntryId } };
+  return {
+    copies: [...kept, ...changed],
+    notices,
+    snapshot: { hasOlderHistory, newestEntryId, listId },
+  };
 }
 
 /** Assignments, edits and cancellations are confirmed only once they are on the phone's disk. */

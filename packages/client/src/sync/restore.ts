@@ -16,10 +16,26 @@ export function isRestore(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'server_restored';
 }
 
+function tasksWorkedOn({ sent, steps }: Saved): Set<string> {
+  return new Set([...sent, ...steps].map(({ taskId }) => taskId));
+}
+
+/** A step's reply changes a copy but not its tag, which a restore can make current again. */
+function withoutDoubtfulTags(saved: Saved): Update {
+  const workedOn = tasksWorkedOn(saved);
+  return {
+    copies: saved.copies.map((copy) =>
+      workedOn.has(copy.task.id) ? { ...copy, tag: undefined } : copy,
+    ),
+    snapshot: saved.snapshot && { ...saved.snapshot, listId: null },
+  };
+}
+
 /** Asks at least once, since that also tells the admins. */
 async function findLosses({ api, local }: Context, signal: AbortSignal): Promise<Losses> {
-  const { copies, sent, steps } = local.saved.getState();
-  const workedOn = new Set([...sent, ...steps].map(({ taskId }) => taskId));
+  const saved = local.saved.getState();
+  const { copies, sent } = saved;
+  const workedOn = tasksWorkedOn(saved);
   const stepIds = sent.map(({ id }) => id);
   const taskIds = copies
     .filter(({ task }) => isHeld(task.status) || workedOn.has(task.id))
@@ -70,6 +86,7 @@ export async function recoverFromRestore(context: Context, options: RefreshOptio
       await api.call('recoverTask', { body: lostTaskFromCopy(task), signal });
     }
   }
+  await local.commit(withoutDoubtfulTags);
   const changes = await fetchChanges(context, options, []);
   await local.commit((saved) => afterRestore(saved, losses, changes));
 }

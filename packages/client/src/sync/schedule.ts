@@ -3,8 +3,8 @@ import { type Connection, PINGS, retryWait } from '../state/connection';
 import { isStartTravel, type Saved, type Step } from '../storage/saved';
 import { timeLeft } from '../time/waits';
 
-/** Each upload costs four times a ping in headers, so pings on the move go up in twos. */
-const UPLOAD_SPACING_MS = 10 * SECOND;
+/** An upload's headers and receipt cost as much as four pings, so pings on the move share one. */
+export const UPLOAD_SPACING_MS = 12 * SECOND;
 
 export type OutboxRequest = { kind: 'step'; step: Step } | { kind: 'pings' };
 

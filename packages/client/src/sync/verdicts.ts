@@ -26,7 +26,7 @@ function withTask(
   const events = known?.events ?? [];
   const isNew = event && !events.some(({ id }) => id === event.id);
   return {
-    copies: [...others, { task: current, events: isNew ? [...events, event] : events }],
+    copies: [...others, { ...known, task: current, events: isNew ? [...events, event] : events }],
     notices,
   };
 }

@@ -38,7 +38,10 @@ export const stepRoutes = {
       tags: z
         .string()
         .max(MAX_TAGS * TAG_LENGTH)
-        .refine(({ length }) => length % TAG_LENGTH === 0, 'Join whole tags'),
+        .refine(({ length }) => length % TAG_LENGTH === 0, 'Join whole tags')
+        .default(''),
+      /** Stands for the tags, which are then left out. */
+      listId: field.text(LIMITS.name).nullish(),
       history: count(LIMITS.history),
       knownEntryIds,
     }),
@@ -46,6 +49,8 @@ export const stepRoutes = {
       changed: z.array(
         z.object({ tag: z.string(), task: taskSchema, events: z.array(eventSchema) }),
       ),
+      /** Names the tags that the caller now has. Null: the one given is unknown, so send the tags. */
+      listId: z.string().nullable(),
       staleTags: z.array(z.string()),
       hasOlderHistory: z.boolean(),
       newestEntryId: z.string().nullable(),

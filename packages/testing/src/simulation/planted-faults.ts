@@ -66,7 +66,7 @@ export const PLANTED_FAULTS: [fault: string, check: string, sabotage: Sabotage][
   ],
   [
     'steps that name only a version, which a restore reuses',
-    'unseen',
+    'false conflict',
     inRequests(/transition$/, () => ({ assignmentId: null })),
   ],
   [
