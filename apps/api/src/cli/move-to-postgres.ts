@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import BetterSqlite from 'better-sqlite3';
 import { sql as raw } from 'kysely';
-import type { Sql } from '../database/database';
+import type { Database, Sql } from '../database/database';
 import { existingSqliteFile, lockDataFolder, movedMarker } from '../database/data-folder';
 import { openDatabase } from '../database/open';
 import { TABLE_ORDER, type Tables } from '../database/tables';
@@ -43,26 +43,32 @@ async function copyTable(
   return count;
 }
 
-async function copyShop(dataDir: string, sql: Sql): Promise<number> {
+async function requireNoShop(sql: Sql): Promise<void> {
   if (await sql.selectFrom('users').select('id').limit(1).executeTakeFirst())
     throw new StartupError('The PostgreSQL database already holds a shop: use an empty one');
+}
+
+async function copyShop(dataDir: string, target: Database): Promise<number> {
   const file = existingSqliteFile(dataDir);
   const unlock = lockDataFolder(dataDir);
   let source: BetterSqlite.Database | undefined;
   try {
     // Opening migrates, so both sides have the same tables.
     await (await openDatabase({ dataDir, databaseUrl: null })).close();
-    source = openAlone(file);
-    let rows = 0;
-    for (const table of TABLE_ORDER) {
-      // A server that was tried on the empty database has left its set-up link there.
-      await sql.deleteFrom(table).execute();
-      rows += await copyTable(source, sql, table);
-      await raw`analyze ${raw.table(table)}`.execute(sql);
-    }
-    // Written before the commit: a crash in between leaves a refusal to start, never two shops.
-    writeFileSync(movedMarker(dataDir), 'This shop is in PostgreSQL now.\n', { flush: true });
-    return rows;
+    const alone = (source = openAlone(file));
+    return await target.write(async (sql) => {
+      await requireNoShop(sql);
+      let rows = 0;
+      for (const table of TABLE_ORDER) {
+        // A server that was tried on the empty database has left its set-up link there.
+        await sql.deleteFrom(table).execute();
+        rows += await copyTable(alone, sql, table);
+        await raw`analyze ${raw.table(table)}`.execute(sql);
+      }
+      // Written before the commit: a crash in between leaves a refusal to start, never two shops.
+      writeFileSync(movedMarker(dataDir), 'This shop is in PostgreSQL now.\n', { flush: true });
+      return rows;
+    });
   } finally {
     source?.close();
     unlock();
@@ -75,7 +81,8 @@ export async function moveToPostgres(settings: Settings): Promise<string> {
     throw new StartupError('Set DATABASE_URL to the PostgreSQL database to move to');
   const target = await openDatabase(settings);
   try {
-    const total = await target.write((sql) => copyShop(settings.dataDir, sql));
+    await requireNoShop(target.sql);
+    const total = await copyShop(settings.dataDir, target);
     return `Copied ${total} rows to PostgreSQL. Start the server with the same DATABASE_URL, and back it up with pg_dump from now on`;
   } finally {
     await target.close();

@@ -30,12 +30,20 @@ export function linkEmail(user: User, link: string): Email {
   );
 }
 
-export function unseenAssignmentEmail(technician: Recipient, title: string, link: string): Email {
+export function unseenAssignmentsEmail(
+  technician: Recipient,
+  firstTitle: string,
+  count: number,
+  link: string,
+): Email {
+  const isOne = count === 1;
   return email(
     technician,
-    `New task for you: ${title}`,
-    `The task "${title}" was assigned to you and has not reached your phone yet.`,
-    'Open the app to accept or decline it, or use this link:',
+    isOne ? `New task for you: ${firstTitle}` : `${count} new tasks for you`,
+    isOne
+      ? `The task "${firstTitle}" was assigned to you and has not reached your phone yet.`
+      : `"${firstTitle}" and ${count - 1} more were assigned to you and have not reached your phone yet.`,
+    `Open the app to accept or decline ${isOne ? 'it' : 'them'}, or use this link:`,
     link,
   );
 }

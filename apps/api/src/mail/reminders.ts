@@ -1,11 +1,37 @@
 import { MINUTE } from '@dispatch/domain';
 import type { Context } from '../context/context';
-import { unseenAssignmentEmail } from './emails';
+import type { Tables } from '../database/tables';
+import { unseenAssignmentsEmail } from './emails';
 
 const MAIL_AFTER_MS = 5 * MINUTE;
-const PER_RUN = 100;
+const PER_RUN = 1000;
 
-/** Nothing else reaches a closed app. Each assignment is mailed once, by whichever process claims it. */
+type Unseen = Pick<Tables['tasks'], 'id' | 'title' | 'assignedVersion' | 'remindedVersion'>;
+
+/** Marks the tasks as mailed, or takes that back. Returns those that nothing else has changed. */
+function markReminded({ db }: Context, tasks: Unseen[], isReminded: boolean): Promise<Unseen[]> {
+  return db.write(async (sql) => {
+    const marked: Unseen[] = [];
+    for (const task of tasks) {
+      const { assignedVersion, remindedVersion } = task;
+      const { numUpdatedRows } = await sql
+        .updateTable('tasks')
+        .set({ remindedVersion: isReminded ? assignedVersion : remindedVersion })
+        .where('id', '=', task.id)
+        .where('assignedVersion', '=', assignedVersion)
+        .where('remindedVersion', '=', isReminded ? remindedVersion : assignedVersion)
+        .where('seenAt', 'is', null)
+        .executeTakeFirstOrThrow();
+      if (numUpdatedRows > 0) marked.push(task);
+    }
+    return marked;
+  });
+}
+
+/**
+ * Nothing else reaches a closed app. Each assignment is mailed once, by whichever process claims it,
+ * and those that are due together share one e-mail.
+ */
 export async function mailUnseenAssignments(
   context: Context,
   stopping: AbortSignal,
@@ -21,27 +47,18 @@ export async function mailUnseenAssignments(
     .where('statusAt', '<=', context.now() - MAIL_AFTER_MS)
     .whereRef('remindedVersion', '<', 'assignedVersion')
     .where('users.state', '=', 'active')
+    .orderBy('tasks.seq')
     .limit(PER_RUN)
     .execute();
 
-  for (const task of unseen) {
-    const mark = async (from: number, to: number): Promise<boolean> => {
-      const { numUpdatedRows } = await db.write((sql) =>
-        sql
-          .updateTable('tasks')
-          .set({ remindedVersion: to })
-          .where('id', '=', task.id)
-          .where('assignedVersion', '=', task.assignedVersion)
-          .where('remindedVersion', '=', from)
-          .where('seenAt', 'is', null)
-          .executeTakeFirstOrThrow(),
-      );
-      return numUpdatedRows > 0;
-    };
+  for (const technician of new Map(unseen.map((row) => [row.email, row])).values()) {
     if (stopping.aborted) return;
-    if (!(await mark(task.remindedVersion, task.assignedVersion))) continue;
-    const link = `${context.publicUrl()}/app/tasks/${task.id}`;
-    if ((await mailer.send(unseenAssignmentEmail(task, task.title, link))) === 'failed')
-      await mark(task.assignedVersion, task.remindedVersion);
+    const due = unseen.filter(({ email }) => email === technician.email);
+    const claimed = await markReminded(context, due, true);
+    const [first] = claimed;
+    if (!first) continue;
+    const link = `${context.publicUrl()}/app/tasks${claimed.length === 1 ? `/${first.id}` : ''}`;
+    const email = unseenAssignmentsEmail(technician, first.title, claimed.length, link);
+    if ((await mailer.send(email)) === 'failed') await markReminded(context, claimed, false);
   }
 }

@@ -1,5 +1,13 @@
 import { once } from 'node:events';
-import { mkdirSync, readdirSync, statSync, symlinkSync, watch, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  mkdirSync,
+  readdirSync,
+  statSync,
+  symlinkSync,
+  watch,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
@@ -10,6 +18,8 @@ import { onPostgres, openShop, startForTest, tempFolder } from '@dispatch/testin
 import { freePort } from '@dispatch/testing/server/postgres';
 import { sampleCalls } from '@dispatch/testing/sample-calls';
 import { PASSWORD, tokenOf } from '@dispatch/testing/shop/shop';
+import { Person } from '@dispatch/testing/shop/person';
+import recorded from '../../database/__tests__/fixtures/first-release.json';
 import { VERSION } from '../../foundation/settings';
 
 const { run, start, serve, serveShop } = builtCommand();
@@ -156,6 +166,20 @@ test('an interrupted backup leaves nothing, and the next one clears up after a k
 });
 
 onPostgres((postgres) => {
+  test('a shop that version 1.0 wrote moves straight to PostgreSQL', async () => {
+    const env = { DATA_DIR: tempFolder(), DATABASE_URL: await postgres().createDatabase() };
+    const fixture = '../../database/__tests__/fixtures/first-release.sqlite';
+    copyFileSync(new URL(fixture, import.meta.url), sqliteFile(env.DATA_DIR));
+    expect(await run(['move-to-postgres'], env)).toMatchObject({ code: 0, stderr: '' });
+
+    const { app } = await startForTest({ env, now: () => recorded.now });
+    const body = { email: 'admin@example.com', password: PASSWORD };
+    const admin = new Person(app, await new Person(app).call('signIn', { body }));
+    const { reply } = recorded.replies.find(({ route }) => route === 'listTasks')!;
+    expect(await admin.call('listTasks')).toMatchObject(reply);
+    expect(await admin.outcome('health')).toBe('ok');
+  });
+
   test('one command moves a stopped shop to an empty PostgreSQL, where work carries on', async () => {
     const env = { DATA_DIR: tempFolder(), DATABASE_URL: await postgres().createDatabase() };
     const shop = await openShop({ dataDir: env.DATA_DIR });

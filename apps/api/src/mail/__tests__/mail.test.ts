@@ -109,6 +109,24 @@ onBothEngines((open) => {
     ]);
   });
 
+  test('a round of tasks is one e-mail to each technician, and an edit of a seen task is none', async () => {
+    const post = await startMailServer();
+    const shop = await open({ env: post.env });
+    const [first, second] = [await shop.hire(), await shop.hire('Technician B')];
+    const seen = await shop.addTask(second);
+    await second.call('confirmSeen', { body: { tasks: [seen] } });
+    await shop.edit(seen, { title: 'Loud motor' });
+    for (const technician of [first, second, first, first]) await shop.addTask(technician);
+    post.emails.length = 0;
+
+    shop.clock.advance(5 * MINUTE);
+    for (post.recipientReply of [451, 0, 0]) await remind(shop);
+    expect(post.emails.map(({ recipients, subject }) => [...recipients, subject])).toEqual([
+      [first.email, '3 new tasks for you'],
+      [second.email, 'New task for you: Skipped stitches'],
+    ]);
+  });
+
   test('a reminder is tried again after a passing failure, but not after a final one', async () => {
     const post = await startMailServer();
     const shop = await open({ env: post.env });
