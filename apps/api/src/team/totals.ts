@@ -8,6 +8,7 @@ import {
   type WorkTotals,
 } from '@dispatch/domain';
 import type { Handler } from '../context/handler';
+import { visitsBegun } from './visits';
 
 /** Every time zone is a whole number of quarter hours from UTC, and at most 14 hours ahead. */
 function startOfDay(utcMidnight: Time, timeZone: string | undefined): Time {
@@ -31,25 +32,7 @@ export const listWorkTotals: Handler<'listWorkTotals'> = async ({ db, now }, { q
     .where('completedAt', '<', end)
     .groupBy('technicianId')
     .execute();
-  const visits = await db.sql
-    .selectFrom('visits')
-    .select((eb) => [
-      'technicianId',
-      'startedAt',
-      'endedAt',
-      eb
-        .selectFrom('events')
-        .select((event) => event.fn.min('at').as('at'))
-        .whereRef('events.taskId', '=', 'visits.taskId')
-        .whereRef('byUserId', '=', 'visits.technicianId')
-        .where('kind', '=', 'status')
-        .where('toStatus', '=', 'on_site')
-        .whereRef('at', '>=', 'visits.startedAt')
-        .as('arrivedAt'),
-    ])
-    .where('startedAt', '>=', start)
-    .where('startedAt', '<', end)
-    .execute();
+  const visits = await visitsBegun(db.sql, start, end);
 
   const totals = new Map<string, WorkTotals>();
   function totalsOf(technicianId: string): WorkTotals {
