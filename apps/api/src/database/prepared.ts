@@ -1,38 +1,28 @@
-import {
-  type Compilable,
-  type CompiledQuery,
-  DummyDriver,
-  Kysely,
-  PostgresAdapter,
-  PostgresIntrospector,
-  PostgresQueryCompiler,
-} from 'kysely';
+import type { Compilable, CompiledQuery } from 'kysely';
 import type { Sql } from './database';
-import type { Tables } from './tables';
 
-const builder = new Kysely<Tables>({
-  dialect: {
-    createAdapter: () => new PostgresAdapter(),
-    createDriver: () => new DummyDriver(),
-    createIntrospector: (db) => new PostgresIntrospector(db),
-    createQueryCompiler: () => new PostgresQueryCompiler(),
-  },
-});
-
-const placeholders = new Proxy({}, { get: (_, name: string) => Symbol(name) });
+class Placeholder {
+  constructor(readonly name: string) {}
+}
 
 /**
- * A query that is built once, for the busiest paths: building one costs more than SQLite takes to
- * run it. `build` gets placeholders, so it may only pass them on as values.
+ * A query that is built once for each engine: building one costs more than SQLite takes to run it.
+ * `build` gets a placeholder for each parameter, so it may only pass them on as values.
  */
 export function prepared<Params extends object, Row>(
   build: (sql: Sql, params: Params) => Compilable<Row>,
 ): (sql: Sql, params: Params) => Promise<Row[]> {
-  let query: CompiledQuery<Row> | undefined;
+  const byEngine = new Map<unknown, CompiledQuery<Row>>();
   return async (sql, params) => {
-    query ??= build(builder, placeholders as Params).compile();
+    const engine = sql.introspection.constructor;
+    let query = byEngine.get(engine);
+    if (!query) {
+      const placeholders = Object.keys(params).map((name) => [name, new Placeholder(name)]);
+      query = build(sql, Object.fromEntries(placeholders)).compile();
+      byEngine.set(engine, query);
+    }
     const parameters = query.parameters.map((value) =>
-      typeof value === 'symbol' ? params[value.description as keyof Params] : value,
+      value instanceof Placeholder ? params[value.name as keyof Params] : value,
     );
     return (await sql.executeQuery<Row>({ ...query, parameters })).rows;
   };

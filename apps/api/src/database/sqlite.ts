@@ -26,28 +26,6 @@ class Dialect extends SqliteDialect {
   }
 }
 
-/** Rows built here from arrays take half the time of those that the driver builds. */
-function withFastRows(statement: BetterSqlite.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  const toRow = (values: unknown): object => {
-    const row: Record<string, unknown> = { ...blank };
-    for (let i = 0; i < names.length; i++) row[names[i] as string] = (values as unknown[])[i];
-    return row;
-  };
-  const all = (parameters: readonly unknown[]): object[] => statement.all(parameters).map(toRow);
-  return {
-    reader: true,
-    all,
-    iterate: (parameters) => all(parameters).values(),
-    run: (parameters) => statement.run(parameters),
-  };
-}
-
 export function openSqlite(filename: string): Database {
   const file = new BetterSqlite(filename);
   file.pragma('journal_mode = WAL');
@@ -58,8 +36,7 @@ export function openSqlite(filename: string): Database {
     max: 500,
     maxSize: 500_000,
     sizeCalculation: (_, text) => text.length,
-    // Queries from `prepared` number their parameters, in order, as PostgreSQL does.
-    memoMethod: (text) => withFastRows(file.prepare(text.replace(/\$\d+/g, '?'))),
+    memoMethod: (text) => file.prepare(text),
   });
   const sql = new Kysely<Tables>({
     dialect: new Dialect({
