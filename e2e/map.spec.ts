@@ -269,3 +269,33 @@ test('a technician reaches each task under their own dot, and a map with no stre
   await phone.clock.fastForward(4 * MINUTE + 10 * SECOND);
   await expect(text(phone, /\d m to go in a straight line, as of 4 min ago/)).toBeVisible();
 });
+
+test('a new customer’s map starts near the others, and no double click or far-out tap sets the pin', async ({
+  shop,
+  open,
+}) => {
+  await shop.addCustomer();
+  const desk = await open(shop.admin, { path: '/app/customers/new', hasFakeClock: true });
+  const map = desk.getByRole('group', { name: 'Customer’s pin' });
+  const coordinates = field(desk, 'Coordinates or maps link');
+  const hint = text(desk, 'Zoom in to place the pin');
+  await expect(button(map, 'Open in Maps')).toBeVisible();
+  await expect(hint).toHaveCount(0);
+
+  for (let level = 0; level < 3; level++) await button(map, 'Zoom out').click();
+  await expect(hint).toBeVisible();
+  await desk.clock.runFor(SECOND);
+  await map.click({ position: { x: 200, y: 150 } });
+  await expect(hint).toHaveCount(0);
+  await desk.clock.runFor(SECOND);
+  await expect(coordinates).toHaveValue('');
+
+  await map.click({ position: { x: 200, y: 150 } });
+  await expect(coordinates).toHaveValue(/^48\.1\d+, 11\.5\d+$/);
+  const placed = await coordinates.inputValue();
+  for (const delay of [0, 170]) {
+    await map.dblclick({ position: { x: 60, y: 250 }, delay });
+    await desk.clock.runFor(SECOND);
+    await expect(coordinates).toHaveValue(placed);
+  }
+});

@@ -1,4 +1,4 @@
-import { distanceM, type Position } from '@dispatch/domain';
+import type { Position } from '@dispatch/domain';
 
 /** Zoom levels are Web Mercator's, which every form of the map shares. */
 export interface Camera {
@@ -115,15 +115,10 @@ export function showsWell(camera: Camera, positions: Position[], size: Size): bo
   });
 }
 
-/** Where most of the places are. A few far-away ones do not pull the view out to sea. */
+/** Shows the places, or the town around the first if they are spread wider than that. */
 export function cameraNear(places: Position[], size: Size): Camera {
-  const middle = [...places].sort((a, b) => a.lat - b.lat)[Math.floor(places.length / 2)];
-  if (!middle) return WORLD;
-  const nearest = [...places]
-    .sort((a, b) => distanceM(a, middle) - distanceM(b, middle))
-    .slice(0, Math.ceil(places.length * 0.75));
-  const camera = fitCamera(nearest, size);
-  return camera.zoom < ZOOM.town ? { center: middle, zoom: ZOOM.town } : camera;
+  const camera = fitCamera(places, size);
+  return places[0] && camera.zoom < ZOOM.town ? { center: places[0], zoom: ZOOM.town } : camera;
 }
 
 /** The view whose edges are these. Mercator's middle is not the mean of the two latitudes. */

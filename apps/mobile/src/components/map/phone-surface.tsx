@@ -1,14 +1,6 @@
 import type { Position } from '@dispatch/domain';
-import { NavigationContext } from '@react-navigation/native';
-import {
-  type ReactNode,
-  useCallback,
-  useContext,
-  useImperativeHandle,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import GoogleMap, {
   type Camera as NativeCamera,
@@ -28,27 +20,12 @@ const toNative = ({ center, zoom }: Camera): NativeCamera => ({
   pitch: 0,
 });
 
-/** Unlike `useIsFocused`, this also works in a sheet, which is drawn outside its screen. */
-function useIsInFront(): boolean {
-  const navigation = useContext(NavigationContext);
-  const subscribe = useCallback(
-    (onChange: () => void) => {
-      const stops = (['focus', 'blur'] as const).map((event) =>
-        navigation?.addListener(event, onChange),
-      );
-      return () => stops.forEach((stop) => stop?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
-}
-
 /**
  * Mounted only while its screen is in front. A hidden screen is detached, and on Android the map
  * then forgets its children and adds them twice on return (MapView.java, onDetachedFromWindow).
  */
 export function PhoneSurface(props: SurfaceProps): ReactNode {
-  return useIsInFront() ? <NativeMap {...props} /> : null;
+  return useIsFocused() ? <NativeMap {...props} /> : null;
 }
 
 function NativeMap({ ref, ...props }: SurfaceProps): ReactNode {

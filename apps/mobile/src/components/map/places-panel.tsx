@@ -10,7 +10,12 @@ import { PinFace } from './pin-face';
 import type { MapPin, MapViewProps } from './types';
 
 /** What a phone shows in place of the map when the app was built with no map key. */
-export function PlacesPanel({ label, pins, onPinPress, style }: MapViewProps): ReactNode {
+export function PlacesPanel(props: MapViewProps): ReactNode {
+  const { label, followedId, onPinPress, style } = props;
+  const followed = props.pins.find(({ id }) => id === followedId);
+  const pins = props.pins.filter(
+    ({ id }) => !followed || id === followed.id || id === followed.destinationId,
+  );
   const { openGroup, chooser } = usePinChooser(onPinPress);
   const technicians = pins.filter((pin) => pin.kind === 'technician');
   const customers = pins.filter((pin) => pin.kind === 'customer');

@@ -45,7 +45,7 @@ export interface MapViewProps {
   followedId?: string;
   /** A change makes a view that was moved by hand follow again. */
   fitKey?: string | number | null;
-  /** The view starts among these places while there is no pin. */
+  /** The view starts among these places, the first above all, while there is no pin. */
   startNear?: Position[];
   onFitAll?: () => void;
   onPinPress?: (id: string) => void;

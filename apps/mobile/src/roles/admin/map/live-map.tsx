@@ -52,7 +52,8 @@ const DayMap = memo(function DayMap(props: MapProps): ReactElement {
 
 export function LiveMap({ open }: HomeProps): ReactElement {
   const live = useLiveTechnicians(useIsFocused());
-  const day = useDay(dayOf(useNow())).data;
+  const dayQuery = useDay(dayOf(useNow()));
+  const day = dayQuery.data;
   const [pickedId, setPickedId] = useState<string>();
   const [toAssign, setToAssign] = useState<Task[]>([]);
   const isDesk = useIsDesk();
@@ -83,7 +84,8 @@ export function LiveMap({ open }: HomeProps): ReactElement {
       )}
       <View style={isDesk && hasMap ? styles.sideList : styles.lowerList}>
         <PeopleList
-          live={live}
+          query={dayQuery.error ? dayQuery : live}
+          rows={live.data}
           day={day}
           followedId={pickedId}
           open={open}

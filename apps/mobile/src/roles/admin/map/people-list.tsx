@@ -149,15 +149,16 @@ function FreeCard({
 }
 
 interface Props extends Pick<HomeProps, 'open'> {
-  live: Loadable & { data: LiveTechnician[] | undefined };
+  query: Loadable;
+  rows: LiveTechnician[] | undefined;
   day: Day | undefined;
   followedId: string | undefined;
   onFollow: (technicianId: string | undefined) => void;
 }
 
 /** Who is on a visit and where to, then who is free. */
-export function PeopleList({ live, day, followedId, open, onFollow }: Props): ReactElement {
-  const items = useMemo(() => live.data && itemsOf(live.data, day), [live.data, day]);
+export function PeopleList({ query, rows, day, followedId, open, onFollow }: Props): ReactElement {
+  const items = useMemo(() => rows && itemsOf(rows, day), [rows, day]);
   const renderItem = useCallback(
     (item: Item): ReactElement => {
       switch (item.type) {
@@ -193,7 +194,7 @@ export function PeopleList({ live, day, followedId, open, onFollow }: Props): Re
   return (
     <CardList
       items={items}
-      query={live}
+      query={query}
       keyOf={(item) => item.key}
       typeOf={(item) => item.type}
       empty={NOBODY}
