@@ -74,6 +74,19 @@ export default defineConfig(
     plugins: { local: { rules: { floors } } },
     rules: { 'local/floors': 'error' },
   },
+  {
+    files: ['packages/{domain,client}/src/**', 'apps/mobile/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy', 'fromAsync', 'toArray'].map((property) => ({
+          property,
+          message: 'Hermes, the phones’ JavaScript engine, lacks this.',
+        })),
+      ],
+    },
+  },
   // Playwright's fixtures call a function named `use`, which is not React's.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   restrict(

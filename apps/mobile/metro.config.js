@@ -7,7 +7,8 @@ const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm');
 
 /** Metro keeps unused exports, and these parts of zod are a tenth of the download. */
-const UNUSED_IN_ZOD = /\/(locales\/index|from-json-schema)\.c?js$/;
+const UNUSED_IN_ZOD =
+  /\/(locales\/index|from-json-schema|compile|(de)?serialize|json-schema-(generator|processors))\.c?js$/;
 const ICON_FILE = /\/MaterialIcons\.(ttf|json)$/;
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -2,7 +2,6 @@ import type { Query } from '@dispatch/client';
 
 /** Each key starts with the topic whose changes outdate it. */
 export const keys = {
-  work: ['tasks', 'work'],
   tasks: (filter: Query<'listTasks'>) => ['tasks', 'list', filter],
   taskCounts: (filter: Query<'countTasks'>) => ['tasks', 'counts', filter],
   task: (id: string) => ['tasks', 'one', id],
@@ -10,7 +9,7 @@ export const keys = {
   attention: ['tasks', 'attention'],
   workloads: (filter: Query<'listWorkloads'>) => ['tasks', 'workloads', filter],
   live: ['live', 'technicians'],
-  trail: (taskId: string, lastSeenAt?: string | null) => ['tasks', 'trail', taskId, lastSeenAt],
+  trail: (taskId: string) => ['tasks', 'trail', taskId],
   customers: (search: string) => ['customers', 'list', search],
   customer: (id: string) => ['customers', 'one', id],
   team: ['team'],
