@@ -4,7 +4,7 @@ import type { Context } from '../context/context';
 import type { Caller } from '../context/handler';
 import { prepared } from '../database/prepared';
 import { RequestError } from '../foundation/request-error';
-import { loadUser, noteContact } from '../rows/user-rows';
+import { announceUser, loadUser, noteContact } from '../rows/user-rows';
 import { voidLink } from './links';
 import { hashToken, newToken } from './tokens';
 
@@ -77,11 +77,12 @@ export async function revokeSessions({ sql }: Transaction, userId: string): Prom
 
 /** A new password ends the account's link and its sign-ins, except the one given. */
 export async function setPassword(
-  { sql }: Transaction,
+  tx: Transaction,
   userId: string,
   passwordHash: string,
   keptTokenHash = '',
 ): Promise<void> {
+  const { sql } = tx;
   await sql.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
   await voidLink(sql, userId);
   await sql
@@ -89,4 +90,6 @@ export async function setPassword(
     .where('userId', '=', userId)
     .where('tokenHash', '!=', keptTokenHash)
     .execute();
+  // The other devices find out now, not when their long polls run out.
+  announceUser(tx, userId);
 }

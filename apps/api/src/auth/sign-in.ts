@@ -3,7 +3,6 @@ import { commit, type Transaction } from '../context/commit';
 import type { Context } from '../context/context';
 import type { Call, Handler } from '../context/handler';
 import { RequestError } from '../foundation/request-error';
-import { ADMINS } from '../context/change-feed';
 import { findUserRow, insertUser, loadUser } from '../rows/user-rows';
 import { failuresOf, isRightPassword } from './failures';
 import { findLink } from './links';
@@ -44,7 +43,6 @@ async function redeemLink(
     const userId = await accountFor(tx, link.userId);
     await tx.sql.updateTable('users').set({ state: 'active' }).where('id', '=', userId).execute();
     await setPassword(tx, userId, passwordHash);
-    tx.announce(ADMINS, 'team');
     return startSession(tx, userId);
   });
 }
