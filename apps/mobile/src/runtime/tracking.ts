@@ -34,7 +34,7 @@ export interface TechnicianRuntime {
   /** Makes this device the one that tracks the visit. */
   takeOver(): Promise<void>;
   requestLocationPermission(): Promise<void>;
-  /** For Start travel: asks for the permission if sharing is on and lacks it. */
+  /** Asks for the permission, once in a visit, if sharing is on and lacks it. */
   askForLocationIfNeeded(): Promise<void>;
   dismissArrivalPrompt(): void;
   dismissDeparturePrompt(): void;
@@ -61,6 +61,7 @@ export async function runTracking(
   let stream: 'unknown' | 'running' | 'stopped' = 'unknown';
   let trackingSince = clock.now();
   let canAsk = true;
+  let askedForVisitId: string | undefined;
   let isStopped = false;
 
   function view(): LocationView {
@@ -127,9 +128,11 @@ export async function runTracking(
   // Where the user has refused for good, asking shows nothing.
   async function askForLocationIfNeeded(): Promise<void> {
     await checkDevice();
-    const { sharingEnabled, permission } = tracker.store.getState();
-    if (sharingEnabled && (permission === 'undetermined' || permission === 'denied'))
-      await requestLocationPermission();
+    const { sharingEnabled, permission, visit } = tracker.store.getState();
+    const isMissing = permission === 'undetermined' || permission === 'denied';
+    if (!sharingEnabled || !isMissing || visit?.id === askedForVisitId) return;
+    askedForVisitId = visit?.id;
+    await requestLocationPermission();
   }
 
   // Nothing may be recorded under a permission that was withdrawn while the app was closed.

@@ -3,6 +3,7 @@ import { version } from 'uuid';
 import { describe, expect, test } from 'vitest';
 import { FATES } from '@dispatch/testing/phone/network';
 import { northOfPin, startWorkday } from '@dispatch/testing/phone/workday';
+import { UPLOAD_SPACING_MS } from '../sync/schedule';
 
 async function startVisit() {
   const day = await startWorkday();
@@ -104,14 +105,16 @@ describe("the admin's dot", () => {
 });
 
 describe('uploads', () => {
-  test('are at least 10 s apart at any rate of fixes, and their ids sort by time', async () => {
+  test('keep their spacing at any rate of fixes, and their ids sort by time', async () => {
     const { phone, network, time } = await startVisit();
     for (let second = 0; second < 60; second++) {
       await phone.app.tracker.record([phone.fixAt(northOfPin(1000 + 30 * second))]);
       await time.pass(SECOND);
     }
     const uploads = network.sent('/pings').slice(1);
-    expect(new Set(gaps(uploads.map(({ sentAt }) => sentAt)))).toEqual(new Set([10 * SECOND]));
+    expect(new Set(gaps(uploads.map(({ sentAt }) => sentAt)))).toEqual(
+      new Set([UPLOAD_SPACING_MS]),
+    );
     const ids = uploads
       .flatMap(({ request }) => request.body!.pings as { id: string }[])
       .map(({ id }) => id);
@@ -224,7 +227,7 @@ describe('the background job', () => {
     const { shop, phone, network, time, taskId, inBackground } = await startVisit();
     network.set(FATES.lostRequest);
     await inBackground(1000);
-    await time.pass(20 * SECOND);
+    await time.pass(UPLOAD_SPACING_MS + 10 * SECOND);
 
     for (let job = 1; job <= 24; job++) {
       const startedAt = time.now();
@@ -241,7 +244,7 @@ describe('the background job', () => {
 
   test('learns of a cancellation from its upload, and stops', async () => {
     const { shop, phone, time, taskId, inBackground } = await startVisit();
-    await time.pass(10 * SECOND);
+    await time.pass(UPLOAD_SPACING_MS);
     const { inboxChecks } = phone;
     await shop.cancel(taskId);
 
