@@ -68,9 +68,9 @@ export function GroupPin(props: Props): ReactElement {
         <View
           key={pin.id}
           testID={isLabelled(pin) ? undefined : pin.testID}
-          style={[styles.behind, BEHIND[Math.min(index, 1)]]}
+          style={[styles.behind, BEHIND[index] ?? styles.unseen]}
         >
-          <PinFace kind={pin.kind} status={pin.status} isStale={pin.isStale} />
+          {BEHIND[index] && <PinFace kind={pin.kind} status={pin.status} isStale={pin.isStale} />}
         </View>
       ))}
       <PinFace kind={first.kind} status={first.status} isStale={first.isStale} />
@@ -166,6 +166,7 @@ const styles = StyleSheet.create({
   draggable: { cursor: 'pointer' },
   inert: { pointerEvents: 'none' },
   behind: { position: 'absolute' },
+  unseen: { inset: space.sm },
   count: {
     position: 'absolute',
     top: 0,
@@ -182,7 +183,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 3,
     borderRadius: radii.small,
     backgroundColor: colors.card,
-    boxShadow: shadows.floating,
   },
   tagText: { fontSize: 11, lineHeight: 14, fontWeight: '600', color: colors.ink },
   label: {

@@ -20,6 +20,8 @@ const SAME_PLACE_M = 150;
 const WIDEST_PX = 176;
 /** Beyond this, a map is read by its colours and counts, and only technicians are named. */
 const MOST_CUSTOMER_LABELS = 24;
+/** Beyond this, technicians keep only the time on their pin. */
+const MOST_LABELS = 40;
 const REACH_PX = sizes.touch / 2;
 
 function customersEntry([first, ...others]: MapPin[]): LabelEntry[] {
@@ -136,6 +138,8 @@ export function placeLabels(
   const inView = rounded.filter(({ point }) => isInView(point, view));
   const taken = [...reserved, ...rounded.map(({ point }) => pinBox(point))];
   const labels = new Map<PinGroup, Label>();
+
+  if (inView.length > MOST_LABELS) return labels;
 
   function findRoom(entries: LabelEntry[], point: Point): Label | undefined {
     const size = sizeOf(entries, fontScale);

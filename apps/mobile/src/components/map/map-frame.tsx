@@ -4,10 +4,11 @@ import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { colors, fonts, radii, space } from '@/theme';
 import { type Camera, clampZoom, fitCamera, type Size, ZOOM } from './camera';
 import type { PinGroup } from './groups';
+import { destinationOf, linesOf } from './lines';
 import { MapControls } from './map-controls';
 import { usePinChooser } from './pin-chooser';
 import { PinLayer } from './pin-layer';
-import type { MapLine, MapPin, MapViewProps, SurfaceHandle, SurfaceProps } from './types';
+import type { MapViewProps, SurfaceHandle, SurfaceProps } from './types';
 import { useFollowing } from './use-following';
 import { canPlaceAt, usePlacing } from './use-placing';
 
@@ -36,26 +37,10 @@ export function MapFrame({ label, style, ...props }: Props): ReactElement {
   );
 }
 
-const destinationOf = (pin: MapPin, pins: MapPin[]): MapPin | undefined =>
-  pin.destinationId ? pins.find(({ id }) => id === pin.destinationId) : undefined;
-
-function linesOf(pins: MapPin[], trail: NonNullable<Props['trail']>): MapLine[] {
-  return [
-    ...trail.map(({ points, isGap, isUncertain }): MapLine => {
-      if (isGap) return { kind: 'gap', points };
-      return { kind: isUncertain ? 'uncertain' : 'driven', points };
-    }),
-    ...pins.flatMap((pin): MapLine[] => {
-      const destination = pin.status === 'en_route' && destinationOf(pin, pins);
-      return destination ? [{ kind: 'ahead', points: [pin.position, destination.position] }] : [];
-    }),
-  ];
-}
-
 function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): ReactElement {
   const { Surface, size, pins, trail = NONE, followedId, onPinPress, onPlace } = props;
   const surface = useRef<SurfaceHandle>(null);
-  const lines = useMemo(() => linesOf(pins, trail), [pins, trail]);
+  const lines = useMemo(() => linesOf(pins, trail, followedId), [pins, trail, followedId]);
   const picked = pins.find(({ id }) => id === followedId);
   const followed = useMemo(
     () =>

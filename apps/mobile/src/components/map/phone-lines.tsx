@@ -2,7 +2,7 @@ import { distanceM, type Position } from '@dispatch/domain';
 import { memo, type ReactElement, useState } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Polyline } from 'react-native-maps';
-import { LINE_LOOKS } from './line-looks';
+import { LINE_LOOKS } from './lines';
 import type { MapLine } from './types';
 
 type Kind = MapLine['kind'];

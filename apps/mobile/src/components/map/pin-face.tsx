@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, statusTones } from '@/theme';
+import { colors, radii, statusTones } from '@/theme';
 import { Icon } from '../icon';
 import type { MapPin } from './types';
 
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderWidth: 3,
     borderRadius: radii.round,
-    boxShadow: shadows.floating,
+    boxShadow: `0 1px 3px ${colors.backdrop}`,
   },
   customer: { width: 28, height: 28, borderColor: colors.card },
   technician: { width: 32, height: 32, backgroundColor: colors.card },

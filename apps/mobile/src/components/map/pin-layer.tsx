@@ -20,6 +20,8 @@ import type { MapLine, MapPin } from './types';
 
 /** A smaller circle would hide behind its pin, and a larger one only tint the whole map. */
 const CIRCLE_PX = { min: 20, max: 1500 };
+/** Each gliding pin costs the browser a layer. */
+const MOST_GLIDING = 40;
 const TAP_MARK_PX = 12;
 const AVOIDED_TRAIL_POINTS = 40;
 
@@ -41,11 +43,13 @@ interface Props {
  * console; react-native-maps' markers lose their picture on iOS, and cannot carry text on Android.
  */
 export function PinLayer(props: Props): ReactElement {
-  const { pins, lines, camera, size, movingStyle, tapped, onShow, onPress, onPlace } = props;
+  const { pins, lines, camera, size, tapped, onShow, onPress, onPlace } = props;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   // A surface reports the zoom that it was given a little off.
   const zoom = roundZoomDown(camera.zoom + 0.01);
   const groups = useMemo(() => groupPins(pins, zoom), [pins, zoom]);
+
+  const movingStyle = groups.length <= MOST_GLIDING ? props.movingStyle : undefined;
 
   const pointOf = (position: Position): Point => toPoint(position, camera, size);
   // A technician out of view is kept, for the keyboard and the screen reader to reach.

@@ -1,7 +1,14 @@
-import { type CSSProperties, type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import {
+  type CSSProperties,
+  type ReactElement,
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import type { ViewStyle } from 'react-native';
 import { type Camera, cameraKey, toPoint } from './camera';
-import { LINE_LOOKS } from './line-looks';
+import { LINE_LOOKS } from './lines';
 import type { MapLine, SurfaceProps } from './types';
 
 const GLIDE = { transitionDuration: '900ms', transitionTimingFunction: 'ease-in-out' };
@@ -21,7 +28,7 @@ export function WebOverlay(props: Props): ReactElement {
   const report = useEffectEvent(() => props.onCameraChange(camera));
   useEffect(() => report(), [view]);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledKey(key), SETTLE_MS);
+    const timer = setTimeout(() => startTransition(() => setSettledKey(key)), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [key]);
   // While the map itself moves, pins have to stick to it.

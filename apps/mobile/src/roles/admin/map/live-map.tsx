@@ -65,7 +65,7 @@ export function LiveMap({ open }: HomeProps): ReactElement {
   if (pickedId && !rows.some((row) => row.technicianId === pickedId)) setPickedId(undefined);
 
   // Hundreds of pins are redrawn after the list and in slices, between which the page still answers.
-  const deferredRows = useDeferredValue(rows);
+  const onMap = useDeferredValue(useMemo(() => ({ rows, jobs, day }), [rows, jobs, day]));
   const [task, another] = toAssign;
   const closeSheet = (): void => setToAssign([]);
 
@@ -73,9 +73,7 @@ export function LiveMap({ open }: HomeProps): ReactElement {
     <View style={[surfaces.page, isDesk && styles.sideBySide]}>
       {hasMap && (
         <DayMap
-          rows={deferredRows}
-          jobs={jobs}
-          day={day}
+          {...onMap}
           followedId={pickedId}
           open={open}
           onFollow={setPickedId}
