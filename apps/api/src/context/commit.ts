@@ -1,11 +1,14 @@
 import type { Topic } from '@dispatch/domain';
 import type { Context } from './context';
 import type { Sql } from '../database/database';
+import { CountChanges } from '../database/task-counts';
 import { type Audience, recordChanges } from './change-feed';
 
 export interface Transaction {
   sql: Sql;
   now: number;
+  /** Saved last, so a read of the counts in this transaction does not see them. */
+  counts: CountChanges;
   /** Wakes that audience's long polls once this transaction is on disk. Null is nobody. */
   announce(audience: Audience | null, ...topics: Topic[]): void;
 }
@@ -23,7 +26,9 @@ export async function commit<T>(
     if (audience) changes.set(audience, new Set([...(changes.get(audience) ?? []), ...topics]));
   };
   const result = await db.write(async (sql) => {
-    const outcome = await work({ sql, now: now(), announce });
+    const counts = new CountChanges();
+    const outcome = await work({ sql, now: now(), counts, announce });
+    await counts.save(sql);
     await recordChanges(db, sql, changes);
     return outcome;
   });

@@ -1,11 +1,24 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { Sql } from '../database/database';
+import { prepared } from '../database/prepared';
 import { limitConcurrency } from '../foundation/concurrency-limit';
 import { selectChangedTasks } from './changed-tasks';
 import { TaskIndex } from './task-index';
 
 /** Few enough that other requests wait only milliseconds while a large shop is read. */
 const TASKS_PER_READ = 500;
+
+const selectChangeSeqs = prepared((sql, { taskId }: { taskId: string }) =>
+  sql.selectNoFrom((eb) => [
+    eb
+      .selectFrom('tasks')
+      .select(({ fn }) => fn.max('changeSeq').as('seq'))
+      .as('newest'),
+    eb.selectFrom('tasks').select('changeSeq').where('id', '=', taskId).as('ofTask'),
+  ]),
+);
+
+const selectUsers = prepared((sql) => sql.selectFrom('users').select(['id', 'name']));
 
 /**
  * Neither engine can count the tasks that hold a piece of a word without reading them all, so each
@@ -21,20 +34,17 @@ export function createTaskSearch(sql: Sql): TaskSearch {
   let index = new TaskIndex();
   let last: { id: string; changeSeq: number } | undefined;
 
-  /** A restore under a running server takes back the last change that the index has read. */
-  async function wasRestored(): Promise<boolean> {
-    if (!last) return false;
-    const task = await sql
-      .selectFrom('tasks')
-      .select('changeSeq')
-      .where('id', '=', last.id)
-      .executeTakeFirst();
-    return !task || task.changeSeq < last.changeSeq;
-  }
-
   async function update(stopping?: AbortSignal): Promise<TaskIndex> {
-    if (await wasRestored()) [index, last] = [new TaskIndex(), undefined];
-    while (!stopping?.aborted) {
+    const [[changes], users] = await Promise.all([
+      selectChangeSeqs(sql, { taskId: last?.id ?? '' }),
+      selectUsers(sql, {}),
+    ]);
+    // A restore under a running server takes back the last change that the index has read.
+    if (last && (changes?.ofTask ?? 0) < last.changeSeq)
+      [index, last] = [new TaskIndex(), undefined];
+    for (const { id, name } of users) index.setTechnician(id, name);
+
+    while ((last?.changeSeq ?? 0) < (changes?.newest ?? 0) && !stopping?.aborted) {
       const rows = await selectChangedTasks(sql, last?.changeSeq ?? 0)
         .limit(TASKS_PER_READ)
         .execute();
@@ -43,8 +53,6 @@ export function createTaskSearch(sql: Sql): TaskSearch {
       if (rows.length < TASKS_PER_READ) break;
       await nextTurn();
     }
-    for (const { id, name } of await sql.selectFrom('users').select(['id', 'name']).execute())
-      index.setTechnician(id, name);
     return index;
   }
 

@@ -7,7 +7,6 @@ import { NEXT_CHANGE } from '../search/changed-tasks';
 import type { Tables } from '../database/tables';
 import { found, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
-import { recount } from './counts';
 import { findTask, type StoredTask } from '../rows/task-rows';
 
 type ClosedPlace = 'closedAddress' | 'closedLat' | 'closedLon' | 'closedPinApproximate';
@@ -46,7 +45,8 @@ async function updateDerivedRecords(
   after: Task | null,
   statusAt?: number,
 ): Promise<void> {
-  await recount(tx.sql, before, after);
+  if (before) tx.counts.add(before, -1);
+  if (after) tx.counts.add(after, 1);
   await reviewAttention(tx, before, after, statusAt);
   for (const task of [before, after]) if (task) announceTask(tx, task);
 
