@@ -7,7 +7,8 @@ import type { Context } from '../context/context';
 import type { Caller, Call } from '../context/handler';
 import { handlers } from './handlers';
 import { RequestError, rateLimited } from '../foundation/request-error';
-import { sendFile, sendJson } from './send';
+import { JsonBody, sendFile, sendJson } from './send';
+import { createSharedReads, SHARED_BY_ADMINS } from './shared-reads';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -70,6 +71,7 @@ export async function registerApiRoutes(app: FastifyInstance, context: Context):
       throw new RequestError('too_large', { message: route.upload.tooLarge });
   }
 
+  const shareRead = createSharedReads<JsonBody>();
   for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {
     const [method = '', url = ''] = route.endpoint.split(' ');
     const handler = handlers[name] as AnyHandler;
@@ -80,7 +82,7 @@ export async function registerApiRoutes(app: FastifyInstance, context: Context):
       ...(route.upload && { bodyLimit: route.upload.maxBytes, config: { takesFile: true } }),
       onRequest: (request) => guard(route, request),
       async handler(request, reply) {
-        const result = await handler(context, {
+        const call = {
           caller: request.caller,
           id: request.params.id,
           query: request.query,
@@ -88,7 +90,10 @@ export async function registerApiRoutes(app: FastifyInstance, context: Context):
           address: () => request.ip,
           onDisconnect: (listener) =>
             reply.raw.destroyed ? listener() : void reply.raw.once('close', listener),
-        } as Call<RouteName>);
+        } as Call<RouteName>;
+        const result = await (SHARED_BY_ADMINS.has(name) && request.caller?.role === 'admin'
+          ? shareRead(request.url, async () => new JsonBody(await handler(context, call)))
+          : handler(context, call));
         if (route.download && result instanceof Uint8Array)
           return sendFile(context, reply, route.download, result);
         return sendJson(context, reply, route.status ?? 200, result);

@@ -15,19 +15,15 @@ const GET_HEADERS = {
 /** Below this, compression saves less than a reply's headers cost. */
 const COMPRESS_FROM_BYTES = 1024;
 
-interface Encoded {
-  body: Buffer;
+/** A reply's bytes. They may answer several requests, which then share the hash and the gzip. */
+export class JsonBody {
+  readonly body: Buffer;
   gzipped?: Buffer;
   etag?: string;
-}
 
-/** One value may answer several requests, as the live map's does. */
-const encodings = new WeakMap<object, Encoded>();
-
-function encode(value: object): Encoded {
-  const encoded = encodings.get(value) ?? { body: Buffer.from(JSON.stringify(value)) };
-  encodings.set(value, encoded);
-  return encoded;
+  constructor(value: unknown) {
+    this.body = Buffer.from(JSON.stringify(value));
+  }
 }
 
 function startReply({ now }: Context, reply: FastifyReply, status: number): FastifyReply {
@@ -58,7 +54,7 @@ export function sendJson(
   startReply(context, reply, status);
   if (value === undefined) return reply.send();
 
-  const encoded = encode(value);
+  const encoded = value instanceof JsonBody ? value : new JsonBody(value);
   if (status === 200 && reply.request.method === 'GET') {
     const etag = (encoded.etag ??= `"${hash('sha1', encoded.body, 'base64url')}"`);
     reply.header('etag', etag);

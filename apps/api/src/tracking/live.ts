@@ -1,14 +1,11 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   instantOrNull,
   isInFuture,
   isStale,
   type LiveTechnician,
   positionOf,
-  type Reply,
   toInstant,
 } from '@dispatch/domain';
-import type { Context } from '../context/context';
 import type { Handler } from '../context/handler';
 import { prepared } from '../database/prepared';
 import { NO_POSITION } from '../rows/visit-rows';
@@ -78,25 +75,8 @@ function toLiveTechnician(row: Row, now: number): LiveTechnician {
   };
 }
 
-async function readLive(context: Context): Promise<Reply<'listLive'>> {
+export const listLive: Handler<'listLive'> = async (context) => {
   const rows = await selectOpenVisits(context.db.sql, {});
   const now = context.now();
   return { technicians: rows.map((row) => toLiveTechnician(row, now)) };
-}
-
-const nextRead = new WeakMap<Context, Promise<Reply<'listLive'>>>();
-
-/**
- * New positions wake every admin at the same moment, so requests that arrive together share one
- * read. It starts after the last of them came, and is therefore never older than a request.
- */
-export const listLive: Handler<'listLive'> = (context) => {
-  const read =
-    nextRead.get(context) ??
-    nextTurn().then(() => {
-      nextRead.delete(context);
-      return readLive(context);
-    });
-  nextRead.set(context, read);
-  return read;
 };
