@@ -124,10 +124,11 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       const page = await open(shop.admin, { viewport });
       const check = inspector(page, `${width}-admin`);
       await check('board', text(page, 'Declined by'));
+      await page.getByRole('button', { name: /^Needs attention/ }).click();
       await button(page, 'Assign').first().click();
       await check('picker', text(page, 'last contact'));
       await button(page, 'Close').click();
-      await row(page, visit).click();
+      await page.goto(`/app/tasks/${visit.id}`);
       await check('task', text(page, 'They close at five'));
       await button(page, 'Cancel task').click();
       await check('cancel', text(page, 'from the customer'));
@@ -153,7 +154,7 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       await check('customers', text(page, '12 Mill Lane'));
       await text(page, '12 Mill Lane').click();
       await check('customer', button(page, 'Add machine'));
-      await page.getByRole('button', { name: /^Juki/ }).click();
+      await page.getByRole('button', { name: /^Edit Juki/ }).click();
       await check('machine', field(sheet(page), 'Brand'));
       await button(page, 'Close').click();
       await tab(page, 'Team').click();

@@ -60,6 +60,8 @@ test('from an invite link to a completed repair, with the dot moving on the way'
   ]);
 
   await tap('Start travel');
+  await pass(5 * SECOND);
+  await settle();
   expectText('Sharing your location');
   expect(button('Mark complete')).toBeNull();
   await tap('Navigate');
@@ -182,6 +184,7 @@ test('denied location gives a banner with the settings, and the other tabs tell 
   await tap('Share location during visits', 'switch');
   expect(phone.locationTask).toBeNull();
   await tap('Sign out');
+  await tap('Sign out anyway');
   expect(button('Sign in')).not.toBeNull();
 });
 

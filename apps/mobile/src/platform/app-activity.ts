@@ -14,13 +14,17 @@ export function onForegroundChange(listener: (inFront: boolean) => void): () => 
 }
 
 /** Only a prompt to try again: Android's network state can stick, so nothing waits for it. */
-export function onReconnect(listener: () => void): () => void {
+export function onNetworkChange(listener: (isConnected: boolean) => void): () => void {
   let last = '';
   const subscription = addNetworkStateListener(({ isConnected, isInternetReachable, type }) => {
     // Android repeats the same state whenever the signal's strength changes.
     const state = `${isConnected} ${isInternetReachable} ${type}`;
-    if (isConnected && state !== last) listener();
+    if (state !== last) listener(isConnected === true);
     last = state;
   });
   return () => subscription.remove();
+}
+
+export function onReconnect(listener: () => void): () => void {
+  return onNetworkChange((isConnected) => isConnected && listener());
 }
