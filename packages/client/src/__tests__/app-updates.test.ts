@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { HOUR, MINUTE } from '@dispatch/domain';
+import { eventSchema, HOUR, MINUTE, taskSchema } from '@dispatch/domain';
 import { expect, test } from 'vitest';
 import { openLocalDatabase } from '../storage/database';
 import { MIGRATIONS } from '../storage/migrations';
@@ -11,7 +12,11 @@ import { startWorkday } from '@dispatch/testing/phone/workday';
 const OWNER_ID = '01a2e99e-79cd-71c1-b13c-ddff4e3f4488';
 const TASK_ID = '01a2e99e-79e0-762c-bf49-d9733e309c31';
 
-test('the unsent work of a version 1.0 phone opens whole, and arrives', async () => {
+const readFixture = (name: string) =>
+  readFileSync(new URL(`fixtures/${name}`, import.meta.url), 'utf8');
+
+/** The 1.0 phone of the fixture, offline, and a server that has accepted its task. */
+async function update10Phone(furtherSql = '') {
   const { shop, time, technicianId, phone: before } = await startWorkday();
   await shop.addTask(technicianId, { id: TASK_ID });
   await before.refresh();
@@ -19,12 +24,18 @@ test('the unsent work of a version 1.0 phone opens whole, and arrives', async ()
   before.kill();
   await time.pass(5 * MINUTE);
 
-  const dump = readFileSync(new URL('fixtures/phone-1.0.sql', import.meta.url), 'utf8');
   const phone = new Phone(shop, before.account);
-  phone.disk.raw.exec(dump.replaceAll(OWNER_ID, technicianId));
+  phone.disk.raw.exec(
+    (readFixture('phone-1.0.sql') + furtherSql).replaceAll(OWNER_ID, technicianId),
+  );
   phone.skewMs = -HOUR;
   phone.network.set(FATES.offline);
   await phone.start();
+  return { shop, time, phone };
+}
+
+test('the unsent work of a version 1.0 phone opens whole, and arrives', async () => {
+  const { shop, time, phone } = await update10Phone();
 
   expect(phone.state).toMatchObject({
     hasLoaded: true,
@@ -44,6 +55,82 @@ test('the unsent work of a version 1.0 phone opens whole, and arrives', async ()
     { kind: 'status', toStatus: 'on_site', lat: 48.2 },
   ]);
   expect(await shop.trail(TASK_ID)).toHaveLength(3);
+});
+
+test("a 1.0 phone's steps get their kind and origin, and its tasks today's fields", async () => {
+  const { phone } = await update10Phone();
+
+  expect(phone.state.steps.map(({ kind, fromStatus }) => [kind, fromStatus])).toEqual([
+    ['status', 'accepted'],
+    ['note', null],
+    ['status', 'en_route'],
+  ]);
+  const task = phone.shown(TASK_ID)!;
+  expect(taskSchema.safeParse(task).error).toBeUndefined();
+  expect(eventSchema.array().safeParse(task.events).error).toBeUndefined();
+});
+
+test('what a 1.0 phone had stranded under another address, or set aside, arrives too', async () => {
+  const owner = `${OWNER_ID} https://old.example.com`;
+  const about = { taskId: TASK_ID, taskTitle: 'Skipped stitches' };
+  const note = (text: string) => ({
+    id: randomUUID(),
+    toStatus: null,
+    note: text,
+    at: '2030-03-04T08:01:00.000Z',
+  });
+  const stranded = { ...note('Stranded'), ...about, base: 2, position: null };
+  const notice = {
+    ...about,
+    id: `set_aside:${TASK_ID}`,
+    kind: 'set_aside',
+    message: 'Not found',
+    changes: [],
+    steps: [note('Set aside')],
+  };
+  const { shop, phone } = await update10Phone(`
+    INSERT INTO outbox VALUES (9, '${owner}', '${stranded.id}', 'status', '${JSON.stringify(stranded)}');
+    INSERT INTO documents VALUES ('${owner}', 'notices', '${JSON.stringify([notice])}');`);
+  expect(phone.state.notices.map(({ kind }) => kind).sort()).toEqual(['refused', 'set_aside']);
+
+  await phone.app.work.sendAgain(notice.id);
+  await phone.reconnect();
+  const notes = (await shop.events(TASK_ID)).flatMap((event) => event.note ?? []);
+  expect(notes).toEqual(['Set aside', 'Gate code 1234', 'Stranded']);
+});
+
+test('the work of a version 1.1 phone opens whole, and arrives, also what it had already sent', async () => {
+  const { shop, time, technicianId, phone: before } = await startWorkday();
+  const task = await shop.addTask(technicianId);
+  before.kill();
+  await time.pass(5 * MINUTE);
+  const phone = new Phone(shop, before.account);
+  phone.disk.raw.exec(
+    readFixture('phone-1.1.sql')
+      .replaceAll('01a2eab3-22ff-76bb-814d-3cfaf0b6f54c', technicianId)
+      .replaceAll('01a2eab3-230e-71db-84e1-2e380f52a0e5', task.id)
+      .replaceAll('01a2eab3-2311-74f9-a24c-af98f629a98e', task.assignmentId),
+  );
+  phone.skewMs = -HOUR;
+  phone.network.set(FATES.offline);
+  await phone.start();
+
+  expect(phone.state).toMatchObject({
+    visit: { id: task.id, status: 'on_site' },
+    pingCount: 3,
+    sync: 'not_synced',
+    notices: [{ kind: 'set_aside', steps: [{ note: 'Bring a belt' }] }],
+  });
+  expect(phone.tracking.shouldTrack).toBe(true);
+
+  await phone.reconnect();
+  expect((await shop.events(task)).slice(1)).toMatchObject([
+    { kind: 'status', toStatus: 'accepted', at: '2030-03-04T08:00:00.100Z' },
+    { kind: 'status', toStatus: 'en_route', at: '2030-03-04T08:00:02.600Z' },
+    { kind: 'note', note: 'Gate code 1234' },
+    { kind: 'status', toStatus: 'on_site' },
+  ]);
+  expect(await shop.trail(task)).toHaveLength(3);
 });
 
 test('a migration that is cut short leaves nothing behind, and runs again', async () => {

@@ -105,7 +105,7 @@ describe('after a restore', () => {
     ]);
     expect(phone.state).toMatchObject({
       restore: { lostTitles: ['Walking foot jams'] },
-      notices: [{ kind: 'refused', taskId: id, message: expect.stringContaining('has lost') }],
+      notices: [{ kind: 'refused', taskId: id, message: expect.stringContaining('was restored') }],
     });
 
     const body = { version: entry.task.version, eventId: entry.acceptableEventId };

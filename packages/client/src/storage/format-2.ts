@@ -3,10 +3,7 @@ import type { SqlConnection } from './database';
 // The shapes and defaults here are those of formats 1 and 2, and must not follow later changes.
 
 interface OldTask {
-  title: string;
   type: string;
-  status: string;
-  version: number;
   assignedVersion: number;
   machineText: string | null;
   customer: { id: string; name: string; addressText: string; lat: unknown; lon: unknown };
@@ -14,7 +11,7 @@ interface OldTask {
 
 interface OldCopy {
   task: OldTask;
-  events: { kind: string; version: number; at: string }[];
+  events: { kind: string; toStatus: string | null; version: number; at: string }[];
 }
 
 interface OldStep {
@@ -67,8 +64,9 @@ function placeOf({ id, name, addressText, lat, lon }: OldTask['customer']): obje
 }
 
 function upgradeStep(step: OldStep, documents: Documents, previous?: OldStep): object {
-  const task = (documents.get(`task:${step.taskId}`) as OldCopy | undefined)?.task;
-  const shown = previous?.toStatus ?? (task?.version === step.base ? task.status : null);
+  const { task, events = [] } = (documents.get(`task:${step.taskId}`) ?? {}) as Partial<OldCopy>;
+  const atBase = events.filter(({ kind, version }) => kind === 'status' && version <= step.base);
+  const shown = (previous ?? atBase.at(-1))?.toStatus ?? null;
   // A copy from a later assignment may show another customer than the step was tapped for.
   const customer = task && step.base >= task.assignedVersion ? placeOf(task.customer) : null;
   return {

@@ -48,9 +48,10 @@ export function noticeOfStep(
   }));
 }
 
-/** For steps that are back in the outbox, and will get a new verdict. */
+/** For steps that have got, or will get, a new verdict. */
 export function withoutSteps(notices: Notice[], steps: readonly Step[]): Notice[] {
   const ids = new Set(steps.map(({ id }) => id));
+  if (!notices.some((notice) => notice.steps.some(({ id }) => ids.has(id)))) return notices;
   return notices.flatMap((notice) => {
     const left = notice.steps.filter(({ id }) => !ids.has(id));
     if (left.length === notice.steps.length) return [notice];

@@ -2,7 +2,7 @@ import { ERRORS, type Task, type TaskEvent } from '@dispatch/domain';
 import { ApiError } from '../api/errors';
 import type { Update } from '../storage/local-store';
 import type { Saved, Step } from '../storage/saved';
-import { noticeOfChange, noticeOfStep } from './notices';
+import { noticeOfChange, noticeOfStep, withoutSteps } from './notices';
 import { acknowledge } from './sent-steps';
 
 /** Only this API's answer to this very step may take it out of the outbox. */
@@ -49,8 +49,10 @@ export function afterSuccess(
   // The server may have corrected the time, and could not do so again after a restore.
   const at = event.id === step.id ? event.at : step.at;
   const { steps, sent } = acknowledge(saved, { ...step, at }, now);
+  // It may have been set aside while its request was out.
+  const notices = withoutSteps(saved.notices, [step]);
   return {
-    ...withTask(saved, step.taskId, task, event),
+    ...withTask({ ...saved, notices }, step.taskId, task, event),
     sent,
     steps: step.kind === 'status' ? rebased(steps, step, event.version) : steps,
   };
@@ -74,8 +76,8 @@ export function afterVerdict(saved: Saved, step: Step, verdict: ApiError, now: n
     const reason = Object.values(verdict.fields)[0] ?? verdict.message;
     return { copies, ...afterSetAside({ ...saved, notices }, step, reason) };
   }
-  const isRestoresDoing = step.isResent && verdict.code === 'version_conflict';
-  const reason = isRestoresDoing ? ERRORS.server_restored.message : verdict.message;
+  const isDueToRestore = step.isResent && verdict.code === 'version_conflict';
+  const reason = isDueToRestore ? ERRORS.server_restored.message : verdict.message;
   return {
     copies,
     ...acknowledge(saved, step, now),

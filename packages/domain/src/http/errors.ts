@@ -15,7 +15,7 @@ export const ERRORS = {
   version_conflict: { status: 409, message: 'This task was changed by the admin' },
   illegal_transition: { status: 409, message: 'The task cannot move to that status now' },
   visit_in_progress: { status: 409, message: 'Finish or pause your current visit first' },
-  task_lost: { status: 409, message: 'The server has lost this task, or that it was yours' },
+  task_lost: { status: 409, message: 'This task left your list when the server was restored' },
   server_restored: { status: 409, message: 'The server was restored from a backup' },
   id_reused: { status: 409, message: 'This id was already used for something else' },
   email_taken: { status: 409, message: 'Someone on the team already has this e-mail address' },

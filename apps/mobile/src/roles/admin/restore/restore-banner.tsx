@@ -1,10 +1,10 @@
+import { MINUTE } from '@dispatch/domain';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
-import { formatMoment } from '@/components/format';
+import { formatMoment, joinParts } from '@/components/format';
 import { useAction } from '@/components/use-action';
 import { useNow, useSession } from '@/queries/session';
-import { MINUTE } from '@dispatch/domain';
 import { useWrite } from '../queries/use-write';
 
 const RESTORE_NOTICE_KEY = ['team', 'restore-notice'];
@@ -27,8 +27,11 @@ export function RestoreBanner(): ReactElement | null {
       icon="settings-backup-restore"
       title="The server was restored from a backup"
       lines={[
-        `Noticed ${formatMoment(notice.noticedAt, now)}. Work is coming back from the phones of: ${notice.technicianNames.join(', ')}.`,
-        'What admins did after the backup is gone. Check the team, also who is disabled, and recent tasks.',
+        joinParts(
+          formatMoment(notice.noticedAt, now),
+          `Noticed by the phone of ${notice.technicianNames.join(', ')}`,
+        ),
+        'Phones send their work again when they connect, but what admins did since the backup is gone. Check the team (is everyone disabled who should be?) and recent tasks.',
         action.error,
       ]}
       actions={[

@@ -1,9 +1,10 @@
 import type { Notice } from '@dispatch/client';
 import type { Task } from '@dispatch/domain';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { formatMoment, joinParts } from '@/components/format';
 import { useDraft } from '@/components/forms/use-draft';
+import { ConfirmSheet } from '@/components/sheets/confirm-button';
 import { changeSentence, relativeTo } from '@/components/timeline/edit-wording';
 import { stepName } from '@/components/timeline/wording';
 import { useAction } from '@/components/use-action';
@@ -45,6 +46,7 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
   const [stranded, clearStranded] = useStrandedText(notice, task);
   const now = useNow();
   const action = useAction();
+  const [isDiscarding, setIsDiscarding] = useState(false);
 
   const isSetAside = kind === 'set_aside';
   const send = (): Promise<void> =>
@@ -74,10 +76,20 @@ function NoticeBanner({ notice }: { notice: Notice }): ReactElement {
         isSetAside && { label: 'Send again', onPress: () => action.run(() => work.sendAgain(id)) },
         {
           label: stranded || isSetAside ? 'Discard it' : 'Dismiss',
-          onPress: () => action.run(dismiss),
+          onPress: () => (isSetAside ? setIsDiscarding(true) : action.run(dismiss)),
         },
       ]}
-    />
+    >
+      {isDiscarding && (
+        <ConfirmSheet
+          title="Discard this work?"
+          consequence="The server does not have it, so it will be gone for good."
+          confirmLabel="Discard it"
+          onConfirm={dismiss}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
+    </Banner>
   );
 }
 

@@ -10,6 +10,8 @@ import type { HomeProps } from '@/navigation/routes';
 import { useTechnician, useWork } from '../use-technician';
 import { useProblem } from './use-problem';
 
+const MOST_TITLES = 3;
+
 export const SYNC_MARKS = {
   synced: { label: 'Synced', icon: 'cloud-done', tone: tones.good },
   saved: { label: 'Saved on this phone', icon: 'cloud-queue', tone: tones.warning },
@@ -40,6 +42,10 @@ export function SyncButton({ open }: Pick<HomeProps, 'open'>): ReactElement {
   );
 }
 
+function describeTitles(titles: string[]): string {
+  return titles.length > MOST_TITLES ? counted(titles.length, 'task') : titles.join(', ');
+}
+
 function RestoreBanner(): ReactElement | null {
   const { work } = useTechnician();
   const restore = useWork((state) => state.restore);
@@ -52,10 +58,9 @@ function RestoreBanner(): ReactElement | null {
       icon="settings-backup-restore"
       title="The server was restored from a backup"
       lines={[
-        resentCount > 0 &&
-          `This phone kept ${counted(resentCount, 'step')} that the server lost, and sends such work again by itself.`,
-        lostTitles.length > 0 && `Lost, and handed back to the admin: ${lostTitles.join(', ')}.`,
-        'Recent changes by the admin may be undone, so check your tasks.',
+        resentCount > 0 && 'Your work since then is sent again.',
+        lostTitles.length > 0 && `Handed back to the admin: ${describeTitles(lostTitles)}.`,
+        'Check your tasks: recent changes may be undone.',
         action.error,
       ]}
       actions={[{ label: 'Dismiss', onPress: () => action.run(work.dismissRestore) }]}
