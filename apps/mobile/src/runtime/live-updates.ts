@@ -1,6 +1,6 @@
 import { keepCurrent, type Api, type ServerClock, type Work } from '@dispatch/client';
 import type { Topic } from '@dispatch/domain';
-import { isInForeground, onForegroundChange, onReconnect } from '@/platform/app-activity';
+import { isInForeground, onForegroundChange, onNetworkChange } from '@/platform/app-activity';
 import type { Inbox } from './inbox';
 
 interface LiveUpdates {
@@ -37,7 +37,8 @@ export function runLiveUpdates(parts: {
 
   const stopListening = [
     onForegroundChange((inFront) => (inFront ? resume() : pause())),
-    onReconnect(resume),
+    // Also when the network goes, since a long poll that hangs would hide that for half a minute.
+    onNetworkChange(resume),
   ];
   if (isInForeground()) resume();
 
