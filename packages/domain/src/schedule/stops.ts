@@ -5,8 +5,8 @@ type StopTask = Pick<
   'id' | 'customerId' | 'technicianId' | 'scheduledFor' | 'createdAt' | 'status'
 >;
 
-/** Folding two rows into one would cost a tap and save nothing. */
-const FOLD_FROM = 3;
+/** A few different jobs each deserve their row. The same job on several machines does not. */
+const FOLD_FROM = { sameJob: 3, differentJobs: 6 };
 
 /** The tasks that one technician does at one customer on one day. */
 export interface Stop<T> {
@@ -36,8 +36,9 @@ export function groupIntoStops<T extends StopTask>(tasks: readonly T[]): Stop<T>
 }
 
 /** Whether a list shows the stop as one row, rather than a row for each task. */
-export function isFolded({ tasks }: Stop<unknown>): boolean {
-  return tasks.length >= FOLD_FROM;
+export function isFolded({ tasks }: Stop<Pick<Task, 'title'>>): boolean {
+  const isSameJob = tasks.every(({ title }) => title === tasks[0].title);
+  return tasks.length >= FOLD_FROM[isSameJob ? 'sameJob' : 'differentJobs'];
 }
 
 export function describeProgress({ tasks, doneCount }: Stop<unknown>): string {
