@@ -1,7 +1,9 @@
 import { type PingReceipt, pingSchema } from '@dispatch/domain';
+import type { InsertQueryBuilder } from 'kysely';
 import type { Handler } from '../context/handler';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
+import type { Tables } from '../database/tables';
 import { latestNotificationId } from '../notifications/inbox';
 import { noteContact } from '../rows/user-rows';
 import { findOpenVisit, type Visit } from '../rows/visit-rows';
@@ -84,15 +86,25 @@ async function validatePings(
   return { accepted, rejected };
 }
 
-/** Returns the pings that were new. */
-async function insertPings(sql: Sql, pings: PingRow[]): Promise<PingRow[]> {
-  if (pings.length === 0) return [];
-  const rows = await sql
+function insertNew(
+  sql: Sql,
+  pings: PingRow[],
+): InsertQueryBuilder<Tables, 'pings', { id: string }> {
+  return sql
     .insertInto('pings')
     .values(pings)
     .onConflict((row) => row.doNothing())
-    .returning('id')
-    .execute();
+    .returning('id');
+}
+
+/** A technician who is on site sends one ping at a time. */
+const insertOne = prepared((sql, ping: PingRow) => insertNew(sql, [ping]));
+
+/** Returns the pings that were new. */
+async function insertPings(sql: Sql, pings: PingRow[]): Promise<PingRow[]> {
+  const [first, second] = pings;
+  if (!first) return [];
+  const rows = await (second ? insertNew(sql, pings).execute() : insertOne(sql, first));
   const newIds = new Set(rows.map(({ id }) => id));
   return pings.filter(({ id }) => newIds.delete(id));
 }
