@@ -1,10 +1,13 @@
-import { useVirtualizer } from '@tanstack/react-virtual';
+import { observeElementOffset, useVirtualizer } from '@tanstack/react-virtual';
 import {
   memo,
   type ReactElement,
+  startTransition,
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -14,7 +17,7 @@ import type { VirtualListProps } from './virtual-list';
 // FlashList reuses its cells out of order, and Tab follows the order of the page's elements.
 
 /** Enough that the next row is there when the keyboard moves on to it. */
-const ROWS_BEYOND_VIEW = 4;
+const BEYOND_VIEW = { height: 200, rows: 2 };
 const ROWS_BEFORE_END = 25;
 
 const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', contain: 'strict' } as const;
@@ -45,19 +48,29 @@ export function VirtualList<Item>({
   const list = useVirtualizer({
     count: items.length,
     getScrollElement: () => scroller.current,
-    getItemKey: useCallback((index: number) => keyOf(items[index] as Item), [items, keyOf]),
+    getItemKey: useCallback(
+      // A row that is still drawn can be measured after the list has shrunk.
+      (index: number) => (index < items.length ? keyOf(items[index] as Item) : index),
+      [items, keyOf],
+    ),
     estimateSize: () => rowHeight + gap,
-    overscan: ROWS_BEYOND_VIEW,
+    overscan: Math.max(BEYOND_VIEW.rows, Math.round(BEYOND_VIEW.height / rowHeight)),
     scrollMargin: headerHeight,
     useFlushSync: false,
+    // Rows that scroll in are drawn in slices, so that the page never stops answering.
+    observeElementOffset: (instance, report) =>
+      observeElementOffset(instance, (...offset) => startTransition(() => report(...offset))),
   });
   const rows = list.getVirtualItems();
+  const drawnRows = useDeferredValue(
+    useMemo(() => rows.map((row) => ({ ...row, item: items[row.index] as Item })), [rows, items]),
+  );
 
   useEffect(() => list.scrollToOffset(0), [list, topKey]);
 
   const showCurrent = useEffectEvent(() => {
     const index = currentKey ? items.findIndex((item) => keyOf(item) === currentKey) : -1;
-    if (index >= 0) list.scrollToIndex(index);
+    if (index >= 0) list.scrollToIndex(index, { align: 'center' });
   });
   useEffect(() => showCurrent(), [rowHeight]);
 
@@ -73,19 +86,20 @@ export function VirtualList<Item>({
           {header}
         </View>
         <div style={{ position: 'relative', height: list.getTotalSize() }}>
-          {rows.map(({ key, index, start }) => (
+          {drawnRows.map(({ key, index, start, item }) => (
             <div
               key={key}
               ref={list.measureElement}
               data-index={index}
               style={{
                 position: 'absolute',
+                contain: 'layout style',
                 top: start - headerHeight,
                 width: '100%',
                 paddingBottom: gap,
               }}
             >
-              <Row item={items[index] as Item} renderItem={renderItem} />
+              <Row item={item} renderItem={renderItem} />
             </div>
           ))}
         </div>

@@ -11,8 +11,15 @@ import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
 
-/** The server needs it to know which day is today here. */
-export const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/**
+ * Tells the server which day is today here. It would refuse a zone that has no standard name, such
+ * as a hand-set "GMT+05:30", so it is then left to use its own.
+ */
+export const timeZone = /^(UTC|(?!Etc\/Unknown)[A-Za-z]+\/[\w+\-/]+)$/.test(deviceZone)
+  ? deviceZone
+  : undefined;
 
 // A screen stays mounted under the one in front; `subscribed` stops its polling meanwhile.
 

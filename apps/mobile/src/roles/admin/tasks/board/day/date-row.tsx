@@ -66,11 +66,11 @@ export function DateRow({ date, today, isNarrow, onChange }: Props): ReactElemen
 export function Overview({
   day,
   lanes,
-  isNarrow,
+  isCard,
 }: {
   day: Day;
   lanes: Lane[];
-  isNarrow: boolean;
+  isCard: boolean;
 }): ReactElement {
   const due = lanes.flatMap((lane) => lane.due);
   const figures = [
@@ -94,7 +94,7 @@ export function Overview({
     <View
       role="group"
       aria-label="Overview"
-      style={[styles.overview, isNarrow ? styles.overviewCard : styles.overviewInLine]}
+      style={[styles.overview, isCard ? styles.overviewCard : styles.overviewInLine]}
     >
       <View style={styles.figure}>
         <Text style={fonts.title}>

@@ -6,16 +6,16 @@ import { dayOf } from '@/components/format';
 import { CardList } from '@/components/lists/card-list';
 import { keyOfRow, rowsOfStop, useUnfolded } from '@/components/tasks/stops';
 import { useNow } from '@/queries/session';
-import { space } from '@/theme';
+import { space, widths } from '@/theme';
 import { useDay } from '../../../queries/tasks';
 import { dayFromAddress } from '../parts/day-sheet';
 import { type BoardViewProps, Toolbar } from '../parts/toolbar';
 import { SelectionBarSpace } from '../selection/selection-bar';
 import { DateRow, Overview } from './date-row';
 import { DayContext, type DaySettings } from './day-context';
-import { densityFor, LANE_FRAME, NARROW, TILE_HEIGHTS } from './density';
+import { densityFor, heightOf, NARROW } from './density';
 import { LaneRow } from './lane-row';
-import { type Lane, lanesOf, visibleStops } from './lanes';
+import { type Lane, lanesOf } from './lanes';
 import { useDrop } from './use-drop';
 
 const NO_TECHNICIANS = {
@@ -25,9 +25,9 @@ const NO_TECHNICIANS = {
 } as const;
 const STACKED_LANE_HEIGHT = 280;
 
-function tileCount(lane: Lane): number {
-  const { stops, hiddenCount } = visibleStops(lane);
-  return stops.flatMap((stop) => rowsOfStop(stop, new Set())).length + Math.sign(hiddenCount);
+function tileCount({ stops, shownCount }: Lane): number {
+  const tiles = stops.slice(0, shownCount).flatMap((stop) => rowsOfStop(stop, new Set()));
+  return tiles.length + Number(shownCount < stops.length);
 }
 
 /** One date, with a lane for the unassigned work and one for each technician. */
@@ -49,13 +49,14 @@ export function DayView({
   const { onDrop, movingIds, sheet } = useDrop();
 
   const window = useWindowDimensions();
-  const { lines, columns } = isNarrow ? NARROW : densityFor(lanes?.map(tileCount) ?? [], window);
+  const tileCounts = useMemo(() => lanes?.map(tileCount) ?? [0], [lanes]);
+  const { size, columns } = isNarrow ? NARROW : densityFor(tileCounts, window);
   const settings = useMemo<DaySettings>(
     () => ({
       date,
       today,
       isNarrow,
-      lines,
+      size,
       columns,
       currentId: selectedId,
       movingIds,
@@ -63,7 +64,7 @@ export function DayView({
       onUnfold,
       onOpen,
     }),
-    [date, today, isNarrow, lines, columns, selectedId, movingIds, unfolded, onUnfold, onOpen],
+    [date, today, isNarrow, size, columns, selectedId, movingIds, unfolded, onUnfold, onOpen],
   );
   const lastKey = lanes?.at(-1)?.key;
   const renderLane = useCallback(
@@ -74,9 +75,11 @@ export function DayView({
     stops.some(({ tasks }) => tasks.some(({ id }) => id === selectedId)),
   );
 
-  const overview = day && lanes && <Overview day={day} lanes={lanes} isNarrow={isNarrow} />;
+  const hasOverviewInLine = !isNarrow && window.width >= widths.twoColumns;
+  const overview = day && lanes && <Overview day={day} lanes={lanes} isCard={!hasOverviewInLine} />;
   const notices = (
     <>
+      {!hasOverviewInLine && overview}
       {attention}
       {day?.isTruncated && (
         <Banner
@@ -95,7 +98,7 @@ export function DayView({
           // With no date in the address, a tab left open moves on to the next morning.
           onChange={(next) => setParams({ date: next === today ? undefined : next })}
         />
-        {!isNarrow && overview}
+        {hasOverviewInLine && overview}
       </Toolbar>
       {!isNarrow && <View style={styles.notices}>{notices}</View>}
       <CardList
@@ -104,17 +107,14 @@ export function DayView({
         keyOf={keyOfRow}
         renderItem={renderLane}
         currentKey={currentLane?.key}
-        rowHeight={isNarrow ? STACKED_LANE_HEIGHT : TILE_HEIGHTS[lines] + LANE_FRAME}
+        rowHeight={
+          isNarrow
+            ? STACKED_LANE_HEIGHT
+            : heightOf(tileCounts, { size, columns }) / tileCounts.length
+        }
         gap={isNarrow ? space.sm : 0}
         empty={NO_TECHNICIANS}
-        header={
-          isNarrow ? (
-            <>
-              {overview}
-              {notices}
-            </>
-          ) : null
-        }
+        header={isNarrow ? notices : null}
         footer={
           <>
             {lanes?.length === 1 && <EmptyState {...NO_TECHNICIANS} />}
@@ -129,6 +129,6 @@ export function DayView({
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs + 2 },
+  notices: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
   content: { paddingBottom: space.sm },
 });

@@ -67,7 +67,7 @@ export function LaneHead({ lane }: { lane: Lane }): ReactElement {
     <View
       style={[
         styles.head,
-        !day.isNarrow && { width: LANE_HEAD_WIDTH, minHeight: TILE_HEIGHTS[day.lines] },
+        !day.isNarrow && { width: LANE_HEAD_WIDTH, minHeight: TILE_HEIGHTS[day.size] },
       ]}
     >
       <View style={styles.box}>
@@ -100,7 +100,7 @@ export function LaneHead({ lane }: { lane: Lane }): ReactElement {
           <View key={icon} style={styles.activity}>
             <Icon name={icon} size={fonts.caption.lineHeight} color={color} />
             <Text
-              numberOfLines={day.lines > 2 ? 2 : 1}
+              numberOfLines={day.size === 'short' ? 1 : 2}
               style={[fonts.caption, surfaces.grow, { color }]}
             >
               {words}

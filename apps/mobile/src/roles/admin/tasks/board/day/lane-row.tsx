@@ -7,7 +7,7 @@ import { useDaySettings } from './day-context';
 import { TILE_GAP } from './density';
 import { useDropTarget } from './pointer';
 import { LaneHead } from './lane-head';
-import { type Lane, visibleStops } from './lanes';
+import type { Lane } from './lanes';
 import { MoreTile, StopTile, TaskTile } from './tile';
 
 interface Props {
@@ -25,7 +25,8 @@ export function LaneRow({ lane, isLast, onDrop }: Props): ReactElement {
       !lane.isDisabled && tasks.some((task) => task.technicianId !== lane.technicianId),
     onDrop: (tasks) => onDrop(tasks, lane),
   });
-  const { stops, hiddenCount } = visibleStops(lane);
+  const { stops, shownCount } = lane;
+  const hiddenCount = stops.slice(shownCount).flatMap(({ tasks }) => tasks).length;
   const showsAll = unfolded.has(lane.key);
 
   return (
@@ -45,7 +46,8 @@ export function LaneRow({ lane, isLast, onDrop }: Props): ReactElement {
     >
       <LaneHead lane={lane} />
       <View style={[styles.tiles, isNarrow ? styles.tilesBelow : styles.tilesBeside]}>
-        {(showsAll ? lane.stops : stops)
+        {stops
+          .slice(0, showsAll ? undefined : shownCount)
           .flatMap((stop) => rowsOfStop(stop, unfolded))
           .map((tile) =>
             tile.stop ? (

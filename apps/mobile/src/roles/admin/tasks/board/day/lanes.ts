@@ -9,7 +9,10 @@ import {
   type Task,
 } from '@dispatch/domain';
 
-export const UNASSIGNED = 'unassigned';
+const UNASSIGNED = 'unassigned';
+/** On a day with more tasks, a long lane is cut so that it does not push the others off the screen. */
+const CROWDED_FROM = 40;
+const MOST_STOPS = { waiting: 10, inAll: 30 };
 
 export interface Lane {
   /** The technician's id, or `UNASSIGNED`. */
@@ -25,6 +28,8 @@ export interface Lane {
   due: Task[];
   /** `due`, followed by the other work that is waiting. */
   stops: Stop<Task>[];
+  /** How many of the stops show before "Show more" is tapped. */
+  shownCount: number;
 }
 
 function emptyLane(technician?: { id: string; name: string }): Lane {
@@ -37,12 +42,20 @@ function emptyLane(technician?: { id: string; name: string }): Lane {
     visit: undefined,
     due: [],
     stops: [],
+    shownCount: 0,
   };
 }
 
 function isDueOn({ date, today }: Day, task: Task): boolean {
   if (task.scheduledFor === date || !isOpen(task.status)) return true;
   return date === today && (isOverdue(task, today) || isOnVisit(task.status));
+}
+
+function countToShow(stops: Stop<Task>[], due: Task[]): number {
+  const dueCount = groupIntoStops(due).length;
+  const places = Math.min(dueCount + MOST_STOPS.waiting, MOST_STOPS.inAll);
+  // "Show more" takes the last place.
+  return stops.length > places ? places - 1 : stops.length;
 }
 
 /** The unassigned lane, then the technicians by name, so that a lane keeps its place all day. */
@@ -71,27 +84,16 @@ export function lanesOf(day: Day): Lane[] {
   }
 
   return [...lanes.values()]
-    .map((lane) => ({
-      ...lane,
-      stops: groupIntoStops([...lane.due, ...(waiting.get(lane) ?? [])]),
-    }))
+    .map((lane) => {
+      const stops = groupIntoStops([...lane.due, ...(waiting.get(lane) ?? [])]);
+      const isCrowded = day.tasks.length > CROWDED_FROM;
+      return {
+        ...lane,
+        stops,
+        shownCount: isCrowded ? countToShow(stops, lane.due) : stops.length,
+      };
+    })
     .sort(
       (a, b) => Number(!!a.technicianId) - Number(!!b.technicianId) || a.name.localeCompare(b.name),
     );
-}
-
-/** Beyond this, a backlog is folded so that it does not push the day off the screen. */
-const MOST_WAITING = 10;
-
-/** The stops that a lane shows before "N more" is tapped, and how many tasks that hides. */
-export function visibleStops({ stops, due }: Lane): { stops: Stop<Task>[]; hiddenCount: number } {
-  const dueIds = new Set(due.map(({ id }) => id));
-  const end = stops.filter(({ tasks }) => dueIds.has(tasks[0].id)).length + MOST_WAITING;
-  if (stops.length <= end) return { stops, hiddenCount: 0 };
-  // The "N more" tile takes the last place.
-  const hidden = stops.slice(end - 1);
-  return {
-    stops: stops.slice(0, end - 1),
-    hiddenCount: hidden.flatMap(({ tasks }) => tasks).length,
-  };
 }

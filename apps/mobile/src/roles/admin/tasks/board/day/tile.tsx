@@ -29,6 +29,7 @@ import { useDraggable, useTooltip } from './pointer';
 
 /** Only a visit under way has its full tint, so that the eye finds it first. */
 const PALE = '80';
+const ICON_SIZE = 14;
 
 /** The time, or why the task is in this day although it is not booked for it. */
 function whenOf(task: Task, { date, today }: DaySettings): string {
@@ -42,7 +43,7 @@ function whenOf(task: Task, { date, today }: DaySettings): string {
 /** What has no line of its own follows on the last one, as far as that reaches. */
 function fitted(lines: string[], count: number): string[] {
   if (lines.length <= count) return lines;
-  return count === 0 ? [] : [...lines.slice(0, count - 1), joinParts(...lines.slice(count - 1))];
+  return [...lines.slice(0, count - 1), joinParts(...lines.slice(count - 1))];
 }
 
 interface FaceProps {
@@ -85,14 +86,20 @@ function Face({ content, tasks, onOpen, details, stop, isUnfolded }: FaceProps):
     !stop && `#${task.number}`,
   );
   useTooltip(cell, label);
+  const close = day.size === 'short' && styles.close;
   const isCurrent = !stop && task.id === day.currentId;
 
   const whenAndStatus = (
     <View style={styles.line}>
-      <Text numberOfLines={1} style={[styles.when, isOverdue(task, day.today) && styles.late]}>
+      <Text
+        numberOfLines={1}
+        style={[styles.when, close, isOverdue(task, day.today) && styles.late]}
+      >
         {when}
       </Text>
-      <Text style={[fonts.caption, { color: pause ? colors.warning : tone.text }]}>{status}</Text>
+      <Text style={[fonts.caption, close, { color: pause ? colors.warning : tone.text }]}>
+        {status}
+      </Text>
     </View>
   );
 
@@ -111,7 +118,7 @@ function Face({ content, tasks, onOpen, details, stop, isUnfolded }: FaceProps):
         style={[
           styles.tile,
           {
-            minHeight: TILE_HEIGHTS[day.lines],
+            minHeight: TILE_HEIGHTS[day.size],
             backgroundColor: `${tone.tint}${PALE}`,
             borderLeftColor: tone.solid,
           },
@@ -124,25 +131,29 @@ function Face({ content, tasks, onOpen, details, stop, isUnfolded }: FaceProps):
       >
         {whenAndStatus}
         <View style={styles.line}>
-          {isSelecting && <CheckMark checked={checked} size={16} />}
-          {content.isUrgent && <Icon name="priority-high" size={14} color={colors.danger} />}
-          <Text numberOfLines={1} style={[styles.title, isDone && styles.doneTitle]}>
+          {isSelecting && <CheckMark checked={checked} size={ICON_SIZE} />}
+          {content.isUrgent && <Icon name="priority-high" size={ICON_SIZE} color={colors.danger} />}
+          <Text numberOfLines={1} style={[styles.title, close, isDone && styles.doneTitle]}>
             {content.title}
           </Text>
           {stop && (
-            <Icon name={isUnfolded ? 'expand-less' : 'expand-more'} size={16} color={colors.text} />
+            <Icon
+              name={isUnfolded ? 'expand-less' : 'expand-more'}
+              size={ICON_SIZE}
+              color={colors.text}
+            />
           )}
         </View>
-        {fitted(lines, day.lines - 2).map((line, index) => (
+        {fitted(lines, day.size === 'tall' ? 2 : 1).map((line, index) => (
           <Text
             key={index}
             numberOfLines={1}
-            style={[fonts.caption, !!pause && line.startsWith(pause) && styles.paused]}
+            style={[fonts.caption, close, !!pause && line.startsWith(pause) && styles.paused]}
           >
             {line}
           </Text>
         ))}
-        {stop && day.lines === 4 && (
+        {stop && day.size === 'tall' && (
           <View style={styles.progress}>
             <ProgressBar done={stop.doneCount} total={stop.tasks.length} />
           </View>
@@ -159,12 +170,12 @@ export const TaskTile = memo(function TaskTile({
   task: Task;
   isInStop: boolean;
 }): ReactElement {
-  const { onOpen, lines } = useDaySettings();
+  const { onOpen, size } = useDaySettings();
   const content = contentOfTask(task);
   const [customer, machine] = [task.customer.name, machineOf(task)];
   // In a stop, only the machine tells one tile from the next.
   const facts = isInStop ? [machine, customer] : [customer, machine];
-  if (content.pause) facts.splice(lines === 4 ? 1 : 0, 0, content.pause);
+  if (content.pause) facts.splice(size === 'tall' ? 1 : 0, 0, content.pause);
   return <Face content={content} tasks={[task]} details={facts} onOpen={() => onOpen(task.id)} />;
 });
 
@@ -175,12 +186,12 @@ export function StopTile({
   stop: Stop<Task>;
   isUnfolded: boolean;
 }): ReactElement {
-  const { onUnfold, lines } = useDaySettings();
+  const { onUnfold } = useDaySettings();
   const content = contentOfStop(stop);
   const { name } = content.task.customer;
   return (
     <Face
-      content={{ ...content, title: lines === 2 ? joinParts(content.detail, name) : name }}
+      content={{ ...content, title: name }}
       tasks={stop.tasks}
       details={[content.detail]}
       stop={stop}
@@ -191,12 +202,12 @@ export function StopTile({
 }
 
 export function MoreTile({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
-  const { columns, lines } = useDaySettings();
+  const { columns, size } = useDaySettings();
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <Touchable
         onPress={onPress}
-        style={[styles.tile, styles.done, { minHeight: TILE_HEIGHTS[lines] }]}
+        style={[styles.tile, styles.done, { minHeight: TILE_HEIGHTS[size] }]}
       >
         <Text style={styles.more}>{label}</Text>
       </Touchable>
@@ -224,6 +235,7 @@ const styles = StyleSheet.create({
   late: { fontWeight: '600', color: colors.danger },
   title: { ...fonts.label, flex: 1, lineHeight: 16, color: colors.ink },
   doneTitle: { fontWeight: '400', color: colors.mutedOnFill },
+  close: { fontSize: fonts.caption.fontSize, lineHeight: ICON_SIZE },
   paused: { color: colors.warning },
   progress: { paddingVertical: 6 },
   more: { ...fonts.label, textAlign: 'center', color: colors.primary },

@@ -1,6 +1,7 @@
-import type { Task } from '@dispatch/domain';
-import type { ReactElement } from 'react';
+import { STATUSES, type Task } from '@dispatch/domain';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { surfaces } from '@/components/layout';
 import type { StopRow } from '@/components/tasks/stops';
 import { Touchable } from '@/components/touchable';
@@ -10,7 +11,7 @@ import { AdminStopCard } from '../../../cards/admin-stop-card';
 import { contentOfStop, contentOfTask } from '../parts/task-content';
 import { CheckBox } from '../selection/check-box';
 import { useChecked, useSelectingPress, useSelection } from '../selection/selection';
-import { AssignLink, CompactCells, TableCells } from './row-cells';
+import { AssignLink, COLUMN_GAP, CompactCells, TableCells } from './row-cells';
 
 export const ROW_HEIGHTS = { table: 48, compact: 72, card: 170 } as const;
 export type RowLook = keyof typeof ROW_HEIGHTS;
@@ -26,8 +27,13 @@ interface Props {
   onUnfold: (stopKey: string) => void;
 }
 
+/** The rows are made anew whenever any task changes, but keep the tasks that did not. */
+function areEqual({ row, ...props }: Props, { row: nextRow, ...nextProps }: Props): boolean {
+  return shallow(row, nextRow) && shallow(props, nextProps);
+}
+
 /** A task or a stop in the list, with its tick box. */
-export function ListRow({
+export const ListRow = memo(function ListRow({
   row,
   look,
   isCurrent,
@@ -85,7 +91,8 @@ export function ListRow({
       style={[
         styles.line,
         styles.row,
-        { minHeight: ROW_HEIGHTS[look], borderLeftColor: statusTones[task.status].solid },
+        styles[look],
+        STRIPES[task.status],
         isInStop && styles.inStop,
         (isChecked || isCurrent) && styles.marked,
       ]}
@@ -95,7 +102,7 @@ export function ListRow({
         {...handlers}
         aria-current={isCurrent}
         aria-expanded={row.stop && row.isUnfolded}
-        style={styles.cells}
+        style={[styles.cells, look === 'table' && styles.columns]}
       >
         <Cells
           content={content}
@@ -107,7 +114,13 @@ export function ListRow({
       {canAssign && <AssignLink isInTable={look === 'table'} onPress={() => onAssign(task)} />}
     </View>
   );
-}
+}, areEqual);
+
+const STRIPES = StyleSheet.create(
+  Object.fromEntries(
+    STATUSES.map((status) => [status, { borderLeftColor: statusTones[status].solid }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
@@ -118,6 +131,14 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
+  },
+  table: { minHeight: ROW_HEIGHTS.table },
+  compact: { minHeight: ROW_HEIGHTS.compact },
+  columns: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: COLUMN_GAP,
+    paddingRight: COLUMN_GAP,
   },
   inStop: { backgroundColor: colors.page },
   marked: { backgroundColor: colors.primaryTint },

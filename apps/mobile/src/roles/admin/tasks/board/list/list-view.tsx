@@ -89,12 +89,7 @@ export function ListView({
         </View>
         {isTable && <Chips>{filterChips}</Chips>}
       </Toolbar>
-      {isTable && (
-        <View style={styles.controls}>
-          {controls}
-          {!!items?.length && <TableHead tasks={items} />}
-        </View>
-      )}
+      {isTable && <View style={styles.controls}>{controls}</View>}
       <CardList
         items={rows}
         query={tasks}
@@ -107,7 +102,7 @@ export function ListView({
         gap={isDesk ? 0 : undefined}
         onEndReached={tasks.loadMore}
         empty={Object.values(filter).some(Boolean) ? NO_MATCH : NO_TASKS}
-        header={isTable ? null : controls}
+        header={isTable ? !!items?.length && <TableHead tasks={items} /> : controls}
         footer={<SelectionBarSpace isNarrow={isNarrow} />}
         contentStyle={styles.content}
       />
@@ -116,6 +111,6 @@ export function ListView({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.xs, paddingHorizontal: space.lg, paddingTop: space.xs },
+  controls: { gap: space.xs, paddingHorizontal: space.lg },
   content: { paddingBottom: space.sm },
 });

@@ -12,7 +12,8 @@ import { receiptWarning } from '../../../cards/admin-task-card';
 import type { TaskContent } from '../parts/task-content';
 import { CheckBox } from '../selection/check-box';
 
-const TECHNICIAN_WIDTH = 156;
+export const COLUMN_GAP = space.md;
+const TECHNICIAN_WIDTH = 148;
 
 interface Props {
   content: TaskContent;
@@ -28,9 +29,12 @@ function Age({ task }: { task: Task }): string {
   return formatAgo(task.createdAt, useNow());
 }
 
-function Title({ content }: Pick<Props, 'content'>): ReactElement {
+function Title({
+  content,
+  isIndented,
+}: Pick<Props, 'content'> & { isIndented?: boolean }): ReactElement {
   return (
-    <Text numberOfLines={1} style={styles.title}>
+    <Text numberOfLines={1} style={[styles.title, isIndented && styles.indented]}>
       {content.isUrgent && <Text style={styles.urgent}>{'Urgent · '}</Text>}
       {content.title}
     </Text>
@@ -62,18 +66,20 @@ export function TableCells({ content, isUnfolded, isInStop, canAssign }: Props):
   const { task, pause } = content;
   const receipt = receiptWarning(task);
   return (
-    <View style={styles.cells}>
-      <View style={[styles.task, styles.line]}>
-        <View style={[styles.fill, isInStop && styles.indented]}>
-          <Title content={content} />
-          <Text numberOfLines={1} style={fonts.caption}>
-            {pause && <Text style={styles.warning}>{`Paused: ${pause} · `}</Text>}
-            {content.detail}
-          </Text>
-        </View>
-        <FoldMark isUnfolded={isUnfolded} />
+    <>
+      <View style={styles.task}>
+        <Title content={content} isIndented={isInStop} />
+        <Text numberOfLines={1} style={[styles.caption, isInStop && styles.indented]}>
+          {pause && <Text style={styles.warning}>{`Paused: ${pause} · `}</Text>}
+          {content.detail}
+        </Text>
+        {isUnfolded !== undefined && (
+          <View style={styles.foldMark}>
+            <FoldMark isUnfolded={isUnfolded} />
+          </View>
+        )}
       </View>
-      <Text numberOfLines={2} style={[styles.text, styles.customer]}>
+      <Text numberOfLines={1} style={[styles.text, styles.customer]}>
         {task.customer.name}
       </Text>
       <View style={styles.technician}>
@@ -83,7 +89,7 @@ export function TableCells({ content, isUnfolded, isInStop, canAssign }: Props):
           </Text>
         )}
         {receipt && (
-          <Text numberOfLines={1} style={fonts.caption}>
+          <Text numberOfLines={1} style={styles.caption}>
             {receipt}
           </Text>
         )}
@@ -94,10 +100,10 @@ export function TableCells({ content, isUnfolded, isInStop, canAssign }: Props):
       <View style={styles.date}>
         <TaskDate task={task} />
       </View>
-      <Text style={[fonts.caption, styles.age]}>
+      <Text style={[styles.caption, styles.age]}>
         <Age task={task} />
       </Text>
-    </View>
+    </>
   );
 }
 
@@ -113,11 +119,11 @@ export function CompactCells({ content, isUnfolded, isInStop, canAssign }: Props
         <FoldMark isUnfolded={isUnfolded} />
         <StatusBadge status={task.status} />
       </View>
-      <Text numberOfLines={1} style={[fonts.caption, canAssign && styles.besideAssign]}>
+      <Text numberOfLines={1} style={[styles.caption, canAssign && styles.besideAssign]}>
         {pause && <Text style={styles.warning}>{`Paused: ${pause} · `}</Text>}
         {joinParts(task.customer.name, content.detail)}
       </Text>
-      <Text numberOfLines={1} style={[fonts.caption, canAssign && styles.besideAssign]}>
+      <Text numberOfLines={1} style={[styles.caption, canAssign && styles.besideAssign]}>
         <TaskDate task={task} />
         {` · ${joinParts(task.technician?.name, receiptWarning(task), 'created')} `}
         <Age task={task} />
@@ -144,7 +150,6 @@ export function AssignLink({
   );
 }
 
-const COLUMN_GAP = space.md;
 const STATUS_WIDTH = 104;
 const DATE_WIDTH = 164;
 const AGE_WIDTH = 84;
@@ -152,7 +157,8 @@ const AGE_WIDTH = 84;
 const styles = StyleSheet.create({
   head: {
     flexDirection: 'row',
-    marginTop: space.xs,
+    // Closes the gap that a list leaves under its header.
+    marginBottom: -space.sm,
     paddingLeft: 3,
     borderWidth: 1,
     borderColor: colors.border,
@@ -160,13 +166,15 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.card,
     backgroundColor: colors.fill,
   },
+  caption: fonts.caption,
+  foldMark: { position: 'absolute', right: 0, top: space.sm },
   heading: { ...fonts.caption, fontWeight: '600' },
   cells: { flexDirection: 'row', alignItems: 'center', gap: COLUMN_GAP, paddingRight: COLUMN_GAP },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   fill: { flex: 1, minWidth: 0 },
   indented: { paddingLeft: space.lg },
-  task: { flex: 5, minWidth: 0 },
-  customer: { flex: 3, minWidth: 0 },
+  task: { flex: 6, minWidth: 0, paddingRight: space.xl },
+  customer: { flex: 4, minWidth: 0 },
   technician: { width: TECHNICIAN_WIDTH },
   status: { width: STATUS_WIDTH, alignItems: 'flex-start' },
   date: { width: DATE_WIDTH },

@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
+    paddingBottom: space.xs,
   },
   views: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.border },
   view: { padding: 3, borderRadius: radii.card },
