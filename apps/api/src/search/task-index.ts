@@ -103,9 +103,11 @@ export class TaskIndex {
     const [matches, passes, { statuses }] = [this.search(q), this.testOf(filter), this];
     const numbered = this.numbered(q, filter);
     const counts = new Uint32Array(STATUSES.length);
-    for (let n = 1; n < matches.length; n++)
-      if (matches[n] ? !passes || passes(n) : n === numbered)
-        (counts[statuses[n] as number] as number)++;
+    for (let n = 1; n < matches.length; n++) {
+      if (n !== numbered && (!matches[n] || passes?.(n) === false)) continue;
+      const place = statuses[n] ?? DELETED;
+      counts[place] = (counts[place] ?? 0) + 1;
+    }
     return STATUSES.map((status, place) => ({ status, count: counts[place] ?? 0 }));
   }
 
