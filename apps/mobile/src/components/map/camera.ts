@@ -24,9 +24,9 @@ const WORLD: Camera = { center: { lat: 25, lon: 0 }, zoom: ZOOM.min };
 const EQUATOR_M = 40_075_017;
 const POLE_LIMIT = 85;
 /** Room for the labels and the controls, and for a driver to move before the view has to. */
-const FIT_MARGIN = { top: 64, right: 96, bottom: 72, left: 64 };
+const FIT_MARGIN = { top: 64, right: 96, bottom: 84, left: 64 };
 /** A followed pin that comes nearer than this to an edge moves the view. */
-const KEEP_MARGIN = { top: 28, right: 80, bottom: 48, left: 28 };
+const KEEP_MARGIN = { top: 28, right: 80, bottom: 62, left: 28 };
 
 const worldPixels = (zoom: number): number => 256 * 2 ** zoom;
 const clamp = (value: number, min: number, max: number): number =>

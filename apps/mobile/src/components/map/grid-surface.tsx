@@ -28,8 +28,11 @@ export function GridSurface({ ref, note, ...props }: SurfaceProps & { note?: str
   const [{ center, zoom }] = useState(getCamera);
   const isInPage = size.height < FULL_MAP_HEIGHT;
   useImperativeHandle(ref, () => ({
-    moveTo: (camera) =>
-      map.current?.setCenterZoomTarget([camera.center.lat, camera.center.lon], camera.zoom, true),
+    moveTo({ center: { lat, lon }, zoom: level }, isInstant) {
+      map.current?.stopAnimating();
+      if (isInstant) map.current?.setCenterZoom([lat, lon], level, true);
+      else map.current?.setCenterZoomTarget([lat, lon], level, true);
+    },
   }));
 
   return (

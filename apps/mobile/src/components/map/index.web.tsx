@@ -54,9 +54,9 @@ function WebSurface({ ref, ...props }: SurfaceProps): ReactNode {
   const isTouched = useRef(false);
   const touch = (): void => void (isTouched.current = true);
   useImperativeHandle(ref, () => ({
-    moveTo(camera) {
+    moveTo(camera, isInstant) {
       isTouched.current = false;
-      surface.current?.moveTo(camera);
+      surface.current?.moveTo(camera, isInstant);
     },
   }));
 

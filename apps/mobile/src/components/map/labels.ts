@@ -4,7 +4,7 @@ import type { Point, Size } from './camera';
 import type { PinGroup } from './groups';
 import type { MapPin } from './types';
 
-export type LabelEntry = Pick<MapPin, 'id' | 'testID' | 'title' | 'caption'>;
+type LabelEntry = Pick<MapPin, 'id' | 'testID' | 'title' | 'caption'>;
 
 export interface Box extends Point, Size {}
 
@@ -70,16 +70,17 @@ function sizeOf(entries: LabelEntry[], fontScale: number): Size {
 }
 
 /** Above and below first, then to the sides, then shifted along them. */
-function cornersAround({ width, height }: Size): Point[] {
+function cornersAround({ width, height }: Size, mayShift: boolean): Point[] {
   const [above, below] = [-REACH_PX - height, REACH_PX];
   const [left, right] = [-REACH_PX - width, REACH_PX];
   const inRows = (xs: number[]): Point[] =>
     xs.flatMap((x) => [above, below].map((y) => ({ x, y })));
   const atSides = (ys: number[]): Point[] =>
     ys.flatMap((y) => [right, left].map((x) => ({ x, y })));
+  const centred = [...inRows([-width / 2]), ...atSides([-height / 2])];
+  if (!mayShift) return centred;
   return [
-    ...inRows([-width / 2]),
-    ...atSides([-height / 2]),
+    ...centred,
     ...inRows([-REACH_PX, REACH_PX - width]),
     ...atSides([-height, 0]),
     ...inRows([REACH_PX / 2, -REACH_PX / 2 - width]),
@@ -141,10 +142,10 @@ export function placeLabels(
 
   if (inView.length > MOST_LABELS) return labels;
 
-  function findRoom(entries: LabelEntry[], point: Point): Label | undefined {
+  function findRoom(entries: LabelEntry[], point: Point, mayShift: boolean): Label | undefined {
     const size = sizeOf(entries, fontScale);
     const corners = { width: view.width - size.width, height: view.height - size.height };
-    const free = cornersAround(size)
+    const free = cornersAround(size, mayShift)
       .map(({ x, y }) => ({ ...size, x: point.x + x, y: point.y + y }))
       .filter((box) => isInView(box, corners) && !taken.some((other) => overlaps(box, other)));
     const box = free.find((each) => !avoided.some((other) => overlaps(each, other))) ?? free[0];
@@ -154,9 +155,11 @@ export function placeLabels(
   }
 
   for (const { group, point } of inView) {
-    if (group.pins[0].kind === 'customer' && inView.length > MOST_CUSTOMER_LABELS) continue;
+    // A shifted label can be taken for a neighbour's, which only a technician's is worth.
+    const isTechnician = group.pins[0].kind === 'technician';
+    if (!isTechnician && inView.length > MOST_CUSTOMER_LABELS) continue;
     for (const entries of wordingsOf(group)) {
-      const label = findRoom(entries, point);
+      const label = findRoom(entries, point, isTechnician);
       if (!label) continue;
       labels.set(group, label);
       break;

@@ -53,6 +53,7 @@ function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): React
     surface,
     size,
     followed,
+    pinCount: pins.length,
     startNear: props.startNear ?? NONE,
     resumeKey: `${props.fitKey} ${picked?.id}`,
   });

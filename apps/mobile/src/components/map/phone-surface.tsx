@@ -34,7 +34,8 @@ function NativeMap({ ref, ...props }: SurfaceProps): ReactNode {
   const [firstCamera] = useState(getCamera);
   const [camera, setCamera] = useState(firstCamera);
   useImperativeHandle(ref, () => ({
-    moveTo: (target) => map.current?.animateCamera(toNative(target)),
+    moveTo: (target, isInstant) =>
+      map.current?.[isInstant ? 'setCamera' : 'animateCamera'](toNative(target)),
   }));
 
   function showRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): void {

@@ -57,7 +57,7 @@ export interface MapViewProps {
 }
 
 export interface SurfaceHandle {
-  moveTo(camera: Camera): void;
+  moveTo(camera: Camera, isInstant?: boolean): void;
 }
 
 /** What each form of the map is given by the frame around it. */

@@ -1,5 +1,5 @@
 import type { Position } from '@dispatch/domain';
-import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { type Camera, cameraKey, cameraNear, fitCamera, showsWell, type Size } from './camera';
 import type { SurfaceHandle } from './types';
 
@@ -7,6 +7,7 @@ interface Options {
   surface: RefObject<SurfaceHandle | null>;
   size: Size;
   followed: Position[];
+  pinCount: number;
   startNear: Position[];
   /** A change resumes following. */
   resumeKey: string;
@@ -27,6 +28,7 @@ export function useFollowing({
   surface,
   size,
   followed,
+  pinCount,
   startNear,
   resumeKey,
 }: Options): Following {
@@ -43,21 +45,25 @@ export function useFollowing({
   const asked = useRef<Camera | null>(firstView);
   const getCamera = (): Camera => asked.current ?? shown.current;
 
-  function move(camera: Camera): void {
+  function move(camera: Camera, isInstant = false): void {
     if (cameraKey(camera) === cameraKey(getCamera())) return;
     asked.current = camera;
-    surface.current?.moveTo(camera);
+    surface.current?.moveTo(camera, isInstant);
   }
 
+  const knownPinCount = useRef(pinCount);
   const follow = useEffectEvent((isForced: boolean) => {
+    // A new pin is in view from its first frame.
+    const hasNewPin = pinCount > knownPinCount.current;
+    knownPinCount.current = pinCount;
     if (!isFollowing || followed.length + startNear.length === 0) return;
     if (isForced || followed.length === 0 || !showsWell(getCamera(), followed, size)) {
-      move(bestView());
+      move(bestView(), hasNewPin);
     }
   });
   const hasPositions = followed.length > 0;
-  useEffect(() => follow(true), [run, hasPositions]);
-  useEffect(() => follow(false), [followed, startNear, size]);
+  useLayoutEffect(() => follow(true), [run, hasPositions]);
+  useLayoutEffect(() => follow(false), [followed, startNear, size]);
 
   return {
     isFollowing,

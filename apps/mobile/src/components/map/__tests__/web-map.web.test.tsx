@@ -49,7 +49,9 @@ async function show(googleMapsWebKey: string | null, props: Omit<MapViewProps, '
   const update = (changes: Partial<MapViewProps> = {}) =>
     after(() => root.render(<MapView label="Map" {...props} {...changes} />));
   await update();
-  return { after, update };
+  const render = (changes: Partial<MapViewProps>) =>
+    act(async () => root.render(<MapView label="Map" {...props} {...changes} />));
+  return { after, update, render };
 }
 
 beforeEach(() => {
@@ -124,6 +126,12 @@ test.each([
   await update(at(47));
   expect(isInView('technician-a')).toBe(false);
   await after(() => control('Fit all').click());
+  expect(isInView('technician-a')).toBe(true);
+});
+
+test('a new pin is in view at once, with no animation', async () => {
+  const { render } = await show(null, { pins: [customer] });
+  await render({ pins: [customer, technician] });
   expect(isInView('technician-a')).toBe(true);
 });
 
