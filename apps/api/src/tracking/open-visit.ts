@@ -1,7 +1,9 @@
 import {
   type Checkpoint,
   checkpointsAfter,
+  isCurrentPosition,
   isInFuture,
+  isLocationOff,
   MINUTE,
   positionOf,
 } from '@dispatch/domain';
@@ -65,25 +67,31 @@ export async function correctFutureTimes(sql: Sql, visit: Visit, now: number): P
   return { ...visit, ...corrected };
 }
 
-/** The latest claim wins. Without one, a device gets only a visit that nobody has reported on. */
+/** The latest claim wins. A visit with none goes to the first device that has its location. */
 export function withClaim(visit: Visit, { deviceId, claim, location }: Upload, now: number): Visit {
   if (!deviceId) return visit;
   if (claim?.taskId === visit.taskId) {
     const claimedAt = Math.min(Date.parse(claim.at), now);
     if (claimedAt >= (visit.claimedAt ?? -Infinity)) return { ...visit, deviceId, claimedAt };
   }
-  return location && visit.deviceId === null && visit.reportedAt === null
-    ? { ...visit, deviceId }
-    : visit;
+  const canTrack = location && !isLocationOff(location);
+  return canTrack && visit.deviceId === null ? { ...visit, deviceId } : visit;
 }
 
 /** An upload that names no device always counts. */
 export function isTrackedElsewhere(visit: Visit, { deviceId }: Upload): boolean {
-  return !!deviceId && deviceId !== visit.deviceId && (visit.deviceId ?? visit.reportedAt) !== null;
+  return !!deviceId && visit.deviceId !== null && deviceId !== visit.deviceId;
 }
 
-export function withReport(visit: Visit, { location, hasFix }: Upload, now: number): Visit {
-  if (!location) return visit;
+export function withReport(
+  visit: Visit,
+  { deviceId, location, hasFix }: Upload,
+  now: number,
+): Visit {
+  // A device that could not take the visit says nothing against positions from an unnamed sender.
+  const isBystander = !!deviceId && visit.deviceId === null;
+  if (!location || (isBystander && isCurrentPosition(visit.lastSeenAt ?? -Infinity, now)))
+    return visit;
   return { ...visit, reportedAt: now, location, hasFix: hasFix ? 1 : hasFix === false ? 0 : null };
 }
 

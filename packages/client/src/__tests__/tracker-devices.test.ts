@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { FATES } from '@dispatch/testing/phone/network';
 import { Phone } from '@dispatch/testing/phone/phone';
 import { northOfPin, startWorkday } from '@dispatch/testing/phone/workday';
+import { pingOf } from '@dispatch/testing/shop/shop';
 
 const ON_THE_ROAD = northOfPin(1000);
 const IN_THE_OFFICE = northOfPin(9000);
@@ -101,14 +102,21 @@ test("a second device does not get the visit while the first one's reports are l
   expect(tablet.tracking).toMatchObject({ shouldTrack: false, isTrackedElsewhere: true });
 });
 
-test('a visit that no device has reported on goes to the first that sees it', async () => {
+test('a visit that no device has claimed goes to the first that has its location', async () => {
   const { shop, phone, time, taskId, travel } = await startWorkday();
   const api = shop.apiFor(phone.account.token);
   for (const toStatus of ['accepted', 'en_route'] as const)
     await api.call('transition', { id: taskId, body: { toStatus } });
+  await api.call('sendPings', { body: { pings: [pingOf({ id: taskId }, time.now())] } });
+  const laptop = new Phone(shop, phone.account);
+  await laptop.start();
+  await laptop.refresh();
+  await time.pass(SECOND);
+  expect(await shop.liveRow()).toMatchObject({ location: 'on' });
+
   await phone.refresh();
   await time.pass(SECOND);
-  await travel(30);
-
+  await travel(35);
   expect(await shop.liveRow()).toMatchObject({ location: 'on', stale: false, hasFix: true });
+  expect([phone, laptop].map(({ tracking }) => tracking.isTrackedElsewhere)).toEqual([false, true]);
 });

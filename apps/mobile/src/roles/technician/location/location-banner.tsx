@@ -71,7 +71,7 @@ export function LocationBanner({ isBrief }: { isBrief?: boolean }): ReactElement
       : { label: fix ?? 'Check again', onPress: () => saving.run(mend) };
   return (
     <Banner
-      icon="location-off"
+      icon={problem === 'elsewhere' ? 'devices' : 'location-off'}
       title={title}
       lines={
         isBrief && !fix
