@@ -5,7 +5,12 @@ import type { Caller, Handler } from '../context/handler';
 import { RequestError } from '../foundation/request-error';
 import { recoverTask } from './lost-tasks';
 import { confirmSeen, readWork } from './my-work';
-import { dismissRestoreNotice, readRestoreNotice, reportRestore } from './restores';
+import {
+  dismissRestoreNotice,
+  readHistoryMark,
+  readRestoreNotice,
+  reportRestore,
+} from './restores';
 import type { Step } from './step';
 import { takeStep } from './take-step';
 import { readWorkChanges } from './work-changes';
@@ -16,9 +21,13 @@ async function commitStep(
   taskId: string,
   step: Step,
 ): Promise<Reply<'transition'>> {
-  const verdict = await commit(context, (tx) => takeStep(tx, caller, taskId, step));
-  if (verdict instanceof RequestError) throw verdict;
-  return verdict;
+  const { verdict, mark } = await commit(context, async (tx) => ({
+    verdict: await takeStep(tx, caller, taskId, step),
+    mark: step.knownMark === undefined ? {} : { historyMark: await readHistoryMark(tx.sql) },
+  }));
+  if (!(verdict instanceof RequestError)) return { ...verdict, ...mark };
+  Object.assign(verdict.body, mark);
+  throw verdict;
 }
 
 const OK = { ok: true } as const;
@@ -27,8 +36,8 @@ export const stepHandlers = {
   transition: (context, { caller, id, body }) =>
     commitStep(context, caller, id, { ...body, kind: 'status' }),
   async addNote(context, { caller, id, body }) {
-    const { event } = await commitStep(context, caller, id, { ...body, kind: 'note' });
-    return { event };
+    const { task, ...reply } = await commitStep(context, caller, id, { ...body, kind: 'note' });
+    return reply;
   },
   myWork: ({ db }, { caller, query }) => db.snapshot((sql) => readWork(sql, caller, query.history)),
   syncWork: ({ db }, { caller, body }) => db.snapshot((sql) => readWorkChanges(sql, caller, body)),

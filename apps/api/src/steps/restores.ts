@@ -3,6 +3,7 @@ import { ADMINS } from '../context/change-feed';
 import type { Transaction } from '../context/commit';
 import type { Call, Caller } from '../context/handler';
 import type { Sql } from '../database/database';
+import type { Tables } from '../database/tables';
 import { RequestError } from '../foundation/request-error';
 
 async function missingFrom(
@@ -16,16 +17,39 @@ async function missingFrom(
   return ids.filter((id) => !present.has(id));
 }
 
-async function missingEntries(sql: Sql, ids: string[]): Promise<string[]> {
-  return missingFrom(sql, 'repeatedSteps', await missingFrom(sql, 'events', ids));
+const MARK_COLUMNS = ['id', 'seq', 'receivedAt'] as const;
+
+/** More than the id, which comes back after a restore when its phone sends the step again. */
+function markOf(
+  entry: Pick<Tables['events'], 'id' | 'seq' | 'receivedAt'> | undefined,
+): string | null {
+  return entry ? MARK_COLUMNS.map((column) => entry[column]).join('.') : null;
 }
 
-/** Timeline entries are never deleted, so one that is gone shows a restore, however it was made. */
-export async function requireKnownEntries(
-  sql: Sql,
-  ids: string[] | null | undefined,
-): Promise<void> {
-  if ((await missingEntries(sql, ids ?? [])).length > 0) throw new RequestError('server_restored');
+/**
+ * Names the newest timeline entry. Entries commit in order and are never deleted, so a server that
+ * has this one has all that it had written by then, and one that lacks it was restored.
+ */
+export async function readHistoryMark(sql: Sql): Promise<string | null> {
+  return markOf(
+    await sql
+      .selectFrom('events')
+      .select(MARK_COLUMNS)
+      .orderBy('seq', 'desc')
+      .limit(1)
+      .executeTakeFirst(),
+  );
+}
+
+export async function requireMark(sql: Sql, mark: string | null | undefined): Promise<void> {
+  if (!mark) return;
+  const [id = ''] = mark.split('.');
+  const entry = await sql
+    .selectFrom('events')
+    .select(MARK_COLUMNS)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (markOf(entry) !== mark) throw new RequestError('server_restored');
 }
 
 export async function tellAdminsOfRestore(tx: Transaction, caller: Caller): Promise<void> {
@@ -43,8 +67,10 @@ export async function reportRestore(
   { stepIds, taskIds }: Call<'reportRestore'>['body'],
 ): Promise<Reply<'reportRestore'>> {
   await tellAdminsOfRestore(tx, caller);
+  const withoutEntry = await missingFrom(tx.sql, 'events', stepIds);
   return {
-    lostStepIds: await missingEntries(tx.sql, stepIds),
+    historyMark: await readHistoryMark(tx.sql),
+    lostStepIds: await missingFrom(tx.sql, 'repeatedSteps', withoutEntry),
     lostTaskIds: await missingFrom(tx.sql, 'tasks', taskIds),
   };
 }

@@ -9,7 +9,7 @@ import { wasRecoveredFrom } from './lost-tasks';
 import { recordNote } from './notes';
 import { refuse } from './refusals';
 import { acceptRepeat, earlierVerdict, ownDecline, ownEntry } from './repeats';
-import { requireKnownEntries } from './restores';
+import { requireMark } from './restores';
 import { applyStatusStep } from './status-steps';
 import type { NoteStep, StatusStep, Step, StepRequest, Verdict } from './step';
 
@@ -80,7 +80,7 @@ export async function takeStep(
   taskId: string,
   step: Step,
 ): Promise<Verdict> {
-  await requireKnownEntries(tx.sql, step.knownEntryIds);
+  await requireMark(tx.sql, step.knownMark);
   const request = { tx, caller, step, stored: await loadForStep(tx, caller, taskId) };
   const earlier = await earlierVerdict(request);
   if (earlier) return earlier;

@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { Call, Caller } from '../context/handler';
 import type { Sql } from '../database/database';
 import { readWork } from './my-work';
-import { requireKnownEntries } from './restores';
+import { readHistoryMark, requireMark } from './restores';
 
 const LIST_ID_LENGTH = 16;
 const TAG = new RegExp(`.{${TAG_LENGTH}}`, 'gs');
@@ -20,7 +20,7 @@ const LIST_UNKNOWN = {
   changed: [],
   staleTags: [],
   hasOlderHistory: false,
-  newestEntryId: null,
+  historyMark: null,
 };
 
 const digest = (text: string, length: number): string =>
@@ -35,7 +35,7 @@ export async function readWorkChanges(
   caller: Caller,
   request: Call<'syncWork'>['body'],
 ): Promise<Reply<'syncWork'>> {
-  await requireKnownEntries(sql, request.knownEntryIds);
+  await requireMark(sql, request.knownMark);
   const knownTags = request.listId ? tagLists.get(request.listId) : request.tags;
   if (knownTags === undefined) return LIST_UNKNOWN;
 
@@ -56,6 +56,6 @@ export async function readWorkChanges(
     changed: copies.filter(({ tag }) => !known.has(tag)),
     staleTags: [...known].filter((tag) => !current.has(tag)),
     hasOlderHistory,
-    newestEntryId: events.at(-1)?.id ?? null,
+    historyMark: await readHistoryMark(sql),
   };
 }

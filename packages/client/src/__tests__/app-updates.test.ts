@@ -107,9 +107,9 @@ test('the work of a version 1.1 phone opens whole, and arrives, also what it had
   const phone = new Phone(shop, before.account);
   phone.disk.raw.exec(
     readFixture('phone-1.1.sql')
-      .replaceAll('01a2eab3-22ff-76bb-814d-3cfaf0b6f54c', technicianId)
-      .replaceAll('01a2eab3-230e-71db-84e1-2e380f52a0e5', task.id)
-      .replaceAll('01a2eab3-2311-74f9-a24c-af98f629a98e', task.assignmentId),
+      .replaceAll('01a2eabd-567b-70af-a8ca-6496af0d5766', technicianId)
+      .replaceAll('01a2eabd-5688-73dc-a0e8-6167d794a766', task.id)
+      .replaceAll('01a2eabd-568b-74f8-a049-2977dfbe6c94', task.assignmentId),
   );
   phone.skewMs = -HOUR;
   phone.network.set(FATES.offline);

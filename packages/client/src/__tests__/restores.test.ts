@@ -73,6 +73,35 @@ describe('after a restore', () => {
     expect(await timeline()).toEqual(['status accepted', 'status en_route', 'status on_site']);
   });
 
+  test('a lost step is noticed, although an older one was acknowledged after it', async () => {
+    const { shop, phone, network, time, taskId, secondTask, timeline } = await startWorkday();
+    const otherId = await secondTask();
+    network.spoil(`${taskId}/transition`, FATES.lostReply);
+    await phone.tapThrough(taskId, 'accepted');
+    const restore = await shop.backUp();
+    await phone.tap(otherId, 'unassigned', 'Out of area');
+    await time.pass(MINUTE);
+    await restore();
+    await phone.reconnect();
+
+    expect(await timeline(otherId)).toEqual(['status unassigned']);
+  });
+
+  test('a lost step is noticed, although another device has already sent the newest one again', async () => {
+    const { shop, phone, taskId, secondTask, secondDevice, timeline } = await startWorkday();
+    const otherId = await secondTask();
+    const tablet = await secondDevice();
+    const restore = await shop.backUp();
+    await phone.tapThrough(taskId, 'accepted');
+    await tablet.tapThrough(otherId, 'accepted');
+    await phone.refresh();
+    await restore();
+    await tablet.reconnect();
+    await phone.reconnect();
+
+    expect(await timeline()).toEqual(['status accepted']);
+  });
+
   test('work on a lost task reaches Needs attention, where the admin can accept it', async () => {
     const { shop, phone, time, technicianId } = await startWorkday();
     const restore = await shop.backUp();

@@ -95,8 +95,7 @@ function upgradeNotice(notice: OldNotice, documents: Documents): object {
 
 function upgradeDocument(name: string, value: unknown, documents: Documents): [string, unknown] {
   if (name.startsWith('task:')) return [name, upgradeCopy(value as OldCopy)];
-  if (name === 'snapshot')
-    return [name, { ...(value as object), newestEntryId: null, listId: null }];
+  if (name === 'snapshot') return [name, { ...(value as object), listId: null }];
   if (name === 'notices') {
     return [name, (value as OldNotice[]).map((notice) => upgradeNotice(notice, documents))];
   }

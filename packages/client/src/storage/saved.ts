@@ -71,9 +71,11 @@ export interface Saved extends SavedTracking {
   /** Null until the first refresh. */
   snapshot: {
     hasOlderHistory: boolean;
-    newestEntryId: string | null;
+
     listId: string | null;
   } | null;
+  /** From the server's last reply. It goes with each request, so that a restore is noticed. */
+  historyMark: string | null;
   notices: Notice[];
   restore: RestoreReport | null;
 }
@@ -81,6 +83,7 @@ export interface Saved extends SavedTracking {
 /** The parts that are each stored as one document. */
 export const FIRST_DOCUMENTS = {
   snapshot: null,
+  historyMark: null,
   notices: [],
   restore: null,
   ...FIRST_TRACKING_DOCUMENTS,

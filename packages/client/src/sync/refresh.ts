@@ -3,7 +3,7 @@ import type { Context } from '../state/context';
 import type { Update } from '../storage/local-store';
 import type { Saved, TaskCopy } from '../storage/saved';
 import { noticeOfChange } from './notices';
-import { knownEntryIds, withoutExpired } from './sent-steps';
+import { withoutExpired } from './sent-steps';
 
 export interface RefreshOptions {
   /** How many closed tasks to keep. */
@@ -14,11 +14,11 @@ export interface RefreshOptions {
 export async function fetchChanges(
   { api, local }: Context,
   { history, signal }: RefreshOptions,
-  known: string[],
+  knownMark: string | null,
 ): Promise<Reply<'syncWork'>> {
   const { copies, snapshot } = local.saved.getState();
   const ask = (have: { listId: string } | { tags: string }): Promise<Reply<'syncWork'>> =>
-    api.call('syncWork', { body: { ...have, history, knownEntryIds: known }, signal });
+    api.call('syncWork', { body: { ...have, history, knownMark }, signal });
   const reply = snapshot?.listId ? await ask({ listId: snapshot.listId }) : null;
   return reply?.listId ? reply : ask({ tags: copies.map(({ tag }) => tag ?? '').join('') });
 }
@@ -32,7 +32,7 @@ export function afterChanges(
   reply: Reply<'syncWork'>,
   cause?: string,
 ): Update | null {
-  const { changed, staleTags, hasOlderHistory, newestEntryId, listId } = reply;
+  const { changed, staleTags, hasOlderHistory, historyMark, listId } = reply;
   const stale = new Set(staleTags);
   const fresh = new Map(changed.map((copy) => [copy.task.id, copy]));
   const kept: TaskCopy[] = [];
@@ -47,11 +47,12 @@ export function afterChanges(
     kept.length === saved.copies.length &&
     hasOlderHistory === saved.snapshot?.hasOlderHistory &&
     listId === saved.snapshot.listId;
-  if (isSame) return null;
+  if (isSame) return historyMark === saved.historyMark ? null : { historyMark };
   return {
     copies: [...kept, ...changed],
     notices,
-    snapshot: { hasOlderHistory, newestEntryId, listId },
+    historyMark,
+    snapshot: { hasOlderHistory, listId },
   };
 }
 
@@ -71,7 +72,7 @@ async function confirmSeen({ api, local }: Context, signal: AbortSignal): Promis
 
 export async function refreshWork(context: Context, options: RefreshOptions): Promise<void> {
   const { clock, local } = context;
-  const reply = await fetchChanges(context, options, knownEntryIds(local.saved.getState()));
+  const reply = await fetchChanges(context, options, local.saved.getState().historyMark);
   await local.commit((saved) => {
     const sent = withoutExpired(saved.sent, clock.now());
     const update = afterChanges(saved, reply);

@@ -10,6 +10,8 @@ import { afterChanges, fetchChanges, type RefreshOptions } from './refresh';
 interface Losses {
   stepIds: Set<string>;
   taskIds: Set<string>;
+  /** While the server has this mark, it has lost nothing more. */
+  historyMark?: string | null;
 }
 
 export function isRestore(error: unknown): boolean {
@@ -45,7 +47,11 @@ async function findLosses({ api, local }: Context, signal: AbortSignal): Promise
   do {
     const { max } = LIMITS.page;
     const body = { stepIds: stepIds.splice(0, max), taskIds: taskIds.splice(0, max) };
-    const { lostStepIds, lostTaskIds } = await api.call('reportRestore', { body, signal });
+    const { lostStepIds, lostTaskIds, historyMark } = await api.call('reportRestore', {
+      body,
+      signal,
+    });
+    losses.historyMark ??= historyMark;
     for (const id of lostStepIds) losses.stepIds.add(id);
     for (const id of lostTaskIds) losses.taskIds.add(id);
   } while (stepIds.length + taskIds.length > 0);
@@ -87,6 +93,6 @@ export async function recoverFromRestore(context: Context, options: RefreshOptio
     }
   }
   await local.commit(withoutDoubtfulTags);
-  const changes = await fetchChanges(context, options, []);
+  const changes = await fetchChanges(context, options, losses.historyMark ?? null);
   await local.commit((saved) => afterRestore(saved, losses, changes));
 }

@@ -1,11 +1,10 @@
-import { isOnVisit, type Task, type TaskEvent } from '@dispatch/domain';
+import { isOnVisit } from '@dispatch/domain';
 import type { Body } from '../api/api';
 import type { Context } from '../state/context';
 import { lostTaskFromStep } from '../state/task-summary';
 import { isStartTravel, type Saved, type StatusStep, type Step } from '../storage/saved';
 import { trackingFieldsOf } from '../tracking/step-tracking';
-import { knownEntryIds } from './sent-steps';
-import { afterSuccess, afterVerdict, isVerdictOn } from './verdicts';
+import { afterSuccess, afterVerdict, isVerdictOn, type StepReply } from './verdicts';
 
 function statusFieldsOf(step: StatusStep): Body<'transition'> {
   const { id, fromStatus, toStatus, note, at, summary } = step;
@@ -25,23 +24,19 @@ function restOfVisit({ steps }: Saved, start: Step): Body<'transition'>[] | unde
   return end < 0 ? undefined : later.slice(0, end + 1).map(statusFieldsOf);
 }
 
-function post(
-  { api, local }: Context,
-  step: Step,
-  signal: AbortSignal,
-): Promise<{ task?: Task | null; event: TaskEvent }> {
+function post({ api, local }: Context, step: Step, signal: AbortSignal): Promise<StepReply> {
   const saved = local.saved.getState();
-  const known = knownEntryIds(saved);
+  const knownMark = saved.historyMark;
   if (step.kind === 'note') {
     const { id, note, at, summary } = step;
-    const body = { id, note, at, customerId: summary.customer?.id, knownEntryIds: known };
+    const body = { id, note, at, customerId: summary.customer?.id, knownMark };
     return api.call('addNote', { id: step.taskId, body, signal });
   }
   const body = {
     ...statusFieldsOf(step),
     version: step.base,
     assignmentId: step.assignmentId,
-    knownEntryIds: known,
+    knownMark,
     restOfVisit: isStartTravel(step) ? restOfVisit(saved, step) : undefined,
   };
   return api.call('transition', { id: step.taskId, body, signal });

@@ -15,11 +15,3 @@ export function acknowledge(saved: Saved, step: Step, now: number): Pick<Saved, 
     sent: [...saved.sent, { ...step, sentAt: now }],
   };
 }
-
-/**
- * Goes with each step and refresh. A restore takes away the newest entries first, and the server
- * takes a step only while it has the one sent before, so these two stand for all earlier ones.
- */
-export function knownEntryIds({ sent, snapshot }: Saved): string[] {
-  return [...new Set([sent.at(-1)?.id, snapshot?.newestEntryId])].flatMap((id) => id ?? []);
-}

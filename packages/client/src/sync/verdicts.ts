@@ -1,9 +1,11 @@
-import { ERRORS, type Task, type TaskEvent } from '@dispatch/domain';
+import { ERRORS, type Reply, type Task, type TaskEvent } from '@dispatch/domain';
 import { ApiError } from '../api/errors';
 import type { Update } from '../storage/local-store';
 import type { Saved, Step } from '../storage/saved';
 import { noticeOfChange, noticeOfStep, withoutSteps } from './notices';
 import { acknowledge } from './sent-steps';
+
+export type StepReply = Reply<'addNote'> & { task?: Task | null };
 
 /** Only this API's answer to this very step may take it out of the outbox. */
 export function isVerdictOn(step: Step, error: unknown): error is ApiError {
@@ -43,17 +45,18 @@ function rebased(steps: readonly Step[], answered: Step, base: number): Step[] {
 export function afterSuccess(
   saved: Saved,
   step: Step,
-  { task, event }: { task?: Task | null; event: TaskEvent },
+  { task, event, historyMark = saved.historyMark }: StepReply,
   now: number,
 ): Update {
-  // The server may have corrected the time, and could not do so again after a restore.
-  const at = event.id === step.id ? event.at : step.at;
+  // A time that the server found to lie in the future would pass unnoticed after a restore.
+  const at = event.id === step.id && event.at < step.at ? event.at : step.at;
   const { steps, sent } = acknowledge(saved, { ...step, at }, now);
   // It may have been set aside while its request was out.
   const notices = withoutSteps(saved.notices, [step]);
   return {
     ...withTask({ ...saved, notices }, step.taskId, task, event),
     sent,
+    historyMark,
     steps: step.kind === 'status' ? rebased(steps, step, event.version) : steps,
   };
 }
@@ -67,10 +70,10 @@ export function afterSetAside(saved: Saved, step: Step, reason: string): Update 
 }
 
 export function afterVerdict(saved: Saved, step: Step, verdict: ApiError, now: number): Update {
-  const { task, resumable } = verdict.body;
+  const { task, resumable, historyMark = saved.historyMark } = verdict.body;
   const { copies, notices } = withTask(saved, step.taskId, task);
   if (resumable && task && task.version !== step.base) {
-    return { copies, notices, steps: rebased(saved.steps, step, task.version) };
+    return { copies, notices, historyMark, steps: rebased(saved.steps, step, task.version) };
   }
   if (resumable !== false) {
     const reason = Object.values(verdict.fields)[0] ?? verdict.message;
@@ -80,6 +83,7 @@ export function afterVerdict(saved: Saved, step: Step, verdict: ApiError, now: n
   const reason = isDueToRestore ? ERRORS.server_restored.message : verdict.message;
   return {
     copies,
+    historyMark,
     ...acknowledge(saved, step, now),
     notices: noticeOfStep(notices, step, 'refused', reason),
   };

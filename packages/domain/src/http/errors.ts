@@ -52,5 +52,7 @@ export const errorBodySchema = z.object({
   task: taskSchema.nullable().optional(),
   /** The id of the step that this is the verdict on. A gateway's error cannot name it. */
   stepId: z.string().optional(),
+  /** As in a step's reply. */
+  historyMark: z.string().nullable().optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

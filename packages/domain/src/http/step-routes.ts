@@ -3,7 +3,7 @@ import * as field from '../input/fields';
 import { LIMITS } from '../limits';
 import { eventSchema } from '../records/event';
 import {
-  knownEntryIds,
+  knownMark,
   lostTaskInput,
   noteInput,
   restoreNoticeSchema,
@@ -15,6 +15,8 @@ import { count, ok, type Route } from './route';
 
 const workQuery = z.strictObject({ history: count(LIMITS.history) });
 
+/** Names the server's history so far. A step's reply has it if the step gave `knownMark`. */
+const historyMark = z.string().nullable();
 const MAX_TAGS = 20_000;
 const ids = z.array(field.id).max(LIMITS.page.max);
 
@@ -43,7 +45,7 @@ export const stepRoutes = {
       /** Stands for the tags, which are then left out. */
       listId: field.text(LIMITS.name).nullish(),
       history: count(LIMITS.history),
-      knownEntryIds,
+      knownMark,
     }),
     reply: z.object({
       changed: z.array(
@@ -53,7 +55,7 @@ export const stepRoutes = {
       listId: z.string().nullable(),
       staleTags: z.array(z.string()),
       hasOlderHistory: z.boolean(),
-      newestEntryId: z.string().nullable(),
+      historyMark,
     }),
   },
   confirmSeen: {
@@ -72,21 +74,29 @@ export const stepRoutes = {
     summary: 'Move a task to another status',
     access: 'member',
     body: transitionInput,
-    reply: z.object({ task: taskSchema.nullable(), event: eventSchema }),
+    reply: z.object({
+      task: taskSchema.nullable(),
+      event: eventSchema,
+      historyMark: historyMark.optional(),
+    }),
   },
   addNote: {
     endpoint: 'POST /tasks/:id/notes',
     summary: 'Add a work note',
     access: 'member',
     body: noteInput,
-    reply: z.object({ event: eventSchema }),
+    reply: z.object({ event: eventSchema, historyMark: historyMark.optional() }),
   },
   reportRestore: {
     endpoint: 'POST /me/restore',
     summary: 'Report a restore, and learn which of these steps and tasks it lost',
     access: 'technician',
     body: z.object({ stepIds: ids, taskIds: ids }),
-    reply: z.object({ lostStepIds: z.array(z.string()), lostTaskIds: z.array(z.string()) }),
+    reply: z.object({
+      lostStepIds: z.array(z.string()),
+      lostTaskIds: z.array(z.string()),
+      historyMark,
+    }),
   },
   recoverTask: {
     endpoint: 'POST /me/lost-tasks',

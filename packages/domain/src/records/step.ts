@@ -7,8 +7,8 @@ import { taskSchema } from './task';
 /** A tag stands for one state of one task and its timeline. Lists of them are sent joined. */
 export const TAG_LENGTH = 6;
 
-/** Entries that the caller knows the server had. If one is gone, the server was restored. */
-export const knownEntryIds = z.array(field.id).max(LIMITS.page.max).nullish();
+/** The `historyMark` of the caller's last reply, or null. A server that lacks it was restored. */
+export const knownMark = field.text(LIMITS.address).nullish();
 
 // Steps ignore fields they do not know: a phone newer than its server must still deliver its work.
 const stepFields = {
@@ -37,7 +37,7 @@ export const transitionInput = statusStep
   .extend({
     version: field.version.nullish(),
     assignmentId: field.id.nullish(),
-    knownEntryIds,
+    knownMark,
     /** With the Start travel of a visit that is already over: its later status steps. */
     restOfVisit: z
       .array(statusStep.superRefine(field.requireWholePosition))
@@ -49,7 +49,7 @@ export const transitionInput = statusStep
 export const noteInput = z.object({
   note: field.requiredText(LIMITS.freeText, 'Write a note'),
   ...stepFields,
-  knownEntryIds,
+  knownMark,
 });
 
 /** What a phone can tell of a task that the server no longer has. */

@@ -108,10 +108,19 @@ function* checkTold(step: WitnessedStep, worker: FieldWorker, event: TaskEvent, 
   }
 }
 
+/** A restore that loses only the record of a repeat loses no work: the entry stands for it. */
+function answeredWith({ id }: WitnessedStep, { phone }: FieldWorker): string | undefined {
+  const last = phone.network.log.findLast(
+    ({ request, answer }) => request.body?.id === id && answer,
+  );
+  return JSON.parse(String(last?.answer?.data ?? '{}')).event?.id;
+}
+
 function* checkStep(step: WitnessedStep, worker: FieldWorker, ending: Ending): Generator<string> {
   const events = ending.timelines.get(step.taskId)!;
-  const repeated = events.find(({ id }) => id === ending.repeats.get(step.id));
-  if (repeated) {
+  const standInId = ending.repeats.get(step.id) ?? answeredWith(step, worker);
+  const repeated = events.find(({ id }) => id === standInId && id !== step.id);
+  if (repeated && !events.some(({ id }) => id === step.id)) {
     if (step.note && step.note !== repeated.note) yield `once: ${nameOf(step)} lost its note`;
     return;
   }

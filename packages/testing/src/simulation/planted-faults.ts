@@ -72,7 +72,7 @@ export const PLANTED_FAULTS: [fault: string, check: string, sabotage: Sabotage][
   [
     'restores that go unnoticed',
     'once',
-    inRequests(/(transition|notes|work)$/, () => ({ knownEntryIds: [] })),
+    inRequests(/(transition|notes|work)$/, () => ({ knownMark: null })),
   ],
   [
     'lost tasks that are not handed in',
