@@ -40,7 +40,7 @@ test('a full day fits a laptop, and is dispatched by drag, tick box and keyboard
     await expect(button(desk, 'List')).toHaveAttribute('aria-pressed', 'true');
     await button(desk, 'Day').click();
     await desk.goto('/app/');
-    await check('full', attention(desk));
+    await check('full', row(desk, overdue));
   });
 
   await test.step('every job and person is in view', async () => {

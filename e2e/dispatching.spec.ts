@@ -1,4 +1,4 @@
-import { MINUTE } from '@dispatch/domain';
+import { HOUR, MINUTE } from '@dispatch/domain';
 import {
   attention,
   button,
@@ -39,7 +39,7 @@ test('a declined task is handed on from Needs attention, with the picker showing
   await expect(row(desk, task)).toContainText('Technician B');
 });
 
-test('Needs attention lists unseen, urgent and stranded tasks until they are dismissed', async ({
+test('Needs attention lists tasks of every kind, also an unknown one, until they are dismissed', async ({
   shop,
   open,
 }) => {
@@ -47,7 +47,8 @@ test('Needs attention lists unseen, urgent and stranded tasks until they are dis
   await shop.addTask(a, { title: 'Unseen' });
   await shop.addTask(b, { title: 'Stranded', status: 'accepted' });
   await shop.admin.call('setMemberState', { id: b.id, body: { state: 'disabled' } });
-  shop.passTime(11 * MINUTE);
+  await shop.addTask(a, { title: 'Forgotten', status: 'on_site' });
+  shop.passTime(9 * HOUR);
   await shop.addTask(null, { title: 'Pressing', priority: 'urgent' });
   const desk = await open(shop.admin);
 
@@ -56,8 +57,17 @@ test('Needs attention lists unseen, urgent and stranded tasks until they are dis
   await expect(entry('Unseen')).toContainText('Has not reached the phone of Technician A');
   await expect(entry('Stranded')).toContainText('The account of Technician B is disabled');
   await expect(entry('Pressing')).toContainText('Urgent, with no technician');
+  await expect(entry('Forgotten')).toContainText('Technician A has been on this visit for 9 h');
+
+  await desk.route('**/attention?*', async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replaceAll('"long_visit"', '"from_a_newer_server"');
+    await route.fulfill({ response, body });
+  });
   await button(entry('Unseen'), 'Dismiss').click();
-  await expect(attention(desk)).toHaveCount(2);
+  await expect(attention(desk)).toHaveCount(3);
+  await expect(entry('Forgotten')).toContainText('Open the task to see what has happened');
+  await desk.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test('reassigning a visit warns first, and work done offline meanwhile is not lost', async ({

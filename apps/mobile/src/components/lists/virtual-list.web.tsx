@@ -62,9 +62,13 @@ export function VirtualList<Item>({
       observeElementOffset(instance, (...offset) => startTransition(() => report(...offset))),
   });
   const rows = list.getVirtualItems();
-  const drawnRows = useDeferredValue(
-    useMemo(() => rows.map((row) => ({ ...row, item: items[row.index] as Item })), [rows, items]),
+  const currentRows = useMemo(
+    () => rows.map((row) => ({ ...row, item: items[row.index] as Item })),
+    [rows, items],
   );
+  // Otherwise a page that arrives during a scroll would draw the pending rows in one block.
+  const deferredRows = useDeferredValue(currentRows);
+  const drawnRows = list.isScrolling ? deferredRows : currentRows;
 
   useEffect(() => list.scrollToOffset(0), [list, topKey]);
 

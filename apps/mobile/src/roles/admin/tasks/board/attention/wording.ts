@@ -17,7 +17,9 @@ function describeReason(reason: AttentionReason, task: Task, nowMs: number): str
     paused: `Paused by ${name}`,
     long_visit: `${name} has been on this visit for ${formatDuration(nowMs - Date.parse(reason.since))}`,
     overdue: joinParts(
-      task.scheduledFor ? `Overdue since ${formatDay(task.scheduledFor, nowMs)}` : 'Overdue',
+      task.scheduledFor
+        ? `Overdue since ${formatDay(task.scheduledFor, nowMs).replace('Yesterday', 'yesterday')}`
+        : 'Overdue',
       name && `with ${name}`,
     ),
     urgent_not_accepted: name ? `Urgent, not accepted by ${name}` : 'Urgent, with no technician',
