@@ -24,7 +24,7 @@ The demo shop is open at ${url}/app/
 
 The shop's clock starts at ${OPENING_TIME} today.
 Technicians B to F are simulated${file ? `, and B drives along ${file}` : ''}.
-${technician.user.name} is yours, with two new tasks waiting: sign in from a private window.
+${technician.user.name} is yours, with two new tasks waiting: sign in from another browser or profile.
 Ctrl-C closes the shop and deletes its data.`);
 }
 
