@@ -59,7 +59,9 @@ onBothEngines((open) => {
     expect((await send(shop.admin, file, { preview: true })).body).toMatchObject(expected);
     expect(await customersOf(shop)).toEqual(before);
 
-    const [first, second] = await Promise.all([send(shop.admin, file), send(shop.admin, file)]);
+    // Either of the two may reach the database first.
+    const both = await Promise.all([send(shop.admin, file), send(shop.admin, file)]);
+    const [first, second] = both.sort((a, b) => b.body.customersAdded - a.body.customersAdded);
     expect(first.body).toMatchObject(expected);
     expect(second.body).toMatchObject({ customersAdded: 0, customersMatched: 2, machinesAdded: 0 });
     expect(await customersOf(shop)).toMatchObject([
