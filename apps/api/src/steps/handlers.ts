@@ -1,4 +1,4 @@
-import type { Reply, RouteName } from '@dispatch/domain';
+import { type Reply, type RouteName, toInstant } from '@dispatch/domain';
 import { commit } from '../context/commit';
 import type { Context } from '../context/context';
 import type { Caller, Handler } from '../context/handler';
@@ -40,7 +40,10 @@ export const stepHandlers = {
     return reply;
   },
   myWork: ({ db }, { caller, query }) => db.snapshot((sql) => readWork(sql, caller, query.history)),
-  syncWork: ({ db }, { caller, body }) => db.snapshot((sql) => readWorkChanges(sql, caller, body)),
+  syncWork: async ({ db, now }, { caller, body }) => ({
+    ...(await db.snapshot((sql) => readWorkChanges(sql, caller, body))),
+    now: toInstant(now()),
+  }),
   confirmSeen: (context, { caller, body }) =>
     commit(context, (tx) => confirmSeen(tx, caller, body.tasks)).then(() => OK),
   reportRestore: (context, { caller, body }) =>

@@ -34,7 +34,7 @@ export async function readWorkChanges(
   sql: Sql,
   caller: Caller,
   request: Call<'syncWork'>['body'],
-): Promise<Reply<'syncWork'>> {
+): Promise<Omit<Reply<'syncWork'>, 'now'>> {
   await requireMark(sql, request.knownMark);
   const knownTags = request.listId ? tagLists.get(request.listId) : request.tags;
   if (knownTags === undefined) return LIST_UNKNOWN;

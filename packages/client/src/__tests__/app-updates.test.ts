@@ -107,9 +107,9 @@ test('the work of a version 1.1 phone opens whole, and arrives, also what it had
   const phone = new Phone(shop, before.account);
   phone.disk.raw.exec(
     readFixture('phone-1.1.sql')
-      .replaceAll('01a2eabd-567b-70af-a8ca-6496af0d5766', technicianId)
-      .replaceAll('01a2eabd-5688-73dc-a0e8-6167d794a766', task.id)
-      .replaceAll('01a2eabd-568b-74f8-a049-2977dfbe6c94', task.assignmentId),
+      .replaceAll('01a2eac8-2560-7433-b6a8-f33bc901fce5', technicianId)
+      .replaceAll('01a2eac8-2575-70bb-b437-58a6a83f96e2', task.id)
+      .replaceAll('01a2eac8-2577-7361-a3e3-00583564de79', task.assignmentId),
   );
   phone.skewMs = -HOUR;
   phone.network.set(FATES.offline);

@@ -248,10 +248,13 @@ describe('after a restore', () => {
   });
 });
 
-test('a phone forgets sent steps after 14 days', async () => {
+test('a phone keeps sent steps for 14 days, whatever its clock does', async () => {
   const { phone, time, taskId } = await startWorkday();
   const kept = () => phone.disk.raw.prepare('SELECT count(*) FROM sent_steps').pluck().get();
-  await phone.tapThrough(taskId, 'accepted');
+  await phone.tap(taskId, 'accepted');
+  phone.skewMs = -time.now();
+  await time.pass(SECOND);
+  await phone.refresh();
   await time.pass(14 * DAY - MINUTE);
   await phone.refresh();
   expect(kept()).toBe(1);

@@ -32,7 +32,10 @@ export type StatusStep = Extract<Step, { kind: 'status' }>;
 export const isStartTravel = (step: StepContent): boolean => step.toStatus === 'en_route';
 
 /** A step that the server has acknowledged. It is kept in case the server is restored. */
-export type SentStep = Step & { sentAt: number };
+export type SentStep = Step & {
+  /** The server's time at the next refresh, since the phone's clock may be years off. */
+  sentAt: number | null;
+};
 
 /** One for each task and kind. It stays until dismissed. */
 export interface Notice {

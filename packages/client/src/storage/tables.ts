@@ -75,11 +75,11 @@ export function tablesOf(sql: SqlConnection, owner: string): Tables {
       return rows.map(({ payload }) => JSON.parse(payload));
     },
     putSent: (item) =>
-      sql.runAsync('INSERT OR REPLACE INTO sent_steps (owner, id, payload) VALUES (?, ?, ?)', [
-        owner,
-        item.id,
-        JSON.stringify(item),
-      ]),
+      sql.runAsync(
+        `INSERT INTO sent_steps (owner, id, payload) VALUES (?, ?, ?)
+         ON CONFLICT (id) DO UPDATE SET payload = excluded.payload`,
+        [owner, item.id, JSON.stringify(item)],
+      ),
     removeSent: (id) =>
       sql.runAsync('DELETE FROM sent_steps WHERE owner = ? AND id = ?', [owner, id]),
     async adopt(name, value) {

@@ -3,7 +3,7 @@ import type { Context } from '../state/context';
 import type { Update } from '../storage/local-store';
 import type { Saved, TaskCopy } from '../storage/saved';
 import { noticeOfChange } from './notices';
-import { withoutExpired } from './sent-steps';
+import { sentAfterRefresh } from './sent-steps';
 
 export interface RefreshOptions {
   /** How many closed tasks to keep. */
@@ -71,10 +71,10 @@ async function confirmSeen({ api, local }: Context, signal: AbortSignal): Promis
 }
 
 export async function refreshWork(context: Context, options: RefreshOptions): Promise<void> {
-  const { clock, local } = context;
+  const { local } = context;
   const reply = await fetchChanges(context, options, local.saved.getState().historyMark);
   await local.commit((saved) => {
-    const sent = withoutExpired(saved.sent, clock.now());
+    const sent = sentAfterRefresh(saved.sent, Date.parse(reply.now));
     const update = afterChanges(saved, reply);
     return update || sent !== saved.sent ? { ...update, sent } : null;
   });

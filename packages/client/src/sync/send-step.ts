@@ -51,7 +51,7 @@ export async function sendStep(
   step: Step,
   signal: AbortSignal,
 ): Promise<boolean> {
-  const { api, clock, local } = context;
+  const { api, local } = context;
   try {
     const reply = await post(context, step, signal).catch(async (error: unknown) => {
       // The server knows every former holder of a task, unless a restore has made it forget.
@@ -59,11 +59,11 @@ export async function sendStep(
       await api.call('recoverTask', { body: lostTaskFromStep(step), signal });
       return post(context, step, signal);
     });
-    await local.commit((saved) => afterSuccess(saved, step, reply, clock.now()));
+    await local.commit((saved) => afterSuccess(saved, step, reply));
     return reply.event.id === step.id;
   } catch (error) {
     if (!isVerdictOn(step, error)) throw error;
-    await local.commit((saved) => afterVerdict(saved, step, error, clock.now()));
+    await local.commit((saved) => afterVerdict(saved, step, error));
     return false;
   }
 }

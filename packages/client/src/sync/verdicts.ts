@@ -46,11 +46,10 @@ export function afterSuccess(
   saved: Saved,
   step: Step,
   { task, event, historyMark = saved.historyMark }: StepReply,
-  now: number,
 ): Update {
   // A time that the server found to lie in the future would pass unnoticed after a restore.
   const at = event.id === step.id && event.at < step.at ? event.at : step.at;
-  const { steps, sent } = acknowledge(saved, { ...step, at }, now);
+  const { steps, sent } = acknowledge(saved, { ...step, at });
   // It may have been set aside while its request was out.
   const notices = withoutSteps(saved.notices, [step]);
   return {
@@ -69,7 +68,7 @@ export function afterSetAside(saved: Saved, step: Step, reason: string): Update 
   };
 }
 
-export function afterVerdict(saved: Saved, step: Step, verdict: ApiError, now: number): Update {
+export function afterVerdict(saved: Saved, step: Step, verdict: ApiError): Update {
   const { task, resumable, historyMark = saved.historyMark } = verdict.body;
   const { copies, notices } = withTask(saved, step.taskId, task);
   if (resumable && task && task.version !== step.base) {
@@ -84,7 +83,7 @@ export function afterVerdict(saved: Saved, step: Step, verdict: ApiError, now: n
   return {
     copies,
     historyMark,
-    ...acknowledge(saved, step, now),
+    ...acknowledge(saved, step),
     notices: noticeOfStep(notices, step, 'refused', reason),
   };
 }

@@ -54,6 +54,7 @@ export const stepRoutes = {
       /** Names the tags that the caller now has. Null: the one given is unknown, so send the tags. */
       listId: z.string().nullable(),
       staleTags: z.array(z.string()),
+      now: z.string(),
       hasOlderHistory: z.boolean(),
       historyMark,
     }),
