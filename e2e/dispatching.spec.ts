@@ -124,7 +124,7 @@ test('an edit by the admin costs an offline technician no progress', async ({ sh
   await phone.context().setOffline(false);
 
   await expect(text(phone, 'This task was changed by the admin')).toBeVisible();
-  await expect(text(phone, 'Address: 12 Mill Lane → 14 Mill Lane').first()).toBeVisible();
+  await expect(text(phone, 'address from 12 Mill Lane to 14 Mill Lane').first()).toBeVisible();
   await expect.poll(async () => (await shop.task(task)).status).toBe('en_route');
 });
 

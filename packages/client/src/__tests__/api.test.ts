@@ -1,4 +1,4 @@
-import { HOUR, type Notification, SECOND, type Topic } from '@dispatch/domain';
+import { HOUR, MINUTE, type Notification, SECOND, type Topic, topicSchema } from '@dispatch/domain';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { ApiError, createApi, createPushGateway, createServerClock, watchChanges } from '../index';
 import { FATES } from '@dispatch/testing/phone/network';
@@ -80,6 +80,21 @@ describe('the long poll', () => {
       ]);
       expect(topics).toContain('tasks');
     }
+  });
+
+  test('takes everything as changed after the server was out of reach', async () => {
+    const { clock, time } = await connect();
+    const unchanged = { cursor: '1', topics: [] };
+    const call = vi
+      .fn(() => new Promise(() => {}))
+      .mockResolvedValueOnce(unchanged)
+      .mockResolvedValueOnce(unchanged)
+      .mockRejectedValueOnce(new Error('Connection refused'))
+      .mockResolvedValueOnce(unchanged);
+    const onChange = vi.fn();
+    onTestFinished(watchChanges({ api: { call } as never, clock, onChange }));
+    await time.pass(MINUTE);
+    expect(onChange.mock.calls).toEqual([[topicSchema.options], [topicSchema.options]]);
   });
 
   test('backs off while the network is down, and asks no more once stopped', async () => {

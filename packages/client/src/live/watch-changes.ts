@@ -31,8 +31,10 @@ export function watchChanges(options: {
   function poll(): void {
     options.api.call('waitForChanges', { query: { after: cursor }, signal }).then((reply) => {
       if (signal.aborted) return;
-      // Anything may have changed between the caller's last read and the first cursor.
-      const topics = cursor === undefined ? [...topicSchema.options] : reply.topics;
+      // Anything may have changed before the first cursor. So it may while the server was away,
+      // since a restored one counts the same numbers again.
+      const isUnsure = cursor === undefined || failures > 0;
+      const topics = isUnsure ? [...topicSchema.options] : reply.topics;
       options.onWorking?.(cursor !== undefined);
       cursor = reply.cursor;
       failures = 0;

@@ -1,4 +1,3 @@
-import { MINUTE } from '@dispatch/domain';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
@@ -18,8 +17,6 @@ export function RestoreBanner(): ReactElement | null {
   const { data: notice } = useQuery({
     queryKey: RESTORE_NOTICE_KEY,
     queryFn: async () => (await api.call('getRestoreNotice')).notice,
-    // Restores are rare, and the long poll announces one.
-    refetchInterval: MINUTE,
   });
   if (!notice) return null;
   return (
