@@ -114,7 +114,8 @@ const TILE: CSSProperties = {
 const SCALE_BAR: CSSProperties = {
   position: 'absolute',
   left: space.md,
-  bottom: space.md,
+  // Above the foot line, which fills the width of a narrow map.
+  bottom: 36,
   boxSizing: 'border-box',
   padding: '0 0 1px 2px',
   border: `1px solid ${colors.mutedOnFill}`,
