@@ -1,13 +1,10 @@
-import { observeElementOffset, useVirtualizer } from '@tanstack/react-virtual';
+import { type VirtualItem, useVirtualizer } from '@tanstack/react-virtual';
 import {
   memo,
   type ReactElement,
-  startTransition,
   useCallback,
-  useDeferredValue,
   useEffect,
   useEffectEvent,
-  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -19,6 +16,9 @@ import type { VirtualListProps } from './virtual-list';
 /** Enough that the next row is there when the keyboard moves on to it. */
 const BEYOND_VIEW = { height: 200, rows: 2 };
 const ROWS_BEFORE_END = 25;
+/** Longer than a slow frame or the wait for the next page, which are no end of a scroll. */
+const SCROLL_END_MS = 500;
+const NEW_ROWS_PER_FRAME = 4;
 
 const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', contain: 'strict' } as const;
 
@@ -27,6 +27,20 @@ type RowProps<Item> = Pick<VirtualListProps<Item>, 'renderItem'> & { item: Item 
 const Row = memo(function Row<Item>({ item, renderItem }: RowProps<Item>): ReactElement {
   return renderItem(item);
 }) as <Item>(props: RowProps<Item>) => ReactElement;
+
+/** A screenful of new rows in one frame would stop a slow computer's page from answering. */
+function useFewAtATime(rows: VirtualItem[], isScrolling: boolean): VirtualItem[] {
+  const [keys, setKeys] = useState<ReadonlySet<VirtualItem['key']>>(new Set());
+  const missing = rows.filter(({ key }) => !keys.has(key));
+  const waiting = isScrolling ? missing.slice(NEW_ROWS_PER_FRAME) : [];
+  const drawn = rows.filter((row) => !waiting.includes(row));
+  useEffect(() => {
+    if (missing.length === 0) return;
+    const frame = requestAnimationFrame(() => setKeys(new Set(drawn.map(({ key }) => key))));
+    return () => cancelAnimationFrame(frame);
+  });
+  return drawn;
+}
 
 export function VirtualList<Item>({
   items,
@@ -57,18 +71,10 @@ export function VirtualList<Item>({
     overscan: Math.max(BEYOND_VIEW.rows, Math.round(BEYOND_VIEW.height / rowHeight)),
     scrollMargin: headerHeight,
     useFlushSync: false,
-    // Rows that scroll in are drawn in slices, so that the page never stops answering.
-    observeElementOffset: (instance, report) =>
-      observeElementOffset(instance, (...offset) => startTransition(() => report(...offset))),
+    isScrollingResetDelay: SCROLL_END_MS,
   });
   const rows = list.getVirtualItems();
-  const currentRows = useMemo(
-    () => rows.map((row) => ({ ...row, item: items[row.index] as Item })),
-    [rows, items],
-  );
-  // Otherwise a page that arrives during a scroll would draw the pending rows in one block.
-  const deferredRows = useDeferredValue(currentRows);
-  const drawnRows = list.isScrolling ? deferredRows : currentRows;
+  const drawnRows = useFewAtATime(rows, list.isScrolling);
 
   useEffect(() => list.scrollToOffset(0), [list, topKey]);
 
@@ -90,7 +96,7 @@ export function VirtualList<Item>({
           {header}
         </View>
         <div style={{ position: 'relative', height: list.getTotalSize() }}>
-          {drawnRows.map(({ key, index, start, item }) => (
+          {drawnRows.map(({ key, index, start }) => (
             <div
               key={key}
               ref={list.measureElement}
@@ -103,7 +109,7 @@ export function VirtualList<Item>({
                 paddingBottom: gap,
               }}
             >
-              <Row item={item} renderItem={renderItem} />
+              <Row item={items[index] as Item} renderItem={renderItem} />
             </div>
           ))}
         </div>
