@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
-import { openLocationSettings } from '@/platform/links';
+import { openAppSettings } from '@/platform/links';
 import { notificationState } from '@/platform/notifications';
 import { useNow, useSession } from '@/queries/session';
 import { colors, fonts, radii, space } from '@/theme';
@@ -37,13 +37,13 @@ export function NotificationsBell({ onPress }: { onPress: () => void }): ReactEl
 export function NotificationsOffBanner(): ReactElement | null {
   // It is read again whenever the app returns to the front, as it does from the settings.
   const { data } = useQuery({ queryKey: ['device', 'notifications'], queryFn: notificationState });
-  if (data !== 'refused' || !openLocationSettings) return null;
+  if (data !== 'refused' || !openAppSettings) return null;
   return (
     <Banner
       icon="notifications-off"
       title="Notifications are off"
       lines={['This phone stays silent when a task is assigned or cancelled.']}
-      actions={[{ label: 'Turn them on', onPress: openLocationSettings }]}
+      actions={[{ label: 'Turn them on', onPress: openAppSettings }]}
     />
   );
 }

@@ -40,7 +40,7 @@ export async function callPhone(phone: string): Promise<void> {
   );
 }
 
-export const openLocationSettings: (() => Promise<void>) | null = () => Linking.openSettings();
+export const openAppSettings: (() => Promise<void>) | null = () => Linking.openSettings();
 
 export async function shareLink(link: string): Promise<'copied' | 'shared' | 'failed'> {
   return Share.share({ message: link }).then(

@@ -16,7 +16,7 @@ export async function callPhone(phone: string): Promise<void> {
 }
 
 /** A page cannot open the browser's settings. */
-export const openLocationSettings: (() => Promise<void>) | null = null;
+export const openAppSettings: (() => Promise<void>) | null = null;
 
 export async function shareLink(link: string): Promise<'copied' | 'shared' | 'failed'> {
   try {

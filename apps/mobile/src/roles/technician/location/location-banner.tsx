@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { useAction } from '@/components/use-action';
-import { openLocationSettings } from '@/platform/links';
+import { openAppSettings } from '@/platform/links';
 import type { LocationView } from '@/runtime/session';
 import { useLocation, useTechnician, useWork } from '../use-technician';
 
@@ -66,8 +66,8 @@ export function LocationBanner({ isBrief }: { isBrief?: boolean }): ReactElement
     return problem === 'toggle' ? setSharing(true) : requestLocationPermission();
   }
   const action =
-    !fix && openLocationSettings
-      ? { label: 'Open settings', onPress: openLocationSettings }
+    !fix && openAppSettings
+      ? { label: 'Open settings', onPress: openAppSettings }
       : { label: fix ?? 'Check again', onPress: () => saving.run(mend) };
   return (
     <Banner
@@ -79,7 +79,7 @@ export function LocationBanner({ isBrief }: { isBrief?: boolean }): ReactElement
           : [
               why,
               !fix &&
-                !openLocationSettings &&
+                !openAppSettings &&
                 'Change it in this site’s settings, beside the browser’s address bar.',
               saving.error,
             ]
