@@ -10,9 +10,9 @@ const FLOORS = {
   'packages/client/src': 'time api storage state tracking sync work live',
   'packages/testing/src': 'shop server phone simulation',
   'apps/api/src':
-    'foundation database search context rows mail notifications attention auth tasks tracking customers team steps http cli',
+    'foundation database search context rows shop mail notifications attention auth tasks tracking customers team steps http cli',
   'apps/api/src/database': 'tables migrations',
-  [APP]: 'theme platform runtime queries components account navigation roles',
+  [APP]: 'theme i18n platform runtime queries components account navigation roles',
   [`${APP}/components`]: 'forms lists sheets tasks timeline map',
   [`${APP}/roles/admin`]: 'queries search live restore cards customers assign map tasks team',
   [`${APP}/roles/admin/tasks`]: 'board detail editor',

@@ -1,3 +1,4 @@
+export * from './calendar';
 export * from './geometry';
 export * from './http/errors';
 export * from './http/routes';
@@ -12,6 +13,7 @@ export * from './records/event';
 export * from './records/import';
 export * from './records/notification';
 export * from './records/ping';
+export * from './records/shop';
 export * from './records/status';
 export * from './records/step';
 export * from './records/task';

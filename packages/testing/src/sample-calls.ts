@@ -77,6 +77,10 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     readNotifications: { body: { throughId: randomUUID() } },
     signOut: {},
     listSimilarCustomers: { query: { phone: '5550100', addressText: '12 Mill Lane' } },
+    getShop: {},
+    editShop: {
+      body: { name: 'Bobbin Repairs', phone: '5550100', country: 'DE', ...zone, ...PIN },
+    },
     getShopArea: {},
     syncWork: { body: { tags: '' } },
     reportRestore: { body: { stepIds: [randomUUID()], taskIds: [randomUUID()] } },

@@ -48,8 +48,12 @@ export async function editMachine(
   edit: MachineEdit,
 ): Promise<Machine> {
   const machine = { ...(await loadMachine(tx.sql, id)), ...edit };
-  const { brand, model, serial } = machine;
-  await tx.sql.updateTable('machines').set({ brand, model, serial }).where('id', '=', id).execute();
+  const { brand, model, serial, notes } = machine;
+  await tx.sql
+    .updateTable('machines')
+    .set({ brand, model, serial, notes })
+    .where('id', '=', id)
+    .execute();
   await refreshTasksOf(tx, machine.customerId, { machineId: id });
   tx.announce(ADMINS, 'customers');
   return machine;

@@ -7,6 +7,7 @@ import type { Context } from '../context/context';
 import type { Caller, Call } from '../context/handler';
 import { handlers } from './handlers';
 import { RequestError, rateLimited } from '../foundation/request-error';
+import { zoneFor } from '../rows/shop-rows';
 import { JsonBody, sendFile, sendJson } from './send';
 import { createSharedReads, SHARED_BY_ADMINS } from './shared-reads';
 
@@ -75,13 +76,16 @@ export async function registerApiRoutes(app: FastifyInstance, context: Context):
   for (const [name, route] of Object.entries(routes) as [RouteName, Route][]) {
     const [method = '', url = ''] = route.endpoint.split(' ');
     const handler = handlers[name] as AnyHandler;
-    app.route<{ Params: { id: string } }>({
+    const takesZone = route.query instanceof z.ZodObject && 'timeZone' in route.query.shape;
+    app.route<{ Params: { id: string }; Querystring: { timeZone?: string } }>({
       method,
       url,
       schema: schemaOf(name, route),
       ...(route.upload && { bodyLimit: route.upload.maxBytes, config: { takesFile: true } }),
       onRequest: (request) => guard(route, request),
       async handler(request, reply) {
+        if (takesZone)
+          request.query.timeZone = await zoneFor(context.db.sql, request.query.timeZone);
         const call = {
           caller: request.caller,
           id: request.params.id,

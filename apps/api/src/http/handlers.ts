@@ -4,6 +4,7 @@ import { attentionHandlers } from '../attention/handlers';
 import { authHandlers } from '../auth/handlers';
 import { customerHandlers } from '../customers/handlers';
 import { notificationHandlers } from '../notifications/handlers';
+import { shopHandlers } from '../shop/handlers';
 import { stepHandlers } from '../steps/handlers';
 import { taskHandlers } from '../tasks/handlers';
 import { teamHandlers } from '../team/handlers';
@@ -18,6 +19,7 @@ export const handlers: { [Name in RouteName]: Handler<Name> } = {
   ...authHandlers,
   ...customerHandlers,
   ...notificationHandlers,
+  ...shopHandlers,
   ...stepHandlers,
   ...taskHandlers,
   ...teamHandlers,

@@ -3,7 +3,24 @@ import type { Selectable } from 'kysely';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
 
-export const MACHINE_COLUMNS = ['id', 'customerId', 'brand', 'model', 'serial'] as const;
+export const MACHINE_COLUMNS = [
+  'id',
+  'customerId',
+  'brand',
+  'model',
+  'serial',
+  'notes',
+  'version',
+] as const;
+
+export function precisionOf(row: {
+  lat: number | null;
+  isPinApproximate: 0 | 1;
+}): Pick<Customer, 'pinPrecision' | 'isPinApproximate'> {
+  const isPinApproximate = row.isPinApproximate === 1;
+  const pinPrecision = isPinApproximate ? 'street' : 'exact';
+  return { pinPrecision: row.lat === null ? null : pinPrecision, isPinApproximate };
+}
 
 export function toCustomer(row: Selectable<Tables['customers']>): Customer {
   return {
@@ -13,7 +30,7 @@ export function toCustomer(row: Selectable<Tables['customers']>): Customer {
     addressText: row.addressText,
     lat: row.lat,
     lon: row.lon,
-    isPinApproximate: row.isPinApproximate === 1,
+    ...precisionOf(row),
     notes: row.notes,
     version: row.version,
     createdBy: row.createdBy,

@@ -3,6 +3,7 @@ import { type InferResult, sql as raw } from 'kysely';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
 import { found, RequestError } from '../foundation/request-error';
+import { precisionOf } from './customer-rows';
 
 /** A task with what only the server needs to know about it. */
 export interface StoredTask {
@@ -39,6 +40,8 @@ export function selectTasks(sql: Sql) {
       'priority',
       'scheduledFor',
       'scheduledTime',
+      'plannedMinutes',
+      'showsEarlierRepairs',
       'followsTaskId',
       'status',
       'technicianId',
@@ -58,10 +61,12 @@ export function selectTasks(sql: Sql) {
       'customers.phone as customerPhone',
       'customers.deletedAt as customerDeletedAt',
       ...PLACE,
-      'notes',
+      'customers.notes',
       'brand',
       'model',
       'serial',
+      'machines.notes as machineNotes',
+      'machines.version as machineVersion',
       'users.name',
       'users.phone',
       'state',
@@ -85,6 +90,9 @@ export function toTask(row: TaskRow): Task {
     priority: row.priority,
     scheduledFor: row.scheduledFor,
     scheduledTime: row.scheduledTime,
+    plannedMinutes: row.plannedMinutes,
+    showsEarlierRepairs: row.showsEarlierRepairs === 1,
+    earlierRepairs: [],
     followsTaskId: row.followsTaskId,
     status: row.status,
     technicianId,
@@ -107,13 +115,21 @@ export function toTask(row: TaskRow): Task {
       addressText: row.addressText,
       lat: row.lat,
       lon: row.lon,
-      isPinApproximate: row.isPinApproximate === 1,
+      ...precisionOf(row),
       notes: isDeleted ? null : row.notes,
       isDeleted,
     },
     machine:
       machineId && brand
-        ? { id: machineId, customerId, brand, model: row.model, serial: row.serial }
+        ? {
+            id: machineId,
+            customerId,
+            brand,
+            model: row.model,
+            serial: row.serial,
+            notes: isDeleted ? null : row.machineNotes,
+            version: row.machineVersion ?? 1,
+          }
         : null,
     technician:
       technicianId && name && state ? { id: technicianId, name, phone: row.phone, state } : null,

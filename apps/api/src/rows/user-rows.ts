@@ -27,6 +27,7 @@ export function toUser(row: UserRow): User {
     state: row.state,
     pushToken: row.pushToken,
     hasAlerts: row.hasAlerts === null ? null : row.hasAlerts === 1,
+    awayFrom: row.awayFrom,
     awayUntil: row.awayUntil,
     createdAt: toInstant(row.createdAt),
   };

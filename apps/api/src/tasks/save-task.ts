@@ -16,10 +16,11 @@ type Columns = Pick<
 >;
 
 function columnsOf(task: Omit<Task, 'number'> & { number?: number }): Columns {
-  const { id, number, customer, machine, technician, ...columns } = task;
+  const { id, number, customer, machine, technician, earlierRepairs, ...columns } = task;
   const place = isOpen(task.status) ? null : customer;
   return {
     ...columns,
+    showsEarlierRepairs: task.showsEarlierRepairs ? 1 : 0,
     closedAddress: place && place.addressText,
     closedLat: place && place.lat,
     closedLon: place && place.lon,

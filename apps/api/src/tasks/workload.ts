@@ -62,7 +62,7 @@ export async function workloadsOf(sql: Sql, now: number, query: Query): Promise<
       join.onRef('visits.technicianId', '=', 'users.id').on('visits.endedAt', 'is', null),
     )
     .leftJoin('tasks', 'tasks.id', 'visits.taskId')
-    .select(['users.id', 'name', 'phone', 'awayUntil', 'users.lastContactAt'])
+    .select(['users.id', 'name', 'phone', 'awayFrom', 'awayUntil', 'users.lastContactAt'])
     .select(['taskId', 'title', 'status'])
     .where('role', '=', 'technician')
     .where('state', '=', 'active')

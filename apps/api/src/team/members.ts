@@ -54,10 +54,10 @@ async function applyMemberEdit(tx: Transaction, id: string, edit: MemberEdit): P
   const openTasks = await openTasksOf(tx.sql, 'technicianId', id);
   await checkEdit(tx, before, after, openTasks);
 
-  const { name, email, phone, role, state, awayUntil } = after;
+  const { name, email, phone, role, state, awayFrom, awayUntil } = after;
   await tx.sql
     .updateTable('users')
-    .set({ name, email, phone, role, state, awayUntil })
+    .set({ name, email, phone, role, state, awayFrom, awayUntil })
     .where('id', '=', id)
     .execute();
 

@@ -1,4 +1,4 @@
-import { SECOND } from '@dispatch/domain';
+import { SECOND, type Shop } from '@dispatch/domain';
 import { QueryClientProvider } from '@tanstack/react-query';
 import {
   createContext,
@@ -10,8 +10,10 @@ import {
   useReducer,
   useState,
 } from 'react';
+import { useStore } from 'zustand';
 import { onForegroundChange } from '@/platform/app-activity';
 import type { Session } from '@/runtime/session';
+import { shopStore } from '@/runtime/shop';
 import { createQueryClient, createTopicRefresher } from './query-client';
 
 const SessionContext = createContext<Session | null>(null);
@@ -24,9 +26,16 @@ export function useSession(): Session {
   return session;
 }
 
+/** `isKnown` is false until this device has read it once. */
+export function useShop(): Shop & { isKnown: boolean } {
+  return useStore(shopStore);
+}
+
 /** The server's time. It keeps moving with no connection, so old data is seen to age. */
 export function useNow(): number {
   useContext(TickContext);
+  // Times are shown on the shop's clock.
+  useStore(shopStore, (shop) => shop.timeZone);
   return useSession().clock.now();
 }
 

@@ -26,6 +26,7 @@ import {
   type Credentials,
   type NoSignIn,
 } from './saved-sign-in';
+import { followShop, forgetShop } from './shop';
 
 export type { Session } from './open-session';
 export type { LocationView, TechnicianRuntime } from './tracking';
@@ -62,6 +63,7 @@ async function begin(credentials: Credentials): Promise<void> {
     // A read that fails is repeated when the long poll next starts, which reports every topic.
     profileReads(() => open.session.api.call('me').then(updateUser)).catch(() => undefined);
   });
+  await followShop(open.session).catch(reportCrash);
   current = { credentials, open };
   sessionStore.setState({ phase: 'signed_in', session: open.session }, true);
 }
@@ -74,7 +76,9 @@ async function reopen(): Promise<void> {
 
 async function showSignedOut(state: NoSignIn): Promise<void> {
   setCrashReportUser(null);
-  await Promise.all([stopFixes(), stopPolls(), withdrawAllNotifications()]).catch(reportCrash);
+  await Promise.all([stopFixes(), stopPolls(), withdrawAllNotifications(), forgetShop()]).catch(
+    reportCrash,
+  );
   sessionStore.setState({ phase: 'signed_out', ...state }, true);
 }
 

@@ -18,7 +18,7 @@ const statusList = z
   .transform((list) => list.split(',').map((status) => status.trim().toLowerCase()))
   .pipe(z.array(statusSchema));
 
-/** A shop has no time zone of its own, so the caller says where "today" is. */
+/** Says where "today" is, in place of the shop's own zone. */
 const zoneQuery = z.strictObject({ timeZone: filter(field.timeZone) });
 
 const taskCountsQuery = zoneQuery.extend({

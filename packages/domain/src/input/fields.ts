@@ -50,6 +50,9 @@ export const timeOfDay = z.iso.time({
   error: 'Give a time as HH:MM, such as 14:30',
 });
 
+const PLANNED_RANGE = 'Give a length of 5 to 1440 minutes';
+export const plannedMinutes = z.int(PLANNED_RANGE).min(5, PLANNED_RANGE).max(1440, PLANNED_RANGE);
+
 function isTimeZone(name: string): boolean {
   try {
     return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));

@@ -10,8 +10,13 @@ export const machineSchema = z.object({
   brand: z.string(),
   model: z.string().nullable(),
   serial: z.string().nullable(),
+  notes: z.string().nullable().default(null),
+  version: z.number().default(1),
 });
 export type Machine = z.infer<typeof machineSchema>;
+
+const pinPrecisionSchema = z.enum(['exact', 'street', 'area'], 'Give exact, street or area');
+export type PinPrecision = z.infer<typeof pinPrecisionSchema>;
 
 export const customerSchema = z.object({
   id: z.string(),
@@ -20,7 +25,9 @@ export const customerSchema = z.object({
   addressText: z.string(),
   lat: z.number().nullable(),
   lon: z.number().nullable(),
-  /** The pin was borrowed from a place on the same street or postcode. */
+  /** Null with no pin. */
+  pinPrecision: pinPrecisionSchema.nullable(),
+  /** The precision is `street` or `area`. */
   isPinApproximate: z.boolean(),
   notes: z.string().nullable(),
   version: z.number(),
@@ -30,10 +37,13 @@ export const customerSchema = z.object({
 });
 export type Customer = z.infer<typeof customerSchema>;
 
-/** What a task carries of its customer. A copy that a phone stored may lack the flag. */
+/** What a task carries of its customer. A copy that a phone stored may lack the precision. */
 export const taskCustomerSchema = customerSchema
   .pick({ id: true, name: true, phone: true, addressText: true, lat: true, lon: true, notes: true })
-  .extend({ isPinApproximate: z.boolean().default(false) });
+  .extend({
+    pinPrecision: pinPrecisionSchema.nullable().catch(null),
+    isPinApproximate: z.boolean().default(false),
+  });
 
 export const customerDetailSchema = customerSchema.extend({ machines: z.array(machineSchema) });
 export type CustomerDetail = z.infer<typeof customerDetailSchema>;
@@ -92,6 +102,7 @@ const machineFields = z.strictObject({
   brand: field.requiredText(LIMITS.name, 'Enter the brand'),
   model: field.optionalText(LIMITS.name),
   serial: field.optionalText(LIMITS.name),
+  notes: field.optionalText(LIMITS.freeText),
 });
 
 export const newMachineInput = machineFields.extend({ id: field.id.nullish() });
@@ -99,6 +110,10 @@ export const machineEditInput = machineFields.partial();
 export type NewMachine = z.output<typeof newMachineInput>;
 export type MachineEdit = z.output<typeof machineEditInput>;
 
-export function describeMachine({ brand, model, serial }: Machine): string {
+export function describeMachine({
+  brand,
+  model,
+  serial,
+}: Pick<Machine, 'brand' | 'model' | 'serial'>): string {
   return [brand, model, serial && `(${serial})`].filter(Boolean).join(' ');
 }

@@ -56,6 +56,7 @@ export const workloadSchema = z.object({
   id: z.string(),
   name: z.string(),
   phone: z.string().nullable(),
+  awayFrom: z.string().nullable(),
   awayUntil: z.string().nullable(),
   /** On the day asked about, or else today. */
   isAway: z.boolean(),

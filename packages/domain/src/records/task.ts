@@ -12,6 +12,9 @@ const prioritySchema = z.enum(['low', 'normal', 'urgent'], 'The priority is low,
 export type TaskType = z.infer<typeof taskTypeSchema>;
 export type Priority = z.infer<typeof prioritySchema>;
 
+export const USUAL_MINUTES = 60;
+
+// A field with a default is one that a copy stored on a phone may lack.
 export const taskSchema = z.object({
   id: z.string(),
   /** Short enough to say on the phone. */
@@ -26,6 +29,13 @@ export const taskSchema = z.object({
   scheduledFor: z.string().nullable(),
   /** HH:MM on the shop's wall clock. */
   scheduledTime: z.string().nullable(),
+  /** How long its appointment is planned to take. Null is `USUAL_MINUTES`. */
+  plannedMinutes: z.number().nullable().default(null),
+  showsEarlierRepairs: z.boolean().default(false),
+  /** Its machine's latest repairs, newest first. Empty when they are not shown. */
+  earlierRepairs: z
+    .array(z.object({ completedAt: z.string(), title: z.string(), resolutionNote: z.string() }))
+    .default([]),
   /** The task that this one was booked from. */
   followsTaskId: z.string().nullable(),
   status: statusSchema,
@@ -66,6 +76,8 @@ const taskFields = z.strictObject({
   priority: prioritySchema.optional(),
   scheduledFor: field.scheduledDay.nullish(),
   scheduledTime: field.timeOfDay.nullish(),
+  plannedMinutes: field.plannedMinutes.nullish(),
+  showsEarlierRepairs: z.boolean('Give true or false').optional(),
   technicianId: field.id.nullish(),
 });
 

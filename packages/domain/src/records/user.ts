@@ -16,14 +16,17 @@ export const userSchema = z.object({
   pushToken: z.string().nullable(),
   /** Whether their latest device can ring for a notification. Null until one has said. */
   hasAlerts: z.boolean().nullable(),
-  /** The last day of an absence, as YYYY-MM-DD. It may be in the past. */
+  /** The first and last day of an absence, which may be over. With no first day it has begun. */
+  awayFrom: z.string().nullable().default(null),
   awayUntil: z.string().nullable(),
   createdAt: z.string(),
 });
 export type User = z.infer<typeof userSchema>;
 
-export function isAwayOn(day: string, { awayUntil }: Pick<User, 'awayUntil'>): boolean {
-  return awayUntil !== null && day <= awayUntil;
+export type Absence = Pick<User, 'awayFrom' | 'awayUntil'>;
+
+export function isAwayOn(day: string, { awayFrom, awayUntil }: Absence): boolean {
+  return awayUntil !== null && (awayFrom ?? day) <= day && day <= awayUntil;
 }
 
 export const memberSchema = userSchema.extend({ openTaskCount: z.number() });
@@ -70,6 +73,7 @@ export const memberEditInput = z
     phone: optionalPhone,
     role: roleSchema,
     state: z.enum(['active', 'disabled'], 'The state is active or disabled'),
+    awayFrom: field.scheduledDay.nullable(),
     awayUntil: field.scheduledDay.nullable(),
   })
   .partial();

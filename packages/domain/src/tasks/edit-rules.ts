@@ -58,6 +58,8 @@ export function applyEdit(
     priority = task.priority,
     scheduledFor = task.scheduledFor,
     scheduledTime = scheduledFor === null ? null : task.scheduledTime,
+    plannedMinutes = task.plannedMinutes,
+    showsEarlierRepairs = task.showsEarlierRepairs,
   } = edit;
   const problem = scheduleProblem({ scheduledFor, scheduledTime });
   if (problem)
@@ -75,6 +77,8 @@ export function applyEdit(
       priority,
       scheduledFor,
       scheduledTime,
+      plannedMinutes,
+      showsEarlierRepairs,
       technicianId,
     },
     // Another customer is another job, which its technician has yet to accept.

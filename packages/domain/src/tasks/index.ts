@@ -1,4 +1,3 @@
-export * from './days';
 export * from './durations';
 export * from './edit-rules';
 export * from './edits';

@@ -1,6 +1,8 @@
-import type { Role, Time, User } from '@dispatch/domain';
+import type { Role, Shop, Time, User } from '@dispatch/domain';
 
 export interface AccountTables {
+  /** One row. */
+  shop: Shop;
   users: {
     id: string;
     role: Role;
@@ -11,6 +13,7 @@ export interface AccountTables {
     passwordHash: string | null;
     pushToken: string | null;
     hasAlerts: 0 | 1 | null;
+    awayFrom: string | null;
     awayUntil: string | null;
     lastContactAt: Time | null;
     createdAt: Time;
@@ -25,6 +28,7 @@ export interface AccountTables {
 }
 
 export const ACCOUNT_TABLES = [
+  'shop',
   'users',
   'sessions',
   'links',

@@ -29,6 +29,8 @@ export interface CustomerTables {
     brand: string;
     model: string | null;
     serial: string | null;
+    notes: string | null;
+    version: Generated<number>;
     deletedAt: Time | null;
     importId: string | null;
   };

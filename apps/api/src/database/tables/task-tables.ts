@@ -14,6 +14,8 @@ export interface TaskTables {
     priority: Priority;
     scheduledFor: string | null;
     scheduledTime: string | null;
+    plannedMinutes: number | null;
+    showsEarlierRepairs: 0 | 1;
     followsTaskId: string | null;
     status: Status;
     technicianId: string | null;

@@ -11,7 +11,7 @@ import { saveFile } from '@/platform/files';
 import { showToast } from '@/platform/toast';
 import { useSession } from '@/queries/session';
 import { fonts } from '@/theme';
-import { timeZone } from '../queries/tasks';
+import { todayZone } from '@/runtime/shop';
 
 /** Resolves false when the user decides not to keep the file. */
 async function saveWorkbook(name: string, bytes: Uint8Array): Promise<boolean> {
@@ -57,7 +57,7 @@ function ExportJobsSheet({ onClose, ...first }: Days & { onClose: () => void }):
   async function download(): Promise<void> {
     if (!from || !to || fromProblem || toProblem) return;
     if (to < from) throw new Error('The last day comes before the first');
-    const bytes = await api.call('exportTasks', { query: { from, to, timeZone } });
+    const bytes = await api.call('exportTasks', { query: { from, to, timeZone: todayZone() } });
     if (await saveWorkbook(`completed-jobs-${from}-to-${to}`, bytes)) onClose();
   }
 

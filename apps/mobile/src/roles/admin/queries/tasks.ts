@@ -10,16 +10,7 @@ import {
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
-
-const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-/**
- * Tells the server which day is today here. It would refuse a zone that has no standard name, such
- * as a hand-set "GMT+05:30", so it is then left to use its own.
- */
-export const timeZone = /^(UTC|(?!Etc\/Unknown)[A-Za-z]+\/[\w+\-/]+)$/.test(deviceZone)
-  ? deviceZone
-  : undefined;
+import { todayZone } from '@/runtime/shop';
 
 // A screen stays mounted under the one in front; `subscribed` stops its polling meanwhile.
 
@@ -29,7 +20,7 @@ export function useTasks(filter: Query<'listTasks'>): Paged<Task> {
     keys.tasks(filter),
     async (page) => {
       const { tasks, nextCursor } = await api.call('listTasks', {
-        query: { ...filter, ...page, timeZone },
+        query: { ...filter, ...page, timeZone: todayZone() },
       });
       return { items: tasks, nextCursor };
     },
@@ -41,7 +32,7 @@ export function useTaskCounts(query: Query<'countTasks'>): Record<Status, number
   const { api } = useSession();
   return useQuery({
     queryKey: keys.taskCounts(query),
-    queryFn: () => api.call('countTasks', { query: { ...query, timeZone } }),
+    queryFn: () => api.call('countTasks', { query: { ...query, timeZone: todayZone() } }),
     placeholderData: keepPreviousData,
     subscribed: useIsFocused(),
   }).data?.counts;
@@ -54,7 +45,7 @@ export function useDay(date: string): UseQueryResult<Day> {
   const { api } = useSession();
   return useQuery({
     queryKey: [...DAY_KEY, date],
-    queryFn: () => api.call('getDay', { query: { date, timeZone } }),
+    queryFn: () => api.call('getDay', { query: { date, timeZone: todayZone() } }),
     subscribed: useIsFocused(),
   });
 }
@@ -72,7 +63,7 @@ export function useAttention(): Reply<'listAttention'> | undefined {
   const { api } = useSession();
   return useQuery({
     queryKey: keys.attention,
-    queryFn: () => api.call('listAttention', { query: { timeZone } }),
+    queryFn: () => api.call('listAttention', { query: { timeZone: todayZone() } }),
     subscribed: useIsFocused(),
   }).data;
 }
@@ -100,6 +91,6 @@ export function useWorkloads(query: Query<'listWorkloads'>): UseQueryResult<Work
   return useQuery({
     queryKey: keys.workloads(query),
     queryFn: async () =>
-      (await api.call('listWorkloads', { query: { ...query, timeZone } })).technicians,
+      (await api.call('listWorkloads', { query: { ...query, timeZone: todayZone() } })).technicians,
   });
 }

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
-import { timeZone } from './tasks';
+import { todayZone } from '@/runtime/shop';
 
 export function useTeam(): UseQueryResult<Member[]> {
   const { api } = useSession();
@@ -16,7 +16,7 @@ export function useTeam(): UseQueryResult<Member[]> {
 
 export function useWorkTotals(days: { from: string; to: string }): UseQueryResult<WorkTotals[]> {
   const { api } = useSession();
-  const query = { from: days.from, to: days.to, timeZone };
+  const query = { from: days.from, to: days.to, timeZone: todayZone() };
   return useQuery({
     queryKey: ['team', 'totals', query],
     queryFn: async () => (await api.call('listWorkTotals', { query })).totals,

@@ -12,7 +12,7 @@ import { colors, fonts, space } from '@/theme';
 import { taskName } from '../../../assign/batch';
 import { explainConflict } from '../../../assign/conflict';
 import { useSheetAction } from '../../../assign/use-sheet-action';
-import { timeZone } from '../../../queries/tasks';
+import { todayZone } from '@/runtime/shop';
 import { useWrite } from '../../../queries/use-write';
 import { describeReasons, describeStep, summarise } from './wording';
 
@@ -116,7 +116,9 @@ export function AttentionEntry({ item, isNarrow, isBrief, ...actions }: Props): 
           label="Dismiss"
           icon="close"
           onPress={() =>
-            action.run(() => write('dismissAttention', { id: item.id, query: { timeZone } }))
+            action.run(() =>
+              write('dismissAttention', { id: item.id, query: { timeZone: todayZone() } }),
+            )
           }
         />
       </View>
