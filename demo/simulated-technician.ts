@@ -17,6 +17,7 @@ import {
   SECOND,
   type SignedIn,
   type Status,
+  wallClockAt,
 } from '@dispatch/domain';
 import { type Drive, endOf, madeUpDrive, positionOn } from './drives';
 import type { Whereabouts } from './morning';
@@ -64,7 +65,7 @@ export async function startSimulatedTechnician(options: {
   async function act(): Promise<void> {
     // Only a retry finds out that a disabled account has been enabled again.
     await (work.store.getState().lastError ? work.retryNow() : work.refresh());
-    const tasks = inWorkOrder(work.store.getState().tasks, today);
+    const tasks = inWorkOrder(work.store.getState().tasks, wallClockAt(clock.now()));
     const offered = tasks.find(({ status }) => status === 'assigned');
     if (offered)
       await work.takeStep({ taskId: offered.id, from: 'assigned', toStatus: 'accepted' });

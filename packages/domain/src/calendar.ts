@@ -1,4 +1,4 @@
-import { DAY, type Time, toInstant } from './time';
+import { DAY, MINUTE, type Time, toInstant } from './time';
 
 // A day is YYYY-MM-DD and a time of day is HH:MM. With no zone given, it is this device's.
 
@@ -56,4 +56,13 @@ export function dayRange(from: string, to: string, timeZone?: string): { start: 
     start: instantAt(from, '00:00', timeZone),
     end: instantAt(addDays(to, 1), '00:00', timeZone),
   };
+}
+
+export function minutesOfDay(time: string): number {
+  return Date.parse(`1970-01-01T${time}Z`) / MINUTE;
+}
+
+/** The time of day so many minutes after midnight. */
+export function timeAfter(minutes: number): string {
+  return toInstant(minutes * MINUTE).slice(11, 16);
 }

@@ -4,6 +4,7 @@ import {
   dayIn,
   HOUR,
   inSentence,
+  lateMinutes,
   MINUTE,
   type Priority,
   type Role,
@@ -123,6 +124,14 @@ export function formatSchedule(
   if (!scheduledFor) return t`No date`;
   const day = formatDay(scheduledFor, nowMs);
   return scheduledTime ? `${day} ${formatTime(scheduledTime)}` : day;
+}
+
+/** "Late 25 min" for a stop with these tasks, or null while it is not late. */
+export function formatLate(stopTasks: readonly Task[], nowMs: number): string | null {
+  const minutes = lateMinutes(stopTasks, nowMs, shopZone());
+  if (minutes === null) return null;
+  const duration = formatDuration(minutes * MINUTE);
+  return t`Late ${duration}`;
 }
 
 const METRES_IN = { foot: 0.3048, mile: 1609.344 };

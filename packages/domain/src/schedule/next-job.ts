@@ -1,8 +1,10 @@
+import type { WallClock } from '../calendar';
 import { isOnVisit, type Status } from '../records/status';
 import type { Task } from '../records/task';
 import { HOUR } from '../time';
-import { dueOf, inWorkOrder } from './due';
-import { stopKeyOf } from './stops';
+import { dueOf } from './due';
+import { inWorkOrder, isUrgentNow } from './order';
+import { isSameStop } from './stops';
 
 /** After a longer break, the technician may well have left the site. */
 const STILL_ON_SITE_MS = HOUR;
@@ -17,20 +19,18 @@ export function justCompleted<T extends Task>(tasks: readonly T[], nowMs: number
   return latest && nowMs - finishedAt(latest) <= STILL_ON_SITE_MS ? latest : undefined;
 }
 
-export function isSameStop(a: Task, b: Task): boolean {
-  return stopKeyOf(a) === stopKeyOf(b);
-}
-
-/** What follows a completed task: the stop's next machine, or else the next job that is due. */
+/** What follows a completed task: urgent work, the stop's next machine, or the next that is due. */
 export function nextJob<T extends Task>(
   completed: T,
   tasks: readonly T[],
-  today: string,
+  now: WallClock,
 ): T | undefined {
-  const waiting = inWorkOrder(tasks, today);
+  const waiting = inWorkOrder(tasks, now);
+  const urgent = waiting.filter((task) => isUrgentNow(task, now));
+  const choices = urgent.length > 0 ? urgent : waiting;
   return (
-    waiting.find((task) => isSameStop(task, completed)) ??
-    waiting.find((task) => dueOf(task, today) !== 'later')
+    choices.find((task) => isSameStop(task, completed)) ??
+    choices.find((task) => dueOf(task, now.day) !== 'later')
   );
 }
 

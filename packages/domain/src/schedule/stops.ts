@@ -1,14 +1,14 @@
 import type { Task } from '../records/task';
 
-type StopTask = Pick<
+export type StopTask = Pick<
   Task,
-  'id' | 'customerId' | 'technicianId' | 'scheduledFor' | 'createdAt' | 'status'
+  'id' | 'customerId' | 'technicianId' | 'scheduledFor' | 'scheduledTime' | 'createdAt' | 'status'
 >;
 
 /** A few different jobs each deserve their row. The same job on several machines does not. */
 const FOLD_FROM = { sameJob: 3, differentJobs: 6 };
 
-/** The tasks that one technician does at one customer on one day. */
+/** The tasks that one technician does at one customer, on one day and at one time. */
 export interface Stop<T> {
   key: string;
   tasks: [T, ...T[]];
@@ -18,7 +18,12 @@ export interface Stop<T> {
 /** With no day, only tasks that were booked together share a stop. A cancelled task stands alone. */
 export function stopKeyOf(task: StopTask): string {
   if (task.status === 'cancelled') return task.id;
-  return `${task.customerId} ${task.technicianId} ${task.scheduledFor ?? task.createdAt}`;
+  const { customerId, technicianId, scheduledFor, scheduledTime, createdAt } = task;
+  return `${customerId} ${technicianId} ${scheduledFor ?? createdAt} ${scheduledTime}`;
+}
+
+export function isSameStop(a: StopTask, b: StopTask): boolean {
+  return a.customerId === b.customerId && stopKeyOf(a) === stopKeyOf(b);
 }
 
 /** Each stop takes the place of its first task. Most stops have one. */

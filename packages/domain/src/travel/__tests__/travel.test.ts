@@ -91,7 +91,9 @@ test('the jobs before one are the visit under way, overdue work and earlier time
     job('tomorrow second', '2030-03-05'),
   ];
   expect(
-    Object.fromEntries(tasks.map((task) => [task.id, jobsBefore(task, tasks, today)])),
+    Object.fromEntries(
+      tasks.map((task) => [task.id, jobsBefore(task, tasks, { day: today, time: '10:00' })]),
+    ),
   ).toEqual({
     'under way': null,
     overdue: 1,

@@ -1,7 +1,7 @@
 import { type ArrivalRange, dueOf, estimateArrival, jobsBefore, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { DetailLine } from '@/components/detail-line';
-import { counted, dayOf } from '@/components/format';
+import { counted, shopClock } from '@/components/format';
 import { useNow } from '@/queries/session';
 import { useLiveRow } from '../queries/live';
 import { useDay } from '../queries/tasks';
@@ -23,11 +23,12 @@ function Estimate({ task }: { task: Task }): ReactElement | null {
 }
 
 function PlaceInDay({ task }: { task: Task }): ReactElement | null {
-  const today = dayOf(useNow());
+  const now = shopClock(useNow());
+  const today = now.day;
   const laterDay = dueOf(task, today) === 'later' ? task.scheduledFor : null;
   const day = useDay(laterDay ?? today).data;
   if (!day || day.date !== (laterDay ?? today)) return null;
-  const count = jobsBefore(task, day.tasks, today) ?? 0;
+  const count = jobsBefore(task, day.tasks, now) ?? 0;
   return (
     <DetailLine icon="format-list-numbered">
       {`${count === 0 ? 'No jobs' : counted(count, 'job')} before it${laterDay ? ' that day' : ''}`}

@@ -1,14 +1,15 @@
 import {
-  byDue,
+  byWorkOrder,
   describeProgress,
   dueOf,
   groupIntoStops,
   isFolded,
   isOnVisit,
-  isOpen,
+  isWorkOn,
   type LiveTechnician,
   type Stop,
   type Task,
+  type WallClock,
 } from '@dispatch/domain';
 import { counted, formatTime, joinParts } from '@/components/format';
 import type { MapPin } from '@/components/map';
@@ -16,14 +17,7 @@ import { taskPin } from '@/components/map/task-pin';
 
 /** Undated work that someone holds can wait, and would only crowd the map. */
 export function isForToday(task: Task, today: string): boolean {
-  const due = dueOf(task, today);
-  if (!isOpen(task.status)) return false;
-  return (
-    due === 'today' ||
-    due === 'overdue' ||
-    isOnVisit(task.status) ||
-    (due === 'undated' && task.status === 'unassigned')
-  );
+  return isWorkOn(today, task, today) || (!task.scheduledFor && task.status === 'unassigned');
 }
 
 export function whenDue(task: Task, today: string): string | null {
@@ -51,8 +45,9 @@ export function assignedTogether(id: string, tasks: readonly Task[]): Task[] {
 }
 
 /** A pin for each of today's open tasks. Those of one stop lie together, and share a label. */
-export function jobPins(tasks: readonly Task[], today: string): MapPin[] {
-  return groupIntoStops([...tasks].sort(byDue(today))).flatMap((stop) => {
+export function jobPins(tasks: readonly Task[], now: WallClock): MapPin[] {
+  const today = now.day;
+  return groupIntoStops([...tasks].sort(byWorkOrder(now))).flatMap((stop) => {
     const [first] = stop.tasks;
     const pins = stop.tasks
       .filter((task) => isForToday(task, today))

@@ -2,7 +2,7 @@ import type { Day, LiveTechnician, Task } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayOf } from '@/components/format';
+import { shopClock } from '@/components/format';
 import { surfaces, useIsDesk } from '@/components/layout';
 import { type MapPin, MapView } from '@/components/map';
 import type { HomeProps } from '@/navigation/routes';
@@ -52,14 +52,18 @@ const DayMap = memo(function DayMap(props: MapProps): ReactElement {
 
 export function LiveMap({ open }: HomeProps): ReactElement {
   const live = useLiveTechnicians(useIsFocused());
-  const dayQuery = useDay(dayOf(useNow()));
+  const { day: today, time } = shopClock(useNow());
+  const dayQuery = useDay(today);
   const day = dayQuery.data;
   const [pickedId, setPickedId] = useState<string>();
   const [toAssign, setToAssign] = useState<Task[]>([]);
   const isDesk = useIsDesk();
 
   const rows = live.data ?? NO_ROWS;
-  const jobs = useMemo(() => (day ? jobPins(day.tasks, day.today) : []), [day]);
+  const jobs = useMemo(
+    () => (day ? jobPins(day.tasks, { day: day.today, time }) : []),
+    [day, time],
+  );
   const hasMap = rows.length + jobs.length > 0;
   // Following someone ends with their visit, and must not come back with their next one.
   if (pickedId && !rows.some((row) => row.technicianId === pickedId)) setPickedId(undefined);

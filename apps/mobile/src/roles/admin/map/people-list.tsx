@@ -12,7 +12,7 @@ import { memo, type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { StatusBadge } from '@/components/badge';
 import { DetailLine } from '@/components/detail-line';
-import { counted, formatAgo, formatDistance, joinParts } from '@/components/format';
+import { counted, formatAgo, formatDistance, joinParts, shopClock } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { SectionLabel, surfaces } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
@@ -45,7 +45,9 @@ function itemsOf(rows: LiveTechnician[], day: Day | undefined): Item[] {
   if (!day) return visits;
 
   const { today } = day;
-  const jobs = inWorkOrder(day.tasks, today).filter((task) => isForToday(task, today));
+  const jobs = inWorkOrder(day.tasks, shopClock(Date.now())).filter((task) =>
+    isForToday(task, today),
+  );
   const free = day.technicians
     .filter(({ id, isAway }) => !isAway && !busy.has(id))
     .map((person) => ({ person, jobs: jobs.filter((task) => task.technicianId === person.id) }))

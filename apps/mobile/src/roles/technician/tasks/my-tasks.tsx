@@ -2,7 +2,7 @@ import { isOpen } from '@dispatch/domain';
 import { type ReactElement, useMemo } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
-import { dayOf } from '@/components/format';
+import { shopClock } from '@/components/format';
 import { CardList } from '@/components/lists/card-list';
 import { NotificationsOffBanner } from '@/components/notifications';
 import { useUnfolded } from '@/components/tasks/stops';
@@ -29,9 +29,9 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
   const hasLoaded = useWork((state) => state.hasLoaded);
   const lastError = useWork((state) => state.lastError);
   const hasOlderHistory = useWork((state) => state.hasOlderHistory);
-  const today = dayOf(useNow());
+  const { day, time } = shopClock(useNow());
   const [opened, toggle] = useUnfolded();
-  const rows = useMemo(() => inSections(tasks, today, opened), [tasks, today, opened]);
+  const rows = useMemo(() => inSections(tasks, { day, time }, opened), [tasks, day, time, opened]);
   const older = useAction();
   const hasOnlyHistory = tasks.length > 0 && !tasks.some((task) => isOpen(task.status));
 

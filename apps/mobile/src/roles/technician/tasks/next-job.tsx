@@ -13,7 +13,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { ErrorBanner } from '@/components/banner';
 import { Button, type ButtonProps } from '@/components/button';
-import { dayOf, formatSchedule, joinParts } from '@/components/format';
+import { formatSchedule, joinParts, shopClock } from '@/components/format';
 import { useAction } from '@/components/use-action';
 import { useNow } from '@/queries/session';
 import { fonts } from '@/theme';
@@ -51,7 +51,7 @@ export function useOffers(task: WorkTask): Offers {
   const now = useNow();
   const completed = justCompleted(tasks, now);
   return {
-    next: completed === task ? nextJob(task, tasks, dayOf(now)) : undefined,
+    next: completed === task ? nextJob(task, tasks, shopClock(now)) : undefined,
     canStartOnSite: !!completed && isHeld(task.status) && isSameStop(task, completed),
   };
 }

@@ -8,6 +8,7 @@ import {
   isOnVisit,
   isOpen,
   type Stop,
+  type WallClock,
 } from '@dispatch/domain';
 
 export type ListRow = { key: string } & (
@@ -25,7 +26,7 @@ const isNew = ({ status }: WorkTask): boolean => status === 'assigned';
 /** The list's rows. `opened` has the keys of the folds that are open. An empty section is left out. */
 export function inSections(
   tasks: readonly WorkTask[],
-  today: string,
+  now: WallClock,
   opened: ReadonlySet<string>,
 ): ListRow[] {
   const wholeStops = new Map(groupIntoStops(tasks).map((stop) => [stop.key, stop]));
@@ -74,10 +75,10 @@ export function inSections(
   }
 
   function isLater(task: WorkTask): boolean {
-    return isOpen(task.status) && !isOnVisit(task.status) && dueOf(task, today) === 'later';
+    return isOpen(task.status) && !isOnVisit(task.status) && dueOf(task, now.day) === 'later';
   }
 
-  const held = inWorkOrder(tasks, today);
+  const held = inWorkOrder(tasks, now);
   const closed = tasks.filter(({ status }) => !isOpen(status));
   return [
     ...section('New', held.filter(isNew)),

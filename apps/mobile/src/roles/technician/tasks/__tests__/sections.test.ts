@@ -1,6 +1,7 @@
 import { inSections } from '../sections';
 
 const TODAY = '2027-03-10';
+const NOW = { day: TODAY, time: '08:00' };
 let number = 0;
 const task = (id, status, fields = {}) => ({
   id,
@@ -16,8 +17,7 @@ const task = (id, status, fields = {}) => ({
   completedAt: null,
   ...fields,
 });
-const keysOf = (tasks, ...opened) =>
-  inSections(tasks, TODAY, new Set(opened)).map(({ key }) => key);
+const keysOf = (tasks, ...opened) => inSections(tasks, NOW, new Set(opened)).map(({ key }) => key);
 
 test('due work leads each section, the visit leads Active, and the latest closed leads the history', () => {
   expect(
@@ -35,7 +35,7 @@ test('due work leads each section, the visit leads Active, and the latest closed
       task('called off', 'cancelled', { updatedAt: '2027-03-03T08:00:00Z' }),
     ]).join(),
   ).toBe(
-    'New,overdue,at nine,at two,any time today,urgent undated,undated,New later,Active,visit,waiting,Completed history,called off,done',
+    'New,urgent undated,overdue,at nine,at two,any time today,undated,New later,Active,visit,waiting,Completed history,called off,done',
   );
 });
 
@@ -43,7 +43,7 @@ test('"Accept all" covers what is due, or one later day', () => {
   const tasks = [null, TODAY, '2027-04-01', '2027-04-01', '2027-04-02'].map((scheduledFor, index) =>
     task(`task ${index}`, 'assigned', { scheduledFor }),
   );
-  const offers = inSections(tasks, TODAY, new Set(['New later'])).flatMap((row) =>
+  const offers = inSections(tasks, NOW, new Set(['New later'])).flatMap((row) =>
     row.toAccept ? [row.toAccept.map(({ id }) => id)] : [],
   );
   expect(offers).toEqual([['task 1', 'task 0'], ['task 2', 'task 3'], ['task 4']]);
@@ -54,7 +54,7 @@ test('a stop folds to one row that counts its finished machines, and keeps the v
   const tasks = ['completed', 'on_site', 'accepted', 'accepted'].map((status, index) =>
     task(`machine ${index}`, status, atMill),
   );
-  const [, stop, visit] = inSections(tasks, TODAY, new Set());
+  const [, stop, visit] = inSections(tasks, NOW, new Set());
   expect(stop).toMatchObject({ type: 'stop', progress: '1 of 4 done' });
   expect(visit.key).toBe('machine 1');
   expect(keysOf(tasks)).not.toContain('machine 2');

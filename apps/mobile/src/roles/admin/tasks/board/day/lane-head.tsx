@@ -45,7 +45,7 @@ function activitiesOf(lane: Lane, { date, today }: DaySettings): Activity[] {
   if (activities.length > 0) return activities;
 
   if (due.length === 0) return [{ icon: 'event-available', words: 'Free' }];
-  const left = inWorkOrder(due, today);
+  const left = inWorkOrder(due, { day: today, time: '00:00' });
   if (left.length === 0) return [{ icon: 'done-all', words: 'All done', color: colors.success }];
   if (date !== today) return [{ icon: 'event', words: counted(left.length, 'open task') }];
   const next = left.find(

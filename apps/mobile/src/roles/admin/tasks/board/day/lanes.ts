@@ -1,10 +1,10 @@
 import {
-  byDue,
+  byWorkOrder,
   type Day,
   groupIntoStops,
   isOnVisit,
   isOpen,
-  isOverdue,
+  isWorkOn,
   type Stop,
   type Task,
 } from '@dispatch/domain';
@@ -47,8 +47,7 @@ function emptyLane(technician?: { id: string; name: string }): Lane {
 }
 
 function isDueOn({ date, today }: Day, task: Task): boolean {
-  if (task.scheduledFor === date || !isOpen(task.status)) return true;
-  return date === today && (isOverdue(task, today) || isOnVisit(task.status));
+  return !isOpen(task.status) || isWorkOn(date, task, today);
 }
 
 function countToShow(stops: Stop<Task>[], due: Task[]): number {
@@ -69,7 +68,7 @@ export function lanesOf(day: Day): Lane[] {
   }
 
   const waiting = new Map<Lane, Task[]>();
-  for (const task of [...day.tasks].sort(byDue(day.today))) {
+  for (const task of [...day.tasks].sort(byWorkOrder({ day: day.today, time: '00:00' }))) {
     const { technician, technicianId } = task;
     const lane = lanes.get(technicianId) ?? {
       ...emptyLane(technician ?? undefined),
