@@ -1,5 +1,6 @@
 import type { Customer, Machine } from '@dispatch/domain';
 import { sql as raw } from 'kysely';
+import { IS_CURRENT } from '../database/current';
 import type { Sql } from '../database/database';
 import { BATCH_SIZE, readInBatches } from '../foundation/batches';
 import { MACHINE_COLUMNS, toCustomer } from '../rows/customer-rows';
@@ -9,7 +10,7 @@ export async function* allCustomers(sql: Sql): AsyncGenerator<[Customer, Machine
   const select = sql
     .selectFrom('customers')
     .selectAll()
-    .where('deletedAt', 'is', null)
+    .where(IS_CURRENT)
     .orderBy('sortName')
     .orderBy('id')
     .limit(BATCH_SIZE);
@@ -25,7 +26,7 @@ export async function* allCustomers(sql: Sql): AsyncGenerator<[Customer, Machine
       .selectFrom('machines')
       .select(MACHINE_COLUMNS)
       .where('customerId', 'in', [...machines.keys()])
-      .where('deletedAt', 'is', null)
+      .where(IS_CURRENT)
       .orderBy('seq')
       .execute();
     for (const machine of found) machines.get(machine.customerId)?.push(machine);

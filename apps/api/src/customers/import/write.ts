@@ -127,9 +127,8 @@ export async function writePlan(
       for (const table of ['customers', 'machines'] as const) {
         await sql
           .updateTable(table)
-          .set({ deletedAt: null })
+          .set({ deletedAt: null, importId: null })
           .where('importId', '=', importId)
-          .where('deletedAt', 'is not', null)
           .execute();
       }
       announce(ADMINS, 'customers');
