@@ -97,7 +97,6 @@ test('a full day fits a laptop, and is dispatched by drag, tick box and keyboard
     await desk.keyboard.press('Space');
     await button(desk, 'Move to a day').press('Enter');
     await button(sheet(desk), 'Tomorrow').press('Enter');
-    await button(desk, 'Move').press('Enter');
     await expect(row(desk, e.jobs[3])).toHaveCount(0);
 
     await button(desk, 'Next day').click();
@@ -138,6 +137,8 @@ test('on a phone the lanes stack, a round is one stop, and a selection is booked
     await field(phone, 'Date').fill('0027-05-10');
     await button(phone, 'Move').tap();
     await expect(sheet(phone).getByRole('alert')).toBeVisible();
+    await field(phone, 'Date').fill(dayAfter(shop, -365));
+    await expect(sheet(phone)).toContainText(/is in the past.*Move anyway/);
     await field(phone, 'Date').fill(dayAfter(shop, 9));
     await button(phone, 'Move').tap();
     await expect(row(phone, visit)).toHaveCount(0);
@@ -152,10 +153,9 @@ test('on a phone the lanes stack, a round is one stop, and a selection is booked
     await row(phone, round[1]).tap();
     await check('selected', text(phone, '7 selected'));
     await button(phone, 'Book again').tap();
+    await loseOneReply(phone, '/tasks/book-again');
     await button(phone, 'In 6 months').tap();
     const day = await field(phone, 'Date').inputValue();
-    await loseOneReply(phone, '/tasks/book-again');
-    await button(phone, 'Book').tap();
     await check('book-again', text(sheet(phone), 'Cannot reach the server'));
     await button(phone, 'Book').tap();
     await expect(text(phone, '7 tasks booked for')).toBeVisible();

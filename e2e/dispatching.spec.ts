@@ -30,8 +30,8 @@ test('a declined task is handed on from Needs attention, with the picker showing
   await expect(attention(desk)).toHaveText([/Declined by Technician A: Out of area/]);
   await button(attention(desk), 'Assign').click();
   await expect(sheet(desk).getByRole('button', { name: /^Technician/ })).toHaveText([
-    /Technician A0 open tasks.*Declined this task: Out of area/,
-    /Technician B1 open task · 4 Mar 2031: 1 · last contact just now.*En route: Busy elsewhere/,
+    /Technician ANothing booked.*Declined this task: Out of area/,
+    /^Technician B0 m from Corner Alterations1 at any time$/,
   ]);
   await text(sheet(desk), 'Technician B').click();
 

@@ -174,10 +174,8 @@ test('the map says where people are going, who is free, who is nearest and when 
     await job(desk, unassigned).dblclick();
     const people = sheet(desk).getByRole('button', { name: /^Technician/ });
     await button(desk, 'Nearest').click();
-    await expect(people.nth(0)).toContainText(
-      /Technician B.*500 m from their latest job today, Sail/,
-    );
-    await expect(people.nth(2)).toContainText(/Technician A.*8\.1 km from their live position/);
+    await expect(people.nth(0)).toContainText(/Technician B.*500 m from Sail/);
+    await expect(people.nth(2)).toContainText(/Technician A.*8\.1 km away now/);
     await expect(people.last()).toContainText(/Technician D.*Away until/);
     await inspect('picker', people);
     await field(desk, 'Search 9 technicians').fill('o TECH');

@@ -117,7 +117,7 @@ test('an assignment that fails after its sheet was closed says so', async ({ sho
   await shop.hire();
   const task = await shop.addTask();
   const desk = await open(shop.admin, LAPTOP);
-  const request = new Promise((resolve) => desk.route(`**/tasks/${task.id}`, resolve));
+  const request = new Promise((resolve) => desk.route('**/tasks/move', resolve));
   await button(row(desk, task), 'Assign').click();
   await text(sheet(desk), 'Technician A').click();
   await button(desk, 'Close').click();

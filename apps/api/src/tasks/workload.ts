@@ -1,6 +1,7 @@
 import {
   dayIn,
   distanceM,
+  HELD_STATUSES,
   instantOrNull,
   isAwayOn,
   type Position,
@@ -17,15 +18,32 @@ import { type Whereabouts, whereaboutsOf } from './whereabouts';
 
 type Query = Partial<Call<'listWorkloads'>['query']>;
 
-async function openTasksOnDay(sql: Sql, day: string): Promise<Map<string | null, number>> {
-  const rows = await sql
+type Booking = Awaited<ReturnType<typeof bookingsOn>>[number];
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row.
+function bookingsOn(sql: Sql, day: string) {
+  return sql
     .selectFrom('tasks')
-    .select((eb) => ['technicianId', eb.fn.countAll<number>().as('count')])
+    .innerJoin('customers', 'customers.id', 'tasks.customerId')
+    .select(['tasks.id', 'technicianId', 'customerId', 'scheduledTime', 'name', 'lat', 'lon'])
     .where('scheduledFor', '=', day)
-    .where('closedAt', 'is', null)
-    .groupBy('technicianId')
+    .where('status', 'in', HELD_STATUSES)
+    .orderBy('scheduledTime', (order) => order.asc().nullsLast())
     .execute();
-  return new Map(rows.map((row) => [row.technicianId, row.count]));
+}
+
+function timesOfStops(bookings: Booking[]): Workload['bookedTimes'] {
+  const stops = bookings.map(
+    ({ customerId, scheduledTime: time }) => [customerId + time, time] as const,
+  );
+  return [...new Map(stops).values()];
+}
+
+function placesOf(bookings: Booking[]): Whereabouts[] {
+  return bookings.flatMap((booking) => {
+    const pin = positionOf(booking);
+    return pin ? { ...pin, source: 'job', at: null, customerName: booking.name } : [];
+  });
 }
 
 async function declineReasons(sql: Sql, taskId: string): Promise<Map<string, string | null>> {
@@ -48,10 +66,13 @@ async function destinationOf(sql: Sql, { customerId, taskId }: Query): Promise<P
   return customer ? positionOf(customer) : null;
 }
 
-function distanceOf(from: Whereabouts | undefined, to: Position | null): Workload['distance'] {
-  if (!from || !to) return null;
-  const { source, at, customerName } = from;
-  return { metres: Math.round(distanceM(from, to)), source, at, customerName };
+function nearest(places: (Whereabouts | undefined)[], to: Position | null): Workload['distance'] {
+  const distances = places.flatMap((place) => {
+    if (!place || !to) return [];
+    const { source, at, customerName } = place;
+    return { metres: Math.round(distanceM(place, to)), source, at, customerName };
+  });
+  return distances.sort((a, b) => a.metres - b.metres)[0] ?? null;
 }
 
 /** The active technicians, least busy first and those who are away last. */
@@ -68,22 +89,29 @@ export async function workloadsOf(sql: Sql, now: number, query: Query): Promise<
     .where('state', '=', 'active')
     .execute();
   const held = await heldTaskCounts(sql);
-  const onDay = query.day ? await openTasksOnDay(sql, query.day) : null;
+  const bookings = query.day ? await bookingsOn(sql, query.day) : [];
   const declined = query.taskId ? await declineReasons(sql, query.taskId) : null;
   const destination = await destinationOf(sql, query);
-  const places = destination && (await whereaboutsOf(sql, now, query.timeZone));
-  const day = query.day ?? dayIn(now, query.timeZone);
+  const today = dayIn(now, query.timeZone);
+  const day = query.day ?? today;
+  // Where someone is now says nothing about where they will be on a later day.
+  const places = destination && day <= today && (await whereaboutsOf(sql, now, query.timeZone));
 
-  const technicians = rows.map(({ lastContactAt, taskId, title, status, ...user }) => ({
-    ...user,
-    isAway: isAwayOn(day, user),
-    openTaskCount: held.get(user.id) ?? 0,
-    tasksOnDay: onDay && (onDay.get(user.id) ?? 0),
-    visit: taskId && title && status ? { taskId, title, status } : null,
-    lastContactAt: instantOrNull(lastContactAt),
-    declineReason: declined?.get(user.id) ?? null,
-    distance: distanceOf(places?.get(user.id), destination),
-  }));
+  const technicians = rows.map(({ lastContactAt, taskId, title, status, ...user }) => {
+    const own = bookings.filter(({ technicianId }) => technicianId === user.id);
+    const others = own.filter(({ id }) => id !== query.taskId);
+    return {
+      ...user,
+      isAway: isAwayOn(day, user),
+      openTaskCount: held.get(user.id) ?? 0,
+      tasksOnDay: query.day ? own.length : null,
+      bookedTimes: timesOfStops(own),
+      visit: taskId && title && status ? { taskId, title, status } : null,
+      lastContactAt: instantOrNull(lastContactAt),
+      declineReason: declined?.get(user.id) ?? null,
+      distance: nearest(places ? [places.get(user.id)] : placesOf(others), destination),
+    };
+  });
   return technicians.sort(
     (a, b) =>
       Number(a.isAway) - Number(b.isAway) ||

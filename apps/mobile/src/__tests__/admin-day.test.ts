@@ -50,7 +50,6 @@ test('an admin on a phone moves a sick technician’s day, and then one task to 
   await tapRow(`task-${late.id}`);
   await tap('Move to a day');
   await tap('Tomorrow');
-  await tap('Move');
   expectNoText('1 selected');
   expect(screen().queryByTestId(`task-${visit.id}`)).toBeNull();
   await tap('Next day');

@@ -77,7 +77,6 @@ test('an admin on a phone accepts refused work, and books the job again', async 
 
   await tap('Book again');
   await tap('In 3 months');
-  await tap('Book');
   await tap(/Booked again as/);
   expectText(new RegExp(`Follows #${task.number}`));
 });

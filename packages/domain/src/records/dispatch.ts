@@ -63,11 +63,16 @@ export const workloadSchema = z.object({
   openTaskCount: z.number(),
   /** Open tasks scheduled for the day asked about; null when no day was given. */
   tasksOnDay: z.number().nullable(),
+  /** The time of each of those tasks' stops, earliest first. Null is any time. */
+  bookedTimes: z.array(z.string().nullable()),
   visit: z.object({ taskId: z.string(), title: z.string(), status: statusSchema }).nullable(),
   lastContactAt: z.string().nullable(),
   /** Why they last declined the task asked about, if they did. */
   declineReason: z.string().nullable(),
-  /** In a straight line to the customer asked about, from the live position or today's latest job. */
+  /**
+   * In a straight line to the customer asked about: from the live position or today's latest job,
+   * or for a later day, from their nearest job on that day.
+   */
   distance: z
     .object({
       metres: z.number(),

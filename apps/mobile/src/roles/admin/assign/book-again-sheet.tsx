@@ -27,7 +27,7 @@ interface Props {
 function presetsFrom(nowMs: number): Record<string, string> {
   const inMonths = MONTHS_OFFERED.map((months): [string, string] => [
     `In ${months} months`,
-    dayOf(dayjs(nowMs).add(months, 'month').valueOf()),
+    dayjs(dayOf(nowMs)).add(months, 'month').format('YYYY-MM-DD'),
   ]);
   return { Tomorrow: dayOf(nowMs, 1), ...Object.fromEntries(inMonths) };
 }

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { Banner } from '@/components/banner';
 import { Button, type ButtonProps } from '@/components/button';
 import { Chip, Chips } from '@/components/chip';
-import { dayOf, formatDay } from '@/components/format';
+import { dayOf, formatDate, formatDay } from '@/components/format';
 import { DayPicker, dayProblem } from '@/components/forms/day-picker';
 import { Field } from '@/components/forms/field';
 import { useNow } from '@/queries/session';
@@ -11,40 +12,33 @@ const LABEL = 'Date';
 interface Props {
   /** The usual days, by their label. */
   presets: Record<string, string>;
-  button: Pick<ButtonProps, 'label' | 'look' | 'isBusy'>;
+  /** For a day that is typed, or picked from the calendar, which also reports each month passed. */
+  button: Pick<ButtonProps, 'label' | 'isBusy'>;
   onChoose: (day: string) => void;
   /** Days before today are refused. */
   isFutureOnly?: boolean;
-  /** A tap on a preset is enough, where choosing changes nothing. */
-  isImmediate?: boolean;
-  /** Shown above the button. */
+  /** Days before today are questioned. */
+  asksAboutPast?: boolean;
+  /** Shown first, since a tap on a day ends the choice. */
   children?: ReactNode;
 }
 
-/** Four days in a row as presets, starting so many days from today. */
+/** A week of presets, starting so many days from today. */
 export function nearDays(nowMs: number, daysLater: number): Props['presets'] {
-  const days = [0, 1, 2, 3].map((step) => dayOf(nowMs, daysLater + step));
+  const days = Array.from({ length: 7 }, (_, step) => dayOf(nowMs, daysLater + step));
   return Object.fromEntries(days.map((day) => [formatDay(day, nowMs), day]));
 }
 
-/** Asks for one day: a usual one by a tap, or any other from the calendar. */
-export function DayChoice({
-  presets,
-  button,
-  onChoose,
-  isFutureOnly,
-  isImmediate,
-  children,
-}: Props): ReactElement {
+/** Asks for one day: a usual one by a single tap, or any other from the calendar. */
+export function DayChoice(props: Props): ReactElement {
+  const { presets, button, onChoose, isFutureOnly, asksAboutPast, children } = props;
   const [day, setDay] = useState<string | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const today = dayOf(useNow());
-  const isTooEarly = isFutureOnly && day !== null && day < today;
-  const problem =
-    day === null
-      ? 'Choose a date'
-      : (dayProblem(day) ?? (isTooEarly ? 'Choose today or a later day' : undefined));
+  const isPast = day !== null && !dayProblem(day) && day < today;
+  const problem = isPast && isFutureOnly ? 'Choose today or a later day' : dayProblem(day);
   const error = wasSubmitted ? problem : undefined;
+  const isQuestioned = isPast && asksAboutPast;
 
   function submit(): void {
     setWasSubmitted(true);
@@ -53,21 +47,32 @@ export function DayChoice({
 
   return (
     <>
+      {children}
       <Chips>
         {Object.entries(presets).map(([label, preset]) => (
           <Chip
             key={label}
             label={label}
             isSelected={preset === day}
-            onPress={() => (isImmediate ? onChoose : setDay)(preset)}
+            onPress={() => {
+              // It stays in the field, so that the button can try again after a failure.
+              setDay(preset);
+              onChoose(preset);
+            }}
           />
         ))}
       </Chips>
       <Field label={LABEL} error={error}>
         <DayPicker label={LABEL} value={day} onChange={setDay} isInvalid={!!error} />
       </Field>
-      {children}
-      <Button {...button} onPress={submit} />
+      {isQuestioned && <Banner icon="history" title={`${formatDate(day)} is in the past`} />}
+      {day !== null && (
+        <Button
+          {...button}
+          {...(isQuestioned && { label: `${button.label} anyway`, look: 'danger' })}
+          onPress={submit}
+        />
+      )}
     </>
   );
 }

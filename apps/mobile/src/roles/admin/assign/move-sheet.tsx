@@ -3,10 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
+import { formatSchedule, joinParts } from '@/components/format';
 import { Sheet } from '@/components/sheets/sheet';
-import { useNow } from '@/queries/session';
+import { useNow, useSession } from '@/queries/session';
 import { describeTasks } from './batch';
 import { BatchReport } from './batch-report';
+import { describeChanged } from './conflict';
 import { DayChoice, nearDays } from './day-choice';
 import { TechnicianPicker } from './technician-picker';
 import { UnderWayWarnings } from './under-way-warning';
@@ -18,7 +20,7 @@ interface Props {
   /** What to ask for, or the lane that the tasks were dropped on. */
   to: 'technician' | 'day' | { technicianId: string | null; name: string };
   onClose: () => void;
-  /** The server has answered, whether or not it moved them all. */
+  /** All of them were moved. After a refusal the selection stays, for another try. */
   onMoved?: () => void;
 }
 
@@ -31,59 +33,76 @@ function sharedBy(
   return tasks.every((task) => task[field] === value) ? value : null;
 }
 
-/** Moves one task or many to a technician or a day. */
+function titleOf(tasks: readonly Task[], to: Props['to']): string {
+  if (to === 'day') return 'Move to a day';
+  if (to !== 'technician') return `Move to ${to.name}`;
+  return tasks.some((task) => task.technicianId) ? 'Reassign to' : 'Assign to';
+}
+
+/** Gives one task or many to a technician, or moves them to a day. */
 export function MoveSheet({ tasks: opened, to, onClose, onMoved }: Props): ReactElement {
   // The move applies to the tasks as the admin saw them, never to what changed behind the sheet.
-  const [tasks] = useState(opened);
+  const [tasks, setTasks] = useState(opened);
   const [isWarned, setIsWarned] = useState(false);
+  const { api } = useSession();
   const move = useMove();
-  const sheet = useBatchSheet(describeTasks(tasks), 'moved', onClose);
+  const sheet = useBatchSheet(describeTasks(tasks), to === 'day' ? 'moved' : 'assigned', onClose);
   const now = useNow();
-  const hasVisit = tasks.some((task) => isOnVisit(task.status));
+  const only = tasks.length === 1 ? tasks[0] : undefined;
 
   function moveTo(destination: Destination): void {
     sheet.run(async () => {
       const result = await move(tasks, destination);
-      onMoved?.();
+      if (result.refused.length === 0) onMoved?.();
+      else if (only) await showIfChanged(only);
       return result;
     });
   }
 
+  /** One task that has changed is shown as it is now, to be chosen for again. */
+  async function showIfChanged({ id, version }: Task): Promise<void> {
+    const newer = await api.call('getTask', { id });
+    if (newer.version === version) return;
+    setTasks([newer]);
+    throw new Error(describeChanged(newer));
+  }
+
   function question(): ReactElement {
-    if (to === 'day') {
-      return (
-        <>
-          <UnderWayWarnings tasks={tasks} />
-          <DayChoice
-            presets={nearDays(now, 0)}
-            button={{
-              label: hasVisit ? 'Move anyway' : 'Move',
-              look: hasVisit ? 'danger' : 'primary',
-              isBusy: sheet.isBusy,
-            }}
-            onChoose={(scheduledFor) => moveTo({ scheduledFor })}
-          />
-        </>
-      );
-    }
-    if (to !== 'technician' || (hasVisit && !isWarned)) {
+    if (typeof to !== 'string' || (!isWarned && tasks.some((task) => isOnVisit(task.status)))) {
       return (
         <>
           <UnderWayWarnings tasks={tasks} />
           <Button
             look="danger"
-            label="Reassign anyway"
+            label={to === 'day' ? 'Move anyway' : 'Reassign anyway'}
             isBusy={sheet.isBusy}
             onPress={() =>
-              to === 'technician' ? setIsWarned(true) : moveTo({ technicianId: to.technicianId })
+              typeof to === 'string' ? setIsWarned(true) : moveTo({ technicianId: to.technicianId })
             }
+          />
+        </>
+      );
+    }
+    if (to === 'day') {
+      return (
+        <>
+          <DayChoice
+            asksAboutPast
+            presets={nearDays(now, 0)}
+            button={{ label: 'Move', isBusy: sheet.isBusy }}
+            onChoose={(scheduledFor) => moveTo({ scheduledFor })}
+          />
+          <Button
+            look="quiet"
+            label="Not known yet"
+            onPress={() => moveTo({ scheduledFor: null })}
           />
         </>
       );
     }
     return (
       <TechnicianPicker
-        taskId={tasks.length === 1 ? tasks[0]?.id : undefined}
+        taskId={only?.id}
         customerId={sharedBy(tasks, 'customerId') ?? undefined}
         day={sharedBy(tasks, 'scheduledFor')}
         currentId={sharedBy(tasks, 'technicianId')}
@@ -95,12 +114,18 @@ export function MoveSheet({ tasks: opened, to, onClose, onMoved }: Props): React
   }
 
   return (
-    <Sheet title={`Move to ${typeof to === 'string' ? `a ${to}` : to.name}`} onClose={onClose}>
+    <Sheet title={titleOf(tasks, to)} onClose={onClose}>
       {sheet.report ? (
         <BatchReport result={sheet.report} verb="moved" onClose={onClose} />
       ) : (
         <>
-          <DetailLine icon="assignment">{describeTasks(tasks)}</DetailLine>
+          <DetailLine icon="assignment">
+            {joinParts(
+              describeTasks(tasks),
+              only?.customer.name,
+              only && formatSchedule(only, now),
+            )}
+          </DetailLine>
           <ErrorBanner message={sheet.error} />
           {question()}
         </>

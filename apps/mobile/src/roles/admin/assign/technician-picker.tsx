@@ -1,17 +1,22 @@
-import { inSentence, STATUS_LABELS, type Workload } from '@dispatch/domain';
+import { HOUR, inSentence, type Workload } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { StatusBadge } from '@/components/badge';
+import { Button } from '@/components/button';
 import { Chip, Chips } from '@/components/chip';
-import { DetailLine } from '@/components/detail-line';
 import { EmptyState } from '@/components/empty-state';
-import { counted, formatAgo, formatDay, formatDistance, joinParts } from '@/components/format';
-import { Option } from '@/components/lists/option';
+import { dayOf, formatAgo, formatDistance, formatTime, joinParts } from '@/components/format';
+import { Icon } from '@/components/icon';
 import { NotLoaded } from '@/components/load-state';
+import { Touchable } from '@/components/touchable';
 import { useNow } from '@/queries/session';
 import { useStoredText } from '@/queries/use-stored-text';
-import { colors, statusTones } from '@/theme';
+import { colors, fonts, radii, space } from '@/theme';
 import { formatAway } from '../cards/away';
 import { useWorkloads } from '../queries/tasks';
 import { useNameSearch } from '../search/use-name-search';
+
+const SILENT_AFTER_MS = HOUR;
 
 interface Props {
   taskId?: string;
@@ -26,23 +31,18 @@ interface Props {
   disabled?: boolean;
 }
 
-function describeLoad(
-  { openTaskCount, tasksOnDay, lastContactAt }: Workload,
-  day: Props['day'],
-  now: number,
-): string {
-  return joinParts(
-    counted(openTaskCount, 'open task'),
-    !!day && `${formatDay(day, now)}: ${tasksOnDay}`,
-    lastContactAt ? `last contact ${formatAgo(lastContactAt, now)}` : 'no contact yet',
-  );
+function describeBookings({ bookedTimes }: Workload): string {
+  const times = bookedTimes.flatMap((time) => (time ? formatTime(time) : []));
+  const untimed = bookedTimes.length - times.length;
+  return joinParts(times.join(', '), untimed > 0 && `${untimed} at any time`) || 'Nothing booked';
 }
 
-function describeDistance(distance: NonNullable<Workload['distance']>, now: number): string {
-  const { metres, source, at, customerName } = distance;
-  return source === 'live' && at
-    ? `${formatDistance(metres)} from their live position, ${formatAgo(at, now)}`
-    : `${formatDistance(metres)} from their latest job today, ${inSentence(customerName ?? '')}`;
+function describeDistance({
+  metres,
+  source,
+  customerName,
+}: NonNullable<Workload['distance']>): string {
+  return `${formatDistance(metres)} ${source === 'live' ? 'away now' : `from ${inSentence(customerName ?? '')}`}`;
 }
 
 const metresOf = ({ distance }: Workload): number => distance?.metres ?? Number.MAX_SAFE_INTEGER;
@@ -52,9 +52,10 @@ const metresOf = ({ distance }: Workload): number => distance?.metres ?? Number.
  * and a row that moved under the finger would give the task to someone else.
  */
 function useSteadyOrder(people: Workload[], isByDistance: boolean): Workload[] {
-  const sorted = isByDistance
-    ? [...people].sort((a, b) => Number(a.isAway) - Number(b.isAway) || metresOf(a) - metresOf(b))
-    : people;
+  const rankOf = isByDistance ? metresOf : ({ bookedTimes }: Workload) => bookedTimes.length;
+  const sorted = [...people].sort(
+    (a, b) => Number(a.isAway) - Number(b.isAway) || rankOf(a) - rankOf(b),
+  );
   const ids = sorted.map(({ id }) => id);
   const [order, setOrder] = useState({ isByDistance, ids });
   if (order.isByDistance !== isByDistance) setOrder({ isByDistance, ids });
@@ -62,36 +63,14 @@ function useSteadyOrder(people: Workload[], isByDistance: boolean): Workload[] {
   return [...people].sort((a, b) => known.indexOf(a.id) - known.indexOf(b.id));
 }
 
-function PersonLines({ person }: { person: Workload }): ReactElement {
-  const now = useNow();
-  const { isAway, awayUntil, distance, visit, declineReason } = person;
-  return (
-    <>
-      {isAway && awayUntil && (
-        <DetailLine isBrief icon="event-busy" color={colors.warning}>
-          {formatAway(awayUntil, now)}
-        </DetailLine>
-      )}
-      {distance && (
-        <DetailLine
-          isBrief
-          icon={distance.source === 'live' ? 'near-me' : 'place'}
-          color={colors.text}
-        >
-          {describeDistance(distance, now)}
-        </DetailLine>
-      )}
-      {visit && (
-        <DetailLine isBrief icon="directions-car" color={statusTones[visit.status].text}>
-          {`${STATUS_LABELS[visit.status]}: ${visit.title}`}
-        </DetailLine>
-      )}
-      {declineReason && (
-        <DetailLine isBrief icon="undo" color={colors.danger}>
-          {`Declined this task: ${declineReason}`}
-        </DetailLine>
-      )}
-    </>
+/** What speaks against this person, if anything. */
+function warningFor(person: Workload, isForNow: boolean, now: number): string {
+  const { isAway, awayUntil, declineReason, lastContactAt } = person;
+  const isSilent = isForNow && !isAway && now - Date.parse(lastContactAt ?? '') > SILENT_AFTER_MS;
+  return joinParts(
+    isAway && awayUntil && formatAway(awayUntil, now),
+    declineReason && `Declined this task: ${declineReason}`,
+    isSilent && lastContactAt && `Last contact ${formatAgo(lastContactAt, now)}`,
   );
 }
 
@@ -102,6 +81,7 @@ function People({ people, ...props }: Props & { people: Workload[] }): ReactElem
   const isByDistance = hasDistances && sort === 'distance';
   const { searchField, matches } = useNameSearch(useSteadyOrder(people, isByDistance));
   const now = useNow();
+  const isForNow = day === dayOf(now);
 
   return (
     <>
@@ -119,23 +99,38 @@ function People({ people, ...props }: Props & { people: Workload[] }): ReactElem
           hint="Invite one under Team. They show here once they have opened their link."
         />
       )}
-      {matches.map((person) => (
-        <Option
-          key={person.id}
-          title={person.name}
-          detail={describeLoad(person, day, now)}
-          isSelected={person.id === currentId}
-          disabled={disabled}
-          onPress={() => onPick(person.id)}
-        >
-          <PersonLines person={person} />
-        </Option>
-      ))}
+      <View style={styles.people}>
+        {matches.map((person) => {
+          const { id, name, visit, distance } = person;
+          const warning = warningFor(person, isForNow, now);
+          return (
+            <Touchable
+              key={id}
+              isSelected={id === currentId}
+              disabled={disabled}
+              onPress={() => onPick(id)}
+              style={[styles.person, id === currentId && styles.current]}
+            >
+              <View style={styles.nameLine}>
+                <Text numberOfLines={1} style={[fonts.strong, styles.name]}>
+                  {name}
+                </Text>
+                {id === currentId && <Icon name="check" size={18} color={colors.primary} />}
+                {isForNow && visit && <StatusBadge status={visit.status} />}
+                <Text numberOfLines={1} style={[fonts.detail, styles.distance]}>
+                  {distance && describeDistance(distance)}
+                </Text>
+              </View>
+              <Text style={[fonts.detail, styles.times]}>{describeBookings(person)}</Text>
+              {warning ? <Text style={[fonts.detail, styles.warning]}>{warning}</Text> : null}
+            </Touchable>
+          );
+        })}
+      </View>
       {(currentId || canClear) && (
-        <Option
-          title="No technician"
-          detail="Leave the task unassigned"
-          icon="person-off"
+        <Button
+          look="quiet"
+          label="No technician"
           disabled={disabled}
           onPress={() => onPick(null)}
         />
@@ -146,13 +141,40 @@ function People({ people, ...props }: Props & { people: Workload[] }): ReactElem
 
 /** Who could take a task: the least busy or the nearest first, and those who are away last. */
 export function TechnicianPicker(props: Props): ReactElement {
-  const { taskId, customerId, day } = props;
+  const { taskId, customerId } = props;
+  // Work that is overdue or has no date would be fitted into today.
+  const today = dayOf(useNow());
+  const day = props.day && props.day > today ? props.day : today;
   const workloads = useWorkloads({
     taskId,
     customerId: customerId || undefined,
-    day: day ?? undefined,
+    day,
   });
   if (!workloads.data) return <NotLoaded query={workloads} />;
   // What an earlier sheet left in the cache must not fix the order.
-  return <People key={String(workloads.isFetchedAfterMount)} people={workloads.data} {...props} />;
+  return (
+    <People
+      key={String(workloads.isFetchedAfterMount)}
+      people={workloads.data}
+      {...props}
+      day={day}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  people: { gap: space.xs },
+  person: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  current: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+  nameLine: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flexShrink: 1 },
+  distance: { flex: 1, minWidth: 96, textAlign: 'right', color: colors.text },
+  times: { color: colors.mutedOnFill },
+  warning: { color: colors.warning },
+});

@@ -1,6 +1,6 @@
 import { inSentence, type Task } from '@dispatch/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { formatDay } from '@/components/format';
+import { formatSchedule } from '@/components/format';
 import { showToast } from '@/platform/toast';
 import { useSession } from '@/queries/session';
 import { showInDay } from '../queries/tasks';
@@ -8,7 +8,7 @@ import { useWrite } from '../queries/use-write';
 import { type BatchResult, describeTasks, inBatches } from './batch';
 
 /** A null technician leaves the tasks unassigned. */
-export type Destination = { technicianId: string | null } | { scheduledFor: string };
+export type Destination = { technicianId: string | null } | { scheduledFor: string | null };
 
 /** Moves tasks as the admin saw them: the server refuses one that has changed since. */
 export function useMove(): (tasks: readonly Task[], to: Destination) => Promise<BatchResult> {
@@ -27,7 +27,7 @@ export function useMove(): (tasks: readonly Task[], to: Destination) => Promise<
     if (first && result.refused.length === 0) {
       const place =
         'scheduledFor' in to
-          ? formatDay(to.scheduledFor, clock.now())
+          ? formatSchedule(first, clock.now())
           : inSentence(first.technician?.name ?? 'Unassigned');
       showToast(`${describeTasks(result.done)} moved to ${place}`);
     }

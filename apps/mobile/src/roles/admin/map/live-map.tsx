@@ -8,7 +8,6 @@ import { type MapPin, MapView } from '@/components/map';
 import type { HomeProps } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
 import { colors } from '@/theme';
-import { AssignSheet } from '../assign/assign-sheet';
 import { MoveSheet } from '../assign/move-sheet';
 import { technicianPins } from '../live/contact';
 import { useLiveTechnicians } from '../queries/live';
@@ -70,7 +69,6 @@ export function LiveMap({ open }: HomeProps): ReactElement {
 
   // Hundreds of pins are redrawn after the list and in slices, between which the page still answers.
   const onMap = useDeferredValue(useMemo(() => ({ rows, jobs, day }), [rows, jobs, day]));
-  const [task, another] = toAssign;
   const closeSheet = (): void => setToAssign([]);
 
   return (
@@ -94,8 +92,7 @@ export function LiveMap({ open }: HomeProps): ReactElement {
           onFollow={setPickedId}
         />
       </View>
-      {task && !another && <AssignSheet task={task} onClose={closeSheet} />}
-      {another && <MoveSheet tasks={toAssign} to="technician" onClose={closeSheet} />}
+      {toAssign.length > 0 && <MoveSheet tasks={toAssign} to="technician" onClose={closeSheet} />}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { surfaces } from '@/components/layout';
 import type { HomeProps } from '@/navigation/routes';
 import { useStoredText } from '@/queries/use-stored-text';
-import { AssignSheet } from '../../assign/assign-sheet';
+import { MoveSheet } from '../../assign/move-sheet';
 import { RestoreBanner } from '../../restore/restore-banner';
 import { NeedsAttention } from './attention/needs-attention';
 import { DayView } from './day/day-view';
@@ -77,7 +77,9 @@ export function Board({ open, ...home }: HomeProps): ReactElement {
           onOpen={openTask}
           onAssign={setAssigning}
         />
-        {assigning && <AssignSheet task={assigning} onClose={() => setAssigning(null)} />}
+        {assigning && (
+          <MoveSheet tasks={[assigning]} to="technician" onClose={() => setAssigning(null)} />
+        )}
       </View>
     </SelectionContext>
   );

@@ -18,7 +18,6 @@ import { ReasonSheet } from '@/components/sheets/reason-sheet';
 import { useAction } from '@/components/use-action';
 import { showToast } from '@/platform/toast';
 import { useWrite } from '../../queries/use-write';
-import { AssignSheet } from '../../assign/assign-sheet';
 import { BookAgainSheet } from '../../assign/book-again-sheet';
 import { explainConflict } from '../../assign/conflict';
 import { MoveSheet } from '../../assign/move-sheet';
@@ -132,7 +131,7 @@ export function TaskActions({ task, onEdit, onDeleted }: Props): ReactElement {
         )}
         {reopen && <DeleteTaskButton task={task} onDeleted={onDeleted} />}
       </Row>
-      {sheet === 'assign' && <AssignSheet task={task} onClose={close} />}
+      {sheet === 'assign' && <MoveSheet tasks={[task]} to="technician" onClose={close} />}
       {sheet === 'day' && <MoveSheet tasks={[task]} to="day" onClose={close} />}
       {sheet === 'bookAgain' && <BookAgainSheet tasks={[task]} onClose={close} />}
       {sheet === 'cancel' && cancel && (

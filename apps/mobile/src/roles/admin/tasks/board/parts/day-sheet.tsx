@@ -25,12 +25,7 @@ export function DaySheet({ onChoose, onClose, canClear }: Props): ReactElement {
   }
   return (
     <Sheet title="Show a day" onClose={onClose}>
-      <DayChoice
-        isImmediate
-        presets={nearDays(useNow(), -1)}
-        button={{ label: 'Show' }}
-        onChoose={choose}
-      />
+      <DayChoice presets={nearDays(useNow(), -1)} button={{ label: 'Show' }} onChoose={choose} />
       {canClear && <Button look="quiet" label="Any day" onPress={() => choose(undefined)} />}
     </Sheet>
   );
