@@ -5,6 +5,7 @@ export * from './http/routes';
 export * from './input/direction';
 export { looksLikePhone } from './input/phone';
 export * from './input/search';
+export * from './input/shorten';
 export * from './limits';
 export * from './places';
 export * from './records/customer';

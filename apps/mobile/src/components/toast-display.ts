@@ -1,15 +1,8 @@
-import { SECOND } from '@dispatch/domain';
+import { SECOND, shorten } from '@dispatch/domain';
 import { setToastDisplay, type Toast } from '@/platform/toast';
 import { toast } from './toaster';
 
 const LONGEST_DESCRIPTION = 60;
-
-const shortened = (text: string): string => {
-  const letters = [...text];
-  return letters.length > LONGEST_DESCRIPTION
-    ? `${letters.slice(0, LONGEST_DESCRIPTION).join('')}…`
-    : text;
-};
 
 const timers = new Map<string | number, ReturnType<typeof setTimeout>>();
 
@@ -24,7 +17,7 @@ function show({ id: replaces, title, description, action, staysUntilClosed }: To
   }
   const duration = (action ? 6 : 3) * SECOND;
   const id = toast(title, {
-    description: description && shortened(description),
+    description: description && shorten(description, LONGEST_DESCRIPTION),
     id: replaces,
     duration,
     action: action && {

@@ -9,11 +9,12 @@ export interface TabPlan {
   label: string;
   icon: IconName;
   Home: ComponentType<HomeProps>;
-  /**
-   * What fills the second pane at a desk until a row is picked. With `nothing`, the list has the
-   * whole width until then. A tab without it does not split.
-   */
-  beside?: EmptyStateProps | 'nothing';
+  /** Splits the tab at a desk, and fills its second half until a row is picked. */
+  beside?: EmptyStateProps;
+  /** Names the header's search field, whose words reach `Home` as `params.q`. */
+  search?: string;
+  /** The header's main button at a desk. On a phone, `Home` floats its own "+". */
+  add?: { label: string; screen: 'NewTask' | 'NewCustomer' | 'Invite' };
 }
 
 type ScreenPlans = {
@@ -22,6 +23,8 @@ type ScreenPlans = {
     path: string;
     /** Its own query parameters. All others in its address are the list's filters. */
     query?: string[];
+    /** Its pane is wider than the others. */
+    isWide?: boolean;
     Screen: ComponentType<ScreenProps<Name>>;
   };
 };
@@ -31,6 +34,8 @@ export interface RolePlan {
   tabs: [TabPlan & { path: 'tasks' }, ...TabPlan[]];
   screens: ScreenPlans;
   HeaderAction: ComponentType<Pick<HomeProps, 'open'>>;
+  /** Shown under the header of every tab. */
+  Banner?: ComponentType<Pick<HomeProps, 'open'>>;
   /** A hook for the number on the first tab's icon. */
   useTabCount?: () => number;
 }

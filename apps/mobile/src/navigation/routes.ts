@@ -39,12 +39,12 @@ export function showNotifications(): NavigationAction {
   return CommonActions.navigate('tasks', { screen: 'Notifications', initial: false });
 }
 
-/** A tab's first screen. At a desk it may sit beside the stack, so it is told how to navigate. */
+/** A tab's first screen. At a desk it sits outside the stack, so it is told how to navigate. */
 export interface HomeProps {
   open: (...destination: Destination) => void;
-  /** The record that is open beside it. */
+  /** The record that is open in the pane. */
   selectedId?: string;
-  /** On a phone, and at a desk while a record is open beside it. */
+  /** On a phone, and in the first half of a split tab. */
   isNarrow: boolean;
   params: Filters;
   /** Merges into `params`. Undefined removes a filter. */

@@ -17,8 +17,9 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/icon';
 import { useIsDesk } from '@/components/layout';
 import { colors, fonts, sizes, space, widths } from '@/theme';
 
@@ -39,31 +40,24 @@ const BrowserTabRouter: typeof TabRouter = (routerOptions) => {
   };
 };
 
-function SideBar({ insets, ...bar }: BottomTabBarProps): ReactElement {
+function Rail({ insets, ...bar }: BottomTabBarProps): ReactElement {
   return (
-    <View role="navigation" style={styles.sideBar}>
-      <View style={[styles.brand, { paddingTop: insets.top, height: sizes.header + insets.top }]}>
-        <Text numberOfLines={1} style={fonts.brand}>
-          Service Dispatch
-        </Text>
+    <View role="navigation" style={styles.rail}>
+      <View style={[styles.corner, { paddingTop: insets.top, height: sizes.header + insets.top }]}>
+        <Icon name="home-repair-service" size={sizes.tabIcon} color={colors.darkBrand} />
       </View>
       <BottomTabBar {...bar} insets={{ ...insets, top: 0 }} />
     </View>
   );
 }
 
-const SIDE_BAR: BottomTabNavigationOptions = {
+const RAIL: BottomTabNavigationOptions = {
   tabBarPosition: 'left',
-  tabBarLabelPosition: 'beside-icon',
+  tabBarVariant: 'material',
+  tabBarLabelPosition: 'below-icon',
   tabBarActiveBackgroundColor: colors.primaryTint,
-  tabBarStyle: { flex: 1, minWidth: 0 },
-  tabBarItemStyle: { marginBottom: space.xs },
-  tabBarIconStyle: { height: sizes.touch - 14 },
-  tabBarLabelStyle: {
-    fontSize: fonts.strong.fontSize,
-    fontWeight: fonts.strong.fontWeight,
-    fontFamily: 'System',
-  },
+  tabBarStyle: { flex: 1, minWidth: 0, paddingStart: space.xs, paddingEnd: space.xs },
+  tabBarLabelStyle: { ...fonts.badge, fontFamily: 'System' },
 };
 
 /** The stock bar has a fixed height, which large text would overflow. */
@@ -93,24 +87,24 @@ function TabNavigator({ children }: BottomTabNavigatorProps): ReactElement {
       tabBarBadgeStyle: { ...fonts.badge, end: -space.md, fontFamily: 'System' },
       tabBarActiveTintColor: colors.primary,
       tabBarInactiveTintColor: colors.muted,
-      ...(isDesk ? SIDE_BAR : bottomBar),
+      ...(isDesk ? RAIL : bottomBar),
     },
   });
   return (
     <NavigationContent>
       <BottomTabView
         {...{ state, descriptors, navigation }}
-        tabBar={isDesk ? (bar) => <SideBar {...bar} /> : undefined}
+        tabBar={isDesk ? (bar) => <Rail {...bar} /> : undefined}
       />
     </NavigationContent>
   );
 }
 
-/** A role's tabs: at the bottom of a phone, and in a side bar at a desk. */
+/** A role's tabs: at the bottom of a phone, and in a rail at a desk. */
 export const Tabs: ReturnType<typeof createBottomTabNavigator<ParamListBase>> =
   createNavigatorFactory(TabNavigator)();
 
 const styles = StyleSheet.create({
-  sideBar: { width: widths.sideBar },
-  brand: { justifyContent: 'center', paddingHorizontal: space.lg, backgroundColor: colors.ink },
+  rail: { width: widths.rail },
+  corner: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.ink },
 });

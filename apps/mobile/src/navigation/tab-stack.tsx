@@ -1,147 +1,60 @@
-import {
-  CommonActions,
-  type NavigationAction,
-  type NavigationState,
-} from '@react-navigation/native';
+import { t } from '@lingui/core/macro';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactElement, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentType, ReactElement } from 'react';
 import { CrashBoundary } from '@/components/crash-boundary';
 import { EmptyState } from '@/components/empty-state';
-import { surfaces, useIsDesk } from '@/components/layout';
-import { NotificationsBell, NotificationsScreen } from '@/components/notifications';
-import { colors, widths } from '@/theme';
-import { Header } from './header';
+import { useIsDesk } from '@/components/layout';
+import { NotificationsScreen } from '@/components/notifications';
+import { Header, PaneHeader } from './header';
+import { HomeFrame } from './home-frame';
 import { Layer, LAYER_PRESENTATION } from './layer';
 import type { RolePlan, TabPlan } from './role-plan';
-import type { Filters, HomeProps, ScreenName, StackParams } from './routes';
+import type { ScreenName, StackParams } from './routes';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-interface Props {
-  tab: TabPlan;
-  plan: RolePlan;
-}
-
-interface HomeFrameProps extends Props {
-  navigation: {
-    dispatch(action: NavigationAction): void;
-    getState(): NavigationState | undefined;
-  };
-  params: Filters | undefined;
-  /** The screen that is open in the second pane. */
-  beside?: { params?: object };
-  isNarrow: boolean;
-}
-
-const NO_FILTERS: Filters = {};
-
-function HomeFrame({
-  tab,
-  plan,
-  navigation,
-  params = NO_FILTERS,
-  beside,
-  isNarrow,
-}: HomeFrameProps): ReactElement {
-  const open = useCallback<HomeProps['open']>(
-    (...[name, params]) => {
-      const [list, other] = navigation.getState()?.routes ?? [];
-      // Picking another row replaces what is open beside the list; a changed form still asks first.
-      navigation.dispatch(
-        other
-          ? CommonActions.reset({ index: 1, routes: [list, { name, params }] } as never)
-          : CommonActions.navigate(name, params),
-      );
-    },
-    [navigation],
-  );
-  const setParams = useCallback(
-    (filters: Filters) =>
-      navigation.dispatch({
-        ...CommonActions.setParams(filters),
-        source: navigation.getState()?.routes[0]?.key,
-      }),
-    [navigation],
-  );
+/** One tab: its list, and the screens opened from it. At a desk they open in a pane. */
+export function TabStack({ tab, plan }: { tab: TabPlan; plan: RolePlan }): ReactElement {
   const isDesk = useIsDesk();
-  const selectedId = (beside?.params as { id?: string } | undefined)?.id;
-  return (
-    <>
-      <Header
-        title={tab.label}
-        actions={
-          <>
-            <NotificationsBell onPress={() => open('Notifications')} />
-            <plan.HeaderAction open={open} />
-          </>
-        }
-      />
-      <View style={[surfaces.grow, isDesk && isNarrow && styles.divided]}>
-        <CrashBoundary>
-          <tab.Home {...{ open, selectedId, isNarrow, params, setParams }} />
-        </CrashBoundary>
-      </View>
-    </>
-  );
-}
-
-/** One tab: its list, and the screens opened from it. At a desk the two sit side by side. */
-export function TabStack({ tab, plan }: Props): ReactElement {
-  const isDesk = useIsDesk();
-  const placeholder = isDesk ? tab.beside : undefined;
+  const ScreenHeader = isDesk ? PaneHeader : Header;
 
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, presentation: LAYER_PRESENTATION }}
       screenLayout={({ children, route, options, navigation }) => (
         <Layer>
-          {route.name !== 'Home' && <Header title={options.title} onBack={navigation.goBack} />}
+          {route.name !== 'Home' && (
+            <ScreenHeader
+              title={options.title}
+              onBack={navigation.goBack}
+              isFirst={navigation.getState().routes[1]?.key === route.key}
+            />
+          )}
           <CrashBoundary>{children}</CrashBoundary>
         </Layer>
       )}
-      layout={({
-        children,
-        state: {
-          routes: [list, ...above],
-        },
-        navigation,
-      }) => {
-        const beside = above.findLast(({ name }) => name === above[0]?.name);
-        const isListAlone = placeholder === 'nothing' && !beside;
+      layout={({ children, state, navigation }) => {
+        const [list, ...above] = state.routes;
+        // The stack keeps its place in the tree at any width, so that a form outlives a resize.
         return (
-          <Layer style={styles.panes}>
-            {placeholder && (
-              <View style={isListAlone ? surfaces.grow : styles.list}>
-                <HomeFrame
-                  {...{ tab, plan, navigation, beside }}
-                  params={list?.params}
-                  isNarrow={!isListAlone}
-                />
-              </View>
-            )}
-            <View style={isListAlone ? styles.closed : surfaces.grow}>{children}</View>
+          <Layer>
+            <HomeFrame {...{ tab, plan, navigation, above }} params={list?.params}>
+              {children}
+            </HomeFrame>
           </Layer>
         );
       }}
     >
       <Stack.Screen name="Home" options={{ title: tab.label }}>
-        {({ navigation, route }) => {
-          if (!placeholder)
-            return (
-              <HomeFrame {...{ tab, plan, navigation }} params={route.params} isNarrow={!isDesk} />
-            );
-          return (
-            placeholder !== 'nothing' && (
-              <>
-                <Header />
-                <EmptyState {...placeholder} />
-              </>
-            )
-          );
-        }}
+        {({ navigation, route }) =>
+          isDesk ? (
+            tab.beside && <EmptyState {...tab.beside} />
+          ) : (
+            <HomeFrame {...{ tab, plan, navigation }} params={route.params} />
+          )
+        }
       </Stack.Screen>
-      <Stack.Screen name="Notifications" options={{ title: 'Notifications' }}>
+      <Stack.Screen name="Notifications" options={{ title: t`Notifications` }}>
         {({ navigation }) => (
           <NotificationsScreen onOpenTask={(id) => navigation.navigate('Task', { id })} />
         )}
@@ -157,10 +70,3 @@ export function TabStack({ tab, plan }: Props): ReactElement {
     </Stack.Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: { flexDirection: 'row' },
-  list: { width: widths.list },
-  closed: { width: 0, overflow: 'hidden' },
-  divided: { borderRightWidth: 1, borderRightColor: colors.border },
-});

@@ -76,11 +76,17 @@ export const widths = {
   form: 640,
   page: 1100,
   sheet: 520,
-  sideBar: 200,
+  roomy: 1600,
+  rail: 84,
+  pane: 500,
+  widePane: 800,
+  search: 360,
+  menu: 240,
 } as const;
 
 export const shadows = {
   card: '0 1px 3px rgba(0, 0, 0, 0.08)',
+  pane: '-8px 0 24px rgba(0, 0, 0, 0.12)',
   floating: '0 3px 10px rgba(0, 0, 0, 0.22)',
 } as const;
 
@@ -92,6 +98,7 @@ export const fonts = {
   caption: { ...LEFT, fontSize: 12, lineHeight: 16, color: colors.mutedOnFill },
   detail: { ...LEFT, fontSize: 13, lineHeight: 18, color: colors.muted },
   label: { ...LEFT, fontSize: 13, fontWeight: '600', color: colors.text },
+  cell: { ...LEFT, fontSize: 14, lineHeight: 19, color: colors.text },
   body: { ...LEFT, fontSize: 15, lineHeight: 21, color: colors.text },
   strong: { ...LEFT, fontSize: 15, lineHeight: 21, fontWeight: '600', color: colors.ink },
   input: { fontSize: 16, color: colors.ink },

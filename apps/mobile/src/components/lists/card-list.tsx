@@ -18,6 +18,7 @@ interface Props<Item> extends Pick<
   | 'typeOf'
   | 'renderItem'
   | 'footer'
+  | 'stickyHead'
   | 'onEndReached'
   | 'gap'
   | 'topKey'

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
 
@@ -6,7 +7,7 @@ const MORE = 20;
 /** The start of a list that is one of several on its page, and the button that shows more of it. */
 export function useShown<Item>(
   items: readonly Item[],
-  { first, label, onNearEnd }: { first: number; label: string; onNearEnd?: () => void },
+  { first, label, onNearEnd }: { first: number; label?: string; onNearEnd?: () => void },
 ): { shown: Item[]; moreButton: ReactElement | null } {
   const [count, setCount] = useState(first);
   function showMore(): void {
@@ -17,7 +18,7 @@ export function useShown<Item>(
     shown: items.slice(0, count),
     moreButton:
       items.length > count ? (
-        <Button isSmall look="quiet" label={label} onPress={showMore} />
+        <Button isSmall look="quiet" label={label ?? t`Show more`} onPress={showMore} />
       ) : null,
   };
 }

@@ -13,6 +13,8 @@ export interface VirtualListProps<Item> {
   /** The space below each row. */
   gap?: number;
   header?: ReactElement | null;
+  /** Follows the header. In a browser it stays in sight. */
+  stickyHead?: ReactElement | null;
   footer?: ReactElement | null;
   contentStyle?: StyleProp<ViewStyle>;
   /** In a browser, this row is kept in view when the rows change their height around it. */
@@ -32,6 +34,7 @@ export function VirtualList<Item>({
   renderItem,
   gap,
   header,
+  stickyHead,
   footer,
   contentStyle,
   topKey,
@@ -61,7 +64,12 @@ export function VirtualList<Item>({
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderRow}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {stickyHead}
+        </>
+      }
       ListFooterComponent={footer}
       contentContainerStyle={contentStyle}
       refreshing={isPulled}

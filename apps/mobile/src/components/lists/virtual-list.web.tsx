@@ -1,4 +1,4 @@
-import { type VirtualItem, useVirtualizer } from '@tanstack/react-virtual';
+import { useVirtualizer } from '@tanstack/react-virtual';
 import {
   memo,
   type ReactElement,
@@ -13,34 +13,19 @@ import type { VirtualListProps } from './virtual-list';
 
 // FlashList reuses its cells out of order, and Tab follows the order of the page's elements.
 
-/** Enough that the next row is there when the keyboard moves on to it. */
-const BEYOND_VIEW = { height: 200, rows: 2 };
+/** The browser scrolls ahead of the script, and the keyboard needs the next row to be there. */
+const BEYOND_VIEW = { height: 480, rows: 2 };
 const ROWS_BEFORE_END = 25;
-/** Longer than a slow frame or the wait for the next page, which are no end of a scroll. */
-const SCROLL_END_MS = 500;
-const NEW_ROWS_PER_FRAME = 4;
 
 const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', contain: 'strict' } as const;
+
+const STICKY = { position: 'sticky', top: 0, zIndex: 1 } as const;
 
 type RowProps<Item> = Pick<VirtualListProps<Item>, 'renderItem'> & { item: Item };
 
 const Row = memo(function Row<Item>({ item, renderItem }: RowProps<Item>): ReactElement {
   return renderItem(item);
 }) as <Item>(props: RowProps<Item>) => ReactElement;
-
-/** A screenful of new rows in one frame would stop a slow computer's page from answering. */
-function useFewAtATime(rows: VirtualItem[], isScrolling: boolean): VirtualItem[] {
-  const [keys, setKeys] = useState<ReadonlySet<VirtualItem['key']>>(new Set());
-  const missing = rows.filter(({ key }) => !keys.has(key));
-  const waiting = isScrolling ? missing.slice(NEW_ROWS_PER_FRAME) : [];
-  const drawn = rows.filter((row) => !waiting.includes(row));
-  useEffect(() => {
-    if (missing.length === 0) return;
-    const frame = requestAnimationFrame(() => setKeys(new Set(drawn.map(({ key }) => key))));
-    return () => cancelAnimationFrame(frame);
-  });
-  return drawn;
-}
 
 export function VirtualList<Item>({
   items,
@@ -49,6 +34,7 @@ export function VirtualList<Item>({
   rowHeight,
   gap = 0,
   header,
+  stickyHead,
   footer,
   contentStyle,
   currentKey,
@@ -70,11 +56,8 @@ export function VirtualList<Item>({
     estimateSize: () => rowHeight + gap,
     overscan: Math.max(BEYOND_VIEW.rows, Math.round(BEYOND_VIEW.height / rowHeight)),
     scrollMargin: headerHeight,
-    useFlushSync: false,
-    isScrollingResetDelay: SCROLL_END_MS,
   });
   const rows = list.getVirtualItems();
-  const drawnRows = useFewAtATime(rows, list.isScrolling);
 
   useEffect(() => list.scrollToOffset(0), [list, topKey]);
 
@@ -95,8 +78,9 @@ export function VirtualList<Item>({
         <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
           {header}
         </View>
+        {stickyHead && <div style={STICKY}>{stickyHead}</div>}
         <div style={{ position: 'relative', height: list.getTotalSize() }}>
-          {drawnRows.map(({ key, index, start }) => (
+          {rows.map(({ key, index, start }) => (
             <div
               key={key}
               ref={list.measureElement}

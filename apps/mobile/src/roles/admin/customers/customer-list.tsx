@@ -4,13 +4,11 @@ import { View } from 'react-native';
 import { Badge } from '@/components/badge';
 import { AddButton, Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
-import { SearchField } from '@/components/forms/text-field';
 import { Row, surfaces } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
 import { ListCard } from '@/components/lists/list-card';
 import { tones } from '@/theme';
 import type { HomeProps } from '@/navigation/routes';
-import { useSearch } from '../search/use-search';
 import { useCustomers } from '../queries/customers';
 import { ExportCustomersButton } from './export-buttons';
 
@@ -25,9 +23,9 @@ const NO_MATCH = {
   hint: 'Try a name, a street or a phone number.',
 } as const;
 
-export function CustomerList({ open, selectedId }: HomeProps): ReactElement {
-  const search = useSearch();
-  const customers = useCustomers(search.q);
+export function CustomerList({ open, selectedId, params, isNarrow }: HomeProps): ReactElement {
+  const { q = '' } = params;
+  const customers = useCustomers(q);
   const openImport = (): void => open('ImportCustomers');
   return (
     <View style={surfaces.page}>
@@ -36,15 +34,10 @@ export function CustomerList({ open, selectedId }: HomeProps): ReactElement {
         query={customers}
         keyOf={(customer) => customer.id}
         onEndReached={customers.loadMore}
-        empty={
-          search.q
-            ? NO_MATCH
-            : { ...NO_CUSTOMERS, action: { label: 'Import', onPress: openImport } }
-        }
+        empty={q ? NO_MATCH : { ...NO_CUSTOMERS, action: { label: 'Import', onPress: openImport } }}
         header={
           <>
-            <SearchField label="Search customers" {...search.field} />
-            {!!customers.items?.length && !search.q && (
+            {!!customers.items?.length && !q && (
               <Row>
                 <Button
                   isSmall
@@ -76,7 +69,7 @@ export function CustomerList({ open, selectedId }: HomeProps): ReactElement {
           </ListCard>
         )}
       />
-      <AddButton label="New customer" onPress={() => open('NewCustomer')} />
+      {isNarrow && <AddButton label="New customer" onPress={() => open('NewCustomer')} />}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { LIMITS } from '@dispatch/domain';
-import { useEffect, useState } from 'react';
-
-const TYPING_PAUSE_MS = 150;
+import { useState } from 'react';
+import { useDebounced } from '@/components/use-debounced';
 
 interface Search {
   /** What to ask the server for: the text, once the typing pauses. */
@@ -11,12 +10,6 @@ interface Search {
 
 export function useSearch(initial = ''): Search {
   const [value, onChangeText] = useState(initial);
-  const [q, setQ] = useState(initial);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(value.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-
+  const q = useDebounced(value.trim());
   return { q, field: { value, onChangeText, maxLength: LIMITS.search } };
 }

@@ -31,7 +31,13 @@ function rankOf(member: Member): number {
   return member.state === 'disabled' ? 2 : 1;
 }
 
-export function TeamList({ open, selectedId, params, setParams }: HomeProps): ReactElement {
+export function TeamList({
+  open,
+  selectedId,
+  params,
+  setParams,
+  isNarrow,
+}: HomeProps): ReactElement {
   const team = useTeam();
   const period = periodIn(params, useNow());
   const totals = useWorkTotals(period);
@@ -88,7 +94,7 @@ export function TeamList({ open, selectedId, params, setParams }: HomeProps): Re
         footer={hasOnlyAdmins ? <EmptyState {...NO_TECHNICIANS} /> : null}
         renderItem={cardOf}
       />
-      <AddButton label="Invite" onPress={() => open('Invite')} />
+      {isNarrow && <AddButton label="Invite" onPress={() => open('Invite')} />}
     </View>
   );
 }

@@ -10,7 +10,7 @@ const TILE_WIDTHS = { roomy: 160, tight: 132 };
 const LANE_FRAME = 3 * TILE_GAP + 1;
 /** What surrounds the tiles at a desk: the bars, the margins and the lanes' heads. */
 const SURROUND = {
-  width: widths.sideBar + 2 * space.lg + LANE_HEAD_WIDTH + space.sm,
+  width: widths.rail + 2 * space.lg + LANE_HEAD_WIDTH + space.sm,
   height: sizes.header + 128,
   /** In a narrower window, the overview has a line of its own. */
   overview: 64,

@@ -1,14 +1,12 @@
-import { type ReactElement, useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chips } from '@/components/chip';
-import { SearchField } from '@/components/forms/text-field';
-import { surfaces, useIsDesk } from '@/components/layout';
+import { useIsDesk } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
 import { keyOfRow, type StopRow, stopRows, useUnfolded } from '@/components/tasks/stops';
 import { space, widths } from '@/theme';
 import { partialSummary } from '../../../cards/admin-stop-card';
 import { useTasks } from '../../../queries/tasks';
-import { useSearch } from '../../../search/use-search';
 import { type BoardViewProps, Toolbar } from '../parts/toolbar';
 import { SelectionBarSpace } from '../selection/selection-bar';
 import { FilterChips } from './filter-chips';
@@ -47,12 +45,6 @@ export function ListView({
   const { items, hasMore } = tasks;
   const rows = useMemo(() => items && stopRows(items, unfolded), [items, unfolded]);
 
-  const search = useSearch(params.q);
-  const keepSearch = useEffectEvent((q: string) => {
-    if (q !== (params.q ?? '')) setParams({ q: q || undefined });
-  });
-  useEffect(() => keepSearch(search.q), [search.q]);
-
   const isDesk = useIsDesk();
   const isTable = useWindowDimensions().width >= widths.page && !isNarrow;
   const deskLook: RowLook = isTable ? 'table' : 'compact';
@@ -84,9 +76,6 @@ export function ListView({
   return (
     <>
       <Toolbar {...toolbar} hasTickBoxes={isTable}>
-        <View style={surfaces.grow}>
-          <SearchField label="Search tasks" {...search.field} />
-        </View>
         {isTable && <Chips>{filterChips}</Chips>}
       </Toolbar>
       {isTable && <View style={styles.controls}>{controls}</View>}

@@ -1,7 +1,7 @@
 import type { Task } from '@dispatch/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Button } from '@/components/button';
+import { useIsDesk } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
 import type { HomeProps } from '@/navigation/routes';
 import { colors, fonts, radii, shadows, space } from '@/theme';
@@ -30,10 +30,10 @@ export interface BoardViewProps extends Omit<HomeProps, 'open'> {
 export function Toolbar({
   view,
   onView,
-  onAdd,
   hasTickBoxes,
   children,
 }: ToolbarProps & { hasTickBoxes?: boolean; children: ReactNode }): ReactElement {
+  const isDesk = useIsDesk();
   return (
     <View style={styles.toolbar}>
       <View style={styles.views}>
@@ -53,8 +53,7 @@ export function Toolbar({
         ))}
       </View>
       <View style={styles.middle}>{children}</View>
-      {!hasTickBoxes && <SelectButton hasLabel={!!onAdd} />}
-      {onAdd && <Button isSmall icon="add" label="New task" onPress={onAdd} />}
+      {!hasTickBoxes && <SelectButton hasLabel={isDesk} />}
     </View>
   );
 }
