@@ -15,6 +15,12 @@
       #root {
         height: 100%;
       }
+      /* On an iPhone, this is how a page learns the system's text size. */
+      @supports (-webkit-touch-callout: none) {
+        html {
+          font: -apple-system-body;
+        }
+      }
       body {
         margin: 0;
         font-family:

@@ -1,8 +1,10 @@
-import { type Status, STATUS_LABELS } from '@dispatch/domain';
+import type { Status } from '@dispatch/domain';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { colors, fonts, radii, space, statusTones, type Tone } from '@/theme';
+import { statusLabel } from './labels';
+import { Text } from './text';
 
 interface Props {
   label: string;
@@ -24,7 +26,7 @@ export const Badge = memo(function Badge({ label, tone, icon }: Props): ReactEle
 });
 
 export function StatusBadge({ status }: { status: Status }): ReactElement {
-  return <Badge label={STATUS_LABELS[status]} tone={statusTones[status]} />;
+  return <Badge label={statusLabel(status)} tone={statusTones[status]} />;
 }
 
 /** A number over the corner of an icon. */

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconName } from './icon';
 import { Row, surfaces } from './layout';
 import { fonts, radii, space, tones } from '@/theme';
+import { Text } from './text';
 
 type BannerAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isBusy'>;
 

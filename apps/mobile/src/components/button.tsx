@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, StyleSheet, Text, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { colors, fonts, radii, shadows, sizes, space } from '@/theme';
+import { Text } from './text';
 import { Touchable } from './touchable';
 
 const LOOKS = {

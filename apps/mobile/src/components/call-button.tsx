@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { callPhone } from '@/platform/links';
 import { Button } from './button';
@@ -15,7 +16,7 @@ export function CallButton({
       isSmall
       look="tinted"
       icon="call"
-      label={label ?? `Call ${phone}`}
+      label={label ?? t`Call ${phone}`}
       onPress={() => callPhone(phone)}
     />
   );

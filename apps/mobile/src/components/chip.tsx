@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { colors, fonts, radii, space } from '@/theme';
+import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface Props {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { View } from 'react-native';
@@ -10,9 +11,9 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
     <View style={surfaces.page}>
       <EmptyState
         icon="error-outline"
-        title="This screen ran into a problem"
-        hint="Everything that you saved is safe."
-        action={{ label: 'Try again', onPress: () => resetErrorBoundary() }}
+        title={t`This screen ran into a problem`}
+        hint={t`Everything that you saved is safe.`}
+        action={{ label: t`Try again`, onPress: () => resetErrorBoundary() }}
       />
     </View>
   );

@@ -1,13 +1,14 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { colors, fonts, space } from '@/theme';
+import { Text, useTextScale } from './text';
 
 interface Props {
   icon: IconName;
-  children: string;
+  children: ReactNode;
   color?: string;
-  /** Small and cut to one line, for a list card. */
+  /** Small and cut short, for a list card. */
   isBrief?: boolean;
 }
 
@@ -18,13 +19,14 @@ export const DetailLine = memo(function DetailLine({
   isBrief,
 }: Props): ReactElement {
   const font = isBrief ? fonts.detail : fonts.body;
+  const scale = useTextScale();
   return (
     <View style={styles.line}>
-      <View style={[styles.icon, { height: font.lineHeight }]}>
+      <View style={[styles.icon, { height: (isBrief ? 18 : 21) * scale }]}>
         <Icon name={icon} size={isBrief ? 16 : 18} color={color ?? colors.muted} />
       </View>
       <Text
-        numberOfLines={isBrief ? 1 : undefined}
+        numberOfLines={isBrief ? Math.ceil(scale) : undefined}
         style={[font, styles.text, color !== undefined && { color }]}
       >
         {children}

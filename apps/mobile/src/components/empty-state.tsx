@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from './button';
 import { Icon, type IconName } from './icon';
 import { colors, fonts, space } from '@/theme';
+import { Text } from './text';
 
 export interface EmptyStateProps {
   icon: IconName;

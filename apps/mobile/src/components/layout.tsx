@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   type StyleProp,
   StyleSheet,
-  Text,
   useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
 import { colors, fonts, radii, shadows, space, widths } from '@/theme';
+import { Text } from './text';
 
 export function useIsDesk(): boolean {
   return useWindowDimensions().width >= widths.desk;

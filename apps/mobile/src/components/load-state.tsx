@@ -1,9 +1,11 @@
 import { ApiError } from '@dispatch/client';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Loadable } from '@/queries/use-paged';
 import { Banner } from './banner';
 import { EmptyState } from './empty-state';
+import { messageOf } from './format';
 import { Card } from './layout';
 import { colors, radii, space } from '@/theme';
 
@@ -13,7 +15,7 @@ export function isGone(error: Error | null): boolean {
 
 function Skeleton(): ReactElement {
   return (
-    <View role="progressbar" aria-label="Loading" style={styles.cards}>
+    <View role="progressbar" aria-label={t`Loading`} style={styles.cards}>
       {[0, 1, 2].map((card) => (
         <Card key={card}>
           {(['35%', '80%', '55%'] as const).map((width) => (
@@ -29,14 +31,16 @@ function Skeleton(): ReactElement {
 export function NotLoaded({ query }: { query: Loadable }): ReactElement {
   if (!query.error) return <Skeleton />;
   if (isGone(query.error)) {
-    return <EmptyState icon="search-off" title="Not found" hint="It may have been deleted." />;
+    return (
+      <EmptyState icon="search-off" title={t`Not found`} hint={t`It may have been deleted.`} />
+    );
   }
   return (
     <EmptyState
       icon="cloud-off"
-      title="Could not load this"
-      hint={query.error.message}
-      action={{ label: 'Retry', onPress: () => query.refetch() }}
+      title={t`Could not load this`}
+      hint={messageOf(query.error)}
+      action={{ label: t`Retry`, onPress: () => query.refetch() }}
     />
   );
 }
@@ -44,11 +48,12 @@ export function NotLoaded({ query }: { query: Loadable }): ReactElement {
 /** Says that the data on the screen could not be refreshed. */
 export function OutOfDateBanner({ query }: { query: Loadable }): ReactElement | null {
   if (!query.error) return null;
+  const problem = messageOf(query.error);
   return (
     <Banner
       icon="cloud-off"
-      title="Not up to date"
-      lines={[`${query.error.message}. This is what was last loaded.`]}
+      title={t`Not up to date`}
+      lines={[t`${problem}. This is what was last loaded.`]}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fonts, tones } from '@/theme';
+import { Text } from './text';
 import type { TextPart } from './word-diff';
 
 /** A text with its added and removed words marked. */

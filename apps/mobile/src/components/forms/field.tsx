@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useDeferredValue, useLayoutEffect } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { colors, fonts } from '@/theme';
+import { Text } from '../text';
 
 export interface FieldProps {
   label: string;

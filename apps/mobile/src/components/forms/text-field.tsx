@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { IconButton } from '../button';
 import { Icon } from '../icon';
 import { colors, fonts, radii, sizes, space } from '@/theme';
+import { useTextStyle } from '../text';
 import { Field, type FieldProps } from './field';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -33,6 +35,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const [isRevealed, setIsRevealed] = useState(false);
+  const font = useTextStyle(fonts.input);
   const isPassword = kind === 'password' || kind === 'newPassword';
   return (
     <Field label={label} hint={hint} error={error} isOnDark={isOnDark}>
@@ -44,6 +47,7 @@ export function TextField({
           secureTextEntry={isPassword && !isRevealed}
           style={[
             styles.input,
+            font,
             kind === 'multiline' && styles.multiline,
             isPassword && styles.besideEye,
             isOnDark && styles.onDark,
@@ -55,7 +59,7 @@ export function TextField({
         {isPassword && (
           <View style={[styles.overlay, styles.eye]}>
             <IconButton
-              label={isRevealed ? 'Hide characters' : 'Show characters'}
+              label={isRevealed ? t`Hide characters` : t`Show characters`}
               icon={isRevealed ? 'visibility-off' : 'visibility'}
               color={isOnDark ? colors.darkMuted : colors.muted}
               onPress={() => setIsRevealed(!isRevealed)}
@@ -68,6 +72,7 @@ export function TextField({
 }
 
 export function SearchField({ label, ...props }: TextInputProps & { label: string }): ReactElement {
+  const font = useTextStyle(fonts.input);
   return (
     <View>
       <TextInput
@@ -75,7 +80,7 @@ export function SearchField({ label, ...props }: TextInputProps & { label: strin
         placeholder={label}
         placeholderTextColor={colors.muted}
         inputMode="search"
-        style={[styles.input, styles.besideLens]}
+        style={[styles.input, font, styles.besideLens]}
         {...VERBATIM}
         {...props}
       />
@@ -88,7 +93,6 @@ export function SearchField({ label, ...props }: TextInputProps & { label: strin
 
 const styles = StyleSheet.create({
   input: {
-    ...fonts.input,
     minHeight: 48,
     outlineColor: colors.accent,
     padding: space.md,

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { surfaces } from '../layout';
 import { colors, fonts, radii, space } from '@/theme';
+import { Text } from '../text';
 import { Touchable } from '../touchable';
 
 interface Props {

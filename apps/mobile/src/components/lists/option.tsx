@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../icon';
 import { surfaces } from '../layout';
 import { colors, fonts, radii, space } from '@/theme';
+import { Text } from '../text';
 import { Touchable } from '../touchable';
 
 interface Props {

@@ -1,8 +1,9 @@
 import { distanceM, formatPosition } from '@dispatch/domain';
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, sizes, space } from '@/theme';
 import { counted, formatDistance, joinParts } from '../format';
+import { Text } from '../text';
 import { ZOOM } from './camera';
 import { groupOf, groupPins, type PinGroup } from './groups';
 import { usePinChooser } from './pin-chooser';

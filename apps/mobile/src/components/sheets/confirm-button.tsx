@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { Text } from 'react-native';
 import { ErrorBanner } from '../banner';
 import { Button, type ButtonProps } from '../button';
 import { fonts } from '@/theme';
-import { useAction } from '../use-action';
+import { messageOf } from '../format';
+import { Text } from '../text';
 import { Sheet } from './sheet';
 
 interface Question {
@@ -22,18 +24,18 @@ export function Confirmation({
   onConfirm,
   onClose,
 }: Omit<AskingProps, 'title'>): ReactElement {
-  const action = useAction();
+  const action = useMutation({ mutationFn: onConfirm, onSuccess: onClose });
   return (
     <>
       <Text style={fonts.body}>{consequence}</Text>
-      <ErrorBanner message={action.error} />
+      <ErrorBanner message={action.error && messageOf(action.error)} />
       <Button
         label={confirmLabel}
         look="danger"
-        isBusy={action.isBusy}
-        onPress={() => action.run(() => onConfirm().then(onClose))}
+        isBusy={action.isPending}
+        onPress={() => action.mutate()}
       />
-      <Button label="Go back" look="quiet" onPress={onClose} />
+      <Button label={t`Go back`} look="quiet" onPress={onClose} />
     </>
   );
 }

@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../text';
 import { SheetFrame } from './sheet-frame';
 import { Button, IconButton } from '../button';
 import { surfaces } from '../layout';
@@ -23,9 +25,9 @@ export function DiscardQuestion({
 }): ReactElement {
   return (
     <>
-      <Text style={fonts.body}>What you entered has not been saved.</Text>
-      <Button label="Keep editing" onPress={onKeep} />
-      <Button label="Discard" look="danger" onPress={onDiscard} />
+      <Text style={fonts.body}>{t`What you entered has not been saved.`}</Text>
+      <Button label={t`Keep editing`} onPress={onKeep} />
+      <Button label={t`Discard`} look="danger" onPress={onDiscard} />
     </>
   );
 }
@@ -46,7 +48,7 @@ export function Sheet({ title, onClose, hasChanges, children }: Props): ReactEle
           <Text role="heading" aria-level={2} style={[fonts.empty, surfaces.grow]}>
             {title}
           </Text>
-          <IconButton label="Close" icon="close" onPress={requestClose} />
+          <IconButton label={t`Close`} icon="close" onPress={requestClose} />
         </View>
         {isAsking ? (
           <DiscardQuestion onKeep={() => setIsAsking(false)} onDiscard={onClose} />

@@ -1,12 +1,13 @@
 import { isOpen, isOverdue, machineOf, type Task } from '@dispatch/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNow } from '@/queries/session';
 import { colors, fonts, statusTones } from '@/theme';
 import { DetailLine } from '../detail-line';
 import { dayOf, formatMoment, formatSchedule } from '../format';
 import { Row } from '../layout';
 import { ListCard } from '../lists/list-card';
+import { Text } from '../text';
 import { TaskBadges } from './task-summary';
 
 interface Props {

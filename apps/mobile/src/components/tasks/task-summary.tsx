@@ -1,12 +1,13 @@
 import { isOpen, isOverdue, machineOf, type Task } from '@dispatch/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '@/queries/session';
 import { Badge, StatusBadge } from '../badge';
 import { DetailLine } from '../detail-line';
 import { dayOf, formatSchedule, joinParts, PRIORITY_LABELS, TYPE_LABELS } from '../format';
 import { Card, Row, surfaces } from '../layout';
 import { colors, fonts, space, tones } from '@/theme';
+import { Text } from '../text';
 
 export function TaskBadges({ task, children }: { task: Task; children?: ReactNode }): ReactElement {
   return (

@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, space } from '@/theme';
 import { MarkedText } from '../marked-text';
+import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { diffWords, foldParts } from '../word-diff';
 

@@ -1,11 +1,12 @@
 import { timeSpentIn } from '@dispatch/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '@/queries/session';
 import { Badge } from '../badge';
 import { formatDuration, formatMoment } from '../format';
 import { Row, surfaces } from '../layout';
 import { colors, fonts, radii, space, statusTones, type Tone, tones } from '@/theme';
+import { Text } from '../text';
 import { relativeTo } from './edit-wording';
 import { TextChange } from './text-change';
 import { facts, headline, type TimelineEvent, timeRemark } from './wording';
