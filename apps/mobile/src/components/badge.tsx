@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.danger,
   },
-  count: { ...fonts.badge, lineHeight: 18, color: colors.onDark, textAlign: 'center' },
+  count: { ...fonts.fixed, lineHeight: 18, color: colors.onDark, textAlign: 'center' },
   dot: { width: 6, height: 6, borderRadius: radii.round },
   label: { ...fonts.badge, flexShrink: 1 },
 });

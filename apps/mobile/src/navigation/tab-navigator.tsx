@@ -57,7 +57,7 @@ const RAIL: BottomTabNavigationOptions = {
   tabBarLabelPosition: 'below-icon',
   tabBarActiveBackgroundColor: colors.primaryTint,
   tabBarStyle: { flex: 1, minWidth: 0, paddingStart: space.xs, paddingEnd: space.xs },
-  tabBarLabelStyle: { ...fonts.badge, fontFamily: 'System' },
+  tabBarLabelStyle: { ...fonts.fixed, fontFamily: 'System' },
 };
 
 /** The stock bar has a fixed height, which large text would overflow. */
@@ -66,7 +66,7 @@ function useBottomBar(): BottomTabNavigationOptions {
   return {
     tabBarLabelPosition: 'below-icon',
     tabBarStyle: { height: sizes.touch + labelHeight + useSafeAreaInsets().bottom },
-    tabBarLabelStyle: { ...fonts.badge, fontFamily: 'System' },
+    tabBarLabelStyle: { ...fonts.fixed, fontFamily: 'System' },
   };
 }
 
@@ -84,7 +84,7 @@ function TabNavigator({ children }: BottomTabNavigatorProps): ReactElement {
     backBehavior: 'fullHistory',
     screenOptions: {
       headerShown: false,
-      tabBarBadgeStyle: { ...fonts.badge, end: -space.md, fontFamily: 'System' },
+      tabBarBadgeStyle: { ...fonts.fixed, end: -space.md, fontFamily: 'System' },
       tabBarActiveTintColor: colors.primary,
       tabBarInactiveTintColor: colors.muted,
       ...(isDesk ? RAIL : bottomBar),

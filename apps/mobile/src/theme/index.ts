@@ -1,5 +1,6 @@
 import type { Status } from '@dispatch/domain';
 import type { TextStyle } from 'react-native';
+import { scaled } from './text-size';
 
 export const colors = {
   ink: '#111827',
@@ -94,28 +95,36 @@ export const shadows = {
 const LEFT = { textAlign: 'left' } as const;
 
 export const fonts = {
-  badge: { fontSize: 12, fontWeight: '600' },
-  caption: { ...LEFT, fontSize: 12, lineHeight: 16, color: colors.mutedOnFill },
-  detail: { ...LEFT, fontSize: 13, lineHeight: 18, color: colors.muted },
-  label: { ...LEFT, fontSize: 13, fontWeight: '600', color: colors.text },
-  cell: { ...LEFT, fontSize: 14, lineHeight: 19, color: colors.text },
-  body: { ...LEFT, fontSize: 15, lineHeight: 21, color: colors.text },
-  strong: { ...LEFT, fontSize: 15, lineHeight: 21, fontWeight: '600', color: colors.ink },
-  input: { fontSize: 16, color: colors.ink },
-  button: { fontSize: 16, fontWeight: '700' },
-  title: { ...LEFT, fontSize: 17, fontWeight: '700', color: colors.ink },
-  empty: { fontSize: 18, fontWeight: '700', color: colors.ink },
-  heading: { ...LEFT, fontSize: 22, fontWeight: '800', color: colors.ink },
-  display: { fontSize: 32, fontWeight: '800', color: colors.onDark },
+  badge: { fontSize: scaled(12), fontWeight: '600' },
+  /** For a number or a label in a box that cannot grow. */
+  fixed: { fontSize: 12, fontWeight: '600' },
+  caption: { ...LEFT, fontSize: scaled(12), lineHeight: scaled(16), color: colors.mutedOnFill },
+  detail: { ...LEFT, fontSize: scaled(13), lineHeight: scaled(18), color: colors.muted },
+  label: { ...LEFT, fontSize: scaled(13), fontWeight: '600', color: colors.text },
+  cell: { ...LEFT, fontSize: scaled(14), lineHeight: scaled(19), color: colors.text },
+  body: { ...LEFT, fontSize: scaled(15), lineHeight: scaled(21), color: colors.text },
+  strong: {
+    ...LEFT,
+    fontSize: scaled(15),
+    lineHeight: scaled(21),
+    fontWeight: '600',
+    color: colors.ink,
+  },
+  input: { fontSize: scaled(16), color: colors.ink },
+  button: { fontSize: scaled(16), fontWeight: '700' },
+  title: { ...LEFT, fontSize: scaled(17), fontWeight: '700', color: colors.ink },
+  empty: { fontSize: scaled(18), fontWeight: '700', color: colors.ink },
+  heading: { ...LEFT, fontSize: scaled(22), fontWeight: '800', color: colors.ink },
+  display: { fontSize: scaled(32), fontWeight: '800', color: colors.onDark },
   brand: {
-    fontSize: 14,
+    fontSize: scaled(14),
     fontWeight: '700',
     color: colors.darkBrand,
     textTransform: 'uppercase',
     letterSpacing: 1,
   },
   section: {
-    fontSize: 13,
+    fontSize: scaled(13),
     fontWeight: '600',
     color: colors.muted,
     textTransform: 'uppercase',

@@ -176,7 +176,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.ink,
   },
-  number: { ...fonts.badge, lineHeight: 18, color: colors.onDark, textAlign: 'center' },
+  number: { ...fonts.fixed, lineHeight: 18, color: colors.onDark, textAlign: 'center' },
   tag: {
     position: 'absolute',
     bottom: -2,
