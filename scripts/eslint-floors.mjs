@@ -6,11 +6,11 @@ const APP = 'apps/mobile/src';
 
 /** Each folder's subfolders, from the bottom up. A folder may import only those before it. */
 const FLOORS = {
-  'packages/domain/src': 'input records http places schedule tracking tasks travel',
+  'packages/domain/src': 'input records http places schedule tracking visits tasks travel',
   'packages/client/src': 'time api storage state tracking sync work live',
   'packages/testing/src': 'shop server phone simulation',
   'apps/api/src':
-    'foundation database search context rows shop mail notifications attention auth tasks tracking customers team steps http cli',
+    'foundation database search context rows shop mail notifications attention auth visits tasks tracking customers team steps http cli',
   'apps/api/src/database': 'tables migrations',
   [APP]: 'theme i18n platform runtime queries components account navigation roles',
   [`${APP}/components`]: 'forms lists sheets tasks timeline map',

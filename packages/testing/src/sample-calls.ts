@@ -159,6 +159,7 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     },
     addNote: { id: task.id, body: { id: undefined, note: 'A note', at } },
     listEvents: { id: task.id },
+    listVisits: { id: task.id },
     getTrail: { id: task.id },
     listAttention: { query: zone },
     dismissAttention: { id: randomUUID() },

@@ -9,6 +9,7 @@ import { stepHandlers } from '../steps/handlers';
 import { taskHandlers } from '../tasks/handlers';
 import { teamHandlers } from '../team/handlers';
 import { trackingHandlers } from '../tracking/handlers';
+import { visitHandlers } from '../visits/handlers';
 import { appSettings, health } from './server-info';
 
 /** One handler for each entry of the domain's route table, under the same name. */
@@ -24,4 +25,5 @@ export const handlers: { [Name in RouteName]: Handler<Name> } = {
   ...taskHandlers,
   ...teamHandlers,
   ...trackingHandlers,
+  ...visitHandlers,
 };

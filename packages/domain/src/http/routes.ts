@@ -6,6 +6,7 @@ import { shopRoutes } from './shop-routes';
 import { stepRoutes } from './step-routes';
 import { taskRoutes } from './task-routes';
 import { trackingRoutes } from './tracking-routes';
+import { visitRoutes } from './visit-routes';
 
 export type { Route } from './route';
 
@@ -16,6 +17,7 @@ export const routes = {
   ...customerRoutes,
   ...taskRoutes,
   ...stepRoutes,
+  ...visitRoutes,
   ...trackingRoutes,
   ...notificationRoutes,
 };

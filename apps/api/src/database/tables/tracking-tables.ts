@@ -1,4 +1,4 @@
-import type { LocationState, Time } from '@dispatch/domain';
+import type { LocationState, Time, VisitEnd } from '@dispatch/domain';
 import type { Generated } from 'kysely';
 
 export interface TrackingTables {
@@ -7,8 +7,13 @@ export interface TrackingTables {
     seq: number;
     taskId: string;
     technicianId: string;
+    /** Whom the task was for at the time. Null where release 1.0 did not record it. */
+    customerId: string | null;
     startedAt: Time;
+    arrivedAt: Time | null;
     endedAt: Time | null;
+    endedBy: VisitEnd | null;
+    timeUncertain: Generated<0 | 1>;
     /** When the technician's own Complete or Pause arrived; null if an admin ended the visit. */
     ownEndReceivedAt: Time | null;
     /** The device that tracks the visit, and since when. */

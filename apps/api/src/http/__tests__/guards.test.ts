@@ -40,6 +40,7 @@ const GUARDS: Record<RouteName, string[]> = {
   getTask: HOLDER_OR_ADMIN,
   getCustomer: HOLDER_OR_ADMIN,
   listEvents: HOLDER_OR_ADMIN,
+  listVisits: HOLDER_OR_ADMIN,
   getTrail: HOLDER_OR_ADMIN,
   addNote: HOLDER_OR_ADMIN,
   editShop: ADMINS,

@@ -1,0 +1,3 @@
+import { listVisits } from './read';
+
+export const visitHandlers = { listVisits };
