@@ -13,6 +13,8 @@ export const LIMITS = {
   pingsPerRequest: 500,
   pingDays: 30,
   notificationDays: 30,
+  /** How long phones keep sent steps, and a confirmed restore takes their lost tasks. */
+  restoreDays: 14,
   linkDays: 7,
   history: { default: 20, max: 1000 },
 } as const;

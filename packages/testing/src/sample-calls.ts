@@ -86,6 +86,7 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     reportRestore: { body: { stepIds: [randomUUID()], taskIds: [randomUUID()] } },
     recoverTask: { body: { id: randomUUID(), title: 'Lost job', type: 'repair', customer: null } },
     getRestoreNotice: {},
+    confirmRestore: {},
     dismissRestoreNotice: {},
     listWorkTotals: { query: { ...days, ...zone } },
     importCustomers: {

@@ -1,28 +1,43 @@
-import { type Task, taskCustomerSchema, timeOrNull } from '@dispatch/domain';
+import { DAY, scheduleProblem, type Task, taskCustomerSchema, timeOrNull } from '@dispatch/domain';
+import { v5 as idFromName } from 'uuid';
 import { raiseAttention } from '../attention/entries';
 import type { Transaction } from '../context/commit';
 import type { Call, Caller } from '../context/handler';
 import { createCustomer } from '../customers/editor';
 import type { Sql } from '../database/database';
+import { invalid } from '../foundation/request-error';
+import { findCustomer } from '../rows/customer-rows';
 import { findTask } from '../rows/task-rows';
 import { unassignedTask } from '../tasks/new-task';
-import { announceTask, insertTask, setDeleted } from '../tasks/save-task';
-import { everHeld, insertEvent } from '../tasks/timeline';
-import { tellAdminsOfRestore } from './restores';
+import { announceTask, insertTask } from '../tasks/save-task';
+import { everHeld, insertEvent, lastHeldThrough } from '../tasks/timeline';
+import { requireConfirmedRestore } from './restores';
 
 type LostTask = Call<'recoverTask'>['body'];
 
-const UNKNOWN_CUSTOMER = { name: 'Unknown customer', addressText: 'Unknown address' };
-const RECOVERY_NOTE =
-  'This task was on this technician’s phone, but not on their list when the server was restored from a backup.';
+const NOT_GIVEN = { name: '?', addressText: '?' };
+const OLDEST_MS = 365 * DAY;
+
+/** A deleted customer stays deleted. The tasks handed in for them share one new record. */
+async function usableCustomerId(sql: Sql, id: string): Promise<string> {
+  const isDeleted =
+    !(await findCustomer(sql, id)) && (await findCustomer(sql, id, { evenDeleted: true }));
+  return isDeleted ? usableCustomerId(sql, idFromName(id, idFromName.URL)) : id;
+}
 
 async function recreateTask(tx: Transaction, caller: Caller, lost: LostTask): Promise<Task> {
-  const known = await createCustomer(tx, caller, lost.customer ?? UNKNOWN_CUSTOMER);
+  const problem = scheduleProblem(lost);
+  if (problem) throw invalid('scheduledTime', problem);
+  const given = lost.customer && {
+    ...lost.customer,
+    id: await usableCustomerId(tx.sql, lost.customer.id),
+  };
+  const known = await createCustomer(tx, caller, given ?? NOT_GIVEN);
   const customer = { ...taskCustomerSchema.parse(known), isDeleted: false };
-  const input = { ...lost, priority: lost.priority ?? 'normal' };
   // No entry may be older than its task, so the task keeps its first age.
-  const createdAt = Math.min(timeOrNull(lost.createdAt) ?? tx.now, tx.now);
-  return (await insertTask(tx, unassignedTask(createdAt, input, customer))).task;
+  const claimed = timeOrNull(lost.createdAt) ?? tx.now;
+  const createdAt = Math.max(tx.now - OLDEST_MS, Math.min(claimed, tx.now));
+  return (await insertTask(tx, unassignedTask(createdAt, lost, customer))).task;
 }
 
 /**
@@ -31,35 +46,27 @@ async function recreateTask(tx: Transaction, caller: Caller, lost: LostTask): Pr
  * move: the server has only a phone's word, so an admin decides.
  */
 export async function recoverTask(tx: Transaction, caller: Caller, lost: LostTask): Promise<void> {
+  await requireConfirmedRestore(tx);
   const stored = await findTask(tx.sql, lost.id);
   if (stored && (await everHeld(tx.sql, caller.id, stored.task))) return;
 
   const task = stored?.task ?? (await recreateTask(tx, caller, lost));
-  if (stored?.isDeleted) await setDeleted(tx, task, false);
-  await insertEvent(tx, task, caller, 'note', { note: RECOVERY_NOTE, toTechnicianId: caller.id });
+  await insertEvent(tx, task, caller, 'recovered', {});
+  if (stored?.isDeleted) return;
   await raiseAttention(tx, {
     taskId: task.id,
     kind: 'recovered',
     technicianId: caller.id,
     note: null,
   });
-  await tellAdminsOfRestore(tx, caller);
   announceTask(tx, task);
 }
 
-/** Whether the technician has handed in this task after a restore. */
+/** Whether the technician has handed in this task after a restore, and not been given it since. */
 export async function wasRecoveredFrom(
   sql: Sql,
   technicianId: string,
   taskId: string,
 ): Promise<boolean> {
-  const latest = await sql
-    .selectFrom('events')
-    .select('kind')
-    .where('taskId', '=', taskId)
-    .where('toTechnicianId', '=', technicianId)
-    .orderBy('seq', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return latest?.kind === 'note';
+  return (await lastHeldThrough(sql, technicianId, taskId)) === 'recovered';
 }

@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { Call, Caller } from '../context/handler';
 import type { Sql } from '../database/database';
 import { readWork } from './my-work';
-import { readHistoryMark, requireMark } from './restores';
+import { readHistoryMark, requireMark } from './history-marks';
 
 const LIST_ID_LENGTH = 16;
 const TAG = new RegExp(`.{${TAG_LENGTH}}`, 'gs');

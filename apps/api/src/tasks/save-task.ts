@@ -1,13 +1,18 @@
 import { isOnVisit, isOpen, type Task, toInstant, timeOrNull } from '@dispatch/domain';
+import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { reviewAttention } from '../attention/entries';
 import type { Transaction } from '../context/commit';
-import { nextSeq } from '../database/database';
 import { NEXT_CHANGE } from '../search/changed-tasks';
 import type { Tables } from '../database/tables';
 import { found, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
 import { findTask, type StoredTask } from '../rows/task-rows';
+
+/** A confirmed restore skips the numbers that lost tasks may have had. */
+const NEXT_NUMBER = sql<number>`(select max(used) + 1 from (
+  select max(seq) as used from tasks union all select "skippedNumber" from "restoreState"
+) as numbers)`;
 
 type ClosedPlace = 'closedAddress' | 'closedLat' | 'closedLon' | 'closedPinApproximate';
 type Columns = Pick<
@@ -75,7 +80,7 @@ export async function insertTask(
   const { seq } = await tx.sql
     .insertInto('tasks')
     .values({
-      seq: nextSeq('tasks'),
+      seq: NEXT_NUMBER,
       id: fields.id,
       ...columnsOf(fields),
       ...progress,

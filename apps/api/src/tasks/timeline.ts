@@ -106,16 +106,31 @@ export async function customerIdAt(sql: Sql, task: Task, version: number): Promi
   return nextSwitch ? nextSwitch.formerCustomerId || null : task.customerId;
 }
 
-export async function everHeld(sql: Sql, technicianId: string, task: Task): Promise<boolean> {
-  if (task.technicianId === technicianId) return true;
-  const assignment = await sql
+/** The kind of the latest entry that shows the task in this technician's hands. */
+export async function lastHeldThrough(
+  sql: Sql,
+  technicianId: string,
+  taskId: string,
+): Promise<TaskEvent['kind'] | undefined> {
+  const entry = await sql
     .selectFrom('events')
-    .select('seq')
-    .where('taskId', '=', task.id)
-    .where('toTechnicianId', '=', technicianId)
+    .select('kind')
+    .where('taskId', '=', taskId)
+    .where((eb) =>
+      eb('toTechnicianId', '=', technicianId).or(
+        eb.and({ kind: 'recovered', byUserId: technicianId }),
+      ),
+    )
+    .orderBy('seq', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return assignment !== undefined;
+  return entry?.kind;
+}
+
+export async function everHeld(sql: Sql, technicianId: string, task: Task): Promise<boolean> {
+  return (
+    task.technicianId === technicianId || !!(await lastHeldThrough(sql, technicianId, task.id))
+  );
 }
 
 /** What an entry may say. Left out, its id is new and its time is now. */

@@ -6,6 +6,18 @@ import { startWorkday } from '@dispatch/testing/phone/workday';
 const WHOLE_JOB = ['accepted', 'en_route', 'on_site', 'completed'] as const;
 const RESTORED = 'The server was restored from a backup';
 
+/** The admin confirms, which ends the phone's sign-in. */
+async function confirm({
+  shop,
+  phone,
+}: Pick<Awaited<ReturnType<typeof startWorkday>>, 'shop' | 'phone'>) {
+  await shop.admin.call('confirmRestore');
+  await phone.signInAgain();
+  await phone.start();
+  await phone.reconnect();
+  await shop.time.pass(SECOND);
+}
+
 describe('after a restore', () => {
   test('the phone sends its work again, with its true times, and never shows it undone', async () => {
     const { shop, phone, time, taskId } = await startWorkday();
@@ -118,6 +130,7 @@ describe('after a restore', () => {
     await time.pass(HOUR);
     await restore();
     await phone.reconnect();
+    await confirm({ shop, phone });
 
     const entry = (await shop.admin.call('listAttention')).items.find(
       ({ task }) => task.id === id,
@@ -144,6 +157,27 @@ describe('after a restore', () => {
     });
   });
 
+  test('work on a lost task waits for the confirmation, and holds up no other visit', async () => {
+    const { shop, phone, time, taskId, secondTask, timeline } = await startWorkday();
+    const restore = await shop.backUp();
+    const lostId = await secondTask();
+    await phone.tapThrough(lostId, ...WHOLE_JOB);
+    await restore();
+    await phone.tapThrough(taskId, 'accepted', 'en_route');
+    await time.pass(MINUTE);
+    await phone.start();
+    await phone.reconnect();
+
+    expect(await timeline()).toEqual(['status accepted', 'status en_route']);
+    expect(await shop.admin.outcome('getTask', { id: lostId })).toBe('not_found');
+    expect(phone.state).toMatchObject({ sync: 'saved', handIns: [{ task: { id: lostId } }] });
+    expect(phone.state.steps.map(({ toStatus }) => toStatus)).toEqual(WHOLE_JOB);
+
+    await confirm({ shop, phone });
+    expect((await timeline(lostId)).slice(-4)).toEqual(WHOLE_JOB.map((to) => `refused ${to}`));
+    expect(phone.state).toMatchObject({ sync: 'synced', handIns: [], steps: [] });
+  });
+
   test('a lost job that was not begun comes back too, and so does one that was declined', async () => {
     const { shop, phone, secondTask } = await startWorkday();
     const restore = await shop.backUp();
@@ -152,6 +186,7 @@ describe('after a restore', () => {
     await phone.reconnect();
     await restore();
     await phone.reconnect();
+    await confirm({ shop, phone });
 
     const { items } = await shop.admin.call('listAttention');
     const about = (id: string) => items.find(({ task }) => task.id === id);
@@ -174,6 +209,7 @@ describe('after a restore', () => {
     await phone.tapThrough(id, 'accepted');
     await restore();
     await phone.reconnect();
+    await confirm({ shop, phone });
 
     expect((await shop.events(id)).at(-1)).toMatchObject({
       toStatus: 'accepted',
@@ -238,6 +274,7 @@ describe('after a restore', () => {
     await phone.reconnect();
     expect(phone.authLoss).toBe('expired');
 
+    await shop.admin.call('confirmRestore');
     phone.account = await shop.hire('Technician B');
     await phone.start();
     await phone.reconnect();

@@ -56,6 +56,12 @@ export interface RestoreReport {
   lostTitles: string[];
 }
 
+/** A task that the server has lost, kept with its steps until the server takes it back. */
+export interface HandIn {
+  task: LostTask;
+  steps: Step[];
+}
+
 /** A task as the server last gave it. */
 export interface TaskCopy {
   task: Task;
@@ -81,6 +87,7 @@ export interface Saved extends SavedTracking {
   historyMark: string | null;
   notices: Notice[];
   restore: RestoreReport | null;
+  handIns: HandIn[];
 }
 
 /** The parts that are each stored as one document. */
@@ -89,5 +96,6 @@ export const FIRST_DOCUMENTS = {
   historyMark: null,
   notices: [],
   restore: null,
+  handIns: [],
   ...FIRST_TRACKING_DOCUMENTS,
 } satisfies Partial<Saved>;

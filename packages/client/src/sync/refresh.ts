@@ -2,6 +2,7 @@ import { LIMITS, type Reply } from '@dispatch/domain';
 import type { Context } from '../state/context';
 import type { Update } from '../storage/local-store';
 import type { Saved, TaskCopy } from '../storage/saved';
+import { sendHandIns } from './hand-ins';
 import { noticeOfChange } from './notices';
 import { sentAfterRefresh } from './sent-steps';
 
@@ -78,5 +79,6 @@ export async function refreshWork(context: Context, options: RefreshOptions): Pr
     const update = afterChanges(saved, reply);
     return update || sent !== saved.sent ? { ...update, sent } : null;
   });
+  await sendHandIns(context, options.signal);
   await confirmSeen(context, options.signal);
 }

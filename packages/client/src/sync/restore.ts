@@ -33,7 +33,7 @@ function withoutDoubtfulTags(saved: Saved): Update {
   };
 }
 
-/** Asks at least once, since that also tells the admins. */
+/** Asks at least once, for the server's mark. */
 async function findLosses({ api, local }: Context, signal: AbortSignal): Promise<Losses> {
   const saved = local.saved.getState();
   const { copies, sent } = saved;
@@ -63,35 +63,31 @@ function afterRestore(saved: Saved, losses: Losses, changes: Reply<'syncWork'>):
   const resent = saved.sent
     .filter(({ id }) => losses.stepIds.has(id))
     .map(({ sentAt, ...step }): Step => ({ ...step, isResent: true }));
-  const lostTitles = saved.copies
-    .filter(({ task }) => losses.taskIds.has(task.id))
-    .map(({ task }) => task.title);
+  const lost = saved.copies.map(({ task }) => task).filter(({ id }) => losses.taskIds.has(id));
   const notices = withoutSteps(saved.notices, resent);
   return {
     notices,
     ...afterChanges({ ...saved, notices }, changes, ERRORS.server_restored.message),
     steps: [...resent, ...saved.steps],
     sent: saved.sent.filter(({ id }) => !losses.stepIds.has(id)),
+    handIns: [
+      ...saved.handIns,
+      ...lost.map((task) => ({ task: lostTaskFromCopy(task), steps: [] })),
+    ],
     restore: {
       resentCount: (saved.restore?.resentCount ?? 0) + resent.length,
-      lostTitles: [...(saved.restore?.lostTitles ?? []), ...lostTitles],
+      lostTitles: [...(saved.restore?.lostTitles ?? []), ...lost.map(({ title }) => title)],
     },
   };
 }
 
 /**
- * Gives a restored server back the tasks that it lost, and queues again the steps that it lost. If
+ * Keeps the tasks that a restored server lost for handing in, and queues again the steps that it lost. If
  * this is cut short, the next request is answered `server_restored` again.
  */
 export async function recoverFromRestore(context: Context, options: RefreshOptions): Promise<void> {
-  const { api, local } = context;
-  const { signal } = options;
-  const losses = await findLosses(context, signal);
-  for (const { task } of local.saved.getState().copies) {
-    if (losses.taskIds.has(task.id)) {
-      await api.call('recoverTask', { body: lostTaskFromCopy(task), signal });
-    }
-  }
+  const { local } = context;
+  const losses = await findLosses(context, options.signal);
   await local.commit(withoutDoubtfulTags);
   const changes = await fetchChanges(context, options, losses.historyMark ?? null);
   await local.commit((saved) => afterRestore(saved, losses, changes));

@@ -1,9 +1,9 @@
 import { isOnVisit } from '@dispatch/domain';
 import type { Body } from '../api/api';
 import type { Context } from '../state/context';
-import { lostTaskFromStep } from '../state/task-summary';
 import { isStartTravel, type Saved, type StatusStep, type Step } from '../storage/saved';
 import { trackingFieldsOf } from '../tracking/step-tracking';
+import { handInTaskOf } from './hand-ins';
 import { afterSuccess, afterVerdict, isVerdictOn, type StepReply } from './verdicts';
 
 function statusFieldsOf(step: StatusStep): Body<'transition'> {
@@ -51,14 +51,14 @@ export async function sendStep(
   step: Step,
   signal: AbortSignal,
 ): Promise<boolean> {
-  const { api, local } = context;
+  const { local } = context;
   try {
     const reply = await post(context, step, signal).catch(async (error: unknown) => {
       // The server knows every former holder of a task, unless a restore has made it forget.
       if (!isVerdictOn(step, error) || error.code !== 'not_found') throw error;
-      await api.call('recoverTask', { body: lostTaskFromStep(step), signal });
-      return post(context, step, signal);
+      return (await handInTaskOf(context, step, signal)) ? post(context, step, signal) : null;
     });
+    if (!reply) return false;
     await local.commit((saved) => afterSuccess(saved, step, reply));
     return reply.event.id === step.id;
   } catch (error) {

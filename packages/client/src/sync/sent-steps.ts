@@ -1,7 +1,7 @@
-import { DAY } from '@dispatch/domain';
+import { DAY, LIMITS } from '@dispatch/domain';
 import type { Saved, SentStep, Step } from '../storage/saved';
 
-const KEPT_MS = 14 * DAY;
+const KEPT_MS = LIMITS.restoreDays * DAY;
 
 /** Dates the steps sent since the last refresh, and drops those that have been kept long enough. */
 export function sentAfterRefresh(

@@ -2,7 +2,7 @@ import type { RuleViolation, Status, Task } from '@dispatch/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import type { TaskWithQueuedSteps } from '../state/overlay';
 import type { Problem } from '../state/connection';
-import type { Notice, QueuedStep, RestoreReport } from '../storage/saved';
+import type { HandIn, Notice, QueuedStep, RestoreReport } from '../storage/saved';
 import type { SenderState } from '../sync/sender';
 
 export type SyncMark = 'synced' | 'saved' | 'not_synced';
@@ -22,6 +22,8 @@ export interface WorkState {
   hasOlderHistory: boolean;
   notices: Notice[];
   restore: RestoreReport | null;
+  /** Lost tasks that are kept here until an admin confirms a restore. `steps` includes theirs. */
+  handIns: readonly HandIn[];
   steps: readonly QueuedStep[];
   /** By task id: why its next step does not get through, although the server answers. */
   blocked: Record<string, string>;

@@ -32,7 +32,8 @@ export function createWorkStore(context: Context): StoreApi<WorkState> {
   return derivedStore<WorkState>(context, (previous) => {
     const saved = local.saved.getState();
     const connection = context.connection.getState();
-    const { snapshot, notices, restore, steps, pingCount } = saved;
+    const { snapshot, notices, restore, handIns, pingCount } = saved;
+    const steps = [...handIns.flatMap((handIn) => handIn.steps), ...saved.steps];
     const { problem, retries, lastSyncAt } = connection;
     const tasks = overlay(saved).map((source) => toWorkTask(source, connection));
     const closedCount = tasks.filter(({ status }) => !isOpen(status)).length;
@@ -52,7 +53,8 @@ export function createWorkStore(context: Context): StoreApi<WorkState> {
       hasOlderHistory: !!snapshot?.hasOlderHistory && closedCount < LIMITS.history.max,
       notices,
       restore,
-      steps,
+      handIns,
+      steps: reuse(previous?.steps, steps),
       blocked: reuse(previous?.blocked, Object.fromEntries(blocked)),
       pingCount,
       sync: markFor(connection, waitingKeys),

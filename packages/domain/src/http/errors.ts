@@ -17,6 +17,7 @@ export const ERRORS = {
   visit_in_progress: { status: 409, message: 'Finish or pause your current visit first' },
   task_lost: { status: 409, message: 'This task left your list when the server was restored' },
   server_restored: { status: 409, message: 'The server was restored from a backup' },
+  restore_unconfirmed: { status: 409, message: 'This waits for an admin to confirm the restore' },
   id_reused: { status: 409, message: 'This id was already used for something else' },
   email_taken: { status: 409, message: 'Someone on the team already has this e-mail address' },
   member_has_open_tasks: {

@@ -90,7 +90,7 @@ export const stepRoutes = {
   },
   reportRestore: {
     endpoint: 'POST /me/restore',
-    summary: 'Report a restore, and learn which of these steps and tasks it lost',
+    summary: 'Which of these steps and tasks a restore has lost',
     access: 'technician',
     body: z.object({ stepIds: ids, taskIds: ids }),
     reply: z.object({
@@ -101,7 +101,7 @@ export const stepRoutes = {
   },
   recoverTask: {
     endpoint: 'POST /me/lost-tasks',
-    summary: 'Hand the admins a task that a restore lost, so that your steps on it can be kept',
+    summary: 'Hand in a task that a confirmed restore lost, so that your steps on it can be kept',
     access: 'technician',
     body: lostTaskInput,
     reply: ok,
@@ -110,7 +110,17 @@ export const stepRoutes = {
     endpoint: 'GET /restore-notice',
     summary: 'Whether phones have noticed a restore',
     access: 'admin',
-    reply: z.object({ notice: restoreNoticeSchema.nullable() }),
+    reply: z.object({
+      notice: restoreNoticeSchema.nullable(),
+      /** Given from when a restore is confirmed until the notice is dismissed. */
+      confirmedAt: z.string().optional(),
+    }),
+  },
+  confirmRestore: {
+    endpoint: 'POST /restore-notice/confirm',
+    summary: 'Confirm a restore: end all other sign-ins, skip task numbers and take lost tasks',
+    access: 'admin',
+    status: 204,
   },
   dismissRestoreNotice: {
     endpoint: 'DELETE /restore-notice',

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../limits';
+import { newCustomerInput } from './customer';
 import { statusSchema } from './status';
-import { taskSchema } from './task';
+import { newTaskInput } from './task';
 
 /** A tag stands for one state of one task and its timeline. Lists of them are sent joined. */
 export const TAG_LENGTH = 6;
@@ -52,22 +53,25 @@ export const noteInput = z.object({
   knownMark,
 });
 
-/** What a phone can tell of a task that the server no longer has. */
+const taskField = newTaskInput.shape;
+const customerField = newCustomerInput.shape;
+
+/** What a phone can tell of a task that the server no longer has, by the rules of the admin's forms. */
 export const lostTaskInput = z.object({
   id: field.id,
-  title: field.requiredText(LIMITS.title.max, 'Give the title'),
-  type: taskSchema.shape.type,
-  priority: taskSchema.shape.priority.optional(),
-  machineText: field.optionalText(LIMITS.address),
-  description: field.optionalText(LIMITS.freeText),
-  scheduledFor: field.calendarDay.nullish(),
-  scheduledTime: field.timeOfDay.nullish(),
+  title: taskField.title,
+  type: taskField.type,
+  priority: taskField.priority,
+  machineText: taskField.machineText,
+  description: taskField.description,
+  scheduledFor: taskField.scheduledFor,
+  scheduledTime: taskField.scheduledTime,
   createdAt: field.instant.nullish(),
   customer: z
     .object({
       id: field.id,
-      name: field.personName,
-      addressText: field.text(LIMITS.address),
+      name: customerField.name,
+      addressText: customerField.addressText,
       lat: field.latitude.nullable(),
       lon: field.longitude.nullable(),
     })
@@ -76,7 +80,7 @@ export const lostTaskInput = z.object({
 });
 export type LostTask = z.input<typeof lostTaskInput>;
 
-/** Shown to the admins from when a phone notices a restore until one of them dismisses it. */
+/** Shown to the admins from when a phone notices a restore until one of them confirms it. */
 export const restoreNoticeSchema = z.object({
   noticedAt: z.string(),
   technicianNames: z.array(z.string()),

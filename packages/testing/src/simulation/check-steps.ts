@@ -147,8 +147,9 @@ function* checkOrder(worker: FieldWorker, ending: Ending) {
   );
   const standIns = new Set(ending.repeats.values());
   for (const [taskId, events] of ending.timelines) {
-    const isRecoveryNote = ({ kind, toTechnician }: TaskEvent) => kind === 'note' && toTechnician;
-    const own = events.filter((event) => event.byUserId === worker.id && !isRecoveryNote(event));
+    const own = events.filter(
+      ({ byUserId, kind }) => byUserId === worker.id && kind !== 'recovered',
+    );
     if (own.some(({ id }) => !tappedAnywhere.has(id) && !standIns.has(id))) {
       yield `once: the timeline of ${taskId} has an entry that nobody tapped`;
     }
@@ -174,12 +175,5 @@ export function* checkSteps(worker: FieldWorker, ending: Ending) {
   yield* checkOrder(worker, ending);
   if (worker.phone.state.restore && ending.restoredAt.length === 0) {
     yield 'restore: a phone reported one that never happened';
-  }
-  if (
-    worker.phone.state.restore &&
-    ending.restoredAt.length === 1 &&
-    !ending.reporters.has(worker.id)
-  ) {
-    yield 'restore: the admins were not told';
   }
 }

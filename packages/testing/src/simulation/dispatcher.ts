@@ -14,6 +14,7 @@ export class Dispatcher {
   readonly assignments = new Map<string, string>();
   readonly restoredAt: number[] = [];
   private readonly customerIds: string[] = [];
+  isRestoreConfirmed = true;
   private isSomeoneDisabled = false;
   private restoreBackup?: () => Promise<void>;
 
@@ -25,6 +26,9 @@ export class Dispatcher {
   ) {}
 
   async begin() {
+    // Histories share a server, and an earlier one's confirmation would still hold.
+    const { db } = this.shop.server.context;
+    await db.write((sql) => sql.updateTable('restoreState').set({ confirmedAt: null }).execute());
     for (let count = 0; count < 2; count++)
       this.customerIds.push((await this.shop.addCustomer()).id);
     for (const id of [this.technicianIds[0]!, ...this.technicianIds]) await this.create(id);
@@ -53,7 +57,17 @@ export class Dispatcher {
     this.record('restore');
     await this.restoreBackup!();
     this.restoredAt.push(this.shop.time.now());
+    this.isRestoreConfirmed = false;
     await this.enableAll();
+  }
+
+  /** Resolves to the names of those whose phones had told the admins. */
+  async confirmRestore() {
+    this.record('admin: confirm the restore');
+    const { notice } = await this.shop.admin.call('getRestoreNotice');
+    await this.shop.admin.call('confirmRestore');
+    this.isRestoreConfirmed = true;
+    return notice?.technicianNames ?? [];
   }
 
   async enableAll() {

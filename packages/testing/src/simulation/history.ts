@@ -10,6 +10,7 @@ import { readRecords } from './records';
 
 const ACTIONS = 50;
 const RESTORE_PERCENT = 40;
+const CONFIRM_PERCENT = 8;
 const SECOND_DEVICE_PERCENT = 35;
 /** A timeout, the longest backoff, and some time to send. */
 const TIME_TO_DRAIN_MS = MINUTE;
@@ -50,6 +51,15 @@ function drawRestores(dice: Dice) {
   return { backups, restores };
 }
 
+async function confirmRestore({ dispatcher, workers }: Cast) {
+  const told = await dispatcher.confirmRestore();
+  if (dispatcher.restoredAt.length > 1) return;
+  for (const { phone, witness } of workers) {
+    if (phone.state.restore && !told.includes(phone.account.user.name))
+      witness.problems.push('restore: the admins were not told');
+  }
+}
+
 async function playActions({ time }: TimedShop, { dispatcher, workers }: Cast, dice: Dice) {
   const { backups, restores } = drawRestores(dice);
   const actors: [number, { act(): Promise<void> }][] = [
@@ -63,6 +73,8 @@ async function playActions({ time }: TimedShop, { dispatcher, workers }: Cast, d
   for (let action = 0; action <= ACTIONS; action++) {
     if (backups.includes(action)) await dispatcher.backUp();
     if (restores.includes(action)) await dispatcher.restore();
+    if (!dispatcher.isRestoreConfirmed && dice.percent(CONFIRM_PERCENT))
+      await confirmRestore({ dispatcher, workers });
     await dice.weighted(actors).act();
     const longestPause = dice.weighted([
       [10, 60],
@@ -78,13 +90,19 @@ async function* settle({ time }: TimedShop, { dispatcher, workers }: Cast) {
   await dispatcher.enableAll();
   for (const worker of workers) await worker.recover();
   await time.pass(TIME_TO_DRAIN_MS);
+  if (!dispatcher.isRestoreConfirmed) await confirmRestore({ dispatcher, workers });
   for (const worker of workers) {
+    // Lost tasks are offered with each refresh, which the app makes whenever it is open.
+    for (let round = 0; round < 2 && worker.phone.state.handIns.length > 0; round++) {
+      await worker.recover().then(() => worker.phone.refresh());
+      await time.pass(TIME_TO_DRAIN_MS);
+    }
     // A dead token is found only by using it, and then its owner has to sign in again.
     if (worker.phone.authLoss) await worker.recover().then(() => time.pass(TIME_TO_DRAIN_MS));
     yield* checkDrained(worker);
   }
   // A phone with nothing to send learns of a restore from its next refresh.
-  for (let round = 0; round < 2; round++) {
+  for (let round = 0; round < 3; round++) {
     for (const worker of workers) await worker.recover().then(() => worker.phone.refresh());
   }
   await time.pass(TIME_TO_DRAIN_MS);

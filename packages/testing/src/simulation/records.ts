@@ -9,8 +9,6 @@ export interface ServerRecords {
   /** For each step that repeated its technician's own, the id of the entry that stands for it. */
   repeats: Map<string, string>;
   pingIds: Set<string>;
-  /** The technicians whose phones have told the admins of a restore. */
-  reporters: Set<string>;
 }
 
 export async function readRecords(shop: TimedShop, taskIds: string[]): Promise<ServerRecords> {
@@ -21,12 +19,10 @@ export async function readRecords(shop: TimedShop, taskIds: string[]): Promise<S
   }
   const repeats = await sql.selectFrom('repeatedSteps').select(['id', 'eventId']).execute();
   const pings = await sql.selectFrom('pings').select('id').where('taskId', 'in', taskIds).execute();
-  const reports = await sql.selectFrom('restoreReports').select('technicianId').execute();
   return {
     timelines,
     repeats: new Map(repeats.map(({ id, eventId }) => [id, eventId])),
     pingIds: new Set(pings.map(({ id }) => id)),
-    reporters: new Set(reports.map(({ technicianId }) => technicianId)),
   };
 }
 

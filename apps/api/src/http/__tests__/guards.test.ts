@@ -81,7 +81,8 @@ const GUARDS: Record<RouteName, string[]> = {
   removeMachine: ADMINS,
   deleteTask: ADMINS,
   deleteCustomer: ADMINS,
-  signOut: MEMBERS,
+  confirmRestore: ADMINS,
+  signOut: [...SIGNED_OUT, 'unauthenticated', 'unauthenticated', 'ok'],
 };
 const NAMES = Object.keys(GUARDS) as RouteName[];
 
@@ -99,6 +100,7 @@ test('every route that the server has is in the table of guards', async () => {
 onBothEngines((open) => {
   test('every route lets in only those whom it is for', async () => {
     const shop = await open();
+    await shop.admin.call('confirmRestore');
     const { holder, calls } = await sampleCalls(shop, shop.clock.ms);
     const disabled = await shop.hire('Disabled');
     await shop.setState(disabled, 'disabled');

@@ -51,6 +51,7 @@ function spoilers(call: Args): ((value: unknown) => Args)[] {
 onBothEngines((open) => {
   test('no odd value in any field of any route is a server error', async () => {
     const shop = await open({ env: { REQUESTS_PER_MINUTE: '0' } });
+    await shop.admin.call('confirmRestore');
     const { holder, task, calls } = await sampleCalls(shop, shop.clock.ms);
     const asHolder = [
       'myWork',

@@ -62,6 +62,7 @@ export function headline(event: TaskEvent, wordDay: DayWording): string {
     note: () => 'added a note',
     edit: () =>
       change && more.length === 0 ? describeChange(change, wordDay) : 'changed the details',
+    recovered: () => 'handed it in after the server was restored',
     other: () => 'updated it',
     refused: () => `sent “${stepName(event.toStatus, event.fromStatus)}”, which was refused`,
   };

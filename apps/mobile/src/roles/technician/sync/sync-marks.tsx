@@ -49,7 +49,18 @@ function describeTitles(titles: string[]): string {
 function RestoreBanner(): ReactElement | null {
   const { work } = useTechnician();
   const restore = useWork((state) => state.restore);
+  const waitingCount = useWork(({ handIns }) => handIns.length);
   const action = useAction();
+  if (waitingCount > 0)
+    return (
+      <Banner
+        icon="settings-backup-restore"
+        title="Waiting for your admin to confirm a restore"
+        lines={[
+          `The server has lost ${counted(waitingCount, 'task')}. Your work is kept on this phone, and sent once the admin confirms.`,
+        ]}
+      />
+    );
   if (!restore) return null;
   const { resentCount, lostTitles } = restore;
   return (
