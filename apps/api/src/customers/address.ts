@@ -1,4 +1,4 @@
-import { foldForSearch } from '@dispatch/domain';
+import { foldForSearch, SHORT_STREET_TYPES } from '@dispatch/domain';
 
 /** An address in folded words, as far as free text can be taken apart. */
 export interface Address {
@@ -6,29 +6,13 @@ export interface Address {
   /** With no comma after it, the town may be part of this. */
   street: string[];
   houseNumber: string;
-  /** The names after the street: district, town, country. */
-  area: string[];
+  /** The names after the street, from the district or town up to the country. */
+  areas: string[][];
   postcode: string;
 }
 
-const SHORT_FORMS = new Map(
-  Object.entries({
-    street: 'st',
-    road: 'rd',
-    avenue: 'ave',
-    av: 'ave',
-    lane: 'ln',
-    drive: 'dr',
-    boulevard: 'blvd',
-    place: 'pl',
-    square: 'sq',
-    court: 'ct',
-    улица: 'ул',
-    вулиця: 'вул',
-  }),
-);
 /** Words that many streets share, and so name none. */
-const STREET_TYPES = new Set([...SHORT_FORMS.values(), 'str', 'rue', 'via', 'calle', 'rua', 'the']);
+const STREET_TYPES = new Set([...SHORT_STREET_TYPES.values(), 'rue', 'via', 'calle', 'rua', 'the']);
 const UNIT =
   /(?:\b(?:flat|unit|suite|ste|apt|apartment|floor|shop|room)\b\.?|#) ?\d+\w?\b|\bno\b\.?(?= ?\d)/g;
 const WORD = /\d+(?:st|nd|rd|th)\b|\d+(?:[a-z]\b)?|[\p{L}\p{M}]+/gu;
@@ -40,7 +24,7 @@ const isNumber = (word: string): boolean => /^\d+[a-z]?$/.test(word);
 
 function wordsIn(folded: string): string[] {
   const spaced = folded.replace(/str(?:asse)?\b/g, ' str');
-  return (spaced.match(WORD) ?? []).map((word) => SHORT_FORMS.get(word) ?? word);
+  return (spaced.match(WORD) ?? []).map((word) => SHORT_STREET_TYPES.get(word) ?? word);
 }
 
 export function readAddress(text: string): Address {
@@ -65,7 +49,10 @@ export function readAddress(text: string): Address {
   return {
     words: wordsIn(folded),
     street: namesIn(parts[at]),
-    area: parts.slice(at + 1).flatMap((part) => namesIn(part)),
+    areas: parts
+      .slice(at + 1)
+      .map((part) => namesIn(part))
+      .filter((names) => names.length > 0),
     houseNumber: parts[numbered]?.filter(isNumber).join('-') ?? '',
     postcode: postcode?.[0] ?? '',
   };
@@ -82,16 +69,37 @@ export function streetNameOf({ street }: Address): string | undefined {
   return names.sort((a, b) => b.length - a.length)[0];
 }
 
+function startsAlike(a: string[], b: string[]): boolean {
+  return a.slice(0, b.length).every((word, index) => word === b[index]);
+}
+
+const stateOf = ({ areas }: Address): string | undefined =>
+  areas
+    .flat()
+    .slice(1)
+    .find((word) => /^[a-z]{2}$/.test(word));
+const regionOf = ({ postcode }: Address): string => postcode.slice(0, 2);
+const differ = (a?: string, b?: string): boolean => Boolean(a && b && a !== b);
+
+/** The narrowest name of one is among the other's names. A shared state or country is not enough. */
+export function isSameTown(a: Address, b: Address): boolean {
+  const isWithin = ({ areas: [narrowest] }: Address, other: Address): boolean =>
+    narrowest !== undefined && other.areas.some((names) => startsAlike(names, narrowest));
+  if (differ(regionOf(a), regionOf(b)) || differ(stateOf(a), stateOf(b))) return false;
+  return isWithin(a, b) || isWithin(b, a);
+}
+
 /** Every town has a Mill Lane, so one in another town is another street. */
 export function isSameStreet(a: Address, b: Address): boolean {
-  const shared = Math.min(a.street.length, b.street.length);
-  const isElsewhere =
-    a.area.length > 0 && b.area.length > 0 && !a.area.some((word) => b.area.includes(word));
-  return (
-    (!isElsewhere || isSamePostcode(a, b)) &&
-    a.street.slice(0, shared).every((word, index) => word === b.street[index]) &&
-    a.street.slice(0, shared).some((word) => !STREET_TYPES.has(word))
-  );
+  const [short, long] = a.street.length <= b.street.length ? [a, b] : [b, a];
+  if (!startsAlike(a.street, b.street) || short.street.every((word) => STREET_TYPES.has(word)))
+    return false;
+  // What follows the name is the town with no comma before it, or else it is "Park Road North".
+  const rest = long.street.slice(short.street.length);
+  if (rest.length > 0)
+    return long.areas.length === 0 && isSameTown({ ...long, areas: [rest] }, short);
+  if (isSamePostcode(a, b) || isSameTown(a, b)) return true;
+  return (a.areas.length === 0 || b.areas.length === 0) && !differ(regionOf(a), regionOf(b));
 }
 
 export function isSamePostcode(a: Address, b: Address): boolean {

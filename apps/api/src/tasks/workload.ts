@@ -5,7 +5,7 @@ import {
   instantOrNull,
   isAwayOn,
   type Position,
-  positionOf,
+  pinFor,
   type Workload,
 } from '@dispatch/domain';
 import type { Sql } from '../database/database';
@@ -63,7 +63,7 @@ async function destinationOf(sql: Sql, { customerId, taskId }: Query): Promise<P
   const customer = customerId
     ? await findCustomer(sql, customerId)
     : taskId && (await findTask(sql, taskId))?.task.customer;
-  return customer ? positionOf(customer) : null;
+  return customer ? pinFor('distance', customer) : null;
 }
 
 function nearest(places: (Whereabouts | undefined)[], to: Position | null): Workload['distance'] {

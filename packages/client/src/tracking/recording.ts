@@ -1,7 +1,7 @@
 import {
   isInFuture,
   isPastTrackingLimit,
-  positionOf,
+  pinFor,
   promptsAfter,
   type RawFix,
   readFixes,
@@ -66,7 +66,10 @@ export function afterFixes(
   if (!track || track === progress?.track) return null;
 
   const { id: taskId, status, customer } = visit.task;
-  const prompts = promptsAfter(progress, track.latest, { status, pin: positionOf(customer) });
+  const prompts = promptsAfter(progress, track.latest, {
+    status,
+    pin: pinFor('arriving', customer),
+  });
   return {
     clockWatch,
     progress: { visitId: visit.id, track, ...prompts },

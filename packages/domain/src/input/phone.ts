@@ -6,9 +6,22 @@ const { min, max } = LIMITS.phoneDigits;
 const COUNTRY_CODE = /^\W*(?:\+|00) ?\d{1,3}\b/;
 const LIST_SEPARATOR = /[/\\,;|&\n\t]|\bor\b|\band\b/i;
 const EXTENSION = /\d\W*(?:x|ext|extension|#)\W*\d+\W*$/i;
+const BRACKETED_END = /[([]\s*\d+\s*[)\]]\s*$/;
+/** "555 0100 555 0101", with every digit written as 9. */
+const SAME_GROUPS_TWICE = /^(9[9 ]{7,}) \1$/;
 
 const countDigits = (text: string): number => text.replace(/\D/g, '').length;
 const isWholeNumber = (text: string): boolean => countDigits(text.replace(COUNTRY_CODE, '')) >= min;
+
+function isSameGroupsTwice(phone: string): boolean {
+  const isLongEnough = countDigits(phone) >= 2 * min && !phone.startsWith('00');
+  return isLongEnough && SAME_GROUPS_TWICE.test(phone.replace(/\d/g, '9'));
+}
+
+function hasExtension(text: string): boolean {
+  const number = text.replace(BRACKETED_END, '');
+  return EXTENSION.test(text) || (number !== text && isWholeNumber(number));
+}
 
 /**
  * A slash after an area code is part of one number. After a whole number it starts another, which
@@ -18,6 +31,7 @@ function holdsSeveralNumbers(text: string): boolean {
   const listed = text.split(LIST_SEPARATOR).filter((part) => countDigits(part) > 0);
   return (
     listed.slice(0, -1).some(isWholeNumber) ||
+    isSameGroupsTwice(tidyPhone(text)) ||
     [/ /, / \p{Pd} | {2}| (?=[(+])/u].some(
       (gap) => text.split(gap).filter(isWholeNumber).length > 1,
     )
@@ -48,7 +62,7 @@ export const optionalPhone = z
     error: 'This looks like two phone numbers. Enter only one',
     abort: true,
   })
-  .refine((text) => !EXTENSION.test(text), {
+  .refine((text) => !hasExtension(text), {
     error: 'An extension cannot be dialled. Enter the number without it',
     abort: true,
   })

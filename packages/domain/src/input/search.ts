@@ -1,4 +1,5 @@
 import { withPlainDigits } from './digits';
+import { SHORT_STREET_TYPES } from './street-types';
 
 /** Letters that people type in place of one another, and that Unicode does not decompose. */
 const PLAIN: Record<string, string> = {
@@ -54,18 +55,33 @@ export function foldPhoneForSearch(phone: string): string {
 }
 
 function typedDigits(phone: string): string {
-  // Eleven digits that start with 1 or 8 carry the North American or Russian trunk prefix.
-  return withoutCallingCode(phone) ?? phone.replace(/\D/g, '').replace(/^[18](?=\d{10}$)/, '');
+  // Eleven digits that start with 1 or 8 carry the North American or Russian trunk prefix. A leading
+  // 0 is one too, and a spreadsheet may have dropped it from the stored number.
+  const trunkPrefix = /^[18](?=\d{10}$)|^0(?=\d{5})/;
+  return withoutCallingCode(phone) ?? phone.replace(/\D/g, '').replace(trunkPrefix, '');
+}
+
+const LONG_STREET_TYPES = new Map([...SHORT_STREET_TYPES].map(([long, short]) => [short, long]));
+
+/** "Königstraße" is also written "König Str.". A street's type alone is left as it was typed. */
+function withStreetTypes(typed: string, forms: Map<string, string>): string {
+  const words = typed.replace(/\Bstr(?:asse)?\b/g, ' str').split(' ');
+  return words.length > 1 ? words.map((word) => forms.get(word) ?? word).join(' ') : typed;
 }
 
 /**
  * The ways to read a query, each a list of words. Text matches when it holds every word of one
- * reading. The second reading, if any, takes punctuated digits for a phone number.
+ * reading. Further readings take punctuated digits for a phone number, and "Road" for "Rd".
  */
 export function readingsOf(query: string): string[][] {
   // A word's closing comma or full stop is not part of it.
   const typed = foldLetters(query).replace(/(?<=\S)[,.;]+(?= |$)/g, '') || query.trim();
-  const readings = new Set([typed, typed.replace(PHONE_LIKE, typedDigits)]);
+  const readings = new Set([
+    typed,
+    typed.replace(PHONE_LIKE, typedDigits),
+    withStreetTypes(typed, SHORT_STREET_TYPES),
+    withStreetTypes(typed, LONG_STREET_TYPES),
+  ]);
   return [...readings].map((reading) => [...new Set(reading.split(' '))]);
 }
 

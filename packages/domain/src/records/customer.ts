@@ -15,8 +15,24 @@ export const machineSchema = z.object({
 });
 export type Machine = z.infer<typeof machineSchema>;
 
-const pinPrecisionSchema = z.enum(['exact', 'street', 'area'], 'Give exact, street or area');
+export const pinPrecisionSchema = z.enum(['exact', 'street', 'area'], 'Give exact, street or area');
 export type PinPrecision = z.infer<typeof pinPrecisionSchema>;
+
+export interface Pin {
+  lat?: number | null;
+  lon?: number | null;
+  pinPrecision?: PinPrecision | null;
+  isPinApproximate?: boolean;
+}
+
+/** Programs, and copies that a phone stored under release 1.1, say only `isPinApproximate`. */
+export function precisionOf(pin: Pin): PinPrecision | null {
+  if (!positionOf(pin)) return null;
+  return pin.pinPrecision ?? (pin.isPinApproximate ? 'street' : 'exact');
+}
+
+export const isRough = (precision: PinPrecision | null | undefined): boolean =>
+  precision === 'street' || precision === 'area';
 
 export const customerSchema = z.object({
   id: z.string(),
@@ -52,7 +68,9 @@ export const placeSchema = z.object({
   addressText: z.string(),
   lat: z.number(),
   lon: z.number(),
-  /** Only the street or the postcode matched, or that place's own pin is approximate. */
+  /** What this place is worth as a pin for the address that was asked for. */
+  pinPrecision: pinPrecisionSchema.optional(),
+  /** The precision is `street` or `area`. */
   approximate: z.boolean(),
 });
 export type Place = z.infer<typeof placeSchema>;
@@ -64,6 +82,7 @@ const customerFields = z.strictObject({
   notes: field.optionalText(LIMITS.freeText),
   lat: field.latitude.nullish(),
   lon: field.longitude.nullish(),
+  pinPrecision: pinPrecisionSchema.nullish(),
   isPinApproximate: z.boolean('Give true or false').optional(),
 });
 
@@ -84,18 +103,30 @@ export function pinChangeProblem(before: Position | null, after: Position | null
   return before && !after ? 'A pin can be moved, but not cleared' : null;
 }
 
-/** A pin that is moved is exact, unless the edit says otherwise. */
+/**
+ * Unless the edit gives the precision, a pin that is moved is exact, and one that is left behind by
+ * a move to another house marks only an area.
+ */
 export function applyCustomerEdit(
   before: Customer,
   { version, ...edit }: CustomerEdit,
+  isSameHouse = true,
 ): { ok: true; customer: Customer } | { ok: false; field: string; message: string } {
   const after = { ...before, ...edit };
   const message = pinChangeProblem(positionOf(before), positionOf(after));
   if (message) return { ok: false, field: 'lat', message };
   const isSamePin = before.lat === after.lat && before.lon === after.lon;
-  const isPinApproximate =
-    after.lat !== null && (edit.isPinApproximate ?? (isSamePin && before.isPinApproximate));
-  return { ok: true, customer: { ...after, isPinApproximate } };
+  const kept = isSameHouse ? before.pinPrecision : 'area';
+  const isKept = isSamePin && (edit.isPinApproximate ?? isRough(kept)) === isRough(kept);
+  const pinPrecision = precisionOf({
+    ...after,
+    pinPrecision: edit.pinPrecision ?? (isKept ? kept : null),
+    isPinApproximate: edit.isPinApproximate,
+  });
+  return {
+    ok: true,
+    customer: { ...after, pinPrecision, isPinApproximate: isRough(pinPrecision) },
+  };
 }
 
 const machineFields = z.strictObject({
@@ -106,7 +137,9 @@ const machineFields = z.strictObject({
 });
 
 export const newMachineInput = machineFields.extend({ id: field.id.nullish() });
-export const machineEditInput = machineFields.partial();
+export const machineEditInput = machineFields
+  .partial()
+  .extend({ version: field.version.optional() });
 export type NewMachine = z.output<typeof newMachineInput>;
 export type MachineEdit = z.output<typeof machineEditInput>;
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../limits';
+import { pinPrecisionSchema } from './customer';
 import { statusSchema } from './status';
 
 export const locationStateSchema = z.enum(
@@ -87,6 +88,7 @@ export const liveTechnicianSchema = z.object({
   customerId: z.string(),
   customerName: z.string(),
   destination: positionSchema.nullable(),
+  pinPrecision: pinPrecisionSchema.nullable().catch(null),
   startedAt: z.string(),
   /** Null until the phone has reported on this visit. */
   location: locationStateSchema.nullable(),

@@ -1,11 +1,20 @@
 import { distanceM, positionOf } from '../geometry';
+import { pinFor } from '../places';
 import type { LiveTechnician } from '../records/ping';
 import { isStale, SECOND } from '../time';
 import { isApproximate, isLocationOff } from '../tracking';
 
 export type Journey = Pick<
   LiveTechnician,
-  'status' | 'location' | 'lat' | 'lon' | 'accuracyM' | 'lastSeenAt' | 'destination' | 'progress'
+  | 'status'
+  | 'location'
+  | 'lat'
+  | 'lon'
+  | 'accuracyM'
+  | 'lastSeenAt'
+  | 'destination'
+  | 'pinPrecision'
+  | 'progress'
 >;
 
 /** Whole minutes from now. */
@@ -61,10 +70,12 @@ function rounded(minutes: number, round: (value: number) => number): number {
 
 /**
  * A rough range from the straight line and recent progress, since no road is known. There is none
- * from a position that is stale, coarse, no longer shared or standing still.
+ * from a position that is stale, coarse, no longer shared or standing still, and none to a pin that
+ * marks only an area.
  */
 export function estimateArrival(journey: Journey, nowMs: number): ArrivalRange | null {
-  const { status, location, accuracyM, lastSeenAt, destination } = journey;
+  const { status, location, accuracyM, lastSeenAt, pinPrecision } = journey;
+  const destination = pinFor('distance', { ...journey.destination, pinPrecision });
   const position = positionOf(journey);
   if (status !== 'en_route' || !position || !destination || !lastSeenAt) return null;
   const seenAt = Date.parse(lastSeenAt);

@@ -61,7 +61,11 @@ export function GroupPin(props: Props): ReactElement {
             { transform: [{ translateX: ahead.point.x - x }, { translateY: ahead.point.y - y }] },
           ]}
         >
-          <PinFace kind="customer" status={ahead.pin.status} />
+          <PinFace
+            kind="customer"
+            status={ahead.pin.status}
+            isApproximate={ahead.pin.isApproximate}
+          />
         </View>
       )}
       {behind.map((pin, index) => (
@@ -70,10 +74,22 @@ export function GroupPin(props: Props): ReactElement {
           testID={isLabelled(pin) ? undefined : pin.testID}
           style={[styles.behind, BEHIND[index] ?? styles.unseen]}
         >
-          {BEHIND[index] && <PinFace kind={pin.kind} status={pin.status} isStale={pin.isStale} />}
+          {BEHIND[index] && (
+            <PinFace
+              kind={pin.kind}
+              status={pin.status}
+              isStale={pin.isStale}
+              isApproximate={pin.isApproximate}
+            />
+          )}
         </View>
       ))}
-      <PinFace kind={first.kind} status={first.status} isStale={first.isStale} />
+      <PinFace
+        kind={first.kind}
+        status={first.status}
+        isStale={first.isStale}
+        isApproximate={first.isApproximate}
+      />
       {group.choices.length > 1 && (
         <View style={styles.count}>
           <Text allowFontScaling={false} style={styles.number}>

@@ -4,15 +4,27 @@ import { colors, radii, statusTones } from '@/theme';
 import { Icon } from '../icon';
 import type { MapPin } from './types';
 
-type Look = Pick<MapPin, 'kind' | 'status' | 'isStale'>;
+type Look = Pick<MapPin, 'kind' | 'status' | 'isStale' | 'isApproximate'>;
 
 /** A stale pin is grey, whatever its task's status. */
 export const pinColor = ({ status, isStale }: Look): string =>
   statusTones[isStale ? 'cancelled' : status].solid;
 
-/** A customer is a disc with a white rim, and a technician a ring with a solid core. */
+/**
+ * A customer is a disc with a white rim, or a dashed one with a question mark
+ * when the pin is rough. A technician is a ring with a solid core.
+ */
 export const PinFace = memo(function PinFace(look: Look): ReactElement {
   const color = pinColor(look);
+  if (look.kind === 'customer' && look.isApproximate)
+    return (
+      <View
+        testID="rough-pin"
+        style={[styles.face, styles.customer, styles.rough, { borderColor: color }]}
+      >
+        <Icon name="question-mark" size={14} color={colors.ink} />
+      </View>
+    );
   return look.kind === 'customer' ? (
     <View style={[styles.face, styles.customer, { backgroundColor: color }]}>
       {look.status === 'unassigned' && <Icon name="add" size={16} color={colors.ink} />}
@@ -33,6 +45,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 1px 3px ${colors.backdrop}`,
   },
   customer: { width: 28, height: 28, borderColor: colors.card },
+  rough: { borderStyle: 'dashed', backgroundColor: colors.card },
   technician: { width: 32, height: 32, backgroundColor: colors.card },
   core: { width: 16, height: 16, borderRadius: radii.round },
 });

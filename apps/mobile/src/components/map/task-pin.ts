@@ -17,6 +17,19 @@ export function taskPin(task: Task, caption?: string): MapPin[] {
       technician?.name,
     ),
   };
+  const isApproximate = customer.isPinApproximate;
   const title = customer.name;
-  return [{ id, testID: `job-${id}`, kind: 'customer', position, status, title, caption, choice }];
+  return [
+    {
+      id,
+      testID: `job-${id}`,
+      kind: 'customer',
+      position,
+      status,
+      isApproximate,
+      title,
+      caption,
+      choice,
+    },
+  ];
 }

@@ -1,4 +1,4 @@
-import { distanceM, formatPosition, type Position, positionOf, type Task } from '@dispatch/domain';
+import { distanceM, formatPosition, pinFor, positionOf, type Task } from '@dispatch/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useNow } from '@/queries/session';
@@ -13,13 +13,22 @@ import { taskPin } from './task-pin';
 import type { TrailSegment } from './types';
 
 /** Always with its age: a distance that has stopped changing looks like one that is current. */
-function DistanceLine({ from, to }: { from: MapPin; to: Position }): ReactElement {
+function DistanceLine({
+  from,
+  customer,
+}: {
+  from: MapPin;
+  customer: Task['customer'];
+}): ReactElement | null {
   const now = useNow();
+  const to = pinFor('distance', customer);
+  if (!to) return null;
+  const isRough = from.isApproximate || customer.isPinApproximate;
   const distance = formatDistance(distanceM(from.position, to));
   const age = from.seenAt ? `, as of ${formatAgo(from.seenAt, now)}` : '';
   return (
     <DetailLine icon="straighten" color={from.isStale ? colors.warning : undefined}>
-      {`${from.isApproximate ? 'Very roughly ' : ''}${distance} to go in a straight line${age}`}
+      {`${isRough ? 'Very roughly ' : ''}${distance} to go in a straight line${age}`}
     </DetailLine>
   );
 }
@@ -44,7 +53,7 @@ export function TaskPlace(props: Props): ReactElement {
   const isShown = !isFoldable || isUnfolded;
   const pins = taskPin(task);
   if (technicianPin) pins.push({ ...technicianPin, destinationId: task.id });
-  const coordinates = position && !hasTiles && (
+  const coordinates = position && !customer.isPinApproximate && !hasTiles && (
     <DetailLine isBrief icon="my-location">
       {formatPosition(position)}
     </DetailLine>
@@ -63,8 +72,8 @@ export function TaskPlace(props: Props): ReactElement {
           </DetailLine>
         )}
         {customer.notes && <DetailLine icon="sticky-note-2">{customer.notes}</DetailLine>}
-        {position && technicianPin && task.status === 'en_route' && (
-          <DistanceLine from={technicianPin} to={position} />
+        {technicianPin && task.status === 'en_route' && (
+          <DistanceLine from={technicianPin} customer={customer} />
         )}
         {(action || customer.phone) && (
           <Row>

@@ -17,6 +17,7 @@ export interface MapPin {
   accuracyM?: number | null;
   /** When a technician was at this position, on the server's clock. */
   seenAt?: string;
+  /** A technician's coarse position, or a customer's rough pin. */
   isApproximate?: boolean;
   /** The pin of the task that a technician is on. A line joins the two on the way. */
   destinationId?: string;

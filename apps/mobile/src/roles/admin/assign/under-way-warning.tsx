@@ -2,6 +2,7 @@ import {
   distanceM,
   inSentence,
   isOnVisit,
+  pinFor,
   positionOf,
   STATUS_LABELS,
   type Task,
@@ -20,7 +21,7 @@ export function UnderWayWarning({ task }: { task: Task }): ReactElement | null {
   if (!isOnVisit(task.status)) return null;
 
   const position = row && positionOf(row);
-  const pin = positionOf(task.customer);
+  const pin = pinFor('distance', task.customer);
   const phone = task.technician?.phone;
   return (
     <Banner
@@ -29,7 +30,7 @@ export function UnderWayWarning({ task }: { task: Task }): ReactElement | null {
       lines={[
         position && pin && row.lastSeenAt
           ? `${formatDistance(distanceM(position, pin))} from the customer, seen ${formatAgo(row.lastSeenAt, now)}.`
-          : 'Their position is not known.',
+          : 'How far they have come is not known.',
         row?.lastContactAt &&
           `Their phone was last heard from ${formatAgo(row.lastContactAt, now)}.`,
         'With no signal they will carry on, so call them first.',

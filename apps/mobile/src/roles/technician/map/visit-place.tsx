@@ -1,4 +1,4 @@
-import { isOnVisit, positionOf, type Task } from '@dispatch/domain';
+import { isOnVisit, navigationTarget, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
 import { TaskPlace } from '@/components/map/task-place';
@@ -8,33 +8,18 @@ import { useOwnPin } from '../location/use-own-pin';
 /** The customer on a technician's task, and the ways to get there. */
 export function VisitPlace({ task }: { task: Task }): ReactElement {
   const ownPin = useOwnPin();
-  const { addressText, isPinApproximate } = task.customer;
-  const pin = positionOf(task.customer);
   return (
     <TaskPlace
       foldsWithNoKey
       task={task}
       technicianPin={isOnVisit(task.status) ? ownPin : undefined}
       action={
-        <>
-          {isPinApproximate && (
-            <Button
-              isSmall
-              icon="signpost"
-              label="Navigate by address"
-              onPress={() => openDirections(addressText)}
-            />
-          )}
-          {pin && (
-            <Button
-              isSmall
-              look={isPinApproximate ? 'tinted' : 'primary'}
-              icon="directions"
-              label="Navigate"
-              onPress={() => openDirections(pin)}
-            />
-          )}
-        </>
+        <Button
+          isSmall
+          icon="directions"
+          label="Navigate"
+          onPress={() => openDirections(navigationTarget(task.customer))}
+        />
       }
     />
   );
