@@ -9,6 +9,7 @@ import { discardAbandonedImports } from './customers/import/write';
 import type { Database } from './database/database';
 import { createHealthCheck } from './database/health';
 import { openDatabase } from './database/open';
+import { fillDerivedColumns } from './derived-columns';
 import { buildApp } from './http/app';
 import { gracefulClose, listen } from './http/listener';
 import { repeat } from './context/jobs';
@@ -84,6 +85,7 @@ export async function startServer(
   }
 
   try {
+    await fillDerivedColumns(db);
     const setupToken = await issueSetUpToken(context);
     if (options.listen === false) await app.ready();
     else url = localUrl({ ...settings, port: await listen(app, settings) });

@@ -2,6 +2,7 @@ export * from './calendar';
 export * from './geometry';
 export * from './http/errors';
 export * from './http/routes';
+export * from './i18n';
 export * from './input/direction';
 export { looksLikePhone } from './input/phone';
 export * from './input/phones-in-text';

@@ -1,7 +1,8 @@
 import { commit } from '../context/commit';
 import type { Handler } from '../context/handler';
-import { invalid, RequestError } from '../foundation/request-error';
-import { announceUser, findUserRow, loadUser } from '../rows/user-rows';
+import { invalidAt, RequestError } from '../foundation/request-error';
+import { findUserRow, loadUser } from '../rows/user-rows';
+import { announceUser } from './users';
 import { failuresOf, isRightPassword } from './failures';
 import { setPassword } from './sessions';
 
@@ -29,7 +30,7 @@ export const changePassword: Handler<'changePassword'> = async (context, { calle
   const failures = failuresOf(context, 'password', caller.id);
   // Not a 401, which would sign the user out over a typo.
   if (!(await isRightPassword(context, failures, body.currentPassword, checked)))
-    throw invalid('currentPassword', 'This is not your current password');
+    throw invalidAt('currentPassword', 'wrong_password');
 
   const passwordHash = await context.passwords.withHasher(({ hash }) => hash(body.newPassword));
   await commit(context, async (tx) => {

@@ -4,7 +4,8 @@ import type { Context } from '../context/context';
 import type { Caller } from '../context/handler';
 import { prepared } from '../database/prepared';
 import { RequestError } from '../foundation/request-error';
-import { announceUser, loadUser, noteContact } from '../rows/user-rows';
+import { loadUser } from '../rows/user-rows';
+import { announceUser, noteContact } from './users';
 import { voidLink } from './links';
 import { hashToken, newToken } from './tokens';
 

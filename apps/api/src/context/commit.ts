@@ -1,7 +1,7 @@
 import type { Topic } from '@dispatch/domain';
 import type { Context } from './context';
 import type { Sql } from '../database/database';
-import { CountChanges } from '../database/task-counts';
+import { CountChanges } from './task-counts';
 import { type Audience, recordChanges } from './change-feed';
 
 export interface Transaction {

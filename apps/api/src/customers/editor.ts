@@ -8,10 +8,10 @@ import {
 import type { Insertable } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../context/commit';
-import { customerSearchColumns } from '../database/search';
+import { customerSearchColumns } from '../search/folded-text';
 import type { Tables } from '../database/tables';
 import type { Caller } from '../context/handler';
-import { found, invalid, RequestError } from '../foundation/request-error';
+import { because, found, invalid, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
 import { recordCustomerChange, refreshTasksOf } from '../tasks/customer-change';
 import { openTasksOf } from '../rows/task-rows';
@@ -58,7 +58,7 @@ export async function editCustomer(
 ): Promise<CustomerDetail> {
   const before = found(await findCustomer(tx.sql, id));
   if (edit.version !== undefined && edit.version !== before.version)
-    throw new RequestError('version_conflict', { message: 'Someone else changed this customer' });
+    throw because('version_conflict', 'customer_changed');
   const result = applyCustomerEdit(before, edit);
   if (!result.ok) throw invalid(result.field, result.message);
 

@@ -1,7 +1,7 @@
 import { sql as raw } from 'kysely';
 import * as z from 'zod';
 import type { Sql } from '../database/database';
-import { containsWords } from '../database/search';
+import { containsWords } from '../search/folded-text';
 import type { Handler } from '../context/handler';
 import { pageOf, readCursor } from '../foundation/paging';
 import { found, RequestError } from '../foundation/request-error';

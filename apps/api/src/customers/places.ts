@@ -2,7 +2,7 @@ import type { Place } from '@dispatch/domain';
 import { type NotNull, sql as raw } from 'kysely';
 import type { Handler } from '../context/handler';
 import type { Sql } from '../database/database';
-import { containsWords } from '../database/search';
+import { containsWords } from '../search/folded-text';
 import {
   type Address,
   isSameHouse,

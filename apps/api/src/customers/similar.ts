@@ -1,6 +1,6 @@
 import { LIMITS, type Reply } from '@dispatch/domain';
 import type { Handler } from '../context/handler';
-import { containsWords } from '../database/search';
+import { containsWords } from '../search/folded-text';
 import { toCustomer } from '../rows/customer-rows';
 import { isSameHouse, readAddress, streetNameOf } from './address';
 

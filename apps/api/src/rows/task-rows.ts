@@ -2,7 +2,7 @@ import { type Actor, type Task, toInstant, instantOrNull } from '@dispatch/domai
 import { type InferResult, sql as raw } from 'kysely';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
-import { found, RequestError } from '../foundation/request-error';
+import { because, found } from '../foundation/request-error';
 import { precisionOf } from './customer-rows';
 
 /** A task with what only the server needs to know about it. */
@@ -168,7 +168,7 @@ export function isVisibleTo(actor: Actor, { task, isDeleted }: StoredTask): bool
 /** What is outside the actor's scope is not found. */
 export function requireVisible(actor: Actor, stored: StoredTask | undefined): StoredTask {
   if (stored?.isDeleted && isVisibleTo(actor, { ...stored, isDeleted: false }))
-    throw new RequestError('not_found', { message: 'This task was deleted' });
+    throw because('not_found', 'task_deleted');
   return found(stored && isVisibleTo(actor, stored) ? stored : null);
 }
 

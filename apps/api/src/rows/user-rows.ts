@@ -1,11 +1,7 @@
 import { toInstant, type User } from '@dispatch/domain';
-import { v7 as newId } from 'uuid';
-import { ADMINS } from '../context/change-feed';
-import type { Transaction } from '../context/commit';
 import type { Sql } from '../database/database';
-import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
-import { conflictAt, found } from '../foundation/request-error';
+import { found } from '../foundation/request-error';
 
 export type UserRow = Tables['users'];
 
@@ -54,30 +50,3 @@ export async function activeAdminIds(sql: Sql): Promise<string[]> {
     .execute();
   return admins.map(({ id }) => id);
 }
-
-export async function requireFreeEmail(sql: Sql, email: string): Promise<void> {
-  if (await findUserRow(sql, 'email', email)) throw conflictAt('email', 'email_taken');
-}
-
-export async function insertUser(
-  { sql, now }: Transaction,
-  person: Pick<User, 'name' | 'email' | 'role'> & { phone?: string | null },
-): Promise<string> {
-  await requireFreeEmail(sql, person.email);
-  const id = newId();
-  await sql
-    .insertInto('users')
-    .values({ ...person, id, state: 'invited', createdAt: now })
-    .execute();
-  return id;
-}
-
-/** Wakes the admins, whose tasks and map also show the person, and that person's own devices. */
-export function announceUser(tx: Transaction, id: string): void {
-  tx.announce(ADMINS, 'team', 'tasks', 'live');
-  tx.announce(id, 'team');
-}
-
-export const noteContact = prepared((sql, { userId, now }: { userId: string; now: number }) =>
-  sql.updateTable('users').set({ lastContactAt: now }).where('id', '=', userId),
-);

@@ -5,7 +5,7 @@ import {
   STATUSES,
   taskNumberIn,
 } from '@dispatch/domain';
-import type { TaskFilter } from '../database/task-filter';
+import type { TaskFilter } from './task-filter';
 import type { ChangedTask } from './changed-tasks';
 import { EMPTY_SLOT, type Slot, WordIndex } from './word-index';
 

@@ -1,5 +1,5 @@
 import { crc32 } from 'node:zlib';
-import { searchText } from '../database/search';
+import { searchText } from './folded-text';
 
 /** A record's place in the index. It stays the same when the record's text changes. */
 export type Slot = number;

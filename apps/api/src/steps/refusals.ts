@@ -1,4 +1,4 @@
-import type { TaskEvent } from '@dispatch/domain';
+import type { ErrorValues, TaskEvent } from '@dispatch/domain';
 import { raiseRefusal } from '../attention/entries';
 import { RequestError } from '../foundation/request-error';
 import { notify } from '../notifications/inbox';
@@ -11,9 +11,9 @@ type RefusalCode = NonNullable<TaskEvent['refusalCode']>;
 export function refusalError(
   request: StepRequest,
   code: RefusalCode,
-  message?: string,
+  values?: ErrorValues,
 ): RequestError {
-  return new RequestError(code, { message, resumable: false, task: taskForCaller(request) });
+  return new RequestError(code, { values, resumable: false, task: taskForCaller(request) });
 }
 
 async function workCustomerId({ tx, stored: { task }, step }: StepRequest): Promise<string | null> {
@@ -28,12 +28,12 @@ async function workCustomerId({ tx, stored: { task }, step }: StepRequest): Prom
 export async function refuse(
   request: StepRequest,
   code: RefusalCode,
-  message?: string,
+  values?: ErrorValues,
 ): Promise<RequestError> {
   const { tx, caller, stored, step } = request;
   // With no id a status step cannot be told from its own retry, so it would be kept many times.
   if (caller.role === 'admin' || (step.kind === 'status' && !step.id))
-    return refusalError(request, code, message);
+    return refusalError(request, code, values);
 
   const { task } = stored;
   if (stored.isDeleted) await setDeleted(tx, task, false);
@@ -47,7 +47,7 @@ export async function refuse(
     ...statuses,
     workCustomerId: await workCustomerId(request),
     refusalCode: code,
-    refusalMessage: message ?? null,
+    refusalValues: values ? JSON.stringify(values) : null,
   });
   await raiseRefusal(tx, {
     taskId: task.id,
@@ -58,5 +58,5 @@ export async function refuse(
   });
   await notify(tx, { kind: 'refused', to: 'admins' }, task, caller);
   announceTask(tx, task);
-  return refusalError({ ...request, stored: { ...stored, isDeleted: false } }, code, message);
+  return refusalError({ ...request, stored: { ...stored, isDeleted: false } }, code, values);
 }

@@ -34,7 +34,11 @@ export async function earlierVerdict(request: StepRequest): Promise<Verdict | un
     toStatus === (step.kind === 'status' ? step.toStatus : null);
   if (!isSameStep) return new RequestError('id_reused');
   if (row.refusalCode)
-    return refusalError(request, row.refusalCode, row.refusalMessage ?? undefined);
+    return refusalError(
+      request,
+      row.refusalCode,
+      row.refusalValues ? JSON.parse(row.refusalValues) : undefined,
+    );
   return { task: taskForCaller(request), event: toEvent(row, caller) };
 }
 

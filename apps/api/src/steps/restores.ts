@@ -6,7 +6,7 @@ import type { Call, Caller } from '../context/handler';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
 import { RequestError } from '../foundation/request-error';
-import { announceUser } from '../rows/user-rows';
+import { announceUser } from '../auth/users';
 import { readHistoryMark, timeOfMark } from './history-marks';
 
 export { requireMark } from './history-marks';

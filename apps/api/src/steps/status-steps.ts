@@ -9,7 +9,7 @@ import {
   timeOrNull,
   toInstant,
 } from '@dispatch/domain';
-import { found, invalid, RequestError } from '../foundation/request-error';
+import { errorAt, found, RequestError } from '../foundation/request-error';
 import { findTask } from '../rows/task-rows';
 import { findOpenVisit, type Visit } from '../rows/visit-rows';
 import { recordStatusChange } from '../tasks/status-change';
@@ -84,10 +84,10 @@ export async function applyStatusStep(request: Request): Promise<Verdict> {
     hasOtherVisit: open !== ownVisit,
   });
   if (!outcome.ok) {
-    if (outcome.code === 'invalid_request') return invalid('note', outcome.message);
+    if (outcome.code === 'invalid_request') return errorAt('note', outcome);
     if (outcome.code === 'visit_in_progress' && open && (await endedBefore(request, open)))
       return applyPastVisit(request, open);
-    return refuse(request, outcome.code, outcome.message);
+    return refuse(request, outcome.code, outcome.values);
   }
   const { task: after, event } = await recordStatusChange(tx, caller, task, outcome, {
     ...entry,

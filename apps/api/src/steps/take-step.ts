@@ -1,4 +1,4 @@
-import { fitOfStep, isOnAssignment, STATUS_LABELS, timeOrNull } from '@dispatch/domain';
+import { type ErrorValues, fitOfStep, isOnAssignment, timeOrNull } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
 import { found, RequestError } from '../foundation/request-error';
@@ -18,9 +18,9 @@ function holdsTask({ caller, stored: { task } }: StepRequest): boolean {
 }
 
 /** The assignment on which the step was tapped has ended, or a restore has lost it. */
-async function refuseAsEnded(request: StepRequest, message?: string): Promise<Verdict> {
+async function refuseAsEnded(request: StepRequest, values?: ErrorValues): Promise<Verdict> {
   const isLost = await wasRecoveredFrom(request.tx.sql, request.caller.id, request.stored.task.id);
-  return refuse(request, isLost ? 'task_lost' : 'version_conflict', message);
+  return refuse(request, isLost ? 'task_lost' : 'version_conflict', values);
 }
 
 function resumable({ stored: { task } }: StepRequest): RequestError {
@@ -45,7 +45,7 @@ async function judgeTechniciansStep(request: StepRequest<StatusStep>): Promise<V
   if (!holdsTask(request) || isAhead || !isOnAssignment({ ...step, version }, task)) {
     const decline = await ownDecline(request);
     if (decline && step.toStatus === 'unassigned') return acceptRepeat(request, decline);
-    return refuseAsEnded(request, decline && 'You declined this task on another device');
+    return refuseAsEnded(request, decline && { reason: 'declined_elsewhere' });
   }
   if (version !== task.version) return resumable(request);
 
@@ -53,8 +53,7 @@ async function judgeTechniciansStep(request: StepRequest<StatusStep>): Promise<V
   if (fit === 'applies') return applyStatusStep(request);
   const earlier = fit === 'repeat' && (await ownEntry(request, step.toStatus));
   if (earlier) return acceptRepeat(request, earlier);
-  const message = `This step no longer fits: the task is ${STATUS_LABELS[task.status]} by now`;
-  return refuse(request, 'illegal_transition', message);
+  return refuse(request, 'illegal_transition', { reason: 'step_outdated', status: task.status });
 }
 
 async function judgeNote(request: StepRequest<NoteStep>): Promise<Verdict> {

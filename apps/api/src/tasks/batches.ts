@@ -1,7 +1,7 @@
 import { lockedReason, type RefusedTask, type Task } from '@dispatch/domain';
 import { commit, type Transaction } from '../context/commit';
 import type { Caller, Handler } from '../context/handler';
-import { RequestError } from '../foundation/request-error';
+import { because, RequestError } from '../foundation/request-error';
 import { findTasks, requireVisible, type StoredTask } from '../rows/task-rows';
 import { applyTaskEdit } from './edit-task';
 import { addTask, copyOf } from './new-task';
@@ -33,10 +33,9 @@ async function forEachTask<Item extends { id: string }>(
 export const moveTasks: Handler<'moveTasks'> = (context, { caller, body: { tasks, ...edit } }) =>
   commit(context, async (tx) => {
     const { done, refused } = await forEachTask(tx, caller, tasks, (stored, { version }) => {
-      if (version !== stored.task.version)
-        throw new RequestError('version_conflict', { message: 'This task has changed meanwhile' });
-      const message = lockedReason(stored.task);
-      if (message) throw new RequestError('illegal_transition', { message });
+      if (version !== stored.task.version) throw because('version_conflict', 'task_changed');
+      const locked = lockedReason(stored.task);
+      if (locked) throw because('illegal_transition', locked);
       return applyTaskEdit(tx, caller, stored, edit);
     });
     return { moved: done, refused };

@@ -1,7 +1,7 @@
 import { type Actor, dayIn, OPEN_STATUSES, type Status, STATUSES } from '@dispatch/domain';
 import type { Context } from '../context/context';
 import type { Call, Handler } from '../context/handler';
-import { filteredTasks, type TaskFilter } from '../database/task-filter';
+import { filteredTasks, type TaskFilter } from '../search/task-filter';
 import { pageOf, readCursor, seqCursor } from '../foundation/paging';
 import { loadVisibleTask, selectTasks, toTask } from '../rows/task-rows';
 import { storedCounts } from './counts';

@@ -1,6 +1,6 @@
 import { HELD_STATUSES, type Status } from '@dispatch/domain';
 import type { Sql } from '../database/database';
-import { WHOLE_SHOP } from '../database/task-counts';
+import { WHOLE_SHOP } from '../context/task-counts';
 
 export function storedCounts(
   sql: Sql,

@@ -9,7 +9,7 @@ import {
 } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
-import { RequestError } from '../foundation/request-error';
+import { errorAt, RequestError } from '../foundation/request-error';
 import type { StoredTask } from '../rows/task-rows';
 import type { TaskChange } from './notifications';
 import { requireCustomer, requireMachine, requireTechnician } from './references';
@@ -36,7 +36,7 @@ export function assignTask(
     technicianId: technician?.id,
     at: toInstant(at),
   });
-  if (!outcome.ok) throw new RequestError(outcome.code, { message: outcome.message });
+  if (!outcome.ok) throw new RequestError(outcome.code, { values: outcome.values });
   return writeStatusChange(tx, by, stored.task, outcome, { at });
 }
 
@@ -82,10 +82,7 @@ export async function applyTaskEdit(
 ): Promise<TaskChange> {
   const { task } = stored;
   const outcome = applyEdit(task, edit);
-  if (!outcome.ok) {
-    const { code, field, message } = outcome;
-    throw new RequestError(code, { message, fields: { [field]: message } });
-  }
+  if (!outcome.ok) throw errorAt(outcome.field, outcome);
   const { technicianId, ...details } = outcome.details;
   const edited: Task = { ...task, ...details };
   if (edited.customerId !== task.customerId) {

@@ -1,7 +1,7 @@
 import { applyAcceptedWork, isDeletable } from '@dispatch/domain';
 import { commit } from '../context/commit';
 import type { Handler } from '../context/handler';
-import { RequestError } from '../foundation/request-error';
+import { because, RequestError } from '../foundation/request-error';
 import { loadVisibleTask } from '../rows/task-rows';
 import { loadUser } from '../rows/user-rows';
 import { applyTaskEdit, requireVersion } from './edit-task';
@@ -40,12 +40,9 @@ export const acceptWork: Handler<'acceptWork'> = (context, { caller, id, body })
   commit(context, async (tx) => {
     const { task, statusAt } = await loadVisibleTask(tx.sql, caller, id);
     const row = await findEvent(tx.sql, body.eventId);
-    if (row?.taskId !== id) {
-      const message = "This is not an entry on the task's timeline";
-      throw new RequestError('illegal_transition', { message });
-    }
+    if (row?.taskId !== id) throw because('illegal_transition', 'unknown_event');
     const outcome = applyAcceptedWork(task, toEvent(row, caller));
-    if (!outcome.ok) throw new RequestError(outcome.code, { message: outcome.message });
+    if (!outcome.ok) throw new RequestError(outcome.code, { values: outcome.values });
     requireVersion(task, body.version);
 
     const { name, phone, state } = await loadUser(tx.sql, row.byUserId);

@@ -3,7 +3,7 @@ import { v7 as newId } from 'uuid';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
 import type { Sql } from '../database/database';
-import { invalid } from '../foundation/request-error';
+import { invalidAt } from '../foundation/request-error';
 import { findTask } from '../rows/task-rows';
 import { assignTask } from './edit-task';
 import type { TaskChange } from './notifications';
@@ -63,9 +63,9 @@ export async function addTask(tx: Transaction, by: Caller, input: NewTask): Prom
 
   const { customerId, machineId = null, followsTaskId = null } = input;
   const problem = scheduleProblem(input);
-  if (problem) throw invalid('scheduledTime', problem);
+  if (problem) throw invalidAt('scheduledTime', problem);
   if (followsTaskId && !(await findTask(tx.sql, followsTaskId)))
-    throw invalid('followsTaskId', 'This task does not exist');
+    throw invalidAt('followsTaskId', 'unknown_task');
   const customer = await requireCustomer(tx.sql, customerId);
   const machine = await requireMachine(tx.sql, customerId, machineId);
   const technician = await requireTechnician(tx.sql, input.technicianId ?? null);

@@ -1,6 +1,6 @@
 import { positionOf, type Task, taskCustomerSchema } from '@dispatch/domain';
 import type { Sql } from '../database/database';
-import { conflictAt, invalid } from '../foundation/request-error';
+import { conflictAt, invalidAt } from '../foundation/request-error';
 import { findCustomer, MACHINE_COLUMNS } from '../rows/customer-rows';
 import { findUserRow } from '../rows/user-rows';
 
@@ -8,7 +8,7 @@ import { findUserRow } from '../rows/user-rows';
 
 export async function requireCustomer(sql: Sql, id: string): Promise<Task['customer']> {
   const customer = await findCustomer(sql, id);
-  if (!customer) throw invalid('customerId', 'This customer was deleted or does not exist');
+  if (!customer) throw invalidAt('customerId', 'unknown_customer');
   if (!positionOf(customer)) throw conflictAt('customerId', 'customer_has_no_pin');
   return { ...taskCustomerSchema.parse(customer), isDeleted: false };
 }
@@ -34,8 +34,7 @@ export async function requireMachine(
   id: string | null,
 ): Promise<Task['machine']> {
   const machine = await findListedMachine(sql, customerId, id);
-  if (id && !machine)
-    throw invalid('machineId', "This machine is not on the customer's list. Choose another");
+  if (id && !machine) throw invalidAt('machineId', 'unknown_machine');
   return machine;
 }
 

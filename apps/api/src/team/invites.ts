@@ -4,10 +4,11 @@ import { ADMINS } from '../context/change-feed';
 import { commit, type Transaction } from '../context/commit';
 import type { Context } from '../context/context';
 import type { Handler } from '../context/handler';
-import { found, RequestError } from '../foundation/request-error';
+import { because, found, RequestError } from '../foundation/request-error';
 import { withTimeLimit } from '../foundation/time-limit';
 import { linkEmail } from '../mail/emails';
-import { findUserRow, insertUser, loadUser } from '../rows/user-rows';
+import { findUserRow, loadUser } from '../rows/user-rows';
+import { insertUser } from '../auth/users';
 
 /** Under the app's own 10 s, so an admin gets the link even when the mail server hangs. */
 const MAIL_WAIT_MS = 8 * SECOND;
@@ -19,8 +20,7 @@ async function sendLink(
 ): Promise<Reply<'invite'>> {
   const { user, token } = await commit(context, async (tx) => {
     const user = await loadUser(tx.sql, await accountFor(tx));
-    if (user.state === 'disabled')
-      throw new RequestError('technician_not_active', { message: 'Enable this account first' });
+    if (user.state === 'disabled') throw because('technician_not_active', 'member_disabled');
     return { user, token: await issueLinkToken(tx.sql, user.id, tx.now) };
   });
   const link = linkTo(context.publicUrl(), 'invite', token);

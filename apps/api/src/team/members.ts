@@ -6,15 +6,8 @@ import { commit, type Transaction } from '../context/commit';
 import type { Handler } from '../context/handler';
 import { conflictAt, found, RequestError } from '../foundation/request-error';
 import { openTasksOf, type StoredTask } from '../rows/task-rows';
-import {
-  activeAdminIds,
-  announceUser,
-  byName,
-  findUserRow,
-  requireFreeEmail,
-  toUser,
-  type UserRow,
-} from '../rows/user-rows';
+import { activeAdminIds, byName, findUserRow, toUser, type UserRow } from '../rows/user-rows';
+import { announceUser, requireFreeEmail } from '../auth/users';
 import { heldTaskCounts } from '../tasks/counts';
 
 export const listTeam: Handler<'listTeam'> = async ({ db }) => {

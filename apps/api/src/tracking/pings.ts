@@ -5,7 +5,7 @@ import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
 import { latestNotificationId } from '../notifications/inbox';
-import { noteContact } from '../rows/user-rows';
+import { noteContact } from '../auth/users';
 import { findOpenVisit, type Visit } from '../rows/visit-rows';
 import {
   correctFutureTimes,

@@ -1,6 +1,2 @@
-import { setupI18n } from '@lingui/core';
-import { compileMessage } from '@lingui/message-utils/compileMessage';
-
-/** What Lingui's macros call. English has no catalogue: its words stand in the code. */
-export const i18n = setupI18n({ locale: 'en', messages: { en: {} } });
-i18n.setMessagesCompiler(compileMessage);
+// What Lingui's macros call. The rules and the client word their errors with the same one.
+export { i18n } from '@dispatch/domain';

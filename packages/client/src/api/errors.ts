@@ -1,6 +1,6 @@
-import type { ErrorBody } from '@dispatch/domain';
+import { type ErrorBody, i18n, messageOf } from '@dispatch/domain';
 
-/** A reply in the API's error shape. */
+/** A reply in the API's error shape. Its `message` is in the reader's language. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly status: number;
@@ -10,24 +10,28 @@ export class ApiError extends Error {
   readonly retryAfterMs: number;
 
   constructor(status: number, body: ErrorBody, retryAfterMs = 0) {
-    super(body.message);
+    super(messageOf(body));
     this.status = status;
     this.code = body.code;
-    this.fields = body.fields ?? {};
+    // A field that is the error's only cause repeats its message.
+    const fields = Object.entries(body.fields ?? {});
+    this.fields = Object.fromEntries(
+      fields.map(([name, text]) => [name, text === body.message ? this.message : text]),
+    );
     this.body = body;
     this.retryAfterMs = retryAfterMs;
   }
 }
 
 const NETWORK_MESSAGES = {
-  unreachable: 'Cannot reach the server. Check your connection',
-  timeout: 'The server took too long to answer',
-  server_down: 'The server is not answering. Try again in a while',
+  unreachable: /*i18n*/ 'Cannot reach the server. Check your connection',
+  timeout: /*i18n*/ 'The server took too long to answer',
+  server_down: /*i18n*/ 'The server is not answering. Try again in a while',
   redirected:
-    'This address leads somewhere else. The server may have moved, or this network may need a sign-in',
-  not_the_api: 'The answer did not come from the server. This network may need a sign-in',
-  cancelled: 'The request was cancelled',
-  token_unreadable: 'Unlock the phone to reach the server',
+    /*i18n*/ 'This address leads somewhere else. The server may have moved, or this network may need a sign-in',
+  not_the_api: /*i18n*/ 'The answer did not come from the server. This network may need a sign-in',
+  cancelled: /*i18n*/ 'The request was cancelled',
+  token_unreadable: /*i18n*/ 'Unlock the phone to reach the server',
 };
 
 /** No valid reply came. A write may have been applied all the same. */
@@ -36,7 +40,7 @@ export class NetworkError extends Error {
   readonly reason: keyof typeof NETWORK_MESSAGES;
 
   constructor(reason: NetworkError['reason'] = 'unreachable') {
-    super(NETWORK_MESSAGES[reason]);
+    super(i18n._(NETWORK_MESSAGES[reason]));
     this.reason = reason;
   }
 }

@@ -1,4 +1,11 @@
-import { applyChange, isOnVisit, noteInput, toInstant, transitionInput } from '@dispatch/domain';
+import {
+  applyChange,
+  isOnVisit,
+  messageOf,
+  noteInput,
+  toInstant,
+  transitionInput,
+} from '@dispatch/domain';
 import type { Context } from '../state/context';
 import type { TaskWithQueuedSteps } from '../state/overlay';
 import { summaryOf } from '../state/task-summary';
@@ -61,7 +68,7 @@ export function decideStep(context: Context, saved: Saved, tap: Tap, now: number
     { id: context.self.id, role: 'technician' },
     { toStatus, note, at, hasOtherVisit },
   );
-  if (!outcome.ok) return outcome;
+  if (!outcome.ok) return { ok: false, code: outcome.code, message: messageOf(outcome) };
 
   return {
     id: context.newId(now),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { i18n } from '../i18n';
 import { LIMITS } from '../limits';
 
 /** NUL and half a surrogate pair cannot be stored as they are, so they are refused, not altered. */
@@ -7,18 +8,28 @@ const VISIBLE = /[^\s\p{Cf}]/u;
 
 type OptionalText = z.ZodOptional<z.ZodType<string | null, string | null>>;
 
+/** Worded when it is shown, since a schema is built before the reader's language is known. */
+export function worded(template: string, values?: Record<string, number>): { error(): string } {
+  return { error: () => i18n._(template, values) };
+}
+
+const TOO_LONG = /*i18n*/ 'Use at most {max} characters';
+
 export function text(max: number, typeError = 'Enter text'): z.ZodString {
   return z
-    .string(typeError)
+    .string(worded(typeError))
     .trim()
-    .max(max, { error: `Use at most ${max} characters`, abort: true })
-    .refine((value) => !UNSTORABLE.test(value), 'This contains a character that cannot be saved');
+    .max(max, { ...worded(TOO_LONG, { max }), abort: true })
+    .refine(
+      (value) => !UNSTORABLE.test(value),
+      worded(/*i18n*/ 'This contains a character that cannot be saved'),
+    );
 }
 
 export function requiredText(max: number, missing: string): z.ZodString {
   return text(max, missing)
-    .min(1, { error: missing, abort: true })
-    .refine((value) => VISIBLE.test(value), missing);
+    .min(1, { ...worded(missing), abort: true })
+    .refine((value) => VISIBLE.test(value), worded(missing));
 }
 
 /** Left out stays left out, so a PATCH can tell "unchanged" from "cleared". */
@@ -34,7 +45,7 @@ export function idField(error = 'This is not a valid id'): z.ZodGUID {
 }
 
 export const id = idField();
-export const personName = requiredText(LIMITS.name, 'Enter a name');
+export const personName = requiredText(LIMITS.name, /*i18n*/ 'Enter a name');
 export const version = z.int32('Give the version as a whole number').min(0);
 export const instant = z.iso.datetime({
   offset: true,
@@ -74,7 +85,7 @@ export const longitude = z
   .min(-180, LONGITUDE_RANGE)
   .max(180, LONGITUDE_RANGE);
 
-export const email = requiredText(254, 'Enter an e-mail address')
+export const email = requiredText(254, /*i18n*/ 'Enter an e-mail address')
   .overwrite((value) =>
     value
       .normalize('NFKC')
@@ -84,18 +95,18 @@ export const email = requiredText(254, 'Enter an e-mail address')
   )
   .regex(
     /^[^\s@,;:<>()[\]"\\]+@[^\s@,;:<>()[\]"\\.]+(\.[^\s@,;:<>()[\]"\\.]+)+$/,
-    'Enter an e-mail address such as name@example.com',
+    worded(/*i18n*/ 'Enter an e-mail address such as name@example.com'),
   );
 
 const { min, max } = LIMITS.password;
 export const currentPassword = z
   .string('Enter your password')
-  .min(1, 'Enter your password')
-  .max(max, `A password has at most ${max} characters`);
+  .min(1, worded(/*i18n*/ 'Enter your password'))
+  .max(max, worded(/*i18n*/ 'A password has at most {max} characters', { max }));
 export const newPassword = z
   .string('Choose a password')
-  .min(min, `Use at least ${min} characters`)
-  .max(max, `Use at most ${max} characters`);
+  .min(min, worded(/*i18n*/ 'Use at least {min} characters', { min }))
+  .max(max, worded(TOO_LONG, { max }));
 
 /** A position is two numbers or none. */
 export function requireWholePosition(

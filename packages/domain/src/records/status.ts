@@ -14,13 +14,13 @@ export const statusSchema = z.enum(STATUSES, `A status is one of ${STATUSES.join
 export type Status = z.infer<typeof statusSchema>;
 
 export const STATUS_LABELS: Record<Status, string> = {
-  unassigned: 'Unassigned',
-  assigned: 'Assigned',
-  accepted: 'Accepted',
-  en_route: 'En route',
-  on_site: 'On site',
-  completed: 'Completed',
-  cancelled: 'Cancelled',
+  unassigned: /*i18n*/ 'Unassigned',
+  assigned: /*i18n*/ 'Assigned',
+  accepted: /*i18n*/ 'Accepted',
+  en_route: /*i18n*/ 'En route',
+  on_site: /*i18n*/ 'On site',
+  completed: /*i18n*/ 'Completed',
+  cancelled: /*i18n*/ 'Cancelled',
 };
 
 export const VISIT_STATUSES: readonly Status[] = ['en_route', 'on_site'];

@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import type { Problem, Reason } from '../http/errors';
 import { isHeld, isOpen } from '../records/status';
 import type { Task, taskEditInput } from '../records/task';
 
@@ -7,11 +8,9 @@ export type TaskEdit = Omit<z.output<typeof taskEditInput>, 'version'>;
 export type EditableFields = Pick<Task, keyof TaskEdit>;
 type Schedule = Partial<Pick<Task, 'scheduledFor' | 'scheduledTime'>>;
 
-export interface EditViolation {
+export interface EditViolation extends Problem<'illegal_transition' | 'invalid_request'> {
   ok: false;
-  code: 'illegal_transition' | 'invalid_request';
   field: keyof TaskEdit;
-  message: string;
 }
 
 export interface AllowedEdit {
@@ -22,14 +21,14 @@ export interface AllowedEdit {
 }
 
 /** Why the task's customer and technician can no longer change, or null while they can. */
-export function lockedReason({ status }: Pick<Task, 'status'>): string | null {
+export function lockedReason({ status }: Pick<Task, 'status'>): Reason | null {
   if (isOpen(status)) return null;
-  return status === 'cancelled' ? 'Reopen this task first' : 'A completed task is final';
+  return status === 'cancelled' ? 'task_cancelled' : 'task_completed';
 }
 
-/** The message for the time field, or null. */
-export function scheduleProblem({ scheduledFor, scheduledTime }: Schedule): string | null {
-  return scheduledTime && !scheduledFor ? 'Choose a date for this time' : null;
+/** What is wrong with the time field, or null. */
+export function scheduleProblem({ scheduledFor, scheduledTime }: Schedule): Reason | null {
+  return scheduledTime && !scheduledFor ? 'time_without_date' : null;
 }
 
 /** The rules of editing: returns the task's fields after the edit, or the reason against it. */
@@ -43,7 +42,7 @@ export function applyEdit(
   const locked = lockedReason(task);
   if (locked && (isOtherCustomer || isOtherTechnician)) {
     const field = isOtherCustomer ? 'customerId' : 'technicianId';
-    return { ok: false, code: 'illegal_transition', field, message: locked };
+    return { ok: false, code: 'illegal_transition', field, values: { reason: locked } };
   }
 
   // A task has one machine, so a listed one replaces a typed one and the reverse.
@@ -63,7 +62,12 @@ export function applyEdit(
   } = edit;
   const problem = scheduleProblem({ scheduledFor, scheduledTime });
   if (problem)
-    return { ok: false, code: 'invalid_request', field: 'scheduledTime', message: problem };
+    return {
+      ok: false,
+      code: 'invalid_request',
+      field: 'scheduledTime',
+      values: { reason: problem },
+    };
 
   return {
     ok: true,

@@ -1,3 +1,4 @@
+import type { Reason } from '../http/errors';
 import type { TaskEvent } from '../records/event';
 import { isHeld } from '../records/status';
 import type { Task } from '../records/task';
@@ -6,13 +7,11 @@ import { isResolutionNote, type NotificationToSend, type RuleViolation } from '.
 type RefusedStep = Pick<TaskEvent, 'kind' | 'toStatus' | 'note' | 'workCustomerId'>;
 type Target = Pick<Task, 'status' | 'customerId'>;
 
-function reasonAgainst(task: Target, step: RefusedStep): string | null {
-  if (step.kind !== 'refused' || step.toStatus !== 'completed')
-    return 'Only a refused completion can be accepted';
-  if (task.status === 'completed') return 'This task is already completed';
-  if (step.workCustomerId !== task.customerId)
-    return 'The task has gone to another customer since this work was assigned';
-  return isResolutionNote(step.note) ? null : 'This completion has no resolution note';
+function reasonAgainst(task: Target, step: RefusedStep): Reason | null {
+  if (step.kind !== 'refused' || step.toStatus !== 'completed') return 'not_refused_work';
+  if (task.status === 'completed') return 'already_completed';
+  if (step.workCustomerId !== task.customerId) return 'other_customer';
+  return isResolutionNote(step.note) ? null : 'no_resolution';
 }
 
 export function canAcceptWork(task: Target, step: RefusedStep): boolean {
@@ -24,8 +23,8 @@ export function applyAcceptedWork(
   task: Task,
   step: RefusedStep & Pick<TaskEvent, 'byUserId' | 'at'>,
 ): { ok: true; task: Task; notify: NotificationToSend[] } | RuleViolation {
-  const message = reasonAgainst(task, step);
-  if (message) return { ok: false, code: 'illegal_transition', message };
+  const reason = reasonAgainst(task, step);
+  if (reason) return { ok: false, code: 'illegal_transition', values: { reason } };
 
   const version = task.version + 1;
   const holder = isHeld(task.status) ? task.technicianId : null;

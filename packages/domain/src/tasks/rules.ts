@@ -1,4 +1,4 @@
-import { ERRORS } from '../http/errors';
+import { describeReason, type ErrorValues, type Problem, type Reason } from '../http/errors';
 import { LIMITS } from '../limits';
 import type { NotificationKind } from '../records/notification';
 import type { Task } from '../records/task';
@@ -10,7 +10,6 @@ import {
   isOpen,
   OPEN_STATUSES,
   type Status,
-  STATUS_LABELS,
   VISIT_STATUSES,
 } from '../records/status';
 
@@ -63,7 +62,7 @@ export interface Rule {
   /** The note that the action needs, and the field of the task that keeps it. */
   note?: {
     min: number;
-    missing: string;
+    missing: Reason;
     keptAs: 'declineReason' | 'cancelReason' | 'resolutionNote';
   };
   tellAdmins?: NotificationKind;
@@ -77,7 +76,7 @@ const RULES: readonly Rule[] = [
     by: 'admin',
     from: OPEN_STATUSES,
     to: 'cancelled',
-    note: { min: 1, missing: 'Give a reason for cancelling', keptAs: 'cancelReason' },
+    note: { min: 1, missing: 'no_cancel_reason', keptAs: 'cancelReason' },
   },
   { action: 'reopen', by: 'admin', from: ['cancelled'], to: 'unassigned' },
   {
@@ -92,7 +91,7 @@ const RULES: readonly Rule[] = [
     by: 'technician',
     from: ['assigned'],
     to: 'unassigned',
-    note: { min: 1, missing: 'Give a reason for declining', keptAs: 'declineReason' },
+    note: { min: 1, missing: 'no_decline_reason', keptAs: 'declineReason' },
     tellAdmins: 'declined',
   },
   { action: 'start_travel', by: 'technician', from: ['accepted'], to: 'en_route' },
@@ -105,18 +104,18 @@ const RULES: readonly Rule[] = [
     to: 'completed',
     note: {
       min: LIMITS.resolutionNoteMin,
-      missing: `Write a resolution note of at least ${LIMITS.resolutionNoteMin} characters`,
+      missing: 'short_resolution',
       keptAs: 'resolutionNote',
     },
     tellAdmins: 'completed',
   },
 ];
 
-export interface RuleViolation {
+/** `invalid_request` is always about the note. */
+export interface RuleViolation extends Problem<
+  'illegal_transition' | 'visit_in_progress' | 'invalid_request'
+> {
   ok: false;
-  /** `invalid_request` is always about the note. */
-  code: 'illegal_transition' | 'visit_in_progress' | 'invalid_request';
-  message: string;
 }
 
 export interface NotificationToSend {
@@ -136,16 +135,22 @@ function lengthOf(note: string | null | undefined): number {
   return [...(note ?? '').trim()].length;
 }
 
-export function noteProblem(rule: Rule, note: string | null | undefined): string | null {
-  return rule.note && lengthOf(note) < rule.note.min ? rule.note.missing : null;
+function noteFault(rule: Rule, note: Change['note']): { reason: Reason; min: number } | null {
+  if (!rule.note || lengthOf(note) >= rule.note.min) return null;
+  return { reason: rule.note.missing, min: rule.note.min };
+}
+
+export function noteProblem(rule: Rule, note: Change['note']): string | null {
+  const fault = noteFault(rule, note);
+  return fault && describeReason(fault);
 }
 
 export function isResolutionNote(note: string | null): boolean {
   return lengthOf(note) >= LIMITS.resolutionNoteMin;
 }
 
-function illegal(message: string): RuleViolation {
-  return { ok: false, code: 'illegal_transition', message };
+function illegal(values: ErrorValues): RuleViolation {
+  return { ok: false, code: 'illegal_transition', values };
 }
 
 function holderAfter(task: TaskState, change: Change): string | null {
@@ -181,20 +186,20 @@ export function applyChange<T extends TaskState>(
   change: Change,
 ): Outcome<T> {
   const rule = rulesFrom(task.status, actor.role).find(({ to }) => to === change.toStatus);
-  if (!rule) {
-    return illegal(
-      `The ${actor.role} cannot move a task from ${STATUS_LABELS[task.status]} to ${STATUS_LABELS[change.toStatus]}`,
-    );
-  }
+  if (!rule)
+    return illegal({
+      reason: 'wrong_status',
+      role: actor.role,
+      from: task.status,
+      to: change.toStatus,
+    });
   if (actor.role === 'technician' && task.technicianId !== actor.id)
-    return illegal('This task is not assigned to you');
-  if (rule.action === 'assign' && !change.technicianId)
-    return illegal('Choose a technician to assign the task to');
-  if (rule.action === 'start_travel' && change.hasOtherVisit) {
-    return { ok: false, code: 'visit_in_progress', message: ERRORS.visit_in_progress.message };
-  }
-  const problem = noteProblem(rule, change.note);
-  if (problem) return { ok: false, code: 'invalid_request', message: problem };
+    return illegal({ reason: 'not_your_task' });
+  if (rule.action === 'assign' && !change.technicianId) return illegal({ reason: 'no_technician' });
+  if (rule.action === 'start_travel' && change.hasOtherVisit)
+    return { ok: false, code: 'visit_in_progress' };
+  const values = noteFault(rule, change.note);
+  if (values) return { ok: false, code: 'invalid_request', values };
 
   const version = task.version + 1;
   const changesAssignment = rule.by === 'admin' || rule.action === 'decline';

@@ -50,6 +50,8 @@ export interface TaskTables {
   };
   /** Kept in step with `tasks`, so that no count has to read the shop's history. */
   taskCounts: { owner: string; status: Status; count: number };
+  /** Which rules the derived columns were last filled by. */
+  derivedFormat: { version: number };
   events: {
     seq: number;
     id: string;
@@ -71,7 +73,8 @@ export interface TaskTables {
     /** JSON. */
     changes: string | null;
     refusalCode: TaskEvent['refusalCode'];
-    refusalMessage: string | null;
+    /** JSON. */
+    refusalValues: string | null;
     workCustomerId: string | null;
     acceptedEventId: string | null;
     /** On an edit that gave the task to another customer. Empty where version 1.0 did not say who. */
@@ -90,4 +93,4 @@ export interface TaskTables {
   };
 }
 
-export const TASK_TABLES = ['tasks', 'taskCounts', 'events', 'attention'] as const;
+export const TASK_TABLES = ['tasks', 'taskCounts', 'derivedFormat', 'events', 'attention'] as const;

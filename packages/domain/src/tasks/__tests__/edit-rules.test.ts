@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { messageOf } from '../../http/errors';
 import { attentionItemSchema } from '../../records/dispatch';
 import { eventSchema } from '../../records/event';
 import { applyEdit } from '../edit-rules';
@@ -47,7 +48,9 @@ test.each([
     'Choose a date for this time',
   ],
 ])('on %j the edit %j is refused at %s', (task, edit, field, message) => {
-  expect(applyEdit({ ...TASK, ...task }, edit)).toMatchObject({ ok: false, field, message });
+  const outcome = applyEdit({ ...TASK, ...task }, edit);
+  expect(outcome).toMatchObject({ ok: false, field });
+  expect(messageOf(outcome)).toBe(message);
 });
 
 test('kinds and fields that only a newer server knows read as "other"', () => {

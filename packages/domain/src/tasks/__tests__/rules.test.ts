@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { messageOf } from '../../http/errors';
 import { applyChange } from '../rules';
 import { STATUSES } from '../../records/status';
 
@@ -90,11 +91,9 @@ test.each([
 
 test('another visit blocks only Start travel', () => {
   const busy = { hasOtherVisit: true };
-  expect(change('accepted', 'holder', 'en_route', busy)).toEqual({
-    ok: false,
-    code: 'visit_in_progress',
-    message: 'Finish or pause your current visit first',
-  });
+  const outcome = change('accepted', 'holder', 'en_route', busy);
+  expect(outcome).toEqual({ ok: false, code: 'visit_in_progress' });
+  expect(messageOf(outcome)).toBe('Finish or pause your current visit first');
   expect(change('assigned', 'holder', 'accepted', busy).ok).toBe(true);
 });
 

@@ -1,4 +1,4 @@
-import { newTaskInput, scheduleProblem, type Task } from '@dispatch/domain';
+import { describeReason, newTaskInput, scheduleProblem, type Task } from '@dispatch/domain';
 import * as z from 'zod';
 import { pickedDay, pickedTime } from '@/components/forms/day-picker';
 import type { DraftField } from '@/components/forms/merge';
@@ -15,8 +15,13 @@ export const taskFormSchema = newTaskInput
   })
   .extend({ machineIds: z.array(z.string()), scheduledFor: pickedDay, scheduledTime: pickedTime })
   .superRefine((values, context) => {
-    const message = scheduleProblem(values);
-    if (message) context.addIssue({ code: 'custom', path: ['scheduledTime'], message });
+    const reason = scheduleProblem(values);
+    if (reason)
+      context.addIssue({
+        code: 'custom',
+        path: ['scheduledTime'],
+        message: describeReason({ reason }),
+      });
   });
 
 export type TaskValues = z.input<typeof taskFormSchema>;

@@ -1,7 +1,7 @@
 import type { Status } from '@dispatch/domain';
-import type { Sql } from './database';
-import { prepared } from './prepared';
-import type { Tables } from './tables';
+import type { Sql } from '../database/database';
+import { prepared } from '../database/prepared';
+import type { Tables } from '../database/tables';
 
 /** The owner under which every task is counted, besides its technician. */
 export const WHOLE_SHOP = 'shop';

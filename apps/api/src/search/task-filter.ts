@@ -1,7 +1,7 @@
 import type { Status } from '@dispatch/domain';
 import type { SelectQueryBuilder } from 'kysely';
-import type { Sql } from './database';
-import type { Tables } from './tables';
+import type { Sql } from '../database/database';
+import type { Tables } from '../database/tables';
 
 /** All of the board's filters but its search. */
 export interface TaskFilter {
