@@ -41,7 +41,7 @@ function timesOfStops(bookings: Booking[]): Workload['bookedTimes'] {
 
 function placesOf(bookings: Booking[]): Whereabouts[] {
   return bookings.flatMap((booking) => {
-    const pin = positionOf(booking);
+    const pin = pinFor('distance', booking);
     return pin ? { ...pin, source: 'job', at: null, customerName: booking.name } : [];
   });
 }

@@ -4,11 +4,21 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** What a tab's first screen keeps in the address. */
 export type Filters = Partial<Record<string, string>>;
 
+/** What a new task can start with. */
+export const NEW_TASK_PARAMS = [
+  'customerId',
+  'machineId',
+  'scheduledFor',
+  'scheduledTime',
+  'technicianId',
+] as const;
+type NewTaskParam = (typeof NEW_TASK_PARAMS)[number];
+
 /** Every tab holds a stack with these screens, so that Back always leads to where one came from. */
 export type StackParams = {
   Home: Filters | undefined;
   Task: { id: string };
-  NewTask: { customerId?: string; machineId?: string } | undefined;
+  NewTask: Partial<Record<NewTaskParam, string>> | undefined;
   EditTask: { id: string };
   Customer: { id: string };
   NewCustomer: undefined;

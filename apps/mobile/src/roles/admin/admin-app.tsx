@@ -4,7 +4,7 @@ import { IconButton } from '@/components/button';
 import { colors } from '@/theme';
 import { RoleNavigator } from '@/navigation/role-navigator';
 import type { RolePlan } from '@/navigation/role-plan';
-import type { HomeProps } from '@/navigation/routes';
+import { type HomeProps, NEW_TASK_PARAMS } from '@/navigation/routes';
 import { CustomerList } from './customers/customer-list';
 import { EditCustomerScreen, NewCustomerScreen } from './customers/customer-editor';
 import { CustomerScreen } from './customers/customer-screen';
@@ -61,7 +61,7 @@ const PLAN: RolePlan = {
     NewTask: {
       title: 'New task',
       path: 'tasks/new',
-      query: ['customerId', 'machineId'],
+      query: [...NEW_TASK_PARAMS],
       Screen: NewTaskScreen,
     },
     EditTask: { title: 'Edit task', path: 'tasks/:id/edit', Screen: EditTaskScreen },
