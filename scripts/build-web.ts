@@ -2,6 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { LANGUAGES } from '@dispatch/domain';
 import { build } from 'esbuild';
 import { exportApp } from './expo';
 import { filesIn } from './files';
@@ -9,15 +10,17 @@ import { writeIconSubset } from './icon-subset';
 
 const APP_FILE = /\.(js|css|html|ttf|wasm)$/;
 
-/** A technician with no signal needs none of these. */
-const ONLINE_ONLY = /[/\\](admin-app|google-surface|sentry-sdk)-/;
+/** A technician with no signal needs none of these. The app itself keeps the language in use. */
+const ONLINE_ONLY = new RegExp(
+  `^(${['admin-app', 'google-surface', 'sentry-sdk', ...Object.keys(LANGUAGES)].join('|')})-`,
+);
 
 const appFilesIn = (outDir: string): string[] =>
   filesIn(outDir).filter((file) => APP_FILE.test(file));
 
 async function addServiceWorker(outDir: string, revision: string): Promise<void> {
   const files = appFilesIn(outDir)
-    .filter((file) => !ONLINE_ONLY.test(file))
+    .filter((file) => !ONLINE_ONLY.test(path.basename(file)))
     .map((file) => ({
       url: path.relative(outDir, file).replaceAll(path.sep, '/'),
       // Every other file has a hash in its name.

@@ -1,11 +1,18 @@
+import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildServer } from '@dispatch/api/build';
 import { buildWeb } from './build-web';
 import { filesIn } from './files';
 
-const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts', 'packages/domain'];
+const SHARED_INPUTS = [
+  'package.json',
+  'package-lock.json',
+  'scripts',
+  'locales',
+  'packages/domain',
+];
 const NOT_INPUTS = /^(node_modules|__tests__|testing|android|ios|generated|dist|\..*)$/;
 
 function fingerprint(inputs: string[]): string {
@@ -32,7 +39,16 @@ async function buildIfChanged(
   writeFileSync(stamp, revision);
 }
 
+function compileCatalogues(): void {
+  mkdirSync('packages/domain/generated', { recursive: true });
+  const cli = path.join(path.dirname(require.resolve('@lingui/cli')), 'lingui-compile.js');
+  execFileSync(process.execPath, [cli, '--workers', '1'], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
 async function main(): Promise<void> {
+  compileCatalogues();
   await buildIfChanged('server', ['apps/api'], buildServer);
   await buildIfChanged('web', ['apps/mobile', 'packages/client'], buildWeb);
 }

@@ -7,10 +7,12 @@ import { startShowingToasts } from '@/components/toast-display';
 import { Shell } from '@/components/shell';
 import { SessionProvider } from '@/queries/session';
 import { RoleApp } from '@/roles/role-app';
+import { languageStore } from '@/runtime/language';
 import { restoreSession, sessionStore } from '@/runtime/session';
 
 function CurrentScreen(): ReactElement | null {
   const state = useStore(sessionStore);
+  const language = useStore(languageStore);
   if (state.phase === 'starting') return null;
   if (state.phase === 'signed_out') {
     return (
@@ -23,7 +25,7 @@ function CurrentScreen(): ReactElement | null {
   return (
     <AccountLinkGate user={user}>
       <SessionProvider key={`${user.id} ${user.role}`} session={state.session}>
-        <RoleApp role={user.role} />
+        <RoleApp key={language} role={user.role} />
       </SessionProvider>
     </AccountLinkGate>
   );

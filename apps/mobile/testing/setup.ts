@@ -23,7 +23,10 @@ jest.doMock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.doMock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
+jest.doMock('expo-localization', () => ({
+  getCalendars: () => [{ uses24hourClock: true }],
+  getLocales: () => phone.languages.map((languageCode) => ({ languageCode })),
+}));
 jest.doMock('expo-file-system', () => require('./phone/files').fileSystem);
 jest.doMock('expo-crypto', () => ({ getRandomBytes: (count: number) => randomBytes(count) }));
 jest.doMock('expo-constants', () => asDefault({ expoConfig: { extra: phone.buildSettings } }));

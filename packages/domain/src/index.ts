@@ -9,6 +9,7 @@ export * from './input/phones-in-text';
 export * from './input/search';
 export * from './input/shorten';
 export * from './input/street-types';
+export * from './languages';
 export * from './limits';
 export * from './places';
 export * from './records/customer';

@@ -16,6 +16,7 @@ import { askForNotifications, withdrawAllNotifications } from '@/platform/notifi
 import { builtInServerUrl } from '@/platform/server-address';
 import { dismissToasts } from '@/platform/toast';
 import { readToken } from '@/platform/token-vault';
+import { showLanguageFor } from './language';
 import { openSession, type OpenSession, type Session } from './open-session';
 import {
   forgetDisabled,
@@ -49,6 +50,7 @@ async function begin(credentials: Credentials): Promise<void> {
     }).catch(reportCrash);
 
   setCrashReportUser(credentials.user.id);
+  await showLanguageFor(credentials.user.role).catch(reportCrash);
   const open = await openSession(credentials, {
     onAuthLost: (reason) => whileCurrent(() => end(reason)),
     onStorageAvailable: () =>
@@ -76,6 +78,7 @@ async function reopen(): Promise<void> {
 
 async function showSignedOut(state: NoSignIn): Promise<void> {
   setCrashReportUser(null);
+  await showLanguageFor(null).catch(reportCrash);
   await Promise.all([stopFixes(), stopPolls(), withdrawAllNotifications(), forgetShop()]).catch(
     reportCrash,
   );

@@ -40,6 +40,7 @@ export function newPhone() {
     process: newProcess(),
     appState: 'background' as 'active' | 'inactive' | 'background',
     buildSettings: {} as Record<string, unknown>,
+    languages: ['en'] as (string | null)[],
     errorLog: [] as unknown[][],
     launchLink: null as string | null,
     openedLinks: [] as string[],
