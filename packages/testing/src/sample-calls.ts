@@ -74,6 +74,8 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     acceptInvite: { body: link },
     checkLink: { body: { token: link.token } },
     withdrawInvite: { id: withdrawn.id },
+    listUnreadNotes: {},
+    readNotes: { body: { ids: [randomUUID()] } },
     readNotifications: { body: { throughId: randomUUID() } },
     signOut: {},
     listSimilarCustomers: { query: { phone: '5550100', addressText: '12 Mill Lane' } },

@@ -1,4 +1,11 @@
 import { listNotifications, readNotifications } from './inbox';
 import { waitForChanges } from './long-poll';
+import { listUnreadNotes, readNotes } from './unread-notes';
 
-export const notificationHandlers = { listNotifications, readNotifications, waitForChanges };
+export const notificationHandlers = {
+  listNotifications,
+  readNotifications,
+  listUnreadNotes,
+  readNotes,
+  waitForChanges,
+};

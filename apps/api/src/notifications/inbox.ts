@@ -1,4 +1,13 @@
-import { MINUTE, type NotificationToSend, type Task, toInstant } from '@dispatch/domain';
+import {
+  type FieldChange,
+  isOpen,
+  MINUTE,
+  type NotificationToSend,
+  ROUTINE_KINDS,
+  shorten,
+  type Task,
+  toInstant,
+} from '@dispatch/domain';
 import { sql as raw } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { commit, type Transaction } from '../context/commit';
@@ -13,40 +22,58 @@ import { ADMINS, audienceOf } from '../context/change-feed';
 const MERGE_WITHIN_MS = MINUTE;
 const LONGEST_TEXT = 200;
 
-/** Removes the recipient's newest notification if this one repeats it, and returns its task count. */
+interface Repeated {
+  taskCount: number;
+  customerName: string | null;
+  hasOtherCustomers: 0 | 1;
+}
+
+interface Details {
+  taskCount?: number;
+  hasOtherCustomers?: boolean;
+  text?: string | null;
+  changes?: FieldChange[];
+}
+
+export function isUrgentNews({ priority, status }: Pick<Task, 'priority' | 'status'>): boolean {
+  return priority === 'urgent' && isOpen(status);
+}
+
+/** Removes the recipient's newest notification if this one repeats it, and returns it. */
 async function takeRepeated(
   { sql, now }: Transaction,
   userId: string,
   byName: string,
-): Promise<number> {
+): Promise<Repeated | undefined> {
   const newest = sql
     .selectFrom('notifications')
     .select('seq')
     .where('userId', '=', userId)
     .orderBy('seq', 'desc')
     .limit(1);
-  const repeated = await sql
+  return sql
     .deleteFrom('notifications')
     .where('seq', '=', newest)
     .where('kind', '=', 'accepted')
     .where('byName', '=', byName)
     .where('isRead', '=', 0)
     .where('at', '>', now - MERGE_WITHIN_MS)
-    .returning('taskCount')
+    .returning(['taskCount', 'customerName', 'hasOtherCustomers'])
     .executeTakeFirst();
-  return repeated?.taskCount ?? 0;
 }
 
 /** A push is a row in the recipient's inbox, committed with the change that it tells of. */
 export async function notify(
   tx: Transaction,
   { kind, to }: NotificationToSend,
-  task: Pick<Task, 'id' | 'title'>,
+  task: Pick<Task, 'id' | 'title' | 'priority' | 'status'> & { customer: { name: string } },
   by: { name: string },
-  { taskCount = 1, text }: { taskCount?: number; text?: string | null } = {},
+  { taskCount = 1, hasOtherCustomers, text, changes }: Details = {},
 ): Promise<void> {
   for (const userId of to === 'admins' ? await activeAdminIds(tx.sql) : [to.userId]) {
-    const earlier = kind === 'accepted' ? await takeRepeated(tx, userId, by.name) : 0;
+    const earlier = kind === 'accepted' ? await takeRepeated(tx, userId, by.name) : undefined;
+    const wasForOthers =
+      earlier && (earlier.hasOtherCustomers || earlier.customerName !== task.customer.name);
     await tx.sql
       .insertInto('notifications')
       .values({
@@ -57,8 +84,12 @@ export async function notify(
         taskId: task.id,
         taskTitle: task.title,
         byName: by.name,
-        taskCount: earlier + taskCount,
-        text: text ? [...text].slice(0, LONGEST_TEXT).join('') : null,
+        taskCount: (earlier?.taskCount ?? 0) + taskCount,
+        customerName: task.customer.name,
+        hasOtherCustomers: hasOtherCustomers || wasForOthers ? 1 : 0,
+        isUrgent: isUrgentNews(task) ? 1 : 0,
+        changes: changes?.length ? JSON.stringify(changes) : null,
+        text: text ? shorten(text, LONGEST_TEXT) : null,
         isRead: 0,
         at: tx.now,
       })
@@ -95,6 +126,10 @@ export const listNotifications: Handler<'listNotifications'> = async (
       'taskTitle',
       'byName',
       'taskCount',
+      'customerName',
+      'hasOtherCustomers',
+      'isUrgent',
+      'changes',
       'text',
       'isRead',
       'at',
@@ -106,17 +141,23 @@ export const listNotifications: Handler<'listNotifications'> = async (
   const { rows, nextCursor } = pageOf(await select.execute(), query.limit, (row) => row.seq);
   const unread = await db.sql
     .selectFrom('notifications')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .select(({ fn }) => [
+      fn.countAll<number>().as('unreadCount'),
+      fn.countAll<number>().filterWhere('kind', 'not in', ROUTINE_KINDS).as('bellCount'),
+    ])
     .where('userId', '=', caller.id)
     .where('isRead', '=', raw.lit(0))
     .executeTakeFirstOrThrow();
   return {
-    notifications: rows.map(({ seq, at, isRead, ...rest }) => ({
-      ...rest,
-      isRead: isRead === 1,
-      at: toInstant(at),
+    notifications: rows.map(({ seq, ...row }) => ({
+      ...row,
+      hasOtherCustomers: row.hasOtherCustomers === 1,
+      isUrgent: row.isUrgent === 1,
+      changes: JSON.parse(row.changes ?? '[]') as FieldChange[],
+      isRead: row.isRead === 1,
+      at: toInstant(row.at),
     })),
-    unreadCount: unread.count,
+    ...unread,
     nextCursor,
   };
 };
@@ -128,13 +169,13 @@ export const readNotifications: Handler<'readNotifications'> = (context, { calle
       .selectFrom('notifications')
       .select('seq')
       .where('userId', '=', caller.id)
-      .where('id', '=', body.throughId);
+      .where('id', '=', body.throughId ?? null);
     await sql
       .updateTable('notifications')
       .set({ isRead: 1 })
       .where('userId', '=', caller.id)
       .where('isRead', '=', raw.lit(0))
-      .where('seq', '<=', through)
+      .where((eb) => (body.ids ? eb('id', 'in', body.ids) : eb('seq', '<=', through)))
       .execute();
     announce(audienceOf(caller), 'notifications');
     return { ok: true };

@@ -1,5 +1,6 @@
 import type { TaskEvent } from '@dispatch/domain';
 import { notify } from '../notifications/inbox';
+import { markNoteUnread } from '../notifications/unread-notes';
 import { announceTask } from '../tasks/save-task';
 import { appendEvent } from '../tasks/timeline';
 import { entryOf, type NoteStep, type StepRequest } from './step';
@@ -12,6 +13,7 @@ export async function recordNote(request: StepRequest<NoteStep>): Promise<TaskEv
   const to =
     caller.role === 'admin' ? task.technicianId && { userId: task.technicianId } : 'admins';
   if (to) await notify(tx, { kind: 'note', to }, task, caller, { text: step.note });
+  await markNoteUnread(tx, event.id, caller.id);
   announceTask(tx, task);
   return event;
 }

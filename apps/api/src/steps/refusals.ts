@@ -56,7 +56,7 @@ export async function refuse(
     refusedStatus: statuses.toStatus,
     since: entry.at,
   });
-  await notify(tx, { kind: 'refused', to: 'admins' }, task, caller);
+  await notify(tx, { kind: 'refused', to: 'admins' }, task, caller, { text: step.note });
   announceTask(tx, task);
   return refusalError({ ...request, stored: { ...stored, isDeleted: false } }, code, values);
 }

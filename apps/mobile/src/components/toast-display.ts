@@ -2,7 +2,7 @@ import { SECOND, shorten } from '@dispatch/domain';
 import { setToastDisplay, type Toast } from '@/platform/toast';
 import { toast } from './toaster';
 
-const LONGEST_DESCRIPTION = 60;
+const LONGEST_DESCRIPTION = 160;
 
 const timers = new Map<string | number, ReturnType<typeof setTimeout>>();
 

@@ -5,9 +5,6 @@ import { colors, radii, sizes, space } from '@/theme';
 
 export { toast } from 'sonner-native';
 
-/** Clears the tab bar and the next-step button above it. */
-const BOTTOM_CLEARANCE = 148;
-
 const LOOK = {
   style: { backgroundColor: colors.ink, borderRadius: radii.card },
   titleStyle: { color: colors.onDark },
@@ -19,14 +16,15 @@ const LOOK = {
   },
 } as const;
 
+/** Under the header, since the next-step button is at the bottom. */
 export function Toaster(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   return (
     <Sonner
       theme="dark"
-      position="bottom-center"
-      offset={bottom + BOTTOM_CLEARANCE}
-      visibleToasts={2}
+      position="top-center"
+      offset={top + sizes.header}
+      visibleToasts={3}
       toastOptions={LOOK}
     />
   );

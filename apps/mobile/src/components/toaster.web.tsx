@@ -1,20 +1,28 @@
 import type { ReactNode } from 'react';
 import { Toaster as Sonner } from 'sonner';
 import { useIsDesk } from './layout';
-import { colors, radii, sizes, space } from '@/theme';
+import { colors, fonts, radii, sizes, space, widths } from '@/theme';
 
 export { toast } from 'sonner';
 
-/** Clears the tab bar and the next-step button above it. */
-const BOTTOM_CLEARANCE = { bottom: 148 };
+/** On a phone the next-step button is at the bottom, and at a desk the pane is on the right. */
+const UNDER_HEADER = { top: sizes.header + space.xs };
+const BESIDE_RAIL = { left: widths.rail + space.lg, bottom: space.lg };
 
+const { fontSize } = fonts.body;
 const LOOK = {
-  style: { background: colors.ink, borderRadius: radii.card, padding: space.md, fontSize: 15 },
+  style: {
+    background: colors.ink,
+    borderRadius: radii.card,
+    padding: space.md,
+    fontSize,
+    whiteSpace: 'pre-line',
+  },
   actionButtonStyle: {
     height: sizes.touch,
     paddingInline: space.lg,
     borderRadius: radii.small,
-    fontSize: 15,
+    fontSize,
     fontWeight: 600,
     background: colors.darkField,
     color: colors.darkBrand,
@@ -27,11 +35,11 @@ export function Toaster(): ReactNode {
     <Sonner
       style={{ fontFamily: 'inherit' }}
       theme="dark"
-      position={isDesk ? 'bottom-left' : 'bottom-center'}
-      visibleToasts={2}
+      position={isDesk ? 'bottom-left' : 'top-center'}
+      visibleToasts={3}
       expand
-      offset={isDesk ? space.lg : BOTTOM_CLEARANCE}
-      mobileOffset={BOTTOM_CLEARANCE}
+      offset={isDesk ? BESIDE_RAIL : UNDER_HEADER}
+      mobileOffset={UNDER_HEADER}
       toastOptions={LOOK}
     />
   );

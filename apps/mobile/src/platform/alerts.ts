@@ -1,4 +1,5 @@
-import { SECOND } from '@dispatch/domain';
+import { SECOND, shorten } from '@dispatch/domain';
+import { plural, t } from '@lingui/core/macro';
 import { Platform } from 'react-native';
 import { isInForeground } from './app-activity';
 import { notify, onNotificationTap, type TaskAlert } from './notifications';
@@ -10,30 +11,48 @@ const BURST_MS = 6 * SECOND;
 /** Null opens the list of notifications. */
 type OpenListener = (taskId: string | null) => void;
 
-const listeners = new Set<OpenListener>();
-let burst = { count: 0, lastAt: -Infinity };
+export interface News extends TaskAlert {
+  weight: 'routine' | 'usual' | 'pressing';
+}
 
-function toastAlerts(alerts: TaskAlert[], latest: TaskAlert): void {
-  const now = Date.now();
-  const continues = Math.abs(now - burst.lastAt) < BURST_MS;
-  burst = { count: (continues ? burst.count : 0) + alerts.length, lastAt: now };
-  const { title, body, taskId } =
-    burst.count > 1
-      ? { title: latest.title, body: `and ${burst.count - 1} more`, taskId: null }
-      : latest;
-  const open = { label: 'Open', onPress: () => listeners.forEach((listener) => listener(taskId)) };
-  showToast(title, {
-    id: 'alert',
-    description: body,
-    action: taskId || burst.count > 1 ? open : undefined,
+const LONGEST_BODY = 90;
+
+const listeners = new Set<OpenListener>();
+let burst = { alerts: [] as News[], lastAt: -Infinity };
+
+/** Shows the weightiest, and says how many more there are. */
+function toast(id: string, alerts: News[]): void {
+  const shown = alerts.findLast(({ weight }) => weight === 'pressing') ?? alerts.at(-1);
+  if (!shown) return;
+  const others = alerts.length - 1;
+  const taskId = others > 0 ? null : shown.taskId;
+  const open = { label: t`Open`, onPress: () => listeners.forEach((listener) => listener(taskId)) };
+  const more = plural(others, { one: '# more notification', other: '# more notifications' });
+  const body = shorten(shown.body, LONGEST_BODY);
+  showToast(shown.title, {
+    id,
+    description: others > 0 ? `${body}\n+ ${more}` : body,
+    action: taskId || others > 0 ? open : undefined,
   });
 }
 
+function toastAlerts(alerts: News[]): void {
+  // Routine news has a toast of its own, with no running count: a later accept sums up the earlier.
+  toast(
+    'routine',
+    alerts.filter(({ weight }) => weight === 'routine'),
+  );
+  const others = alerts.filter(({ weight }) => weight !== 'routine');
+  if (others.length === 0) return;
+  const now = Date.now();
+  const earlier = Math.abs(now - burst.lastAt) < BURST_MS ? burst.alerts : [];
+  burst = { alerts: [...earlier, ...others], lastAt: now };
+  toast('alert', burst.alerts);
+}
+
 /** `alerts` are oldest first. A hidden phone app hands each to the system, which groups them. */
-export async function showAlerts(alerts: TaskAlert[]): Promise<void> {
-  const latest = alerts.at(-1);
-  if (!latest) return;
-  if (Platform.OS === 'web' || isInForeground()) return toastAlerts(alerts, latest);
+export async function showAlerts(alerts: News[]): Promise<void> {
+  if (Platform.OS === 'web' || isInForeground()) return toastAlerts(alerts);
   for (const alert of alerts) await notify(alert);
 }
 

@@ -12,5 +12,8 @@ export const keys = {
   trail: (taskId: string) => ['tasks', 'trail', taskId],
   customers: (search: string) => ['customers', 'list', search],
   customer: (id: string) => ['customers', 'one', id],
+  notifications: ['notifications', 'list'],
+  unreadNotes: ['notifications', 'unread-notes'],
+  alertPermission: ['device', 'notifications'],
   team: ['team'],
 } as const;

@@ -1,10 +1,15 @@
 import { createPushGateway, type Api, type PushGateway } from '@dispatch/client';
-import { notificationHeadline, type Notification, taskToOpen } from '@dispatch/domain';
-import { showAlerts } from '@/platform/alerts';
+import { type Notification, ROUTINE_KINDS, shorten, taskToOpen } from '@dispatch/domain';
+import { type News, showAlerts } from '@/platform/alerts';
 import { reportCrash } from '@/platform/crash-reports';
 import { newId } from '@/platform/ids';
-import { notificationState, type TaskAlert } from '@/platform/notifications';
+import { notificationState } from '@/platform/notifications';
 import { readPreference, writePreference } from '@/platform/preferences';
+import {
+  notificationDetail,
+  notificationHeadline,
+  notificationSubject,
+} from './notification-words';
 import type { SignIn } from './saved-sign-in';
 
 export interface Inbox extends Pick<PushGateway, 'store' | 'markRead'> {
@@ -21,12 +26,24 @@ async function readDeviceId(): Promise<string> {
   return id;
 }
 
-function toAlert(message: Notification): TaskAlert {
+const LONGEST_NAME = 40;
+
+function weightOf({ kind, isUrgent }: Notification): News['weight'] {
+  if (ROUTINE_KINDS.some((routine) => routine === kind)) return 'routine';
+  return isUrgent || ['declined', 'refused', 'cancelled'].includes(kind) ? 'pressing' : 'usual';
+}
+
+function toAlert(message: Notification): News {
+  const detail = notificationDetail(message, Date.parse(message.at));
+  const name = shorten(message.customerName ?? message.taskTitle, LONGEST_NAME);
   return {
     id: message.id,
     title: notificationHeadline(message),
-    body: message.text ? `${message.taskTitle}: ${message.text}` : message.taskTitle,
+    body: detail
+      ? `${message.hasOtherCustomers ? notificationSubject(message) : name}: ${detail}`
+      : notificationSubject(message),
     taskId: taskToOpen(message),
+    weight: weightOf(message),
   };
 }
 
@@ -40,7 +57,7 @@ export async function openInbox(api: Api, { user, serverUrl }: SignIn): Promise<
     memory: { read: () => readPreference(key), write: (value) => writePreference(key, value) },
   });
   let registered = user.pushToken === deviceId ? user.hasAlerts : null;
-  const arrived: TaskAlert[] = [];
+  const arrived: News[] = [];
 
   return {
     store: gateway.store,

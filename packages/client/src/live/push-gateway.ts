@@ -10,13 +10,13 @@ const NEWEST = 20;
 export interface InboxState {
   /** Newest first. Null until they have been read from the server. */
   notifications: Notification[] | null;
-  unreadCount: number;
+  bellCount: number;
 }
 
 export interface PushGateway {
   store: StoreApi<InboxState>;
-  /** Marks what the store holds as read, on all of the user's devices. Rejects like any call. */
-  markRead(): Promise<void>;
+  /** Marks these as read, on all of the user's devices. Rejects like any call. */
+  markRead(ids: string[]): Promise<void>;
   /** Stores this device's id as the user's push token. Rejects like any call. */
   registerToken(device?: { hasAlerts: boolean }): Promise<void>;
   /** Returns a function that removes the handler. */
@@ -35,14 +35,14 @@ export function createPushGateway(options: {
   const { api, memory } = options;
   const handlers = new Set<(message: Notification) => void>();
 
-  const store = createStore<InboxState>(() => ({ notifications: null, unreadCount: 0 }));
+  const store = createStore<InboxState>(() => ({ notifications: null, bellCount: 0 }));
 
   async function deliver(): Promise<void> {
     if (handlers.size === 0) return;
-    const { notifications, unreadCount } = await api.call('listNotifications', {
+    const { notifications, bellCount } = await api.call('listNotifications', {
       query: { limit: NEWEST },
     });
-    store.setState({ notifications, unreadCount });
+    store.setState({ notifications, bellCount });
     const shown = await memory.read();
     // Ids rather than a position, since messages need not commit in their order.
     const ids = JSON.stringify(notifications.map(({ id }) => id));
@@ -57,13 +57,17 @@ export function createPushGateway(options: {
     }
   }
 
+  const check = sharedRun(oneAtATime(), () =>
+    deliver().catch((error: unknown) => {
+      if (!(error instanceof NetworkError || error instanceof ApiError)) throw error;
+    }),
+  );
+
   return {
     store,
-    async markRead() {
-      const [newest] = store.getState().notifications ?? [];
-      if (!newest || newest.isRead) return;
-      await api.call('readNotifications', { body: { throughId: newest.id } });
-      store.setState({ unreadCount: 0 });
+    async markRead(ids) {
+      await api.call('readNotifications', { body: { ids } });
+      await check();
     },
     async registerToken(device) {
       await api.call('editProfile', { body: { pushToken: options.deviceId, ...device } });
@@ -72,10 +76,6 @@ export function createPushGateway(options: {
       handlers.add(handler);
       return () => void handlers.delete(handler);
     },
-    check: sharedRun(oneAtATime(), () =>
-      deliver().catch((error: unknown) => {
-        if (!(error instanceof NetworkError || error instanceof ApiError)) throw error;
-      }),
-    ),
+    check,
   };
 }

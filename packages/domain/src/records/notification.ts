@@ -1,27 +1,28 @@
 import * as z from 'zod';
-import { inSentence } from '../input/direction';
+import { fieldChangeSchema } from './event';
 
-/** `tasks` is "a task", or "12 tasks". */
-const HEADLINES = {
-  assigned: (_, __, count) => (count > 1 ? `${count} new tasks for you` : 'New task for you'),
-  reassigned_away: (_, tasks, count) =>
-    `${count > 1 ? `${tasks} were` : 'A task was'} taken off your list`,
-  cancelled: () => 'Task cancelled',
-  edited: (_, tasks, count) => `${count > 1 ? `${tasks} were` : 'A task was'} changed`,
-  accepted: (name, tasks) => `${name} accepted ${tasks}`,
-  declined: (name, tasks) => `${name} declined ${tasks}`,
-  completed: (name, tasks) => `${name} completed ${tasks}`,
-  paused: (name) => `${name} paused a visit`,
-  note: (name) => `${name} added a note`,
-  refused: (name) => `Work by ${name} needs your attention`,
-} satisfies Record<string, (name: string, tasks: string, count: number) => string>;
+const KINDS = [
+  'assigned',
+  'reassigned_away',
+  'cancelled',
+  'edited',
+  'work_accepted',
+  'accepted',
+  'declined',
+  'completed',
+  'paused',
+  'note',
+  'refused',
+] as const;
+export type NotificationKind = (typeof KINDS)[number];
 
-export type NotificationKind = keyof typeof HEADLINES;
+/** Work that goes to plan. It is listed and shown as a toast, but not counted on the bell. */
+export const ROUTINE_KINDS: readonly NotificationKind[] = ['accepted', 'completed'];
 
 export const notificationSchema = z.object({
   id: z.string(),
   // Not a closed list: a newer server's kinds get a general headline.
-  kind: z.string().describe(`Today one of ${Object.keys(HEADLINES).join(', ')}`),
+  kind: z.string().describe(`Today one of ${KINDS.join(', ')}`),
   taskId: z.string(),
   at: z.string(),
   /** The title as it stood when the notification was written. */
@@ -29,18 +30,17 @@ export const notificationSchema = z.object({
   byName: z.string(),
   /** Above 1, it stands for that many tasks, of which `taskId` is the first. */
   taskCount: z.number(),
-  /** The note or reason. */
+  /** Of the first task. Null on a notification from before release 1.2. */
+  customerName: z.string().nullable().default(null),
+  hasOtherCustomers: z.boolean().default(false),
+  isUrgent: z.boolean().default(false),
+  /** What an edit changed on all of its tasks, with the new values only. */
+  changes: z.array(fieldChangeSchema).default([]),
+  /** The note, reason or resolution. */
   text: z.string().nullable(),
   isRead: z.boolean(),
 });
 export type Notification = z.infer<typeof notificationSchema>;
-
-export function notificationHeadline({ kind, byName, taskCount }: Notification): string {
-  const name = inSentence(byName);
-  if (!Object.hasOwn(HEADLINES, kind)) return `News from ${name} about a task`;
-  const tasks = taskCount > 1 ? `${taskCount} tasks` : 'a task';
-  return HEADLINES[kind as NotificationKind](name, tasks, taskCount);
-}
 
 /** Null for a task that has left the reader's list. */
 export function taskToOpen({ kind, taskId }: Notification): string | null {

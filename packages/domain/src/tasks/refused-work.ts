@@ -28,6 +28,9 @@ export function applyAcceptedWork(
 
   const version = task.version + 1;
   const holder = isHeld(task.status) ? task.technicianId : null;
+  const notify: NotificationToSend[] = [{ kind: 'work_accepted', to: { userId: step.byUserId } }];
+  if (holder && holder !== step.byUserId)
+    notify.push({ kind: 'reassigned_away', to: { userId: holder } });
   return {
     ok: true,
     task: {
@@ -43,6 +46,6 @@ export function applyAcceptedWork(
       declineReason: null,
       pauseReason: null,
     },
-    notify: holder ? [{ kind: 'reassigned_away', to: { userId: holder } }] : [],
+    notify,
   };
 }

@@ -44,6 +44,8 @@ const GUARDS: Record<RouteName, string[]> = {
   getTrail: HOLDER_OR_ADMIN,
   addNote: HOLDER_OR_ADMIN,
   editShop: ADMINS,
+  listUnreadNotes: ADMINS,
+  readNotes: ADMINS,
   listTeam: ADMINS,
   listWorkloads: ADMINS,
   invite: ADMINS,

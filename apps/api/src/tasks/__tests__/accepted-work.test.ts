@@ -55,6 +55,7 @@ onBothEngines((open) => {
       acceptedEventId: eventId,
     });
     expect((await b.inbox())[0]).toBe('reassigned_away');
+    expect((await a.inbox())[0]).toBe('work_accepted');
     expect([await entries(), await shop.liveRow()]).toEqual([[], undefined]);
     expect((await accept()).body.code).toBe('illegal_transition');
   });

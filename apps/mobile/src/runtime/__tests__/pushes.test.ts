@@ -26,7 +26,7 @@ test('an open app shows a toast at once, which opens its task', async () => {
   await quiet();
 
   expect(phone.process.toasts).toMatchObject([
-    { title: 'New task for you', description: 'Noisy motor' },
+    { title: 'New task for you', description: `${task.customer.name} · Noisy motor` },
   ]);
   expect(shownNotifications()).toEqual([]);
   expect(work().tasks).toHaveLength(2);
@@ -38,7 +38,9 @@ test('a task that went to someone else is announced with nothing to open', async
   const { task } = await withAcceptedTask();
   await shop.edit(task, { technicianId: (await shop.hire('Technician B')).id });
   await quiet();
-  expect(phone.process.toasts).toMatchObject([{ description: task.title, action: undefined }]);
+  expect(phone.process.toasts).toMatchObject([
+    { description: `${task.customer.name} · ${task.title}`, action: undefined },
+  ]);
 });
 
 test('a closed app learns of a task in its background poll, and a tap opens it once', async () => {
@@ -46,7 +48,9 @@ test('a closed app learns of a task in its background poll, and a tap opens it o
   killApp();
   const task = await assignTask(user, 'Noisy motor');
   await runBackgroundPoll();
-  expect(shownNotifications()).toMatchObject([{ title: 'New task for you', body: 'Noisy motor' }]);
+  expect(shownNotifications()).toMatchObject([
+    { title: 'New task for you', body: `${task.customer.name} · Noisy motor` },
+  ]);
   expect((await shop.task(task)).seenAt).not.toBeNull();
 
   killApp();
@@ -76,6 +80,36 @@ test("an admin's closed app hears of a decline", async () => {
   await shop.move(user, task, 'unassigned', 'Out of area');
   await runBackgroundPoll();
   expect(shownNotifications()).toMatchObject([{ title: 'Technician A declined a task' }]);
+});
+
+test('a toast never hides a decline behind later news, and counts what it stands for', async () => {
+  const user = await shop.hire();
+  const [declined, first, second] = [
+    await assignTask(user),
+    await assignTask(user),
+    await assignTask(user),
+  ];
+  await openApp();
+  await signIn({ email: shop.admin.email });
+  await quiet();
+  await shop.move(user, declined, 'unassigned', 'Out of area');
+  await quiet();
+  await user.call('addNote', { id: first.id, body: { note: 'Dog in the yard' } });
+  for (const task of [first, second]) {
+    await shop.move(user, task, 'accepted');
+    await quiet();
+  }
+  const showing = Object.fromEntries(phone.process.toasts.map((toast) => [toast.id, toast]));
+  expect(showing).toMatchObject({
+    alert: {
+      title: 'Technician A declined a task',
+      description: `${declined.customer.name}: Out of area\n+ 1 more notification`,
+    },
+    routine: {
+      title: 'Technician A accepted 2 tasks',
+      description: expect.not.stringContaining('more'),
+    },
+  });
 });
 
 test('with notifications denied, the list still refreshes on opening the app', async () => {
