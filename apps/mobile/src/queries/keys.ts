@@ -16,4 +16,6 @@ export const keys = {
   unreadNotes: ['notifications', 'unread-notes'],
   alertPermission: ['device', 'notifications'],
   team: ['team'],
+  allCustomers: ['customers'],
+  importProgress: ['import-progress'],
 } as const;

@@ -26,7 +26,15 @@ const similarSchema = z.object({
   same: z.array(z.enum(['phone', 'address'])),
 });
 
+const rowNumbers = z
+  .string()
+  .regex(/^\d{1,7}(,\d{1,7})*$/, 'Give numbers of rows, separated by commas')
+  .transform((list) => list.split(',').map(Number));
+
 const importQuery = z.strictObject({
+  /** Rows that are, and rows that are not, the stored customer whom they resemble. */
+  sameRows: filter(rowNumbers),
+  newRows: filter(rowNumbers),
   preview: filter(z.stringbool('Give true or false')),
   /** What each column holds, from left to right, separated by commas. */
   columns: filter(
