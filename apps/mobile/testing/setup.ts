@@ -75,7 +75,7 @@ jest.doMock('axios', () => {
 jest.doMock('@/app', () => ({}));
 jest.doMock('@/platform/toast', () => {
   const toasts = jest.requireActual('@/platform/toast');
-  toasts.setToastDisplay({ show: (toast) => phone.process.toasts.push(toast), dismissAll() {} });
+  toasts.setToastDisplay({ show: (toast) => phone.process.toasts.push(toast), dismiss() {} });
   return toasts;
 });
 jest.doMock('@sentry/react-native', () => ({}));

@@ -9,6 +9,7 @@ const timers = new Map<string | number, ReturnType<typeof setTimeout>>();
 function show({ id: replaces, title, description, action, staysUntilClosed }: Toast): void {
   if (staysUntilClosed) {
     const id = toast(title, {
+      id: replaces,
       description,
       duration: Infinity,
       action: { label: 'Close', onClick: () => toast.dismiss(id) },
@@ -40,5 +41,5 @@ function show({ id: replaces, title, description, action, staysUntilClosed }: To
 }
 
 export function startShowingToasts(): void {
-  setToastDisplay({ show, dismissAll: () => toast.dismiss() });
+  setToastDisplay({ show, dismiss: (id) => void toast.dismiss(id) });
 }

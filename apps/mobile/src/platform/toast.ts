@@ -10,7 +10,8 @@ export interface Toast {
 
 interface ToastDisplay {
   show(toast: Toast): void;
-  dismissAll(): void;
+  /** With no id, all of them. */
+  dismiss(id?: string): void;
 }
 
 let display: ToastDisplay | undefined;
@@ -25,5 +26,9 @@ export function showToast(title: string, details: Omit<Toast, 'title'> = {}): vo
 }
 
 export function dismissToasts(): void {
-  display?.dismissAll();
+  display?.dismiss();
+}
+
+export function dismissToast(id: string | undefined): void {
+  if (id) display?.dismiss(id);
 }

@@ -130,8 +130,17 @@ export async function signInWith(
   askForNotifications().catch(reportCrash);
 }
 
+const lastSends = new Set<() => Promise<void>>();
+
+/** For what must still be sent under this sign-in. Returns a way to withdraw it. */
+export function beforeSignOut(send: () => Promise<void>): () => void {
+  lastSends.add(send);
+  return () => lastSends.delete(send);
+}
+
 /** Unsent work stays on the device for this user's next sign-in. */
-export function signOut(): Promise<void> {
+export async function signOut(): Promise<void> {
+  await Promise.allSettled([...lastSends].map((send) => send()));
   return inTurn(() => end(null));
 }
 

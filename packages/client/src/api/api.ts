@@ -30,6 +30,8 @@ interface Args<Name extends RouteName> {
   query?: Query<Name>;
   body?: Body<Name>;
   signal?: AbortSignal;
+  /** In a browser, the request goes out even if its page is closing. */
+  outlivesPage?: boolean;
   /** For a file upload, from 0 to 1. */
   onUploadProgress?(fraction: number): void;
 }
@@ -90,7 +92,7 @@ export function createApi(options: ApiOptions): Api {
 
   async function call<Name extends RouteName>(
     name: Name,
-    { id = '', query, body, signal, onUploadProgress }: Args<Name> = {},
+    { id = '', query, body, signal, outlivesPage, onUploadProgress }: Args<Name> = {},
   ): Promise<Reply<Name>> {
     const route: Route = routes[name];
     const [method, path = ''] = route.endpoint.split(' ');
@@ -111,6 +113,7 @@ export function createApi(options: ApiOptions): Api {
         params: query,
         data: requestData(route, body),
         responseType: route.download && 'arraybuffer',
+        ...(outlivesPage && { adapter: 'fetch', fetchOptions: { keepalive: true } }),
         headers: {
           // The default lists three types, in every request of a metered phone.
           Accept: '*/*',

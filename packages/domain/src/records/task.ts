@@ -103,13 +103,13 @@ export const newTasksInput = z.strictObject({
 
 // An entry may carry other fields, so that a program can pass on the tasks that it has read.
 export const moveInput = taskFields
-  .pick({ technicianId: true, scheduledFor: true })
+  .pick({ technicianId: true, scheduledFor: true, scheduledTime: true, plannedMinutes: true })
   .extend({
     tasks: taskList(z.object({ id: field.id, version: field.version }), BATCH_LIMITS.selection),
   })
-  .refine((move) => move.technicianId !== undefined || move.scheduledFor !== undefined, {
+  .refine(({ tasks, ...to }) => Object.values(to).some((value) => value !== undefined), {
     path: ['technicianId'],
-    error: 'Give a technician, a day or both',
+    error: 'Give a technician, a day, a time or a length',
   });
 
 export const bookAgainInput = taskFields.pick({ technicianId: true, scheduledTime: true }).extend({

@@ -5,6 +5,7 @@ import { colors } from '@/theme';
 import { RoleNavigator } from '@/navigation/role-navigator';
 import type { RolePlan } from '@/navigation/role-plan';
 import { type HomeProps, NEW_TASK_PARAMS } from '@/navigation/routes';
+import { MoveSenderContext, useNewMoveSender } from './assign/use-move';
 import { CustomerList } from './customers/customer-list';
 import { EditCustomerScreen, NewCustomerScreen } from './customers/customer-editor';
 import { CustomerScreen } from './customers/customer-screen';
@@ -86,5 +87,9 @@ const PLAN: RolePlan = {
 };
 
 export function AdminApp(): ReactElement {
-  return <RoleNavigator plan={PLAN} />;
+  return (
+    <MoveSenderContext value={useNewMoveSender()}>
+      <RoleNavigator plan={PLAN} />
+    </MoveSenderContext>
+  );
 }

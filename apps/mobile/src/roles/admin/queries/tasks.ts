@@ -7,16 +7,19 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
 import { todayZone } from '@/runtime/shop';
+import { useAsMoved } from './pending-moves';
 
 // A screen stays mounted under the one in front; `subscribed` stops its polling meanwhile.
 
 export function useTasks(filter: Query<'listTasks'>): Paged<Task> {
   const { api } = useSession();
-  return usePaged(
+  const asMoved = useAsMoved();
+  const paged = usePaged(
     keys.tasks(filter),
     async (page) => {
       const { tasks, nextCursor } = await api.call('listTasks', {
@@ -26,6 +29,7 @@ export function useTasks(filter: Query<'listTasks'>): Paged<Task> {
     },
     { subscribed: useIsFocused() },
   );
+  return { ...paged, items: useMemo(() => paged.items?.map(asMoved), [paged.items, asMoved]) };
 }
 
 export function useTaskCounts(query: Query<'countTasks'>): Record<Status, number> | undefined {
@@ -43,7 +47,9 @@ const DAY_KEY = ['tasks', 'day'];
 /** A date's tasks and technicians, with the overdue, undated and unassigned work. */
 export function useDay(date: string): UseQueryResult<Day> {
   const { api } = useSession();
+  const asMoved = useAsMoved();
   return useQuery({
+    select: useCallback((day: Day) => ({ ...day, tasks: day.tasks.map(asMoved) }), [asMoved]),
     queryKey: [...DAY_KEY, date],
     queryFn: () => api.call('getDay', { query: { date, timeZone: todayZone() } }),
     subscribed: useIsFocused(),
@@ -71,6 +77,7 @@ export function useAttention(): Reply<'listAttention'> | undefined {
 export function useTask(id: string): UseQueryResult<Task> {
   const { api } = useSession();
   return useQuery({
+    select: useAsMoved(),
     queryKey: keys.task(id),
     queryFn: () => api.call('getTask', { id }),
     subscribed: useIsFocused(),
