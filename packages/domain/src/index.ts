@@ -22,6 +22,7 @@ export * from './records/shop';
 export * from './records/status';
 export * from './records/step';
 export * from './records/task';
+export * from './records/task-fields';
 export * from './records/user';
 export * from './records/visit';
 export * from './schedule';

@@ -8,6 +8,7 @@ import {
   type Task,
 } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
+import { ADMINS } from '../context/change-feed';
 import type { Transaction } from '../context/commit';
 import { nextSeq } from '../database/database';
 import type { Tables } from '../database/tables';
@@ -20,7 +21,7 @@ interface Condition {
   /** How long it must have held before the admins are shown it. */
   showAfterMs?: number;
   /** Whether this change raises it. Left out, any change that makes it hold does. */
-  isRaisedBy?(before: Task | null): boolean;
+  isRaisedBy?(before: Task | null, after: Task): boolean;
 }
 
 const CONDITIONS: Condition[] = [
@@ -32,8 +33,10 @@ const CONDITIONS: Condition[] = [
   },
   {
     kind: 'urgent_not_accepted',
-    holds: (task) =>
-      task.priority === 'urgent' && (task.status === 'unassigned' || task.status === 'assigned'),
+    holds: (task) => task.priority === 'urgent' && isOpen(task.status) && !isOnVisit(task.status),
+    // A pause has an entry of its own.
+    isRaisedBy: (before, after) =>
+      !(before && isOnVisit(before.status) && after.status === 'accepted'),
   },
   {
     kind: 'technician_disabled',
@@ -78,6 +81,17 @@ export async function raiseRefusal(tx: Transaction, entry: Omit<Entry, 'kind'>):
   });
 }
 
+/** Choosing a day is the admin's answer to a pause, even the same day or none. */
+export async function settlePause({ sql, announce }: Transaction, task: Task): Promise<void> {
+  if (!task.pauseReason) return;
+  await sql
+    .deleteFrom('attention')
+    .where('taskId', '=', task.id)
+    .where('kind', '=', 'paused')
+    .execute();
+  announce(ADMINS, 'tasks');
+}
+
 /**
  * Raises an entry when its condition begins and removes it when that ends, so a dismissed entry
  * stays away until there is a new reason. Null is a task that does not exist, or is deleted.
@@ -93,8 +107,7 @@ export async function reviewAttention(
   const has = conditionsOf(after);
 
   const ended = had.filter((old) => isNewAssignment || !has.includes(old)).map(({ kind }) => kind);
-  // A new date is the admin's answer to a pause.
-  if (before?.pauseReason && before.scheduledFor !== after?.scheduledFor) ended.push('paused');
+  if (before && before.scheduledFor !== after?.scheduledFor) await settlePause(tx, before);
   // Refused work is dealt with once an admin has moved the task. A decline is no admin's doing.
   if (isNewAssignment && !after?.declineReason) ended.push('refused', 'recovered');
   if (before && ended.length > 0) {
@@ -111,7 +124,7 @@ export async function reviewAttention(
   if (!after) return;
   const begun = has.filter((condition) => isNewAssignment || !had.includes(condition));
   for (const { kind, showAfterMs = 0, isRaisedBy } of begun) {
-    if (isRaisedBy && !isRaisedBy(before)) continue;
+    if (isRaisedBy && !isRaisedBy(before, after)) continue;
     await raiseAttention(tx, {
       taskId: after.id,
       kind,

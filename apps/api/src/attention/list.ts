@@ -1,76 +1,31 @@
 import {
-  ATTENTION_KINDS,
   type AttentionItem,
   type AttentionReason,
   canAcceptWork,
-  DAY,
-  dayIn,
-  isOnVisit,
   LIMITS,
-  OPEN_STATUSES,
+  shorten,
   type Task,
   toInstant,
 } from '@dispatch/domain';
-import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import { ADMINS } from '../context/change-feed';
 import { commit } from '../context/commit';
 import type { Handler } from '../context/handler';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
+import { inBatches } from '../foundation/batches';
 import { found } from '../foundation/request-error';
 import { findTasks } from '../rows/task-rows';
+import { attentionGroups, type Cause, type Group, weightOf } from './groups';
 
-type RefusedStep = Tables['events'] & { byName: string };
+/** An entry is a summary. The task's own page has the rest. */
+const MOST = { reasons: 6, steps: 5, noteLength: 500 };
 
-/** Late work that someone is already at needs no admin. */
-const WAITING_STATUSES = OPEN_STATUSES.filter((status) => !isOnVisit(status));
+type RefusedEvent = Tables['events'] & { byName: string };
 
-/** Overdue work is not stored as an entry, since it depends on the reader's day. */
-function needsNewDay(eb: ExpressionBuilder<Tables, 'tasks'>, today: string): Expression<SqlBool> {
-  return eb.and([
-    eb('scheduledFor', '<', today),
-    eb('deletedAt', 'is', null),
-    eb('status', 'in', WAITING_STATUSES),
-    eb('dismissedDay', 'is distinct from', eb.ref('scheduledFor')),
-  ]);
-}
-
-function overdueReason({ technician, scheduledFor }: Task): AttentionReason {
-  const since = toInstant(Date.parse(scheduledFor ?? '') + DAY);
-  return { kind: 'overdue', technician, note: null, refusedStatus: null, since };
-}
-
-/** By task, newest first. An entry has the id of its task's newest reason. */
-async function storedEntries(
-  sql: Sql,
-  now: number,
-): Promise<Map<string, { id: string; reasons: AttentionReason[] }>> {
-  const rows = await sql
-    .selectFrom('attention')
-    .leftJoin('users', 'users.id', 'attention.technicianId')
-    .selectAll('attention')
-    .select(['name', 'phone', 'state'])
-    .where('showAt', '<=', now)
-    .orderBy('showAt', 'desc')
-    .orderBy('seq', 'desc')
-    .execute();
-  const entries = new Map<string, { id: string; reasons: AttentionReason[] }>();
-  for (const { technicianId: id, name, phone, state, ...row } of rows) {
-    const entry = entries.get(row.taskId) ?? { id: row.id, reasons: [] };
-    entries.set(row.taskId, entry);
-    entry.reasons.push({
-      kind: row.kind,
-      technician: id && name && state ? { id, name, phone, state } : null,
-      note: row.note,
-      refusedStatus: row.refusedStatus,
-      since: toInstant(row.since),
-    });
-  }
-  return entries;
-}
+const shortNote = (note: string | null): string | null => note && shorten(note, MOST.noteLength);
 
 /** Every refused step of the technicians whose refused work awaits an admin. */
-function refusedSteps(sql: Sql): Promise<RefusedStep[]> {
+function refusedEvents(sql: Sql): Promise<RefusedEvent[]> {
   const awaiting = sql.selectFrom('attention').where('kind', '=', 'refused');
   return sql
     .selectFrom('events')
@@ -91,61 +46,68 @@ function refusedSteps(sql: Sql): Promise<RefusedStep[]> {
     .execute();
 }
 
-function weightOf({ kind, refusedStatus }: AttentionReason): number {
-  return refusedStatus === 'completed' ? -1 : ATTENTION_KINDS.indexOf(kind);
+/** Weightiest first. What several tasks of a stop have in common is said once. */
+function distinctCauses(group: Group): Cause[] {
+  const causes = new Map<string, Cause>();
+  for (const cause of group.toSorted((a, b) => weightOf(a) - weightOf(b))) {
+    const key = `${cause.kind} ${cause.technicianId} ${cause.note}`;
+    if (!causes.has(key)) causes.set(key, cause);
+  }
+  return [...causes.values()].slice(0, MOST.reasons);
 }
 
 function toItem(
-  id: string,
+  group: Group,
   task: Task,
-  unsorted: AttentionReason[],
-  steps: RefusedStep[],
+  reasons: AttentionReason[],
+  steps: RefusedEvent[],
 ): AttentionItem {
-  const reasons = unsorted.toSorted((a, b) => weightOf(a) - weightOf(b));
   return {
     ...found(reasons[0]),
-    id,
+    id: group[0].rowId ?? group[0].taskId,
     task,
+    taskCount: new Set(group.map(({ taskId }) => taskId)).size,
     reasons,
-    refusedSteps: steps.map(({ id, fromStatus, toStatus, note, at, byUserId, byName }) => ({
-      id,
-      fromStatus,
-      toStatus,
-      note,
-      at: toInstant(at),
-      byUserId,
-      byName,
-    })),
+    refusedSteps: steps
+      .slice(-MOST.steps)
+      .map(({ id, fromStatus, toStatus, note, at, byUserId, byName }) => ({
+        id,
+        fromStatus,
+        toStatus,
+        note: shortNote(note),
+        at: toInstant(at),
+        byUserId,
+        byName,
+      })),
     acceptableEventId: steps.findLast((step) => canAcceptWork(task, step))?.id ?? null,
   };
 }
 
 export const listAttention: Handler<'listAttention'> = ({ db, now }, { query }) =>
   db.snapshot(async (sql) => {
-    const entries = await storedEntries(sql, now());
-    const overdueRows = await sql
-      .selectFrom('tasks')
-      .select('id')
-      .where((eb) => needsNewDay(eb, dayIn(now(), query.timeZone)))
-      // Sorting by the bare column would lead SQLite to read every past day through its index.
-      .orderBy((eb) => eb.fn.coalesce('scheduledFor', eb.val('')), 'desc')
-      .orderBy('seq', 'desc')
-      .execute();
-    const overdue = new Set(overdueRows.map(({ id }) => id));
-    // Tasks that are only overdue come last, so that a backlog pushes nothing else off the list.
-    const taskIds = [...new Set([...entries.keys(), ...overdue])];
+    const groups = await attentionGroups(sql, now(), query.timeZone);
+    if (groups.length === 0) return { items: [], total: 0 };
 
-    const shown = taskIds.slice(0, LIMITS.page.max);
-    const tasks = await findTasks(sql, shown);
-    const steps = entries.size > 0 ? await refusedSteps(sql) : [];
-    const items = shown.map((taskId) => {
-      const { task } = found(tasks.get(taskId));
-      const { id, reasons } = entries.get(taskId) ?? { id: taskId, reasons: [] };
-      if (overdue.has(taskId)) reasons.push(overdueReason(task));
-      const ownSteps = steps.filter((step) => step.taskId === taskId);
-      return toItem(id, task, reasons, ownSteps);
+    const shown = groups.slice(0, LIMITS.page.max).map((group) => {
+      const causes = distinctCauses(group);
+      return { group, causes, taskId: found(causes[0]).taskId };
     });
-    return { items, total: taskIds.length };
+    const tasks = await findTasks(
+      sql,
+      shown.map(({ taskId }) => taskId),
+    );
+    const steps = await refusedEvents(sql);
+    const users = await sql.selectFrom('users').select(['id', 'name', 'phone', 'state']).execute();
+    const people = new Map<string | null, Task['technician']>(users.map((user) => [user.id, user]));
+    const items = shown.map(({ group, causes, taskId }) => {
+      const reasons = causes.map(({ kind, technicianId, note, refusedStatus, since }) => {
+        const technician = people.get(technicianId) ?? null;
+        return { kind, technician, note: shortNote(note), refusedStatus, since };
+      });
+      const ownSteps = steps.filter((step) => step.taskId === taskId);
+      return toItem(group, found(tasks.get(taskId)).task, reasons, ownSteps);
+    });
+    return { items, total: groups.length };
   });
 
 /**
@@ -154,24 +116,20 @@ export const listAttention: Handler<'listAttention'> = ({ db, now }, { query }) 
  */
 export const dismissAttention: Handler<'dismissAttention'> = (context, { id, query }) =>
   commit(context, async ({ sql, now, announce }) => {
-    const newest = await sql
-      .selectFrom('attention')
-      .select(['taskId', 'showAt', 'seq'])
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (newest) {
+    const isNewestShown = ({ rowId, taskId }: Cause): boolean => (rowId ?? taskId) === id;
+    const groups = await attentionGroups(sql, now, query.timeZone);
+    const group = groups.find((causes) => causes.some(isNewestShown)) ?? [];
+    const newest = group.findIndex(isNewestShown);
+    const shown = group.filter(({ rowId }, index) => !rowId || index >= newest);
+
+    for await (const ids of inBatches(shown.flatMap(({ rowId }) => rowId ?? [])))
+      await sql.deleteFrom('attention').where('id', 'in', ids).execute();
+    for await (const ids of inBatches(shown.flatMap(({ rowId, taskId }) => (rowId ? [] : taskId))))
       await sql
-        .deleteFrom('attention')
-        .where('taskId', '=', newest.taskId)
-        .where((eb) => eb(eb.refTuple('showAt', 'seq'), '<=', eb.tuple(newest.showAt, newest.seq)))
+        .updateTable('tasks')
+        .set((eb) => ({ dismissedDay: eb.ref('scheduledFor') }))
+        .where('id', 'in', ids)
         .execute();
-    }
-    await sql
-      .updateTable('tasks')
-      .set((eb) => ({ dismissedDay: eb.ref('scheduledFor') }))
-      .where('id', '=', newest?.taskId ?? id)
-      .where((eb) => needsNewDay(eb, dayIn(now, query.timeZone)))
-      .execute();
     announce(ADMINS, 'tasks');
     return undefined;
   });

@@ -1,36 +1,36 @@
-import { DAY, dayIn, HOUR, VISIT_STATUSES } from '@dispatch/domain';
+import {
+  addDays,
+  dayIn,
+  dayRange,
+  groupIntoStops,
+  isWorkOn,
+  toInstant,
+  VISIT_STATUSES,
+} from '@dispatch/domain';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Handler } from '../context/handler';
 import type { Sql } from '../database/database';
+import type { Tables } from '../database/tables';
+import { isOverdueOn } from '../rows/due-tasks';
 import { selectTasks, toTask } from '../rows/task-rows';
 import { workloadsOf } from './workload';
 
 const MAX_OF_DAY = 2000;
 const MAX_WAITING = 500;
-/** No time zone is further than this from UTC. */
-const MAX_OFFSET_MS = 14 * HOUR;
+const DAYS_IN_WEEK = 7;
 
-async function completedOn(sql: Sql, date: string, timeZone?: string): Promise<number[]> {
-  const midnight = Date.parse(date);
-  const rows = await sql
-    .selectFrom('tasks')
-    .select(['seq', 'completedAt'])
-    .where('completedAt', '>=', midnight - MAX_OFFSET_MS)
-    .where('completedAt', '<', midnight + DAY + MAX_OFFSET_MS)
-    .where('scheduledFor', 'is distinct from', date)
-    .execute();
-  return rows.filter((row) => dayIn(row.completedAt ?? 0, timeZone) === date).map(({ seq }) => seq);
-}
-
-async function scheduledOn(sql: Sql, date: string): Promise<number[]> {
-  const rows = await sql
-    .selectFrom('tasks')
-    .select('seq')
-    .where('scheduledFor', '=', date)
-    .where('status', '<>', 'cancelled')
-    .where('deletedAt', 'is', null)
-    .orderBy('seq')
-    .execute();
-  return rows.map(({ seq }) => seq);
+/** A task belongs to one day: the one on which it was completed, or else the one it is booked for. */
+function belongsTo(
+  eb: ExpressionBuilder<Tables, 'tasks'>,
+  from: string,
+  to: string,
+  timeZone: string | undefined,
+): Expression<SqlBool> {
+  const { start, end } = dayRange(from, to, timeZone);
+  return eb.or([
+    eb.between('completedAt', start, end - 1),
+    eb.between('scheduledFor', from, to).and('closedAt', 'is', null),
+  ]);
 }
 
 /** The open tasks of other days that belong in view. Past the limit, those due last are cut. */
@@ -43,7 +43,7 @@ async function waitingOn(sql: Sql, date: string, today: string): Promise<number[
     .where('scheduledFor', 'is distinct from', date)
     .where((eb) =>
       eb.or([
-        eb('scheduledFor', '<', today),
+        isOverdueOn(eb, today),
         eb('scheduledFor', 'is', null),
         eb('status', 'in', ['unassigned', ...VISIT_STATUSES]),
       ]),
@@ -61,10 +61,18 @@ export const getDay: Handler<'getDay'> = ({ db, now }, { query }) =>
     const { timeZone } = query;
     const today = dayIn(now(), timeZone);
     const date = query.date ?? today;
-    const ofDay = [...(await scheduledOn(sql, date)), ...(await completedOn(sql, date, timeZone))];
+    const ofDay = await sql
+      .selectFrom('tasks')
+      .select('seq')
+      .where((eb) => belongsTo(eb, date, date, timeZone))
+      .where('deletedAt', 'is', null)
+      .execute();
     const waiting = await waitingOn(sql, date, today);
 
-    const numbers = [...ofDay.slice(0, MAX_OF_DAY), ...waiting.slice(0, MAX_WAITING)];
+    const numbers = [
+      ...ofDay.map(({ seq }) => seq).slice(0, MAX_OF_DAY),
+      ...waiting.slice(0, MAX_WAITING),
+    ];
     const rows =
       numbers.length > 0
         ? await selectTasks(sql).where('tasks.seq', 'in', numbers).orderBy('tasks.seq').execute()
@@ -77,3 +85,33 @@ export const getDay: Handler<'getDay'> = ({ db, now }, { query }) =>
       isTruncated: numbers.length < ofDay.length + waiting.length,
     };
   });
+
+export const getWeek: Handler<'getWeek'> = async ({ db, now }, { query }) => {
+  const { timeZone } = query;
+  const today = dayIn(now(), timeZone);
+  const from = query.from ?? today;
+  const dates = Array.from({ length: DAYS_IN_WEEK }, (_, offset) => addDays(from, offset));
+  const select = db.sql
+    .selectFrom('tasks')
+    .select(['id', 'customerId', 'technicianId', 'status', 'scheduledFor', 'scheduledTime'])
+    .select(['createdAt', 'completedAt'])
+    .where('deletedAt', 'is', null);
+  const rows = await select
+    .where((eb) => belongsTo(eb, from, addDays(from, DAYS_IN_WEEK - 1), timeZone))
+    .union(select.where((eb) => isOverdueOn(eb, today)))
+    .union(select.where('status', 'in', VISIT_STATUSES))
+    .execute();
+  const tasks = rows.map((row) => ({ ...row, createdAt: toInstant(row.createdAt) }));
+
+  const days = dates.map((date) => {
+    const { start, end } = dayRange(date, date, timeZone);
+    const stops = groupIntoStops(
+      tasks.filter(({ completedAt, ...task }) =>
+        completedAt ? completedAt >= start && completedAt < end : isWorkOn(date, task, today),
+      ),
+    );
+    const unassigned = stops.filter((stop) => stop.tasks[0].status === 'unassigned');
+    return { date, stops: stops.length, unassigned: unassigned.length };
+  });
+  return { days };
+};

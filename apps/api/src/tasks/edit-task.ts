@@ -66,7 +66,9 @@ export async function saveDetails(
   const version = before.version + 1;
   const isVisible = await insertEditEvent(tx, by, before, edited);
   const userId = isVisible && isHeld(before.status) ? before.technicianId : null;
-  const receipt = userId ? { editedVersion: version, seenAt: null } : {};
+  // A change that nobody is told of must not pass for the answer to the edit before it.
+  const editedVersion = before.editedVersion === before.version ? version : before.editedVersion;
+  const receipt = userId ? { editedVersion: version, seenAt: null } : { editedVersion };
   return {
     task: await saveTask(tx, before, { ...edited, ...receipt, version }),
     notify: userId ? [{ kind: 'edited', to: { userId } }] : [],

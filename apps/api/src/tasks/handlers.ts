@@ -1,6 +1,6 @@
 import { bookAgain, createTasks, moveTasks } from './batches';
 import { countTasks, getTask, listEvents, listTasks } from './board';
-import { getDay } from './day';
+import { getDay, getWeek } from './day';
 import { acceptWork, createTask, deleteTask, editTask } from './editor';
 import { listRepairs } from './repairs';
 import { listWorkloads } from './workload';
@@ -15,6 +15,7 @@ export const taskHandlers = {
   editTask,
   getDay,
   getTask,
+  getWeek,
   listEvents,
   listRepairs,
   listTasks,

@@ -1,4 +1,12 @@
-import { machineOf, type NewTask, scheduleProblem, type Task, toInstant } from '@dispatch/domain';
+import {
+  fieldsThatAre,
+  pick,
+  machineOf,
+  type NewTask,
+  scheduleProblem,
+  type Task,
+  toInstant,
+} from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
@@ -85,14 +93,11 @@ export async function addTask(tx: Transaction, by: Caller, input: NewTask): Prom
 export async function copyOf(sql: Sql, task: Task): Promise<NewTask> {
   const machine = await findListedMachine(sql, task.customerId, task.machineId);
   return {
+    ...pick(task, fieldsThatAre('copied')),
     followsTaskId: task.id,
-    customerId: task.customerId,
     machineId: machine?.id,
     // A machine that has left the customer's list is still named.
     machineText: machine ? null : machineOf(task),
-    type: task.type,
-    title: task.title,
-    description: task.description,
     // The urgency belonged to the first call-out, and would sit in Needs attention until the next.
     priority: task.priority === 'urgent' ? 'normal' : task.priority,
   };

@@ -10,6 +10,8 @@ const KNOWN_TO_NEWER: Record<string, string> = {
   '"field":"priority"': '"field":"warranty"',
   '"kind":"urgent_not_accepted"': '"kind":"part_missing"',
   '"kind":"assigned"': '"kind":"invoiced"',
+  '"type":"repair"': '"type":"installation"',
+  '"priority":"urgent"': '"priority":"emergency"',
   '"topics":[': '"topics":["stock"',
   '"title":': '"invoiceNumber":7,"title":',
 };

@@ -1,4 +1,4 @@
-import { LIMITS, type LostTask, machineOf, type Task } from '@dispatch/domain';
+import { fieldsThatAre, pick, LIMITS, type LostTask, machineOf, type Task } from '@dispatch/domain';
 import type { Step, TaskSummary } from '../storage/saved';
 
 /** Leaves out the customer's phone and notes, since a step is kept after its task has gone. */
@@ -13,8 +13,7 @@ export function summaryOf(task: Task): TaskSummary {
 }
 
 export function lostTaskFromCopy(task: Task): LostTask {
-  const { id, title, priority, description, scheduledFor, scheduledTime } = task;
-  return { ...summaryOf(task), id, title, priority, description, scheduledFor, scheduledTime };
+  return { ...pick(task, fieldsThatAre('recovered')), ...summaryOf(task) };
 }
 
 export function lostTaskFromStep({ taskId, taskTitle, summary, at }: Step): LostTask {

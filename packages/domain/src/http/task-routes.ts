@@ -70,6 +70,15 @@ export const taskRoutes = {
     query: zoneQuery.extend({ date: filter(field.calendarDay) }),
     reply: daySchema,
   },
+  getWeek: {
+    endpoint: 'GET /tasks/week',
+    summary: 'How many stops each of seven days has',
+    access: 'admin',
+    query: zoneQuery.extend({ from: filter(field.scheduledDay) }),
+    reply: z.object({
+      days: z.array(z.object({ date: z.string(), stops: z.number(), unassigned: z.number() })),
+    }),
+  },
   createTask: {
     endpoint: 'POST /tasks',
     summary: 'Create a task, assigned or not',
@@ -88,7 +97,7 @@ export const taskRoutes = {
   },
   moveTasks: {
     endpoint: 'POST /tasks/move',
-    summary: 'Move up to 200 tasks to a technician or a day',
+    summary: 'Move up to 200 tasks to a technician, a day or a time',
     access: 'admin',
     body: task.moveInput,
     reply: z.object({ moved: tasks, refused }),
@@ -148,7 +157,7 @@ export const taskRoutes = {
   },
   listAttention: {
     endpoint: 'GET /attention',
-    summary: 'The tasks that need an admin, newest first',
+    summary: 'The tasks and stops that need an admin, weightiest first',
     access: 'admin',
     query: zoneQuery,
     reply: z.object({ items: z.array(attentionItemSchema), total: z.number() }),

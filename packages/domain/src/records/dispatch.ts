@@ -29,12 +29,15 @@ const attentionReasonSchema = z.object({
 });
 export type AttentionReason = z.infer<typeof attentionReasonSchema>;
 
-/** A task's one entry in "Needs attention". Its own fields repeat the weightiest reason. */
+/** A task's or a stop's one entry in "Needs attention". Its own fields repeat the weightiest reason. */
 export const attentionItemSchema = attentionReasonSchema.extend({
   id: z.string(),
+  /** The one with the weightiest reason. */
   task: taskSchema,
+  /** How many tasks of its stop the entry stands for. */
+  taskCount: z.number(),
   reasons: z.array(attentionReasonSchema),
-  /** Oldest first. */
+  /** The latest few, oldest first. */
   refusedSteps: z.array(
     eventSchema.pick({
       id: true,
@@ -89,7 +92,7 @@ export type Workload = z.infer<typeof workloadSchema>;
 export const daySchema = z.object({
   date: z.string(),
   today: z.string(),
-  /** Scheduled for the date or completed on it, then overdue, undated, unassigned and under way. */
+  /** Open and scheduled for the date, or completed on it, then overdue, undated, unassigned and under way. */
   tasks: z.array(taskSchema),
   technicians: z.array(workloadSchema),
   isTruncated: z.boolean(),

@@ -1,25 +1,12 @@
 import * as z from 'zod';
 import { statusSchema } from './status';
+import { fieldsThatAre } from './task-fields';
 
 const personSchema = z.object({ id: z.string(), name: z.string() });
 
 // A newer server may send kinds and fields that this release does not know. They read as "other".
 export const fieldChangeSchema = z.object({
-  field: z
-    .enum([
-      'title',
-      'description',
-      'type',
-      'priority',
-      'scheduledFor',
-      'scheduledTime',
-      'machine',
-      'customer',
-      'address',
-      'pin',
-      'other',
-    ])
-    .catch('other'),
+  field: z.enum([...fieldsThatAre('announced'), 'address', 'pin', 'other']).catch('other'),
   from: z.string().nullable().catch(null),
   to: z.string().nullable().catch(null),
 });

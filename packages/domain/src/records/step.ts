@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import { newCustomerInput } from './customer';
 import { statusSchema } from './status';
 import { newTaskInput } from './task';
+import type { FieldThatIs } from './task-fields';
 
 /** A tag stands for one state of one task and its timeline. Lists of them are sent joined. */
 export const TAG_LENGTH = 6;
@@ -66,6 +67,7 @@ export const lostTaskInput = z.object({
   description: taskField.description,
   scheduledFor: taskField.scheduledFor,
   scheduledTime: taskField.scheduledTime,
+  plannedMinutes: taskField.plannedMinutes,
   createdAt: field.instant.nullish(),
   customer: z
     .object({
@@ -77,7 +79,7 @@ export const lostTaskInput = z.object({
     })
     .superRefine(field.requireWholePosition)
     .nullable(),
-});
+} satisfies Record<FieldThatIs<'recovered'>, z.ZodType>);
 export type LostTask = z.input<typeof lostTaskInput>;
 
 /** Shown to the admins from when a phone notices a restore until one of them confirms it. */

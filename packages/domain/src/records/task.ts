@@ -3,6 +3,7 @@ import * as field from '../input/fields';
 import { LIMITS } from '../limits';
 import { statusSchema } from './status';
 import { machineSchema, taskCustomerSchema } from './customer';
+import type { FieldThatIs } from './task-fields';
 import { userSchema } from './user';
 
 export { scheduledDay, timeOfDay } from '../input/fields';
@@ -22,10 +23,11 @@ export const taskSchema = z.object({
   customerId: z.string(),
   machineId: z.string().nullable(),
   machineText: z.string().nullable(),
-  type: taskTypeSchema,
+  // A type or priority that only a newer server knows must not stop a phone's refresh.
+  type: taskTypeSchema.catch('repair'),
   title: z.string(),
   description: z.string().nullable(),
-  priority: prioritySchema,
+  priority: prioritySchema.catch('normal'),
   scheduledFor: z.string().nullable(),
   /** HH:MM on the shop's wall clock. */
   scheduledTime: z.string().nullable(),
@@ -79,7 +81,7 @@ const taskFields = z.strictObject({
   plannedMinutes: field.plannedMinutes.nullish(),
   showsEarlierRepairs: z.boolean('Give true or false').optional(),
   technicianId: field.id.nullish(),
-});
+} satisfies Record<FieldThatIs<'edited'>, z.ZodType>);
 
 export const newTaskInput = taskFields.extend({
   id: field.id.nullish(),
@@ -112,9 +114,11 @@ export const moveInput = taskFields
     error: 'Give a technician, a day, a time or a length',
   });
 
-export const bookAgainInput = taskFields.pick({ technicianId: true, scheduledTime: true }).extend({
-  tasks: taskList(z.object({ id: field.id, newId: field.id.nullish() }), BATCH_LIMITS.selection),
-  scheduledFor: field.scheduledDay.nullable(),
-});
+export const bookAgainInput = taskFields
+  .pick({ technicianId: true, scheduledTime: true, plannedMinutes: true })
+  .extend({
+    tasks: taskList(z.object({ id: field.id, newId: field.id.nullish() }), BATCH_LIMITS.selection),
+    scheduledFor: field.scheduledDay.nullable(),
+  });
 
 export const acceptWorkInput = z.strictObject({ version: field.version, eventId: field.id });

@@ -2,6 +2,7 @@ import type * as z from 'zod';
 import type { Problem, Reason } from '../http/errors';
 import { isHeld, isOpen } from '../records/status';
 import type { Task, taskEditInput } from '../records/task';
+import { fieldsThatAre, pick } from '../records/task-fields';
 
 export type TaskEdit = Omit<z.output<typeof taskEditInput>, 'version'>;
 /** Every field that an admin can edit. */
@@ -51,16 +52,15 @@ export function applyEdit(
   const {
     machineId = isOtherCustomer || isNewText ? null : task.machineId,
     machineText = isNewMachine ? null : task.machineText,
-    type = task.type,
-    title = task.title,
-    description = task.description,
-    priority = task.priority,
-    scheduledFor = task.scheduledFor,
-    scheduledTime = scheduledFor === null ? null : task.scheduledTime,
-    plannedMinutes = task.plannedMinutes,
-    showsEarlierRepairs = task.showsEarlierRepairs,
+    scheduledTime = edit.scheduledFor === null ? null : task.scheduledTime,
   } = edit;
-  const problem = scheduleProblem({ scheduledFor, scheduledTime });
+  const edited = fieldsThatAre('edited');
+  const given = pick(
+    edit,
+    edited.filter((field) => edit[field] !== undefined),
+  );
+  const details = { ...pick(task, edited), ...given, machineId, machineText, scheduledTime };
+  const problem = scheduleProblem(details);
   if (problem)
     return {
       ok: false,
@@ -71,21 +71,8 @@ export function applyEdit(
 
   return {
     ok: true,
-    details: {
-      customerId,
-      machineId,
-      machineText,
-      type,
-      title,
-      description,
-      priority,
-      scheduledFor,
-      scheduledTime,
-      plannedMinutes,
-      showsEarlierRepairs,
-      technicianId,
-    },
-    // Another customer is another job, which its technician has yet to accept.
+    details,
+    // Another customer is another task, which its technician has yet to accept.
     changesAssignment: isOtherTechnician || (isOtherCustomer && isHeld(task.status)),
   };
 }

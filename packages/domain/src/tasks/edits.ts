@@ -1,21 +1,11 @@
 import { describeMachine } from '../records/customer';
 import type { FieldChange } from '../records/event';
 import type { Task } from '../records/task';
+import { fieldsThatAre, type FieldThatIs, pick } from '../records/task-fields';
 import { formatPosition, positionOf } from '../geometry';
 
 type Field = Exclude<FieldChange['field'], 'other'>;
-export type TaskDetails = Pick<
-  Task,
-  | 'title'
-  | 'description'
-  | 'type'
-  | 'priority'
-  | 'scheduledFor'
-  | 'scheduledTime'
-  | 'machine'
-  | 'machineText'
-  | 'customer'
->;
+export type TaskDetails = Pick<Task, FieldThatIs<'announced'> | 'machineText'>;
 
 export function machineOf(task: Pick<Task, 'machine' | 'machineText'>): string | null {
   return task.machine ? describeMachine(task.machine) : task.machineText;
@@ -24,12 +14,7 @@ export function machineOf(task: Pick<Task, 'machine' | 'machineText'>): string |
 function readable(task: TaskDetails): Record<Field, string | null> {
   const pin = positionOf(task.customer);
   return {
-    title: task.title,
-    description: task.description,
-    type: task.type,
-    priority: task.priority,
-    scheduledFor: task.scheduledFor,
-    scheduledTime: task.scheduledTime,
+    ...pick(task, fieldsThatAre('announced')),
     machine: machineOf(task),
     customer: task.customer.name,
     address: task.customer.addressText,
