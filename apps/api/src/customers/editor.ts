@@ -4,6 +4,7 @@ import {
   type CustomerDetail,
   type CustomerEdit,
   type NewCustomer,
+  precisionOf,
 } from '@dispatch/domain';
 import type { Insertable } from 'kysely';
 import { v7 as newId } from 'uuid';
@@ -16,17 +17,20 @@ import { ADMINS } from '../context/change-feed';
 import { recordCustomerChange, refreshTasksOf } from '../tasks/customer-change';
 import { openTasksOf } from '../rows/task-rows';
 import { findCustomer, toCustomer, withMachines } from '../rows/customer-rows';
+import { requireOnePhone } from '../rows/shop-rows';
+import { isSameHouse, readAddress } from './address';
 
 export function newCustomerRow(
   input: NewCustomer,
   createdBy: string,
   now: number,
 ): Insertable<Tables['customers']> {
+  const { isPinApproximate, ...columns } = input;
   return {
-    ...input,
+    ...columns,
     ...customerSearchColumns(input),
     id: input.id ?? newId(),
-    isPinApproximate: input.isPinApproximate && typeof input.lat === 'number' ? 1 : 0,
+    pinPrecision: precisionOf(input),
     createdBy,
     createdAt: now,
     updatedAt: now,
@@ -40,6 +44,7 @@ export async function createCustomer(
 ): Promise<CustomerDetail> {
   const existing = input.id && (await findCustomer(sql, input.id, { evenDeleted: true }));
   if (existing) return withMachines(sql, existing);
+  await requireOnePhone(sql, input.phone);
 
   const row = await sql
     .insertInto('customers')
@@ -59,7 +64,10 @@ export async function editCustomer(
   const before = found(await findCustomer(tx.sql, id));
   if (edit.version !== undefined && edit.version !== before.version)
     throw because('version_conflict', 'customer_changed');
-  const result = applyCustomerEdit(before, edit);
+  if (edit.phone !== before.phone) await requireOnePhone(tx.sql, edit.phone);
+  const address = readAddress(edit.addressText ?? before.addressText);
+  const isSame = isSameHouse(readAddress(before.addressText), address);
+  const result = applyCustomerEdit(before, edit, isSame);
   if (!result.ok) throw invalid(result.field, result.message);
 
   const after = result.customer;
@@ -67,13 +75,12 @@ export async function editCustomer(
   if (!(Object.keys(after) as (keyof Customer)[]).some(differs))
     return withMachines(tx.sql, before);
 
-  const { name, phone, notes, addressText, lat, lon } = after;
+  const { name, phone, notes, addressText, lat, lon, pinPrecision } = after;
   const row = await tx.sql
     .updateTable('customers')
     .set({
-      ...{ name, phone, notes, addressText, lat, lon },
+      ...{ name, phone, notes, addressText, lat, lon, pinPrecision },
       ...customerSearchColumns(after),
-      isPinApproximate: after.isPinApproximate ? 1 : 0,
       version: before.version + 1,
       updatedAt: tx.now,
     })

@@ -1,4 +1,10 @@
-import { type Customer, type CustomerDetail, type Machine, toInstant } from '@dispatch/domain';
+import {
+  type Customer,
+  type CustomerDetail,
+  isRough,
+  type Machine,
+  toInstant,
+} from '@dispatch/domain';
 import type { Selectable } from 'kysely';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
@@ -13,15 +19,6 @@ export const MACHINE_COLUMNS = [
   'version',
 ] as const;
 
-export function precisionOf(row: {
-  lat: number | null;
-  isPinApproximate: 0 | 1;
-}): Pick<Customer, 'pinPrecision' | 'isPinApproximate'> {
-  const isPinApproximate = row.isPinApproximate === 1;
-  const pinPrecision = isPinApproximate ? 'street' : 'exact';
-  return { pinPrecision: row.lat === null ? null : pinPrecision, isPinApproximate };
-}
-
 export function toCustomer(row: Selectable<Tables['customers']>): Customer {
   return {
     id: row.id,
@@ -30,7 +27,8 @@ export function toCustomer(row: Selectable<Tables['customers']>): Customer {
     addressText: row.addressText,
     lat: row.lat,
     lon: row.lon,
-    ...precisionOf(row),
+    pinPrecision: row.pinPrecision,
+    isPinApproximate: isRough(row.pinPrecision),
     notes: row.notes,
     version: row.version,
     createdBy: row.createdBy,

@@ -1,7 +1,7 @@
 import type { Shop } from '@dispatch/domain';
 import type { Sql } from '../database/database';
 import { isOneNumber } from '../foundation/phone-numbers';
-import { invalid } from '../foundation/request-error';
+import { invalidAt } from '../foundation/request-error';
 
 export function readShop(sql: Sql): Promise<Shop> {
   return sql.selectFrom('shop').selectAll().executeTakeFirstOrThrow();
@@ -10,10 +10,7 @@ export function readShop(sql: Sql): Promise<Shop> {
 /** Refuses what the shop's country shows to be a number with another, or an extension, after it. */
 export async function requireOnePhone(sql: Sql, phone: string | null | undefined): Promise<void> {
   if (phone && !isOneNumber(phone, (await readShop(sql)).country))
-    throw invalid(
-      'phone',
-      'This looks like a phone number with more after it. Enter only one, with no extension',
-    );
+    throw invalidAt('phone', 'more_than_a_phone');
 }
 
 /** Where "today" is: the zone that the caller gave, or else the shop's. Undefined is the server's. */

@@ -1,9 +1,15 @@
-import { type Actor, type Task, toInstant, instantOrNull } from '@dispatch/domain';
+import {
+  type Actor,
+  isRough,
+  type PinPrecision,
+  type Task,
+  toInstant,
+  instantOrNull,
+} from '@dispatch/domain';
 import { type InferResult, sql as raw } from 'kysely';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
 import { because, found } from '../foundation/request-error';
-import { precisionOf } from './customer-rows';
 
 /** A task with what only the server needs to know about it. */
 export interface StoredTask {
@@ -18,7 +24,7 @@ export const PLACE = [
   raw<string>`coalesce("closedAddress", "addressText")`.as('addressText'),
   raw<number | null>`coalesce("closedLat", customers.lat)`.as('lat'),
   raw<number | null>`coalesce("closedLon", customers.lon)`.as('lon'),
-  raw<0 | 1>`coalesce("closedPinApproximate", "isPinApproximate")`.as('isPinApproximate'),
+  raw<PinPrecision | null>`coalesce("closedPinPrecision", "pinPrecision")`.as('pinPrecision'),
 ] as const;
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row.
@@ -115,7 +121,8 @@ export function toTask(row: TaskRow): Task {
       addressText: row.addressText,
       lat: row.lat,
       lon: row.lon,
-      ...precisionOf(row),
+      pinPrecision: row.pinPrecision,
+      isPinApproximate: isRough(row.pinPrecision),
       notes: isDeleted ? null : row.notes,
       isDeleted,
     },

@@ -1,4 +1,4 @@
-import { foldForSearch, foldPhoneForSearch, readingsOf } from '@dispatch/domain';
+import { foldForSearch, foldPhoneForSearch, phonesIn, readingsOf } from '@dispatch/domain';
 import { type RawBuilder, sql, type SqlBool } from 'kysely';
 
 type Text = string | null | undefined;
@@ -15,13 +15,16 @@ export function customerSearchColumns(customer: {
   name: string;
   addressText: string;
   phone?: Text;
+  notes?: Text;
 }): { sortName: string; search: string; addressSearch: string } {
   const name = foldForSearch(customer.name);
   const addressSearch = foldForSearch(customer.addressText);
-  const phone = customer.phone ? ` ${foldPhoneForSearch(customer.phone)}` : '';
+  const phones = [customer, ...phonesIn(customer.notes ?? '')].flatMap(({ phone }) =>
+    phone ? foldPhoneForSearch(phone) : [],
+  );
   return {
     sortName: [...name].slice(0, SORT_LENGTH).join(''),
-    search: `${name} ${addressSearch}${phone}`,
+    search: [name, addressSearch, ...phones].join(' '),
     addressSearch,
   };
 }

@@ -4,6 +4,7 @@ import {
   distanceM,
   isOnVisit,
   isPastTrackingLimit,
+  pinFor,
   positionOf,
   type Task,
   timeOrNull,
@@ -26,7 +27,7 @@ function placeOf({ caller, stored, step }: Request, visit: Visit | undefined, at
     ? !isPastTrackingLimit(visit.startedAt, at)
     : caller.role === 'technician' && isOnVisit(step.toStatus);
   const position = isTracked ? positionOf(step) : null;
-  const pin = positionOf(stored.task.customer);
+  const pin = pinFor('distance', stored.task.customer);
   return { ...position, distanceToPinM: position && pin && Math.round(distanceM(position, pin)) };
 }
 

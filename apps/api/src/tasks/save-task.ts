@@ -14,7 +14,7 @@ const NEXT_NUMBER = sql<number>`(select max(used) + 1 from (
   select max(seq) as used from tasks union all select "skippedNumber" from "restoreState"
 ) as numbers)`;
 
-type ClosedPlace = 'closedAddress' | 'closedLat' | 'closedLon' | 'closedPinApproximate';
+type ClosedPlace = 'closedAddress' | 'closedLat' | 'closedLon' | 'closedPinPrecision';
 type Columns = Pick<
   Tables['tasks'],
   Exclude<keyof Task & keyof Tables['tasks'], 'id'> | ClosedPlace
@@ -29,7 +29,7 @@ function columnsOf(task: Omit<Task, 'number'> & { number?: number }): Columns {
     closedAddress: place && place.addressText,
     closedLat: place && place.lat,
     closedLon: place && place.lon,
-    closedPinApproximate: place && (place.isPinApproximate ? 1 : 0),
+    closedPinPrecision: place && place.pinPrecision,
     createdAt: Date.parse(task.createdAt),
     updatedAt: Date.parse(task.updatedAt),
     completedAt: timeOrNull(task.completedAt),

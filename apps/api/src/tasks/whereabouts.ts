@@ -6,6 +6,7 @@ import {
   isInFuture,
   isStale,
   type Position,
+  pinFor,
   positionOf,
   type Workload,
 } from '@dispatch/domain';
@@ -58,7 +59,7 @@ export async function whereaboutsOf(
     ...visited.filter(({ startedAt }) => dayIn(startedAt, timeZone) === today),
   ];
   for (const { technicianId, customerName, startedAt, ...job } of atJobs) {
-    const pin = positionOf(job);
+    const pin = pinFor('distance', job);
     if (technicianId && pin)
       places.set(technicianId, {
         ...pin,

@@ -25,7 +25,8 @@ function bookingsOn(sql: Sql, day: string) {
   return sql
     .selectFrom('tasks')
     .innerJoin('customers', 'customers.id', 'tasks.customerId')
-    .select(['tasks.id', 'technicianId', 'customerId', 'scheduledTime', 'name', 'lat', 'lon'])
+    .select(['tasks.id', 'technicianId', 'customerId', 'scheduledTime', 'name'])
+    .select(['lat', 'lon', 'pinPrecision'])
     .where('scheduledFor', '=', day)
     .where('status', 'in', HELD_STATUSES)
     .orderBy('scheduledTime', (order) => order.asc().nullsLast())

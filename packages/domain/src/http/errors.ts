@@ -66,6 +66,8 @@ const REASONS = {
   short_resolution: /*i18n*/ 'Write a resolution note of at least {min} characters',
   wait_minutes: /*i18n*/ 'Too many attempts. Try again in {minutes} minutes',
   wrong_password: /*i18n*/ 'This is not your current password',
+  more_than_a_phone: /*i18n*/ 'Enter only one phone number, with no extension',
+  machine_changed: 'Someone else changed this machine',
   no_cancel_reason: 'Give a reason for cancelling',
   no_technician: 'Choose a technician to assign the task to',
   task_changed: 'This task has changed meanwhile',

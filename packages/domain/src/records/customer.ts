@@ -69,7 +69,7 @@ export const placeSchema = z.object({
   lat: z.number(),
   lon: z.number(),
   /** What this place is worth as a pin for the address that was asked for. */
-  pinPrecision: pinPrecisionSchema.optional(),
+  pinPrecision: pinPrecisionSchema,
   /** The precision is `street` or `area`. */
   approximate: z.boolean(),
 });
@@ -110,7 +110,7 @@ export function pinChangeProblem(before: Position | null, after: Position | null
 export function applyCustomerEdit(
   before: Customer,
   { version, ...edit }: CustomerEdit,
-  isSameHouse = true,
+  isSameHouse: boolean,
 ): { ok: true; customer: Customer } | { ok: false; field: string; message: string } {
   const after = { ...before, ...edit };
   const message = pinChangeProblem(positionOf(before), positionOf(after));

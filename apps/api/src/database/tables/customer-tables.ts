@@ -1,5 +1,5 @@
 import type { Generated } from 'kysely';
-import type { Time } from '@dispatch/domain';
+import type { PinPrecision, Time } from '@dispatch/domain';
 
 export interface CustomerTables {
   customers: {
@@ -9,7 +9,7 @@ export interface CustomerTables {
     addressText: string;
     lat: number | null;
     lon: number | null;
-    isPinApproximate: Generated<0 | 1>;
+    pinPrecision: PinPrecision | null;
     notes: string | null;
     version: Generated<number>;
     sortName: string;

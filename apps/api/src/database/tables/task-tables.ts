@@ -1,4 +1,12 @@
-import type { AttentionItem, Priority, Status, TaskEvent, TaskType, Time } from '@dispatch/domain';
+import type {
+  AttentionItem,
+  PinPrecision,
+  Priority,
+  Status,
+  TaskEvent,
+  TaskType,
+  Time,
+} from '@dispatch/domain';
 
 export interface TaskTables {
   tasks: {
@@ -45,7 +53,7 @@ export interface TaskTables {
     closedAddress: string | null;
     closedLat: number | null;
     closedLon: number | null;
-    closedPinApproximate: 0 | 1 | null;
+    closedPinPrecision: PinPrecision | null;
     deletedAt: Time | null;
   };
   /** Kept in step with `tasks`, so that no count has to read the shop's history. */
