@@ -63,7 +63,7 @@ export async function openSampleShop(
         phone: `+1 202 555 015${index}`,
       },
     });
-    const token = new URL(link).searchParams.get('token') ?? '';
+    const token = new URLSearchParams(new URL(link).hash.slice(1)).get('token') ?? '';
     return join((api, password) => api.call('acceptInvite', { body: { token, password } }));
   });
 

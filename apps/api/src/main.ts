@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { backup } from './cli/backup';
 import { moveToPostgres } from './cli/move-to-postgres';
 import { resetLink } from './cli/reset-link';
+import { confirmOutsideRestore, restore } from './cli/restore';
 import { serve } from './cli/serve';
 import { readSettings, type Settings, VERSION } from './foundation/settings';
 import { StartupError } from './foundation/startup-error';
@@ -38,6 +39,17 @@ program
   .description('write a consistent copy of the SQLite database, also while it is in use')
   .argument('<file>')
   .action(async (file: string) => console.log(await backup(settings(), file)));
+
+program
+  .command('restore')
+  .description('check a backup, put it in place of the SQLite database, and confirm the restore')
+  .argument('<file>')
+  .action(async (file: string) => console.log(await restore(settings(), file)));
+
+program
+  .command('confirm-restore')
+  .description('confirm a restore that was made by other means, such as pg_restore')
+  .action(async () => console.log(await confirmOutsideRestore(settings())));
 
 program
   .command('move-to-postgres')

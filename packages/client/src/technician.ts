@@ -36,6 +36,10 @@ export async function openTechnician(options: {
   const local = await openLocalStore(options.database, {
     id: user.id,
     account: `${user.email} ${options.serverUrl}`,
+    async findLost(userIds) {
+      const body = { stepIds: [], taskIds: [], userIds };
+      return (await api.call('reportRestore', { body })).lostUserIds ?? [];
+    },
   });
   const connection = createStore(() => INITIAL_CONNECTION);
   local.keep('connection', connection, (stored) => ({

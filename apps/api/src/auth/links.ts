@@ -3,8 +3,9 @@ import type { Context } from '../context/context';
 import type { Sql } from '../database/database';
 import { hashToken, newToken } from './tokens';
 
+/** A browser does not send what follows the #, so no proxy can log the token. */
 export function linkTo(publicUrl: string, page: 'setup' | 'invite', token: string): string {
-  return `${publicUrl}/app/${page}?token=${token}`;
+  return `${publicUrl}/app/${page}#token=${token}`;
 }
 
 export async function voidLink(sql: Sql, userId: string): Promise<void> {

@@ -1,6 +1,8 @@
 import { commit } from '../context/commit';
-import type { Handler } from '../context/handler';
+import type { Context } from '../context/context';
+import type { Caller, Handler } from '../context/handler';
 import { invalidAt, RequestError } from '../foundation/request-error';
+import { requireOnePhone } from '../rows/shop-rows';
 import { findUserRow, loadUser } from '../rows/user-rows';
 import { announceUser } from './users';
 import { failuresOf, isRightPassword } from './failures';
@@ -15,22 +17,46 @@ export const editProfile: Handler<'editProfile'> = (context, { caller, body }) =
       phone = before.phone,
       pushToken = before.pushToken,
       hasAlerts = before.hasAlerts,
+      language = before.language,
     } = body;
+    await requireOnePhone(tx.sql, body.phone);
+    const version = before.version + Number(phone !== before.phone || language !== before.language);
     await tx.sql
       .updateTable('users')
-      .set({ phone, pushToken, ...(hasAlerts !== null && { hasAlerts: hasAlerts ? 1 : 0 }) })
+      .set({
+        phone,
+        pushToken,
+        language,
+        version,
+        ...(hasAlerts !== null && { hasAlerts: hasAlerts ? 1 : 0 }),
+      })
       .where('id', '=', caller.id)
       .execute();
-    if (phone !== before.phone || hasAlerts !== before.hasAlerts) announceUser(tx, caller.id);
-    return { ...before, phone, pushToken, hasAlerts };
+    if (version !== before.version || hasAlerts !== before.hasAlerts) announceUser(tx, caller.id);
+    return { ...before, phone, pushToken, hasAlerts, language, version };
   });
+
+async function hasSetPassword({ db }: Context, { tokenHash }: Caller): Promise<boolean> {
+  const session = await db.sql
+    .selectFrom('sessions')
+    .select('hasSetPassword')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return session?.hasSetPassword === 1;
+}
 
 export const changePassword: Handler<'changePassword'> = async (context, { caller, body }) => {
   const checked = (await findUserRow(context.db.sql, 'id', caller.id))?.passwordHash;
   const failures = failuresOf(context, 'password', caller.id);
-  // Not a 401, which would sign the user out over a typo.
-  if (!(await isRightPassword(context, failures, body.currentPassword, checked)))
+  const isRight = (password: string): Promise<boolean> =>
+    isRightPassword(context, failures, password, checked);
+  if (!(await isRight(body.currentPassword))) {
+    // This sign-in has already made the change, and its reply was lost.
+    if ((await hasSetPassword(context, caller)) && (await isRight(body.newPassword)))
+      return { ok: true };
+    // Not a 401, which would sign the user out over a typo.
     throw invalidAt('currentPassword', 'wrong_password');
+  }
 
   const passwordHash = await context.passwords.withHasher(({ hash }) => hash(body.newPassword));
   await commit(context, async (tx) => {

@@ -66,7 +66,7 @@ export async function startSession({ sql, now }: Transaction, userId: string): P
   const { token, tokenHash } = newToken();
   await sql
     .insertInto('sessions')
-    .values({ tokenHash, userId, lastUsedAt: now, isRevoked: 0 })
+    .values({ tokenHash, userId, lastUsedAt: now, isRevoked: 0, hasSetPassword: 0 })
     .execute();
   return { token, user: await loadUser(sql, userId) };
 }
@@ -90,6 +90,11 @@ export async function setPassword(
     .deleteFrom('sessions')
     .where('userId', '=', userId)
     .where('tokenHash', '!=', keptTokenHash)
+    .execute();
+  await sql
+    .updateTable('sessions')
+    .set({ hasSetPassword: 1 })
+    .where('userId', '=', userId)
     .execute();
   // The other devices find out now, not when their long polls run out.
   announceUser(tx, userId);

@@ -1,4 +1,5 @@
 import type { SignedIn } from '@dispatch/domain';
+import { getCountryForTimezone } from 'countries-and-timezones';
 import { commit, type Transaction } from '../context/commit';
 import type { Context } from '../context/context';
 import type { Call, Handler } from '../context/handler';
@@ -25,8 +26,8 @@ async function requireLink(
 export const checkLink: Handler<'checkLink'> = async (context, call) => {
   const { userId } = await requireLink(context, call);
   if (!userId) return { account: null };
-  const { id, name, email } = await loadUser(context.db.sql, userId);
-  return { account: { id, name, email } };
+  const { id, name, email, language } = await loadUser(context.db.sql, userId);
+  return { account: { id, name, email, language } };
 };
 
 /** Sets a password from a link and signs in. `accountFor` gives the account that it opens. */
@@ -52,6 +53,14 @@ export const setUp: Handler<'setUp'> = (context, call) =>
   redeemLink(context, call, async (tx, linkUserId) => {
     if (linkUserId) throw new RequestError('invalid_link');
     await tx.sql.deleteFrom('links').where('userId', 'is', null).execute();
+    const { shop } = call.body;
+    if (shop) {
+      const country = shop.country ?? getCountryForTimezone(shop.timeZone ?? '')?.id ?? null;
+      await tx.sql
+        .updateTable('shop')
+        .set({ ...shop, country })
+        .execute();
+    }
     return insertUser(tx, { name: call.body.name, email: call.body.email, role: 'admin' });
   });
 

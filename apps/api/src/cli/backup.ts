@@ -33,7 +33,7 @@ function removeDrafts(folder: string): void {
   }
 }
 
-function copyDatabase(source: string, draft: string): void {
+export function copyDatabase(source: string, draft: string): void {
   const descriptor = openSync(draft, 'wx', 0o600);
   const live = new BetterSqlite(source, { fileMustExist: true });
   try {

@@ -41,7 +41,15 @@ export async function mailUnseenAssignments(
   const unseen = await db.sql
     .selectFrom('tasks')
     .innerJoin('users', 'users.id', 'tasks.technicianId')
-    .select(['tasks.id', 'title', 'assignedVersion', 'remindedVersion', 'name', 'email'])
+    .select([
+      'tasks.id',
+      'title',
+      'assignedVersion',
+      'remindedVersion',
+      'name',
+      'email',
+      'language',
+    ])
     .where('status', '=', 'assigned')
     .where('seenAt', 'is', null)
     .where('statusAt', '<=', context.now() - MAIL_AFTER_MS)
@@ -58,7 +66,7 @@ export async function mailUnseenAssignments(
     const [first] = claimed;
     if (!first) continue;
     const link = `${context.publicUrl()}/app/tasks${claimed.length === 1 ? `/${first.id}` : ''}`;
-    const email = unseenAssignmentsEmail(technician, first.title, claimed.length, link);
+    const email = await unseenAssignmentsEmail(technician, first.title, claimed.length, link);
     if ((await mailer.send(email)) === 'failed') await markReminded(context, claimed, false);
   }
 }

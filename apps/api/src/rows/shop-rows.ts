@@ -3,8 +3,12 @@ import type { Sql } from '../database/database';
 import { isOneNumber } from '../foundation/phone-numbers';
 import { invalidAt } from '../foundation/request-error';
 
-export function readShop(sql: Sql): Promise<Shop> {
-  return sql.selectFrom('shop').selectAll().executeTakeFirstOrThrow();
+export async function readShop(sql: Sql): Promise<Shop> {
+  const { isAskedFor, ...shop } = await sql
+    .selectFrom('shop')
+    .selectAll()
+    .executeTakeFirstOrThrow();
+  return isAskedFor ? { ...shop, isAskedFor: true } : shop;
 }
 
 /** Refuses what the shop's country shows to be a number with another, or an extension, after it. */

@@ -25,6 +25,8 @@ export function toUser(row: UserRow): User {
     hasAlerts: row.hasAlerts === null ? null : row.hasAlerts === 1,
     awayFrom: row.awayFrom,
     awayUntil: row.awayUntil,
+    language: row.language,
+    version: row.version,
     createdAt: toInstant(row.createdAt),
   };
 }

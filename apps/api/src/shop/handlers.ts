@@ -1,19 +1,23 @@
 import { ADMINS } from '../context/change-feed';
 import { commit } from '../context/commit';
 import type { Handler } from '../context/handler';
-import { readShop } from '../rows/shop-rows';
+import { readShop, requireOnePhone } from '../rows/shop-rows';
 
 const getShop: Handler<'getShop'> = ({ db }) => readShop(db.sql);
 
 const editShop: Handler<'editShop'> = (context, { body }) =>
   commit(context, async ({ sql, announce }) => {
-    const shop = { ...(await readShop(sql)), ...body };
-    await sql.updateTable('shop').set(shop).execute();
+    await sql
+      .updateTable('shop')
+      .set({ ...body, isAskedFor: 0 })
+      .execute();
+    // After the write, so that the phone is read by the new country's rules.
+    await requireOnePhone(sql, body.phone);
     // Another zone can make it another day.
     announce(ADMINS, 'team', 'tasks');
     const technicians = sql.selectFrom('users').select('id').where('role', '=', 'technician');
     for (const { id } of await technicians.execute()) announce(id, 'team');
-    return shop;
+    return readShop(sql);
   });
 
 export const shopHandlers = { getShop, editShop };

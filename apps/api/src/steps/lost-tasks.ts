@@ -31,6 +31,8 @@ async function recreateTask(tx: Transaction, caller: Caller, lost: LostTask): Pr
   const given = lost.customer && {
     ...lost.customer,
     id: await usableCustomerId(tx.sql, lost.customer.id),
+    // The phone does not say how good the pin is.
+    pinPrecision: 'area' as const,
   };
   const known = await createCustomer(tx, caller, given ?? NOT_GIVEN);
   const customer = { ...taskCustomerSchema.parse(known), isDeleted: false };

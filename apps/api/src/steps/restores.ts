@@ -13,6 +13,9 @@ export { requireMark } from './history-marks';
 
 const LEAST_NUMBERS_SKIPPED = 1000;
 
+/** What a command, which runs with no server around it, can give of a transaction. */
+type Writing = Pick<Transaction, 'sql' | 'now' | 'announce'>;
+
 function readState(sql: Sql): Promise<Tables['restoreState']> {
   return sql.selectFrom('restoreState').selectAll().executeTakeFirstOrThrow();
 }
@@ -56,7 +59,7 @@ export async function noticingRestore<T>(
 
 async function missingFrom(
   sql: Sql,
-  table: 'events' | 'repeatedSteps' | 'tasks',
+  table: 'events' | 'repeatedSteps' | 'tasks' | 'users',
   ids: string[],
 ): Promise<string[]> {
   if (ids.length === 0) return [];
@@ -67,13 +70,14 @@ async function missingFrom(
 
 export async function findLosses(
   sql: Sql,
-  { stepIds, taskIds }: Call<'reportRestore'>['body'],
+  { stepIds, taskIds, userIds }: Call<'reportRestore'>['body'],
 ): Promise<Reply<'reportRestore'>> {
   const withoutEntry = await missingFrom(sql, 'events', stepIds);
   return {
     historyMark: await readHistoryMark(sql),
     lostStepIds: await missingFrom(sql, 'repeatedSteps', withoutEntry),
     lostTaskIds: await missingFrom(sql, 'tasks', taskIds),
+    ...(userIds && { lostUserIds: await missingFrom(sql, 'users', userIds) }),
   };
 }
 
@@ -102,7 +106,7 @@ export async function dismissRestoreNotice(tx: Transaction): Promise<undefined> 
 }
 
 /** Allows for twice as many tasks since the backup as in an equally long time before it. */
-async function pastLostNumbers({ sql, now }: Transaction): Promise<number> {
+async function pastLostNumbers({ sql, now }: Writing): Promise<number> {
   const newest = await sql
     .selectFrom('tasks')
     .select(['seq', 'createdAt'])
@@ -119,7 +123,7 @@ async function pastLostNumbers({ sql, now }: Transaction): Promise<number> {
 }
 
 /** A backup holds sign-ins and links that have been ended or used since. */
-async function endOtherSignIns(tx: Transaction, keptTokenHash = ''): Promise<void> {
+async function endOtherSignIns(tx: Writing, keptTokenHash = ''): Promise<void> {
   const { sql } = tx;
   await sql
     .updateTable('sessions')
@@ -138,7 +142,7 @@ interface Confirmation {
 }
 
 export async function confirmRestore(
-  tx: Transaction,
+  tx: Writing,
   { tokenHash, usedNumber = 0 }: Confirmation,
 ): Promise<undefined> {
   const { skippedNumber } = await readState(tx.sql);

@@ -9,6 +9,7 @@ import { withTimeLimit } from '../foundation/time-limit';
 import { linkEmail } from '../mail/emails';
 import { findUserRow, loadUser } from '../rows/user-rows';
 import { insertUser } from '../auth/users';
+import { applyMemberEdit } from './members';
 
 /** Under the app's own 10 s, so an admin gets the link even when the mail server hangs. */
 const MAIL_WAIT_MS = 8 * SECOND;
@@ -21,19 +22,23 @@ async function sendLink(
   const { user, token } = await commit(context, async (tx) => {
     const user = await loadUser(tx.sql, await accountFor(tx));
     if (user.state === 'disabled') throw because('technician_not_active', 'member_disabled');
+    tx.announce(ADMINS, 'team');
     return { user, token: await issueLinkToken(tx.sql, user.id, tx.now) };
   });
   const link = linkTo(context.publicUrl(), 'invite', token);
   if (!context.mailer) return { user, link, mail: 'not_set_up' };
-  const sending = context.mailer.send(linkEmail(user, link));
+  const sending = context.mailer.send(await linkEmail(user, link));
   const delivery = await withTimeLimit(sending, MAIL_WAIT_MS, 'unconfirmed' as const);
   return { user, link, mail: delivery === 'refused' ? 'failed' : delivery };
 }
 
-export const invite: Handler<'invite'> = (context, { body }) =>
-  sendLink(context, (tx) => {
-    tx.announce(ADMINS, 'team');
-    return insertUser(tx, body);
+export const invite: Handler<'invite'> = (context, { body: { id, ...person } }) =>
+  sendLink(context, async (tx) => {
+    const earlier = id && (await findUserRow(tx.sql, 'id', id));
+    if (!earlier) return insertUser(tx, person, id ?? undefined);
+    // The first reply was lost. The admin may have corrected the form since.
+    if (earlier.passwordHash) throw new RequestError('member_has_joined');
+    return (await applyMemberEdit(tx, earlier.id, person)).id;
   });
 
 export const renewLink: Handler<'renewLink'> = async (context, { id }) => {

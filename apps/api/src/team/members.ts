@@ -1,22 +1,34 @@
-import type { MemberEdit, User } from '@dispatch/domain';
+import { isDeepStrictEqual } from 'node:util';
+import { absenceProblem, type MemberEdit, type User } from '@dispatch/domain';
 import { reviewAttention } from '../attention/entries';
 import { voidLink } from '../auth/links';
 import { revokeSessions } from '../auth/sessions';
 import { commit, type Transaction } from '../context/commit';
 import type { Handler } from '../context/handler';
-import { conflictAt, found, RequestError } from '../foundation/request-error';
+import { because, conflictAt, found, invalidAt, RequestError } from '../foundation/request-error';
+import { requireOnePhone } from '../rows/shop-rows';
 import { openTasksOf, type StoredTask } from '../rows/task-rows';
 import { activeAdminIds, byName, findUserRow, toUser, type UserRow } from '../rows/user-rows';
 import { announceUser, requireFreeEmail } from '../auth/users';
 import { heldTaskCounts } from '../tasks/counts';
 
-export const listTeam: Handler<'listTeam'> = async ({ db }) => {
+export const listTeam: Handler<'listTeam'> = async ({ db, now }) => {
   const users = await db.sql.selectFrom('users').selectAll().execute();
   const held = await heldTaskCounts(db.sql);
+  const links = await db.sql
+    .selectFrom('links')
+    .select('userId')
+    .where('expiresAt', '>', now())
+    .execute();
+  const withLink = new Set(links.map(({ userId }) => userId));
   return {
     members: users
       .sort(byName)
-      .map((user) => ({ ...toUser(user), openTaskCount: held.get(user.id) ?? 0 })),
+      .map((user) => ({
+        ...toUser(user),
+        openTaskCount: held.get(user.id) ?? 0,
+        isInviteExpired: user.state === 'invited' && !withLink.has(user.id),
+      })),
   };
 };
 
@@ -29,6 +41,9 @@ async function checkEdit(
   openTasks: StoredTask[],
 ): Promise<void> {
   if (after.email !== before.email) await requireFreeEmail(sql, after.email);
+  if (after.phone !== before.phone) await requireOnePhone(sql, after.phone);
+  const problem = absenceProblem(after);
+  if (problem) throw invalidAt('awayUntil', problem);
   // An admin cannot take a step, so the tasks could never be finished.
   if (after.role !== before.role && openTasks.length > 0)
     throw conflictAt('role', 'member_has_open_tasks');
@@ -39,18 +54,28 @@ async function checkEdit(
       : conflictAt('role', 'last_admin');
 }
 
-async function applyMemberEdit(tx: Transaction, id: string, edit: MemberEdit): Promise<User> {
+export async function applyMemberEdit(
+  tx: Transaction,
+  id: string,
+  edit: MemberEdit,
+): Promise<User> {
   const before = found(await findUserRow(tx.sql, 'id', id));
-  const after: UserRow = { ...before, ...edit };
+  if ((edit.version ?? before.version) !== before.version)
+    throw because('version_conflict', 'member_changed');
+  // A last day alone gives an absence that has begun.
+  const after: UserRow = { ...before, ...('awayUntil' in edit && { awayFrom: null }), ...edit };
   // Someone who never chose a password is still only invited.
   if (after.state === 'active' && !after.passwordHash) after.state = 'invited';
   const openTasks = await openTasksOf(tx.sql, 'technicianId', id);
   await checkEdit(tx, before, after, openTasks);
 
-  const { name, email, phone, role, state, awayFrom, awayUntil } = after;
+  if (isDeepStrictEqual(after, before)) return toUser(before);
+
+  after.version += 1;
+  const { name, email, phone, role, state, awayFrom, awayUntil, language, version } = after;
   await tx.sql
     .updateTable('users')
-    .set({ name, email, phone, role, state, awayFrom, awayUntil })
+    .set({ name, email, phone, role, state, awayFrom, awayUntil, language, version })
     .where('id', '=', id)
     .execute();
 

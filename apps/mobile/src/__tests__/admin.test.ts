@@ -94,7 +94,7 @@ test('an admin on a phone keeps the customers, the team and their own profile', 
   await type('Name', 'Technician B');
   await type('E-mail', 'b@example.com');
   await tap('Send invite');
-  expect(screen().getByLabelText('Link').props.value).toContain('/app/invite?token=');
+  expect(screen().getByLabelText('Link').props.value).toContain('/app/invite#token=');
   await tap('Done');
   await tap(/Technician B/);
   await tap('Disable');

@@ -12,10 +12,13 @@ export function readServerAddress(typed: string): string | null {
   return origin?.[0].toLowerCase() ?? null;
 }
 
-/** Finds a set-up or invite link, in its browser or phone-app form, also inside a pasted message. */
+/**
+ * Finds a set-up or invite link, also inside a pasted message. The token follows a #, or a ? in the
+ * phone-app form and in links that an earlier release gave out.
+ */
 export function readAccountLink(text: string): AccountLink | null {
   const [, address, kind, query] =
-    /(\w+:\/\/\S*?)\b(setup|invite)\/?\?([^\s#<>"]*[^\s#<>".,)])/.exec(text) ?? [];
+    /(\w+:\/\/\S*?)\b(setup|invite)\/?[#?]([^\s#<>"]*[^\s#<>".,)])/.exec(text) ?? [];
   const params = new URLSearchParams(query);
   const token = params.get('token');
   // A browser link names its own server; only the phone-app form may point elsewhere.

@@ -5,7 +5,7 @@ let starting: Promise<Sentry | null> = Promise.resolve(null);
 let userId: string | null = null;
 
 /** A page's address can hold an invite token or a search. */
-const withoutQuery = (text?: string): string | undefined => text?.replace(/\?[^\s=]+=\S*/g, '');
+const withoutQuery = (text?: string): string | undefined => text?.replace(/[?#][^\s=]+=\S*/g, '');
 
 /** Names what may leave, so that nothing the SDK adds in future leaves unnoticed. */
 function keepOnlyTheError(event: ErrorEvent): ErrorEvent {

@@ -1,5 +1,8 @@
 const openingLink = window.location.href;
 
+// A link that differs from the open one only in its token would not load the page by itself.
+window.addEventListener('hashchange', () => window.location.reload());
+
 export function useOpeningLink(): string | null {
   return openingLink;
 }

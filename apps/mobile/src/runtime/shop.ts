@@ -38,12 +38,12 @@ export function todayZone(): string | undefined {
 }
 
 export function keepShop(shop: Shop): Promise<void> {
-  shopStore.setState({ ...shop, isKnown: true });
+  shopStore.setState({ ...shop, isKnown: true }, true);
   return writePreference(KEY, JSON.stringify(shop));
 }
 
 export function forgetShop(): Promise<void> {
-  shopStore.setState({ ...NOT_SET, isKnown: false });
+  shopStore.setState({ ...NOT_SET, isKnown: false }, true);
   return writePreference(KEY, null);
 }
 

@@ -276,13 +276,33 @@ describe('after a restore', () => {
 
     await shop.admin.call('confirmRestore');
     phone.account = await shop.hire('Technician B');
-    await phone.start();
+    await time.until(phone.start());
     await phone.reconnect();
     await time.pass(SECOND);
     expect((await shop.admin.call('listAttention')).items).toMatchObject([
       { task: { id }, note: 'Retimed the hook', technician: { id: phone.account.user.id } },
     ]);
   });
+});
+
+test("a successor who is given a technician's old e-mail inherits none of their work", async () => {
+  const { shop, phone, network, time, taskId, timeline } = await startWorkday();
+  const first = phone.account;
+  network.set(FATES.offline);
+  await phone.tapThrough(taskId, 'accepted');
+  const body = { email: 'moved@example.com' };
+  const user = await shop.admin.call('setMemberState', { id: first.user.id, body });
+
+  phone.kill();
+  network.set(FATES.delivered);
+  phone.account = await shop.hire('Technician B', { email: first.user.email });
+  await time.until(phone.start());
+  expect([phone.state.steps, phone.state.tasks]).toEqual([[], []]);
+
+  phone.account = { token: first.token, user };
+  await time.until(phone.start());
+  await phone.reconnect();
+  expect(await timeline()).toEqual(['status accepted']);
 });
 
 test('a phone keeps sent steps for 14 days, whatever its clock does', async () => {

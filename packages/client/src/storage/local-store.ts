@@ -96,19 +96,41 @@ async function readSaved(tables: Tables, documents: Map<string, unknown>): Promi
   };
 }
 
-/** A user's id is unique among all shops, so their work follows a server to a new address. */
-export async function openLocalStore(
+interface Owner {
+  id: string;
+  /** The e-mail and the server's address. */
+  account: string;
+  /** Which of these users the server no longer has. */
+  findLost(userIds: string[]): Promise<string[]>;
+}
+
+/**
+ * A restore can lose an account, whose technician is invited again and gets a new id. An e-mail that
+ * has passed to a successor looks the same from here, so only the server can tell whose work it is.
+ */
+async function adoptLostAccounts(
   database: LocalDatabase,
-  { id: owner, account }: { id: string; account: string },
-): Promise<LocalStore> {
+  { id, account, findLost }: Owner,
+): Promise<void> {
+  const others = await database.use((sql) => tablesOf(sql, id).findOthersWith(ACCOUNT, account));
+  // With no answer, the question is asked again at the next start.
+  const lost = others.length > 0 && (await findLost(others).catch(() => null));
+  if (!lost) return;
+  await database.use(async (sql) => {
+    for (const other of others) {
+      if (lost.includes(other)) await tablesOf(sql, id).adopt(other);
+      else await tablesOf(sql, other).putDocument(ACCOUNT, '');
+    }
+  });
+}
+
+/** A user's id is unique among all shops, so their work follows a server to a new address. */
+export async function openLocalStore(database: LocalDatabase, user: Owner): Promise<LocalStore> {
+  const { id: owner, account } = user;
+  await adoptLostAccounts(database, user);
   const { documents, first } = await database.use(async (sql) => {
     const tables = tablesOf(sql, owner);
-    let documents = await tables.readDocuments();
-    if (documents.size === 0) {
-      // A restore can lose an account. Invited again, its technician has a new id.
-      await tables.adopt(ACCOUNT, account);
-      documents = await tables.readDocuments();
-    }
+    const documents = await tables.readDocuments();
     return { documents, first: await readSaved(tables, documents) };
   });
   const saved = createStore(() => first);

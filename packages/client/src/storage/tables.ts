@@ -16,8 +16,10 @@ export interface Tables {
   readSent<Item>(): Promise<Item[]>;
   putSent(item: { id: string }): Promise<unknown>;
   removeSent(id: string): Promise<unknown>;
-  /** Takes over all rows of the owner whose document has this value, if there is one. */
-  adopt(name: string, value: unknown): Promise<void>;
+  /** The other owners whose document has this value. */
+  findOthersWith(name: string, value: unknown): Promise<string[]>;
+  /** Takes over all rows of another owner. */
+  adopt(former: string): Promise<void>;
 }
 
 type OutboxKind = 'status' | 'ping';
@@ -82,20 +84,20 @@ export function tablesOf(sql: SqlConnection, owner: string): Tables {
       ),
     removeSent: (id) =>
       sql.runAsync('DELETE FROM sent_steps WHERE owner = ? AND id = ?', [owner, id]),
-    async adopt(name, value) {
-      const [former] = await sql.getAllAsync<{ owner: string }>(
-        'SELECT owner FROM documents WHERE name = ? AND value = ?',
-        [name, JSON.stringify(value)],
+    async findOthersWith(name, value) {
+      const rows = await sql.getAllAsync<{ owner: string }>(
+        'SELECT owner FROM documents WHERE name = ? AND value = ? AND owner != ?',
+        [name, JSON.stringify(value), owner],
       );
-      if (!former) return;
-      await inTransaction(sql, async () => {
-        for (const table of ['outbox', 'sent_steps', 'documents']) {
-          await sql.runAsync(`UPDATE ${table} SET owner = ? WHERE owner = ?`, [
-            owner,
-            former.owner,
-          ]);
-        }
-      });
+      return rows.map((row) => row.owner);
     },
+    adopt: (former) =>
+      inTransaction(sql, async () => {
+        for (const table of ['outbox', 'sent_steps', 'documents'])
+          await sql.runAsync(`UPDATE OR REPLACE ${table} SET owner = ? WHERE owner = ?`, [
+            owner,
+            former,
+          ]);
+      }),
   };
 }

@@ -80,7 +80,7 @@ export const accountRoutes = {
   },
   editProfile: {
     endpoint: 'PATCH /me',
-    summary: 'Change your phone number, or what your device says about itself',
+    summary: 'Change your phone number or language, or what your device says about itself',
     access: 'member',
     body: user.profileInput,
     reply: user.userSchema,

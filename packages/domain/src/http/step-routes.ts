@@ -90,12 +90,13 @@ export const stepRoutes = {
   },
   reportRestore: {
     endpoint: 'POST /me/restore',
-    summary: 'Which of these steps and tasks a restore has lost',
+    summary: 'Which of these steps, tasks and accounts a restore has lost',
     access: 'technician',
-    body: z.object({ stepIds: ids, taskIds: ids }),
+    body: z.object({ stepIds: ids, taskIds: ids, userIds: ids.optional() }),
     reply: z.object({
       lostStepIds: z.array(z.string()),
       lostTaskIds: z.array(z.string()),
+      lostUserIds: z.array(z.string()).optional(),
       historyMark,
     }),
   },

@@ -12,6 +12,8 @@ export const shopSchema = z.object({
   timeZone: z.string().nullable(),
   /** Two letters, as in ISO 3166. */
   country: z.string().nullable(),
+  /** Given in a shop from before this record, until an admin has answered with any edit. */
+  isAskedFor: z.literal(true).optional(),
 });
 export type Shop = z.infer<typeof shopSchema>;
 

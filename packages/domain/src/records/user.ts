@@ -1,9 +1,14 @@
 import * as z from 'zod';
 import * as field from '../input/fields';
 import { optionalPhone } from '../input/phone';
+import { type Language, LANGUAGES } from '../languages';
+import { shopEditInput } from './shop';
 
 export const roleSchema = z.enum(['admin', 'technician'], 'The role is admin or technician');
 export type Role = z.infer<typeof roleSchema>;
+
+const CODES = Object.keys(LANGUAGES) as Language[];
+const languageSchema = z.enum(CODES, `The language is one of ${CODES.join(', ')}`);
 
 export const userSchema = z.object({
   id: z.string(),
@@ -19,6 +24,10 @@ export const userSchema = z.object({
   /** The first and last day of an absence, which may be over. With no first day it has begun. */
   awayFrom: z.string().nullable().default(null),
   awayUntil: z.string().nullable(),
+  /** What their e-mails are written in. Null is English. */
+  language: languageSchema.nullable().catch(null),
+  /** Rises with each change to what an admin can edit. */
+  version: z.number().default(1),
   createdAt: z.string(),
 });
 export type User = z.infer<typeof userSchema>;
@@ -29,7 +38,21 @@ export function isAwayOn(day: string, { awayFrom, awayUntil }: Absence): boolean
   return awayUntil !== null && (awayFrom ?? day) <= day && day <= awayUntil;
 }
 
-export const memberSchema = userSchema.extend({ openTaskCount: z.number() });
+/** Why these days are no absence, if they are not. */
+export function absenceProblem({
+  awayFrom,
+  awayUntil,
+}: Absence): 'absence_without_end' | 'absence_backwards' | null {
+  if (awayFrom === null) return null;
+  if (awayUntil === null) return 'absence_without_end';
+  return awayUntil < awayFrom ? 'absence_backwards' : null;
+}
+
+export const memberSchema = userSchema.extend({
+  openTaskCount: z.number(),
+  /** They have not joined, and have no link that still works. */
+  isInviteExpired: z.boolean(),
+});
 export type Member = z.infer<typeof memberSchema>;
 
 /** What one person did on a range of days. */
@@ -52,18 +75,26 @@ export const linkInput = z.object({ token: linkToken });
 
 /** Whom a link is for. A set-up link has no account yet. */
 export const linkCheckSchema = z.object({
-  account: userSchema.pick({ id: true, name: true, email: true }).nullable(),
+  account: userSchema.pick({ id: true, name: true, email: true, language: true }).nullable(),
 });
 
 export const acceptInviteInput = linkInput.extend({ password: field.newPassword });
 
-export const setUpInput = acceptInviteInput.extend({ name: field.personName, email: field.email });
+export const setUpInput = acceptInviteInput.extend({
+  name: field.personName,
+  email: field.email,
+  /** With a time zone and no country, the zone gives the country. */
+  shop: shopEditInput.optional(),
+});
 
 export const inviteInput = z.strictObject({
+  /** Sent again with the same id, an open invite gets a new link. */
+  id: field.id.nullish(),
   email: field.email,
   name: field.personName,
   role: roleSchema.nullish().transform((role) => role ?? 'technician'),
   phone: optionalPhone,
+  language: languageSchema.nullish(),
 });
 
 export const memberEditInput = z
@@ -75,12 +106,15 @@ export const memberEditInput = z
     state: z.enum(['active', 'disabled'], 'The state is active or disabled'),
     awayFrom: field.scheduledDay.nullable(),
     awayUntil: field.scheduledDay.nullable(),
+    language: languageSchema.nullable(),
+    version: field.version,
   })
   .partial();
 export type MemberEdit = z.output<typeof memberEditInput>;
 
 export const profileInput = z.strictObject({
   phone: optionalPhone,
+  language: languageSchema.optional(),
   pushToken: field.optionalText(200),
   hasAlerts: z.boolean('Give true or false').optional(),
 });

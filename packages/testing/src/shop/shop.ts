@@ -12,7 +12,7 @@ type Ref = string | { id: string };
 const idOf = (ref: Ref) => (typeof ref === 'string' ? ref : ref.id);
 
 export function tokenOf(link: string) {
-  return new URL(link).searchParams.get('token')!;
+  return new URLSearchParams(new URL(link).hash.slice(1)).get('token')!;
 }
 
 /** The one way to arrange a shop for a test or a benchmark. It uses the API alone. */

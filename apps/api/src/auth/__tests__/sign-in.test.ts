@@ -15,7 +15,7 @@ const redeem = (from: Person, link: string, password = PASSWORD) =>
 test('the set-up link makes one admin, however many try it at once', async () => {
   const server = await startForTest({ env: { PUBLIC_URL: 'https://dispatch.example.com/' } });
   expect(server.setupLink).toBe(
-    `https://dispatch.example.com/app/setup?token=${server.setupToken}`,
+    `https://dispatch.example.com/app/setup#token=${server.setupToken}`,
   );
   const nobody = new Person(server.app);
   expect(await nobody.call('checkLink', { body: { token: server.setupToken } })).toEqual({
@@ -30,6 +30,20 @@ test('the set-up link makes one admin, however many try it at once', async () =>
     ),
   );
   expect(outcomes.sort()).toEqual(['invalid_link', 'invalid_link', 'ok']);
+});
+
+test("set-up fills the shop's record, with the country of its time zone", async () => {
+  const { app, setupToken: token } = await startForTest();
+  const shop = { name: 'Bobbin Repairs', timeZone: 'Asia/Calcutta' };
+  const body = { token, name: 'Admin', email: 'a@example.com', password: PASSWORD, shop };
+  const admin = new Person(app, await new Person(app).call('setUp', { body }));
+  expect(await admin.call('getShop')).toEqual({
+    ...shop,
+    country: 'IN',
+    phone: null,
+    lat: null,
+    lon: null,
+  });
 });
 
 test('a password is stored salted, and matches however its accents were typed', () =>
@@ -79,7 +93,7 @@ onBothEngines((open) => {
     const shop = await open();
     const { id, name, email, inviteToken: token } = await shop.invite();
     expect(await shop.nobody.call('checkLink', { body: { token } })).toEqual({
-      account: { id, name, email },
+      account: { id, name, email, language: null },
     });
     await shop.nobody.call('acceptInvite', { body: { token, password: PASSWORD } });
     expect(await shop.nobody.outcome('checkLink', { body: { token } })).toBe('invalid_link');
@@ -108,6 +122,10 @@ onBothEngines((open) => {
       body: { fields: { currentPassword: expect.any(String) } },
     });
     await change(PASSWORD);
+    // As after a lost reply.
+    expect((await change(PASSWORD)).status).toBe(200);
+    const body = { currentPassword: PASSWORD, newPassword: 'a third password' };
+    expect(await admin.outcome('changePassword', { body })).toBe('invalid_request');
     expect([await admin.outcome('me'), await other.outcome('me')]).toEqual([
       'ok',
       'unauthenticated',
@@ -181,7 +199,7 @@ onBothEngines((open) => {
     const shop = await open();
     const outcomes = [];
     for (let i = 0; i <= 30; i++)
-      outcomes.push(await redeem(shop.nobody, `https://example.com/?token=${i}`));
+      outcomes.push(await redeem(shop.nobody, `https://example.com/#token=${i}`));
     expect(outcomes.slice(-2)).toEqual(['invalid_link', 'rate_limited']);
     expect(await (await shop.hire()).outcome('me')).toBe('ok');
   });

@@ -31,7 +31,7 @@ test('with the mail server down, the admin still gets the link and is told', asy
     await admin.call('invite', { body: { name: 'Technician A', email: 'a@example.com' } }),
   ).toMatchObject({
     mail: 'failed',
-    link: expect.stringContaining('/app/invite?token='),
+    link: expect.stringContaining('/app/invite#token='),
   });
 });
 

@@ -15,6 +15,8 @@ test.each([
 });
 
 test.each([
+  [`${shop}/app/setup#token=a-_1`, 'setup'],
+  [`Here you go: ${shop}/app/invite#token=a-_1.`, 'invite'],
   [`${shop}/app/setup?token=a-_1`, 'setup'],
   [`Here you go: ${shop}/app/invite?token=a-_1. See you`, 'invite'],
   [`${shop}/app/invite?token=a-_1&server=https://other.example.com`, 'invite'],

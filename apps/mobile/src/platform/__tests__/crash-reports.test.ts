@@ -39,7 +39,7 @@ test('a report holds the error and the user id, and nothing else about anyone', 
   sentry.setContext('device', { name: 'Market van' });
   sentry.setUser({ id: 'other', email: user.email });
 
-  const event = await crash('Could not open /app/invite?token=secret');
+  const event = await crash('Could not open /app/invite#token=secret');
   expect(send).toHaveBeenCalledTimes(1);
   expect(send.mock.lastCall![0]).toMatch(/^https:\/\/sentry\.example\.com\/api\/1\/envelope/);
   expect(send.mock.lastCall![1].body).not.toMatch(/Market|secret|Technician A|a@example/);
