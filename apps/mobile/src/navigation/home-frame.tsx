@@ -90,7 +90,12 @@ export function HomeFrame({
           actions={
             <>
               {isDesk && add && (
-                <Button isSmall icon="add" label={add.label} onPress={() => open(add.screen)} />
+                <Button
+                  isSmall
+                  icon="add"
+                  label={add.label}
+                  onPress={() => add.onPress({ open, params })}
+                />
               )}
               <NotificationsBell onPress={() => open('Notifications')} />
               <plan.HeaderAction open={open} />

@@ -14,7 +14,7 @@ export interface TabPlan {
   /** Names the header's search field, whose words reach `Home` as `params.q`. */
   search?: string;
   /** The header's main button at a desk. On a phone, `Home` floats its own "+". */
-  add?: { label: string; screen: 'NewTask' | 'NewCustomer' | 'Invite' };
+  add?: { label: string; onPress: (home: Pick<HomeProps, 'open' | 'params'>) => void };
 }
 
 type ScreenPlans = {

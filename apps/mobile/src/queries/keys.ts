@@ -6,6 +6,8 @@ export const keys = {
   taskCounts: (filter: Query<'countTasks'>) => ['tasks', 'counts', filter],
   task: (id: string) => ['tasks', 'one', id],
   events: (taskId: string) => ['tasks', 'events', taskId],
+  hasNoTasks: ['tasks', 'none'],
+  visits: (taskId: string) => ['tasks', 'visits', taskId],
   attention: ['tasks', 'attention'],
   workloads: (filter: Query<'listWorkloads'>) => ['tasks', 'workloads', filter],
   live: ['live', 'technicians'],

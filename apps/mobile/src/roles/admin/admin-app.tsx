@@ -11,7 +11,8 @@ import { EditCustomerScreen, NewCustomerScreen } from './customers/customer-edit
 import { CustomerScreen } from './customers/customer-screen';
 import { ImportScreen } from './customers/import/import-screen';
 import { LiveMap } from './map/live-map';
-import { Board } from './tasks/board/board';
+import { useLoadUnreadNotes } from './queries/notes';
+import { Board, openNewTask } from './tasks/board/board';
 import { TaskScreen } from './tasks/detail/task-screen';
 import { EditTaskScreen } from './tasks/editor/edit-task-screen';
 import { NewTaskScreen } from './tasks/editor/new-task-screen';
@@ -38,7 +39,7 @@ const PLAN: RolePlan = {
       icon: 'assignment',
       Home: Board,
       search: 'Search tasks',
-      add: { label: 'New task', screen: 'NewTask' },
+      add: { label: 'New task', onPress: openNewTask },
     },
     { path: 'map', label: 'Map', icon: 'map', Home: LiveMap },
     {
@@ -47,14 +48,14 @@ const PLAN: RolePlan = {
       icon: 'storefront',
       Home: CustomerList,
       search: 'Search customers',
-      add: { label: 'New customer', screen: 'NewCustomer' },
+      add: { label: 'New customer', onPress: ({ open }) => open('NewCustomer') },
     },
     {
       path: 'team',
       label: 'Team',
       icon: 'groups',
       Home: TeamList,
-      add: { label: 'Invite', screen: 'Invite' },
+      add: { label: 'Invite', onPress: ({ open }) => open('Invite') },
     },
   ],
   screens: {
@@ -87,6 +88,7 @@ const PLAN: RolePlan = {
 };
 
 export function AdminApp(): ReactElement {
+  useLoadUnreadNotes();
   return (
     <MoveSenderContext value={useNewMoveSender()}>
       <RoleNavigator plan={PLAN} />

@@ -1,51 +1,50 @@
 import type { Task } from '@dispatch/domain';
-import {
-  type KeyboardEvent,
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
+import { type KeyboardEvent, type ReactElement, useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { surfaces } from '@/components/layout';
 import type { HomeProps } from '@/navigation/routes';
 import { useStoredText } from '@/queries/use-stored-text';
 import { MoveSheet } from '../../assign/move-sheet';
 import { RestoreBanner } from '../../restore/restore-banner';
+import { useIsNewShop } from '../../queries/shop-start';
 import { NeedsAttention } from './attention/needs-attention';
 import { DayView } from './day/day-view';
+import { FirstSteps } from './first-steps';
 import { ListView } from './list/list-view';
 import type { BoardView, ToolbarProps } from './parts/toolbar';
+import { SearchSummary } from './search-summary';
 import { createSelection, SelectionContext } from './selection/selection';
 import { SelectionBar } from './selection/selection-bar';
 
 const VIEW_PREFERENCE = 'board-view';
 
+/** A task booked while Day shows another date starts on that date. */
+export function openNewTask({ open, params }: Pick<HomeProps, 'open' | 'params'>): void {
+  open(
+    'NewTask',
+    params.date && params.view !== 'list' ? { scheduledFor: params.date } : undefined,
+  );
+}
+
 /** The Tasks tab: the same work as a List or as a Day. */
-export function Board({ open, ...home }: HomeProps): ReactElement {
-  const { params, setParams, isNarrow } = home;
+export function Board(home: HomeProps): ReactElement {
+  const { open, params, setParams, isNarrow } = home;
   const [lastView, rememberView] = useStoredText(VIEW_PREFERENCE);
   const [selection] = useState(createSelection);
   const [assigning, setAssigning] = useState<Task | null>(null);
   const openTask = useCallback((id: string) => open('Task', { id }), [open]);
-  const addTask = (): void => open('NewTask');
+  const isNewShop = useIsNewShop();
 
   // Tasks that have left the screen must not be moved along with the next selection.
   const shown = JSON.stringify(params);
   useEffect(() => selection.getState().clear(), [selection, shown]);
 
-  const attention = useMemo(
-    () => (
-      <>
-        <RestoreBanner />
-        <NeedsAttention isNarrow={isNarrow} onOpen={openTask} onAssign={setAssigning} />
-      </>
-    ),
-    [isNarrow, openTask],
-  );
+  // A new shop starts on Day, and stays there once it has tasks.
+  useEffect(() => {
+    if (isNewShop && lastView === '') rememberView('day');
+  });
 
-  const chosenView = params.view ?? lastView;
+  const chosenView = params.view ?? (lastView === '' && isNewShop !== false ? undefined : lastView);
   if (chosenView === undefined) return <View style={surfaces.page} />;
 
   const view: BoardView = chosenView === 'day' ? 'day' : 'list';
@@ -56,8 +55,17 @@ export function Board({ open, ...home }: HomeProps): ReactElement {
       rememberView(next);
       setParams({ view: next });
     },
-    onAdd: isNarrow ? undefined : addTask,
   };
+  const attention = (
+    <>
+      <RestoreBanner />
+      <NeedsAttention isNarrow={isNarrow} onOpen={openTask} onAssign={setAssigning} />
+      {view === 'day' && isNewShop && <FirstSteps open={open} />}
+      {view === 'day' && params.q && !isNewShop && (
+        <SearchSummary q={params.q} onList={() => setParams({ view: 'list' })} />
+      )}
+    </>
+  );
 
   const keys = {
     onKeyDown({ key, target, currentTarget }: KeyboardEvent<HTMLElement>): void {
@@ -70,7 +78,7 @@ export function Board({ open, ...home }: HomeProps): ReactElement {
     <SelectionContext value={selection}>
       <View style={surfaces.page} {...keys}>
         {/* Before the rows, so that the keyboard need not pass them all to reach it. */}
-        <SelectionBar isNarrow={isNarrow} onAdd={isNarrow ? addTask : undefined} />
+        <SelectionBar isNarrow={isNarrow} onAdd={isNarrow ? () => openNewTask(home) : undefined} />
         <CurrentView
           {...home}
           {...{ toolbar, attention }}

@@ -2,8 +2,8 @@ import { STATUSES, type Status } from '@dispatch/domain';
 import type { Filters } from '@/navigation/routes';
 import { dayFromAddress } from '../parts/day-sheet';
 
-export const DUE_LABELS = { open: 'Open', overdue: 'Overdue' } as const;
-export const DUE_FILTERS = ['open', 'overdue'] as const;
+export const DUE_LABELS = { open: 'Open', overdue: 'Overdue', paused: 'Paused' } as const;
+export const DUE_FILTERS = ['open', 'overdue', 'paused'] as const;
 
 export interface ListFilter {
   q?: string;

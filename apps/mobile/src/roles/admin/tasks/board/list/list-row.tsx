@@ -1,25 +1,24 @@
-import { STATUSES, type Task } from '@dispatch/domain';
+import type { Task } from '@dispatch/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { surfaces } from '@/components/layout';
+import { Cells, tableStyles } from '@/components/lists/table';
 import type { StopRow } from '@/components/tasks/stops';
 import { Touchable } from '@/components/touchable';
-import { colors, space, statusTones } from '@/theme';
+import { colors, space } from '@/theme';
 import { AdminTaskCard } from '../../../cards/admin-task-card';
-import { AdminStopCard } from '../../../cards/admin-stop-card';
-import { contentOfStop, contentOfTask } from '../parts/task-content';
+import { contentOfRow } from '../../../cards/task-content';
 import { CheckBox } from '../selection/check-box';
 import { useChecked, useSelectingPress, useSelection } from '../selection/selection';
-import { AssignLink, COLUMN_GAP, CompactCells, TableCells } from './row-cells';
+import { AssignLink, COLUMNS } from './columns';
 
-export const ROW_HEIGHTS = { table: 48, compact: 72, card: 170 } as const;
-export type RowLook = keyof typeof ROW_HEIGHTS;
+export type RowLook = 'card' | keyof typeof COLUMNS;
 
 interface Props {
   row: StopRow;
   look: RowLook;
-  /** Whether this task is open beside the list. */
+  /** Whether this task is open in the pane. */
   isCurrent: boolean;
   summary: string | undefined;
   onOpen: (taskId: string) => void;
@@ -42,13 +41,13 @@ export const ListRow = memo(function ListRow({
   onAssign,
   onUnfold,
 }: Props): ReactElement {
-  const tasks = row.stop ? row.stop.tasks : [row.task];
-  const press = useSelectingPress(tasks, () => (row.stop ? onUnfold : onOpen)(row.key));
+  const content = contentOfRow(row, summary);
+  const { task, tasks } = content;
+  const press = useSelectingPress(tasks, () => onOpen(row.key));
   const isChecked = useChecked(tasks) === true;
-  const hasBox = useSelection(({ isSelecting }) => isSelecting || look === 'table');
-  const content = row.stop ? contentOfStop(row.stop, summary) : contentOfTask(row.task);
-  const { task } = content;
+  const hasBox = useSelection(({ isSelecting }) => isSelecting || look !== 'card');
   const isInStop = !!row.task && row.isInStop;
+  const isUnfolded = row.stop && row.isUnfolded;
   const box = hasBox && (
     <CheckBox
       tasks={tasks}
@@ -57,96 +56,50 @@ export const ListRow = memo(function ListRow({
   );
   // A stop unfolds even while selecting, or its tasks could not be ticked one by one.
   const handlers = row.stop ? { ...press, onPress: () => onUnfold(row.key) } : press;
+  const assign = !row.stop && task.status === 'unassigned' ? () => onAssign(task) : undefined;
 
   if (look === 'card') {
     return (
       <View style={[styles.line, isInStop && styles.indented]}>
         {box}
         <View style={surfaces.grow}>
-          {row.stop ? (
-            <AdminStopCard
-              stop={row.stop}
-              isUnfolded={row.isUnfolded}
-              summary={summary}
-              {...handlers}
-            />
-          ) : (
-            <AdminTaskCard
-              task={task}
-              isSelected={isChecked}
-              onAssign={() => onAssign(task)}
-              {...handlers}
-            />
-          )}
+          <AdminTaskCard
+            {...handlers}
+            content={content}
+            isSelected={isChecked || isCurrent}
+            isExpanded={isUnfolded}
+            onAssign={assign}
+          />
         </View>
       </View>
     );
   }
 
-  const Cells = look === 'table' ? TableCells : CompactCells;
-  const canAssign = !row.stop && task.status === 'unassigned';
   return (
     <View
       testID={content.testID}
       style={[
-        styles.line,
-        styles.row,
-        styles[look],
-        STRIPES[task.status],
+        tableStyles.row,
         isInStop && styles.inStop,
-        (isChecked || isCurrent) && styles.marked,
+        (isChecked || isCurrent) && tableStyles.marked,
       ]}
     >
       {box}
       <Touchable
         {...handlers}
         aria-current={isCurrent}
-        aria-expanded={row.stop && row.isUnfolded}
-        style={[styles.cells, look === 'table' && styles.columns]}
+        aria-expanded={isUnfolded}
+        style={tableStyles.cells}
       >
-        <Cells
-          content={content}
-          isUnfolded={row.stop && row.isUnfolded}
-          isInStop={isInStop}
-          canAssign={canAssign}
-        />
+        <Cells columns={COLUMNS[look]} item={{ content, isUnfolded, isInStop }} />
       </Touchable>
-      {canAssign && <AssignLink isInTable={look === 'table'} onPress={() => onAssign(task)} />}
+      {assign && <AssignLink look={look} onPress={assign} />}
     </View>
   );
 }, areEqual);
 
-const STRIPES = StyleSheet.create(
-  Object.fromEntries(
-    STATUSES.map((status) => [status, { borderLeftColor: statusTones[status].solid }]),
-  ),
-);
-
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   indented: { paddingLeft: space.lg },
-  row: {
-    borderLeftWidth: 4,
-    borderBottomWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  table: { minHeight: ROW_HEIGHTS.table },
-  compact: { minHeight: ROW_HEIGHTS.compact },
-  columns: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: COLUMN_GAP,
-    paddingRight: COLUMN_GAP,
-  },
   inStop: { backgroundColor: colors.page },
-  marked: { backgroundColor: colors.primaryTint },
-  cells: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    outlineOffset: -2,
-  },
 });

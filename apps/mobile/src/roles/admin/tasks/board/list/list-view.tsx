@@ -1,30 +1,34 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chips } from '@/components/chip';
-import { useIsDesk } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
+import { TABLE_ROW_HEIGHT, TableHead } from '@/components/lists/table';
 import { keyOfRow, type StopRow, stopRows, useUnfolded } from '@/components/tasks/stops';
 import { space, widths } from '@/theme';
-import { partialSummary } from '../../../cards/admin-stop-card';
+import { partialSummary } from '../../../cards/task-content';
 import { useTasks } from '../../../queries/tasks';
 import { type BoardViewProps, Toolbar } from '../parts/toolbar';
+import { CheckBox } from '../selection/check-box';
+import { useSelectionOrder } from '../selection/selection';
 import { SelectionBarSpace } from '../selection/selection-bar';
+import { COLUMNS } from './columns';
 import { FilterChips } from './filter-chips';
 import { filterIn } from './filters';
-import { ListRow, ROW_HEIGHTS, type RowLook } from './list-row';
+import { ListRow, type RowLook } from './list-row';
 import { StatusChips } from './status-chips';
-import { TableHead } from './row-cells';
 
 const NO_TASKS = {
   icon: 'assignment',
   title: 'No tasks yet, create the first one',
-  hint: 'Tap + to add a repair and assign it.',
+  hint: 'Book a repair, and give it to a technician.',
 } as const;
 const NO_MATCH = {
   icon: 'search-off',
   title: 'No tasks match',
   hint: 'Try other words, or another filter.',
 } as const;
+
+const CARD_HEIGHT = 150;
 
 const typeOfRow = (row: StopRow): string => (row.stop ? 'stop' : 'task');
 
@@ -45,10 +49,12 @@ export function ListView({
   const { items, hasMore } = tasks;
   const rows = useMemo(() => items && stopRows(items, unfolded), [items, unfolded]);
 
-  const isDesk = useIsDesk();
-  const isTable = useWindowDimensions().width >= widths.page && !isNarrow;
-  const deskLook: RowLook = isTable ? 'table' : 'compact';
-  const look = isDesk ? deskLook : 'card';
+  useSelectionOrder(items);
+
+  const { width } = useWindowDimensions();
+  const tableLook = width >= widths.roomy ? 'roomy' : 'usual';
+  const isTable = width >= widths.page;
+  const look: RowLook = isTable ? tableLook : 'card';
   const lastLoaded = hasMore ? items?.at(-1) : undefined;
   const renderRow = useCallback(
     (row: StopRow) => (
@@ -62,13 +68,17 @@ export function ListView({
     [look, onOpen, onAssign, onUnfold, selectedId, filter, lastLoaded],
   );
 
-  const filterChips = <FilterChips filter={filter} setParams={setParams} />;
+  const statusChips = (
+    <StatusChips {...filter} scrolls={isNarrow} onChange={(status) => setParams({ status })} />
+  );
+  const filterChips = (
+    <Chips scrolls={isNarrow}>
+      <FilterChips filter={filter} setParams={setParams} />
+    </Chips>
+  );
   const controls = (
     <>
-      <View>
-        {!isTable && <Chips scrolls={isNarrow}>{filterChips}</Chips>}
-        <StatusChips {...filter} scrolls={isNarrow} onChange={(status) => setParams({ status })} />
-      </View>
+      {look !== 'roomy' && statusChips}
       {attention}
     </>
   );
@@ -76,7 +86,8 @@ export function ListView({
   return (
     <>
       <Toolbar {...toolbar} hasTickBoxes={isTable}>
-        {isTable && <Chips>{filterChips}</Chips>}
+        <View style={styles.filters}>{filterChips}</View>
+        {look === 'roomy' && statusChips}
       </Toolbar>
       {isTable && <View style={styles.controls}>{controls}</View>}
       <CardList
@@ -85,13 +96,19 @@ export function ListView({
         keyOf={keyOfRow}
         typeOf={typeOfRow}
         renderItem={renderRow}
-        currentKey={selectedId}
         topKey={JSON.stringify(filter)}
-        rowHeight={ROW_HEIGHTS[look]}
-        gap={isDesk ? 0 : undefined}
+        rowHeight={isTable ? TABLE_ROW_HEIGHT : CARD_HEIGHT}
+        gap={isTable ? 0 : undefined}
         onEndReached={tasks.loadMore}
         empty={Object.values(filter).some(Boolean) ? NO_MATCH : NO_TASKS}
-        header={isTable ? !!items?.length && <TableHead tasks={items} /> : controls}
+        header={isTable ? null : controls}
+        stickyHead={
+          isTable && items?.length ? (
+            <TableHead columns={COLUMNS[tableLook]}>
+              <CheckBox label="Select all listed tasks" tasks={items} />
+            </TableHead>
+          ) : null
+        }
         footer={<SelectionBarSpace isNarrow={isNarrow} />}
         contentStyle={styles.content}
       />
@@ -100,6 +117,7 @@ export function ListView({
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: space.xs, paddingHorizontal: space.lg },
+  controls: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  filters: { flexShrink: 1, minWidth: 0 },
   content: { paddingBottom: space.sm },
 });

@@ -13,12 +13,10 @@ export type BoardView = keyof typeof VIEW_LABELS;
 export interface ToolbarProps {
   view: BoardView;
   onView: (view: BoardView) => void;
-  /** Left out where the "+" floats instead. */
-  onAdd?: () => void;
 }
 
 /** What the board hands to List and to Day. */
-export interface BoardViewProps extends Omit<HomeProps, 'open'> {
+export interface BoardViewProps extends HomeProps {
   onOpen: (taskId: string) => void;
   onAssign: (task: Task) => void;
   toolbar: ToolbarProps;
@@ -37,7 +35,7 @@ export function Toolbar({
   return (
     <View style={styles.toolbar}>
       <View style={styles.views}>
-        {(['list', 'day'] as const).map((option) => (
+        {(['day', 'list'] as const).map((option) => (
           <Touchable
             key={option}
             isSelected={option === view}

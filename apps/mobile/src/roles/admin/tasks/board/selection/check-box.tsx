@@ -43,7 +43,11 @@ export function CheckBox({
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      onPress={toggle}
+      onPress={(event) =>
+        ((event?.nativeEvent ?? {}) as Partial<MouseEvent>).shiftKey
+          ? store.getState().tickRange(tasks)
+          : toggle()
+      }
       style={styles.box}
       {...keys}
     >

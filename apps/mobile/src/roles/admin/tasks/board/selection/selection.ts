@@ -1,5 +1,5 @@
-import type { Task } from '@dispatch/domain';
-import { createContext, useContext } from 'react';
+import { groupIntoStops, type Task } from '@dispatch/domain';
+import { createContext, useContext, useEffect } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
@@ -8,9 +8,14 @@ interface Selection {
   tasks: ReadonlyMap<string, Task>;
   /** While true, a tap on a task ticks it instead of opening it. */
   isSelecting: boolean;
+  /** The tasks as the view lists them, and the one that was last ticked or unticked. */
+  order: readonly Task[];
+  lastId?: string;
   start: () => void;
   /** Ticks all of these, or unticks them if all are ticked. */
   toggle: (tasks: readonly Task[]) => void;
+  /** Ticks these, and all between them and the last one. */
+  tickRange: (tasks: readonly Task[]) => void;
   clear: () => void;
 }
 
@@ -21,6 +26,7 @@ export function createSelection(): SelectionStore {
   return createStore<Selection>((set, get) => ({
     tasks: new Map(),
     isSelecting: false,
+    order: [],
     start: () => set({ isSelecting: true }),
     toggle(toggled) {
       const tasks = new Map(get().tasks);
@@ -29,9 +35,21 @@ export function createSelection(): SelectionStore {
         if (areAllTicked) tasks.delete(task.id);
         else tasks.set(task.id, task);
       }
-      set({ tasks, isSelecting: tasks.size > 0 });
+      set({ tasks, isSelecting: tasks.size > 0, lastId: toggled[0]?.id });
     },
-    clear: () => set({ tasks: new Map(), isSelecting: false }),
+    tickRange(clicked) {
+      const { lastId, toggle } = get();
+      const order = groupIntoStops(get().order).flatMap((stop) => stop.tasks);
+      const [from = -1, ...ends] = [lastId, clicked[0]?.id, clicked.at(-1)?.id].map((each) =>
+        order.findIndex(({ id }) => id === each),
+      );
+      if (from < 0 || ends.includes(-1)) return toggle(clicked);
+      const range = order.slice(Math.min(from, ...ends), Math.max(from, ...ends) + 1);
+      const added = range.filter(({ id }) => !get().tasks.has(id));
+      if (added.length > 0) toggle(added);
+      set({ lastId });
+    },
+    clear: () => set({ tasks: new Map(), isSelecting: false, lastId: undefined }),
   }));
 }
 
@@ -39,6 +57,12 @@ export const SelectionContext = createContext(createSelection());
 
 export function useSelection<Part>(part: (selection: Selection) => Part): Part {
   return useStore(useContext(SelectionContext), part);
+}
+
+/** Says in which order a view lists its tasks, for a click with Shift. */
+export function useSelectionOrder(order: readonly Task[] | undefined): void {
+  const store = useContext(SelectionContext);
+  useEffect(() => store.setState({ order: order ?? [] }), [store, order]);
 }
 
 export function useChecked(tasks: readonly Task[]): Checked {
@@ -61,7 +85,8 @@ export function useSelectingPress(tasks: readonly Task[], onOpen: () => void): P
   return {
     onPress(event) {
       const { ctrlKey, metaKey, shiftKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>;
-      if (ctrlKey || metaKey || shiftKey || store.getState().isSelecting) toggle();
+      if (shiftKey) store.getState().tickRange(tasks);
+      else if (ctrlKey || metaKey || store.getState().isSelecting) toggle();
       else onOpen();
     },
     onLongPress: toggle,
