@@ -27,6 +27,21 @@ export const PLACE = [
   raw<PinPrecision | null>`coalesce("closedPinPrecision", "pinPrecision")`.as('pinPrecision'),
 ] as const;
 
+/** Under names of their own, so that none makes a column of the task ambiguous. */
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row.
+function visitTimes(sql: Sql) {
+  return sql
+    .selectFrom('visits')
+    .select([
+      'seq as visitSeq',
+      'technicianId as visitorId',
+      'startedAt as visitStartedAt',
+      'arrivedAt as visitArrivedAt',
+      'endedAt as visitEndedAt',
+    ])
+    .as('lastVisit');
+}
+
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the row.
 export function selectTasks(sql: Sql) {
   return sql
@@ -34,7 +49,22 @@ export function selectTasks(sql: Sql) {
     .innerJoin('customers', 'customers.id', 'tasks.customerId')
     .leftJoin('machines', 'machines.id', 'tasks.machineId')
     .leftJoin('users', 'users.id', 'tasks.technicianId')
+    .leftJoin(visitTimes(sql), (join) =>
+      join.on('visitSeq', '=', (eb) =>
+        eb
+          .selectFrom('visits')
+          .select('visits.seq')
+          .whereRef('visits.taskId', '=', 'tasks.id')
+          .orderBy('visits.startedAt', 'desc')
+          .orderBy('visits.seq', 'desc')
+          .limit(1),
+      ),
+    )
     .select([
+      'visitorId',
+      'visitStartedAt',
+      'visitArrivedAt',
+      'visitEndedAt',
       'tasks.seq',
       'tasks.id',
       'tasks.customerId',
@@ -114,6 +144,15 @@ export function toTask(row: TaskRow): Task {
     assignmentId: row.assignmentId,
     editedVersion: row.editedVersion,
     seenAt: instantOrNull(row.seenAt),
+    lastVisit:
+      row.visitorId && row.visitStartedAt !== null
+        ? {
+            technicianId: row.visitorId,
+            startedAt: toInstant(row.visitStartedAt),
+            arrivedAt: instantOrNull(row.visitArrivedAt),
+            endedAt: instantOrNull(row.visitEndedAt),
+          }
+        : null,
     customer: {
       id: customerId,
       name: row.customerName,

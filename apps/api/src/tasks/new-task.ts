@@ -43,6 +43,7 @@ export function unassignedTask(
     plannedMinutes: input.plannedMinutes ?? null,
     showsEarlierRepairs: input.showsEarlierRepairs ?? false,
     earlierRepairs: [],
+    lastVisit: null,
     followsTaskId: input.followsTaskId ?? null,
     status: 'unassigned',
     technicianId: null,

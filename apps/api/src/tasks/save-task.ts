@@ -21,7 +21,7 @@ type Columns = Pick<
 >;
 
 function columnsOf(task: Omit<Task, 'number'> & { number?: number }): Columns {
-  const { id, number, customer, machine, technician, earlierRepairs, ...columns } = task;
+  const { id, number, customer, machine, technician, earlierRepairs, lastVisit, ...columns } = task;
   const place = isOpen(task.status) ? null : customer;
   return {
     ...columns,

@@ -1,6 +1,7 @@
 import { isOnVisit, type NotificationToSend, type Task, type TaskEvent } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
+import { findTask } from '../rows/task-rows';
 import { endVisit, startVisit } from '../rows/visit-rows';
 import { notifyOfChanges, type TaskChange } from './notifications';
 import { saveTask } from './save-task';
@@ -21,6 +22,15 @@ export async function writeStatusChange(
   if (wasOnVisit && !isOnVisit(task.status))
     await endVisit(tx.sql, task.id, entry.at, by.role === 'technician' ? tx.now : null);
   if (!wasOnVisit && isOnVisit(task.status)) await startVisit(tx.sql, task.id, by.id, entry.at);
+  if (isOnVisit(task.status))
+    await tx.sql
+      .updateTable('visits')
+      .set({ customerId: task.customerId, arrivedAt: task.status === 'on_site' ? entry.at : null })
+      .where('taskId', '=', task.id)
+      .where('endedAt', 'is', null)
+      .execute();
+  if (wasOnVisit || isOnVisit(task.status))
+    task.lastVisit = (await findTask(tx.sql, task.id))?.task.lastVisit ?? null;
 
   const eventId = await insertEvent(tx, task, by, 'status', {
     ...entry,

@@ -29,6 +29,7 @@ const TASK_FIELDS = {
   customer: ['announced', 'recovered', 'searched'],
   technicianId: ['edited'],
   technician: [],
+  lastVisit: [],
   followsTaskId: [],
   status: [],
   resolutionNote: ['searched'],

@@ -5,6 +5,7 @@ import { statusSchema } from './status';
 import { machineSchema, taskCustomerSchema } from './customer';
 import type { FieldThatIs } from './task-fields';
 import { userSchema } from './user';
+import { visitSchema } from './visit';
 
 export { scheduledDay, timeOfDay } from '../input/fields';
 
@@ -59,6 +60,11 @@ export const taskSchema = z.object({
   editedVersion: z.number(),
   /** When the technician's phone confirmed the latest assignment, edit or cancellation. */
   seenAt: z.string().nullable(),
+  /** The visit that began last, whoever made it. */
+  lastVisit: visitSchema
+    .pick({ technicianId: true, startedAt: true, arrivedAt: true, endedAt: true })
+    .nullable()
+    .default(null),
   customer: taskCustomerSchema.extend({ isDeleted: z.boolean() }),
   machine: machineSchema.nullable(),
   technician: userSchema.pick({ id: true, name: true, phone: true, state: true }).nullable(),
