@@ -100,6 +100,7 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
     exportTasks: { query: { ...days, ...zone } },
     getWeek: { query: { from: '2026-03-01', ...zone } },
     getDay: { query: { date: '2026-03-05', ...zone } },
+    listUsualTitles: {},
     listRepairs: { id: task.customerId, query: { machineId: machine.id, limit: 3 } },
     createTasks: { body: { tasks: [{ id: undefined, ...details }] } },
     moveTasks: {

@@ -1,4 +1,4 @@
-import { type Customer, taskCustomerSchema } from '@dispatch/domain';
+import { type Customer, describeMachine, type Machine, taskCustomerSchema } from '@dispatch/domain';
 import { ADMINS } from '../context/change-feed';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
@@ -45,4 +45,20 @@ export async function recordCustomerChange(
     changes.push(await saveDetails(tx, by, { ...task, customer }, task));
   await notifyOfChanges(tx, by, changes);
   await refreshTasksOf(tx, after.id);
+}
+
+/** Call this after saving a machine. Another brand, model or serial is an edit of its open tasks. */
+export async function recordMachineChange(
+  tx: Transaction,
+  by: Caller,
+  before: Machine,
+  after: Machine,
+): Promise<void> {
+  const isRenamed = describeMachine(before) !== describeMachine(after);
+  const changes: TaskChange[] = [];
+  for (const { task } of isRenamed ? await openTasksOf(tx.sql, 'customerId', after.customerId) : [])
+    if (task.machineId === after.id)
+      changes.push(await saveDetails(tx, by, { ...task, machine: before }, task));
+  await notifyOfChanges(tx, by, changes);
+  await refreshTasksOf(tx, after.customerId, { machineId: after.id });
 }

@@ -3,6 +3,7 @@ import { countTasks, getTask, listEvents, listTasks } from './board';
 import { getDay, getWeek } from './day';
 import { acceptWork, createTask, deleteTask, editTask } from './editor';
 import { listRepairs } from './repairs';
+import { listUsualTitles } from './usual-titles';
 import { listWorkloads } from './workload';
 
 export const taskHandlers = {
@@ -19,6 +20,7 @@ export const taskHandlers = {
   listEvents,
   listRepairs,
   listTasks,
+  listUsualTitles,
   listWorkloads,
   moveTasks,
 };

@@ -135,6 +135,12 @@ export const taskRoutes = {
     body: task.acceptWorkInput,
     reply: task.taskSchema,
   },
+  listUsualTitles: {
+    endpoint: 'GET /tasks/titles',
+    summary: 'The titles that recent tasks of several customers share, the commonest first',
+    access: 'admin',
+    reply: z.object({ titles: z.array(task.taskSchema.pick({ title: true, type: true })) }),
+  },
   listRepairs: {
     endpoint: 'GET /customers/:id/repairs',
     summary: "The latest completed tasks of each of a customer's machines",

@@ -15,7 +15,9 @@ export type FieldChange = z.infer<typeof fieldChangeSchema>;
 export const eventSchema = z.object({
   id: z.string(),
   taskId: z.string(),
-  kind: z.enum(['status', 'note', 'edit', 'refused', 'recovered', 'other']).catch('other'),
+  kind: z
+    .enum(['status', 'note', 'edit', 'refused', 'recovered', 'pin_settled', 'other'])
+    .catch('other'),
   /** Null on a note and on an edit. A refused step keeps the status it asked for in `toStatus`. */
   fromStatus: statusSchema.nullable().catch(null),
   toStatus: statusSchema.nullable().catch(null),

@@ -63,6 +63,7 @@ export function headline(event: TaskEvent, wordDay: DayWording): string {
     edit: () =>
       change && more.length === 0 ? describeChange(change, wordDay) : 'changed the details',
     recovered: () => 'handed it in after the server was restored',
+    pin_settled: () => 'worked at this address, so its pin is now exact',
     other: () => 'updated it',
     refused: () => `sent “${stepName(event.toStatus, event.fromStatus)}”, which was refused`,
   };

@@ -34,25 +34,36 @@ interface KnownTrail {
 
 const partsOf = ({ points }: KnownTrail): TrailPart[] => splitTrail(points);
 
-/** Asks only for the points that it lacks, and at once when this task's own dot moves. */
-export function useTrail(
-  { id }: Task,
-  lastSeenAt: string | null | undefined,
-): TrailPart[] | undefined {
+function useTrailQuery<Shown>(
+  id: string,
+  select: (trail: KnownTrail) => Shown,
+): UseQueryResult<Shown> {
   const { api } = useSession();
   const queryClient = useQueryClient();
-  const isFocused = useIsFocused();
   const queryKey = keys.trail(id);
-  const { data, refetch } = useQuery({
+  return useQuery({
     queryKey,
     async queryFn(): Promise<KnownTrail> {
       const known = queryClient.getQueryData<KnownTrail>(queryKey);
       const reply = await api.call('getTrail', { id, query: { after: known?.cursor } });
       return { points: mergeTrail(known?.points ?? [], reply), cursor: reply.cursor };
     },
-    select: partsOf,
-    subscribed: isFocused,
+    select,
+    subscribed: useIsFocused(),
   });
+}
+
+export function useTrailPoints(id: string): readonly TrailPoint[] | undefined {
+  return useTrailQuery(id, ({ points }) => points).data;
+}
+
+/** Asks only for the points that it lacks, and at once when this task's own dot moves. */
+export function useTrail(
+  { id }: Task,
+  lastSeenAt: string | null | undefined,
+): TrailPart[] | undefined {
+  const isFocused = useIsFocused();
+  const { data, refetch } = useTrailQuery(id, partsOf);
   useEffect(() => {
     if (isFocused && lastSeenAt) void refetch({ cancelRefetch: false });
   }, [isFocused, lastSeenAt, refetch]);
