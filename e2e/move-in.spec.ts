@@ -7,9 +7,9 @@ import { inspector } from './support/inspector';
 import { loseOneReply } from './support/network';
 
 const SPREADSHEET = [
-  'Customer list;;;;;;',
-  'Company;Street;Town;Ring on;GPS;Make;Model',
-  'Corner Alterations;12 Mill Lane;Leeds;0113 496 0100;53,8, -1,55;Juki;DDL-8700',
+  'Customer list;;;;;;;',
+  'Company;Street;Town;Ring on;GPS;Make;Model;Terms',
+  'Corner Alterations;12 Mill Lane;Leeds;0113 496 0100;53,8, -1,55;Juki;DDL-8700;30 days',
   'Corner Alterations;12 Mill Lane;Leeds;;;Pfaff;1245',
   'Harbour Sails;20 Mill Lane;Leeds;555-0100 / 555-0101;n/a;Adler;267',
   'Quilt Barn;;;;;;',
@@ -61,10 +61,14 @@ test('a new owner gets from an empty shop and a spreadsheet to a first assigned 
   await chooseFile(desk, 'Choose a file', Buffer.alloc(LIMITS.import.bytes + 1));
   await expect(text(desk, 'larger than 10 MB')).toBeVisible();
   await chooseFile(desk, 'Choose a file', Buffer.from(SPREADSHEET));
-  await button(desk, 'Ring on: Not imported').click();
-  await button(sheet(desk), 'Phone').click();
-  await inspectBoth(desk, 'import-preview', text(desk, /Row 5: .* two phone numbers/));
-  await expect(text(desk, /Row 6: .* has no address/)).toBeVisible();
+  await expect(button(desk, 'Ring on: Phone')).toBeVisible();
+  await inspectBoth(desk, 'import-preview', text(desk, 'Terms: 30 days'));
+  await button(desk, 'Terms: Customer’s notes').click();
+  await button(sheet(desk), 'Not imported').click();
+  await expect(text(desk, 'Terms: 30 days')).toHaveCount(0);
+  const problems = desk.waitForEvent('download');
+  await button(desk, 'Download problems').click();
+  expect(readFileSync(await (await problems).path(), 'utf8')).toMatch(/"6",.*no address.*Quilt/);
   await expect(text(desk, 'No customers yet')).toBeVisible();
   await button(desk, 'Import 2 customers and 3 machines').dblclick();
   await expect(text(desk, 'Imported 2 customers and 3 machines')).toBeVisible();
@@ -109,8 +113,12 @@ test('a caller is recognised by their number, and a pasted link pins them in pla
     { lat: 48.2, lon: 11.6, isPinApproximate: false },
   ]);
 
+  await shop.addCustomer({ name: 'Harbour Sails', addressText: '20 Mill Lane' });
   await page.goto('/app/customers/import');
   await chooseFile(page, 'Choose a file', Buffer.from(SPREADSHEET));
+  const similar = page.getByRole('group', { name: 'Row 5' });
+  await inspectBoth(page, 'import-similar', similar);
+  await button(similar, 'Add as new').click();
   await loseOneReply(page, '/import/customers?preview=false');
   const start = button(page, /^Import 2 customers/);
   await start.click();

@@ -11,4 +11,9 @@ export const EXPORT_COLUMNS = [
   { header: 'Machine model', width: 16 },
   { header: 'Serial number', width: 16 },
   { header: 'Customer ID', width: 38 },
+  { header: 'Machine notes', width: 30 },
+  { header: 'Pin precision', width: 14 },
 ];
+
+/** Every release's export starts with this many of them. */
+export const FIRST_EXPORT_COLUMNS = 11;

@@ -1,5 +1,6 @@
 import { sql as raw } from 'kysely';
 import * as z from 'zod';
+import { IS_CURRENT } from '../database/current';
 import type { Sql } from '../database/database';
 import { containsWords } from '../search/folded-text';
 import type { Handler } from '../context/handler';
@@ -13,7 +14,7 @@ export const listCustomers: Handler<'listCustomers'> = async ({ db }, { query })
   let select = db.sql
     .selectFrom('customers')
     .selectAll()
-    .where('deletedAt', 'is', null)
+    .where(IS_CURRENT)
     .orderBy('sortName')
     .orderBy('id')
     .limit(query.limit + 1);
@@ -35,7 +36,7 @@ async function hasTaskAt(sql: Sql, technicianId: string, customerId: string): Pr
     .select('seq')
     .where('customerId', '=', customerId)
     .where('technicianId', '=', technicianId)
-    .where('deletedAt', 'is', null)
+    .where(IS_CURRENT)
     .limit(1)
     .executeTakeFirst();
   return task !== undefined;

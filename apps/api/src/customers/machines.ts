@@ -1,6 +1,7 @@
 import type { Machine, MachineEdit, NewMachine } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../context/commit';
+import { IS_CURRENT } from '../database/current';
 import { nextSeq, type Sql } from '../database/database';
 import { found, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
@@ -13,7 +14,7 @@ async function loadMachine(sql: Sql, id: string): Promise<Machine> {
       .selectFrom('machines')
       .select(MACHINE_COLUMNS)
       .where('id', '=', id)
-      .where('deletedAt', 'is', null)
+      .where(IS_CURRENT)
       .executeTakeFirst(),
   );
   found(await findCustomer(sql, machine.customerId));

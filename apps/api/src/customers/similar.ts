@@ -1,5 +1,6 @@
 import { LIMITS, type Reply } from '@dispatch/domain';
 import type { Handler } from '../context/handler';
+import { IS_CURRENT } from '../database/current';
 import { containsWords } from '../search/folded-text';
 import { toCustomer } from '../rows/customer-rows';
 import { isSameHouse, readAddress, streetNameOf } from './address';
@@ -32,7 +33,7 @@ export const listSimilarCustomers: Handler<'listSimilarCustomers'> = async ({ db
     const rows = await db.sql
       .selectFrom('customers')
       .selectAll()
-      .where('deletedAt', 'is', null)
+      .where(IS_CURRENT)
       .where(search)
       .limit(CANDIDATES)
       .execute();

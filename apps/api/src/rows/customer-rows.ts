@@ -6,6 +6,7 @@ import {
   toInstant,
 } from '@dispatch/domain';
 import type { Selectable } from 'kysely';
+import { IS_CURRENT } from '../database/current';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
 
@@ -43,7 +44,9 @@ export async function findCustomer(
   { evenDeleted = false } = {},
 ): Promise<Customer | undefined> {
   const row = await sql.selectFrom('customers').selectAll().where('id', '=', id).executeTakeFirst();
-  return row && (evenDeleted || row.deletedAt === null) ? toCustomer(row) : undefined;
+  return row && row.importId === null && (evenDeleted || row.deletedAt === null)
+    ? toCustomer(row)
+    : undefined;
 }
 
 export function machinesOf(sql: Sql, customerId: string): Promise<Machine[]> {
@@ -51,7 +54,7 @@ export function machinesOf(sql: Sql, customerId: string): Promise<Machine[]> {
     .selectFrom('machines')
     .select(MACHINE_COLUMNS)
     .where('customerId', '=', customerId)
-    .where('deletedAt', 'is', null)
+    .where(IS_CURRENT)
     .orderBy('seq')
     .execute();
 }

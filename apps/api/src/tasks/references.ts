@@ -1,4 +1,5 @@
 import { positionOf, type Task, taskCustomerSchema } from '@dispatch/domain';
+import { IS_CURRENT } from '../database/current';
 import type { Sql } from '../database/database';
 import { conflictAt, invalidAt } from '../foundation/request-error';
 import { findCustomer, MACHINE_COLUMNS } from '../rows/customer-rows';
@@ -23,7 +24,7 @@ export async function findListedMachine(
     .selectFrom('machines')
     .select(MACHINE_COLUMNS)
     .where('id', '=', id)
-    .where('deletedAt', 'is', null)
+    .where(IS_CURRENT)
     .executeTakeFirst();
   return machine?.customerId === customerId ? machine : null;
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, LIMITS, MINUTE } from '@dispatch/domain';
-import { readXlsx } from 'hucre';
+import { readXlsx, writeXlsx } from 'hucre';
 import { expect, test, vi } from 'vitest';
 import { type LocalShop, onBothEngines, openShop } from '@dispatch/testing/engines';
 import type { Person } from '@dispatch/testing/shop/person';
@@ -17,7 +17,7 @@ async function customersOf({ admin }: LocalShop) {
   const details = await Promise.all(customers.map(({ id }) => admin.call('getCustomer', { id })));
   return details.map(({ id, createdBy, machines, ...customer }) => ({
     ...customer,
-    machines: machines.map(({ brand, model, serial }) => [brand, model, serial]),
+    machines: machines.map(({ brand, model, serial, notes }) => [brand, model, serial, notes]),
   }));
 }
 
@@ -51,7 +51,10 @@ onBothEngines((open) => {
       customersAdded: 1,
       customersMatched: 1,
       machinesAdded: 2,
-      problems: [{ row: 3 }],
+      problems: [
+        { row: 2, code: 'not_changed', values: { text: '5550199' } },
+        { row: 3, code: 'unreadable_phone', message: expect.stringContaining('“call us”') },
+      ],
       added: [{ row: 3, name: 'Hem and Co', hasPin: false }],
       matched: [{ row: 2, machinesAdded: 1 }],
     };
@@ -69,8 +72,8 @@ onBothEngines((open) => {
         name: 'Corner Alterations',
         phone: '5550100',
         machines: [
-          ['Juki', null, null],
-          ['Juki', null, null],
+          ['Juki', null, null, null],
+          ['Juki', null, null, null],
         ],
       },
       { name: 'Hem and Co', notes: 'Phone: call us' },
@@ -109,6 +112,10 @@ onBothEngines((open) => {
     expect((await send(shop.admin, LIST)).status).toBe(500);
     failing.mockRestore();
     expect(await countRows(shop, 'customers')).toBe(200);
+    const { sql } = shop.server.context.db;
+    const hidden = await sql.selectFrom('customers').selectAll().executeTakeFirstOrThrow();
+    expect(hidden.deletedAt).toBeNull();
+    expect((await shop.admin.try('getCustomer', hidden)).status).toBe(404);
     expect(await customersOf(shop)).toEqual([]);
     shop.clock.advance(HOUR);
     await discardAbandonedImports(shop.server.context);
@@ -126,12 +133,16 @@ onBothEngines((open) => {
       lon: -0.123456789,
     });
     for (const serial of [null, null, '007', '007', '-'])
-      await shop.admin.call('addMachine', { id, body: { brand: 'Juki', serial } });
+      await shop.admin.call('addMachine', {
+        id,
+        body: { brand: 'Juki', serial, notes: serial && `Line\n${serial}` },
+      });
     await shop.addCustomer({
       name: 'ورشة',
       notes: 'a\r\n_x000D_ <b>\u0001',
       isPinApproximate: true,
     });
+    await shop.addCustomer({ name: 'Somewhere', pinPrecision: 'area' });
     await shop.addCustomer({ name: 'None', lat: null, lon: null });
     await shop.addCustomer({ name: 'None', lat: 0, lon: 0 });
     await shop.admin.call('deleteCustomer', await shop.addCustomer());
@@ -200,6 +211,34 @@ test('work that the admin accepts later is exported with its own times', async (
   await shop.admin.call('acceptWork', { id, body: { version, eventId: step.id } });
   const [sheet] = (await readXlsx(await shop.admin.call('exportTasks'))).sheets;
   expect(sheet!.rows[1]!.slice(-3)).toEqual([0, 10, 'Replaced the hook']);
+});
+
+test('a near match is shown for a decision, and a row added to the export joins its customer', async () => {
+  const shop = await openShop();
+  await shop.addCustomer({ name: 'Loft', addressText: '3 Quay Road, York', phone: '5550100' });
+  const file =
+    'Name,Address,Phone,Brand\nLoft,"3 Quay Rd, York, YO1 1AA",,Juki\nLoft,8 Far Way,5550100,';
+  const preview = async (query: object) =>
+    (await send(shop.admin, file, { preview: true, ...query })).body;
+  expect(await preview({})).toMatchObject({
+    customersAdded: 1,
+    similar: [
+      { row: 2, isSame: true, stored: { addressText: '3 Quay Road, York' } },
+      { row: 3, isSame: false },
+    ],
+    problems: [{ row: 2, code: 'not_changed' }],
+  });
+  expect(await preview({ newRows: '2' })).toMatchObject({ customersAdded: 2, problems: [] });
+  expect(await preview({ sameRows: '3' })).toMatchObject({ customersAdded: 0, machinesAdded: 1 });
+
+  const [sheet] = (await readXlsx(await shop.admin.call('exportCustomers'))).sheets;
+  const added = ['Loft', '3 Quay Road, York', ...Array(5).fill(null), 'Pfaff'];
+  const edited = await writeXlsx({ sheets: [{ name: 'List', rows: [...sheet!.rows, added] }] });
+  expect((await send(shop.admin, edited)).body).toMatchObject({
+    customersAdded: 0,
+    machinesAdded: 1,
+    problems: [],
+  });
 });
 
 test('an import starts again when another server finishes one first', async () => {

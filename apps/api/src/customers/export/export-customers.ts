@@ -7,10 +7,12 @@ import { type CellValue, writeWorkbook } from './workbook';
 /** One row for each machine, and one for a customer who has none. */
 async function* customerRows(sql: Sql): AsyncGenerator<CellValue[]> {
   for await (const [customer, machines] of allCustomers(sql)) {
-    const { id, name, addressText, phone, lat, lon, isPinApproximate, notes } = customer;
+    const { id, name, addressText, phone, lat, lon, isPinApproximate, pinPrecision, notes } =
+      customer;
     const own = [name, addressText, phone, lat, lon, isPinApproximate ? 'yes' : null, notes];
-    if (machines.length === 0) yield [...own, null, null, null, id];
-    for (const { brand, model, serial } of machines) yield [...own, brand, model, serial, id];
+    if (machines.length === 0) yield [...own, null, null, null, id, null, pinPrecision];
+    for (const machine of machines)
+      yield [...own, machine.brand, machine.model, machine.serial, id, machine.notes, pinPrecision];
   }
 }
 

@@ -1,9 +1,11 @@
 import type { ImportField } from '@dispatch/domain';
-import { addressRankOf } from './headers';
+import type { CellDetails } from './table';
 
 export interface Column {
   header: string;
   field: ImportField;
+  /** It goes to the notes only because nobody knows what it holds. */
+  isUnknown: boolean;
 }
 
 const NO_VALUE =
@@ -11,10 +13,14 @@ const NO_VALUE =
 /** Spelled so, these are people's names and towns. */
 const NAME_LIKE_NO_VALUE = /^(?:Na|Nan|Nil|Null)$/;
 const NAME_FIELDS: ImportField[] = ['name', 'firstName', 'lastName', 'contact', 'town'];
-const DIGIT_FIELDS: ImportField[] = ['phone', 'postcode', 'houseNumber'];
-const ADDRESS_FIELDS: ImportField[] = [
+const DIGIT_FIELDS: ImportField[] = ['phone', 'postcode', 'houseNumber', 'serial', 'customerId'];
+const AMOUNT = /^[1-9]\d*(,\d{3})*(\.0+)?$/;
+const MONTH = 'jan|feb|m[aä]r|mrz|apr|ma[iy]|jun|jul|aug|sep|o[ck]t|nov|de[cz]';
+const DAY_AND_MONTH = new RegExp(`^(\\d\\d?(-|\\. )(${MONTH})|(${MONTH})-\\d\\d)$`, 'i');
+export const ADDRESS_FIELDS: ImportField[] = [
   'street',
   'houseNumber',
+  'addressExtra',
   'town',
   'region',
   'postcode',
@@ -23,18 +29,22 @@ const ADDRESS_FIELDS: ImportField[] = [
 ];
 
 /** A cell without what spreadsheets and their users add: placeholders, and wrappers for digits. */
-export function tidyCell(cell: string, field: ImportField): string {
+export function tidyCell(cell: string, field: ImportField, details?: CellDetails): string {
+  // A format for amounts shows the postcode 1067 as 1,067.00.
+  if (DIGIT_FIELDS.includes(field) && details?.number && AMOUNT.test(cell.trim()))
+    return String(details.number);
   const text = cell
-    .replace(/^\s*="(.*)"\s*$|^'(?=[=+\d(-])|[\u200b\u2060\ufeff]/gs, '$1')
+    .replace(/^\s*="(.*)"\s*$|^'(?=[=+\d(-])|[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/gs, '$1')
     .replace(/\r\n?/g, '\n')
     .trim();
   if (NO_VALUE.test(text) && !(NAME_FIELDS.includes(field) && NAME_LIKE_NO_VALUE.test(text)))
     return '';
-  if (field === 'notes') return text;
+  if (field === 'notes' || field === 'machineNotes') return text;
   // A program that took the column for numbers writes 5550100 as 5550100.0.
   if (DIGIT_FIELDS.includes(field) && /^\+?\d+[.,]0$/.test(text)) return text.slice(0, -2);
+  if (field === 'houseNumber' && /^\d\d?[\s,.]\d{3}$/.test(text)) return text.replace(/\D/, '');
   if (!/[^\S ]| {2}/.test(text)) return text;
-  const lineBreak = ADDRESS_FIELDS.includes(field) ? ', ' : field === 'phone' ? ' / ' : ' ';
+  const lineBreak = ADDRESS_FIELDS.includes(field) ? ', ' : field === 'phone' ? '; ' : ' ';
   return text
     .split('\n')
     .map((line) => line.replace(/\s+/g, ' ').trim())
@@ -43,37 +53,13 @@ export function tidyCell(cell: string, field: ImportField): string {
     .replace(/,, /g, ', ');
 }
 
-/** Makes the function that joins a row's address. Of several, the best with a street is taken. */
-export function addressReader(columns: Column[]): (cells: string[]) => string {
-  const parts = columns
-    .map(({ field, header }, index) => ({ field, index, rank: addressRankOf(header) }))
-    .filter(({ field }) => ADDRESS_FIELDS.includes(field));
-  const streets = parts.filter(({ field }) => field === 'street' || field === 'fullAddress');
-  const ranksWithStreet = new Set(streets.map(({ rank }) => rank));
-  const indexOf = (field: ImportField): number => columns.findIndex((c) => c.field === field);
-  const isNumberFirst = indexOf('houseNumber') < indexOf('street');
-
-  return (cells) => {
-    const best = Math.min(...streets.filter(({ index }) => cells[index]).map(({ rank }) => rank));
-    const own = parts.filter(
-      ({ rank, index }) =>
-        cells[index] && (rank === best || !ranksWithStreet.has(rank) || best === Infinity),
-    );
-    const values = (wanted: ImportField): string[] =>
-      own
-        .filter(({ field }) => field === wanted)
-        .sort((a, b) => Number(b.rank === best) - Number(a.rank === best))
-        .map(({ index }) => cells[index] ?? '');
-    const [whole] = values('fullAddress');
-    if (whole) return whole;
-
-    const [street = '', ...lines] = values('street');
-    const [number = ''] = values('houseNumber');
-    const firstLine = (isNumberFirst ? `${number} ${street}` : `${street} ${number}`).trim();
-    const rest = (['town', 'region', 'postcode', 'country'] as const).map(
-      (f) => values(f)[0] ?? '',
-    );
-    const pieces = [firstLine, ...lines, ...rest].flatMap((piece) => piece.split(', '));
-    return [...new Set(pieces.filter(Boolean))].join(', ');
-  };
+/** Why a cell that should hold a number or a code no longer does, if a spreadsheet has changed it. */
+export function damageOf(
+  text: string,
+  field: ImportField,
+  details: CellDetails | undefined,
+): 'number_cut' | 'became_date' | undefined {
+  if (!DIGIT_FIELDS.includes(field) && field !== 'model') return undefined;
+  if (/^\d([.,]\d+)?E\+\d+$/i.test(text)) return 'number_cut';
+  return details?.isDate || DAY_AND_MONTH.test(text) ? 'became_date' : undefined;
 }

@@ -6,14 +6,15 @@ export const HEADER_NAMES: Record<Exclude<ImportField, 'skip'>, string> = {
     organisation name, business, business name, account name, shop, shop name, firm, firma,
     firmenname, entreprise, société, raison sociale, empresa, azienda, ragione sociale, bedrijf,
     компания, организация, компанія, الشركة, 会社名, 公司`,
-  name: `name, full name, display name, customer, client, account, kunde, kundenname, nom, nombre,
+  name: `name, full name, display name, account, customer, client, kunde, kundenname, nom, nombre,
     nome, naam, klant, cliente, клиент, клієнт, название, назва, фио, müşteri, الاسم, العميل, 名前,
     氏名, 顧客名, 姓名, 名称, 客户`,
-  firstName: `first name, given name, forename, first, vorname, prénom, voornaam, имя, імя, ad, 名`,
+  firstName: `first name, given name, middle name, forename, first, vorname, prénom, voornaam, имя, імя, ad, 名`,
   lastName: `last name, family name, surname, last, nachname, nom de famille, apellido, apellidos,
     cognome, sobrenome, achternaam, фамилия, прізвище, soyad, 姓`,
   contact: `contact, contact name, contact person, ansprechpartner, contacto, contatto`,
-  phone: `phone, phone number, phone no, telephone, telephone number, tel, tel no, mobile,
+  phone: `phone, phone number, phones, phone numbers, home number, work number, phone no,
+    telephone, telephone number, tel, tel no, mobile,
     mobile phone, mobile number, mobile no, cell, cell phone, landline, contact number,
     contact phone, whatsapp, telefon, telefonnummer, handy, mobil, teléfono, telefone, telefoon,
     portable, móvil, celular, телефон, الهاتف, 電話, 電話番号, 电话`,
@@ -22,6 +23,8 @@ export const HEADER_NAMES: Record<Exclude<ImportField, 'skip'>, string> = {
     indirizzo, via, endereço, rua, adres, straat, адрес, адреса, улица, вулиця, العنوان, 住所, 地址`,
   houseNumber: `house number, house no, street number, street no, building number, hausnummer,
     hausnr, huisnummer, дом`,
+  addressExtra: `extended address, unit, suite, apt, apartment, flat, building, adresszusatz,
+    complément, complément d'adresse, complemento, toevoeging`,
   town: `town, city, town city, city town, suburb, locality, ort, stadt, ville, ciudad, localidad,
     città, cidade, plaats, woonplaats, город, місто, şehir, المدينة, 市区町村, 城市`,
   region: `state, region, province, county, state province, bundesland, provincia, область, 都道府県`,
@@ -37,6 +40,7 @@ export const HEADER_NAMES: Record<Exclude<ImportField, 'skip'>, string> = {
   longitude: `longitude, lon, lng, long, gps lon, gps lng, gps longitude, längengrad, länge,
     longitud, долгота, 経度`,
   approximate: `pin is approximate, approximate, approximate pin`,
+  pinPrecision: `pin precision`,
   notes: `notes, note, comments, comment, remarks, remark, memo, notizen, notiz, bemerkung,
     bemerkungen, remarques, notas, observaciones, opmerkingen, примечание, заметки, примітки,
     ملاحظات, 備考, 备注`,
@@ -45,6 +49,13 @@ export const HEADER_NAMES: Record<Exclude<ImportField, 'skip'>, string> = {
   model: `model, model number, model no, modell, modèle, modelo, modello, модель, 型番, 型号`,
   serial: `serial, serial number, serial no, serial nr, sn, seriennummer, numéro de série,
     número de serie, matricola, serienummer, серийный номер, 製造番号, 序列号`,
+  machineNotes: `machine notes, machine note, equipment notes, asset notes`,
   customerId: `customer id, client id, customer number, customer no, client number, account number,
     kundennummer, kundennr`,
 };
+
+/** These also mean other things, so they count only where no other column has their field. */
+export const VAGUE_HEADER = /\b(account|location|site|line)\W*$/i;
+
+/** What these hold is plain, and has no field but the notes. */
+export const NOTES_HEADER = /e-?mail|fax|web ?site|homepage|\b(label|billing\?)$/i;

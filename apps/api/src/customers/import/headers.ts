@@ -1,4 +1,4 @@
-import { foldForSearch, type ImportField, readPosition } from '@dispatch/domain';
+import { foldForSearch, type ImportField } from '@dispatch/domain';
 import { HEADER_NAMES } from './header-names';
 import { HEADER_SEARCH_ROWS, type Row } from './table';
 
@@ -17,7 +17,9 @@ const OWNER =
 const FILLER = /^(\d+|value|s|optional|required)$/;
 const LONGEST_HEADER = 80;
 
-function wordsOf(header: string): string[] {
+export const MACHINE_FIELDS: ImportField[] = ['brand', 'model', 'serial', 'machineNotes'];
+
+export function wordsOf(header: string): string[] {
   const spaced = header.replace(/([a-z])([A-Z\d])|([A-Z])([A-Z][a-z])/g, '$1$3 $2$4');
   return foldForSearch(spaced).match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
 }
@@ -30,6 +32,10 @@ const FIELD_BY_NAME = new Map(
 
 const kindOf = (word: string): number => ADDRESS_KINDS.findIndex((kind) => kind.test(word));
 
+export const isAboutMachine = (header: string): boolean =>
+  /^(machine|equipment|asset)$/.test(wordsOf(header)[0] ?? '');
+
+/** 'skip' for a header that is not known. */
 export function fieldNamedBy(header: string): ImportField {
   if (header.length > LONGEST_HEADER) return 'skip';
   const words = wordsOf(header.replace(/(?<=\S)\s*[([].*[)\]]/, '')).filter(
@@ -39,9 +45,8 @@ export function fieldNamedBy(header: string): ImportField {
     const field = FIELD_BY_NAME.get(words.slice(index).join(''));
     // "Machine name" and "Billing name" are not the customer's name.
     if (field === 'name' && index > 0 && !/^(customer|client)/.test(words[0] ?? ''))
-      return /^(machine|equipment|asset)$/.test(words[0] ?? '') ? 'brand' : 'skip';
-    if (field === 'street' && /^(machine|equipment|asset)$/.test(words[0] ?? '') && index > 0)
-      break;
+      return isAboutMachine(header) ? 'brand' : 'skip';
+    if (index > 0 && isAboutMachine(header) && !MACHINE_FIELDS.includes(field ?? 'brand')) break;
     if (field) return field;
     if (!OWNER.test(word) && kindOf(word) < 0) break;
   }
@@ -67,26 +72,20 @@ export function findHeader(rows: Row[]): { row: Row; score: number } | null {
   return best;
 }
 
-/** A header says most of it. Its neighbours and the first values settle those that mean two things. */
-export function guessFields(headers: string[], examples: string[][]): ImportField[] {
-  const named = headers.map(fieldNamedBy);
-  const count = (field: ImportField): number => named.filter((other) => other === field).length;
-  return named.map((field, column) => {
-    const values = examples[column] ?? [];
-    const arePositions =
-      values.length > 0 &&
-      values.every((value) => /\d[.,]\d|[/+]/.test(value) && readPosition(value).ok);
-    if (arePositions && (field === 'skip' || field === 'street')) return 'position';
-    // "Position" is also a job title, and "PIN" an Indian postcode.
-    if (field === 'position' && values.length > 0) {
-      if (values.every((value) => /^\d{6}$/.test(value))) return 'postcode';
-      if (!values.some((value) => /[\d/]/.test(value))) return 'skip';
-    }
-    if (field === 'name' && count('name') === 1 && count('firstName') + count('lastName') === 1)
-      return count('firstName') === 1 ? 'lastName' : 'firstName';
-    // Beside a make, a column called "Machine" is its model.
-    const isMachine = /^(machine|equipment|asset)( name)?$/i.test(headers[column]?.trim() ?? '');
-    if (isMachine && count('brand') > 1) return count('model') === 0 ? 'model' : 'skip';
-    return field;
+/** A row that names only one field could as well be a title. */
+export const hasHeader = (rows: Row[]): boolean => (findHeader(rows)?.score ?? 0) > 1;
+
+/** The 2 of "Serial 2". */
+export function numberIn(header: string): number | undefined {
+  return Number(wordsOf(header).find((word) => /^\d+$/.test(word))) || undefined;
+}
+
+/** The columns that say what kind another is, as "Phone 1 - Label" does for "Phone 1 - Value". */
+export function labelColumnsOf(headers: string[], header: string): number[] {
+  const subject = wordsOf(header).slice(0, 2).join();
+  return headers.flatMap((other, index) => {
+    const words = wordsOf(other);
+    const isLabel = words.length === 3 && /^(label|type|billing)$/.test(words[2] ?? '');
+    return isLabel && words.slice(0, 2).join() === subject ? index : [];
   });
 }

@@ -1,51 +1,38 @@
 import { type ImportColumn, type ImportField, type ImportProblem, LIMITS } from '@dispatch/domain';
 import { invalid } from '../../foundation/request-error';
-import { EXPORT_COLUMNS } from '../export-columns';
+import { EXPORT_COLUMNS, FIRST_EXPORT_COLUMNS } from '../export-columns';
 import { tidyCell } from './cells';
 import { CustomerGroups, type FileCustomer } from './group-rows';
-import { findHeader, guessFields } from './headers';
+import { guessColumns } from './guess-columns';
+import { findHeader, hasHeader } from './headers';
 import { readCsv } from './read-csv';
 import { rowReader } from './read-row';
-import { isWorkbook, readSheets } from './read-xlsx';
-import { HEADER_SEARCH_ROWS, quote, type Row, tooManyRows, truncate, unreadable } from './table';
+import { isWorkbook, readWorkbook } from './read-xlsx';
+import { HEADER_SEARCH_ROWS, type Row, textOfRow, tooManyRows, unreadable, widthOf } from './table';
 
 /** A file, with the admin's corrections of what would be guessed. */
-export interface FileJob {
+export interface Upload {
   bytes: Uint8Array;
   columns?: ImportField[];
   headerRow?: number;
+  /** The shop's, by which a national phone number is read. */
+  country?: string | null;
 }
 
 export interface CustomerFile {
   headerRow: number;
   columns: ImportColumn[];
+  otherSheets: string[];
   /** Set when the columns cannot make a customer. Then no row is read. */
-  missingColumn?: string;
+  missingColumn?: (typeof NEEDED)[number][0];
   customers: FileCustomer[];
   problems: ImportProblem[];
 }
 
-const EXAMPLES = 3;
-const EXAMPLE_ROWS = 200;
-const SHOWN_LENGTH = 80;
-/** A header that names fewer fields could as well be a title. */
-const SURE_HEADER = 2;
-const NEEDED: [what: string, fields: ImportField[]][] = [
-  ['name', ['company', 'name', 'firstName', 'lastName', 'contact']],
-  ['address', ['street', 'fullAddress', 'town', 'postcode']],
+const NEEDED: ['no_name_column' | 'no_address_column', ImportField[]][] = [
+  ['no_name_column', ['company', 'name', 'firstName', 'lastName', 'contact']],
+  ['no_address_column', ['street', 'fullAddress', 'town', 'postcode']],
 ];
-
-const widthOf = ({ cells }: Row): number => cells.findLastIndex((cell) => cell.trim() !== '') + 1;
-const hasHeader = (rows: Row[]): boolean => (findHeader(rows)?.score ?? 0) >= SURE_HEADER;
-const shown = (text: string): string => truncate(text, SHOWN_LENGTH);
-
-/** Of a workbook, the first sheet that has a header. Others that have one are named. */
-async function readTable(bytes: Uint8Array): Promise<{ rows: Row[]; unreadSheets: string[] }> {
-  if (!isWorkbook(bytes)) return { rows: readCsv(bytes), unreadSheets: [] };
-  const sheets = (await readSheets(bytes)).filter(({ rows }) => rows.length > 0);
-  const [chosen = sheets[0], ...others] = sheets.filter(({ rows }) => hasHeader(rows));
-  return { rows: chosen?.rows ?? [], unreadSheets: others.map(({ name }) => name) };
-}
 
 /** With no known header, it is the first row that is about as wide as the rest. */
 function headerOf(rows: Row[], asked: number | undefined): Row | undefined {
@@ -60,59 +47,55 @@ function headerOf(rows: Row[], asked: number | undefined): Row | undefined {
   return first.find((row) => widthOf(row) > widest / 2);
 }
 
-function columnsOf(header: Row | undefined, body: Row[], asked?: ImportField[]): ImportColumn[] {
-  const sample = body.slice(0, EXAMPLE_ROWS);
-  const width = Math.max(...[header ?? [], sample].flat().map(widthOf));
-  const headers = Array.from({ length: width }, (_, index) => header?.cells[index]?.trim() ?? '');
-  const examples = headers.map((_, index) => {
-    const values = sample.map(({ cells }) => tidyCell(cells[index] ?? '', 'skip'));
-    return [...new Set(values.filter(Boolean))].slice(0, EXAMPLES);
-  });
-  const fields = asked ?? guessFields(headers, examples);
-  return headers.map((text, index) => ({
-    header: shown(text),
-    examples: (examples[index] ?? []).map(shown),
-    field: fields[index] ?? 'skip',
-  }));
-}
-
-export async function readCustomerFile(job: FileJob): Promise<CustomerFile> {
-  const { rows, unreadSheets } = await readTable(job.bytes);
+export async function readCustomerFile(upload: Upload): Promise<CustomerFile> {
+  const isCsv = !isWorkbook(upload.bytes);
+  const { rows, others } = isCsv
+    ? { rows: readCsv(upload.bytes), others: [] }
+    : await readWorkbook(upload.bytes);
   if (rows.length === 0) throw unreadable('This file is empty');
-  const header = headerOf(rows, job.headerRow);
+  const header = headerOf(rows, upload.headerRow);
   const headerRow = header?.number ?? 0;
-  const body = rows.filter(({ number }) => number > headerRow);
+  const isRepeatedHeader = (row: Row): boolean => !!header && textOfRow(row) === textOfRow(header);
+  const body = rows.filter((row) => row.number > headerRow && !isRepeatedHeader(row));
   if (body.length > LIMITS.import.rows) throw tooManyRows();
 
-  const columns = columnsOf(header, body, job.columns);
-  const [missing] =
+  const isTooWide = (row: Row): boolean => isCsv && !!header && widthOf(row) > header.cells.length;
+  const guessed = guessColumns(
+    header,
+    body.filter((row) => !isTooWide(row)),
+  );
+  const columns = guessed.map((guess, index) => {
+    const field = upload.columns?.[index] ?? guess.field;
+    return {
+      ...guess,
+      field,
+      isUnknown: guess.isUnsure && field === 'notes' && field === guess.field,
+    };
+  });
+  const file = { headerRow, columns, otherSheets: others.map(({ name }) => name) };
+  const [missingColumn] =
     NEEDED.find(([, any]) => !columns.some(({ field }) => any.includes(field))) ?? [];
-  if (missing) {
-    const missingColumn = `No column is known to hold the ${missing}. Say which one does`;
-    const problems = [{ row: headerRow || 1, message: missingColumn }];
-    return { headerRow, columns, missingColumn, customers: [], problems };
+  if (missingColumn) {
+    const problems = [{ row: headerRow || 1, code: missingColumn, values: { text: '' } }];
+    return { ...file, missingColumn, customers: [], problems };
   }
 
-  const isCsv = !isWorkbook(job.bytes);
-  const isOwnExport =
-    !job.columns && EXPORT_COLUMNS.every((own, index) => own.header === columns[index]?.header);
-  const readRow = rowReader(columns, isOwnExport);
+  const isOwnExport = EXPORT_COLUMNS.slice(0, FIRST_EXPORT_COLUMNS).every(
+    (own, index) => own.header === columns[index]?.header,
+  );
+  const readRow = rowReader(columns, { isVerbatim: isOwnExport, country: upload.country ?? null });
   const groups = new CustomerGroups(isOwnExport);
-  for (const row of body) {
-    const isRepeatedHeader = header?.cells.every((cell, index) => cell === row.cells[index]);
-    if (isRepeatedHeader) continue;
-    if (isCsv && header && widthOf(row) > header.cells.length) {
-      const cause = 'This row has more values than the header. Put quotes around any with a comma';
-      groups.leaveOut(row.number, cause);
-    } else if (row.cells.some((cell) => isOwnExport || tidyCell(cell, 'name'))) {
-      groups.add(row.number, readRow(row.cells));
-    }
+  for (const { name } of others.filter(({ isList }) => isList))
+    groups.report(headerRow || 1, 'unread_sheet', name);
+  for (const row of rows.filter(({ number }) => number < headerRow)) {
+    const isTitle = row.cells.filter((cell) => cell.trim()).length <= columns.length / 2;
+    if (!isTitle) groups.leaveOut(row, 'above_header');
   }
-  const customers = groups.finish();
-  const sheetProblems = unreadSheets.map((name) => ({
-    row: headerRow || 1,
-    message: `Only one sheet is read. To import ${quote(name)} too, save it as a file of its own`,
-  }));
-  const problems = [...sheetProblems, ...groups.problems.sort((a, b) => a.row - b.row)];
-  return { headerRow, columns, customers, problems };
+  for (const row of body) {
+    if (row.problem) groups.report(row.number, row.problem, textOfRow(row));
+    if (isTooWide(row)) groups.leaveOut(row, 'too_many_values');
+    else if (row.cells.some((cell) => isOwnExport || tidyCell(cell, 'name')))
+      groups.add(row, readRow(row));
+  }
+  return { ...file, customers: groups.finish(), problems: groups.problems };
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { type ErrorCode, SECOND } from '@dispatch/domain';
 import { RequestError } from '../../foundation/request-error';
-import type { CustomerFile, FileJob } from './read-file';
+import type { CustomerFile, Upload } from './read-file';
 import type { WorkerReply } from './worker';
 
 const TIME_LIMIT_MS = 60 * SECOND;
@@ -11,9 +11,9 @@ const MEMORY_LIMIT_MB = 768;
 const PAST_A_LIMIT = ['ABORT_ERR', 'ERR_WORKER_OUT_OF_MEMORY'];
 
 /** Reading a large file takes seconds, so it has a thread of its own while the server answers on. */
-export async function readInWorker(job: FileJob): Promise<CustomerFile> {
+export async function readInWorker(upload: Upload): Promise<CustomerFile> {
   const worker = new Worker(path.join(import.meta.dirname, 'import-worker.cjs'), {
-    workerData: job,
+    workerData: upload,
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: MEMORY_LIMIT_MB },
   });

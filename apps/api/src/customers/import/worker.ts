@@ -1,17 +1,17 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import type { ErrorBody } from '@dispatch/domain';
 import { RequestError } from '../../foundation/request-error';
-import { type CustomerFile, type FileJob, readCustomerFile } from './read-file';
+import { type CustomerFile, type Upload, readCustomerFile } from './read-file';
 
 export type WorkerReply = { file: CustomerFile } | { error: ErrorBody };
 
-async function answer(job: FileJob): Promise<WorkerReply> {
+async function answer(upload: Upload): Promise<WorkerReply> {
   try {
-    return { file: await readCustomerFile(job) };
+    return { file: await readCustomerFile(upload) };
   } catch (error) {
     if (error instanceof RequestError) return { error: error.body };
     throw error;
   }
 }
 
-void answer(workerData as FileJob).then((reply) => parentPort?.postMessage(reply));
+void answer(workerData as Upload).then((reply) => parentPort?.postMessage(reply));

@@ -9,7 +9,7 @@ import { newCustomerRow } from '../editor';
 import type { ImportPlan } from './plan';
 
 // One transaction would keep the write lock from every technician until the last row. So rows are
-// written hidden, a batch at a time, and one short transaction at the end shows them all.
+// written a batch at a time, hidden by their `importId`, and one short transaction clears it.
 
 /** An import that has written nothing for this long was cut off with its server. */
 export const ABANDONED_AFTER_MS = 2 * MINUTE;
@@ -30,7 +30,10 @@ function discard({ db }: Context, importId: string): Promise<void> {
       .where('id', '=', importId)
       .where('finishedAt', 'is', null)
       .executeTakeFirstOrThrow();
-    for (const table of numDeletedRows > 0 ? (['machines', 'customers'] as const) : [])
+    if (Number(numDeletedRows) === 0) return;
+    const hidden = sql.selectFrom('customers').select('id').where('importId', '=', importId);
+    await sql.deleteFrom('machines').where('customerId', 'in', hidden).execute();
+    for (const table of ['machines', 'customers'] as const)
       await sql.deleteFrom(table).where('importId', '=', importId).execute();
   });
 }
@@ -84,7 +87,6 @@ async function writeHidden(
     const rows = batch.map((input) => ({
       ...newCustomerRow(input, adminId, startedAt),
       importId,
-      deletedAt: startedAt,
     }));
     await writeBatch(rows.length, (sql) => sql.insertInto('customers').values(rows).execute());
   }
@@ -98,9 +100,8 @@ async function writeHidden(
         id: newId(),
         seq: seq + index,
         customerId,
-        importId,
         // A new customer's machines are hidden with the customer.
-        deletedAt: isCustomerNew ? null : startedAt,
+        importId: isCustomerNew ? null : importId,
       }));
       await sql.insertInto('machines').values(rows).execute();
     });
@@ -127,7 +128,7 @@ export async function writePlan(
       for (const table of ['customers', 'machines'] as const) {
         await sql
           .updateTable(table)
-          .set({ deletedAt: null, importId: null })
+          .set({ importId: null })
           .where('importId', '=', importId)
           .execute();
       }

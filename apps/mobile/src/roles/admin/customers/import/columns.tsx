@@ -13,7 +13,7 @@ import { Icon } from '@/components/icon';
 import { Row, Section, surfaces } from '@/components/layout';
 import { Sheet } from '@/components/sheets/sheet';
 import { Touchable } from '@/components/touchable';
-import { colors, fonts, space } from '@/theme';
+import { colors, fonts, space, tones } from '@/theme';
 import type { Corrections } from './use-import';
 
 const titleOf = ({ header }: ImportColumn, index: number): string =>
@@ -21,13 +21,20 @@ const titleOf = ({ header }: ImportColumn, index: number): string =>
 
 interface Props {
   result: ImportResult;
+  /** Lists the columns that are not understood, and otherwise the rest. */
+  isUnsure?: boolean;
   disabled: boolean;
   onCorrect: (corrections: Corrections) => void;
 }
 
 /** What each column of the file is taken for. A tap changes it. */
-export function ColumnList({ result, disabled, onCorrect }: Props): ReactElement {
-  const { columns, headerRow } = result;
+export function ColumnList({
+  result,
+  isUnsure = false,
+  disabled,
+  onCorrect,
+}: Props): ReactElement | null {
+  const { columns, headerRow, otherSheets } = result;
   const [chosenIndex, setChosenIndex] = useState(-1);
   const chosen = columns[chosenIndex];
   const fields = columns.map(({ field }) => field);
@@ -37,15 +44,23 @@ export function ColumnList({ result, disabled, onCorrect }: Props): ReactElement
     setChosenIndex(-1);
   }
 
+  // A contact list has dozens of columns that nobody filled in.
+  const isListed = (column: ImportColumn): boolean =>
+    column.isUnsure === isUnsure && column.examples.length > 0;
+  if (isUnsure && !columns.some(isListed)) return null;
+
   return (
-    <Section title="Columns">
-      <Text style={fonts.detail}>Tap a column to change what it is used for.</Text>
-      <View style={[surfaces.card, styles.list]}>
+    <Section title={isUnsure ? 'What is in these columns?' : 'Columns'}>
+      <Text style={fonts.detail}>
+        {isUnsure
+          ? 'Their headers are not known. Each is kept as shown, unless you tap it and choose.'
+          : 'Tap a column to change what it is used for.'}
+      </Text>
+      <View style={[surfaces.card, styles.list, isUnsure && styles.question]}>
         {columns.map((column, index) => {
           const { field, examples } = column;
           const color = field === 'skip' ? colors.muted : colors.primary;
-          // A contact list has dozens of columns that nobody filled in.
-          if (field === 'skip' && examples.length === 0) return null;
+          if (!isListed(column)) return null;
           return (
             <Touchable
               key={index}
@@ -59,7 +74,7 @@ export function ColumnList({ result, disabled, onCorrect }: Props): ReactElement
                   {titleOf(column, index)}
                 </Text>
                 <Text numberOfLines={1} style={fonts.detail}>
-                  {joinParts(...examples) || 'Empty'}
+                  {joinParts(...examples)}
                 </Text>
               </View>
               <Text style={[fonts.label, styles.field, { color }]}>{IMPORT_FIELDS[field]}</Text>
@@ -68,18 +83,21 @@ export function ColumnList({ result, disabled, onCorrect }: Props): ReactElement
           );
         })}
       </View>
-      <Row>
-        <Text style={[fonts.detail, surfaces.grow]}>
-          {headerRow > 0 ? `Row ${headerRow} is the header.` : 'Every row is a customer.'}
-        </Text>
-        <Button
-          isSmall
-          look="quiet"
-          label={headerRow > 0 ? 'There is no header' : 'There is a header'}
-          disabled={disabled}
-          onPress={() => onCorrect({ columns: fields, headerRow: headerRow > 0 ? 0 : undefined })}
-        />
-      </Row>
+      {!isUnsure && (
+        <Row>
+          <Text style={[fonts.detail, surfaces.grow]}>
+            {headerRow > 0 ? `Row ${headerRow} is the header.` : 'Every row is a customer.'}
+            {otherSheets.length > 0 && ` Sheets that are not read: ${otherSheets.join(', ')}.`}
+          </Text>
+          <Button
+            isSmall
+            look="quiet"
+            label={headerRow > 0 ? 'There is no header' : 'There is a header'}
+            disabled={disabled}
+            onPress={() => onCorrect({ columns: fields, headerRow: headerRow > 0 ? 0 : undefined })}
+          />
+        </Row>
+      )}
       {chosen && (
         <Sheet
           title={`What is in “${titleOf(chosen, chosenIndex)}”?`}
@@ -106,6 +124,7 @@ export function ColumnList({ result, disabled, onCorrect }: Props): ReactElement
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  question: { borderLeftWidth: space.xs, borderLeftColor: tones.warning.solid },
   column: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.xs },
   field: { maxWidth: '45%', textAlign: 'right' },
 });

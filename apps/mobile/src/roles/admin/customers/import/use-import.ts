@@ -10,12 +10,15 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { messageOf } from '@/components/format';
 import { pickSpreadsheet } from '@/platform/files';
+import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 
 /** What the admin has put right. The server guesses the rest. */
 export interface Corrections {
   columns?: ImportField[];
   headerRow?: number;
+  /** By row: whether it is the stored customer whom it resembles. */
+  isSame?: Record<number, boolean>;
 }
 
 interface Upload extends Corrections {
@@ -41,6 +44,11 @@ export interface CustomerImport {
 const UPLOAD_SHARE = 0.2;
 const MAY_BE_IMPORTED = 'No answer came. Import again to make sure: nobody is added twice';
 
+function rowsWhere(isSame: Corrections['isSame'] = {}, wanted: boolean): string | undefined {
+  const rows = Object.entries(isSame).filter(([, value]) => value === wanted);
+  return rows.map(([row]) => row).join() || undefined;
+}
+
 export function useImport(): CustomerImport {
   const { api } = useSession();
   const queryClient = useQueryClient();
@@ -49,12 +57,17 @@ export function useImport(): CustomerImport {
   const [progress, setProgress] = useState(0);
   const advance = (to: number): void => setProgress((reached) => Math.max(reached, to));
 
-  const send = ({ bytes, columns, headerRow }: Upload, isPreview: boolean): Promise<ImportResult> =>
+  const send = (
+    { bytes, columns, headerRow, isSame }: Upload,
+    isPreview: boolean,
+  ): Promise<ImportResult> =>
     api.call('importCustomers', {
       query: {
         preview: String(isPreview),
         columns: columns?.join(),
         headerRow: headerRow?.toString(),
+        sameRows: rowsWhere(isSame, true),
+        newRows: rowsWhere(isSame, false),
       },
       body: bytes,
       onUploadProgress: isPreview ? undefined : (fraction) => advance(fraction * UPLOAD_SHARE),
@@ -67,10 +80,10 @@ export function useImport(): CustomerImport {
     mutationFn: (upload: Upload) => send(upload, false),
     networkMode: 'always',
     onMutate: () => setProgress(0),
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['customers'] }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: keys.allCustomers }),
   });
   useQuery({
-    queryKey: ['import-progress'],
+    queryKey: keys.importProgress,
     enabled: writing.isPending,
     refetchInterval: SECOND / 2,
     async queryFn() {
