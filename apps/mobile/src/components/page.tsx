@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FormScroll } from './form-scroll';
 import { surfaces } from './layout';
 import { colors, space, widths } from '@/theme';
@@ -67,32 +67,11 @@ export function Page({ children, banners, footer, isWide, onEnter }: Props): Rea
   );
 }
 
-/** `aside` has a column of its own on a wide screen, and otherwise follows `top`. */
-export function Columns({
-  top,
-  aside,
-  bottom,
-}: Record<'top' | 'aside' | 'bottom', ReactNode>): ReactElement {
-  const isWide = useWindowDimensions().width >= widths.twoColumns;
-  return (
-    <View style={styles.columns}>
-      <View style={styles.half}>
-        {top}
-        {!isWide && aside}
-        {bottom}
-      </View>
-      {isWide && <View style={styles.half}>{aside}</View>}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
   banners: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
   bannerList: { gap: space.sm },
   content: { gap: space.lg, paddingTop: space.lg, paddingBottom: space.xxl },
-  columns: { flexDirection: 'row', gap: space.lg },
-  half: { flex: 1, minWidth: 0, gap: space.lg },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   actions: { gap: space.sm, paddingVertical: space.md },
 });

@@ -1,29 +1,30 @@
 import type { Task, TaskEvent } from '@dispatch/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useRef } from 'react';
-import { Button } from '@/components/button';
+import { ErrorBanner } from '@/components/banner';
 import { Card, Section } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { NotLoaded, OutOfDateBanner } from '@/components/load-state';
-import { Columns, Page } from '@/components/page';
+import { Page } from '@/components/page';
 import { TaskPlace } from '@/components/map/task-place';
-import { TaskSummary } from '@/components/tasks/task-summary';
 import { UnreadNote } from '@/components/tasks/unread-note';
 import { NoteComposer } from '@/components/timeline/note-composer';
 import { Timeline } from '@/components/timeline/timeline';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import type { ScreenProps } from '@/navigation/routes';
+import { useTitle } from '@/navigation/use-title';
 import { newId } from '@/platform/ids';
 import { useNow } from '@/queries/session';
 import { ArrivalPin } from '../../customers/pin/arrival-pin';
 import { technicianPins } from '../../live/contact';
 import { useLiveRow, useTrail } from '../../queries/live';
+import { useUnreadNoteIds } from '../../queries/notes';
 import { useWrite } from '../../queries/use-write';
 import { useEvents, useTask } from '../../queries/tasks';
-import { LinkedTasks } from './linked-tasks';
-import { PrintReport } from './print-report';
 import { RefusedWork } from './refused-work';
 import { TaskActions } from './task-actions';
-import { TechnicianLines } from './technician-lines';
+import { TaskFacts } from './task-facts';
+import { Visits } from './visits';
 
 function TaskTimeline({
   taskId,
@@ -52,70 +53,40 @@ function TaskTimeline({
   );
 }
 
-function Whereabouts({
-  task,
-  onOpenCustomer,
-}: {
-  task: Task;
-  onOpenCustomer: () => void;
-}): ReactElement {
+function Whereabouts({ task }: { task: Task }): ReactElement {
   const live = useLiveRow(task);
   const trail = useTrail(task, live?.lastSeenAt);
   const [pin] = technicianPins(live ? [live] : [], useNow());
-  return (
-    <TaskPlace
-      task={task}
-      technicianPin={pin}
-      trail={trail}
-      action={
-        !task.customer.isDeleted && (
-          <Button
-            isSmall
-            look="tinted"
-            icon="storefront"
-            label="Customer"
-            onPress={onOpenCustomer}
-          />
-        )
-      }
-    />
-  );
+  return <TaskPlace task={task} technicianPin={pin} trail={trail} />;
 }
 
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactElement {
   const { id } = route.params;
   const query = useTask(id);
   const events = useEvents(id);
+  useTitle(query.data?.customer.name);
   return (
     <Loaded query={query}>
       {(task) => (
-        <Page isWide key={id} banners={<OutOfDateBanner query={query} />}>
+        <Page
+          key={id}
+          banners={<OutOfDateBanner query={query} />}
+          footer={
+            <TaskActions
+              task={task}
+              onEdit={() => navigation.navigate('EditTask', { id })}
+              onOpenCustomer={() => navigation.navigate('Customer', { id: task.customerId })}
+              onDeleted={navigation.goBack}
+            />
+          }
+        >
           <RefusedWork task={task} events={events.data} />
           <UnreadNote taskId={id} events={events.data} />
           <ArrivalPin task={task} events={events.data} />
-          <Columns
-            top={
-              <TaskSummary task={task} corner={<PrintReport task={task} events={events.data} />}>
-                <TechnicianLines task={task} />
-                <LinkedTasks
-                  task={task}
-                  onOpen={(other) => navigation.push('Task', { id: other })}
-                />
-                <TaskActions
-                  task={task}
-                  onEdit={() => navigation.navigate('EditTask', { id })}
-                  onDeleted={navigation.goBack}
-                />
-              </TaskSummary>
-            }
-            aside={
-              <Whereabouts
-                task={task}
-                onOpenCustomer={() => navigation.navigate('Customer', { id: task.customerId })}
-              />
-            }
-            bottom={<TaskTimeline taskId={id} events={events} />}
-          />
+          <TaskFacts task={task} onOpen={(other) => navigation.push('Task', { id: other })} />
+          <Visits task={task} />
+          <Whereabouts task={task} />
+          <TaskTimeline taskId={id} events={events} />
         </Page>
       )}
     </Loaded>

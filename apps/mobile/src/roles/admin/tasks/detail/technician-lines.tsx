@@ -1,9 +1,10 @@
 import { isOpen, receiptOf, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 import { DetailLine } from '@/components/detail-line';
 import { formatMoment } from '@/components/format';
 import { useNow } from '@/queries/session';
-import { colors } from '@/theme';
+import { colors, fonts } from '@/theme';
 import { ArrivalLine } from '../../live/arrival';
 import { ContactLine } from '../../live/contact';
 import { useLiveRow } from '../../queries/live';
@@ -31,11 +32,11 @@ export function TechnicianLines({ task }: { task: Task }): ReactElement {
   const live = useLiveRow(task);
   const member = useTeam().data?.find(({ id }) => id === task.technicianId);
   const { technician, status } = task;
-  if (!technician) return <DetailLine icon="engineering">No technician</DetailLine>;
+  if (!technician) return <Text style={fonts.body}>No technician</Text>;
 
   return (
     <>
-      <DetailLine icon="engineering">{technician.name}</DetailLine>
+      <Text style={fonts.strong}>{technician.name}</Text>
       {technician.state === 'disabled' && isOpen(status) && (
         <DetailLine icon="block" color={colors.danger}>
           This account is disabled. Reassign the task.

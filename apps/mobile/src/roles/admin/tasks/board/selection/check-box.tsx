@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Touchable } from '@/components/touchable';
 import { colors } from '@/theme';
-import { type Checked, SelectionContext, useChecked } from './selection';
+import { type Checked, heldKeys, SelectionContext, useChecked } from './selection';
 
 const MARKS = {
   true: 'check-box',
@@ -43,11 +43,7 @@ export function CheckBox({
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      onPress={(event) =>
-        ((event?.nativeEvent ?? {}) as Partial<MouseEvent>).shiftKey
-          ? store.getState().tickRange(tasks)
-          : toggle()
-      }
+      onPress={(event) => (heldKeys(event).shiftKey ? store.getState().tickRange(tasks) : toggle())}
       style={styles.box}
       {...keys}
     >

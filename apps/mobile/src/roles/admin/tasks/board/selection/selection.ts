@@ -73,6 +73,10 @@ export function useChecked(tasks: readonly Task[]): Checked {
   });
 }
 
+export function heldKeys(event?: { nativeEvent: object }): Partial<MouseEvent> {
+  return event?.nativeEvent ?? {};
+}
+
 interface PressHandlers {
   onPress: (event?: GestureResponderEvent) => void;
   onLongPress: () => void;
@@ -84,7 +88,7 @@ export function useSelectingPress(tasks: readonly Task[], onOpen: () => void): P
   const toggle = (): void => store.getState().toggle(tasks);
   return {
     onPress(event) {
-      const { ctrlKey, metaKey, shiftKey } = (event?.nativeEvent ?? {}) as Partial<MouseEvent>;
+      const { ctrlKey, metaKey, shiftKey } = heldKeys(event);
       if (shiftKey) store.getState().tickRange(tasks);
       else if (ctrlKey || metaKey || store.getState().isSelecting) toggle();
       else onOpen();

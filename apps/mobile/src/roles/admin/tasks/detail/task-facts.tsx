@@ -1,0 +1,100 @@
+import { isOpen, machineOf, type Task } from '@dispatch/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Badge, StatusBadge } from '@/components/badge';
+import { Fact } from '@/components/fact';
+import { FoldedText } from '@/components/folded-text';
+import { formatSchedule, joinParts } from '@/components/format';
+import { priorityLabel, typeLabel } from '@/components/labels';
+import { Card, Row } from '@/components/layout';
+import { useNow } from '@/queries/session';
+import { colors, fonts, radii, space, tones } from '@/theme';
+import { TimeControl } from '../../assign/time-control';
+import { When } from '../../cards/task-marks';
+import { LinkedTasks } from './linked-tasks';
+import { TechnicianLines } from './technician-lines';
+
+function Resolution({ text }: { text: string }): ReactElement {
+  return (
+    <View style={styles.resolution}>
+      <Text style={[fonts.label, { color: tones.good.text }]}>Resolution</Text>
+      <FoldedText lines={8} style={styles.value}>
+        {text}
+      </FoldedText>
+    </View>
+  );
+}
+
+/** All that is known of a task, each fact with its word. */
+export function TaskFacts({
+  task,
+  onOpen,
+}: {
+  task: Task;
+  onOpen: (taskId: string) => void;
+}): ReactElement {
+  const now = useNow();
+  const { customer, machine, priority } = task;
+  const isLive = isOpen(task.status);
+  const hasBadge = isLive && priority === 'urgent';
+  return (
+    <Card>
+      <Row>
+        <Text selectable style={styles.number}>{`#${task.number}`}</Text>
+        <StatusBadge status={task.status} />
+        {hasBadge && <Badge label="Urgent" icon="priority-high" tone={tones.danger} />}
+        <Text style={fonts.detail}>
+          {joinParts(
+            typeLabel(task.type),
+            priority !== 'normal' && !hasBadge && `${priorityLabel(priority)} priority`,
+          )}
+        </Text>
+      </Row>
+      <Text role="heading" aria-level={2} selectable style={fonts.heading}>
+        {task.title}
+      </Text>
+      {task.resolutionNote && <Resolution text={task.resolutionNote} />}
+      <View style={styles.facts}>
+        <Fact label="Paused" color={colors.warning}>
+          {isLive && task.pauseReason}
+        </Fact>
+        <Fact label="Declined" color={colors.warning}>
+          {task.declineReason}
+        </Fact>
+        <Fact label="Reason" color={colors.danger}>
+          {task.cancelReason}
+        </Fact>
+        <Fact label="Address">{customer.addressText}</Fact>
+        <Fact label="Phone">{customer.phone}</Fact>
+        <Fact label="Booked for">
+          {task.completedAt && task.scheduledFor && formatSchedule(task, now)}
+        </Fact>
+        <Fact label="When">
+          <Text style={styles.value}>
+            <When task={task} />
+          </Text>
+          {isLive && <TimeControl tasks={[task]} />}
+        </Fact>
+        <Fact label="Technician">
+          <TechnicianLines task={task} />
+        </Fact>
+        <Fact label="Machine">{joinParts(machineOf(task), machine?.notes)}</Fact>
+        <Fact label="Details">{task.description}</Fact>
+        <Fact label="Customer’s notes">{customer.notes}</Fact>
+      </View>
+      <LinkedTasks task={task} onOpen={onOpen} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: { ...fonts.strong, color: colors.muted },
+  facts: { gap: space.sm },
+  value: { ...fonts.body, color: colors.ink },
+  resolution: {
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radii.small,
+    backgroundColor: tones.good.tint,
+  },
+});
