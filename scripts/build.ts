@@ -5,6 +5,7 @@ import path from 'node:path';
 import { buildServer } from '@dispatch/api/build';
 import { buildWeb } from './build-web';
 import { filesIn } from './files';
+import { prepareSqliteDriver } from './sqlite-driver';
 
 const SHARED_INPUTS = [
   'package.json',
@@ -24,33 +25,34 @@ function fingerprint(inputs: string[]): string {
 }
 
 async function buildIfChanged(
-  name: string,
+  outDir: string,
   inputs: string[],
   build: (outDir: string, revision: string) => Promise<unknown>,
 ): Promise<void> {
-  const outDir = path.join('dist', name);
-  const stamp = `${outDir}.built`;
+  const stamp = path.join('dist', `${path.basename(outDir)}.built`);
   const revision = fingerprint([...SHARED_INPUTS, ...inputs]);
   if (existsSync(outDir) && existsSync(stamp) && readFileSync(stamp, 'utf8') === revision) return;
 
   console.error(`Building ${outDir}`);
   rmSync(stamp, { force: true });
+  for (const folder of ['dist', outDir]) mkdirSync(folder, { recursive: true });
   await build(outDir, revision);
   writeFileSync(stamp, revision);
 }
 
-function compileCatalogues(): void {
-  mkdirSync('packages/domain/generated', { recursive: true });
+async function compileCatalogues(): Promise<void> {
   const cli = path.join(path.dirname(require.resolve('@lingui/cli')), 'lingui-compile.js');
-  execFileSync(process.execPath, [cli, '--workers', '1'], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  execFileSync(process.execPath, [cli, '--workers', '1'], { stdio: ['ignore', 'ignore', 2] });
 }
 
+/** The source imports the catalogues, so `--catalogues` is all that a check of it needs. */
 async function main(): Promise<void> {
-  compileCatalogues();
-  await buildIfChanged('server', ['apps/api'], buildServer);
-  await buildIfChanged('web', ['apps/mobile', 'packages/client'], buildWeb);
+  await buildIfChanged('packages/domain/generated', [], compileCatalogues);
+  if (process.argv.includes('--catalogues')) return;
+  const driver = prepareSqliteDriver();
+  await buildIfChanged('dist/server', ['apps/api'], buildServer);
+  await buildIfChanged('dist/web', ['apps/mobile', 'packages/client'], buildWeb);
+  await driver;
 }
 
 void main();
