@@ -1,8 +1,10 @@
 import { shorten } from '@dispatch/domain';
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
-import { type StyleProp, StyleSheet, Text, type TextStyle, View } from 'react-native';
+import { type StyleProp, StyleSheet, type TextStyle, View } from 'react-native';
 import { colors, fonts, space } from '@/theme';
+import { PhoneLinks } from './phone-links';
+import { Text } from './text';
 import { Touchable } from './touchable';
 
 const LETTERS_PER_LINE = 60;
@@ -36,7 +38,7 @@ export function FoldedText({ children: text, lines = 4, style }: Props): ReactEl
   return (
     <View>
       <Text selectable style={[fonts.body, style]}>
-        {isOpen ? text : start}
+        <PhoneLinks text={isOpen ? text : start} whole={text} />
       </Text>
       {start !== text && <FoldToggle isOpen={isOpen} onChange={setIsOpen} />}
     </View>

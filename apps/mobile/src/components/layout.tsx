@@ -7,10 +7,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, fonts, radii, shadows, space, widths } from '@/theme';
-import { Text } from './text';
+import { Text, useTextScale } from './text';
 
 export function useIsDesk(): boolean {
   return useWindowDimensions().width >= widths.desk;
+}
+
+/** From this size on, what usually shares a line needs one each. */
+export function useIsTextLarge(): boolean {
+  return useTextScale() >= 1.5;
 }
 
 interface BoxProps {

@@ -44,9 +44,5 @@ export async function openSqlite(name: string): Promise<SqlConnection> {
   await requireFileStorage();
   if (!holdsLock) await takeLock(name);
   const sqlite = await inTime(import('expo-sqlite'));
-  const connection = await withReplaceableWorker(() => inTime(sqlite.openDatabaseAsync(name)));
-  // Otherwise a browser that is short of space may delete unsent work. Firefox asks the user,
-  // so the answer is not waited for.
-  navigator.storage.persist().catch(() => undefined);
-  return connection;
+  return withReplaceableWorker(() => inTime(sqlite.openDatabaseAsync(name)));
 }

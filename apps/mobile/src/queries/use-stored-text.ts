@@ -1,24 +1,29 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { reportCrash } from '@/platform/crash-reports';
 import { readPreference, writePreference } from '@/platform/preferences';
 
 const useTexts = create<Record<string, string>>(() => ({}));
 
-/** Text that outlives its screen and a restart. It is undefined until read, and empty if not set. */
-export function useStoredText(key: string): [string | undefined, (text: string) => void] {
-  const text = useTexts((texts) => texts[key]);
+export function storeText(key: string, text: string): void {
+  useTexts.setState({ [key]: text });
+  writePreference(key, text || null).catch(reportCrash);
+}
 
+/** Texts that outlive their screen and a restart. Each is undefined until read, and empty if not set. */
+export function useStoredTexts(keys: readonly string[]): (string | undefined)[] {
+  const allKeys = keys.join('\n');
   useEffect(() => {
-    void readPreference(key)
-      .catch(reportCrash)
-      .then((stored) => useTexts.setState((texts) => ({ [key]: texts[key] ?? stored ?? '' })));
-  }, [key]);
+    for (const key of allKeys.split('\n').filter(Boolean))
+      void readPreference(key)
+        .catch(reportCrash)
+        .then((stored) => useTexts.setState((texts) => ({ [key]: texts[key] ?? stored ?? '' })));
+  }, [allKeys]);
+  return useTexts(useShallow((texts) => keys.map((key) => texts[key])));
+}
 
-  function setText(next: string): void {
-    useTexts.setState({ [key]: next });
-    writePreference(key, next || null).catch(reportCrash);
-  }
-
-  return [text, setText];
+export function useStoredText(key: string): [string | undefined, (text: string) => void] {
+  const [text] = useStoredTexts([key]);
+  return [text, (next) => storeText(key, next)];
 }

@@ -113,6 +113,15 @@ export const fonts = {
   input: { fontSize: scaled(16), color: colors.ink },
   button: { fontSize: scaled(16), fontWeight: '700' },
   title: { ...LEFT, fontSize: scaled(17), fontWeight: '700', color: colors.ink },
+  /** Who and where: the largest text on a task's card. */
+  name: { ...LEFT, fontSize: scaled(19), fontWeight: '700', color: colors.ink },
+  place: {
+    ...LEFT,
+    fontSize: scaled(16),
+    lineHeight: scaled(22),
+    fontWeight: '500',
+    color: colors.ink,
+  },
   empty: { fontSize: scaled(18), fontWeight: '700', color: colors.ink },
   heading: { ...LEFT, fontSize: scaled(22), fontWeight: '800', color: colors.ink },
   display: { fontSize: scaled(32), fontWeight: '800', color: colors.onDark },

@@ -43,7 +43,9 @@ test('the unsent work of a version 1.0 phone opens whole, and arrives', async ()
     steps: [{ toStatus: 'en_route' }, { note: 'Gate code 1234' }, { toStatus: 'on_site' }],
     pingCount: 3,
     sync: 'not_synced',
-    notices: [{ kind: 'refused', taskTitle: 'Yearly service' }],
+    notices: [
+      { kind: 'refused', taskTitle: 'Yearly service', cause: { code: 'version_conflict' } },
+    ],
   });
   expect(phone.tracking).toMatchObject({ shouldTrack: true, position: { lat: 48.2, lon: 11.6 } });
   expect(Math.abs(phone.clock.now() - time.now())).toBeLessThan(1000);
@@ -66,7 +68,7 @@ test("a 1.0 phone's steps get their kind and origin, and its tasks today's field
     ['status', 'en_route'],
   ]);
   const task = phone.shown(TASK_ID)!;
-  expect(taskSchema.safeParse(task).error).toBeUndefined();
+  expect(task).toMatchObject(taskSchema.parse(task));
   expect(eventSchema.array().safeParse(task.events).error).toBeUndefined();
 });
 
@@ -119,8 +121,15 @@ test('the work of a version 1.1 phone opens whole, and arrives, also what it had
     visit: { id: task.id, status: 'on_site' },
     pingCount: 3,
     sync: 'not_synced',
-    notices: [{ kind: 'set_aside', steps: [{ note: 'Bring a belt' }] }],
+    notices: [
+      {
+        kind: 'set_aside',
+        customer: { name: 'Corner Alterations' },
+        steps: [{ note: 'Bring a belt' }],
+      },
+    ],
   });
+  expect(phone.state.notices[0]).not.toHaveProperty('message');
   expect(phone.tracking.shouldTrack).toBe(true);
 
   await phone.reconnect();

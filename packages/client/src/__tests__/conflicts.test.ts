@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { FATES } from '@dispatch/testing/phone/network';
 import { startWorkday } from '@dispatch/testing/phone/workday';
 
-const CHANGED = 'This task was changed by the admin';
+const CHANGED = { code: 'version_conflict' };
 
 describe('when the admin only edited details', () => {
   test.each(['the refused step', 'a refresh'])(
@@ -24,7 +24,7 @@ describe('when the admin only edited details', () => {
       expect(phone.state.notices).toMatchObject([
         {
           kind: 'edited',
-          message: CHANGED,
+          cause: CHANGED,
           changes: [{ field: 'priority', from: 'normal', to: 'urgent' }],
         },
       ]);
@@ -87,7 +87,7 @@ describe('when the admin took the task away', () => {
       await phone.refresh();
       await phone.start();
 
-      expect(phone.state.notices).toMatchObject([{ kind: 'withdrawn', taskId, message: CHANGED }]);
+      expect(phone.state.notices).toMatchObject([{ kind: 'withdrawn', taskId, cause: CHANGED }]);
     },
   );
 
@@ -122,10 +122,10 @@ describe('when the admin took the task away', () => {
     expect(phone.shown(taskId)).toMatchObject({ status: 'cancelled', sync: 'synced' });
     expect(phone.shown(taskId)!.events).toHaveLength(6);
     expect(phone.state.notices).toMatchObject([
-      { kind: 'refused', message: CHANGED, steps: [{}, {}, { note: 'Retimed the hook' }] },
+      { kind: 'refused', cause: CHANGED, steps: [{}, {}, { note: 'Retimed the hook' }] },
     ]);
 
-    await phone.app.work.dismissNotice(phone.state.notices[0]!.id);
+    await phone.app.work.dismissNotices([phone.state.notices[0]!.id]);
     await phone.start();
     expect(phone.state.notices).toEqual([]);
   });
@@ -233,6 +233,6 @@ test("a visit started on another phone refuses this one's with the server's mess
 
   expect(phone.state).toMatchObject({
     visit: { id: otherId },
-    notices: [{ taskId, message: 'Finish or pause your current visit first' }],
+    notices: [{ taskId, cause: { code: 'visit_in_progress' } }],
   });
 });

@@ -259,7 +259,7 @@ test('a step that the server will never take is set aside while the rest go on, 
   expect(phone.state.notices).toMatchObject([
     {
       kind: 'set_aside',
-      message: 'Refused: invalid_request',
+      cause: { code: 'invalid_request' },
       steps: [{ note: 'Needs a new belt' }],
     },
   ]);

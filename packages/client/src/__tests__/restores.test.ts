@@ -4,7 +4,6 @@ import { FATES } from '@dispatch/testing/phone/network';
 import { startWorkday } from '@dispatch/testing/phone/workday';
 
 const WHOLE_JOB = ['accepted', 'en_route', 'on_site', 'completed'] as const;
-const RESTORED = 'The server was restored from a backup';
 
 /** The admin confirms, which ends the phone's sign-in. */
 async function confirm({
@@ -147,7 +146,7 @@ describe('after a restore', () => {
     ]);
     expect(phone.state).toMatchObject({
       restore: { lostTitles: ['Walking foot jams'] },
-      notices: [{ kind: 'refused', taskId: id, message: expect.stringContaining('was restored') }],
+      notices: [{ kind: 'refused', taskId: id, cause: { code: 'task_lost' } }],
     });
 
     const body = { version: entry.task.version, eventId: entry.acceptableEventId };
@@ -259,7 +258,7 @@ describe('after a restore', () => {
     await phone.reconnect();
 
     expect(phone.state.notices).toMatchObject([
-      { kind: 'edited', message: RESTORED, changes: [{ to: 'Skipped stitches' }] },
+      { kind: 'edited', cause: { code: 'server_restored' }, changes: [{ to: 'Skipped stitches' }] },
     ]);
   });
 

@@ -60,7 +60,7 @@ describe("a technician's own step from another device", () => {
     expect(await timeline()).toEqual(['status unassigned', 'refused accepted']);
     expect(laptop.state).toMatchObject({ steps: [], notices: [] });
     expect(phone.state.notices).toMatchObject([
-      { message: 'You declined this task on another device' },
+      { cause: { values: { reason: 'declined_elsewhere' } } },
     ]);
   });
 });

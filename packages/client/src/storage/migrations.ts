@@ -1,4 +1,5 @@
 import { toFormat2 } from './format-2';
+import { toFormat3 } from './format-3';
 import type { SqlConnection } from './database';
 
 const FORMAT_1 = `CREATE TABLE outbox (
@@ -20,4 +21,5 @@ const FORMAT_1 = `CREATE TABLE outbox (
 export const MIGRATIONS: readonly ((sql: SqlConnection) => Promise<void>)[] = [
   (sql) => sql.execAsync(FORMAT_1),
   toFormat2,
+  toFormat3,
 ];

@@ -1,4 +1,4 @@
-import type { FieldChange, LostTask, Status, Task, TaskEvent } from '@dispatch/domain';
+import type { ErrorBody, FieldChange, LostTask, Status, Task, TaskEvent } from '@dispatch/domain';
 import { FIRST_TRACKING_DOCUMENTS, type SavedTracking, type StepTracking } from './saved-tracking';
 
 export type StepContent =
@@ -37,6 +37,8 @@ export type SentStep = Step & {
   sentAt: number | null;
 };
 
+export type Cause = Pick<ErrorBody, 'code' | 'values'>;
+
 /** One for each task and kind. It stays until dismissed. */
 export interface Notice {
   id: string;
@@ -44,7 +46,10 @@ export interface Notice {
   kind: 'edited' | 'withdrawn' | 'refused' | 'set_aside';
   taskId: string;
   taskTitle: string;
-  message: string;
+  /** Kept here, since the task may have left the phone. */
+  customer: { id: string; name: string } | null;
+  /** Null for a step that its technician set aside. */
+  cause: Cause | null;
   changes: FieldChange[];
   steps: Step[];
 }

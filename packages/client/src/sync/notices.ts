@@ -1,12 +1,11 @@
 import {
   describeEdits,
-  ERRORS,
   type FieldChange,
   isHeld,
   isOnAssignment,
   type Task,
 } from '@dispatch/domain';
-import type { Notice, Saved, Step } from '../storage/saved';
+import type { Cause, Notice, Saved, Step } from '../storage/saved';
 
 /** The earlier news about the same task that each kind makes untrue, or says again. */
 const REPLACES: Partial<Record<Notice['kind'], Notice['kind']>> = {
@@ -16,7 +15,7 @@ const REPLACES: Partial<Record<Notice['kind'], Notice['kind']>> = {
 
 function withNotice(
   notices: Notice[],
-  about: Pick<Notice, 'kind' | 'taskId' | 'taskTitle' | 'message'>,
+  about: Pick<Notice, 'kind' | 'taskId' | 'taskTitle' | 'customer' | 'cause'>,
   extend: (notice: Notice) => Partial<Notice>,
 ): Notice[] {
   const id = `${about.kind}:${about.taskId}`;
@@ -40,10 +39,13 @@ export function noticeOfStep(
   notices: Notice[],
   step: Step,
   kind: 'refused' | 'set_aside',
-  message: string,
+  cause: Cause | null,
 ): Notice[] {
-  const { taskId, taskTitle } = step;
-  return withNotice(notices, { kind, taskId, taskTitle, message }, ({ steps }) => ({
+  const { taskId, taskTitle, summary } = step;
+  const customer = summary.customer
+    ? { id: summary.customer.id, name: summary.customer.name }
+    : null;
+  return withNotice(notices, { kind, taskId, taskTitle, customer, cause }, ({ steps }) => ({
     steps: [...steps, step],
   }));
 }
@@ -59,6 +61,8 @@ export function withoutSteps(notices: Notice[], steps: readonly Step[]): Notice[
   });
 }
 
+const customerOf = ({ customer: { id, name } }: Task): Notice['customer'] => ({ id, name });
+
 function combine(earlier: FieldChange[], later: FieldChange[]): FieldChange[] {
   const byField = new Map(earlier.map((change) => [change.field, change]));
   for (const change of later) {
@@ -72,13 +76,18 @@ export function noticeOfChange(
   { notices, steps }: Pick<Saved, 'notices' | 'steps'>,
   before: Task,
   after: Task | null | undefined,
-  message: string = ERRORS.version_conflict.message,
+  cause: Cause = { code: 'version_conflict' },
 ): Notice[] {
   if (!isHeld(before.status)) return notices;
   if (!after || !isOnAssignment(before, after)) {
     // An unanswered offer just goes, as it also does after the technician's own decline.
     if (before.status === 'assigned') return notices;
-    const about = { taskId: before.id, taskTitle: before.title, message };
+    const about = {
+      taskId: before.id,
+      taskTitle: before.title,
+      customer: customerOf(before),
+      cause,
+    };
     return withNotice(notices, { ...about, kind: 'withdrawn' }, () => ({}));
   }
 
@@ -88,7 +97,13 @@ export function noticeOfChange(
 
   return withNotice(
     notices,
-    { kind: 'edited', taskId: after.id, taskTitle: after.title, message },
+    {
+      kind: 'edited',
+      taskId: after.id,
+      taskTitle: after.title,
+      customer: customerOf(after),
+      cause,
+    },
     (notice) => ({ changes: combine(notice.changes, changes) }),
   ).filter((notice) => notice.kind !== 'edited' || notice.changes.length > 0);
 }

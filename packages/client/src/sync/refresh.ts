@@ -1,7 +1,7 @@
 import { LIMITS, type Reply } from '@dispatch/domain';
 import type { Context } from '../state/context';
 import type { Update } from '../storage/local-store';
-import type { Saved, TaskCopy } from '../storage/saved';
+import type { Cause, Saved, TaskCopy } from '../storage/saved';
 import { sendHandIns } from './hand-ins';
 import { noticeOfChange } from './notices';
 import { sentAfterRefresh } from './sent-steps';
@@ -28,11 +28,7 @@ export async function fetchChanges(
  * Brings the copies up to date, or returns null if they are. It never touches the queued steps, so
  * it never moves a base. `cause` is what the technician is told about a change.
  */
-export function afterChanges(
-  saved: Saved,
-  reply: Reply<'syncWork'>,
-  cause?: string,
-): Update | null {
+export function afterChanges(saved: Saved, reply: Reply<'syncWork'>, cause?: Cause): Update | null {
   const { changed, staleTags, hasOlderHistory, historyMark, listId } = reply;
   const stale = new Set(staleTags);
   const fresh = new Map(changed.map((copy) => [copy.task.id, copy]));

@@ -1,4 +1,4 @@
-import { ERRORS, isHeld, LIMITS, type Reply } from '@dispatch/domain';
+import { isHeld, LIMITS, type Reply } from '@dispatch/domain';
 import { ApiError } from '../api/errors';
 import type { Context } from '../state/context';
 import { lostTaskFromCopy } from '../state/task-summary';
@@ -67,7 +67,7 @@ function afterRestore(saved: Saved, losses: Losses, changes: Reply<'syncWork'>):
   const notices = withoutSteps(saved.notices, resent);
   return {
     notices,
-    ...afterChanges({ ...saved, notices }, changes, ERRORS.server_restored.message),
+    ...afterChanges({ ...saved, notices }, changes, { code: 'server_restored' }),
     steps: [...resent, ...saved.steps],
     sent: saved.sent.filter(({ id }) => !losses.stepIds.has(id)),
     handIns: [

@@ -1,7 +1,7 @@
-import { ERRORS, type Reply, type Task, type TaskEvent } from '@dispatch/domain';
+import type { Reply, Task, TaskEvent } from '@dispatch/domain';
 import { ApiError } from '../api/errors';
 import type { Update } from '../storage/local-store';
-import type { Saved, Step } from '../storage/saved';
+import type { Cause, Saved, Step } from '../storage/saved';
 import { noticeOfChange, noticeOfStep, withoutSteps } from './notices';
 import { acknowledge } from './sent-steps';
 
@@ -61,29 +61,28 @@ export function afterSuccess(
 }
 
 /** Takes a step out of the outbox, and keeps it where its technician can read and resend it. */
-export function afterSetAside(saved: Saved, step: Step, reason: string): Update {
+export function afterSetAside(saved: Saved, step: Step, cause: Cause | null): Update {
   return {
     steps: saved.steps.filter(({ id }) => id !== step.id),
-    notices: noticeOfStep(saved.notices, step, 'set_aside', reason),
+    notices: noticeOfStep(saved.notices, step, 'set_aside', cause),
   };
 }
 
 export function afterVerdict(saved: Saved, step: Step, verdict: ApiError): Update {
-  const { task, resumable, historyMark = saved.historyMark } = verdict.body;
+  const { code, values, task, resumable, historyMark = saved.historyMark } = verdict.body;
   const { copies, notices } = withTask(saved, step.taskId, task);
   if (resumable && task && task.version !== step.base) {
     return { copies, notices, historyMark, steps: rebased(saved.steps, step, task.version) };
   }
   if (resumable !== false) {
-    const reason = Object.values(verdict.fields)[0] ?? verdict.message;
-    return { copies, ...afterSetAside({ ...saved, notices }, step, reason) };
+    return { copies, ...afterSetAside({ ...saved, notices }, step, { code, values }) };
   }
   const isDueToRestore = step.isResent && verdict.code === 'version_conflict';
-  const reason = isDueToRestore ? ERRORS.server_restored.message : verdict.message;
+  const cause = isDueToRestore ? { code: 'server_restored' } : { code, values };
   return {
     copies,
     historyMark,
     ...acknowledge(saved, step),
-    notices: noticeOfStep(notices, step, 'refused', reason),
+    notices: noticeOfStep(notices, step, 'refused', cause),
   };
 }

@@ -1,5 +1,6 @@
 import {
   applyChange,
+  i18n,
   isOnVisit,
   messageOf,
   noteInput,
@@ -16,16 +17,14 @@ import type { StepResult, Tap } from './types';
 /** The step to queue, or the reason against it. */
 export type Decision = Step | Extract<StepResult, { ok: false }>;
 
-const NOT_YOURS: Decision = {
+const NOT_YOURS = /*i18n*/ 'This task is no longer on your list';
+const ALREADY_MOVED = /*i18n*/ 'This task has already moved on';
+
+const moved = (words: string): Decision => ({
   ok: false,
   code: 'already_moved',
-  message: 'This task is no longer on your list',
-};
-const ALREADY_MOVED: Decision = {
-  ok: false,
-  code: 'already_moved',
-  message: 'This task has already moved on',
-};
+  message: i18n._(words),
+});
 
 function badNote({ issues }: { issues: { message: string }[] }): Decision {
   return { ok: false, code: 'invalid_request', message: issues.map((i) => i.message).join('. ') };
@@ -55,8 +54,8 @@ function formerTarget({ notices, sent }: Saved, taskId: string): Target | undefi
 export function decideStep(context: Context, saved: Saved, tap: Tap, now: number): Decision {
   const tasks = context.overlay(saved);
   const shown = tasks.find(({ task }) => task.id === tap.taskId);
-  if (!shown) return NOT_YOURS;
-  if (shown.task.status !== tap.from) return ALREADY_MOVED;
+  if (!shown) return moved(NOT_YOURS);
+  if (shown.task.status !== tap.from) return moved(ALREADY_MOVED);
 
   const input = transitionInput.safeParse({ toStatus: tap.toStatus, note: tap.note });
   if (!input.success) return badNote(input.error);
@@ -90,7 +89,7 @@ export function decideNote(
 ): Decision {
   const shown = context.overlay(saved).find(({ task }) => task.id === taskId);
   const target = shown ? targetOf(shown) : formerTarget(saved, taskId);
-  if (!target) return NOT_YOURS;
+  if (!target) return moved(NOT_YOURS);
   const input = noteInput.safeParse({ note });
   if (!input.success) return badNote(input.error);
   return {

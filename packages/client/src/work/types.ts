@@ -26,7 +26,7 @@ export interface WorkState {
   handIns: readonly HandIn[];
   steps: readonly QueuedStep[];
   /** By task id: why its next step does not get through, although the server answers. */
-  blocked: Record<string, string>;
+  blocked: Record<string, Problem['reason']>;
   pingCount: number;
   sync: SyncMark;
   /** The last request got no valid reply. */
@@ -64,7 +64,7 @@ export interface Work {
   /** Sends what waits and refreshes, whatever the backoff: for reconnect, foreground and Retry. */
   retryNow(): Promise<void>;
   loadOlderHistory(): Promise<void>;
-  dismissNotice(id: string): Promise<void>;
+  dismissNotices(ids: readonly string[]): Promise<void>;
   dismissRestore(): Promise<void>;
   /** Takes a note that does not get through out of the way of the steps behind it. */
   setAside(stepId: string): Promise<void>;

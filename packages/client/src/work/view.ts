@@ -44,7 +44,7 @@ export function createWorkStore(context: Context): StoreApi<WorkState> {
     const failing = Object.entries(retries).filter(([key]) => waitingKeys.includes(key));
     const blocked = failing
       .filter(([key, retry]) => key !== PINGS && !(problem && isOutage(retry.problem)))
-      .map(([taskId, retry]) => [taskId, retry.problem.message]);
+      .map(([taskId, retry]) => [taskId, retry.problem.reason]);
 
     return {
       hasLoaded: snapshot !== null,

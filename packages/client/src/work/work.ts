@@ -1,3 +1,4 @@
+import { i18n } from '@dispatch/domain';
 import { afterDelivery } from '../state/connection';
 import type { Context } from '../state/context';
 import type { Saved } from '../storage/saved';
@@ -9,11 +10,7 @@ import { decideNote, decideStep, type Decision } from './taps';
 import type { StepResult, Work } from './types';
 import { createWorkStore } from './view';
 
-const NOT_SAVED: StepResult = {
-  ok: false,
-  code: 'not_saved',
-  message: 'This was not saved. Free some storage space on the phone and try again',
-};
+const NOT_SAVED = /*i18n*/ 'This was not saved. Free some storage space on the phone and try again';
 
 type Decide = (saved: Saved, now: number) => Decision;
 
@@ -38,7 +35,7 @@ export function createWork(context: Context, sender: Sender): Work {
         return saved;
       });
     } catch {
-      return NOT_SAVED;
+      return { ok: false, code: 'not_saved', message: i18n._(NOT_SAVED) };
     }
     if (result.ok) sender.sendNow(taskIds);
     return result;
@@ -53,10 +50,8 @@ export function createWork(context: Context, sender: Sender): Work {
   async function setAside(stepId: string): Promise<void> {
     const step = local.saved.getState().steps.find(({ id }) => id === stepId);
     if (!step) return;
-    const reason =
-      connection.getState().retries[step.taskId]?.problem.message ?? 'You set it aside';
     await local.commit((saved) =>
-      saved.steps.some(({ id }) => id === stepId) ? afterSetAside(saved, step, reason) : null,
+      saved.steps.some(({ id }) => id === stepId) ? afterSetAside(saved, step, null) : null,
     );
     connection.setState((before) => afterDelivery(before, step.taskId));
     sender.sendNow([]);
@@ -81,8 +76,8 @@ export function createWork(context: Context, sender: Sender): Work {
     refresh: async () => void (await sender.refresh()),
     retryNow: sender.retryNow,
     loadOlderHistory: async () => void (await sender.loadOlderHistory()),
-    dismissNotice: (id) =>
-      local.commit(({ notices }) => ({ notices: notices.filter((notice) => notice.id !== id) })),
+    dismissNotices: (ids) =>
+      local.commit(({ notices }) => ({ notices: notices.filter(({ id }) => !ids.includes(id)) })),
     dismissRestore: () => local.commit(() => ({ restore: null })),
     setAside,
     sendAgain,

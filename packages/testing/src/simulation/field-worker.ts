@@ -135,6 +135,6 @@ export class FieldWorker extends UnluckyDevice {
     const notice = this.dice.pick(this.phone.state.notices);
     if (!notice) return;
     for (const { id } of notice.steps) this.witness.dismissed.add(id);
-    await this.unlessKilled(this.phone.app.work.dismissNotice(notice.id));
+    await this.unlessKilled(this.phone.app.work.dismissNotices([notice.id]));
   }
 }

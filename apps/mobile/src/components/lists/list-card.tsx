@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 import { surfaces } from '../layout';
 import { colors, fonts, radii, space } from '@/theme';
-import { Text } from '../text';
+import { Text, useTextScale } from '../text';
 import { Touchable } from '../touchable';
 
 interface Props {
   title: string;
+  titleStyle?: TextStyle;
   onPress: () => void;
   onLongPress?: () => void;
   /** The line above the title. */
@@ -24,6 +25,7 @@ interface Props {
 
 export function ListCard({
   title,
+  titleStyle = fonts.title,
   onPress,
   onLongPress,
   top,
@@ -53,7 +55,7 @@ export function ListCard({
       >
         {top}
         <View style={styles.titleLine}>
-          <Text numberOfLines={2} style={[fonts.title, surfaces.grow]}>
+          <Text numberOfLines={2 * Math.ceil(useTextScale())} style={[titleStyle, surfaces.grow]}>
             {title}
           </Text>
           {badge}

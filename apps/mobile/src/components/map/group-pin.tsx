@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { colors, fonts, radii, shadows, sizes, space } from '@/theme';
@@ -34,7 +35,8 @@ const nameOf = ({ title, caption }: MapPin): string => (caption ? `${title}, ${c
 
 function groupName({ pins, choices }: PinGroup): string {
   const names = [...new Set(pins.map(nameOf))].slice(0, MOST_NAMED).join('; ');
-  return choices.length > 1 ? `${choices.length} here: ${names}` : names;
+  const count = choices.length;
+  return count > 1 ? t`${count} here: ${names}` : names;
 }
 
 /** One pin, or several at one place with their count. */

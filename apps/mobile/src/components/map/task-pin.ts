@@ -1,5 +1,6 @@
-import { machineOf, positionOf, STATUS_LABELS, type Task } from '@dispatch/domain';
+import { machineOf, positionOf, type Task } from '@dispatch/domain';
 import { formatTime, joinParts } from '../format';
+import { statusLabel } from '../labels';
 import type { MapPin } from './types';
 
 /** A task's pin at its customer, or none if the customer has no position. */
@@ -12,7 +13,7 @@ export function taskPin(task: Task, caption?: string): MapPin[] {
     detail: joinParts(
       machineOf(task),
       customer.name,
-      STATUS_LABELS[status],
+      statusLabel(status),
       scheduledTime && formatTime(scheduledTime),
       technician?.name,
     ),

@@ -1,56 +1,96 @@
 import { distanceM, formatPosition, pinFor, positionOf, type Task } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useNow } from '@/queries/session';
 import { colors, fonts, space } from '@/theme';
 import { type MapPin, MapView, useHasMapKey } from '.';
 import { CallButton } from '../call-button';
 import { DetailLine } from '../detail-line';
+import { FoldedText } from '../folded-text';
 import { formatAgo, formatDistance } from '../format';
 import { Card, Row, Section, surfaces } from '../layout';
+import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { taskPin } from './task-pin';
 import type { TrailSegment } from './types';
 
+interface PlaceProps {
+  task: Task;
+  technicianPin?: MapPin;
+}
+
 /** Always with its age: a distance that has stopped changing looks like one that is current. */
-function DistanceLine({
-  from,
-  customer,
-}: {
-  from: MapPin;
-  customer: Task['customer'];
-}): ReactElement | null {
+function DistanceLine({ task, technicianPin: from }: PlaceProps): ReactElement | null {
   const now = useNow();
-  const to = pinFor('distance', customer);
-  if (!to) return null;
-  const isRough = from.isApproximate || customer.isPinApproximate;
+  const to = pinFor('distance', task.customer);
+  if (!to || !from?.seenAt || task.status !== 'en_route') return null;
   const distance = formatDistance(distanceM(from.position, to));
-  const age = from.seenAt ? `, as of ${formatAgo(from.seenAt, now)}` : '';
+  const ago = formatAgo(from.seenAt, now);
   return (
     <DetailLine icon="straighten" color={from.isStale ? colors.warning : undefined}>
-      {`${isRough ? 'Very roughly ' : ''}${distance} to go in a straight line${age}`}
+      {from.isApproximate || task.customer.isPinApproximate
+        ? t`Very roughly ${distance} to go in a straight line, as of ${ago}`
+        : t`${distance} to go in a straight line, as of ${ago}`}
     </DetailLine>
   );
 }
 
-interface Props {
-  task: Task;
-  technicianPin?: MapPin;
+function PinLines(place: PlaceProps): ReactElement {
+  return (
+    <>
+      {place.task.customer.isPinApproximate && (
+        <DetailLine icon="not-listed-location" color={colors.warning}>
+          {t`The pin is approximate. Go by the address.`}
+        </DetailLine>
+      )}
+      <DistanceLine {...place} />
+    </>
+  );
+}
+
+/** Who and where. The ways to reach them come before their notes, which can be long. */
+export function CustomerLines({
+  action,
+  ...place
+}: PlaceProps & { action?: ReactNode }): ReactElement {
+  const { name, addressText, phone, notes } = place.task.customer;
+  return (
+    <>
+      <View style={styles.who}>
+        <Text selectable style={fonts.name}>
+          {name}
+        </Text>
+        <Text selectable style={fonts.place}>
+          {addressText}
+        </Text>
+      </View>
+      {(action || phone) && (
+        <Row>
+          {action}
+          <CallButton phone={phone} />
+        </Row>
+      )}
+      <PinLines {...place} />
+      {notes && <FoldedText lines={2}>{notes}</FoldedText>}
+    </>
+  );
+}
+
+interface MapProps extends PlaceProps {
   trail?: TrailSegment[];
-  action?: ReactNode;
   /** A map with no streets then waits behind a button. */
   foldsWithNoKey?: boolean;
 }
 
-/** Where the job is. The address is always text, and so are the coordinates until streets show. */
-export function TaskPlace(props: Props): ReactElement {
-  const { task, technicianPin, trail, action, foldsWithNoKey } = props;
+/** The coordinates show as text until streets do. */
+export function InsetMap({ task, technicianPin, trail, foldsWithNoKey }: MapProps): ReactElement {
   const { customer } = task;
   const position = positionOf(customer);
   const [hasTiles, setHasTiles] = useState(false);
   const [isUnfolded, setIsUnfolded] = useState(false);
   const isFoldable = !useHasMapKey() && foldsWithNoKey;
-  const isShown = !isFoldable || isUnfolded;
+  const foldLabel = isUnfolded ? t`Hide map` : t`Show map`;
   const pins = taskPin(task);
   if (technicianPin) pins.push({ ...technicianPin, destinationId: task.id });
   const coordinates = position && !customer.isPinApproximate && !hasTiles && (
@@ -60,61 +100,68 @@ export function TaskPlace(props: Props): ReactElement {
   );
 
   return (
-    <Section title="Customer">
+    <>
+      {isFoldable && (
+        <Touchable
+          aria-label={foldLabel}
+          onPress={() => setIsUnfolded(!isUnfolded)}
+          style={styles.fold}
+        >
+          {coordinates && <View style={styles.coordinates}>{coordinates}</View>}
+          <Text style={[fonts.label, styles.link]}>{foldLabel}</Text>
+        </Touchable>
+      )}
+      {(!isFoldable || isUnfolded) && (
+        <View style={surfaces.insetMap}>
+          <MapView
+            label={t`Map of the task`}
+            pins={pins}
+            trail={trail}
+            fitKey={position && formatPosition(position)}
+            onTilesChange={setHasTiles}
+            style={surfaces.grow}
+          />
+        </View>
+      )}
+      {trail?.some(({ isUncertain }) => isUncertain) && (
+        <DetailLine icon="schedule">
+          {t`The times of the grey part are uncertain: the phone’s clock jumped.`}
+        </DetailLine>
+      )}
+      {!isFoldable && coordinates}
+    </>
+  );
+}
+
+export function TaskMap(props: MapProps): ReactElement {
+  return (
+    <>
+      <PinLines {...props} />
+      <InsetMap {...props} />
+    </>
+  );
+}
+
+export function TaskPlace({ action, ...map }: MapProps & { action?: ReactNode }): ReactElement {
+  return (
+    <Section title={t`Customer`}>
       <Card>
-        <Text selectable style={fonts.title}>
-          {customer.name}
-        </Text>
-        <DetailLine icon="place">{customer.addressText}</DetailLine>
-        {customer.isPinApproximate && (
-          <DetailLine icon="not-listed-location" color={colors.warning}>
-            The pin is approximate. Go by the address.
-          </DetailLine>
-        )}
-        {customer.notes && <DetailLine icon="sticky-note-2">{customer.notes}</DetailLine>}
-        {technicianPin && task.status === 'en_route' && (
-          <DistanceLine from={technicianPin} customer={customer} />
-        )}
-        {(action || customer.phone) && (
-          <Row>
-            {action}
-            <CallButton phone={customer.phone} />
-          </Row>
-        )}
-        {isFoldable && (
-          <Touchable
-            aria-label={isUnfolded ? 'Hide map' : 'Show map'}
-            onPress={() => setIsUnfolded(!isUnfolded)}
-            style={styles.fold}
-          >
-            <View style={surfaces.grow}>{coordinates}</View>
-            <Text style={[fonts.label, styles.link]}>{isUnfolded ? 'Hide map' : 'Show map'}</Text>
-          </Touchable>
-        )}
-        {isShown && (
-          <View style={surfaces.insetMap}>
-            <MapView
-              label="Map of the task"
-              pins={pins}
-              trail={trail}
-              fitKey={position && formatPosition(position)}
-              onTilesChange={setHasTiles}
-              style={surfaces.grow}
-            />
-          </View>
-        )}
-        {trail?.some(({ isUncertain }) => isUncertain) && (
-          <DetailLine icon="schedule">
-            The times of the grey part are uncertain: the phone’s clock jumped.
-          </DetailLine>
-        )}
-        {!isFoldable && coordinates}
+        <CustomerLines task={map.task} technicianPin={map.technicianPin} action={action} />
+        <InsetMap {...map} />
       </Card>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  fold: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.sm },
+  who: { gap: space.xs },
+  fold: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    marginVertical: -space.sm,
+  },
+  coordinates: { flexGrow: 1, maxWidth: '100%', minWidth: '65%' },
   link: { color: colors.primary },
 });

@@ -23,6 +23,8 @@ export interface MapPin {
   destinationId?: string;
   /** Its row in the chooser of a group, where the title and caption would not tell it apart. */
   choice?: { title: string; detail: string };
+  /** Work of a later day. */
+  isFaint?: boolean;
   /** It opens nothing, so it joins no group and lies under the others. */
   isInert?: boolean;
 }

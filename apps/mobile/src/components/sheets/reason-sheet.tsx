@@ -1,18 +1,24 @@
-import { noteProblem, type Rule, transitionInput } from '@dispatch/domain';
+import { noteProblem, type Rule, shorten, transitionInput } from '@dispatch/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
 import { ErrorBanner } from '../banner';
 import { Button, type ButtonProps } from '../button';
-import { Chip, Chips } from '../chip';
 import { TextField } from '../forms/text-field';
 import { useDraft } from '../forms/use-draft';
-import { useAction } from '../use-action';
+import { useIsTextLarge } from '../layout';
+import { Option } from '../lists/option';
+import { noteInWords, withReadyReason } from '../ready-reasons';
+import { useGuardedMutation } from '../use-guarded-mutation';
 import { Sheet } from './sheet';
+
+const LONGEST_PRESET = 70;
 
 export interface ReasonWording {
   title: string;
   fieldLabel: string;
-  placeholder?: string;
-  presets?: string[];
+  /** One tap each. A resolution fills the box, and a reason is sent above what is typed there. */
+  presets: string[];
   button: Pick<ButtonProps, 'label' | 'look'>;
 }
 
@@ -24,70 +30,65 @@ interface Props extends ReasonWording {
   children?: ReactNode;
 }
 
-/** A preset replaces another preset, and goes in front of what was typed. */
-function withPreset(note: string, preset: string, presets: string[]): string {
-  const earlier = presets.find((other) => note === other || note.startsWith(`${other}. `));
-  const typed = note.slice(earlier ? earlier.length + 2 : 0).trim();
-  return typed ? `${preset}. ${typed}` : preset;
-}
-
 /** Asks for the reason or note that goes with a status change. */
-export function ReasonSheet({
-  taskId,
-  rule,
-  title,
-  fieldLabel,
-  placeholder,
-  presets,
-  button,
-  onSubmit,
-  onClose,
-  children,
-}: Props): ReactElement {
+export function ReasonSheet(props: Props): ReactElement {
+  const { taskId, rule, title, fieldLabel, presets, button, onSubmit, onClose, children } = props;
+  const isResolution = rule.to === 'completed';
   // A resolution is work, and outlives the sheet. A reason belongs to one occasion.
-  const resolution = useDraft(rule.action, taskId);
-  const reason = useState('');
-  const [note, setNote] = rule.to === 'completed' ? resolution : reason;
+  const draft = useDraft(rule.action, taskId);
+  const ownWords = useState('');
+  const [typed, setTyped] = isResolution ? draft : ownWords;
+  const [reason, setReason] = useState<string | null>(null);
   const [wasTried, setWasTried] = useState(false);
-  const action = useAction();
+  const note = withReadyReason(reason, typed);
+  const picked = isResolution ? presets.find((preset) => preset === note) : reason;
+  // In large text the others would push the button off the screen.
+  const shown = useIsTextLarge() && picked ? [picked] : presets;
   const problem =
     noteProblem(rule, note) ?? transitionInput.shape.note.safeParse(note).error?.issues[0]?.message;
-  const hasOwnWords = rule.to !== 'completed' && note.trim() !== '' && !presets?.includes(note);
 
-  async function submit(): Promise<void> {
-    setWasTried(true);
-    if (problem) return;
-    await onSubmit(note.trim());
-    setNote('');
-    onClose();
+  function pick(preset: string): void {
+    const next = preset === picked ? null : preset;
+    if (!isResolution) setReason(next);
+    else setTyped(picked || !note ? (next ?? '') : `${note}\n${preset}`);
   }
 
+  const saving = useGuardedMutation(async () => {
+    setWasTried(true);
+    if (problem) return;
+    await onSubmit(note);
+    setTyped('');
+    onClose();
+  });
+
   return (
-    <Sheet title={title} hasChanges={hasOwnWords} onClose={onClose}>
+    <Sheet title={title} hasChanges={!isResolution && typed.trim() !== ''} onClose={onClose}>
       {children}
-      {presets && (
-        <Chips>
-          {presets.map((preset) => (
-            <Chip
+      <View style={styles.presets}>
+        {shown.map((preset) => {
+          const label = isResolution ? preset : noteInWords(preset);
+          return (
+            <Option
               key={preset}
-              label={preset}
-              isSelected={note.startsWith(preset)}
-              onPress={() => setNote(withPreset(note, preset, presets))}
+              label={label}
+              title={shorten(label.replaceAll('\n', ' '), LONGEST_PRESET)}
+              isSelected={preset === picked}
+              onPress={() => pick(preset)}
             />
-          ))}
-        </Chips>
-      )}
+          );
+        })}
+      </View>
       <TextField
         kind="multiline"
         label={fieldLabel}
-        placeholder={placeholder}
-        autoFocus={!presets}
-        value={note}
-        onChangeText={setNote}
+        value={typed}
+        onChangeText={setTyped}
         error={wasTried ? problem : null}
       />
-      <ErrorBanner message={action.error} />
-      <Button {...button} isBusy={action.isBusy} onPress={() => action.run(submit)} />
+      <ErrorBanner message={saving.errorMessage} />
+      <Button {...button} isBusy={saving.isPending} onPress={() => saving.mutate()} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ presets: { gap: space.sm } });

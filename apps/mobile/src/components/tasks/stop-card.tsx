@@ -1,68 +1,59 @@
-import { describeProgress, type Stop, type Task } from '@dispatch/domain';
+import type { Stop, Task } from '@dispatch/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, statusTones } from '@/theme';
-import { TaskBadges } from './task-summary';
+import { colors } from '@/theme';
 import { DetailLine } from '../detail-line';
 import { joinParts } from '../format';
 import { Icon } from '../icon';
-import { Row } from '../layout';
-import { ListCard } from '../lists/list-card';
-import { leadingTask } from './stops';
-import { TaskDate } from './task-card';
+import { ProgressBar as Bar } from '../progress-bar';
+import { formatProgress, leadingTask, machineTag } from './stops';
+import { describePause, PauseLine, TaskCard } from './task-card';
+
+const MOST_PAUSES = 2;
 
 export function ProgressBar({ done, total }: { done: number; total: number }): ReactElement {
-  return (
-    <View style={styles.track}>
-      <View style={[styles.done, { width: `${(100 * done) / total}%` }]} />
-    </View>
-  );
+  return <Bar fraction={done / total} />;
 }
 
 interface Props {
   stop: Stop<Task>;
+  /** All of the stop, where the list has its other tasks in another section. */
+  whole?: Stop<Task>;
   isUnfolded: boolean;
   onPress: () => void;
   onLongPress?: () => void;
-  /** Replaces "12 of 44 done" where the list holds only some of the stop's tasks. */
+  /** Replaces "12 of 44 done" where only some of the stop's tasks are known. */
   summary?: string;
   children?: ReactNode;
 }
 
 /** Several tasks at one customer, folded into one card. */
-export function StopCard({ stop, isUnfolded, summary, children, ...card }: Props): ReactElement {
-  const task = leadingTask(stop);
+export function StopCard({
+  stop,
+  whole = stop,
+  isUnfolded,
+  summary,
+  ...card
+}: Props): ReactElement {
+  const paused = stop.tasks.filter(describePause).slice(0, MOST_PAUSES);
   return (
-    <ListCard
+    <TaskCard
       {...card}
       testID={`stop-${stop.tasks[0].id}`}
+      task={leadingTask(stop)}
+      stopTasks={whole.tasks}
       isExpanded={isUnfolded}
-      title={task.customer.name}
-      stripe={statusTones[task.status].solid}
       badge={<Icon name={isUnfolded ? 'expand-less' : 'expand-more'} color={colors.primary} />}
-      top={
-        <Row style={styles.top}>
-          <TaskDate task={task} />
-          <TaskBadges task={task} />
-        </Row>
+      machines={
+        <>
+          <DetailLine isBrief icon="layers">
+            {summary ?? formatProgress(whole)}
+          </DetailLine>
+          {!summary && <ProgressBar done={whole.doneCount} total={whole.tasks.length} />}
+          {paused.map((task) => (
+            <PauseLine key={task.id}>{joinParts(machineTag(task), describePause(task))}</PauseLine>
+          ))}
+        </>
       }
-    >
-      <DetailLine isBrief icon="layers">
-        {joinParts(summary ?? describeProgress(stop), task.title)}
-      </DetailLine>
-      {children}
-      {!summary && <ProgressBar done={stop.doneCount} total={stop.tasks.length} />}
-    </ListCard>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  top: { justifyContent: 'space-between' },
-  track: {
-    height: 4,
-    overflow: 'hidden',
-    borderRadius: radii.round,
-    backgroundColor: colors.borderStrong,
-  },
-  done: { height: '100%', backgroundColor: statusTones.completed.solid },
-});

@@ -1,12 +1,16 @@
 import {
+  dueOf,
   groupIntoStops,
   isFolded,
   isOnVisit,
   isOpen,
+  machineOf,
   type Stop,
   type Task,
 } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
+import { joinParts } from '../format';
 
 /** A task, or the head of a stop. An unfolded stop is followed by its tasks. */
 export type StopRow =
@@ -35,6 +39,22 @@ export function leadingTask({ tasks }: Stop<Task>): Task {
       (task.completedAt ?? '') > (last.completedAt ?? '') ? task : last,
     )
   );
+}
+
+export function formatProgress({ tasks, doneCount }: Stop<unknown>): string {
+  const total = tasks.length;
+  return t`${doneCount} of ${total} done`;
+}
+
+/** What tells a machine from the others at its stop: its serial, and its place from its notes. */
+export function machineTag(task: Task): string {
+  const place = task.machine?.notes?.split('\n')[0];
+  return joinParts(task.machine?.serial, place) || (machineOf(task) ?? task.title);
+}
+
+/** Booked for a later day, and not begun early. */
+export function isLater(task: Task, today: string): boolean {
+  return !isOnVisit(task.status) && dueOf(task, today) === 'later';
 }
 
 /** The keys of what is unfolded, and a way to fold or unfold one. */

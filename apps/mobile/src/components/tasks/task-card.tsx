@@ -1,68 +1,100 @@
 import { isOpen, isOverdue, machineOf, type Task } from '@dispatch/domain';
-import type { ReactElement, ReactNode } from 'react';
+import { t } from '@lingui/core/macro';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '@/queries/session';
-import { colors, fonts, statusTones } from '@/theme';
+import { colors, fonts, statusTones, tones } from '@/theme';
+import { Badge, StatusBadge } from '../badge';
 import { DetailLine } from '../detail-line';
-import { dayOf, formatMoment, formatSchedule } from '../format';
+import { dayOf, formatLate, formatMoment, formatSchedule, joinParts } from '../format';
+import { choiceLabel } from '../labels';
 import { Row } from '../layout';
 import { ListCard } from '../lists/list-card';
+import { noteInWords } from '../ready-reasons';
 import { Text } from '../text';
-import { TaskBadges } from './task-summary';
 
-interface Props {
+interface DateProps {
   task: Task;
-  onPress: () => void;
-  onLongPress?: () => void;
-  isSelected?: boolean;
-  /** The lines that differ by role. */
-  children?: ReactNode;
-  action?: ReactNode;
+  /** All of its stop: nobody is late who has arrived for another machine there. */
+  stopTasks?: readonly Task[];
 }
 
 /** Only this follows the clock, so that its tick does not redraw every card. */
-export function TaskDate({ task }: { task: Task }): ReactElement {
+export function TaskDate({ task, stopTasks = [task] }: DateProps): ReactElement {
   const now = useNow();
-  const isLate = isOverdue(task, dayOf(now));
+  const moment = task.completedAt && formatMoment(task.completedAt, now);
+  const delay = isOverdue(task, dayOf(now))
+    ? t`overdue`
+    : isOpen(task.status) && formatLate(stopTasks, now);
   return (
-    <Text style={[fonts.label, isLate && styles.overdue]}>
-      {task.completedAt
-        ? `Finished ${formatMoment(task.completedAt, now)}`
-        : formatSchedule(task, now)}
-      {isLate && ' · overdue'}
+    <Text style={[fonts.label, !!delay && styles.delayed]}>
+      {moment ? t`Finished ${moment}` : joinParts(formatSchedule(task, now), delay)}
     </Text>
   );
 }
 
-export function TaskCard({ task, children, ...card }: Props): ReactElement {
+export function TaskBadges({ task, children }: { task: Task; children?: ReactNode }): ReactElement {
+  return (
+    <Row style={styles.badges}>
+      {task.priority === 'urgent' && isOpen(task.status) && (
+        <Badge label={choiceLabel('urgent')} icon="priority-high" tone={tones.danger} />
+      )}
+      <StatusBadge status={task.status} />
+      {children}
+    </Row>
+  );
+}
+
+export function describePause({ pauseReason, status }: Task): string | null {
+  const reason = isOpen(status) && pauseReason && noteInWords(pauseReason);
+  return reason ? t`Paused: ${reason}` : null;
+}
+
+export function PauseLine({ children }: { children: string | null }): ReactElement | null {
+  return children ? (
+    <DetailLine isBrief icon="pause-circle-outline" color={colors.warning}>
+      {children}
+    </DetailLine>
+  ) : null;
+}
+
+interface Props extends DateProps, Omit<ComponentProps<typeof ListCard>, 'title' | 'top'> {
+  /** Takes the place of the lines about its machine. */
+  machines?: ReactNode;
+}
+
+/** Who and where come first, the fault second and the machine last. */
+export function TaskCard({ task, stopTasks, machines, children, ...card }: Props): ReactElement {
   const machine = machineOf(task);
   return (
     <ListCard
-      {...card}
       testID={`task-${task.id}`}
-      title={task.title}
+      {...card}
+      title={task.customer.name}
+      titleStyle={fonts.name}
       stripe={statusTones[task.status].solid}
       top={
         <Row style={styles.top}>
-          <TaskDate task={task} />
+          <TaskDate task={task} stopTasks={stopTasks} />
           <TaskBadges task={task} />
         </Row>
       }
     >
-      <DetailLine isBrief icon="storefront">
-        {task.customer.name}
-      </DetailLine>
-      {machine && (
-        <DetailLine isBrief icon="precision-manufacturing">
-          {machine}
-        </DetailLine>
-      )}
-      {task.pauseReason && isOpen(task.status) && (
-        <DetailLine
-          isBrief
-          icon="pause-circle-outline"
-          color={colors.warning}
-        >{`Paused: ${task.pauseReason}`}</DetailLine>
+      <Text numberOfLines={3} style={fonts.place}>
+        {task.customer.addressText}
+      </Text>
+      <Text numberOfLines={3} style={fonts.body}>
+        {task.title}
+      </Text>
+      {machines ?? (
+        <>
+          {machine && (
+            <DetailLine isBrief icon="precision-manufacturing">
+              {machine}
+            </DetailLine>
+          )}
+          <PauseLine>{describePause(task)}</PauseLine>
+        </>
       )}
       {children}
     </ListCard>
@@ -71,5 +103,6 @@ export function TaskCard({ task, children, ...card }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   top: { justifyContent: 'space-between' },
-  overdue: { color: colors.danger },
+  badges: { flexShrink: 1 },
+  delayed: { color: colors.danger },
 });

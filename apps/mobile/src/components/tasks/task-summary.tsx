@@ -1,98 +1,109 @@
-import { isOpen, isOverdue, machineOf, type Task } from '@dispatch/domain';
+import { isOpen, machineOf, type Task } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '@/queries/session';
-import { Badge, StatusBadge } from '../badge';
+import { colors, fonts, space } from '@/theme';
 import { DetailLine } from '../detail-line';
-import { dayOf, formatSchedule, joinParts, PRIORITY_LABELS, TYPE_LABELS } from '../format';
-import { Card, Row, surfaces } from '../layout';
-import { colors, fonts, space, tones } from '@/theme';
+import { FoldedText } from '../folded-text';
+import { dayOf, formatDate, joinParts } from '../format';
+import { choiceLabel } from '../labels';
+import { Card, Section, surfaces } from '../layout';
+import { PhoneLinks } from '../phone-links';
+import { noteInWords } from '../ready-reasons';
 import { Text } from '../text';
+import { describePause, TaskBadges, TaskDate } from './task-card';
 
-export function TaskBadges({ task, children }: { task: Task; children?: ReactNode }): ReactElement {
-  return (
-    <Row>
-      {task.priority === 'urgent' && isOpen(task.status) && (
-        <Badge label="Urgent" icon="priority-high" tone={tones.danger} />
-      )}
-      <StatusBadge status={task.status} />
-      {children}
-    </Row>
-  );
+function describePriority({ priority, status }: Task): string | null {
+  if (priority === 'low') return t`Low priority`;
+  // An open urgent task has its badge.
+  return priority === 'urgent' && !isOpen(status) ? t`Urgent priority` : null;
 }
 
 interface Props {
   task: Task;
+  stopTasks?: readonly Task[];
   badge?: ReactNode;
   /** An icon button for the top right corner. */
   corner?: ReactNode;
+  /** Who and where, above the fault. */
+  customer?: ReactNode;
   children?: ReactNode;
 }
 
-/** What the job is, at the top of both roles' task screens. */
-export function TaskSummary({ task, badge, corner, children }: Props): ReactElement {
-  const now = useNow();
+/** What the task is, at the top of its screen. */
+export function TaskSummary(props: Props): ReactElement {
+  const { task, stopTasks, badge, corner, customer, children } = props;
+  const { resolutionNote, cancelReason } = task;
+  const declineReason = task.declineReason && noteInWords(task.declineReason);
   const machine = machineOf(task);
-  const isLate = isOverdue(task, dayOf(now));
-  // Normal says nothing, and an open urgent task has its badge.
-  const namesPriority =
-    task.priority === 'low' || (task.priority === 'urgent' && !isOpen(task.status));
+  const pause = describePause(task);
   return (
     <Card>
       <View style={styles.top}>
-        {/* A copy that release 1.0 stored has no number until it is refreshed. */}
-        {task.number > 0 && (
-          <Text selectable style={[fonts.strong, styles.number]}>{`#${task.number}`}</Text>
-        )}
         <View style={surfaces.grow}>
           <TaskBadges task={task}>{badge}</TaskBadges>
         </View>
+        {/* A copy that release 1.0 stored has no number until it is refreshed. */}
+        {task.number > 0 && (
+          <Text selectable style={[fonts.label, styles.number]}>{`#${task.number}`}</Text>
+        )}
         {corner && <View style={styles.corner}>{corner}</View>}
       </View>
-      <Text role="heading" aria-level={2} selectable style={fonts.heading}>
+      <TaskDate task={task} stopTasks={stopTasks} />
+      {customer && <View style={styles.customer}>{customer}</View>}
+      <Text role="heading" aria-level={2} selectable style={fonts.title}>
         {task.title}
       </Text>
-      {task.description && (
-        <Text selectable style={fonts.body}>
-          {task.description}
-        </Text>
+      {task.description && <FoldedText lines={8}>{task.description}</FoldedText>}
+      {machine && <DetailLine icon="precision-manufacturing">{machine}</DetailLine>}
+      {task.machine?.notes && (
+        <DetailLine icon="sticky-note-2">
+          <PhoneLinks text={task.machine.notes} />
+        </DetailLine>
       )}
       <DetailLine icon="build">
-        {joinParts(
-          TYPE_LABELS[task.type],
-          namesPriority && `${PRIORITY_LABELS[task.priority]} priority`,
-        )}
+        {joinParts(choiceLabel(task.type), describePriority(task))}
       </DetailLine>
-      {machine && <DetailLine icon="precision-manufacturing">{machine}</DetailLine>}
-      <DetailLine icon="event" color={isLate ? colors.danger : undefined}>
-        {joinParts(formatSchedule(task, now), isLate && 'overdue')}
-      </DetailLine>
-      {task.pauseReason && isOpen(task.status) && (
-        <DetailLine
-          icon="pause-circle-outline"
-          color={colors.warning}
-        >{`Paused: ${task.pauseReason}`}</DetailLine>
+      {pause && (
+        <DetailLine icon="pause-circle-outline" color={colors.warning}>
+          {pause}
+        </DetailLine>
       )}
-      {task.resolutionNote && (
-        <DetailLine
-          icon="check-circle"
-          color={colors.success}
-        >{`Resolution: ${task.resolutionNote}`}</DetailLine>
+      {resolutionNote && (
+        <DetailLine icon="check-circle" color={colors.success}>
+          {t`Resolution: ${resolutionNote}`}
+        </DetailLine>
       )}
-      {task.cancelReason && (
-        <DetailLine
-          icon="block"
-          color={colors.danger}
-        >{`Reason for cancelling: ${task.cancelReason}`}</DetailLine>
+      {cancelReason && (
+        <DetailLine icon="block" color={colors.danger}>
+          {t`Reason for cancelling: ${cancelReason}`}
+        </DetailLine>
       )}
-      {task.declineReason && (
-        <DetailLine
-          icon="undo"
-          color={colors.warning}
-        >{`Reason for declining: ${task.declineReason}`}</DetailLine>
+      {declineReason && (
+        <DetailLine icon="undo" color={colors.warning}>
+          {t`Reason for declining: ${declineReason}`}
+        </DetailLine>
       )}
       {children}
     </Card>
+  );
+}
+
+export function EarlierRepairs({ task }: { task: Task }): ReactElement | null {
+  if (task.earlierRepairs.length === 0) return null;
+  return (
+    <Section title={t`Earlier repairs`}>
+      <Card>
+        {task.earlierRepairs.map(({ completedAt, title, resolutionNote }, index) => (
+          <View key={index}>
+            <Text style={fonts.strong}>
+              {joinParts(formatDate(dayOf(Date.parse(completedAt))), title)}
+            </Text>
+            <FoldedText lines={3}>{resolutionNote}</FoldedText>
+          </View>
+        ))}
+      </Card>
+    </Section>
   );
 }
 
@@ -100,4 +111,11 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   number: { color: colors.muted },
   corner: { margin: -space.sm },
+  customer: {
+    gap: space.md,
+    marginTop: -space.sm,
+    paddingBottom: space.lg,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
 });

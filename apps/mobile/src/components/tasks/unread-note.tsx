@@ -1,34 +1,80 @@
 import { inSentence, type TaskEvent } from '@dispatch/domain';
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-import { useStoredText } from '@/queries/use-stored-text';
+import { View } from 'react-native';
 import { useNow, useSession } from '@/queries/session';
-import { fonts } from '@/theme';
+import { storeText, useStoredTexts } from '@/queries/use-stored-text';
+import { fonts, tones } from '@/theme';
+import { Badge } from '../badge';
 import { Banner } from '../banner';
-import { formatMoment } from '../format';
+import { formatMoment, joinParts } from '../format';
+import { PhoneLinks } from '../phone-links';
+import { Text } from '../text';
 
-interface Props {
-  taskId: string;
-  events: readonly TaskEvent[] | undefined;
+type Note = Pick<TaskEvent, 'id' | 'byName' | 'at' | 'note'>;
+
+interface NotesProps {
+  /** Oldest first. */
+  notes: readonly Note[];
+  onSeen: () => void;
 }
 
-/** The newest note by someone else, until it is answered or marked as read on this device. */
-export function UnreadNote({ taskId, events }: Props): ReactElement | null {
-  const { user } = useSession();
+export function NotesBanner({ notes, onSeen }: NotesProps): ReactElement | null {
   const now = useNow();
-  const [readId, markRead] = useStoredText(`read-note:${user.id}:${taskId}`);
-  const note = events?.findLast(({ kind }) => kind === 'note');
-  if (!note || note.byUserId === user.id || readId === undefined || readId === note.id) return null;
+  const [first] = notes;
+  if (!first) return null;
+
+  function headingOf({ byName, at }: Note): string {
+    const name = inSentence(byName);
+    return joinParts(t`Note from ${name}`, formatMoment(at, now));
+  }
+
   return (
     <Banner
       tone="info"
       icon="chat-bubble-outline"
-      title={`Note from ${inSentence(note.byName)} · ${formatMoment(note.at, now)}`}
-      actions={[{ label: 'Got it', onPress: () => markRead(note.id) }]}
+      title={headingOf(first)}
+      actions={[{ label: t`Got it`, onPress: onSeen }]}
     >
-      <Text selectable style={fonts.body}>
-        {note.note}
-      </Text>
+      {notes.map((note) => (
+        <View key={note.id}>
+          {note !== first && (
+            <Text style={[fonts.strong, { color: tones.info.text }]}>{headingOf(note)}</Text>
+          )}
+          <Text selectable style={fonts.body}>
+            <PhoneLinks text={note.note ?? ''} />
+          </Text>
+        </View>
+      ))}
     </Banner>
   );
+}
+
+export function NoteBadge({ count }: { count: number }): ReactElement | null {
+  if (count === 0) return null;
+  const label = plural(count, { one: '# new note', other: '# new notes' });
+  return <Badge label={label} icon="chat-bubble-outline" tone={tones.info} />;
+}
+
+type WithEvents = { events: readonly TaskEvent[] | undefined };
+
+/** The notes by others on these tasks that have not been marked as seen on this device. */
+export function useUnreadNotes(tasks: readonly WithEvents[]): NotesProps {
+  const { user } = useSession();
+  const keyOf = ({ taskId }: TaskEvent): string => `read-note:${user.id}:${taskId}`;
+  const notes = tasks
+    .flatMap(({ events }) => events ?? [])
+    .filter(({ kind, byUserId }) => kind === 'note' && byUserId !== user.id);
+  const seenIds = useStoredTexts(notes.map(keyOf));
+  return {
+    notes: notes.filter(({ id }, index) => seenIds[index]?.includes(id) === false),
+    onSeen() {
+      for (const key of new Set(notes.map(keyOf)))
+        storeText(key, notes.flatMap((note) => (keyOf(note) === key ? note.id : [])).join());
+    },
+  };
+}
+
+export function UnreadNote({ events }: WithEvents & { taskId?: string }): ReactElement {
+  return <NotesBanner {...useUnreadNotes([{ events }])} />;
 }

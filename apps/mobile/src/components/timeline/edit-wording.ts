@@ -1,21 +1,22 @@
 import { type FieldChange, inSentence } from '@dispatch/domain';
-import { formatDay, formatTime, PRIORITY_LABELS, TYPE_LABELS } from '../format';
+import { msg, t } from '@lingui/core/macro';
+import { i18n } from '@/i18n';
+import { formatDay, formatTime } from '../format';
+import { choiceLabel } from '../labels';
 
-const NOUNS: Record<FieldChange['field'], string> = {
-  title: 'the title',
-  description: 'the description',
-  type: 'the issue type',
-  priority: 'the priority',
-  scheduledFor: 'the date',
-  scheduledTime: 'the time',
-  machine: 'the machine',
-  customer: 'the customer',
-  address: 'the address',
-  pin: 'the pin',
-  other: 'another detail',
+const NOUNS: Record<FieldChange['field'], ReturnType<typeof msg>> = {
+  title: msg`the title`,
+  description: msg`the description`,
+  type: msg`the issue type`,
+  priority: msg`the priority`,
+  scheduledFor: msg`the date`,
+  scheduledTime: msg`the time`,
+  machine: msg`the machine`,
+  customer: msg`the customer`,
+  address: msg`the address`,
+  pin: msg`the pin`,
+  other: msg`another detail`,
 };
-
-const LABELS: Partial<Record<string, string>> = { ...TYPE_LABELS, ...PRIORITY_LABELS };
 
 /** Words a calendar day. A printed page needs one that is still true tomorrow. */
 export type DayWording = (day: string) => string;
@@ -27,26 +28,35 @@ export function relativeTo(nowMs: number): DayWording {
 function valueWords(field: FieldChange['field'], value: string, wordDay: DayWording): string {
   if (field === 'scheduledFor') return wordDay(value);
   if (field === 'scheduledTime') return formatTime(value);
-  if (field === 'type' || field === 'priority') return LABELS[value] ?? value;
+  if (field === 'type' || field === 'priority') return choiceLabel(value);
   return field === 'title' ? `“${inSentence(value)}”` : inSentence(value);
 }
 
-/** Follows a name: "changed the priority from Low to Urgent". A description is never quoted. */
-export function describeChange({ field, from, to }: FieldChange, wordDay: DayWording): string {
-  const noun = NOUNS[field];
-  if (field === 'pin') return 'moved the pin';
-  if (field === 'description' && !from) return 'added a description';
-  if (field === 'description') return `${to ? 'changed' : 'removed'} ${noun}`;
-  if (field === 'other') return `changed ${noun}`;
+/** "Changed the priority from Low to Urgent", or the same about `name`. A description is never quoted. */
+export function changeSentence(
+  { field, from, to }: FieldChange,
+  wordDay: DayWording,
+  name?: string,
+): string {
+  const detail = i18n._(NOUNS[field]);
+  if (field === 'pin') return name ? t`${name} moved the pin` : t`Moved the pin`;
+  if (field === 'description' && !from)
+    return name ? t`${name} added a description` : t`Added a description`;
+  if (field === 'description' && !to)
+    return name ? t`${name} removed the description` : t`Removed the description`;
 
-  const [before, after] = [from, to].map((value) => value && valueWords(field, value, wordDay));
-  if (before && after) return `changed ${noun} from ${before} to ${after}`;
-  if (after) return `set ${noun} to ${after}`;
-  return before ? `removed ${noun}, which was ${before}` : `changed ${noun}`;
-}
-
-/** The same as a line of its own. */
-export function changeSentence(change: FieldChange, wordDay: DayWording): string {
-  const words = describeChange(change, wordDay);
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  const isQuoted = field !== 'description' && field !== 'other';
+  const [before, after] = [from, to].map(
+    (value) => isQuoted && value && valueWords(field, value, wordDay),
+  );
+  if (before && after)
+    return name
+      ? t`${name} changed ${detail} from ${before} to ${after}`
+      : t`Changed ${detail} from ${before} to ${after}`;
+  if (after) return name ? t`${name} set ${detail} to ${after}` : t`Set ${detail} to ${after}`;
+  if (before)
+    return name
+      ? t`${name} removed ${detail}, which was ${before}`
+      : t`Removed ${detail}, which was ${before}`;
+  return name ? t`${name} changed ${detail}` : t`Changed ${detail}`;
 }

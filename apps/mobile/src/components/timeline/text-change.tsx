@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, space } from '@/theme';
+import { FoldToggle } from '../folded-text';
 import { MarkedText } from '../marked-text';
 import { Text } from '../text';
-import { Touchable } from '../touchable';
 import { diffWords, foldParts } from '../word-diff';
 
 /** The words that an edit changed, with a little of the text around them. */
@@ -13,22 +14,21 @@ export function TextChange({ before, after }: { before: string; after: string })
   return (
     <View style={styles.box}>
       {isOpen ? (
-        Object.entries({ Before: before, After: after }).map(([title, text]) => (
+        [
+          [t`Before`, before],
+          [t`After`, after],
+        ].map(([title, text]) => (
           <View key={title} style={styles.version}>
             <Text style={fonts.label}>{title}</Text>
             <Text selectable style={fonts.body}>
-              {text || 'None'}
+              {text || t`None`}
             </Text>
           </View>
         ))
       ) : (
         <MarkedText parts={parts} />
       )}
-      {isFolded && (
-        <Touchable aria-expanded={isOpen} style={styles.toggle} onPress={() => setOpen(!isOpen)}>
-          <Text style={[fonts.label, styles.link]}>{isOpen ? 'Show less' : 'Show all'}</Text>
-        </Touchable>
-      )}
+      {isFolded && <FoldToggle isOpen={isOpen} onChange={setOpen} />}
     </View>
   );
 }
@@ -42,6 +42,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill,
   },
   version: { paddingVertical: space.xs },
-  toggle: { alignSelf: 'flex-start', justifyContent: 'center', marginVertical: -space.sm },
-  link: { color: colors.primary },
 });

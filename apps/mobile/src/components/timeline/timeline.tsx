@@ -1,19 +1,27 @@
 import { timeSpentIn } from '@dispatch/domain';
-import type { ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '@/queries/session';
 import { Badge } from '../badge';
+import { FoldToggle } from '../folded-text';
 import { formatDuration, formatMoment } from '../format';
 import { Row, surfaces } from '../layout';
 import { colors, fonts, radii, space, statusTones, type Tone, tones } from '@/theme';
+import { PhoneLinks } from '../phone-links';
+import { noteInWords } from '../ready-reasons';
 import { Text } from '../text';
 import { relativeTo } from './edit-wording';
 import { TextChange } from './text-change';
 import { facts, headline, type TimelineEvent, timeRemark } from './wording';
 
 const TIMED = [
-  { status: 'en_route', icon: 'directions-car', words: 'travelling' },
-  { status: 'on_site', icon: 'build', words: 'on site' },
+  {
+    status: 'en_route',
+    icon: 'directions-car',
+    words: (duration: string) => t`${duration} travelling`,
+  },
+  { status: 'on_site', icon: 'build', words: (duration: string) => t`${duration} on site` },
 ] as const;
 
 function toneOf({ kind, toStatus }: TimelineEvent): Tone {
@@ -64,7 +72,7 @@ function Entry({ event, now, isCurrent, isLast }: EntryProps): ReactElement {
         {description && <TextChange before={description.from ?? ''} after={description.to ?? ''} />}
         {event.note && (
           <Text selectable style={[fonts.body, styles.note]}>
-            {event.note}
+            <PhoneLinks text={event.kind === 'note' ? event.note : noteInWords(event.note)} />
           </Text>
         )}
       </View>
@@ -72,9 +80,17 @@ function Entry({ event, now, isCurrent, isLast }: EntryProps): ReactElement {
   );
 }
 
-export function Timeline({ events }: { events: readonly TimelineEvent[] }): ReactElement {
+interface Props {
+  events: readonly TimelineEvent[];
+  /** Only the latest entry shows at first. */
+  folds?: boolean;
+}
+
+export function Timeline({ events, folds }: Props): ReactElement {
   const now = useNow();
-  if (events.length === 0) return <Text style={fonts.detail}>Nothing has happened yet.</Text>;
+  const [isOpen, setIsOpen] = useState(!folds);
+  const shown = isOpen ? events : events.slice(-1);
+  if (events.length === 0) return <Text style={fonts.detail}>{t`Nothing has happened yet.`}</Text>;
 
   const current = events.filter((event) => event.kind === 'status').at(-1);
   const totals = TIMED.flatMap(({ status, icon, words }) => {
@@ -86,24 +102,25 @@ export function Timeline({ events }: { events: readonly TimelineEvent[] }): Reac
         key={status}
         icon={icon}
         tone={statusTones[status]}
-        label={`${formatDuration(spent)} ${words}`}
+        label={words(formatDuration(spent))}
       />
     );
   });
   return (
     <>
       {totals.length > 0 && <Row>{totals}</Row>}
-      <View role="list" aria-label="Timeline">
-        {events.map((event, index) => (
+      <View role="list" aria-label={t`Timeline`}>
+        {shown.map((event, index) => (
           <Entry
             key={event.id}
             event={event}
             now={now}
             isCurrent={event === current}
-            isLast={index === events.length - 1}
+            isLast={index === shown.length - 1}
           />
         ))}
       </View>
+      {folds && events.length > 1 && <FoldToggle isOpen={isOpen} onChange={setIsOpen} />}
     </>
   );
 }

@@ -1,98 +1,112 @@
 import { inSentence, isOnVisit, MINUTE, type Status, type TaskEvent } from '@dispatch/domain';
+import { msg, t } from '@lingui/core/macro';
+import { i18n } from '@/i18n';
 import { formatDistance, formatDuration } from '../format';
-import { changeSentence, type DayWording, describeChange } from './edit-wording';
+import { changeSentence, type DayWording } from './edit-wording';
 
 export type TimelineEvent = TaskEvent & { isQueued?: boolean };
 
-const STEP_NAMES: Partial<Record<Status, string>> = {
-  unassigned: 'Decline',
-  accepted: 'Accept or pause',
-  en_route: 'Start travel',
-  on_site: 'Arrived',
-  completed: 'Mark complete',
-};
-
 /** A technician's step, by the button that made it. Null is a note. */
 export function stepName(toStatus: Status | null, fromStatus?: Status | null): string {
-  if (toStatus === 'accepted' && fromStatus === 'assigned') return 'Accept';
-  if (toStatus === 'accepted' && fromStatus && isOnVisit(fromStatus)) return 'Pause';
-  return (toStatus && STEP_NAMES[toStatus]) ?? 'Note';
+  switch (toStatus) {
+    case 'unassigned':
+      return t`Decline`;
+    case 'accepted':
+      if (fromStatus === 'assigned') return t`Accept`;
+      return fromStatus && isOnVisit(fromStatus) ? t`Pause` : t`Accept or pause`;
+    case 'en_route':
+      return t`Start travel`;
+    case 'on_site':
+      return t`Arrived`;
+    case 'completed':
+      return t`Mark complete`;
+    default:
+      return t`Note`;
+  }
 }
 
-function describeStatusChange({
-  fromStatus,
-  toStatus,
-  byUserId,
-  fromTechnician,
-  toTechnician,
-  acceptedEventId,
-}: TaskEvent): string {
-  switch (toStatus) {
+function describeStatusChange(event: TaskEvent, name: string): string {
+  const { fromStatus, fromTechnician, toTechnician } = event;
+  const former = inSentence(fromTechnician?.name);
+  const technician = inSentence(toTechnician?.name);
+  switch (event.toStatus) {
     case 'assigned':
-      if (!fromTechnician) return `assigned it to ${inSentence(toTechnician?.name)}`;
-      if (fromTechnician.id === toTechnician?.id)
-        return `assigned it again to ${inSentence(toTechnician.name)}`;
-      return `reassigned it from ${inSentence(fromTechnician.name)} to ${inSentence(toTechnician?.name)}`;
+      if (!fromTechnician) return t`${name} assigned it to ${technician}`;
+      return fromTechnician.id === toTechnician?.id
+        ? t`${name} assigned it again to ${technician}`
+        : t`${name} reassigned it from ${former} to ${technician}`;
     case 'unassigned':
-      if (fromStatus === 'cancelled') return 'reopened it';
-      return fromTechnician?.id === byUserId
-        ? 'declined'
-        : `took it back from ${inSentence(fromTechnician?.name)}`;
+      if (fromStatus === 'cancelled') return t`${name} reopened it`;
+      return fromTechnician?.id === event.byUserId
+        ? t`${name} declined`
+        : t`${name} took it back from ${former}`;
     case 'accepted':
-      return fromStatus && isOnVisit(fromStatus) ? 'paused the visit' : 'accepted';
+      return fromStatus && isOnVisit(fromStatus)
+        ? t`${name} paused the visit`
+        : t`${name} accepted`;
     case 'en_route':
-      return 'started travel';
+      return t`${name} started travel`;
     case 'on_site':
-      return 'arrived';
+      return t`${name} arrived`;
     case 'completed':
-      return acceptedEventId
-        ? `accepted the work of ${inSentence(toTechnician?.name)}, which completed it`
-        : 'completed it';
+      return event.acceptedEventId
+        ? t`${name} accepted the work of ${technician}, which completed it`
+        : t`${name} completed it`;
     case 'cancelled':
-      return 'cancelled it';
+      return t`${name} cancelled it`;
     default:
-      return 'updated it';
+      return t`${name} updated it`;
   }
 }
 
 export function headline(event: TaskEvent, wordDay: DayWording): string {
+  const name = inSentence(event.byName);
+  const step = stepName(event.toStatus, event.fromStatus);
   const [change, ...more] = event.changes;
-  const descriptions = {
-    status: () => describeStatusChange(event),
-    note: () => 'added a note',
-    edit: () =>
-      change && more.length === 0 ? describeChange(change, wordDay) : 'changed the details',
-    recovered: () => 'handed it in after the server was restored',
-    pin_settled: () => 'worked at this address, so its pin is now exact',
-    other: () => 'updated it',
-    refused: () => `sent “${stepName(event.toStatus, event.fromStatus)}”, which was refused`,
-  };
-  return `${inSentence(event.byName)} ${descriptions[event.kind]()}`;
+  switch (event.kind) {
+    case 'status':
+      return describeStatusChange(event, name);
+    case 'note':
+      return t`${name} added a note`;
+    case 'edit':
+      return change && more.length === 0
+        ? changeSentence(change, wordDay, name)
+        : t`${name} changed the details`;
+    case 'recovered':
+      return t`${name} handed it in after the server was restored`;
+    case 'pin_settled':
+      return t`${name} worked at this address, so its pin is now exact`;
+    case 'refused':
+      return t`${name} sent “${step}”, which was refused`;
+    case 'other':
+      return t`${name} updated it`;
+  }
 }
 
-const REFUSALS: Record<NonNullable<TaskEvent['refusalCode']>, string> = {
-  version_conflict: 'The task had changed before this arrived',
-  illegal_transition: 'The task was not ready for this step',
-  visit_in_progress: 'Another visit was in progress',
-  task_lost: 'The server had lost this task or its assignment in a restore',
+const REFUSALS = {
+  version_conflict: msg`The task had changed before this arrived`,
+  illegal_transition: msg`The task was not ready for this step`,
+  visit_in_progress: msg`Another visit was in progress`,
+  task_lost: msg`The server had lost this task or its assignment in a restore`,
 };
 
 /** The lines under an entry's headline. */
 export function facts(event: TaskEvent, wordDay: DayWording): string[] {
-  const { changes, distanceToPinM, refusalCode } = event;
+  const { changes, distanceToPinM, refusalCode, toStatus } = event;
+  const distance =
+    toStatus === 'on_site' && distanceToPinM !== null && formatDistance(distanceToPinM);
   return [
     ...(changes.length > 1 ? changes.map((change) => changeSentence(change, wordDay)) : []),
-    ...(refusalCode ? [REFUSALS[refusalCode]] : []),
-    ...(event.toStatus === 'on_site' && distanceToPinM !== null
-      ? [`Tapped ${formatDistance(distanceToPinM)} from the pin`]
-      : []),
+    ...(refusalCode ? [i18n._(REFUSALS[refusalCode])] : []),
+    ...(distance ? [t`Tapped ${distance} from the pin`] : []),
   ];
 }
 
 /** Why the entry's time is not simply when the server heard of it. */
 export function timeRemark(event: TimelineEvent): string | null {
-  if (event.isQueued) return 'not sent yet';
-  if (event.timeUncertain) return 'time uncertain: the phone’s clock was off';
-  const delay = Date.parse(event.receivedAt) - Date.parse(event.at);
-  return delay >= MINUTE ? `sent ${formatDuration(delay)} later` : null;
+  if (event.isQueued) return t`not sent yet`;
+  if (event.timeUncertain) return t`time uncertain: the phone’s clock was off`;
+  const delayMs = Date.parse(event.receivedAt) - Date.parse(event.at);
+  const duration = formatDuration(delayMs);
+  return delayMs >= MINUTE ? t`sent ${duration} later` : null;
 }

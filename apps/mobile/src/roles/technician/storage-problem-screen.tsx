@@ -1,58 +1,59 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { surfaces } from '@/components/layout';
-import { useAction } from '@/components/use-action';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { Header } from '@/navigation/header';
 import type { StorageProblem } from '@/platform/storage-error';
 import { retryDatabase } from '@/runtime/database';
 import { signOut } from '@/runtime/session';
 import { space } from '@/theme';
 
-const PROBLEMS: Record<StorageProblem, { title: string; hint: string }> = {
+const problems = (): Record<StorageProblem, { title: string; hint: string }> => ({
   other_tab: {
-    title: 'The app is open in another tab',
-    hint: 'Use that tab, or close it and try again here.',
+    title: t`The app is open in another tab`,
+    hint: t`Use that tab, or close it and try again here.`,
   },
   needs_https: {
-    title: 'This address needs HTTPS',
-    hint: 'Without it, a browser cannot keep your work or share your location. Ask your admin for the https address.',
+    title: t`This address needs HTTPS`,
+    hint: t`Without it, a browser cannot keep your work or share your location. Ask your admin for the https address.`,
   },
   private_tab: {
-    title: 'This tab cannot keep your work',
-    hint: 'A private tab has no storage, and nor does a browser that blocks site data. Open this address in an ordinary tab.',
+    title: t`This tab cannot keep your work`,
+    hint: t`A private tab has no storage, and nor does a browser that blocks site data. Open this address in an ordinary tab.`,
   },
   failed: Platform.select({
     web: {
-      title: 'This browser’s storage could not be opened',
-      hint: 'Check the connection and the free space, then try again. Nothing has been deleted.',
+      title: t`This browser’s storage could not be opened`,
+      hint: t`Check the connection and the free space, then try again. Nothing has been deleted.`,
     },
     default: {
-      title: 'This phone’s storage could not be opened',
-      hint: 'Free some space and try again. Nothing has been deleted.',
+      title: t`This phone’s storage could not be opened`,
+      hint: t`Free some space and try again. Nothing has been deleted.`,
     },
   }),
-};
+});
 
 async function tryAgain(): Promise<void> {
-  if (!(await retryDatabase())) throw new Error('It still does not open');
+  if (!(await retryDatabase())) throw new Error(t`It still does not open`);
 }
 
 export function StorageProblemScreen({ problem }: { problem: StorageProblem }): ReactElement {
-  const retry = useAction();
+  const retry = useGuardedMutation(tryAgain);
   const mayPass = problem === 'other_tab' || problem === 'failed';
   return (
     <View style={surfaces.page}>
-      <Header title="Service Dispatch" />
-      <EmptyState icon="sd-storage" {...PROBLEMS[problem]} />
+      <Header title={t`Service Dispatch`} />
+      <EmptyState icon="sd-storage" {...problems()[problem]} />
       <View style={styles.actions}>
-        <ErrorBanner message={retry.error} />
+        <ErrorBanner message={retry.errorMessage} />
         {mayPass && (
-          <Button label="Try again" isBusy={retry.isBusy} onPress={() => retry.run(tryAgain)} />
+          <Button label={t`Try again`} isBusy={retry.isPending} onPress={() => retry.mutate()} />
         )}
-        <Button look="quiet" label="Sign out" onPress={signOut} />
+        <Button look="quiet" label={t`Sign out`} onPress={signOut} />
       </View>
     </View>
   );

@@ -1,47 +1,57 @@
-import type { ReactElement } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, useState } from 'react';
+import { dayOf } from '@/components/format';
+import { LargeText } from '@/components/text';
 import { RoleNavigator } from '@/navigation/role-navigator';
 import type { RolePlan } from '@/navigation/role-plan';
+import { useNow } from '@/queries/session';
 import { MyMap } from './map/my-map';
-import { MyProfile } from './my-profile';
+import { MyProfile, useLargeText } from './my-profile';
 import { SyncButton } from './sync/sync-marks';
 import { SyncScreen } from './sync/sync-screen';
 import { MyTasks } from './tasks/my-tasks';
+import { countNewStops } from './tasks/sections';
 import { TaskScreen } from './tasks/task-screen';
 import { useWork } from './use-technician';
 import { WorkGate } from './work-gate';
 
-function useNewTaskCount(): number {
-  return useWork(({ tasks }) => tasks.filter((task) => task.status === 'assigned').length);
+function useNewStopCount(): number {
+  const today = dayOf(useNow());
+  return useWork(({ tasks }) => countNewStops(tasks, today));
 }
 
-const PLAN: RolePlan = {
+const createPlan = (): RolePlan => ({
   tabs: [
     {
       path: 'tasks',
-      label: 'My tasks',
+      label: t`My tasks`,
       icon: 'assignment',
       Home: MyTasks,
       beside: {
         icon: 'assignment',
-        title: 'Pick a task',
-        hint: 'Its address and next step show here.',
+        title: t`Pick a task`,
+        hint: t`Its address and next step show here.`,
       },
     },
-    { path: 'map', label: 'Map', icon: 'map', Home: MyMap },
-    { path: 'profile', label: 'Profile', icon: 'person', Home: MyProfile },
+    { path: 'map', label: t`Map`, icon: 'map', Home: MyMap },
+    { path: 'profile', label: t`Profile`, icon: 'person', Home: MyProfile },
   ],
   screens: {
-    Task: { title: 'Task', path: 'tasks/:id', Screen: TaskScreen },
-    Sync: { title: 'Sync', path: 'sync', Screen: SyncScreen },
+    Task: { title: t`Task`, path: 'tasks/:id', Screen: TaskScreen },
+    Sync: { title: t`Sync`, path: 'sync', Screen: SyncScreen },
   },
   HeaderAction: SyncButton,
-  useTabCount: useNewTaskCount,
-};
+  useTabCount: useNewStopCount,
+});
 
 export function TechnicianApp(): ReactElement {
+  const [plan] = useState(createPlan);
+  const [isLarge] = useLargeText();
   return (
-    <WorkGate>
-      <RoleNavigator plan={PLAN} />
-    </WorkGate>
+    <LargeText isOn={isLarge}>
+      <WorkGate>
+        <RoleNavigator plan={plan} />
+      </WorkGate>
+    </LargeText>
   );
 }

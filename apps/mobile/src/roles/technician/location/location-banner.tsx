@@ -1,44 +1,48 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
-import { useAction } from '@/components/use-action';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { openAppSettings } from '@/platform/links';
 import type { LocationView } from '@/runtime/session';
 import { useLocation, useTechnician, useWork } from '../use-technician';
 
-const PROBLEMS = {
+type Problem = 'elsewhere' | 'toggle' | 'can_ask' | 'denied' | 'services' | 'approximate';
+
+/** `fix` names the one tap in the app that mends it, if there is one. */
+const problems = (): Record<Problem, { title: string; why: string; fix: string | null }> => ({
   elsewhere: {
-    title: 'Another device tracks this visit',
-    why: 'If you carry this one, take over. The other then stops.',
-    fix: 'Track from this device',
+    title: t`Another device tracks this visit`,
+    why: t`If you carry this one, take over. The other then stops.`,
+    fix: t`Track from this device`,
   },
   toggle: {
-    title: 'Location sharing is off',
-    why: 'The admin sees “location off”.',
-    fix: 'Turn on',
+    title: t`Location sharing is off`,
+    why: t`The admin sees “location off”.`,
+    fix: t`Turn on`,
   },
   can_ask: {
-    title: 'Share your location during visits',
-    why: 'The admin sees where you are from Start travel until you finish, and at no other time.',
-    fix: 'Allow location',
+    title: t`Share your location during visits`,
+    why: t`The admin sees where you are from Start travel until you finish, and at no other time.`,
+    fix: t`Allow location`,
   },
   denied: {
-    title: 'Location is not allowed',
-    why: 'The admin sees “location off”. Your tasks work as usual.',
+    title: t`Location is not allowed`,
+    why: t`The admin sees “location off”. Your tasks work as usual.`,
     fix: null,
   },
   services: {
-    title: 'Location is switched off on this device',
-    why: 'The admin sees “location off”. Your tasks work as usual.',
+    title: t`Location is switched off on this device`,
+    why: t`The admin sees “location off”. Your tasks work as usual.`,
     fix: null,
   },
   approximate: {
-    title: 'Location is only approximate',
-    why: 'Your dot can be kilometres off. Allow precise location.',
+    title: t`Location is only approximate`,
+    why: t`Your dot can be kilometres off. Allow precise location.`,
     fix: null,
   },
-};
+});
 
-function problemOf(view: LocationView): keyof typeof PROBLEMS | null {
+function problemOf(view: LocationView): Problem | null {
   const { permission } = view;
   if (view.isPastLimit) return null;
   if (view.isTrackedElsewhere) return 'elsewhere';
@@ -53,22 +57,21 @@ function problemOf(view: LocationView): keyof typeof PROBLEMS | null {
 /** Why the admin cannot follow this phone, and the way to change that. */
 export function LocationBanner({ isBrief }: { isBrief?: boolean }): ReactElement | null {
   const { setSharing, takeOver, requestLocationPermission } = useTechnician();
-  const saving = useAction();
   const problem = useLocation(problemOf);
   const isOnVisit = useWork(({ visit }) => visit !== null);
-  if (!problem) return null;
-
-  const { title, why, fix } = PROBLEMS[problem];
-  // What one tap in the app can change is only worth a banner during a visit.
-  if (fix && !isOnVisit) return null;
-  function mend(): Promise<void> {
+  const mending = useGuardedMutation(() => {
     if (problem === 'elsewhere') return takeOver();
     return problem === 'toggle' ? setSharing(true) : requestLocationPermission();
-  }
+  });
+  if (!problem) return null;
+
+  const { title, why, fix } = problems()[problem];
+  // What one tap in the app can change is only worth a banner during a visit.
+  if (fix && !isOnVisit) return null;
   const action =
     !fix && openAppSettings
-      ? { label: 'Open settings', onPress: openAppSettings }
-      : { label: fix ?? 'Check again', onPress: () => saving.run(mend) };
+      ? { label: t`Open settings`, onPress: openAppSettings }
+      : { label: fix ?? t`Check again`, onPress: () => mending.mutate() };
   return (
     <Banner
       icon={problem === 'elsewhere' ? 'devices' : 'location-off'}
@@ -80,8 +83,8 @@ export function LocationBanner({ isBrief }: { isBrief?: boolean }): ReactElement
               why,
               !fix &&
                 !openAppSettings &&
-                'Change it in this site’s settings, beside the browser’s address bar.',
-              saving.error,
+                t`Change it in this site’s settings, beside the browser’s address bar.`,
+              mending.errorMessage,
             ]
       }
       actions={[action]}

@@ -1,61 +1,47 @@
 import { LIMITS } from '@dispatch/domain';
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
 import { ErrorBanner } from '@/components/banner';
 import { DetailLine } from '@/components/detail-line';
-import { Card, Section, surfaces } from '@/components/layout';
-import { colors, fonts, radii, space } from '@/theme';
-import { Touchable } from '@/components/touchable';
-import { useAction } from '@/components/use-action';
+import { Card, Section } from '@/components/layout';
+import { SwitchRow } from '@/components/switch-row';
+import { Text } from '@/components/text';
+import { i18n } from '@/i18n';
+import { fonts } from '@/theme';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { useLocation, useTechnician } from '../use-technician';
 import { LocationBanner } from './location-banner';
-import { LIMIT_HOURS, useSharing } from './sharing';
+import { limitHours, useSharing } from './sharing';
 
-const LABEL = 'Share location during visits';
 const PERMISSIONS = {
-  undetermined: 'not asked yet',
-  granted: 'allowed',
-  approximate: 'approximate only',
-  denied: 'denied',
+  undetermined: msg`Location permission: not asked yet`,
+  granted: msg`Location permission: allowed`,
+  approximate: msg`Location permission: approximate only`,
+  denied: msg`Location permission: denied`,
 };
 
 export function SharingSettings(): ReactElement {
   const { setSharing } = useTechnician();
   const location = useLocation((view) => view);
-  const isOn = location.sharingEnabled;
   const sharing = useSharing();
-  const action = useAction();
+  const saving = useGuardedMutation(setSharing);
+  const { pingDays } = LIMITS;
   return (
-    <Section title="Location">
+    <Section title={t`Location`}>
       <Card>
-        {/* The whole row is the switch: the platform's own is too small for a thumb. */}
-        <Touchable
-          role="switch"
-          aria-label={LABEL}
-          aria-checked={isOn}
-          onPress={() => action.run(() => setSharing(!isOn))}
-          style={styles.row}
-        >
-          <Text style={[fonts.strong, surfaces.grow]}>{LABEL}</Text>
-          <View style={[styles.track, isOn && styles.trackOn]}>
-            <View style={styles.thumb} />
-          </View>
-        </Touchable>
+        <SwitchRow
+          label={t`Share location during visits`}
+          isOn={location.sharingEnabled}
+          onChange={saving.mutate}
+        />
         <Text style={fonts.detail}>
-          {`Recorded only from Start travel until you complete or pause, and for ${LIMIT_HOURS} hours at most. Admins see your trail for ${LIMITS.pingDays} days.`}
+          {t`Recorded only from Start travel until you complete or pause, and for ${limitHours} hours at most. Admins see your trail for ${pingDays} days.`}
         </Text>
-        <DetailLine icon="lock-outline">{`Location permission: ${PERMISSIONS[location.permission]}`}</DetailLine>
+        <DetailLine icon="lock-outline">{i18n._(PERMISSIONS[location.permission])}</DetailLine>
         <DetailLine icon={sharing.icon}>{sharing.label}</DetailLine>
       </Card>
-      <ErrorBanner message={action.error} />
+      <ErrorBanner message={saving.errorMessage} />
       <LocationBanner />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  track: { width: 52, padding: 3, borderRadius: radii.round, backgroundColor: colors.muted },
-  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 26, height: 26, borderRadius: radii.round, backgroundColor: colors.card },
-});

@@ -1,10 +1,11 @@
 import { HOUR, isApproximate, isCurrentPosition, TRACKING_LIMIT_MS } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import type { IconName } from '@/components/icon';
 import { useNow } from '@/queries/session';
 import type { LocationView } from '@/runtime/session';
 import { useLocation } from '../use-technician';
 
-export const LIMIT_HOURS = TRACKING_LIMIT_MS / HOUR;
+export const limitHours = TRACKING_LIMIT_MS / HOUR;
 
 type SharingState =
   | 'sharing'
@@ -16,16 +17,16 @@ type SharingState =
   | 'past_limit'
   | 'off';
 
-const WORDING: Record<SharingState, { icon: IconName; label: string }> = {
-  sharing: { icon: 'near-me', label: 'Sharing your location' },
-  starting: { icon: 'location-searching', label: 'Finding your position' },
-  approximate: { icon: 'gps-not-fixed', label: 'Sharing an approximate location' },
-  no_fix: { icon: 'gps-off', label: 'No GPS fix' },
-  uploads_failing: { icon: 'cloud-off', label: 'Your position is not reaching the admin' },
-  elsewhere: { icon: 'devices', label: 'Tracked on your other device' },
-  past_limit: { icon: 'location-off', label: `Sharing stopped after ${LIMIT_HOURS} hours` },
-  off: { icon: 'location-off', label: 'Not sharing your location' },
-};
+const wording = (): Record<SharingState, { icon: IconName; label: string }> => ({
+  sharing: { icon: 'near-me', label: t`Sharing your location` },
+  starting: { icon: 'location-searching', label: t`Finding your position` },
+  approximate: { icon: 'gps-not-fixed', label: t`Sharing an approximate location` },
+  no_fix: { icon: 'gps-off', label: t`No GPS fix` },
+  uploads_failing: { icon: 'cloud-off', label: t`Your position is not reaching the admin` },
+  elsewhere: { icon: 'devices', label: t`Tracked on your other device` },
+  past_limit: { icon: 'location-off', label: t`Sharing stopped after ${limitHours} hours` },
+  off: { icon: 'location-off', label: t`Not sharing your location` },
+});
 
 function sharingStateOf(view: LocationView, nowMs: number): SharingState {
   const { position } = view;
@@ -43,5 +44,5 @@ function sharingStateOf(view: LocationView, nowMs: number): SharingState {
 export function useSharing(): { state: SharingState; icon: IconName; label: string } {
   const now = useNow();
   const state = useLocation((view) => sharingStateOf(view, now));
-  return { state, ...WORDING[state] };
+  return { state, ...wording()[state] };
 }

@@ -1,4 +1,5 @@
 import { isApproximate, isCurrentPosition, isStale, toInstant } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import { useFocusEffect } from '@react-navigation/native';
 import { formatAgo } from '@/components/format';
 import type { MapPin } from '@/components/map';
@@ -26,7 +27,7 @@ export function useOwnPin(): MapPin | undefined {
     seenAt,
     isStale: isStale(position.at, now),
     status,
-    title: 'You',
+    title: t`You`,
     caption: isCurrentPosition(position.at, now) ? undefined : formatAgo(seenAt, now),
   };
 }

@@ -1,16 +1,17 @@
-import { STATUS_LABELS } from '@dispatch/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { joinParts } from '@/components/format';
 import { Icon } from '@/components/icon';
+import { statusLabel } from '@/components/labels';
 import { surfaces } from '@/components/layout';
+import { Text } from '@/components/text';
 import { colors, fonts, space } from '@/theme';
 import { Touchable } from '@/components/touchable';
 import { showTask } from '@/navigation/routes';
 import { useWork } from '../use-technician';
 import { useSharing } from './sharing';
-import { QUESTIONS, useLongVisitReminder, useQuestion } from './visit-status';
+import { askQuestion, useLongVisitReminder, useQuestion } from './visit-status';
 
 /** Leads back to the current visit from every tab, and says whether the phone is sharing. */
 export function VisitBar({ selectedId }: { selectedId?: string }): ReactElement | null {
@@ -30,10 +31,10 @@ export function VisitBar({ selectedId }: { selectedId?: string }): ReactElement 
       <Icon name={sharing.icon} color={colors.onDark} />
       <View style={surfaces.grow}>
         <Text numberOfLines={1} style={[fonts.strong, styles.text]}>
-          {`${STATUS_LABELS[visit.status]}: ${visit.title}`}
+          {`${statusLabel(visit.status)}: ${visit.customer.name}`}
         </Text>
-        <Text style={[fonts.detail, styles.text]}>
-          {joinParts(question && QUESTIONS[question], reminder, sharing.label)}
+        <Text numberOfLines={2} style={[fonts.detail, styles.text]}>
+          {joinParts(question && askQuestion(question), reminder, sharing.label)}
         </Text>
       </View>
       <Icon name="chevron-right" size={24} color={colors.onDark} />

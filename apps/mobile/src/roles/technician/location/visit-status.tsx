@@ -1,4 +1,5 @@
 import { HOUR, isCurrentPosition, VISIT_REMINDER_MS } from '@dispatch/domain';
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
 import { DetailLine } from '@/components/detail-line';
@@ -6,12 +7,16 @@ import { useNow } from '@/queries/session';
 import { colors } from '@/theme';
 import { useLocation, useTechnician } from '../use-technician';
 import { LocationBanner } from './location-banner';
-import { LIMIT_HOURS, useSharing } from './sharing';
+import { limitHours, useSharing } from './sharing';
 
-export const QUESTIONS = { arrival: 'Arrived?', departure: 'Still on this visit?' };
+type Question = 'arrival' | 'departure';
+
+export function askQuestion(question: Question): string {
+  return question === 'arrival' ? t`Arrived?` : t`Still on this visit?`;
+}
 
 /** The question that the technician's position raises, if any. */
-export function useQuestion(): keyof typeof QUESTIONS | null {
+export function useQuestion(): Question | null {
   const now = useNow();
   return useLocation(({ arrivalPromptTaskId, departurePromptTaskId, position }) => {
     if (departurePromptTaskId) return 'departure';
@@ -24,8 +29,12 @@ export function useQuestion(): keyof typeof QUESTIONS | null {
 export function useLongVisitReminder(): string | null {
   const now = useNow();
   const openForMs = now - (useLocation(({ visit }) => visit?.startedAt) ?? now);
+  const hours = Math.floor(openForMs / HOUR);
   return openForMs >= VISIT_REMINDER_MS
-    ? `This visit has been open for ${Math.floor(openForMs / HOUR)} hours`
+    ? plural(hours, {
+        one: 'This visit has been open for # hour',
+        other: 'This visit has been open for # hours',
+      })
     : null;
 }
 
@@ -34,8 +43,8 @@ export function VisitBanners(): ReactElement {
   const reminder = useLongVisitReminder();
   const isPastLimit = useLocation((view) => view.isPastLimit);
   const advice = isPastLimit
-    ? `Sharing stops after ${LIMIT_HOURS} hours. Complete the task, or pause it and start travel again.`
-    : 'If you have left, complete or pause it. That also stops sharing your location.';
+    ? t`Sharing stops after ${limitHours} hours. Complete the task, or pause it and start travel again.`
+    : t`If you have left, complete or pause it. That also stops sharing your location.`;
   return (
     <>
       {reminder && <Banner icon="schedule" title={reminder} lines={[advice]} />}
@@ -56,21 +65,21 @@ export function VisitStatus(): ReactElement {
         <Banner
           tone="info"
           icon="place"
-          title={QUESTIONS.arrival}
-          lines={['You are near the customer’s pin.']}
-          actions={[{ label: 'Not yet', onPress: dismissArrivalPrompt }]}
+          title={askQuestion(question)}
+          lines={[t`You are near the customer’s pin.`]}
+          actions={[{ label: t`Not yet`, onPress: dismissArrivalPrompt }]}
         />
       )}
       {question === 'departure' && (
         <Banner
           icon="directions-car"
-          title={QUESTIONS.departure}
-          lines={['You have left the site. Complete or pause to stop sharing.']}
-          actions={[{ label: 'I am coming back', onPress: dismissDeparturePrompt }]}
+          title={askQuestion(question)}
+          lines={[t`You have left the site. Complete or pause to stop sharing.`]}
+          actions={[{ label: t`I am coming back`, onPress: dismissDeparturePrompt }]}
         />
       )}
       <DetailLine isBrief icon={icon} color={isFine ? undefined : colors.warning}>
-        {state === 'no_fix' ? `${label}. Move outside or near a window` : label}
+        {state === 'no_fix' ? t`No GPS fix. Move outside or near a window` : label}
       </DetailLine>
     </>
   );

@@ -1,16 +1,21 @@
-import { describeProgress, groupIntoStops, isFolded, isHeld, type Task } from '@dispatch/domain';
+import { groupIntoStops, isFolded, isHeld, type Task } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { surfaces } from '@/components/layout';
-import { formatSchedule } from '@/components/format';
+import { dayOf, formatLate, formatSchedule } from '@/components/format';
 import { taskPin } from '@/components/map/task-pin';
+import { FixedBanners } from '@/components/page';
+import { formatProgress, isLater } from '@/components/tasks/stops';
 import type { HomeProps } from '@/navigation/routes';
 import { type MapPin, MapView } from '@/components/map';
 import { useNow } from '@/queries/session';
 import { LocationBanner } from '../location/location-banner';
 import { useOwnPin, useWatchOwnPosition } from '../location/use-own-pin';
 import { VisitBar } from '../location/visit-bar';
+import { Notices } from '../sync/notices';
+import { OfflineBanner } from '../sync/sync-marks';
 import { useLocation, useTechnician, useWork } from '../use-technician';
 
 function pinsOf(tasks: readonly Task[], now: number): MapPin[] {
@@ -18,8 +23,11 @@ function pinsOf(tasks: readonly Task[], now: number): MapPin[] {
     stop.tasks
       .filter(({ status }) => isHeld(status))
       .flatMap((task) => {
-        const when = task.scheduledFor ? formatSchedule(task, now) : undefined;
-        return taskPin(task, isFolded(stop) ? describeProgress(stop) : when);
+        const when = task.scheduledFor && formatSchedule(task, now);
+        const isFaint = isLater(task, dayOf(now));
+        const state = isFolded(stop) && !isFaint ? formatProgress(stop) : when;
+        const caption = formatLate(stop.tasks, now) ?? state ?? undefined;
+        return taskPin(task, caption).map((pin) => ({ ...pin, isFaint }));
       }),
   );
 }
@@ -38,28 +46,31 @@ export function MyMap({ open }: HomeProps): ReactElement {
 
   return (
     <View style={surfaces.page}>
-      <View>
+      <FixedBanners>
+        <OfflineBanner onDetails={() => open('Sync')} />
+        <Notices />
         {taskPins.length === 0 && (
           <Banner
             tone="neutral"
             icon="place"
-            title="No active tasks"
-            lines={['Their pins show here.']}
+            title={t`No active tasks`}
+            lines={[t`Their pins show here.`]}
           />
         )}
         {isUnasked && !visitId && (
           <Banner
             tone="info"
             icon="my-location"
-            title="See yourself on the map"
-            lines={['Outside a visit, nobody else sees it.']}
-            actions={[{ label: 'Allow location', onPress: requestLocationPermission }]}
+            title={t`See yourself on the map`}
+            lines={[t`Outside a visit, nobody else sees it.`]}
+            actions={[{ label: t`Allow location`, onPress: requestLocationPermission }]}
           />
         )}
         <LocationBanner isBrief />
-      </View>
+        <View />
+      </FixedBanners>
       <MapView
-        label="Your position and your tasks"
+        label={t`Your position and your tasks`}
         pins={
           ownPin ? [...taskPins, { ...ownPin, isInert: true, destinationId: visitId }] : taskPins
         }

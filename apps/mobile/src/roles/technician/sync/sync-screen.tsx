@@ -1,48 +1,58 @@
-import type { QueuedStep, SenderState } from '@dispatch/client';
+import type { Problem, QueuedStep, SenderState } from '@dispatch/client';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
 import { useStore } from 'zustand';
-import { Badge } from '@/components/badge';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
 import { formatAgo, formatMoment, joinParts } from '@/components/format';
 import { Card, Row, Section } from '@/components/layout';
 import { Page } from '@/components/page';
+import { noteInWords } from '@/components/ready-reasons';
+import { Text } from '@/components/text';
 import { stepName } from '@/components/timeline/wording';
-import { useAction } from '@/components/use-action';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { useNow } from '@/queries/session';
-import { colors, fonts, tones } from '@/theme';
+import { colors, fonts } from '@/theme';
 import { useTechnician, useWork } from '../use-technician';
-import { describeWaiting, SYNC_MARKS } from './sync-marks';
-import { useProblem } from './use-problem';
-
-const OUT_OF_DATE = { label: 'Not up to date', icon: 'cloud-off', tone: tones.warning } as const;
-const SENDING = { step: 'Sending your work', pings: 'Sending your position', refresh: null };
+import { Notices } from './notices';
+import { StorageWarning } from './storage-warning';
+import { describeWaiting, MarkBadge, overallMark, RestoreLine } from './sync-marks';
+import { describeProblem, useProblem } from './use-problem';
 
 /** A refresh comes and goes too quickly to be worth a line. */
 function describeSender(state: SenderState, hasWaiting: boolean): string | null {
   if (!hasWaiting) return null;
-  if (state.phase === 'sending') return SENDING[state.kind] ?? 'Checking for changes first';
-  if (state.phase === 'signed_out') return 'Waiting for you to sign in again';
+  if (state.phase === 'sending') {
+    if (state.kind === 'refresh') return t`Checking for changes first`;
+    return state.kind === 'step' ? t`Sending your work` : t`Sending your position`;
+  }
+  if (state.phase === 'signed_out') return t`Waiting for you to sign in again`;
   if (state.phase !== 'waiting') return null;
-  return state.problem ? 'Waiting to try again' : 'Waiting to send the next positions together';
+  return state.problem ? t`Waiting to try again` : t`Waiting to send the next positions together`;
 }
 
-function WaitingStep({ step, blockedBy }: { step: QueuedStep; blockedBy?: string }): ReactElement {
+function WaitingStep({
+  step,
+  blockedBy,
+}: {
+  step: QueuedStep;
+  blockedBy?: Problem['reason'];
+}): ReactElement {
   const { work } = useTechnician();
   const now = useNow();
-  const action = useAction();
+  const settingAside = useGuardedMutation(() => work.setAside(step.id));
+  const reason = blockedBy && describeProblem(blockedBy).title;
   return (
     <Card>
       <Text style={fonts.strong}>
         {joinParts(stepName(step.toStatus, step.fromStatus), step.taskTitle)}
       </Text>
-      {step.note && <Text style={fonts.body}>{step.note}</Text>}
+      {step.note && <Text style={fonts.body}>{noteInWords(step.note)}</Text>}
       <Text style={fonts.detail}>{formatMoment(step.at, now)}</Text>
-      {blockedBy && (
+      {reason && (
         <DetailLine icon="error-outline" color={colors.warning}>
-          {`Not getting through. ${blockedBy}`}
+          {t`Not getting through. ${reason}`}
         </DetailLine>
       )}
       {blockedBy && step.kind === 'note' && (
@@ -50,12 +60,12 @@ function WaitingStep({ step, blockedBy }: { step: QueuedStep; blockedBy?: string
           <Button
             isSmall
             look="tinted"
-            label="Set this note aside"
-            onPress={() => action.run(() => work.setAside(step.id))}
+            label={t`Set this note aside`}
+            onPress={() => settingAside.mutate()}
           />
         </Row>
       )}
-      <ErrorBanner message={action.error} />
+      <ErrorBanner message={settingAside.errorMessage} />
     </Card>
   );
 }
@@ -65,14 +75,16 @@ export function SyncScreen(): ReactElement {
   const state = useWork((all) => all);
   const problem = useProblem();
   const now = useNow();
-  const retry = useAction();
+  const retry = useGuardedMutation(() => work.retryNow());
   const waiting = describeWaiting(state);
   const doing = useStore(work.senderState, (sender) => describeSender(sender, waiting !== null));
   const { steps, blocked } = state;
   const isFirstOfTask = (step: QueuedStep): boolean =>
     steps.find(({ taskId }) => taskId === step.taskId) === step;
   // What blocks a step is said on its card.
-  const otherError = Object.keys(blocked).length === 0 ? state.lastError : null;
+  const hasOtherError = Object.keys(blocked).length === 0 && state.lastError !== null;
+  const otherError = hasOtherError && t`Some of your work is not getting through`;
+  const ago = state.lastSyncAt && formatAgo(state.lastSyncAt, now);
   const trouble = problem ? [problem.title, problem.advice].filter(Boolean).join('. ') : otherError;
 
   return (
@@ -80,31 +92,33 @@ export function SyncScreen(): ReactElement {
       footer={
         <Button
           icon="sync"
-          label="Retry"
-          isBusy={retry.isBusy}
-          onPress={() => retry.run(() => work.retryNow())}
+          label={t`Retry`}
+          isBusy={retry.isPending}
+          onPress={() => retry.mutate()}
         />
       }
     >
       <Card>
         <Row>
-          <Badge {...(problem && state.sync === 'synced' ? OUT_OF_DATE : SYNC_MARKS[state.sync])} />
+          <MarkBadge mark={overallMark(state)} />
         </Row>
-        <Text style={fonts.heading}>{waiting ? `${waiting} waiting` : 'Nothing is waiting'}</Text>
+        <Text style={fonts.name}>{waiting ?? t`Nothing is waiting`}</Text>
         {trouble && (
           <DetailLine icon="error-outline" color={colors.warning}>
             {trouble}
           </DetailLine>
         )}
         {doing && <DetailLine icon="schedule">{doing}</DetailLine>}
-        <DetailLine icon="history">{`Last sync: ${state.lastSyncAt ? formatAgo(state.lastSyncAt, now) : 'never'}`}</DetailLine>
+        <DetailLine icon="history">{ago ? t`Last sync: ${ago}` : t`Last sync: never`}</DetailLine>
         <Text style={fonts.detail}>
-          Your work stays here until the server has it, with the time at which you did it. Sending
-          is tried again by itself.
+          {t`Your work stays here until the server has it, with the time at which you did it. Sending is tried again by itself.`}
         </Text>
       </Card>
+      <RestoreLine />
+      <Notices about={({ kind }) => kind === 'set_aside'} />
+      <StorageWarning staysShown />
       {steps.length > 0 && (
-        <Section title="Waiting, oldest first">
+        <Section title={t`Waiting, oldest first`}>
           {steps.map((step) => (
             <WaitingStep
               key={step.id}

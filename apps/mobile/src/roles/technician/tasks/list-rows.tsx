@@ -1,22 +1,29 @@
 import type { WorkTask } from '@dispatch/client';
+import { msg, plural, t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
-import { DetailLine } from '@/components/detail-line';
-import { counted, formatDay } from '@/components/format';
+import { formatDay } from '@/components/format';
 import { FieldError } from '@/components/forms/field';
+import { SearchField } from '@/components/forms/text-field';
 import { Icon } from '@/components/icon';
 import { Row, SectionLabel, surfaces } from '@/components/layout';
 import { StopCard } from '@/components/tasks/stop-card';
 import { TaskCard } from '@/components/tasks/task-card';
+import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { useAction } from '@/components/use-action';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
+import { i18n } from '@/i18n';
 import { useNow } from '@/queries/session';
-import { colors, fonts, radii, space } from '@/theme';
-import { SyncBadge } from '../sync/sync-marks';
+import { colors, fonts, radii, space, statusTones } from '@/theme';
 import { requireStored } from '../use-technician';
+import { MachineLine } from './machine-line';
 import type { ListRow } from './sections';
+import { TaskMarks } from './task-marks';
 import { useTakeSteps } from './use-steps';
+
+const TITLES = { new: msg`New`, active: msg`Active`, history: msg`Completed history` };
 
 function Heading({
   toAccept,
@@ -26,12 +33,12 @@ function Heading({
   children: ReactNode;
 }): ReactElement {
   const takeSteps = useTakeSteps();
-  const action = useAction();
   const taps = toAccept.map(({ id, status }) => ({
     taskId: id,
     from: status,
     toStatus: 'accepted' as const,
   }));
+  const accepting = useGuardedMutation(() => takeSteps(taps).then(requireStored));
   return (
     <>
       <Row style={styles.spread}>
@@ -41,12 +48,12 @@ function Heading({
             isSmall
             look="success"
             icon="done-all"
-            label="Accept all"
-            onPress={() => action.run(() => takeSteps(taps).then(requireStored))}
+            label={t`Accept all`}
+            onPress={() => accepting.mutate()}
           />
         )}
       </Row>
-      <FieldError error={action.error} />
+      <FieldError error={accepting.errorMessage} />
     </>
   );
 }
@@ -55,43 +62,27 @@ function DayLabel({ day }: { day: string }): ReactElement {
   return <Text style={fonts.strong}>{formatDay(day, useNow())}</Text>;
 }
 
-function TaskLines({
-  tasks,
-  hasAddress,
-}: {
-  tasks: WorkTask[];
-  hasAddress: boolean;
-}): ReactElement {
-  const waiting = tasks.find(({ sync }) => sync !== 'synced');
-  return (
-    <>
-      {hasAddress && tasks[0] && (
-        <DetailLine isBrief icon="place">
-          {tasks[0].customer.addressText}
-        </DetailLine>
-      )}
-      {waiting && (
-        <Row>
-          <SyncBadge mark={waiting.sync} />
-        </Row>
-      )}
-    </>
-  );
-}
-
 interface Props {
   row: ListRow;
   selectedId?: string;
   onOpenTask: (id: string) => void;
   onToggle: (key: string) => void;
+  onSearch: (key: string, query: string) => void;
 }
 
-export function MyTasksRow({ row, selectedId, onOpenTask, onToggle }: Props): ReactElement {
+export function MyTasksRow({
+  row,
+  selectedId,
+  onOpenTask,
+  onToggle,
+  onSearch,
+}: Props): ReactElement {
+  const toggle = (): void => onToggle(row.key);
   switch (row.type) {
     case 'heading':
       return (
         <Heading toAccept={row.toAccept}>
-          <SectionLabel>{row.title}</SectionLabel>
+          <SectionLabel>{i18n._(TITLES[row.section])}</SectionLabel>
         </Heading>
       );
     case 'day':
@@ -100,42 +91,62 @@ export function MyTasksRow({ row, selectedId, onOpenTask, onToggle }: Props): Re
           <DayLabel day={row.day} />
         </Heading>
       );
-    case 'later':
+    case 'later': {
+      const { tasks, newCount, isUnfolded } = row;
+      const count = tasks.length;
       return (
-        <Touchable
-          aria-expanded={row.isUnfolded}
-          onPress={() => onToggle(row.key)}
-          style={styles.later}
-        >
-          <Text
-            style={[fonts.strong, surfaces.grow]}
-          >{`Later · ${counted(row.count, 'task')}`}</Text>
-          <Icon name={row.isUnfolded ? 'expand-less' : 'expand-more'} color={colors.primary} />
+        <Touchable aria-expanded={isUnfolded} onPress={toggle} style={styles.later}>
+          <Row style={surfaces.grow}>
+            <Text style={fonts.strong}>
+              {plural(count, { one: 'Later · # task', other: 'Later · # tasks' })}
+            </Text>
+            {newCount > 0 && (
+              <Badge
+                tone={statusTones.assigned}
+                label={plural(newCount, { one: '# to answer', other: '# to answer' })}
+              />
+            )}
+            {!isUnfolded && <TaskMarks tasks={tasks} />}
+          </Row>
+          <Icon name={isUnfolded ? 'expand-less' : 'expand-more'} color={colors.primary} />
         </Touchable>
       );
+    }
     case 'stop':
       return (
-        <StopCard
-          stop={row.stop}
-          summary={row.progress}
-          isUnfolded={row.isUnfolded}
-          onPress={() => onToggle(row.key)}
-        >
-          <TaskLines hasAddress tasks={row.stop.tasks} />
+        <StopCard stop={row.stop} whole={row.whole} isUnfolded={row.isUnfolded} onPress={toggle}>
+          <TaskMarks tasks={row.stop.tasks} />
         </StopCard>
       );
-    case 'task': {
-      const { task } = row;
+    case 'search':
       return (
-        <View style={row.isInStop && styles.inStop}>
-          <TaskCard
-            task={task}
-            isSelected={task.id === selectedId}
-            onPress={() => onOpenTask(task.id)}
-          >
-            <TaskLines tasks={[task]} hasAddress={!row.isInStop} />
-          </TaskCard>
+        <View style={styles.search}>
+          <SearchField
+            label={t`Find a machine`}
+            value={row.query}
+            onChangeText={(query) => onSearch(row.stopKey, query)}
+          />
+          {!row.hasMatches && (
+            <Text
+              style={fonts.detail}
+            >{t`No machine matches. Try a part of its serial number.`}</Text>
+          )}
         </View>
+      );
+    case 'machine':
+    case 'task': {
+      const { task, whole } = row;
+      const opens = {
+        task,
+        isSelected: task.id === selectedId,
+        onPress: () => onOpenTask(task.id),
+      };
+      return row.type === 'machine' ? (
+        <MachineLine {...opens} whole={whole} />
+      ) : (
+        <TaskCard {...opens} stopTasks={whole.tasks}>
+          <TaskMarks tasks={[task]} />
+        </TaskCard>
       );
     }
   }
@@ -148,8 +159,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
     borderRadius: radii.card,
     backgroundColor: colors.fill,
   },
-  inStop: { marginLeft: space.lg },
+  search: { gap: space.sm, marginLeft: space.lg, marginTop: -space.xs, paddingBottom: space.xs },
 });

@@ -1,27 +1,24 @@
 import { isOpen } from '@dispatch/domain';
-import { type ReactElement, useMemo } from 'react';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, useMemo, useState } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { shopClock } from '@/components/format';
 import { CardList } from '@/components/lists/card-list';
 import { NotificationsOffBanner } from '@/components/notifications';
 import { useUnfolded } from '@/components/tasks/stops';
-import { useAction } from '@/components/use-action';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import type { HomeProps } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
 import { LocationBanner } from '../location/location-banner';
+import { VisitBar } from '../location/visit-bar';
 import { Notices } from '../sync/notices';
+import { StorageWarning } from '../sync/storage-warning';
 import { OfflineBanner } from '../sync/sync-marks';
+import { useProblem } from '../sync/use-problem';
 import { useTechnician, useWork } from '../use-technician';
 import { MyTasksRow } from './list-rows';
 import { inSections } from './sections';
-import { VisitBar } from '../location/visit-bar';
-
-const NO_TASKS = {
-  icon: 'task-alt',
-  title: 'No tasks assigned',
-  hint: 'New tasks show here as soon as the admin assigns them.',
-} as const;
 
 export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
   const { work } = useTechnician();
@@ -31,30 +28,44 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
   const hasOlderHistory = useWork((state) => state.hasOlderHistory);
   const { day, time } = shopClock(useNow());
   const [opened, toggle] = useUnfolded();
-  const rows = useMemo(() => inSections(tasks, { day, time }, opened), [tasks, day, time, opened]);
-  const older = useAction();
+  const [queries, setQueries] = useState<Record<string, string>>({});
+  const rows = useMemo(
+    () => inSections(tasks, { day, time }, opened, queries),
+    [tasks, day, time, opened, queries],
+  );
+  const older = useGuardedMutation(() => work.loadOlderHistory());
+  const problem = useProblem();
+  const noTasks = {
+    icon: 'task-alt',
+    title: t`No tasks assigned`,
+    hint: t`New tasks show here as soon as the admin assigns them.`,
+  } as const;
   const hasOnlyHistory = tasks.length > 0 && !tasks.some((task) => isOpen(task.status));
 
   return (
     <>
       <CardList
         items={hasLoaded ? rows : undefined}
-        query={{ error: lastError ? new Error(lastError) : null, refetch: () => work.retryNow() }}
+        query={{
+          error: lastError ? new Error(problem?.title ?? lastError) : null,
+          refetch: () => work.retryNow(),
+        }}
         keyOf={(row) => row.key}
         typeOf={(row) => row.type}
-        empty={NO_TASKS}
+        empty={noTasks}
         pinned={
           <>
             {/* The task that is open beside this list shows these itself. */}
             {!selectedId && <OfflineBanner onDetails={() => open('Sync')} />}
-            <Notices about={(taskId) => taskId !== selectedId} />
+            <Notices about={({ taskId }) => taskId !== selectedId} />
           </>
         }
         header={
           <>
             {!selectedId && <LocationBanner isBrief />}
             <NotificationsOffBanner />
-            {hasOnlyHistory && <EmptyState {...NO_TASKS} />}
+            <StorageWarning />
+            {hasOnlyHistory && <EmptyState {...noTasks} />}
           </>
         }
         renderItem={(row) => (
@@ -62,6 +73,7 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
             {...{ row, selectedId }}
             onOpenTask={(id) => open('Task', { id })}
             onToggle={toggle}
+            onSearch={(key, query) => setQueries({ ...queries, [key]: query })}
           />
         )}
         footer={
@@ -69,9 +81,9 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
             <Button
               isSmall
               look="tinted"
-              label="Show older tasks"
-              isBusy={older.isBusy}
-              onPress={() => older.run(() => work.loadOlderHistory())}
+              label={t`Show older tasks`}
+              isBusy={older.isPending}
+              onPress={() => older.mutate()}
             />
           ) : null
         }

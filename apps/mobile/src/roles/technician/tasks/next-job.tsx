@@ -1,20 +1,23 @@
 import type { WorkTask } from '@dispatch/client';
 import {
-  describeProgress,
   groupIntoStops,
   isHeld,
   isSameStop,
   justCompleted,
-  machineOf,
   nextJob,
   stepsToStartOnSite,
 } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { ErrorBanner } from '@/components/banner';
 import { Button, type ButtonProps } from '@/components/button';
-import { formatSchedule, joinParts, shopClock } from '@/components/format';
-import { useAction } from '@/components/use-action';
+import { joinParts, shopClock } from '@/components/format';
+import { Row } from '@/components/layout';
+import { formatProgress, machineTag } from '@/components/tasks/stops';
+import { describePause, TaskBadges, TaskDate } from '@/components/tasks/task-card';
+import { Text, useTextScale } from '@/components/text';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { useNow } from '@/queries/session';
 import { fonts } from '@/theme';
 import { requireStored, useWork } from '../use-technician';
@@ -25,16 +28,12 @@ type StartProps = Pick<ButtonProps, 'label' | 'look'> & { task: WorkTask; onStar
 /** One tap takes a task to On site, for a technician who is at its stop already. */
 export function StartOnSiteButton({ task, onStarted, ...button }: StartProps): ReactElement {
   const takeSteps = useTakeSteps();
-  const action = useAction();
   const taps = stepsToStartOnSite(task.status).map((step) => ({ ...step, taskId: task.id }));
+  const starting = useGuardedMutation(() => takeSteps(taps).then(requireStored).then(onStarted));
   return (
     <>
-      <ErrorBanner message={action.error} />
-      <Button
-        {...button}
-        icon="build"
-        onPress={() => action.run(() => takeSteps(taps).then(requireStored).then(onStarted))}
-      />
+      <ErrorBanner message={starting.errorMessage} />
+      <Button {...button} icon="build" onPress={() => starting.mutate()} />
     </>
   );
 }
@@ -64,27 +63,35 @@ interface Props {
 
 export function NextJob({ completed, next, onOpenTask }: Props): ReactElement {
   const tasks = useWork((state) => state.tasks);
-  const now = useNow();
+  const lines = Math.ceil(useTextScale());
   const open = (): void => onOpenTask(next.id);
   const [stop] = groupIntoStops(tasks.filter((task) => isSameStop(task, next)));
   const isHere = isSameStop(completed, next);
+  const name = isHere ? machineTag(next) : next.customer.name;
   return (
     <>
       <View testID="next-job">
-        <Text
-          numberOfLines={1}
-          style={fonts.strong}
-        >{`Next: ${(isHere && machineOf(next)) || next.title}`}</Text>
-        <Text numberOfLines={1} style={fonts.detail}>
-          {isHere && stop
-            ? joinParts(describeProgress(stop), next.title)
-            : joinParts(next.scheduledFor && formatSchedule(next, now), next.customer.name)}
-        </Text>
+        <Text numberOfLines={lines} style={fonts.title}>{t`Next: ${name}`}</Text>
+        {isHere && stop ? (
+          <Text numberOfLines={1} style={fonts.detail}>
+            {joinParts(formatProgress(stop), describePause(next) ?? next.title)}
+          </Text>
+        ) : (
+          <>
+            <Text numberOfLines={1} style={fonts.body}>
+              {joinParts(next.customer.addressText, next.title)}
+            </Text>
+            <Row>
+              <TaskDate task={next} stopTasks={stop?.tasks} />
+              {next.priority === 'urgent' && <TaskBadges task={next} />}
+            </Row>
+          </>
+        )}
       </View>
       {isHere ? (
-        <StartOnSiteButton task={next} label="Start next machine" onStarted={open} />
+        <StartOnSiteButton task={next} label={t`Start next machine`} onStarted={open} />
       ) : (
-        <Button icon="arrow-forward" label="Open next job" onPress={open} />
+        <Button icon="arrow-forward" label={t`Open next job`} onPress={open} />
       )}
     </>
   );

@@ -1,94 +1,112 @@
 import type { WorkTask } from '@dispatch/client';
 import {
-  describeProgress,
-  dueOf,
   groupIntoStops,
   inWorkOrder,
   isFolded,
   isOnVisit,
   isOpen,
+  machineOf,
+  matchesSearch,
   type Stop,
   type WallClock,
 } from '@dispatch/domain';
+import { isLater } from '@/components/tasks/stops';
 
+const SEARCH_FROM = 6;
+
+export type SectionName = 'new' | 'active' | 'history';
+
+/** `whole` is all of the row's stop, whose other tasks may be in other sections. */
 export type ListRow = { key: string } & (
-  | { type: 'heading'; title: string; toAccept: WorkTask[] }
+  | { type: 'heading'; section: SectionName; toAccept: WorkTask[] }
   | { type: 'day'; day: string; toAccept: WorkTask[] }
-  | { type: 'later'; count: number; isUnfolded: boolean }
-  /** `stop` holds the tasks in this section, and `progress` counts those in the others too. */
-  | { type: 'stop'; stop: Stop<WorkTask>; progress: string; isUnfolded: boolean }
-  | { type: 'task'; task: WorkTask; isInStop: boolean }
+  | { type: 'later'; tasks: WorkTask[]; newCount: number; isUnfolded: boolean }
+  | { type: 'stop'; stop: Stop<WorkTask>; whole: Stop<WorkTask>; isUnfolded: boolean }
+  | { type: 'search'; stopKey: string; query: string; hasMatches: boolean }
+  | { type: 'task' | 'machine'; task: WorkTask; whole: Stop<WorkTask> }
 );
 
 const closedAt = (task: WorkTask): number => Date.parse(task.completedAt ?? task.updatedAt);
 const isNew = ({ status }: WorkTask): boolean => status === 'assigned';
 
-/** The list's rows. `opened` has the keys of the folds that are open. An empty section is left out. */
+/** The number on the tab: stops that wait for an answer, but not those of later days. */
+export function countNewStops(tasks: readonly WorkTask[], today: string): number {
+  return groupIntoStops(tasks.filter((task) => isNew(task) && !isLater(task, today))).length;
+}
+
+/** An urgent task is left for a tap of its own, so that it cannot be accepted unread. */
+function acceptedTogether(tasks: WorkTask[]): WorkTask[] {
+  return tasks.filter((task) => isNew(task) && task.priority !== 'urgent');
+}
+
+function matchesMachine(task: WorkTask, query: string): boolean {
+  const words = [machineOf(task), task.machine?.notes, task.title, `#${task.number}`];
+  return matchesSearch(words.join(' '), query);
+}
+
+/**
+ * The list's rows. `opened` has the keys of the folds that are open, and `queries` what is typed in
+ * their search fields. An empty section is left out.
+ */
 export function inSections(
   tasks: readonly WorkTask[],
   now: WallClock,
   opened: ReadonlySet<string>,
+  queries: Partial<Record<string, string>> = {},
 ): ListRow[] {
   const wholeStops = new Map(groupIntoStops(tasks).map((stop) => [stop.key, stop]));
-  const taskRows = (part: WorkTask[], isInStop: boolean): ListRow[] =>
-    part.map((task) => ({ type: 'task', key: task.id, task, isInStop }));
 
-  function rowsOf(section: string, part: WorkTask[]): ListRow[] {
-    return groupIntoStops(part).flatMap((stop): ListRow[] => {
-      const whole = wholeStops.get(stop.key) ?? stop;
-      if (!isFolded(whole) || stop.tasks.length === 1) return taskRows(stop.tasks, false);
-      const key = `${section} ${stop.key}`;
-      const isUnfolded = opened.has(key);
-      // The machine that is being worked on is never folded away.
-      const shown = stop.tasks.filter(({ status }) => isUnfolded || isOnVisit(status));
-      return [
-        { type: 'stop', key, stop, progress: describeProgress(whole), isUnfolded },
-        ...taskRows(shown, true),
-      ];
-    });
+  function stopRows(stop: Stop<WorkTask>, key: string): ListRow[] {
+    const whole = wholeStops.get(stop.key) ?? stop;
+    if (!isFolded(whole) || stop.tasks.length === 1)
+      return stop.tasks.map((task) => ({ type: 'task', key: task.id, task, whole }));
+
+    const isUnfolded = opened.has(key);
+    const query = queries[key] ?? '';
+    // The machine that is being worked on is never folded away.
+    const shown = stop.tasks.filter((task) =>
+      isUnfolded ? matchesMachine(task, query) : isOnVisit(task.status),
+    );
+    const rows: ListRow[] = [{ type: 'stop', key, stop, whole, isUnfolded }];
+    const hasMatches = shown.length > 0;
+    if (isUnfolded && (query !== '' || stop.tasks.length >= SEARCH_FROM))
+      rows.push({ type: 'search', key: `${key} search`, stopKey: key, query, hasMatches });
+    return rows.concat(shown.map((task) => ({ type: 'machine', key: task.id, task, whole })));
   }
 
-  function laterRows(section: string, later: WorkTask[]): ListRow[] {
+  const rowsOf = (section: string, part: WorkTask[]): ListRow[] =>
+    groupIntoStops(part).flatMap((stop) => stopRows(stop, `${section} ${stop.key}`));
+
+  function sectionRows(section: SectionName, part: WorkTask[]): ListRow[] {
+    if (part.length === 0) return [];
+    const toAccept = acceptedTogether(part);
+    return [{ type: 'heading', key: section, section, toAccept }, ...rowsOf(section, part)];
+  }
+
+  function laterRows(later: WorkTask[]): ListRow[] {
     if (later.length === 0) return [];
-    const key = `${section} later`;
-    const days = opened.has(key) ? new Set(later.map((task) => task.scheduledFor ?? '')) : [];
+    const isUnfolded = opened.has('later');
+    const days = new Set(isUnfolded ? later.map((task) => task.scheduledFor ?? '') : []);
+    const newCount = later.filter(isNew).length;
     return [
-      { type: 'later', key, count: later.length, isUnfolded: opened.has(key) },
+      { type: 'later', key: 'later', tasks: later, newCount, isUnfolded },
       ...[...days].flatMap((day): ListRow[] => {
         const onDay = later.filter((task) => task.scheduledFor === day);
-        return [
-          { type: 'day', key: `${section} ${day}`, day, toAccept: onDay.filter(isNew) },
-          ...rowsOf(section, onDay),
-        ];
+        const toAccept = acceptedTogether(onDay);
+        return [{ type: 'day', key: day, day, toAccept }, ...rowsOf('later', onDay)];
       }),
     ];
   }
 
-  function section(title: string, all: WorkTask[]): ListRow[] {
-    if (all.length === 0) return [];
-    const due = all.filter((task) => !isLater(task));
-    return [
-      { type: 'heading', key: title, title, toAccept: due.filter(isNew) },
-      ...rowsOf(title, due),
-      ...laterRows(title, all.filter(isLater)),
-    ];
-  }
-
-  function isLater(task: WorkTask): boolean {
-    return isOpen(task.status) && !isOnVisit(task.status) && dueOf(task, now.day) === 'later';
-  }
-
   const held = inWorkOrder(tasks, now);
+  const due = held.filter((task) => !isLater(task, now.day));
+  const active = due.filter((task) => !isNew(task));
   const closed = tasks.filter(({ status }) => !isOpen(status));
+  closed.sort((a, b) => closedAt(b) - closedAt(a));
   return [
-    ...section('New', held.filter(isNew)),
-    ...section(
-      'Active',
-      held.filter((task) => !isNew(task)),
-    ),
-    ...section(
-      'Completed history',
-      closed.sort((a, b) => closedAt(b) - closedAt(a)),
-    ),
+    ...sectionRows('new', due.filter(isNew)),
+    ...sectionRows('active', active),
+    ...laterRows(held.filter((task) => isLater(task, now.day))),
+    ...sectionRows('history', closed),
   ];
 }

@@ -1,55 +1,60 @@
 import type { StepResult, WorkTask } from '@dispatch/client';
-import { type TaskAction, type Rule, rulesFrom } from '@dispatch/domain';
+import { type Rule, rulesFrom, type TaskAction } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { Button, type ButtonProps } from '@/components/button';
+import { useIsTextLarge } from '@/components/layout';
+import { readyReasons } from '@/components/ready-reasons';
 import { ReasonSheet, type ReasonWording } from '@/components/sheets/reason-sheet';
 import { space } from '@/theme';
-import { requireStored, useWork } from '../use-technician';
+import { NavigateButton } from '../map/visit-place';
+import { requireStored, useTechnician, useWork } from '../use-technician';
+import { readyResolutions } from './ready-resolutions';
 import { useTakeSteps } from './use-steps';
 
 interface StepLook {
   button: Pick<ButtonProps, 'label' | 'look' | 'icon'>;
-  /** The way out, drawn small and to the left of the way on. */
+  /** The way out, drawn small and before the way on. */
   isAside?: boolean;
-  sheet?: ReasonWording;
+  sheet?: (tasks: WorkTask[]) => ReasonWording;
 }
 
-const LOOKS: Partial<Record<TaskAction, StepLook>> = {
-  accept: { button: { label: 'Accept', look: 'success', icon: 'check' } },
-  start_travel: { button: { label: 'Start travel', icon: 'directions-car' } },
-  arrive: { button: { label: 'Arrived', icon: 'place' } },
+const looks = (): Partial<Record<TaskAction, StepLook>> => ({
+  accept: { button: { label: t`Accept`, look: 'success', icon: 'check' } },
+  start_travel: { button: { label: t`Start travel`, icon: 'directions-car' } },
+  arrive: { button: { label: t`Arrived`, icon: 'place' } },
   complete: {
-    button: { label: 'Mark complete', look: 'success', icon: 'done-all' },
-    sheet: {
-      title: 'What did you do?',
-      fieldLabel: 'Resolution note',
-      placeholder: 'Replaced the belt and set the timing',
-      button: { label: 'Save', look: 'success' },
-    },
+    button: { label: t`Mark complete`, look: 'success', icon: 'done-all' },
+    sheet: (tasks) => ({
+      title: t`What did you do?`,
+      fieldLabel: t`Resolution note`,
+      presets: readyResolutions(tasks),
+      button: { label: t`Save`, look: 'success' },
+    }),
   },
   decline: {
-    button: { label: 'Decline', look: 'danger' },
+    button: { label: t`Decline`, look: 'danger' },
     isAside: true,
-    sheet: {
-      title: 'Why are you declining?',
-      fieldLabel: 'Reason',
-      presets: ['Out of area', 'Fully booked', 'Missing parts or tools', 'Not my kind of machine'],
-      button: { label: 'Decline task', look: 'danger' },
-    },
+    sheet: () => ({
+      title: t`Why are you declining?`,
+      fieldLabel: t`Reason`,
+      presets: readyReasons('decline'),
+      button: { label: t`Decline task`, look: 'danger' },
+    }),
   },
   pause: {
-    button: { label: 'Pause', look: 'quiet' },
+    button: { label: t`Pause`, look: 'quiet' },
     isAside: true,
-    sheet: {
-      title: 'Pause this visit?',
-      fieldLabel: 'Reason (optional)',
-      presets: ['Wrong task', 'Fetching parts', 'Customer not there'],
-      button: { label: 'Pause visit' },
-    },
+    sheet: () => ({
+      title: t`Pause this visit?`,
+      fieldLabel: t`Reason (optional)`,
+      presets: readyReasons('pause'),
+      button: { label: t`Pause visit` },
+    }),
   },
-};
+});
 
 interface Props {
   task: WorkTask;
@@ -59,14 +64,16 @@ interface Props {
 
 /** The steps that the task rules allow next. */
 export function StepButtons({ task, onDeclined, onOpenTask }: Props): ReactElement {
+  const { work } = useTechnician();
   const takeSteps = useTakeSteps();
   const visit = useWork((state) => state.visit);
+  const isTextLarge = useIsTextLarge();
   const [asking, setAsking] = useState<{ rule: Rule; wording: ReasonWording } | null>(null);
   const [result, setResult] = useState<StepResult>({ ok: true });
 
   const steps = rulesFrom(task.status, 'technician')
     .flatMap((rule) => {
-      const look = LOOKS[rule.action];
+      const look = looks()[rule.action];
       return look ? { rule, ...look } : [];
     })
     .sort((a, b) => Number(!a.isAside) - Number(!b.isAside));
@@ -87,23 +94,27 @@ export function StepButtons({ task, onDeclined, onOpenTask }: Props): ReactEleme
         <Banner
           tone="danger"
           title={problem.message}
-          lines={[blockingVisit?.title]}
+          lines={[!isTextLarge && blockingVisit?.customer.name]}
           actions={[
             !!blockingVisit && {
-              label: 'Go to that visit',
+              label: t`Go to that visit`,
               onPress: () => onOpenTask(blockingVisit.id),
             },
           ]}
         />
       )}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isTextLarge && styles.wrapping]}>
+        {isTextLarge && <NavigateButton task={task} isIconOnly={steps.length > 1} />}
         {steps.map(({ rule, button, isAside, sheet }) => (
           <Button
             key={isAside ? 'aside' : 'next'}
             {...button}
-            style={isAside ? styles.aside : styles.next}
+            isSmall={isAside && isTextLarge}
+            style={isAside ? styles.aside : isTextLarge ? styles.ownLine : styles.next}
             onPress={() =>
-              sheet ? setAsking({ rule, wording: sheet }) : take(rule).then(setResult)
+              sheet
+                ? setAsking({ rule, wording: sheet(work.store.getState().tasks) })
+                : take(rule).then(setResult)
             }
           />
         ))}
@@ -123,6 +134,8 @@ export function StepButtons({ task, onDeclined, onOpenTask }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: space.md },
+  wrapping: { flexWrap: 'wrap', gap: space.sm },
   aside: { flexGrow: 1, flexBasis: 'auto' },
   next: { flexGrow: 4, flexShrink: 1, flexBasis: 'auto' },
+  ownLine: { width: '100%' },
 });

@@ -1,23 +1,25 @@
 import type { WorkTask } from '@dispatch/client';
-import { isHeld, isOnVisit } from '@dispatch/domain';
+import { isHeld, isOnVisit, isSameStop } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/empty-state';
-import { Card, Section } from '@/components/layout';
+import { Card, Section, useIsTextLarge } from '@/components/layout';
 import { NotLoaded } from '@/components/load-state';
 import { Page } from '@/components/page';
-import { TaskSummary } from '@/components/tasks/task-summary';
+import { EarlierRepairs, TaskSummary } from '@/components/tasks/task-summary';
 import { UnreadNote } from '@/components/tasks/unread-note';
 import { NoteComposer } from '@/components/timeline/note-composer';
 import { Timeline } from '@/components/timeline/timeline';
 import type { ScreenProps } from '@/navigation/routes';
 import { showToast } from '@/platform/toast';
 import { VisitBanners, VisitStatus } from '../location/visit-status';
-import { VisitPlace } from '../map/visit-place';
+import { VisitCustomer, VisitMap } from '../map/visit-place';
 import { Notices } from '../sync/notices';
 import { OfflineBanner, SyncBadge } from '../sync/sync-marks';
 import { requireStored, useTechnician, useWork, useWorkTask } from '../use-technician';
 import { NextJob, StartOnSiteButton, useOffers } from './next-job';
 import { StepButtons } from './step-buttons';
+import { NewTimeBadge } from './task-marks';
 
 type Navigation = Pick<ScreenProps<'Task'>, 'navigation'>;
 
@@ -25,7 +27,7 @@ function Messages({ taskId, navigation }: Navigation & { taskId: string }): Reac
   return (
     <>
       <OfflineBanner onDetails={() => navigation.navigate('Sync')} />
-      <Notices about={(id) => id === taskId} />
+      <Notices isAboutOpenTask about={(notice) => notice.taskId === taskId} />
     </>
   );
 }
@@ -37,15 +39,21 @@ function TaskPage({ task, navigation }: Navigation & { task: WorkTask }): ReactE
   const openTask = (other: string): void => navigation.replace('Task', { id: other });
 
   function leaveDeclined(): void {
-    showToast('Task declined');
+    showToast(t`Task declined`);
     navigation.goBack();
   }
 
   const isVisit = isOnVisit(task.status);
+  const stopTasks = useWork((state) => state.tasks).filter((other) => isSameStop(other, task));
+  // Large text leaves the foot of the screen room for its buttons alone.
+  const isTextLarge = useIsTextLarge();
+  const status = isVisit && <VisitStatus />;
   const footer = isHeld(task.status) ? (
     <>
-      {isVisit && <VisitStatus />}
-      {canStartOnSite && <StartOnSiteButton task={task} look="tinted" label="Start this machine" />}
+      {!isTextLarge && status}
+      {canStartOnSite && (
+        <StartOnSiteButton task={task} look="tinted" label={t`Start this machine`} />
+      )}
       <StepButtons
         key={task.assignedVersion}
         task={task}
@@ -58,13 +66,25 @@ function TaskPage({ task, navigation }: Navigation & { task: WorkTask }): ReactE
   );
   return (
     <Page banners={<Messages taskId={id} navigation={navigation} />} footer={footer}>
-      <UnreadNote taskId={id} events={task.events} />
+      <UnreadNote events={task.events} />
+      {isTextLarge && status}
       {isVisit && <VisitBanners />}
-      <TaskSummary task={task} badge={<SyncBadge mark={task.sync} />} />
-      <VisitPlace task={task} />
-      <Section title="Timeline">
+      <TaskSummary
+        task={task}
+        stopTasks={stopTasks}
+        badge={
+          <>
+            <NewTimeBadge tasks={[task]} />
+            <SyncBadge mark={task.sync} />
+          </>
+        }
+        customer={<VisitCustomer task={task} hasNavigate={!isTextLarge || !isHeld(task.status)} />}
+      />
+      <EarlierRepairs task={task} />
+      <VisitMap task={task} />
+      <Section title={t`Timeline`}>
         <Card>
-          <Timeline events={task.events} />
+          <Timeline folds events={task.events} />
           {task.status !== 'cancelled' && (
             <NoteComposer
               taskId={id}
@@ -88,8 +108,8 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
       {hasLoaded ? (
         <EmptyState
           icon="assignment-return"
-          title="This task is not on your list"
-          hint="It may have been given to someone else."
+          title={t`This task is not on your list`}
+          hint={t`It may have been given to someone else.`}
         />
       ) : (
         <NotLoaded query={{ error: null, refetch: work.retryNow }} />
