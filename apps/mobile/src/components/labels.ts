@@ -1,4 +1,4 @@
-import type { Status } from '@dispatch/domain';
+import type { Priority, Status, TaskType } from '@dispatch/domain';
 import { msg } from '@lingui/core/macro';
 import { i18n } from '@/i18n';
 
@@ -22,4 +22,6 @@ export function choiceLabel(value: string): string {
   return label ? i18n._(label) : value;
 }
 
+export const typeLabel = (type: TaskType): string => i18n._(TYPES[type]);
+export const priorityLabel = (priority: Priority): string => i18n._(PRIORITIES[priority]);
 export const statusLabel = (status: Status): string => i18n._(STATUSES[status]);
