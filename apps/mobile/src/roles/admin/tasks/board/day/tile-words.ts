@@ -1,0 +1,78 @@
+import { describeProgress, isOnVisit, isOpen, isOverdue, machineOf, STATUS_LABELS, type Task } from '@dispatch/domain';
+import { counted, formatClock, formatDate, formatTime, joinParts } from '@/components/format';
+import { leadingTask } from '@/components/tasks/stops';
+import { colors, statusTones, type Tone, tones } from '@/theme';
+import type { DaySettings } from './day-context';
+import type { Tile } from './lanes';
+
+interface Mark {
+  text: string;
+  color: string;
+}
+
+/** What a tile says, most needed first. */
+export interface TileWords {
+  /** Short words: what needs a person, then when, then how far it has come. */
+  marks: Mark[];
+  /** Who it is for. In an unfolded stop, which machine. */
+  name: string;
+  place: string;
+  details: string[];
+  stripe: string;
+  /** Only a visit under way, and work that needs a person, are tinted. */
+  tone: Tone | null;
+}
+
+function whenOf(task: Task, { date, today }: DaySettings): string | null {
+  const time = task.scheduledTime && formatTime(task.scheduledTime);
+  if (task.completedAt) return formatClock(task.completedAt);
+  if (task.scheduledFor === date) return time;
+  if (!task.scheduledFor) return 'No date';
+  if (isOverdue(task, today)) return null;
+  return formatDate(task.scheduledFor, { weekday: 'short', day: 'numeric', month: 'short' });
+}
+
+/** The machines of a stop are often of one model, so the serial and its own notes come first. */
+function machineWords(task: Task): Pick<TileWords, 'name' | 'place'> {
+  const { machine, title } = task;
+  const model = machine?.serial && joinParts(machine.brand, machine.model);
+  return { name: machine?.serial ?? machineOf(task) ?? title, place: joinParts(machine?.notes, model, title) };
+}
+
+export function wordsOf(tile: Tile, day: DaySettings, isInStop: boolean): TileWords {
+  const task = (!tile.isFolded && tile.tasks[0]) || leadingTask(tile.stop);
+  const open = tile.tasks.filter(({ status }) => isOpen(status));
+  const paused = open.filter(({ pauseReason }) => pauseReason);
+  // Where a technician is now says nothing about another day.
+  const status = isOnVisit(task.status) && day.date !== day.today ? 'accepted' : task.status;
+  const marked = (color: string, ...texts: (string | null | false)[]): Mark[] =>
+    texts.flatMap((text) => (text ? { text, color } : []));
+
+  const alarms = marked(
+    colors.danger,
+    tile.late,
+    open.some(({ priority }) => priority === 'urgent') && 'Urgent',
+    isOverdue(task, day.today) && 'Overdue',
+  );
+  const pause = paused.length > 0 && (tile.isFolded ? `${paused.length} paused` : 'Paused');
+  const isUnassigned = status === 'unassigned';
+  const progress = isUnassigned ? counted(tile.tasks.length, 'task') : describeProgress(tile.stop);
+  const own = statusTones[status];
+  const calm = isUnassigned || isOnVisit(status) ? own : null;
+  return {
+    marks: [
+      ...alarms,
+      ...marked(colors.warning, tile.clash, pause),
+      ...marked(colors.text, !isInStop && whenOf(task, day), tile.isFolded && progress),
+      ...marked(own.text, !isUnassigned && (tile.isFolded || !pause) && STATUS_LABELS[status]),
+    ],
+    ...(isInStop ? machineWords(task) : { name: task.customer.name, place: task.customer.addressText }),
+    details: [
+      paused[0]?.pauseReason,
+      !isInStop && task.title,
+      !isInStop && !tile.isFolded && machineOf(task),
+    ].filter((detail): detail is string => !!detail),
+    stripe: own.solid,
+    tone: tile.clash ? tones.warning : alarms.length > 0 && !isOnVisit(status) ? tones.danger : calm,
+  };
+}
