@@ -1,5 +1,6 @@
 export * from './calendar';
 export * from './geometry';
+export * from './http/delta';
 export * from './http/errors';
 export * from './http/routes';
 export * from './i18n';

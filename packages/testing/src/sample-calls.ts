@@ -163,6 +163,7 @@ export async function sampleCalls(shop: Shop, nowMs: number) {
       body: { toStatus: 'accepted', id: undefined, version: undefined, note: 'Lunch', at, ...PIN },
     },
     addNote: { id: task.id, body: { id: undefined, note: 'A note', at } },
+    countJobsBefore: { id: task.id, query: zone },
     listEvents: { id: task.id },
     listVisits: { id: task.id },
     getTrail: { id: task.id },

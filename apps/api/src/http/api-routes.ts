@@ -81,7 +81,8 @@ export async function registerApiRoutes(app: FastifyInstance, context: Context):
       method,
       url,
       schema: schemaOf(name, route),
-      ...(route.upload && { bodyLimit: route.upload.maxBytes, config: { takesFile: true } }),
+      bodyLimit: route.upload?.maxBytes,
+      config: { takesFile: !!route.upload, sendsDeltas: route.sendsDeltas },
       onRequest: (request) => guard(route, request),
       async handler(request, reply) {
         if (takesZone)
@@ -96,7 +97,7 @@ export async function registerApiRoutes(app: FastifyInstance, context: Context):
             reply.raw.destroyed ? listener() : void reply.raw.once('close', listener),
         } as Call<RouteName>;
         const result = await (SHARED_BY_ADMINS.has(name) && request.caller?.role === 'admin'
-          ? shareRead(request.url, async () => new JsonBody(await handler(context, call)))
+          ? shareRead(request.url, async () => new JsonBody((await handler(context, call)) ?? {}))
           : handler(context, call));
         if (route.download && result instanceof Uint8Array)
           return sendFile(context, reply, route.download, result);

@@ -5,6 +5,7 @@ import { RequestError } from '../foundation/request-error';
 declare module 'fastify' {
   interface FastifyContextConfig {
     takesFile?: boolean;
+    sendsDeltas?: boolean;
   }
 }
 

@@ -1,8 +1,10 @@
 import { hash } from 'node:crypto';
 import { constants, gzipSync } from 'node:zlib';
+import { DELTA } from '@dispatch/domain';
 import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../context/context';
+import { deltaOf } from './delta';
 
 // Short on purpose: an unchanged poll is little more than these. The app's pages get helmet's set.
 const HEADERS = { 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' };
@@ -21,7 +23,7 @@ export class JsonBody {
   gzipped?: Buffer;
   etag?: string;
 
-  constructor(value: unknown) {
+  constructor(readonly value: object) {
     this.body = Buffer.from(JSON.stringify(value));
   }
 }
@@ -54,12 +56,20 @@ export function sendJson(
   startReply(context, reply, status);
   if (value === undefined) return reply.send();
 
-  const encoded = value instanceof JsonBody ? value : new JsonBody(value);
+  let encoded = value instanceof JsonBody ? value : new JsonBody(value);
   if (status === 200 && reply.request.method === 'GET') {
     const etag = (encoded.etag ??= `"${hash('sha1', encoded.body, 'base64url')}"`);
     reply.header('etag', etag);
-    // Not equality: a proxy that compresses marks the tag as weak.
-    if (reply.request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
+    const { headers, routeOptions } = reply.request;
+    // A proxy that compresses marks the tag as weak.
+    const copyTag = headers['if-none-match']?.replace('W/', '');
+    const takesDelta = headers['a-im'] === DELTA.name && routeOptions.config.sendsDeltas;
+    const delta = takesDelta && deltaOf(encoded.value, etag, copyTag);
+    if (copyTag?.includes(etag)) return reply.code(304).send();
+    if (delta) {
+      reply.code(DELTA.status).header('im', DELTA.name);
+      encoded = new JsonBody(delta);
+    }
   }
   reply.header('content-type', 'application/json; charset=utf-8');
   const isCompressed =

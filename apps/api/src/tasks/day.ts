@@ -4,6 +4,8 @@ import {
   dayRange,
   groupIntoStops,
   isWorkOn,
+  jobsBefore,
+  wallClockAt,
   toInstant,
   VISIT_STATUSES,
 } from '@dispatch/domain';
@@ -12,7 +14,7 @@ import type { Handler } from '../context/handler';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
 import { isOverdueOn } from '../rows/due-tasks';
-import { selectTasks, toTask } from '../rows/task-rows';
+import { loadVisibleTask, openTasksOf, selectTasks, toTask } from '../rows/task-rows';
 import { workloadsOf } from './workload';
 
 const MAX_OF_DAY = 2000;
@@ -115,3 +117,11 @@ export const getWeek: Handler<'getWeek'> = async ({ db, now }, { query }) => {
   });
   return { days };
 };
+
+export const countJobsBefore: Handler<'countJobsBefore'> = ({ db, now }, { caller, id, query }) =>
+  db.snapshot(async (sql) => {
+    const { task } = await loadVisibleTask(sql, caller, id);
+    const held = task.technicianId ? await openTasksOf(sql, 'technicianId', task.technicianId) : [];
+    const others = held.map((stored) => stored.task);
+    return { count: jobsBefore(task, others, wallClockAt(now(), query.timeZone)) };
+  });

@@ -1,6 +1,6 @@
 import { bookAgain, createTasks, moveTasks } from './batches';
 import { countTasks, getTask, listEvents, listTasks } from './board';
-import { getDay, getWeek } from './day';
+import { countJobsBefore, getDay, getWeek } from './day';
 import { acceptWork, createTask, deleteTask, editTask } from './editor';
 import { listRepairs } from './repairs';
 import { listUsualTitles } from './usual-titles';
@@ -9,6 +9,7 @@ import { listWorkloads } from './workload';
 export const taskHandlers = {
   acceptWork,
   bookAgain,
+  countJobsBefore,
   countTasks,
   createTask,
   createTasks,

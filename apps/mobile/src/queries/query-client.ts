@@ -1,4 +1,4 @@
-import { SECOND, type Topic } from '@dispatch/domain';
+import { MINUTE, SECOND, type Topic } from '@dispatch/domain';
 import { focusManager, onlineManager, type Query, QueryClient } from '@tanstack/react-query';
 import { isInForeground, onForegroundChange, onReconnect } from '@/platform/app-activity';
 
@@ -12,6 +12,9 @@ onlineManager.setEventListener((setOnline) =>
   }),
 );
 
+/** For what only adds to a screen. The long poll still refreshes it at once. */
+export const SLOW_POLL_MS = MINUTE;
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -24,6 +27,8 @@ export function createQueryClient(): QueryClient {
         networkMode: 'always',
         refetchOnReconnect: true,
       },
+      // A save that waited for the network would hold its form, and land when nobody expects it.
+      mutations: { networkMode: 'always' },
     },
   });
 }

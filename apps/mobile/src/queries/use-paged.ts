@@ -1,6 +1,7 @@
 import { LIMITS } from '@dispatch/domain';
 import {
   hashKey,
+  type InfiniteData,
   type keepPreviousData,
   type QueryKey,
   useInfiniteQuery,
@@ -27,10 +28,27 @@ export interface Paged<Item> extends Loadable {
   nextPage: NextPage | undefined;
 }
 
-type FetchPage<Item> = (page: {
-  cursor?: string;
-  limit: number;
-}) => Promise<{ items: Item[]; nextCursor: string | null }>;
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type FetchPage<Item> = (
+  query: { cursor?: string; limit: number },
+  pageNumber: number,
+) => Promise<Page<Item>>;
+
+/** The API client keeps unchanged items. react-query's own sharing would copy each one that moved. */
+function keepIfUnchanged(...copies: unknown[]): unknown {
+  const [before, after] = copies as [
+    InfiniteData<Page<unknown>> | undefined,
+    InfiniteData<Page<unknown>>,
+  ];
+  const isSame =
+    before?.pages.length === after.pages.length &&
+    before.pages.every(({ items }, i) => items === after.pages[i]?.items);
+  return isSame ? before : after;
+}
 
 export function usePaged<Item>(
   queryKey: QueryKey,
@@ -40,10 +58,12 @@ export function usePaged<Item>(
   const query = useInfiniteQuery({
     queryKey,
     // A small first page draws sooner; large later ones keep a deep list's refresh to few requests.
-    queryFn: ({ pageParam: cursor }) =>
-      fetchPage({ cursor, limit: cursor ? LIMITS.page.max : LIMITS.page.default }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam: { cursor, number } }) =>
+      fetchPage({ cursor, limit: cursor ? LIMITS.page.max : LIMITS.page.default }, number),
+    initialPageParam: { cursor: undefined as string | undefined, number: 0 },
+    getNextPageParam: ({ nextCursor: cursor }, { length }) =>
+      cursor ? { cursor, number: length } : null,
+    structuralSharing: keepIfUnchanged,
     ...options,
   });
   const { data, isError, isFetchingNextPage, isRefetching, fetchNextPage, refetch } = query;

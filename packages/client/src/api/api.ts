@@ -1,4 +1,5 @@
 import {
+  DELTA,
   LONG_POLL_MS,
   type Reply,
   type Route,
@@ -30,6 +31,8 @@ interface Args<Name extends RouteName> {
   query?: Query<Name>;
   body?: Body<Name>;
   signal?: AbortSignal;
+  /** Names a page in place of its cursor, which shifts whenever the list before it does. */
+  pageNumber?: number;
   /** In a browser, the request goes out even if its page is closing. */
   outlivesPage?: boolean;
   /** For a file upload, from 0 to 1. */
@@ -37,7 +40,7 @@ interface Args<Name extends RouteName> {
 }
 
 export interface Api {
-  /** Rejects with an ApiError or a NetworkError. An unchanged reply is the same object as before. */
+  /** Rejects with an ApiError or a NetworkError. An unchanged reply or item is the same object. */
   call<Name extends RouteName>(name: Name, args?: Args<Name>): Promise<Reply<Name>>;
 }
 
@@ -92,14 +95,15 @@ export function createApi(options: ApiOptions): Api {
 
   async function call<Name extends RouteName>(
     name: Name,
-    { id = '', query, body, signal, outlivesPage, onUploadProgress }: Args<Name> = {},
+    { id = '', query, body, signal, pageNumber, outlivesPage, onUploadProgress }: Args<Name> = {},
   ): Promise<Reply<Name>> {
     const route: Route = routes[name];
     const [method, path = ''] = route.endpoint.split(' ');
     const url = path.replace(':id', encodeURIComponent(id));
     const isLongPoll = name === 'waitForChanges';
-    const key =
-      method === 'GET' && !isLongPoll && !route.download ? url + JSON.stringify(query ?? {}) : null;
+    const asked = pageNumber === undefined ? query : { ...query, cursor: pageNumber };
+    const isRemembered = method === 'GET' && !isLongPoll && !route.download;
+    const key = isRemembered ? url + JSON.stringify(asked ?? {}) : null;
     const known = key ? remembered.get(key) : undefined;
     const token = route.access === 'public' ? null : await readToken();
 
@@ -119,13 +123,14 @@ export function createApi(options: ApiOptions): Api {
           Accept: '*/*',
           Authorization: token && `Bearer ${token}`,
           'If-None-Match': known?.etag,
+          'A-IM': route.sendsDeltas && DELTA.name,
           ...(route.upload && { 'Content-Type': 'application/octet-stream' }),
         },
         onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
       },
       { silenceMs: route.timeoutMs ?? SILENCE_MS + (isLongPoll ? LONG_POLL_MS : 0), signal },
     );
-    const reply = response.status === 304 && known ? known.reply : readReply(route, response);
+    const reply = readReply(route, response, known?.reply);
     clock.learn(String(response.headers.date), sentAt);
 
     if (reply instanceof ApiError) {

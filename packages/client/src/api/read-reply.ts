@@ -1,4 +1,11 @@
-import { errorBodySchema, type Route, SECOND } from '@dispatch/domain';
+import {
+  DELTA,
+  deltaSchema,
+  errorBodySchema,
+  type Route,
+  SECOND,
+  withKeptItems,
+} from '@dispatch/domain';
 import type { AxiosResponse } from 'axios';
 import { ApiError, NetworkError } from './errors';
 
@@ -21,7 +28,17 @@ function jsonIn(file: unknown): unknown {
   }
 }
 
-function successOf(route: Route, { status, headers, data }: Response): { reply: unknown } | null {
+function successOf(
+  route: Route,
+  { status, headers, data }: Response,
+  copy: unknown,
+): { reply: unknown } | null {
+  if (copy && status === 304) return { reply: copy };
+  if (copy && status === DELTA.status) {
+    const delta = deltaSchema.safeParse(data).data;
+    const changes = route.reply?.safeParse(delta?.reply).data;
+    return delta && changes ? { reply: withKeptItems(changes, delta.kept, copy) } : null;
+  }
   if (status !== (route.status ?? 200)) return null;
   if (route.download) {
     const isFile = String(headers['content-type']).startsWith(route.download.contentType);
@@ -33,10 +50,11 @@ function successOf(route: Route, { status, headers, data }: Response): { reply: 
 
 /**
  * Returns the route's reply or an ApiError, and throws a NetworkError for anything else. Only the
- * API's own shapes count, since a Wi-Fi portal answers with any status it likes.
+ * API's own shapes count, since a Wi-Fi portal answers with any status it likes. `copy` is the
+ * earlier reply that the request named.
  */
-export function readReply(route: Route, response: Response): unknown {
-  const success = successOf(route, response);
+export function readReply(route: Route, response: Response, copy?: unknown): unknown {
+  const success = successOf(route, response, copy);
   if (success) return success.reply;
   // A redirect turns a POST into a GET and drops the token, so its error is not about this request.
   if (wasRedirected(response)) throw new NetworkError('redirected');

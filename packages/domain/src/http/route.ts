@@ -14,6 +14,8 @@ export interface Route {
   /** 200 unless given. A 204 has no reply. */
   status?: 201 | 204;
   reply?: z.ZodType;
+  /** Its lists are long and polled, so a caller may ask for only what changed. */
+  sendsDeltas?: true;
   /** The body is a file's `bytes`, sent as application/octet-stream. */
   upload?: { maxBytes: number; tooLarge: string };
   /** The reply is a file's `bytes`. Errors are JSON all the same. */

@@ -55,6 +55,7 @@ export const taskRoutes = {
     access: 'member',
     query: tasksQuery,
     reply: z.object({ tasks, nextCursor }),
+    sendsDeltas: true,
   },
   countTasks: {
     endpoint: 'GET /tasks/counts',
@@ -69,6 +70,7 @@ export const taskRoutes = {
     access: 'admin',
     query: zoneQuery.extend({ date: filter(field.calendarDay) }),
     reply: daySchema,
+    sendsDeltas: true,
   },
   getWeek: {
     endpoint: 'GET /tasks/week',
@@ -154,6 +156,13 @@ export const taskRoutes = {
     access: 'member',
     reply: z.object({ events: z.array(eventSchema) }),
   },
+  countJobsBefore: {
+    endpoint: 'GET /tasks/:id/jobs-before',
+    summary: 'How many stops its technician makes first, or null unless it is waiting for them',
+    access: 'admin',
+    query: zoneQuery,
+    reply: z.object({ count: z.number().nullable() }),
+  },
   listWorkloads: {
     endpoint: 'GET /team/workload',
     summary: 'Active technicians, least busy first and away last',
@@ -167,6 +176,7 @@ export const taskRoutes = {
     access: 'admin',
     query: zoneQuery,
     reply: z.object({ items: z.array(attentionItemSchema), total: z.number() }),
+    sendsDeltas: true,
   },
   dismissAttention: {
     endpoint: 'DELETE /attention/:id',

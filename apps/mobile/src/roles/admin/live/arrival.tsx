@@ -1,10 +1,10 @@
-import { type ArrivalRange, dueOf, estimateArrival, jobsBefore, type Task } from '@dispatch/domain';
+import { type ArrivalRange, dueOf, estimateArrival, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { DetailLine } from '@/components/detail-line';
 import { counted, shopClock } from '@/components/format';
 import { useNow } from '@/queries/session';
 import { useLiveRow } from '../queries/live';
-import { useDay } from '../queries/tasks';
+import { useJobsBefore } from '../queries/tasks';
 
 export function formatArrival({ fromMin, toMin }: ArrivalRange): string {
   return fromMin === 0 ? `within ${toMin} min` : `in ${fromMin}–${toMin} min`;
@@ -23,12 +23,9 @@ function Estimate({ task }: { task: Task }): ReactElement | null {
 }
 
 function PlaceInDay({ task }: { task: Task }): ReactElement | null {
-  const now = shopClock(useNow());
-  const today = now.day;
-  const laterDay = dueOf(task, today) === 'later' ? task.scheduledFor : null;
-  const day = useDay(laterDay ?? today).data;
-  if (!day || day.date !== (laterDay ?? today)) return null;
-  const count = jobsBefore(task, day.tasks, now) ?? 0;
+  const laterDay = dueOf(task, shopClock(useNow()).day) === 'later';
+  const count = useJobsBefore(task.id);
+  if (typeof count !== 'number') return null;
   return (
     <DetailLine icon="format-list-numbered">
       {`${count === 0 ? 'No jobs' : counted(count, 'job')} before it${laterDay ? ' that day' : ''}`}

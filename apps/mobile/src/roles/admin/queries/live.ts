@@ -11,6 +11,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { keys } from '@/queries/keys';
+import { SLOW_POLL_MS } from '@/queries/query-client';
 import { useSession } from '@/queries/session';
 
 export function useLiveTechnicians(subscribed: boolean): UseQueryResult<LiveTechnician[]> {
@@ -49,6 +50,7 @@ function useTrailQuery<Shown>(
       return { points: mergeTrail(known?.points ?? [], reply), cursor: reply.cursor };
     },
     select,
+    refetchInterval: SLOW_POLL_MS,
     subscribed: useIsFocused(),
   });
 }

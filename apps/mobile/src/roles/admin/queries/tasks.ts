@@ -1,5 +1,15 @@
 import type { Query } from '@dispatch/client';
-import type { Day, Reply, Status, Task, TaskEvent, Workload } from '@dispatch/domain';
+import {
+  type Day,
+  isSameStop,
+  LIMITS,
+  type Reply,
+  type Status,
+  stopKeyOf,
+  type Task,
+  type TaskEvent,
+  type Workload,
+} from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
@@ -9,6 +19,7 @@ import {
 } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { keys } from '@/queries/keys';
+import { SLOW_POLL_MS } from '@/queries/query-client';
 import { useSession } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
 import { todayZone } from '@/runtime/shop';
@@ -21,9 +32,10 @@ export function useTasks(filter: Query<'listTasks'>): Paged<Task> {
   const asMoved = useAsMoved();
   const paged = usePaged(
     keys.tasks(filter),
-    async (page) => {
+    async (page, pageNumber) => {
       const { tasks, nextCursor } = await api.call('listTasks', {
         query: { ...filter, ...page, timeZone: todayZone() },
+        pageNumber,
       });
       return { items: tasks, nextCursor };
     },
@@ -42,15 +54,15 @@ export function useTaskCounts(query: Query<'countTasks'>): Record<Status, number
   }).data?.counts;
 }
 
-const DAY_KEY = ['tasks', 'day'];
-
 /** A date's tasks and technicians, with the overdue, undated and unassigned work. */
 export function useDay(date: string): UseQueryResult<Day> {
   const { api } = useSession();
   const asMoved = useAsMoved();
   return useQuery({
     select: useCallback((day: Day) => ({ ...day, tasks: day.tasks.map(asMoved) }), [asMoved]),
-    queryKey: [...DAY_KEY, date],
+    queryKey: keys.day(date),
+    // The API client keeps unchanged tasks. This would copy each one whose place has shifted.
+    structuralSharing: false,
     queryFn: () => api.call('getDay', { query: { date, timeZone: todayZone() } }),
     subscribed: useIsFocused(),
   });
@@ -60,9 +72,20 @@ export function useDay(date: string): UseQueryResult<Day> {
 export function showInDay(queryClient: QueryClient, changed: readonly Task[]): void {
   const byId = new Map(changed.map((task) => [task.id, task]));
   queryClient.setQueriesData<Day>(
-    { queryKey: DAY_KEY },
+    { queryKey: keys.allDays },
     (day) => day && { ...day, tasks: day.tasks.map((task) => byId.get(task.id) ?? task) },
   );
+}
+
+/** The stops of seven days. */
+export function useWeek(from: string): UseQueryResult<Reply<'getWeek'>> {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: keys.week(from),
+    queryFn: () => api.call('getWeek', { query: { from, timeZone: todayZone() } }),
+    placeholderData: keepPreviousData,
+    subscribed: useIsFocused(),
+  });
 }
 
 export function useAttention(): Reply<'listAttention'> | undefined {
@@ -72,6 +95,37 @@ export function useAttention(): Reply<'listAttention'> | undefined {
     queryFn: () => api.call('listAttention', { query: { timeZone: todayZone() } }),
     subscribed: useIsFocused(),
   }).data;
+}
+
+/** The open tasks of this task's stop, as many as one move takes. */
+export function useStopTasks(task: Task, enabled: boolean): UseQueryResult<Task[]> {
+  const { api } = useSession();
+  const { customerId, technicianId, scheduledFor: day } = task;
+  return useQuery({
+    queryKey: keys.stop(stopKeyOf(task)),
+    async queryFn() {
+      const { tasks } = await api.call('listTasks', {
+        query: {
+          customerId,
+          ...(technicianId ? { technicianId } : { status: 'unassigned' }),
+          ...(day ? { due: 'open', from: day, to: day } : { due: 'undated' }),
+          limit: LIMITS.page.max,
+        },
+      });
+      return tasks.filter((other) => isSameStop(other, task));
+    },
+    enabled,
+  });
+}
+
+export function useJobsBefore(id: string): number | null | undefined {
+  const { api } = useSession();
+  return useQuery({
+    queryKey: keys.jobsBefore(id),
+    queryFn: () => api.call('countJobsBefore', { id, query: { timeZone: todayZone() } }),
+    refetchInterval: SLOW_POLL_MS,
+    subscribed: useIsFocused(),
+  }).data?.count;
 }
 
 export function useTask(id: string): UseQueryResult<Task> {

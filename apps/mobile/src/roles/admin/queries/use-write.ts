@@ -1,5 +1,5 @@
 import type { Api } from '@dispatch/client';
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useSession } from '@/queries/session';
 
 /**
@@ -9,5 +9,9 @@ import { useSession } from '@/queries/session';
 export function useWrite(): Api['call'] {
   const { api } = useSession();
   const queryClient = useQueryClient();
-  return (name, args) => api.call(name, args).finally(() => void queryClient.invalidateQueries());
+  const { mutateAsync } = useMutation({
+    mutationFn: (call: Parameters<Api['call']>) => api.call(...call),
+    onSettled: () => void queryClient.invalidateQueries(),
+  });
+  return ((...call) => mutateAsync(call)) as Api['call'];
 }
