@@ -14,7 +14,8 @@ const FLOORS = {
   'apps/api/src/database': 'tables migrations',
   [APP]: 'theme i18n platform runtime queries components account navigation roles',
   [`${APP}/components`]: 'forms lists sheets tasks timeline map',
-  [`${APP}/roles/admin`]: 'queries search live restore cards customers assign days map tasks team',
+  [`${APP}/roles/admin`]:
+    'queries search live restore cards customers assign days map tasks team shop',
   [`${APP}/roles/admin/tasks`]: 'board detail editor',
   [`${APP}/roles/admin/tasks/board`]: 'attention selection parts day list',
   [`${APP}/roles/technician`]: 'sync location map tasks',

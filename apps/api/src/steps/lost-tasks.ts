@@ -51,6 +51,8 @@ export async function recoverTask(tx: Transaction, caller: Caller, lost: LostTas
   await requireConfirmedRestore(tx);
   const stored = await findTask(tx.sql, lost.id);
   if (stored && (await everHeld(tx.sql, caller.id, stored.task))) return;
+  // Refused work brings a deleted task back with its customer, which a phone's word must not do.
+  if (stored?.isDeleted && stored.task.customer.isDeleted) return;
 
   const task = stored?.task ?? (await recreateTask(tx, caller, lost));
   await insertEvent(tx, task, caller, 'recovered', {});

@@ -1,8 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { colors, fonts, space, widths } from '@/theme';
 import { FormScroll } from '@/components/form-scroll';
+import { Row } from '@/components/layout';
+import { Text } from '@/components/text';
+import { createQueryClient } from '@/queries/query-client';
+import { sessionStore } from '@/runtime/session';
+import { LanguagePicker } from './language-picker';
+
+const PRODUCT = 'Service Dispatch';
 
 interface Props {
   title: string;
@@ -12,10 +21,17 @@ interface Props {
 
 /** The dark page behind every way of signing in. */
 export function AccountPage({ title, intro, children }: Props): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  const isSignedIn = useStore(sessionStore, ({ phase }) => phase === 'signed_in');
   return (
     <SafeAreaView style={styles.page}>
       <FormScroll contentContainerStyle={styles.content}>
-        <Text style={fonts.brand}>Service Dispatch</Text>
+        <Row style={styles.top}>
+          <Text style={fonts.brand}>{PRODUCT}</Text>
+          <QueryClientProvider client={queryClient}>
+            {!isSignedIn && <LanguagePicker />}
+          </QueryClientProvider>
+        </Row>
         <Text role="heading" aria-level={1} style={[fonts.display, styles.closer]}>
           {title}
         </Text>
@@ -37,6 +53,7 @@ const styles = StyleSheet.create({
     gap: space.lg,
     padding: space.xl,
   },
+  top: { justifyContent: 'space-between' },
   closer: { marginTop: -space.sm },
   intro: { color: colors.darkMuted, marginBottom: space.sm },
 });

@@ -1,4 +1,5 @@
 import { passwordChangeInput } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FormText } from '@/components/forms/form-fields';
 import { SaveButton } from '@/components/forms/save-button';
@@ -15,24 +16,24 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   });
   const save = form.saveWith(async (body) => {
     await api.call('changePassword', { body });
-    showToast('Password changed');
+    showToast(t`Password changed`);
     onClose();
   });
   return (
-    <Sheet title="Change password" hasChanges={form.formState.isDirty} onClose={onClose}>
+    <Sheet title={t`Change password`} hasChanges={form.formState.isDirty} onClose={onClose}>
       <FormText
         control={form.control}
         name="currentPassword"
         kind="password"
-        label="Current password"
+        label={t`Current password`}
         autoFocus
       />
       <FormText
         control={form.control}
         name="newPassword"
         kind="newPassword"
-        label="New password"
-        hint="Your other devices will be signed out."
+        label={t`New password`}
+        hint={t`Your other devices will be signed out.`}
         onSubmitEditing={save}
       />
       <SaveButton form={form} onPress={save} />

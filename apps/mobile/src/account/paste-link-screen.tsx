@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
 import { TextField } from '@/components/forms/text-field';
@@ -14,23 +15,25 @@ export function PasteLinkScreen({ onDone }: { onDone: () => void }): ReactElemen
   if (link) return <LinkScreen link={link} signedInAs={null} onDone={onDone} />;
   return (
     <AccountPage
-      title="Use your link"
-      intro="Paste the invite or reset link that your admin sent you."
+      title={t`Use your link`}
+      intro={t`Paste the invite or reset link that your admin sent you.`}
     >
       <TextField
         isOnDark
         autoFocus
         kind="url"
-        label="Invite link"
+        label={t`Invite link`}
         value={text}
         onChangeText={setText}
         onSubmitEditing={read}
         error={
-          link === null ? 'Paste the whole link. It starts with “http” and contains “token=”' : null
+          link === null
+            ? t`Paste the whole link. It starts with “http” and contains “token=”`
+            : null
         }
       />
-      <Button label="Continue" onPress={read} />
-      <Button isSmall look="onDark" label="Back" onPress={onDone} />
+      <Button label={t`Continue`} onPress={read} />
+      <Button isSmall look="onDark" label={t`Back`} onPress={onDone} />
     </AccountPage>
   );
 }

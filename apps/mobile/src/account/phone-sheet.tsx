@@ -1,4 +1,5 @@
 import { profileInput } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FormText } from '@/components/forms/form-fields';
 import { SaveButton } from '@/components/forms/save-button';
@@ -15,12 +16,12 @@ export function PhoneSheet({ onClose }: { onClose: () => void }): ReactElement {
     onClose();
   });
   return (
-    <Sheet title="Your phone number" hasChanges={form.formState.isDirty} onClose={onClose}>
+    <Sheet title={t`Your phone number`} hasChanges={form.formState.isDirty} onClose={onClose}>
       <FormText
         control={form.control}
         name="phone"
         kind="phone"
-        label="Phone"
+        label={t`Phone`}
         autoComplete="tel"
         autoFocus
         onSubmitEditing={save}

@@ -1,17 +1,19 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Text } from 'react-native';
+import { t } from '@lingui/core/macro';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
-import { ROLE_LABELS } from '@/components/format';
 import { Card, Row } from '@/components/layout';
 import { Page } from '@/components/page';
 import { ConfirmSheet } from '@/components/sheets/confirm-button';
+import { Text } from '@/components/text';
 import { fonts } from '@/theme';
-import { useAction } from '@/components/use-action';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { resetPageAddress } from '@/platform/page-address';
 import { useSession } from '@/queries/session';
+import { languageStore } from '@/runtime/language';
 import { signOut } from '@/runtime/session';
+import { LanguagePicker } from './language-picker';
 import { PasswordSheet } from './password-sheet';
 import { PhoneSheet } from './phone-sheet';
 
@@ -22,50 +24,62 @@ interface Props {
 }
 
 export function Profile({ signOutWarning, children }: Props): ReactElement {
-  const { user } = useSession();
+  const { api, user } = useSession();
   const [sheet, setSheet] = useState<'phone' | 'password' | 'sign_out' | null>(null);
-  const leaving = useAction();
   const close = (): void => setSheet(null);
   const leave = (): Promise<void> => signOut().then(resetPageAddress);
+  const leaving = useGuardedMutation(leave);
+  const isTechnician = user.role === 'technician';
+
+  useEffect(
+    () =>
+      // The server writes their e-mails in it. With no signal, those stay as they were.
+      languageStore.subscribe((language) => {
+        api.call('editProfile', { body: { language } }).catch(() => undefined);
+      }),
+    [api],
+  );
+
   return (
     <Page>
       <Card>
         <Text style={fonts.heading}>{user.name}</Text>
-        <DetailLine icon="badge">{ROLE_LABELS[user.role]}</DetailLine>
+        <DetailLine icon="badge">{isTechnician ? t`Technician` : t`Admin`}</DetailLine>
         <DetailLine icon="mail-outline">{user.email}</DetailLine>
-        <DetailLine icon="call">{user.phone ?? 'No phone number'}</DetailLine>
+        <DetailLine icon="call">{user.phone ?? t`No phone number`}</DetailLine>
         <Row>
           <Button
             isSmall
             look="tinted"
-            label="Change phone number"
+            label={t`Change phone number`}
             onPress={() => setSheet('phone')}
           />
           <Button
             isSmall
             look="tinted"
-            label="Change password"
+            label={t`Change password`}
             onPress={() => setSheet('password')}
           />
+          {isTechnician && <LanguagePicker />}
         </Row>
       </Card>
       {children}
-      <ErrorBanner message={leaving.error} />
+      <ErrorBanner message={leaving.errorMessage} />
       <Button
         look="danger"
         icon="logout"
-        label="Sign out"
-        isBusy={leaving.isBusy}
-        onPress={() => (signOutWarning ? setSheet('sign_out') : leaving.run(leave))}
+        label={t`Sign out`}
+        isBusy={leaving.isPending}
+        onPress={() => (signOutWarning ? setSheet('sign_out') : leaving.mutate())}
       />
 
       {sheet === 'phone' && <PhoneSheet onClose={close} />}
       {sheet === 'password' && <PasswordSheet onClose={close} />}
       {sheet === 'sign_out' && (
         <ConfirmSheet
-          title="Sign out now?"
-          consequence={signOutWarning ?? 'Everything has been sent.'}
-          confirmLabel="Sign out anyway"
+          title={t`Sign out now?`}
+          consequence={signOutWarning ?? t`Everything has been sent.`}
+          confirmLabel={t`Sign out anyway`}
           onConfirm={leave}
           onClose={close}
         />

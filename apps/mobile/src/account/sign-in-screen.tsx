@@ -1,4 +1,6 @@
-import { ERRORS, SECOND, signInInput } from '@dispatch/domain';
+import type { AuthLoss } from '@dispatch/client';
+import { messageOf, SECOND, signInInput } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useEffect, useState } from 'react';
 import * as z from 'zod';
 import { Button } from '@/components/button';
@@ -12,22 +14,24 @@ import { readServerAddress } from './account-link';
 import { AccountPage } from './account-page';
 import { PasteLinkScreen } from './paste-link-screen';
 
-const REASONS = {
-  expired: 'Your sign-in has ended. Sign in again to carry on where you were.',
-  disabled: ERRORS.account_disabled.message,
-};
+function describeLoss(reason: AuthLoss): string {
+  return reason === 'disabled'
+    ? messageOf({ code: 'account_disabled' })
+    : t`Your sign-in has ended. Sign in again to carry on where you were.`;
+}
 
+const EXAMPLE_ADDRESS = 'dispatch.example.com';
 const RECHECK_MS = 5 * SECOND;
 
 const schema = signInInput.extend({
   server: z
     .string()
     .transform(readServerAddress)
-    .pipe(z.string('Enter your shop’s address, such as dispatch.example.com')),
+    .pipe(z.string({ error: () => t`Enter your shop’s address, such as ${EXAMPLE_ADDRESS}` })),
 });
 
 interface Props {
-  reason: keyof typeof REASONS | null;
+  reason: AuthLoss | null;
   lastServerUrl: string | null;
 }
 
@@ -57,34 +61,34 @@ export function SignInScreen({ reason, lastServerUrl }: Props): ReactElement {
   if (hasLink) return <PasteLinkScreen onDone={() => setHasLink(false)} />;
   const field = { control: form.control, isOnDark: true, onSubmitEditing: submit };
   const problem =
-    form.problem ?? (reason && !form.formState.isSubmitted ? REASONS[reason] : undefined);
+    form.problem ?? (reason && !form.formState.isSubmitted ? describeLoss(reason) : undefined);
   return (
     <AccountPage
-      title="Welcome back"
-      intro="Sewing machine repairs, from the first call to the last stitch."
+      title={t`Welcome back`}
+      intro={t`Sewing machine repairs, from the first call to the last stitch.`}
     >
       {!fixedServerUrl && (
         <FormText
           {...field}
           name="server"
           kind="url"
-          label="Server address"
-          placeholder="dispatch.example.com"
+          label={t`Server address`}
+          placeholder={EXAMPLE_ADDRESS}
         />
       )}
-      <FormText {...field} name="email" kind="email" label="E-mail" autoComplete="username" />
+      <FormText {...field} name="email" kind="email" label={t`E-mail`} autoComplete="username" />
       <FormText
         {...field}
         name="password"
         kind="password"
-        label="Password"
-        hint="Forgot it? Ask your admin for a reset link."
+        label={t`Password`}
+        hint={t`Forgot it? Ask your admin for a reset link.`}
       />
-      <SaveButton isOnDark form={{ ...form, problem }} label="Sign in" onPress={submit} />
+      <SaveButton isOnDark form={{ ...form, problem }} label={t`Sign in`} onPress={submit} />
       <Button
         isSmall
         look="onDark"
-        label="I have an invite link"
+        label={t`I have an invite link`}
         onPress={() => setHasLink(true)}
       />
     </AccountPage>

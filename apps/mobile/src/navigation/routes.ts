@@ -27,6 +27,7 @@ export type StackParams = {
   Member: { id: string };
   Invite: undefined;
   Profile: undefined;
+  Shop: undefined;
   Notifications: undefined;
   Sync: undefined;
 };

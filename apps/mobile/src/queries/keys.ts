@@ -24,6 +24,9 @@ export const keys = {
   unreadNotes: ['notifications', 'unread-notes'],
   alertPermission: ['device', 'notifications'],
   team: ['team'],
+  workTotals: (filter: Query<'listWorkTotals'>) => ['team', 'totals', filter],
+  restoreNotice: ['team', 'restore-notice'],
+  link: (serverUrl: string, token: string) => ['link', serverUrl, token],
   allCustomers: ['customers'],
   importProgress: ['import-progress'],
 } as const;

@@ -3,8 +3,12 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { reportCrash } from '@/platform/crash-reports';
 import { readPreference, writePreference } from '@/platform/preferences';
+import { sessionStore } from '@/runtime/session';
 
 const useTexts = create<Record<string, string>>(() => ({}));
+
+// Signing out removes some of them from storage.
+sessionStore.subscribe(({ phase }) => phase === 'signed_out' && useTexts.setState({}, true));
 
 export function storeText(key: string, text: string): void {
   useTexts.setState({ [key]: text });

@@ -13,6 +13,7 @@ import { stopPolls } from '@/platform/background-poll';
 import { reportCrash, setCrashReportUser } from '@/platform/crash-reports';
 import { stopFixes } from '@/platform/location';
 import { askForNotifications, withdrawAllNotifications } from '@/platform/notifications';
+import { removePreferences } from '@/platform/preferences';
 import { builtInServerUrl } from '@/platform/server-address';
 import { dismissToasts } from '@/platform/toast';
 import { readToken } from '@/platform/token-vault';
@@ -91,6 +92,10 @@ async function end(reason: AuthLoss | null): Promise<void> {
   current = null;
   await open.close();
   await forgetSignIn(credentials, reason).catch(reportCrash);
+  // A desk is often shared. A technician's drafts are work, and wait for them as their steps do.
+  const { id, role } = credentials.user;
+  if (role === 'admin' && reason !== 'expired')
+    await removePreferences(`draft:${id}:`, `form:${id}:`).catch(reportCrash);
   // Not waited for: signing out works with no network.
   if (!reason) open.session.api.call('signOut').catch(() => undefined);
   dismissToasts();

@@ -48,6 +48,8 @@ export const asyncStorage = {
     refuseIfFull();
     phone.preferences.set(key, value);
   },
+  getAllKeys: async () => [...phone.preferences.keys()],
+  multiRemove: async (keys: string[]) => keys.forEach((key) => phone.preferences.delete(key)),
   removeItem: async (key: string) => void phone.preferences.delete(key),
 };
 

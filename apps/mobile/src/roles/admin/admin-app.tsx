@@ -4,7 +4,7 @@ import { IconButton } from '@/components/button';
 import { colors } from '@/theme';
 import { RoleNavigator } from '@/navigation/role-navigator';
 import type { RolePlan } from '@/navigation/role-plan';
-import { type HomeProps, NEW_TASK_PARAMS } from '@/navigation/routes';
+import { type HomeProps, NEW_TASK_PARAMS, type ScreenProps } from '@/navigation/routes';
 import { MoveSenderContext, useNewMoveSender } from './assign/use-move';
 import { CustomerList } from './customers/customer-list';
 import { EditCustomerScreen, NewCustomerScreen } from './customers/customer-editor';
@@ -12,6 +12,9 @@ import { CustomerScreen } from './customers/customer-screen';
 import { ImportScreen } from './customers/import/import-screen';
 import { LiveMap } from './map/live-map';
 import { useLoadUnreadNotes } from './queries/notes';
+import { RestoreBanner } from './restore/restore-banner';
+import { ShopCard, ShopQuestion } from './shop/shop-card';
+import { ShopScreen } from './shop/shop-screen';
 import { Board, openNewTask } from './tasks/board/board';
 import { TaskScreen } from './tasks/detail/task-screen';
 import { EditTaskScreen } from './tasks/editor/edit-task-screen';
@@ -28,6 +31,23 @@ function ProfileButton({ open }: Pick<HomeProps, 'open'>): ReactElement {
       color={colors.onDark}
       onPress={() => open('Profile')}
     />
+  );
+}
+
+function AdminProfile({ navigation }: ScreenProps<'Profile'>): ReactElement {
+  return (
+    <Profile>
+      <ShopCard onEdit={() => navigation.navigate('Shop')} />
+    </Profile>
+  );
+}
+
+function Banners({ open }: Pick<HomeProps, 'open'>): ReactElement {
+  return (
+    <>
+      <RestoreBanner />
+      <ShopQuestion open={open} />
+    </>
   );
 }
 
@@ -82,8 +102,10 @@ const PLAN: RolePlan = {
     },
     Member: { title: 'Team member', path: 'team/:id', Screen: MemberScreen },
     Invite: { title: 'Invite', path: 'team/invite', Screen: InviteScreen },
-    Profile: { title: 'Profile', path: 'profile', Screen: () => <Profile /> },
+    Profile: { title: 'Profile', path: 'profile', Screen: AdminProfile },
+    Shop: { title: 'Your shop', path: 'shop', Screen: ShopScreen },
   },
+  Banner: Banners,
   HeaderAction: ProfileButton,
 };
 

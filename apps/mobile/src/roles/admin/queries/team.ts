@@ -18,7 +18,7 @@ export function useWorkTotals(days: { from: string; to: string }): UseQueryResul
   const { api } = useSession();
   const query = { from: days.from, to: days.to, timeZone: todayZone() };
   return useQuery({
-    queryKey: ['team', 'totals', query],
+    queryKey: keys.workTotals(query),
     queryFn: async () => (await api.call('listWorkTotals', { query })).totals,
     subscribed: useIsFocused(),
     // The totals show whole minutes, and a completion refreshes them at once.

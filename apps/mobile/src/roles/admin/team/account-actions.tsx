@@ -5,7 +5,8 @@ import { Button } from '@/components/button';
 import { counted } from '@/components/format';
 import { Row } from '@/components/layout';
 import { ConfirmButton } from '@/components/sheets/confirm-button';
-import { useAction } from '@/components/use-action';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
+import { useSession } from '@/queries/session';
 import { useWrite } from '../queries/use-write';
 import { LinkCard } from './link-card';
 
@@ -19,23 +20,25 @@ export function AccountActions({ member, onWithdrawn }: Props): ReactElement {
   const { id, name, email, state, openTaskCount } = member;
   const [link, setLink] = useState<Reply<'renewLink'> | null>(null);
   const write = useWrite();
-  const action = useAction();
+  const isOwn = useSession().user.id === id;
+  const enabling = useGuardedMutation(() =>
+    write('setMemberState', { id, body: { state: 'active' } }),
+  );
+  const renewing = useGuardedMutation(() => write('renewLink', { id }).then(setLink));
   const leftOver =
     openTaskCount > 0
       ? ` That leaves ${counted(openTaskCount, 'open task')} for you to reassign.`
       : '';
   return (
     <>
-      <ErrorBanner message={action.error} />
+      <ErrorBanner message={enabling.errorMessage ?? renewing.errorMessage} />
       {state === 'disabled' ? (
         <Row>
           <Button
             isSmall
             label="Enable"
-            isBusy={action.isBusy}
-            onPress={() =>
-              action.run(() => write('setMemberState', { id, body: { state: 'active' } }))
-            }
+            isBusy={enabling.isPending}
+            onPress={() => enabling.mutate()}
           />
         </Row>
       ) : (
@@ -45,8 +48,8 @@ export function AccountActions({ member, onWithdrawn }: Props): ReactElement {
             look="tinted"
             icon="link"
             label={state === 'invited' ? 'Resend invite' : 'Reset password'}
-            isBusy={action.isBusy}
-            onPress={() => action.run(() => write('renewLink', { id }).then(setLink))}
+            isBusy={renewing.isPending}
+            onPress={() => renewing.mutate()}
           />
           {state === 'invited' && (
             <ConfirmButton
@@ -62,8 +65,10 @@ export function AccountActions({ member, onWithdrawn }: Props): ReactElement {
           <ConfirmButton
             label="Disable"
             question={{
-              title: 'Disable this account?',
-              consequence: `${name} is signed out on every device, and cannot sign in until you enable the account again.${leftOver}`,
+              title: isOwn ? 'Disable your own account?' : 'Disable this account?',
+              consequence: isOwn
+                ? 'You are signed out at once, and only another admin can let you back in.'
+                : `${name} is signed out on every device, and cannot sign in until you enable the account again.${leftOver}`,
               confirmLabel: 'Disable account',
               onConfirm: () => write('setMemberState', { id, body: { state: 'disabled' } }),
             }}

@@ -1,30 +1,47 @@
-import { inviteInput, type Reply } from '@dispatch/domain';
+import type { Reply } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
+import { Fact } from '@/components/fact';
+import { ROLE_LABELS } from '@/components/format';
 import { SaveButton } from '@/components/forms/save-button';
-import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import { useSavingForm } from '@/components/forms/use-saving-form';
+import { Card } from '@/components/layout';
 import { Page } from '@/components/page';
+import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import type { ScreenProps } from '@/navigation/routes';
+import { useTitle } from '@/navigation/use-title';
+import { newId } from '@/platform/ids';
 import { useWrite } from '../queries/use-write';
 import { LinkCard } from './link-card';
-import { MemberFields } from './member-fields';
+import { MemberFields, memberFields } from './member-fields';
 
 export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElement {
   const [invited, setInvited] = useState<Reply<'invite'> | null>(null);
+  // One id for every attempt, so that the invite can be sent again after a lost reply.
+  const [id] = useState(newId);
   const form = useSavingForm({
-    schema: inviteInput,
-    initial: { name: '', email: '', phone: '', role: 'technician' },
+    schema: memberFields,
+    initial: { name: '', email: '', phone: '', role: 'technician', language: null },
     keepAs: 'invite',
   });
   const guard = useLeaveGuard(form.formState.isDirty && !invited);
   const write = useWrite();
-  const save = form.saveWith((body) => write('invite', { body }).then(setInvited));
+  const save = form.saveWith(({ language, ...person }) => {
+    const body = { ...person, id, language: person.role === 'technician' ? language : null };
+    return write('invite', { body }).then(setInvited);
+  });
+  useTitle(invited?.user.name);
 
   if (invited) {
+    const { name, role, email, phone } = invited.user;
     return (
       <Page footer={<Button look="quiet" label="Done" onPress={navigation.goBack} />}>
-        <LinkCard {...invited} email={invited.user.email} />
+        <Card>
+          <Fact label="Invited">{name}</Fact>
+          <Fact label="Role">{ROLE_LABELS[role]}</Fact>
+          <Fact label="Phone">{phone}</Fact>
+        </Card>
+        <LinkCard {...invited} email={email} />
       </Page>
     );
   }

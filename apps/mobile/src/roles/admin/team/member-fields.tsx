@@ -1,12 +1,14 @@
-import type { inviteInput } from '@dispatch/domain';
+import { inviteInput, LANGUAGES } from '@dispatch/domain';
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { ROLE_LABELS } from '@/components/format';
 import { FormChoice, FormText } from '@/components/forms/form-fields';
 
+export const memberFields = inviteInput.omit({ id: true });
+
 interface Props {
-  control: Control<z.input<typeof inviteInput>, unknown, z.output<typeof inviteInput>>;
+  control: Control<z.input<typeof memberFields>, unknown, z.output<typeof memberFields>>;
   onSubmit: () => void;
   emailHint?: string;
 }
@@ -14,6 +16,7 @@ interface Props {
 /** The fields of an invite, which the admin can also correct later. */
 export function MemberFields({ control, onSubmit, emailHint }: Props): ReactElement {
   const field = { control, onSubmitEditing: onSubmit };
+  const role = useWatch({ control, name: 'role' });
   return (
     <>
       <FormText {...field} name="name" kind="name" label="Name" autoFocus />
@@ -26,6 +29,14 @@ export function MemberFields({ control, onSubmit, emailHint }: Props): ReactElem
         hint="Optional. Lets you call them from a task."
       />
       <FormChoice control={control} name="role" label="Role" choices={ROLE_LABELS} />
+      {role === 'technician' && (
+        <FormChoice
+          control={control}
+          name="language"
+          label="Language of their e-mails and links (optional)"
+          choices={LANGUAGES}
+        />
+      )}
     </>
   );
 }

@@ -1,47 +1,52 @@
-import { HELD_STATUSES, isAwayOn, type Member } from '@dispatch/domain';
+import { HELD_STATUSES, LANGUAGES, type Member } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Text } from 'react-native';
 import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
-import { DetailLine } from '@/components/detail-line';
 import { EmptyState } from '@/components/empty-state';
-import { dayOf, ROLE_LABELS } from '@/components/format';
+import { Fact } from '@/components/fact';
+import { joinParts, ROLE_LABELS } from '@/components/format';
 import { Card, Row, Section } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { Page } from '@/components/page';
 import type { ScreenProps } from '@/navigation/routes';
-import { useNow } from '@/queries/session';
-import { colors, fonts } from '@/theme';
+import { useTitle } from '@/navigation/use-title';
+import { useNow, useSession } from '@/queries/session';
+import { colors } from '@/theme';
+import { AwaySheet } from '../assign/away-sheet';
+import { formatAbsence } from '../cards/away';
 import { TaskSection } from '../cards/task-section';
 import { useLiveTechnicians } from '../queries/live';
 import { useTeam } from '../queries/team';
 import { AccountActions } from './account-actions';
-import { AwaySheet } from './away-sheet';
 import { EditMemberSheet } from './edit-member-sheet';
-import { ActivityLines, isWorking, MemberBadge } from './member-lines';
+import { describeActivity, isWorking, MemberBadge } from './member-lines';
 
 function MemberCard({ member }: { member: Member }): ReactElement {
-  const { name, email, phone, role, state, hasAlerts } = member;
+  const { name, email, phone, role, language, hasAlerts } = member;
   const [sheet, setSheet] = useState<'edit' | 'away' | null>(null);
   const { data: visits } = useLiveTechnicians(useIsFocused());
-  const isAway = isAwayOn(dayOf(useNow()), member);
+  const absence = formatAbsence(member, useNow());
+  const isOwn = useSession().user.id === member.id;
   const close = (): void => setSheet(null);
+  useTitle(name);
   return (
     <Card>
       <Row>
-        <MemberBadge state={state} />
+        <MemberBadge member={member} />
       </Row>
-      <Text style={fonts.heading}>{name}</Text>
-      <DetailLine icon="badge">{ROLE_LABELS[role]}</DetailLine>
-      <DetailLine icon="mail-outline">{email}</DetailLine>
-      <ActivityLines member={member} visits={visits} />
-      {isWorking(member) && hasAlerts === false && (
-        <DetailLine icon="notifications-off" color={colors.warning}>
-          Their phone does not ring for new tasks. They use a browser, or have turned notifications
-          off.
-        </DetailLine>
-      )}
+      <Fact label="Role">{joinParts(ROLE_LABELS[role], isOwn && 'your own account')}</Fact>
+      <Fact label="E-mail">{email}</Fact>
+      <Fact label="Language">{role === 'technician' && language && LANGUAGES[language]}</Fact>
+      <Fact label="Now">{describeActivity(member, visits)}</Fact>
+      <Fact label="Absence" color={colors.warning}>
+        {isWorking(member) && absence}
+      </Fact>
+      <Fact label="Alerts" color={colors.warning}>
+        {isWorking(member) &&
+          hasAlerts === false &&
+          'Their phone does not ring for new tasks. They use a browser, or have turned notifications off.'}
+      </Fact>
       <Row>
         <CallButton phone={phone} />
         {isWorking(member) && (
@@ -49,7 +54,7 @@ function MemberCard({ member }: { member: Member }): ReactElement {
             isSmall
             look="tinted"
             icon="event-busy"
-            label={isAway ? 'Change absence' : 'Mark away'}
+            label={absence ? 'Change absence' : 'Mark away'}
             onPress={() => setSheet('away')}
           />
         )}

@@ -55,7 +55,7 @@ export function PeriodBar({ period, setParams }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: { columnGap: 0, rowGap: 0 },
+  bar: { columnGap: 0, rowGap: 0, flexGrow: 1, maxWidth: 400 },
   // A fixed share of the line, so that the arrows stay under the finger as the label changes.
   stepper: { flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexBasis: 190 },
   label: { flex: 1, textAlign: 'center' },

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { dayOf } from '@/components/format';
 import type { Filters } from '@/navigation/routes';
 
 /** A week from Monday, or a calendar month. Both days are included. */
@@ -18,7 +19,7 @@ function periodAround(day: dayjs.Dayjs, unit: Period['unit']): Period {
 
 /** The period that the address names; this week if it names none. */
 export function periodIn({ period, from }: Filters, nowMs: number): Period {
-  const day = from && dayjs(from).format(DAY_FORMAT) === from ? dayjs(from) : dayjs(nowMs);
+  const day = from && dayjs(from).format(DAY_FORMAT) === from ? dayjs(from) : dayjs(dayOf(nowMs));
   return periodAround(day, period === 'month' ? 'month' : 'week');
 }
 
@@ -30,5 +31,5 @@ export function formatPeriod({ unit, from, to }: Period, nowMs: number): string 
   const [first, last] = [dayjs(from), dayjs(to)];
   if (unit === 'month') return first.format('MMM YYYY');
   const start = first.format(first.isSame(last, 'month') ? 'D' : 'D MMM');
-  return `${start} – ${last.format(last.isSame(nowMs, 'year') ? 'D MMM' : 'D MMM YYYY')}`;
+  return `${start} – ${last.format(last.isSame(dayOf(nowMs), 'year') ? 'D MMM' : 'D MMM YYYY')}`;
 }

@@ -1,29 +1,110 @@
-import type { Member } from '@dispatch/domain';
+import type { Member, WorkTotals } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { AddButton } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
 import { EmptyState } from '@/components/empty-state';
 import { counted, joinParts, ROLE_LABELS } from '@/components/format';
-import { surfaces } from '@/components/layout';
-import { CardList } from '@/components/lists/card-list';
+import { Row, surfaces } from '@/components/layout';
 import { ListCard } from '@/components/lists/list-card';
+import { Cell, type Column, Table } from '@/components/lists/table';
 import { OutOfDateBanner } from '@/components/load-state';
 import type { HomeProps } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
+import { colors, fonts, space } from '@/theme';
+import { formatAbsence } from '../cards/away';
 import { ExportJobsButton } from '../customers/export-buttons';
 import { useLiveTechnicians } from '../queries/live';
 import { useTeam, useWorkTotals } from '../queries/team';
-import { ActivityLines, isWorking, MemberBadge, TotalsRow } from './member-lines';
+import { describeActivity, FIGURES, isWorking, MemberBadge } from './member-lines';
 import { periodIn } from './period';
 import { PeriodBar } from './period-bar';
 
 const NO_TECHNICIANS = {
   icon: 'groups',
   title: 'No technicians yet',
-  hint: 'Tap + to invite one by e-mail or with a link.',
+  hint: 'Invite one by e-mail or with a link.',
 } as const;
+
+interface Line {
+  member: Member;
+  activity: string;
+  absence: string | null;
+  hasTotals: boolean;
+  totals: WorkTotals | undefined;
+}
+
+function warning(words: string | null): ReactElement | null {
+  return words ? <Text style={styles.warning}>{words}</Text> : null;
+}
+
+const COLUMNS: Column<Line>[] = [
+  {
+    title: 'Name',
+    share: 3,
+    cell: ({ member: { name, role, email } }) => (
+      <Cell isStrong detail={joinParts(role === 'admin' && ROLE_LABELS.admin, email)}>
+        {name}
+      </Cell>
+    ),
+  },
+  { title: 'Phone', width: 150, from: 1600, cell: ({ member }) => member.phone ?? '' },
+  { title: 'Status', width: 120, cell: ({ member }) => <MemberBadge member={member} /> },
+  {
+    title: 'Now',
+    share: 4,
+    cell: ({ activity, absence }) => <Cell detail={warning(absence)}>{activity}</Cell>,
+  },
+  {
+    title: 'Open tasks',
+    width: 72,
+    isNumber: true,
+    cell: ({ member }) =>
+      isWorking(member) || member.openTaskCount > 0 ? member.openTaskCount : '',
+  },
+  ...Object.entries(FIGURES).map(([title, figure]) => ({
+    title,
+    width: 88,
+    isNumber: true,
+    cell: ({ hasTotals, totals }: Line) => (hasTotals ? figure(totals) : ''),
+  })),
+];
+
+function MemberCard({ line, onPress }: { line: Line; onPress: () => void }): ReactElement {
+  const { member, activity, absence, hasTotals, totals } = line;
+  const { id, name, email, role, openTaskCount } = member;
+  return (
+    <ListCard
+      testID={`member-${id}`}
+      title={name}
+      badge={<MemberBadge member={member} />}
+      onPress={onPress}
+    >
+      <DetailLine isBrief icon="badge">
+        {joinParts(ROLE_LABELS[role], role === 'technician' && counted(openTaskCount, 'open task'))}
+      </DetailLine>
+      <DetailLine isBrief icon={activity ? 'schedule' : 'mail-outline'}>
+        {activity || email}
+      </DetailLine>
+      {absence && (
+        <DetailLine isBrief icon="event-busy" color={colors.warning}>
+          {absence}
+        </DetailLine>
+      )}
+      {hasTotals && (
+        <View style={styles.totals}>
+          {Object.entries(FIGURES).map(([label, figure]) => (
+            <View key={label} style={surfaces.grow}>
+              <Text style={fonts.caption}>{label}</Text>
+              <Text style={fonts.strong}>{figure(totals)}</Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </ListCard>
+  );
+}
 
 /** Working technicians come first and disabled accounts last, each by name. */
 function rankOf(member: Member): number {
@@ -31,70 +112,64 @@ function rankOf(member: Member): number {
   return member.state === 'disabled' ? 2 : 1;
 }
 
-export function TeamList({
-  open,
-  selectedId,
-  params,
-  setParams,
-  isNarrow,
-}: HomeProps): ReactElement {
+export function TeamList(props: HomeProps): ReactElement {
+  const { open, selectedId, params, setParams, isNarrow } = props;
+  const now = useNow();
   const team = useTeam();
-  const period = periodIn(params, useNow());
-  const totals = useWorkTotals(period);
+  const period = periodIn(params, now);
+  const work = useWorkTotals(period);
   const { data: visits } = useLiveTechnicians(useIsFocused());
-  const members = team.data && [...team.data].sort((a, b) => rankOf(a) - rankOf(b));
-  const hasOnlyAdmins = members?.every(({ role }) => role === 'admin');
+  const hasOnlyAdmins = team.data?.every(({ role }) => role === 'admin');
+  const openMember = ({ member }: Line): void => open('Member', { id: member.id });
 
-  function cardOf(member: Member): ReactElement {
-    const { id, name, email, role, state, openTaskCount } = member;
-    // Someone who has since left or become an admin still shows what they did then.
-    const hasTotals = isWorking(member) || totals.data?.some((row) => row.technicianId === id);
-    return (
-      <ListCard
-        testID={`member-${id}`}
-        title={name}
-        badge={<MemberBadge state={state} />}
-        isSelected={id === selectedId}
-        onPress={() => open('Member', { id })}
-      >
-        <DetailLine isBrief icon="badge">
-          {joinParts(
-            ROLE_LABELS[role],
-            role === 'technician' && counted(openTaskCount, 'open task'),
-          )}
-        </DetailLine>
-        {isWorking(member) ? (
-          <ActivityLines isBrief member={member} visits={visits} />
-        ) : (
-          <DetailLine isBrief icon="mail-outline">
-            {email}
-          </DetailLine>
-        )}
-        {hasTotals && <TotalsRow id={id} totals={totals.data} />}
-      </ListCard>
-    );
+  function lineOf(member: Member): Line {
+    const totals = work.data?.find(({ technicianId }) => technicianId === member.id);
+    return {
+      member,
+      activity: describeActivity(member, visits),
+      absence: isWorking(member) ? formatAbsence(member, now) : null,
+      // Someone who has since left or become an admin still shows what they did then.
+      hasTotals: !!totals || (!!work.data && isWorking(member)),
+      totals,
+    };
   }
 
   return (
     <View style={surfaces.page}>
-      <CardList
-        items={members}
+      <Table
+        items={team.data && [...team.data].sort((a, b) => rankOf(a) - rankOf(b)).map(lineOf)}
+        columns={COLUMNS}
         query={team}
-        keyOf={(member) => member.id}
+        keyOf={({ member }) => member.id}
+        testIdOf={({ member }) => `member-${member.id}`}
+        selectedKey={selectedId}
+        onOpen={openMember}
+        renderCard={(line) => <MemberCard line={line} onPress={() => openMember(line)} />}
         empty={NO_TECHNICIANS}
-        pinned={
-          members && (
-            <>
-              <OutOfDateBanner query={team.error ? team : totals} />
-              {!hasOnlyAdmins && <PeriodBar period={period} setParams={setParams} />}
-            </>
+        pinned={team.data && <OutOfDateBanner query={team.error ? team : work} />}
+        header={
+          hasOnlyAdmins === false && (
+            <Row>
+              <PeriodBar period={period} setParams={setParams} />
+              <ExportJobsButton from={period.from} to={period.to} />
+            </Row>
           )
         }
-        header={hasOnlyAdmins === false && <ExportJobsButton from={period.from} to={period.to} />}
         footer={hasOnlyAdmins ? <EmptyState {...NO_TECHNICIANS} /> : null}
-        renderItem={cardOf}
       />
       {isNarrow && <AddButton label="Invite" onPress={() => open('Invite')} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  warning: { color: colors.warning },
+  totals: {
+    flexDirection: 'row',
+    gap: space.xs,
+    marginTop: space.xs,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

@@ -5,7 +5,6 @@ import { surfaces } from '@/components/layout';
 import type { HomeProps } from '@/navigation/routes';
 import { useStoredText } from '@/queries/use-stored-text';
 import { MoveSheet } from '../../assign/move-sheet';
-import { RestoreBanner } from '../../restore/restore-banner';
 import { useIsNewShop } from '../../queries/shop-start';
 import { NeedsAttention } from './attention/needs-attention';
 import { DayView } from './day/day-view';
@@ -58,7 +57,6 @@ export function Board(home: HomeProps): ReactElement {
   };
   const attention = (
     <>
-      <RestoreBanner />
       <NeedsAttention isNarrow={isNarrow} onOpen={openTask} onAssign={setAssigning} />
       {view === 'day' && isNewShop && <FirstSteps open={open} />}
       {view === 'day' && params.q && !isNewShop && (
