@@ -1,6 +1,7 @@
 import { MINUTE } from '@dispatch/domain';
 import {
   button,
+  choose,
   complete,
   DEPOT,
   expect,
@@ -229,7 +230,7 @@ test('10. a step taken offline on a cancelled task is refused in plain sight', a
   await expect(button(phone, 'Start travel')).toBeVisible();
   await phone.context().setOffline(true);
   await expect(text(phone, 'You are offline')).toBeVisible();
-  await button(desk, 'Cancel task').click();
+  await choose(desk, 'Cancel task');
   await field(desk, 'Reason').fill('Shop closed');
   await button(desk, 'Confirm cancellation').click();
   await expect(text(desk, 'Cancellation has not reached their phone yet')).toBeVisible();

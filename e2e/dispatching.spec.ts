@@ -2,6 +2,7 @@ import { HOUR, MINUTE } from '@dispatch/domain';
 import {
   attention,
   button,
+  choose,
   complete,
   expect,
   field,
@@ -139,7 +140,7 @@ test('a task is assigned from its row, cleared, cancelled, reopened and deleted'
   await text(sheet(desk), 'Technician A').click();
   await button(desk, 'Reassign').click();
   await text(sheet(desk), 'No technician').click();
-  await button(desk, 'Cancel task').click();
+  await choose(desk, 'Cancel task');
   await button(desk, 'Entered twice').click();
   await button(desk, 'Confirm cancellation').click();
   await button(desk, 'Reopen').click();
@@ -151,7 +152,7 @@ test('a task is assigned from its row, cleared, cancelled, reopened and deleted'
   ]);
 
   await button(desk, 'Edit').click();
-  await button(desk, 'Delete').click();
+  await choose(desk, 'Delete');
   await button(desk, 'Delete task').click();
   await expect(text(desk, 'No tasks yet, create the first one')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import {
   attention,
   button,
+  choose,
   expect,
   field,
   row,
@@ -98,7 +99,7 @@ test('saving a new task again after a lost reply does not take it from its next 
   });
 
   await button(desk, 'Save').click();
-  await expect(button(desk, 'Cancel task')).toBeVisible();
+  await expect(button(desk, 'More')).toBeVisible();
   expect((await shop.task(task)).technicianId).toBe(b.id);
 });
 
@@ -127,7 +128,7 @@ test('a sheet keeps typed words beside a preset, and does not outlive its reason
 }) => {
   const task = await shop.addTask();
   const desk = await open(shop.admin, { path: `/app/tasks/${task.id}` });
-  await button(desk, 'Cancel task').click();
+  await choose(desk, 'Cancel task');
   await button(desk, 'Confirm cancellation').click();
   await expect(sheet(desk).getByRole('alert')).toHaveCount(1);
   await field(desk, 'Reason').fill('They rang at ten');
@@ -137,9 +138,9 @@ test('a sheet keeps typed words beside a preset, and does not outlive its reason
   await expect(field(desk, 'Reason')).toHaveValue('Solved by phone. They rang at ten');
   await shop.move(shop.admin, task, 'cancelled', 'Shop closed');
   await button(desk, 'Reopen').click();
-  await expect(button(desk, 'Cancel task')).toBeVisible();
+  await expect(button(desk, 'Assign').last()).toBeVisible();
   await expect(desk.getByRole('dialog')).toHaveCount(0);
-  await button(desk, 'Cancel task').click();
+  await choose(desk, 'Cancel task');
   await expect(field(desk, 'Reason')).toHaveValue('');
   await button(sheet(desk), 'Close').click();
 

@@ -51,7 +51,7 @@ test('the board pages to its oldest task, keeps its place, and keeps its rows of
   }).toPass({ intervals: [0] });
 
   await text(page, 'The oldest').click();
-  await expect(button(page, 'Cancel task')).toBeVisible();
+  await expect(button(page, 'More')).toBeVisible();
   expect(await page.getByTestId(/^task-/).count()).toBeLessThan(30);
   await page.context().setOffline(true);
   await page.goBack();
@@ -82,7 +82,7 @@ test('a task is saved once and as last typed, with an inline customer, when a re
   await field(desk, 'Title').fill('Second wording');
   await button(desk, 'Save').dblclick();
 
-  await expect(button(desk, 'Cancel task')).toBeVisible();
+  await expect(button(desk, 'More')).toBeVisible();
   expect((await shop.admin.call('listTasks')).tasks).toMatchObject([
     {
       title: 'Second wording',
@@ -177,7 +177,7 @@ test('machines are added, edited, picked and removed; a customer with open tasks
   await button(desk, 'Add a task for Juki DDL-8700').click();
   await field(desk, 'Title').fill('Yearly service');
   await button(desk, 'Save').click();
-  await expect(button(desk, 'Cancel task')).toBeVisible();
+  await expect(button(desk, 'More')).toBeVisible();
   await button(desk, 'Back').click();
 
   await button(desk, 'Edit Juki DDL-8700').click();
@@ -257,7 +257,7 @@ test('the browser’s back, forward and reload follow the screens', async ({ sho
   await expect(row(page, task)).toBeVisible();
   await page.goForward();
   await page.reload();
-  await expect(button(page, 'Cancel task')).toBeVisible();
+  await expect(button(page, 'More')).toBeVisible();
   await tab(page, 'Team').click();
   await expect(page).toHaveURL('/app/team');
   await page.goBack();
@@ -289,6 +289,7 @@ test('the desk works by keyboard alone', async ({ shop, open }) => {
   await activate(button(desk, 'Technician: No technician yet'));
   await activate(sheet(desk).getByRole('button', { name: /^Technician A/ }));
   await activate(button(desk, 'Save'));
+  await activate(button(desk, 'More'));
   await activate(button(desk, 'Cancel task'));
   await expect(field(desk, 'Reason')).toBeVisible();
   await desk.keyboard.press('Escape');

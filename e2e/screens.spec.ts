@@ -2,6 +2,7 @@ import { HOUR, MINUTE } from '@dispatch/domain';
 import { PIN } from '@dispatch/testing/shop/shop';
 import {
   button,
+  choose,
   DESK,
   field,
   PHONE,
@@ -130,13 +131,13 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       await button(page, 'Close').click();
       await page.goto(`/app/tasks/${visit.id}`);
       await check('task', text(page, 'They close at five'));
-      await button(page, 'Cancel task').click();
+      await choose(page, 'Cancel task');
       await check('cancel', text(page, 'from the customer'));
       await button(page, 'Close').click();
       await button(page, 'Edit').click();
       await check('editor', field(page, 'Title'));
       await page.goto(`/app/tasks/${long.id}`);
-      await check('task-long', button(page, 'Cancel task'));
+      await check('task-long', button(page, 'More'));
       await page.goto('/app/tasks/new');
       await field(page, 'Title').fill('Oil');
       await check('new-task', text(page, '12 Mill Lane'));

@@ -193,7 +193,7 @@ test('a draft has a way on when its machine, its technician’s visit or its tas
   await button(page, 'Save').click();
   await expect(text(page, 'This task has been deleted')).toBeVisible();
   await button(page, 'Save as a new task').click();
-  await expect(button(page, 'Cancel task')).toBeVisible();
+  await expect(button(page, 'More')).toBeVisible();
   expect((await shop.admin.call('listTasks')).tasks).toMatchObject([
     { title: 'Worth keeping', technician: { name: 'Technician B' } },
   ]);

@@ -94,7 +94,7 @@ test('a burst of news is one toast, and all of it is behind the bell on every de
   await shop.edit(offer, { technicianId: other.id });
   await shop.addTask(technician, { title: 'Noisy motor' });
   await shop.addTask(technician, { title: 'Loose belt' });
-  await expect(text(phone, 'and 2 more')).toHaveCount(1);
+  await expect(text(phone, '2 more notifications')).toHaveCount(1);
   await expect(button(phone, 'Notifications, 4 unread')).toBeVisible();
   await button(phone, 'Open').click();
   const list = phone.getByRole('list', { name: 'Notifications' }).getByRole('listitem');

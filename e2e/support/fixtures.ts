@@ -29,6 +29,12 @@ export async function signIn(page, email, password = PASSWORD) {
   await button(page, 'Sign in').click();
 }
 
+/** Picks from a menu, by default the one behind the three dots. */
+export async function choose(page, item, menu = 'More') {
+  await button(page, menu).last().click();
+  await button(sheet(page), item).click();
+}
+
 export async function complete(page, note) {
   await button(page, 'Mark complete').click();
   await field(page, 'Resolution note').fill(note);

@@ -52,6 +52,7 @@ test('an admin on a phone creates a task, follows it on the board and the map, a
 
   phone.isOnline = true;
   await tapRow(`visit-${technicianId}`);
+  await tap('More');
   await tap('Cancel task');
   expectText('Technician A is already en route');
   await tap('Solved by phone');

@@ -62,6 +62,7 @@ test('an admin on a phone combines a description that another admin changed too'
     priority: 'urgent',
   });
   expectText('Admin changed the description');
+  await tap('More');
   expect(button('Print')).toBeNull();
 });
 
@@ -73,7 +74,7 @@ test('an admin on a phone accepts refused work, and books the job again', async 
   await signInAs(shop.admin);
   await tapRow(`task-${task.id}`);
   await tap('Accept this work');
-  expectText('Resolution: Set the timing');
+  expectText('Resolution', 'Set the timing');
 
   await tap('Book again');
   await tap('In 3 months');

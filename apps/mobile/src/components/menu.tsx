@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useRef, useState } from 'react';
-import { Modal, ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, fonts, radii, shadows, sizes, space, widths } from '@/theme';
 import { Icon, type IconName } from './icon';
+import { Text } from './text';
 import { Touchable } from './touchable';
 
 export interface MenuItem {

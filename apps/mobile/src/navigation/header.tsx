@@ -1,8 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/button';
+import { Text } from '@/components/text';
 import { useShop } from '@/queries/session';
 import { colors, fonts, sizes, space, widths } from '@/theme';
 

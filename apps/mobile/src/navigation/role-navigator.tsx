@@ -45,7 +45,7 @@ export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
       linking={linking}
       onReady={() => setIsReady(true)}
       documentTitle={{
-        formatter: (options) => `${options?.title ?? 'Tasks'} · Service Dispatch`,
+        formatter: (options) => `${options?.title ?? plan.tabs[0].label} · Service Dispatch`,
       }}
     >
       <Tabs.Navigator>

@@ -9,7 +9,7 @@ import { CallButton } from '../call-button';
 import { DetailLine } from '../detail-line';
 import { FoldedText } from '../folded-text';
 import { formatAgo, formatDistance } from '../format';
-import { Card, Row, Section, surfaces } from '../layout';
+import { Row, surfaces } from '../layout';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { taskPin } from './task-pin';
@@ -139,17 +139,6 @@ export function TaskMap(props: MapProps): ReactElement {
       <PinLines {...props} />
       <InsetMap {...props} />
     </>
-  );
-}
-
-export function TaskPlace({ action, ...map }: MapProps & { action?: ReactNode }): ReactElement {
-  return (
-    <Section title={t`Customer`}>
-      <Card>
-        <CustomerLines task={map.task} technicianPin={map.technicianPin} action={action} />
-        <InsetMap {...map} />
-      </Card>
-    </Section>
   );
 }
 

@@ -75,6 +75,6 @@ export function useUnreadNotes(tasks: readonly WithEvents[]): NotesProps {
   };
 }
 
-export function UnreadNote({ events }: WithEvents & { taskId?: string }): ReactElement {
+export function UnreadNote({ events }: WithEvents): ReactElement {
   return <NotesBanner {...useUnreadNotes([{ events }])} />;
 }

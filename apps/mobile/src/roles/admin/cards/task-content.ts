@@ -1,14 +1,7 @@
 import type { Query } from '@dispatch/client';
-import {
-  describeProgress,
-  isOpen,
-  machineOf,
-  receiptOf,
-  type Stop,
-  type Task,
-} from '@dispatch/domain';
+import { isOpen, machineOf, receiptOf, type Stop, type Task } from '@dispatch/domain';
 import { joinParts } from '@/components/format';
-import { leadingTask, type StopRow } from '@/components/tasks/stops';
+import { formatProgress, leadingTask, type StopRow } from '@/components/tasks/stops';
 
 /** What a row, a card or a tile says, whether it is one task or a folded stop. */
 export interface TaskContent {
@@ -46,7 +39,7 @@ export function contentOfStop(stop: Stop<Task>, summary?: string): TaskContent {
     task,
     tasks,
     title: isOneJob ? task.title : `${task.title}, and more`,
-    detail: summary ?? describeProgress(stop),
+    detail: summary ?? formatProgress(stop),
     pause: tasks.map(pauseOf).find(Boolean) ?? null,
     isUrgent: tasks.some(isUrgent),
     testID: `stop-${tasks[0].id}`,

@@ -6,8 +6,8 @@ import { Card, Section } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { NotLoaded, OutOfDateBanner } from '@/components/load-state';
 import { Page } from '@/components/page';
-import { TaskPlace } from '@/components/map/task-place';
-import { UnreadNote } from '@/components/tasks/unread-note';
+import { TaskMap } from '@/components/map/task-place';
+import { NotesBanner } from '@/components/tasks/unread-note';
 import { NoteComposer } from '@/components/timeline/note-composer';
 import { Timeline } from '@/components/timeline/timeline';
 import { useGuardedMutation } from '@/components/use-guarded-mutation';
@@ -53,11 +53,30 @@ function TaskTimeline({
   );
 }
 
+function UnreadNotes({ task, events = [] }: { task: Task; events?: TaskEvent[] }): ReactElement {
+  const write = useWrite();
+  const unread = useUnreadNoteIds([task]);
+  const notes = events.filter(({ id }) => unread.includes(id));
+  const reading = useGuardedMutation(() =>
+    write('readNotes', { body: { ids: notes.map(({ id }) => id) } }),
+  );
+  return (
+    <>
+      <NotesBanner notes={notes} onSeen={() => reading.mutate()} />
+      <ErrorBanner message={reading.errorMessage} />
+    </>
+  );
+}
+
 function Whereabouts({ task }: { task: Task }): ReactElement {
   const live = useLiveRow(task);
   const trail = useTrail(task, live?.lastSeenAt);
   const [pin] = technicianPins(live ? [live] : [], useNow());
-  return <TaskPlace task={task} technicianPin={pin} trail={trail} />;
+  return (
+    <Section title="Map">
+      <TaskMap task={task} technicianPin={pin} trail={trail} />
+    </Section>
+  );
 }
 
 export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactElement {
@@ -81,7 +100,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
           }
         >
           <RefusedWork task={task} events={events.data} />
-          <UnreadNote taskId={id} events={events.data} />
+          <UnreadNotes task={task} events={events.data} />
           <ArrivalPin task={task} events={events.data} />
           <TaskFacts task={task} onOpen={(other) => navigation.push('Task', { id: other })} />
           <Visits task={task} />
