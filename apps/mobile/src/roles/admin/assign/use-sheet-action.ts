@@ -1,16 +1,18 @@
 import { useEffect, useRef } from 'react';
 import { messageOf } from '@/components/format';
-import { type AsyncAction, useAction } from '@/components/use-action';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { showToast } from '@/platform/toast';
 
-interface SheetAction extends AsyncAction {
+interface SheetAction {
+  run: (work: () => Promise<unknown>) => void;
+  isBusy: boolean;
+  error: string | null;
   /** False once the sheet is closed, which the admin may do before the server has answered. */
   isOpen: () => boolean;
 }
 
 /** Runs what a sheet does. A failure that comes after the sheet has closed is still told. */
 export function useSheetAction(failureTitle: string): SheetAction {
-  const action = useAction();
   const isMounted = useRef(true);
   useEffect(() => {
     isMounted.current = true;
@@ -19,17 +21,11 @@ export function useSheetAction(failureTitle: string): SheetAction {
     };
   }, []);
 
-  return {
-    ...action,
-    isOpen: () => isMounted.current,
-    run: (work) =>
-      action.run(() =>
-        work().catch((error: unknown) => {
-          if (!isMounted.current) showFailure(failureTitle, messageOf(error));
-          throw error;
-        }),
-      ),
-  };
+  const { mutate, isPending, errorMessage } = useGuardedMutation(
+    (work: () => Promise<unknown>) => work(),
+    { onError: (error) => !isMounted.current && showFailure(failureTitle, messageOf(error)) },
+  );
+  return { run: mutate, isBusy: isPending, error: errorMessage, isOpen: () => isMounted.current };
 }
 
 export function showFailure(title: string, description: string): void {

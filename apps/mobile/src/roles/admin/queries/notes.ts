@@ -1,6 +1,6 @@
-import { MINUTE } from '@dispatch/domain';
 import { useQuery } from '@tanstack/react-query';
 import { keys } from '@/queries/keys';
+import { SLOW_POLL_MS } from '@/queries/query-client';
 import { useSession } from '@/queries/session';
 
 /** Mounted once, to keep the list that every row reads. The long poll says when it changes. */
@@ -9,7 +9,7 @@ export function useLoadUnreadNotes(): void {
   useQuery({
     queryKey: keys.unreadNotes,
     queryFn: () => api.call('listUnreadNotes'),
-    refetchInterval: MINUTE / 2,
+    refetchInterval: SLOW_POLL_MS,
     notifyOnChangeProps: [],
   });
 }

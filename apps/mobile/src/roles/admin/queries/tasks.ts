@@ -88,13 +88,13 @@ export function useWeek(from: string): UseQueryResult<Reply<'getWeek'>> {
   });
 }
 
-export function useAttention(): Reply<'listAttention'> | undefined {
+export function useAttention(): UseQueryResult<Reply<'listAttention'>> {
   const { api } = useSession();
   return useQuery({
     queryKey: keys.attention,
     queryFn: () => api.call('listAttention', { query: { timeZone: todayZone() } }),
     subscribed: useIsFocused(),
-  }).data;
+  });
 }
 
 /** The open tasks of this task's stop, as many as one move takes. */

@@ -57,7 +57,7 @@ export function Board(home: HomeProps): ReactElement {
   };
   const attention = (
     <>
-      <NeedsAttention isNarrow={isNarrow} onOpen={openTask} onAssign={setAssigning} />
+      <NeedsAttention isNarrow={isNarrow} onOpen={openTask} />
       {view === 'day' && isNewShop && <FirstSteps open={open} />}
       {view === 'day' && params.q && !isNewShop && (
         <SearchSummary q={params.q} onList={() => setParams({ view: 'list' })} />

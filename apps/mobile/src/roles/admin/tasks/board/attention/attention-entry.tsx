@@ -1,4 +1,4 @@
-import { type AttentionItem, type AttentionReason, isOpen, type Task } from '@dispatch/domain';
+import { type AttentionItem, type AttentionReason, isOpen } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button, type ButtonProps, IconButton } from '@/components/button';
@@ -10,7 +10,7 @@ import { callPhone } from '@/platform/links';
 import { useNow } from '@/queries/session';
 import { colors, fonts, space } from '@/theme';
 import { taskName } from '../../../assign/batch';
-import { explainConflict } from '../../../assign/conflict';
+import { useAcceptWork } from '../../../assign/use-accept-work';
 import { useSheetAction } from '../../../assign/use-sheet-action';
 import { todayZone } from '@/runtime/shop';
 import { useWrite } from '../../../queries/use-write';
@@ -27,10 +27,14 @@ const WITH_AGE: Kind[] = ['refused', 'declined', 'paused', 'not_seen', 'urgent_n
 /** A filled button would crowd the folded line. */
 const IN_LINE = { look: 'onBanner', style: { backgroundColor: 'transparent' } } as const;
 
+export interface Move {
+  item: AttentionItem;
+  to: 'technician' | 'day';
+}
+
 export interface EntryActions {
   onOpen: (taskId: string) => void;
-  onAssign: (task: Task) => void;
-  onNewDate: (task: Task) => void;
+  onMove: (move: Move) => void;
 }
 
 /** What would settle the entry. */
@@ -43,10 +47,10 @@ function buttonsFor(item: AttentionItem, actions: EntryActions): ButtonProps[] {
   const buttons: ButtonProps[] = [];
   if (phone) buttons.push({ label: 'Call', icon: 'call', onPress: () => callPhone(phone) });
   if (reasonAmong(TO_RESCHEDULE))
-    buttons.push({ label: 'New date', onPress: () => actions.onNewDate(task) });
+    buttons.push({ label: 'New date', onPress: () => actions.onMove({ item, to: 'day' }) });
   if (reasonAmong(TO_REASSIGN)) {
     const label = task.technicianId ? 'Reassign' : 'Assign';
-    buttons.push({ label, onPress: () => actions.onAssign(task) });
+    buttons.push({ label, onPress: () => actions.onMove({ item, to: 'technician' }) });
   }
   return buttons.length > 0
     ? buttons
@@ -67,21 +71,8 @@ export function AttentionEntry({ item, isNarrow, isBrief, ...actions }: Props): 
   const now = useNow();
   const problems = isBrief ? [summarise(item, now)] : describeReasons(item, now);
   const age = WITH_AGE.includes(item.kind) && formatAgo(item.since, now);
-  const eventId = item.acceptableEventId;
-  const acceptance: ButtonProps | null =
-    eventId === null
-      ? null
-      : {
-          label: 'Accept this work',
-          look: 'success',
-          isBusy: action.isBusy,
-          onPress: () =>
-            action.run(() =>
-              write('acceptWork', { id: task.id, body: { version: task.version, eventId } }).catch(
-                explainConflict,
-              ),
-            ),
-        };
+  const accepting = useAcceptWork(task, item.acceptableEventId);
+  const acceptance = item.acceptableEventId && ({ ...accepting.button, look: 'success' } as const);
   const buttons = (acceptance ? [acceptance] : buttonsFor(item, actions)).map((button) => (
     <Button key={button.label} isSmall look="tinted" {...button} {...(isBrief && IN_LINE)} />
   ));
@@ -91,8 +82,8 @@ export function AttentionEntry({ item, isNarrow, isBrief, ...actions }: Props): 
       <View style={styles.line}>
         <Touchable onPress={() => actions.onOpen(task.id)} style={[surfaces.grow, styles.text]}>
           <Text numberOfLines={isNarrow ? 2 : 1} style={[fonts.detail, styles.customer]}>
-            <Text style={styles.title}>{task.title}</Text>
-            {` · ${joinParts(task.customer.name, `#${task.number}`, age)}`}
+            <Text style={styles.title}>{task.customer.name}</Text>
+            {` · ${joinParts(task.title, item.taskCount > 1 ? `${item.taskCount} tasks` : `#${task.number}`, age)}`}
           </Text>
           {problems.map((problem) => (
             <Text
@@ -122,7 +113,8 @@ export function AttentionEntry({ item, isNarrow, isBrief, ...actions }: Props): 
           }
         />
       </View>
-      <FieldError error={action.error} />
+      <FieldError error={action.error ?? accepting.error} />
+      {accepting.sheet}
       {isNarrow && <Row style={styles.buttons}>{buttons}</Row>}
     </View>
   );

@@ -1,11 +1,30 @@
 import { type AttentionItem, type AttentionReason, inSentence, type Task } from '@dispatch/domain';
-import { counted, formatDay, formatDuration, formatMoment, joinParts } from '@/components/format';
+import {
+  counted,
+  dayOf,
+  formatDay,
+  formatDuration,
+  formatMoment,
+  joinParts,
+} from '@/components/format';
 import { stepName } from '@/components/timeline/wording';
 
 type RefusedStep = AttentionItem['refusedSteps'][number];
 
 const withNote = (words: string, note: string | null): string =>
   note ? `${words}: ${note}` : words;
+
+function describeOverdue(day: string | null, nowMs: number): string {
+  if (!day) return 'Overdue';
+  return `Overdue since ${day === dayOf(nowMs, -1) ? 'yesterday' : formatDay(day, nowMs)}`;
+}
+
+function describeUrgent({ status }: Task, name: string): string {
+  if (!name) return 'Urgent, with no technician';
+  return status === 'assigned'
+    ? `Urgent, not accepted by ${name}`
+    : `Urgent, and ${name} has not set off`;
+}
 
 function describeReason(reason: AttentionReason, task: Task, nowMs: number): string {
   const name = inSentence(reason.technician?.name);
@@ -16,13 +35,8 @@ function describeReason(reason: AttentionReason, task: Task, nowMs: number): str
     declined: `Declined by ${name}`,
     paused: `Paused by ${name}`,
     long_visit: `${name} has been on this visit for ${formatDuration(nowMs - Date.parse(reason.since))}`,
-    overdue: joinParts(
-      task.scheduledFor
-        ? `Overdue since ${formatDay(task.scheduledFor, nowMs).replace('Yesterday', 'yesterday')}`
-        : 'Overdue',
-      name && `with ${name}`,
-    ),
-    urgent_not_accepted: name ? `Urgent, not accepted by ${name}` : 'Urgent, with no technician',
+    overdue: joinParts(describeOverdue(task.scheduledFor, nowMs), name && `with ${name}`),
+    urgent_not_accepted: describeUrgent(task, name),
     not_seen: `Has not reached the phone of ${name}`,
     other: 'Open the task to see what has happened',
   };
