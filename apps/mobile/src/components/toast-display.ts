@@ -1,4 +1,5 @@
 import { SECOND, shorten } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import { setToastDisplay, type Toast } from '@/platform/toast';
 import { toast } from './toaster';
 
@@ -12,7 +13,7 @@ function show({ id: replaces, title, description, action, staysUntilClosed }: To
       id: replaces,
       description,
       duration: Infinity,
-      action: { label: 'Close', onClick: () => toast.dismiss(id) },
+      action: { label: t`Close`, onClick: () => toast.dismiss(id) },
     });
     return;
   }

@@ -1,4 +1,5 @@
 import type { DeviceLocation, RawFix } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 
 export type FixHandler = (fixes: RawFix[]) => Promise<void>;
 
@@ -7,7 +8,8 @@ export interface LocationAccess extends DeviceLocation {
   canAsk: boolean;
 }
 
-export const NO_POSITION = 'Your position could not be found. Check that location is switched on';
+export const noPosition = (): Error =>
+  new Error(t`Your position could not be found. Check that location is switched on`);
 
 interface Reading {
   latitude: number;

@@ -1,4 +1,5 @@
 import { formatPosition, type Position } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import * as Linking from 'expo-linking';
 import { Platform, Share } from 'react-native';
 import { APP_SCHEME, phoneLink, placeParameter, webDirections, webPlace } from './link-targets';
@@ -21,7 +22,7 @@ async function openMapsApp(
   await finishStartingFixes();
   await Linking.openURL(mapsApp)
     .catch(() => Linking.openURL(webLink))
-    .catch(() => showToast('No maps app found', { description }));
+    .catch(() => showToast(t`No maps app found`, { description }));
 }
 
 /** Starts a route to a position or an address. */
@@ -36,7 +37,7 @@ export function openInMaps(place: Position | string): Promise<void> {
 
 export async function callPhone(phone: string): Promise<void> {
   await Linking.openURL(phoneLink(phone)).catch(() =>
-    showToast('This device cannot make calls', { description: phone }),
+    showToast(t`This device cannot make calls`, { description: phone }),
   );
 }
 

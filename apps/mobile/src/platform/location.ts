@@ -1,8 +1,9 @@
 import { type DeviceLocation, FIX_INTERVAL_MS, type Position } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { colors } from '@/theme';
-import { NO_POSITION, toFix, type FixHandler, type LocationAccess } from './fixes';
+import { noPosition, toFix, type FixHandler, type LocationAccess } from './fixes';
 
 const TASK = 'visit-location';
 
@@ -14,17 +15,17 @@ const DENSE_STREAM = {
   distanceInterval: 0,
 };
 
-const UPDATES: Location.LocationTaskOptions = {
+const updateOptions = (): Location.LocationTaskOptions => ({
   ...DENSE_STREAM,
   // iOS would otherwise pause for good once the technician stands still.
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
   foregroundService: {
-    notificationTitle: 'Sharing your location',
-    notificationBody: 'Stops when you complete or pause the visit',
+    notificationTitle: t`Sharing your location`,
+    notificationBody: t`Stops when you complete or pause the visit`,
     notificationColor: colors.primary,
   },
-};
+});
 
 function toPermission(response: Location.LocationPermissionResponse): DeviceLocation['permission'] {
   if (!response.granted) return response.status === 'undetermined' ? 'undetermined' : 'denied';
@@ -56,7 +57,7 @@ let starting: Promise<void> = Promise.resolve();
 
 /** Only works in the foreground. Starting again revives a registration whose service has gone. */
 export function startFixes(): Promise<void> {
-  return (starting = Location.startLocationUpdatesAsync(TASK, UPDATES));
+  return (starting = Location.startLocationUpdatesAsync(TASK, updateOptions()));
 }
 
 /** For whoever is about to leave the foreground. */
@@ -79,10 +80,10 @@ export async function watchFixes(handle: FixHandler): Promise<() => void> {
 
 export async function currentPosition(): Promise<Position> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
-  if (!granted) throw new Error('Location is not allowed. Allow it in the phone’s settings');
+  if (!granted) throw new Error(t`Location is not allowed. Allow it in the phone’s settings`);
   const { coords } = await Location.getCurrentPositionAsync({
     accuracy: Location.Accuracy.High,
     mayShowUserSettingsDialog: false,
-  }).catch(() => Promise.reject(new Error(NO_POSITION)));
+  }).catch(() => Promise.reject(noPosition()));
   return { lat: coords.latitude, lon: coords.longitude };
 }

@@ -6,18 +6,20 @@ import {
   type Work,
 } from '@dispatch/client';
 import { HOUR, TRACKING_LIMIT_MS, VISIT_REMINDER_MS } from '@dispatch/domain';
+import { msg, t } from '@lingui/core/macro';
+import { i18n } from '@/i18n';
 import { isInForeground } from '@/platform/app-activity';
 import { reportCrash } from '@/platform/crash-reports';
 import { notify, withdrawNotification } from '@/platform/notifications';
 
 const TIMED_REMINDERS = [
-  { id: 'long-visit', title: 'Still on a visit?', afterMs: VISIT_REMINDER_MS },
-  { id: 'tracking-limit', title: 'Location sharing has stopped', afterMs: TRACKING_LIMIT_MS },
+  { id: 'long-visit', title: msg`Still on a visit?`, afterMs: VISIT_REMINDER_MS },
+  { id: 'tracking-limit', title: msg`Location sharing has stopped`, afterMs: TRACKING_LIMIT_MS },
 ];
 
 const PROMPTS = [
-  { id: 'arrival', title: 'Arrived?', key: 'arrivalPromptTaskId' },
-  { id: 'departure', title: 'Still on this visit?', key: 'departurePromptTaskId' },
+  { id: 'arrival', title: msg`Arrived?`, key: 'arrivalPromptTaskId' },
+  { id: 'departure', title: msg`Still on this visit?`, key: 'departurePromptTaskId' },
 ] as const;
 
 /** What the screens say in a banner, for a technician whose app is in a pocket. */
@@ -33,9 +35,12 @@ export function runVisitReminders(
   async function scheduleReminders(visit: TrackerState['visit']): Promise<void> {
     for (const { id, title, afterMs } of TIMED_REMINDERS) {
       const delayMs = visit ? visit.startedAt + afterMs - clock.now() : 0;
-      const body = `“${visitTitle()}” has been open for ${afterMs / HOUR} hours. Complete or pause it.`;
+      const task = visitTitle();
+      const hours = afterMs / HOUR;
+      const body = t`“${task}” has been open for ${hours} hours. Complete or pause it.`;
       if (!visit) await withdrawNotification(id);
-      else if (delayMs > 0) await notify({ id, title, body, taskId: visit.taskId }, delayMs);
+      else if (delayMs > 0)
+        await notify({ id, title: i18n._(title), body, taskId: visit.taskId }, delayMs);
     }
   }
 
@@ -44,7 +49,7 @@ export function runVisitReminders(
     taskId: string | null,
   ): Promise<void> {
     if (!taskId) return withdrawNotification(id);
-    if (!isInForeground()) await notify({ id, title, body: visitTitle(), taskId });
+    if (!isInForeground()) await notify({ id, title: i18n._(title), body: visitTitle(), taskId });
   }
 
   void run(() => scheduleReminders(tracker.store.getState().visit));

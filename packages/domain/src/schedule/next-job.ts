@@ -28,8 +28,11 @@ export function nextJob<T extends Task>(
   const waiting = inWorkOrder(tasks, now);
   const urgent = waiting.filter((task) => isUrgentNow(task, now));
   const choices = urgent.length > 0 ? urgent : waiting;
+  const here = choices.filter((task) => isSameStop(task, completed));
+  // A machine that was paused for a reason waits until the others are done.
   return (
-    choices.find((task) => isSameStop(task, completed)) ??
+    here.find(({ pauseReason }) => !pauseReason) ??
+    here[0] ??
     choices.find((task) => dueOf(task, now.day) !== 'later')
   );
 }

@@ -1,4 +1,5 @@
 import { ERRORS } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../button';
 import { type Clash, ClashPanel } from './clash-panel';
@@ -17,12 +18,13 @@ interface Props {
 }
 
 /** Save, with whatever stands in its way: the field at fault may be scrolled out of sight. */
-export function SaveButton({ form, onPress, label = 'Save', isOnDark }: Props): ReactElement {
+export function SaveButton({ form, onPress, label = t`Save`, isOnDark }: Props): ReactElement {
   const { problem, fieldErrors, clashes: [clash, ...more] = [] } = form;
   const unmarked = useUnmarkedError(fieldErrors);
   const marked = fieldErrors.length > 0 ? ERRORS.invalid_request.message : undefined;
   const [heldBy, setHeldBy] = useState<string>();
-  const unanswered = clash && clash.label === heldBy ? 'Choose what to keep, then save' : undefined;
+  const unanswered =
+    clash && clash.label === heldBy ? t`Choose what to keep, then save` : undefined;
 
   function press(): void {
     setHeldBy(clash?.label);

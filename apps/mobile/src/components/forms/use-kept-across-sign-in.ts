@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent } from 'react';
 import { reportCrash } from '@/platform/crash-reports';
 import { readPreference, writePreference } from '@/platform/preferences';
@@ -28,7 +29,7 @@ export function useKeptAcrossSignIn<Kept>(name: string | undefined, keeper: Keep
       .then(async (stored) => {
         if (!stored || !isOpen) return;
         restore(JSON.parse(stored) as Kept);
-        showToast('Your unsaved draft is back');
+        showToast(t`Your unsaved draft is back`);
         await writePreference(key, null);
       })
       .catch(reportCrash);

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Loadable, NextPage } from '@/queries/use-paged';
@@ -40,15 +41,17 @@ interface Props<Item> extends Pick<
 export function NextPageState({ page }: { page: NextPage | undefined }): ReactElement | null {
   if (!page) return null;
   if (!page.error) {
-    return <ActivityIndicator aria-label="Loading more" color={colors.muted} style={styles.more} />;
+    return (
+      <ActivityIndicator aria-label={t`Loading more`} color={colors.muted} style={styles.more} />
+    );
   }
   return (
     <View style={styles.more}>
       <Banner
         icon="cloud-off"
-        title="Could not load the rest"
+        title={t`Could not load the rest`}
         lines={[page.error.message]}
-        actions={[{ label: 'Retry', onPress: page.retry, isBusy: page.isLoading }]}
+        actions={[{ label: t`Retry`, onPress: page.retry, isBusy: page.isLoading }]}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Map as PigeonMap, type PigeonProps, type TileComponentProps } from 'pigeon-maps';
 import {
   type CSSProperties,
@@ -7,9 +8,10 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { openInMaps } from '@/platform/links';
 import { colors, fonts, space } from '@/theme';
+import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { type Camera, metersPerPixel, ZOOM } from './camera';
 import type { SurfaceProps } from './types';
@@ -62,7 +64,7 @@ export function GridSurface({ ref, note, ...props }: SurfaceProps & { note?: str
             onPress={() => openInMaps(mainPosition ?? getCamera().center)}
             style={styles.link}
           >
-            <Text style={[styles.note, styles.linkText]}>Open in Maps</Text>
+            <Text style={[styles.note, styles.linkText]}>{t`Open in Maps`}</Text>
           </Touchable>
         </View>
       )}

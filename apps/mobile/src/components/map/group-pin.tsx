@@ -91,6 +91,7 @@ export function GroupPin(props: Props): ReactElement {
         status={first.status}
         isStale={first.isStale}
         isApproximate={first.isApproximate}
+        isFaint={first.isFaint}
       />
       {group.choices.length > 1 && (
         <View style={styles.count}>

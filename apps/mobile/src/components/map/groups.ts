@@ -14,8 +14,9 @@ export interface PinGroup {
 const TILE_PX = 256;
 const WHOLE_WORLD: [number, number, number, number] = [-180, -90, 180, 90];
 
-function rankOf({ kind, status }: MapPin): number {
+function rankOf({ kind, status, isFaint }: MapPin): number {
   if (kind === 'technician') return 0;
+  if (isFaint) return 4;
   if (status === 'unassigned') return 1;
   return isOnVisit(status) ? 2 : 3;
 }

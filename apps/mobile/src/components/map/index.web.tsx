@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import {
   type ComponentProps,
   lazy,
@@ -36,10 +37,12 @@ export const useHasMapKey = (): boolean => Boolean(useMapKey());
 function GridOrGoogle(props: SurfaceProps): ReactNode {
   const apiKey = useMapKey();
   if (!apiKey) {
-    return <GridSurface note={apiKey === null ? 'Streets need a map key' : undefined} {...props} />;
+    return (
+      <GridSurface note={apiKey === null ? t`Streets need a map key` : undefined} {...props} />
+    );
   }
   const renderGrid = (hasFailed: boolean): ReactNode => (
-    <GridSurface note={hasFailed ? 'Streets did not load' : undefined} {...props} />
+    <GridSurface note={hasFailed ? t`Streets did not load` : undefined} {...props} />
   );
   return (
     <Suspense fallback={renderGrid(false)}>

@@ -1,4 +1,5 @@
 import { distanceM } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import { sizes } from '@/theme';
 import type { Point, Size } from './camera';
 import type { PinGroup } from './groups';
@@ -28,7 +29,8 @@ function customersEntry([first, ...others]: MapPin[]): LabelEntry[] {
   if (!first) return [];
   const { id, title } = first;
   const otherTitles = new Set(others.map((pin) => pin.title).filter((other) => other !== title));
-  const caption = otherTitles.size > 0 ? `and ${otherTitles.size} more` : first.caption;
+  const count = otherTitles.size;
+  const caption = count > 0 ? t`and ${count} more` : first.caption;
   return [{ id, title, caption }];
 }
 

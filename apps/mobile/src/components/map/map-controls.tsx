@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, space } from '@/theme';
@@ -26,10 +27,10 @@ interface Props {
 export function MapControls({ isFollowingAll, onZoom, onFitAll }: Props): ReactElement {
   return (
     <View style={styles.controls}>
-      <Control label="Zoom in" icon="add" onPress={() => onZoom(1)} />
-      <Control label="Zoom out" icon="remove" onPress={() => onZoom(-1)} />
+      <Control label={t`Zoom in`} icon="add" onPress={() => onZoom(1)} />
+      <Control label={t`Zoom out`} icon="remove" onPress={() => onZoom(-1)} />
       {onFitAll && (
-        <Control label="Fit all" icon="fit-screen" isOn={isFollowingAll} onPress={onFitAll} />
+        <Control label={t`Fit all`} icon="fit-screen" isOn={isFollowingAll} onPress={onFitAll} />
       )}
     </View>
   );

@@ -1,7 +1,9 @@
 import { distanceM, type Position } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import { type ComponentType, type ReactElement, useMemo, useRef, useState } from 'react';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, fonts, radii, space } from '@/theme';
+import { Text } from '../text';
 import { type Camera, clampZoom, fitCamera, type Size, ZOOM } from './camera';
 import type { PinGroup } from './groups';
 import { destinationOf, linesOf } from './lines';
@@ -87,7 +89,7 @@ function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): React
         onPlace={onPlace && canPlaceAt(camera.zoom) ? place : undefined}
       />
       {onPlace && !canPlaceAt(camera.zoom) && (
-        <Text style={styles.hint}>Zoom in to place the pin</Text>
+        <Text style={styles.hint}>{t`Zoom in to place the pin`}</Text>
       )}
     </>
   );

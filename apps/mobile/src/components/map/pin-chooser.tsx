@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { Option } from '../lists/option';
 import { Sheet } from '../sheets/sheet';
@@ -12,6 +13,8 @@ export function usePinChooser(onPinPress: MapViewProps['onPinPress']): {
   // Kept as they were when the sheet opened, so that no row moves under the finger.
   const [choices, setChoices] = useState<MapPin[] | null>(null);
 
+  const count = choices?.length ?? 0;
+
   function pick(id: string): void {
     setChoices(null);
     onPinPress?.(id);
@@ -23,7 +26,7 @@ export function usePinChooser(onPinPress: MapViewProps['onPinPress']): {
       else if (first) pick(first.id);
     },
     chooser: choices && (
-      <Sheet title={`${choices.length} at this place`} onClose={() => setChoices(null)}>
+      <Sheet title={t`${count} at this place`} onClose={() => setChoices(null)}>
         {choices.map(({ id, kind, title, caption, choice }) => (
           <Option
             key={id}

@@ -4,7 +4,7 @@ import { colors, radii, statusTones } from '@/theme';
 import { Icon } from '../icon';
 import type { MapPin } from './types';
 
-type Look = Pick<MapPin, 'kind' | 'status' | 'isStale' | 'isApproximate'>;
+type Look = Pick<MapPin, 'kind' | 'status' | 'isStale' | 'isApproximate' | 'isFaint'>;
 
 /** A stale pin is grey, whatever its task's status. */
 export const pinColor = ({ status, isStale }: Look): string =>
@@ -16,17 +16,15 @@ export const pinColor = ({ status, isStale }: Look): string =>
  */
 export const PinFace = memo(function PinFace(look: Look): ReactElement {
   const color = pinColor(look);
+  const customer = [styles.face, styles.customer, look.isFaint && styles.faint];
   if (look.kind === 'customer' && look.isApproximate)
     return (
-      <View
-        testID="rough-pin"
-        style={[styles.face, styles.customer, styles.rough, { borderColor: color }]}
-      >
+      <View testID="rough-pin" style={[customer, styles.rough, { borderColor: color }]}>
         <Icon name="question-mark" size={14} color={colors.ink} />
       </View>
     );
   return look.kind === 'customer' ? (
-    <View style={[styles.face, styles.customer, { backgroundColor: color }]}>
+    <View style={[customer, { backgroundColor: color }]}>
       {look.status === 'unassigned' && <Icon name="add" size={16} color={colors.ink} />}
     </View>
   ) : (
@@ -45,6 +43,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 1px 3px ${colors.backdrop}`,
   },
   customer: { width: 28, height: 28, borderColor: colors.card },
+  faint: { opacity: 0.35 },
   rough: { borderStyle: 'dashed', backgroundColor: colors.card },
   technician: { width: 32, height: 32, backgroundColor: colors.card },
   core: { width: 16, height: 16, borderRadius: radii.round },

@@ -1,8 +1,9 @@
 import { distanceM, formatPosition } from '@dispatch/domain';
+import { plural, t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, sizes, space } from '@/theme';
-import { counted, formatDistance, joinParts } from '../format';
+import { formatDistance, joinParts } from '../format';
 import { Text } from '../text';
 import { ZOOM } from './camera';
 import { groupOf, groupPins, type PinGroup } from './groups';
@@ -33,7 +34,7 @@ export function PlacesPanel(props: MapViewProps): ReactNode {
             onPress={onPinPress && group.choices.length > 0 ? () => openGroup(group) : undefined}
           />
         ))}
-        <Text style={styles.note}>Streets need a map key, so places are listed here.</Text>
+        <Text style={styles.note}>{t`Streets need a map key, so places are listed here.`}</Text>
       </ScrollView>
       {chooser}
     </View>
@@ -48,7 +49,12 @@ interface PlaceProps {
 
 function Place({ group: { pins }, origin, onPress }: PlaceProps): ReactNode {
   const [pin] = pins;
-  const caption = joinParts(pins.length > 1 && counted(pins.length, 'task'), pin.caption);
+  const count = pins.length;
+  const caption = joinParts(
+    count > 1 && plural(count, { one: '# task', other: '# tasks' }),
+    pin.caption,
+  );
+  const distance = origin ? formatDistance(distanceM(origin.position, pin.position)) : '';
   return (
     <Pressable
       testID={pin.testID}
@@ -56,7 +62,7 @@ function Place({ group: { pins }, origin, onPress }: PlaceProps): ReactNode {
       style={({ pressed }) => [styles.place, pressed && onPress && styles.pressed]}
       onPress={onPress}
     >
-      <PinFace kind={pin.kind} status={pin.status} isStale={pin.isStale} />
+      <PinFace {...pin} />
       <View style={styles.words}>
         <Text style={fonts.strong}>{pin.title}</Text>
         {caption ? <Text style={fonts.detail}>{caption}</Text> : null}
@@ -64,7 +70,7 @@ function Place({ group: { pins }, origin, onPress }: PlaceProps): ReactNode {
       </View>
       {origin && origin !== pin && (
         <Text style={fonts.label}>
-          {`${formatDistance(distanceM(origin.position, pin.position))} ${origin.isStale ? 'away, when last seen' : 'away'}`}
+          {origin.isStale ? t`${distance} away, when last seen` : t`${distance} away`}
         </Text>
       )}
     </Pressable>

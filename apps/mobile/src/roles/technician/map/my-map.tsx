@@ -1,10 +1,10 @@
-import { groupIntoStops, isFolded, isHeld, type Task } from '@dispatch/domain';
+import { byWorkOrder, groupIntoStops, isFolded, isHeld, type Task } from '@dispatch/domain';
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { surfaces } from '@/components/layout';
-import { dayOf, formatLate, formatSchedule } from '@/components/format';
+import { dayOf, formatLate, formatSchedule, shopClock } from '@/components/format';
 import { taskPin } from '@/components/map/task-pin';
 import { FixedBanners } from '@/components/page';
 import { formatProgress, isLater } from '@/components/tasks/stops';
@@ -19,7 +19,8 @@ import { OfflineBanner } from '../sync/sync-marks';
 import { useLocation, useTechnician, useWork } from '../use-technician';
 
 function pinsOf(tasks: readonly Task[], now: number): MapPin[] {
-  return groupIntoStops(tasks).flatMap((stop) =>
+  // Where pins meet, the first one is drawn: it should be the task that comes next.
+  return groupIntoStops([...tasks].sort(byWorkOrder(shopClock(now)))).flatMap((stop) =>
     stop.tasks
       .filter(({ status }) => isHeld(status))
       .flatMap((task) => {

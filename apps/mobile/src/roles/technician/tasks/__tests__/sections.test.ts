@@ -1,4 +1,4 @@
-import { inSections } from '../sections';
+import { countNewStops, inSections } from '../sections';
 
 const TODAY = '2027-03-10';
 const NOW = { day: TODAY, time: '08:00' };
@@ -35,7 +35,7 @@ test('due work leads each section, the visit leads Active, and the latest closed
       task('called off', 'cancelled', { updatedAt: '2027-03-03T08:00:00Z' }),
     ]).join(),
   ).toBe(
-    'New,urgent undated,overdue,at nine,at two,any time today,undated,New later,Active,visit,waiting,Completed history,called off,done',
+    'new,urgent undated,overdue,at nine,at two,any time today,undated,active,visit,waiting,later,history,called off,done',
   );
 });
 
@@ -43,7 +43,7 @@ test('"Accept all" covers what is due, or one later day', () => {
   const tasks = [null, TODAY, '2027-04-01', '2027-04-01', '2027-04-02'].map((scheduledFor, index) =>
     task(`task ${index}`, 'assigned', { scheduledFor }),
   );
-  const offers = inSections(tasks, NOW, new Set(['New later'])).flatMap((row) =>
+  const offers = inSections(tasks, NOW, new Set(['later'])).flatMap((row) =>
     row.toAccept ? [row.toAccept.map(({ id }) => id)] : [],
   );
   expect(offers).toEqual([['task 1', 'task 0'], ['task 2', 'task 3'], ['task 4']]);
@@ -55,8 +55,21 @@ test('a stop folds to one row that counts its finished machines, and keeps the v
     task(`machine ${index}`, status, atMill),
   );
   const [, stop, visit] = inSections(tasks, NOW, new Set());
-  expect(stop).toMatchObject({ type: 'stop', progress: '1 of 4 done' });
+  expect(stop).toMatchObject({ type: 'stop', whole: { doneCount: 1, tasks: { length: 4 } } });
   expect(visit.key).toBe('machine 1');
   expect(keysOf(tasks)).not.toContain('machine 2');
   expect(keysOf(tasks, stop.key)).toContain('machine 2');
+});
+
+test('"Accept all" leaves an urgent task, and the tab counts stops that are due', () => {
+  const atMill = { customerId: 'mill', scheduledFor: TODAY };
+  const tasks = [
+    task('machine 1', 'assigned', atMill),
+    task('machine 2', 'assigned', atMill),
+    task('breakdown', 'assigned', { priority: 'urgent', scheduledFor: TODAY }),
+    task('next month', 'assigned', { scheduledFor: '2027-04-10' }),
+  ];
+  const [heading] = inSections(tasks, NOW, new Set());
+  expect(heading.toAccept.map(({ id }) => id)).toEqual(['machine 1', 'machine 2']);
+  expect(countNewStops(tasks, TODAY)).toBe(2);
 });
