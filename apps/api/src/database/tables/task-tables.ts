@@ -87,6 +87,17 @@ export interface TaskTables {
     acceptedEventId: string | null;
     /** On an edit that gave the task to another customer. Empty where version 1.0 did not say who. */
     formerCustomerId: string | null;
+    /** On an entry that ended an assignment. */
+    endedAssignmentId: string | null;
+    /** Visits are made from these entries. */
+    isVisitStep: 0 | 1 | null;
+    /** On a step of a visit: see `VisitStep`. */
+    assignmentEndedAt: Time | null;
+    /** Where a technician's step came from: its device, and the start of its sign-in's hash. */
+    deviceId: string | null;
+    signIn: string | null;
+    isLate: 1 | null;
+    isAutomatic: 1 | null;
   };
   attention: {
     seq: number;
