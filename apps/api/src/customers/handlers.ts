@@ -26,6 +26,7 @@ export const customerHandlers = {
     commit(context, (tx) => editCustomer(tx, caller, id, body)),
   deleteCustomer: (context, { id }) => commit(context, (tx) => deleteCustomer(tx, id)),
   addMachine: (context, { id, body }) => commit(context, (tx) => addMachine(tx, id, body)),
-  editMachine: (context, { id, body }) => commit(context, (tx) => editMachine(tx, id, body)),
+  editMachine: (context, { caller, id, body }) =>
+    commit(context, (tx) => editMachine(tx, caller, id, body)),
   removeMachine: (context, { id }) => commit(context, (tx) => removeMachine(tx, id)),
 } satisfies { [Name in RouteName]?: Handler<Name> };

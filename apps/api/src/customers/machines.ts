@@ -2,10 +2,11 @@ import type { Machine, MachineEdit, NewMachine } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../context/commit';
 import { IS_CURRENT } from '../database/current';
+import type { Caller } from '../context/handler';
 import { nextSeq, type Sql } from '../database/database';
-import { found, RequestError } from '../foundation/request-error';
+import { because, found, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
-import { refreshTasksOf } from '../tasks/customer-change';
+import { recordMachineChange } from '../tasks/customer-change';
 import { findCustomer, MACHINE_COLUMNS } from '../rows/customer-rows';
 
 async function loadMachine(sql: Sql, id: string): Promise<Machine> {
@@ -45,17 +46,20 @@ export async function addMachine(
 
 export async function editMachine(
   tx: Transaction,
+  caller: Caller,
   id: string,
-  edit: MachineEdit,
+  { version, ...edit }: MachineEdit,
 ): Promise<Machine> {
-  const machine = { ...(await loadMachine(tx.sql, id)), ...edit };
-  const { brand, model, serial, notes } = machine;
-  await tx.sql
-    .updateTable('machines')
-    .set({ brand, model, serial, notes })
-    .where('id', '=', id)
-    .execute();
-  await refreshTasksOf(tx, machine.customerId, { machineId: id });
+  const before = await loadMachine(tx.sql, id);
+  if (version !== undefined && version !== before.version)
+    throw because('version_conflict', 'machine_changed');
+  const names = Object.keys(edit) as (keyof typeof edit)[];
+  if (names.every((name) => edit[name] === before[name])) return before;
+
+  const changes = { ...edit, version: before.version + 1 };
+  await tx.sql.updateTable('machines').set(changes).where('id', '=', id).execute();
+  const machine = { ...before, ...changes };
+  await recordMachineChange(tx, caller, before, machine);
   tx.announce(ADMINS, 'customers');
   return machine;
 }

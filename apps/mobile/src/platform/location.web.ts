@@ -1,10 +1,4 @@
-import {
-  type DeviceLocation,
-  FIX_INTERVAL_MS,
-  SECOND,
-  type Position,
-  type RawFix,
-} from '@dispatch/domain';
+import { type DeviceLocation, FIX_INTERVAL_MS, SECOND, type RawFix } from '@dispatch/domain';
 import { NO_POSITION, toFix, type FixHandler, type LocationAccess } from './fixes';
 
 // With no cached answers allowed, a fix is as old as its arrival; browsers' own stamps disagree.
@@ -115,7 +109,4 @@ function whyDenied(): string {
     : 'The browser only gives its location to a page on HTTPS';
 }
 
-export async function currentPosition(): Promise<Position> {
-  const { lat, lon } = await currentFix();
-  return { lat, lon };
-}
+export const currentPosition = currentFix;

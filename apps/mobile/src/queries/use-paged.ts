@@ -23,6 +23,8 @@ export interface NextPage {
 
 export interface Paged<Item> extends Loadable {
   items: Item[] | undefined;
+  /** The items are still those of the query before. */
+  isOutdated: boolean;
   hasMore: boolean;
   loadMore: () => void;
   nextPage: NextPage | undefined;
@@ -93,6 +95,7 @@ export function usePaged<Item>(
     items,
     error: query.error === pageError ? null : query.error,
     refetch,
+    isOutdated: query.isPlaceholderData,
     hasMore: query.hasNextPage,
     loadMore: useCallback(() => setAskedAt(end), [end]),
     nextPage: isWanted

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { type Position, positionOf } from '../geometry';
 import * as field from '../input/fields';
 import { optionalPhone } from '../input/phone';
+import { matchesSearch } from '../input/search';
 import { LIMITS } from '../limits';
 
 export const machineSchema = z.object({
@@ -142,6 +143,10 @@ export const machineEditInput = machineFields
   .extend({ version: field.version.optional() });
 export type NewMachine = z.output<typeof newMachineInput>;
 export type MachineEdit = z.output<typeof machineEditInput>;
+
+export function matchesMachine(machine: Machine, query: string): boolean {
+  return !query || matchesSearch(`${describeMachine(machine)} ${machine.notes ?? ''}`, query);
+}
 
 export function describeMachine({
   brand,

@@ -16,6 +16,13 @@ interface Placing {
 /** Further out, a fingertip covers several streets. */
 export const canPlaceAt = (zoom: number): boolean => zoom >= ZOOM.street - 0.01;
 
+let finishTap: (() => void) | undefined;
+
+/** Acts now on a tap that still waits for a second one, so that a quick Save has its pin. */
+export function finishPlacing(): void {
+  finishTap?.();
+}
+
 /** Turns a single tap into a pin, or into a closer view when the map is too far out for one. */
 export function usePlacing(options: {
   getCamera(): Camera;
@@ -33,8 +40,12 @@ export function usePlacing(options: {
 
   useEffect(() => {
     if (!tapped) return undefined;
-    const timer = setTimeout(() => zoomOrPlace(tapped), DOUBLE_CLICK_MS);
-    return () => clearTimeout(timer);
+    finishTap = () => zoomOrPlace(tapped);
+    const timer = setTimeout(finishTap, DOUBLE_CLICK_MS);
+    return () => {
+      finishTap = undefined;
+      clearTimeout(timer);
+    };
   }, [tapped]);
 
   return {

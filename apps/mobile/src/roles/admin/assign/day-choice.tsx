@@ -29,6 +29,8 @@ export function nearDays(nowMs: number, daysLater: number): Props['presets'] {
   return Object.fromEntries(days.map((day) => [formatDay(day, nowMs), day]));
 }
 
+export const describePastDay = (day: string): string => `${formatDate(day)} is in the past`;
+
 /** Asks for one day: a usual one by a single tap, or any other from the calendar. */
 export function DayChoice(props: Props): ReactElement {
   const { presets, button, onChoose, isFutureOnly, asksAboutPast, children } = props;
@@ -65,7 +67,7 @@ export function DayChoice(props: Props): ReactElement {
       <Field label={LABEL} error={error}>
         <DayPicker label={LABEL} value={day} onChange={setDay} isInvalid={!!error} />
       </Field>
-      {isQuestioned && <Banner icon="history" title={`${formatDate(day)} is in the past`} />}
+      {isQuestioned && <Banner icon="history" title={describePastDay(day)} />}
       {day !== null && (
         <Button
           {...button}

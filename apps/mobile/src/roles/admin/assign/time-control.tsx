@@ -30,9 +30,9 @@ import { type Destination, useMove } from './use-move';
 
 /** Every half hour from 8:00 to 17:30. */
 const TIMES = Array.from({ length: 20 }, (_, step) => timeAfter(8 * 60 + step * 30));
-const LENGTHS = [15, 30, 45, 60, 90, 120, 180, 240, 480];
+export const LENGTHS = [15, 30, 45, 60, 90, 120, 180, 240, 480];
 
-const formatLength = (minutes: number): string => formatDuration(minutes * MINUTE);
+export const formatLength = (minutes: number): string => formatDuration(minutes * MINUTE);
 
 interface Props {
   /** One task, or those of one stop. */
