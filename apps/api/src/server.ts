@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@dispatch/domain';
+import { HOUR, SECOND } from '@dispatch/domain';
 import type { FastifyInstance } from 'fastify';
 import type { DestinationStream } from 'pino';
 import { forgetExpiredSignIns } from './auth/clean-up';
@@ -19,7 +19,6 @@ import { mailUnseenAssignments } from './mail/reminders';
 import { createChangeFeed } from './context/change-feed';
 import { localUrl, type Settings } from './foundation/settings';
 import { deleteOldNotifications } from './notifications/clean-up';
-import { createTaskSearch, updateSearchIndex } from './search/task-search';
 import { deleteOldPings } from './tracking/clean-up';
 
 const REMINDER_CHECK_MS = 20 * SECOND;
@@ -59,7 +58,6 @@ export async function startServer(
     log,
     health: createHealthCheck(db),
     feed: await createChangeFeed(db, log),
-    taskSearch: createTaskSearch(db.sql),
     passwords: createPasswords(options.hashCost),
     mailer: settings.mail && (await createMailer(settings.mail, log)),
     now: options.now ?? (() => Date.now()),
@@ -75,7 +73,6 @@ export async function startServer(
     repeat(context, deleteOldNotifications, HOUR),
     repeat(context, discardAbandonedImports, HOUR),
     repeat(context, forgetExpiredSignIns, HOUR),
-    repeat(context, updateSearchIndex, MINUTE),
     repeat(context, mailUnseenAssignments, REMINDER_CHECK_MS),
   ];
 

@@ -4,7 +4,6 @@ import type { Database } from '../database/database';
 import type { HealthCheck } from '../database/health';
 import type { Mailer } from '../foundation/mailer';
 import type { ChangeFeed } from './change-feed';
-import type { TaskSearch } from '../search/task-search';
 import type { Settings } from '../foundation/settings';
 
 /** What every handler and job works with. */
@@ -13,7 +12,6 @@ export interface Context {
   db: Database;
   health: HealthCheck;
   feed: ChangeFeed;
-  taskSearch: TaskSearch;
   passwords: Passwords;
   mailer: Mailer | null;
   log: Logger;

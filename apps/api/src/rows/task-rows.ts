@@ -78,6 +78,7 @@ export function selectTasks(sql: Sql) {
       'scheduledTime',
       'plannedMinutes',
       'showsEarlierRepairs',
+      'earlierRepairs',
       'followsTaskId',
       'status',
       'technicianId',
@@ -109,7 +110,7 @@ export function selectTasks(sql: Sql) {
     ]);
 }
 
-type TaskRow = InferResult<ReturnType<typeof selectTasks>>[number];
+export type TaskRow = InferResult<ReturnType<typeof selectTasks>>[number];
 
 export function toTask(row: TaskRow): Task {
   const { customerId, machineId, technicianId, brand, name, state } = row;
@@ -128,7 +129,7 @@ export function toTask(row: TaskRow): Task {
     scheduledTime: row.scheduledTime,
     plannedMinutes: row.plannedMinutes,
     showsEarlierRepairs: row.showsEarlierRepairs === 1,
-    earlierRepairs: [],
+    earlierRepairs: row.earlierRepairs ? JSON.parse(row.earlierRepairs) : [],
     followsTaskId: row.followsTaskId,
     status: row.status,
     technicianId,

@@ -1,15 +1,10 @@
 import { foldForSearch, foldPhoneForSearch, phonesIn, readingsOf } from '@dispatch/domain';
-import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 type Text = string | null | undefined;
 
 /** Folding can lengthen a name many times over, and an index entry or a cursor must stay short. */
 const SORT_LENGTH = 120;
-
-/** What goes into a `search` column. */
-export function searchText(...parts: Text[]): string {
-  return parts.flatMap((part) => (part ? foldForSearch(part) : [])).join(' ');
-}
 
 export function customerSearchColumns(customer: {
   name: string;
@@ -29,14 +24,25 @@ export function customerSearchColumns(customer: {
   };
 }
 
-/** The domain's `matchesSearch` for a column of folded text. `%` and `_` are plain text. */
-export function containsWords(column: string, query: string): RawBuilder<SqlBool> {
+/**
+ * The domain's `matchesSearch` for a column of folded text. `%` and `_` are plain text.
+ * `elsewhere` gives the test for a word that a row may hold outside the column.
+ */
+export function containsWords(
+  column: string,
+  query: string,
+  elsewhere?: (word: string) => Expression<SqlBool> | null,
+): RawBuilder<SqlBool> {
   const readings = readingsOf(query).map((words) => {
     const tests = words
       // The longest word rules out the most rows.
       .sort((a, b) => b.length - a.length)
-      .map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
-      .map((pattern) => sql`${sql.ref(column)} like ${pattern} escape '\\'`);
+      .map((word) => {
+        const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+        const inColumn = sql`${sql.ref(column)} like ${pattern} escape '\\'`;
+        const other = elsewhere?.(word);
+        return other ? sql`(${other} or ${inColumn})` : inColumn;
+      });
     return sql.join(tests, sql` and `);
   });
   return sql`(${sql.join(readings, sql` or `)})`;

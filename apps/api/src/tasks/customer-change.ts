@@ -3,20 +3,18 @@ import { ADMINS } from '../context/change-feed';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
 import { openTasksOf } from '../rows/task-rows';
-import { markOneTaskChanged } from '../search/changed-tasks';
+import { refoldTasks } from './derived';
 import { saveDetails } from './edit-task';
 import { notifyOfChanges, type TaskChange } from './notifications';
 
-/**
- * Tasks show, and are found by, their customer and machine. Call this after either has changed.
- * It writes one row, however many tasks the customer has.
- */
+/** Tasks show their customer and machine. Call this after either has changed. */
 export async function refreshTasksOf(
   tx: Transaction,
   customerId: string,
-  { machineId, isDeleted = false }: { machineId?: string; isDeleted?: boolean } = {},
+  { hasNewWords = false, isDeleted = false } = {},
 ): Promise<void> {
-  await markOneTaskChanged(tx.sql, machineId ? 'machineId' : 'customerId', machineId ?? customerId);
+  if (hasNewWords || isDeleted)
+    await refoldTasks(tx.sql, { column: 'tasks.customerId', id: customerId });
   // A deleted customer has only closed tasks, whose copies on the phones must lose phone and notes.
   const holders = await tx.sql
     .selectFrom('tasks')
@@ -44,7 +42,10 @@ export async function recordCustomerChange(
   for (const { task } of hasMoved ? await openTasksOf(tx.sql, 'customerId', after.id) : [])
     changes.push(await saveDetails(tx, by, { ...task, customer }, task));
   await notifyOfChanges(tx, by, changes);
-  await refreshTasksOf(tx, after.id);
+  const hasNewWords = (['name', 'addressText', 'phone'] as const).some(
+    (key) => before[key] !== after[key],
+  );
+  await refreshTasksOf(tx, after.id, { hasNewWords });
 }
 
 /** Call this after saving a machine. Another brand, model or serial is an edit of its open tasks. */
@@ -60,5 +61,6 @@ export async function recordMachineChange(
     if (task.machineId === after.id)
       changes.push(await saveDetails(tx, by, { ...task, machine: before }, task));
   await notifyOfChanges(tx, by, changes);
-  await refreshTasksOf(tx, after.customerId, { machineId: after.id });
+  if (isRenamed) await refoldTasks(tx.sql, { column: 'machineId', id: after.id });
+  await refreshTasksOf(tx, after.customerId);
 }

@@ -1,13 +1,22 @@
-import { isOnVisit, isOpen, type Task, toInstant, timeOrNull } from '@dispatch/domain';
+import {
+  isOnVisit,
+  isOpen,
+  searchTextOf,
+  type Task,
+  taskCustomerSchema,
+  toInstant,
+  timeOrNull,
+} from '@dispatch/domain';
 import { sql } from 'kysely';
 import { v7 as newId } from 'uuid';
 import { reviewAttention } from '../attention/entries';
 import type { Transaction } from '../context/commit';
-import { NEXT_CHANGE } from '../search/changed-tasks';
 import type { Tables } from '../database/tables';
-import { found, RequestError } from '../foundation/request-error';
+import { because, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
-import { findTask, type StoredTask } from '../rows/task-rows';
+import { findCustomer } from '../rows/customer-rows';
+import type { StoredTask } from '../rows/task-rows';
+import { earlierRepairsOf, refreshRepairsOf, repairsColumn } from './derived';
 
 /** A confirmed restore skips the numbers that lost tasks may have had. */
 const NEXT_NUMBER = sql<number>`(select max(used) + 1 from (
@@ -17,7 +26,7 @@ const NEXT_NUMBER = sql<number>`(select max(used) + 1 from (
 type ClosedPlace = 'closedAddress' | 'closedLat' | 'closedLon' | 'closedPinPrecision';
 type Columns = Pick<
   Tables['tasks'],
-  Exclude<keyof Task & keyof Tables['tasks'], 'id'> | ClosedPlace
+  Exclude<keyof Task & keyof Tables['tasks'], 'id'> | ClosedPlace | 'search'
 >;
 
 function columnsOf(task: Omit<Task, 'number'> & { number?: number }): Columns {
@@ -26,6 +35,8 @@ function columnsOf(task: Omit<Task, 'number'> & { number?: number }): Columns {
   return {
     ...columns,
     showsEarlierRepairs: task.showsEarlierRepairs ? 1 : 0,
+    earlierRepairs: repairsColumn(earlierRepairs),
+    search: searchTextOf(task),
     closedAddress: place && place.addressText,
     closedLat: place && place.lat,
     closedLon: place && place.lon,
@@ -60,22 +71,15 @@ async function updateDerivedRecords(
   const isNowOpen = after !== null && isOpen(after.status);
   if (wasOpen !== isNowOpen || before?.technicianId !== after?.technicianId)
     tx.announce(ADMINS, 'team');
-  if (isNowOpen && !wasOpen) {
-    // A customer with an open task is never hidden, even one who was deleted while it was closed.
-    const { numUpdatedRows } = await tx.sql
-      .updateTable('customers')
-      .set({ deletedAt: null })
-      .where('id', '=', after.customerId)
-      .where('deletedAt', 'is not', null)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0) tx.announce(ADMINS, 'customers');
-  }
+  const repaired = [before, after].flatMap((task) => (task?.completedAt && task.machineId) || []);
+  for (const machineId of new Set(repaired)) await refreshRepairsOf(tx, machineId);
 }
 
 export async function insertTask(
   tx: Transaction,
-  fields: Omit<Task, 'number'>,
+  given: Omit<Task, 'number'>,
 ): Promise<StoredTask> {
+  const fields = { ...given, earlierRepairs: await earlierRepairsOf(tx.sql, given) };
   const progress = { statusVersion: fields.version, statusAt: tx.now };
   const { seq } = await tx.sql
     .insertInto('tasks')
@@ -85,7 +89,6 @@ export async function insertTask(
       ...columnsOf(fields),
       ...progress,
       remindedVersion: 0,
-      changeSeq: NEXT_CHANGE,
     })
     .returning('seq')
     .executeTakeFirstOrThrow();
@@ -103,11 +106,23 @@ export async function saveTask(
 ): Promise<Task> {
   const after = { ...changed, updatedAt: toInstant(tx.now) };
   if (after.assignedVersion !== before.assignedVersion) after.assignmentId = newId();
+  const isReopened = isOpen(after.status) && !isOpen(before.status);
+  if (isReopened) {
+    // A closed task shows its customer as they were, and an open one as they are now.
+    const customer = await findCustomer(tx.sql, after.customerId);
+    if (!customer) throw because('illegal_transition', 'customer_deleted');
+    after.customer = { ...taskCustomerSchema.parse(customer), isDeleted: false };
+  }
+  if (
+    isReopened ||
+    after.machineId !== before.machineId ||
+    after.showsEarlierRepairs !== before.showsEarlierRepairs
+  )
+    after.earlierRepairs = await earlierRepairsOf(tx.sql, after);
   const { numUpdatedRows } = await tx.sql
     .updateTable('tasks')
     .set({
       ...columnsOf(after),
-      changeSeq: NEXT_CHANGE,
       // An assignment that has reached the phone needs no e-mail, even once an edit is unconfirmed.
       ...(before.seenAt !== null && { remindedVersion: before.assignedVersion }),
       ...(statusAt !== undefined && {
@@ -121,15 +136,13 @@ export async function saveTask(
     .executeTakeFirstOrThrow();
   if (numUpdatedRows === 0n) throw new RequestError('version_conflict', { resumable: false });
   await updateDerivedRecords(tx, before, after, statusAt);
-  // A reopened task shows its customer as they are now.
-  const isReopened = isOpen(after.status) && !isOpen(before.status);
-  return isReopened ? found(await findTask(tx.sql, after.id)).task : after;
+  return after;
 }
 
 export async function setDeleted(tx: Transaction, task: Task, isDeleted: boolean): Promise<void> {
   await tx.sql
     .updateTable('tasks')
-    .set({ deletedAt: isDeleted ? tx.now : null, changeSeq: NEXT_CHANGE })
+    .set({ deletedAt: isDeleted ? tx.now : null })
     .where('id', '=', task.id)
     .execute();
   await updateDerivedRecords(tx, isDeleted ? task : null, isDeleted ? null : task);

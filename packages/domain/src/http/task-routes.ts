@@ -29,7 +29,9 @@ const taskCountsQuery = zoneQuery.extend({
   followsTaskId: filter(field.id),
   from: filter(field.calendarDay),
   to: filter(field.calendarDay),
-  due: filter(z.enum(['open', 'overdue', 'undated'], 'Give open, overdue or undated')),
+  due: filter(
+    z.enum(['open', 'overdue', 'undated', 'paused'], 'Give open, overdue, undated or paused'),
+  ),
 });
 
 const tasksQuery = pageQuery.extend({ ...taskCountsQuery.shape, status: filter(statusList) });

@@ -5,4 +5,5 @@ export * from './paper-view';
 export * from './receipt';
 export * from './refused-work';
 export * from './rules';
+export * from './search';
 export * from './step-fit';

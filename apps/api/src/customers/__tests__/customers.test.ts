@@ -172,7 +172,7 @@ onBothEngines((open) => {
     expect((await shop.task(closed)).version).toBe(closed.version);
   });
 
-  test('a customer with only closed tasks leaves the lists, and returns if one is reopened', async () => {
+  test('a customer with only closed tasks leaves the lists, and no reopening brings them back', async () => {
     const shop = await open();
     const task = await shop.addTask();
     const customer = { id: task.customerId };
@@ -184,8 +184,11 @@ onBothEngines((open) => {
     expect((await shop.admin.call('geocode', { query: { q: 'mill' } })).results).toEqual([]);
     expect(await shop.admin.outcome('getCustomer', customer)).toBe('not_found');
     expect((await shop.task(task)).customer).toEqual({ ...task.customer, isDeleted: true });
-    await shop.admin.move(task, 'unassigned');
-    expect((await shop.admin.call('listCustomers')).customers).toMatchObject([customer]);
+    expect((await shop.admin.step(await shop.task(task), 'unassigned')).body).toMatchObject({
+      code: 'illegal_transition',
+      values: { reason: 'customer_deleted' },
+    });
+    expect((await shop.admin.call('listCustomers')).customers).toEqual([]);
   });
 
   test('a changed serial is told to whoever holds its task, and an old version is refused', async () => {

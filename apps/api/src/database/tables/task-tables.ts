@@ -24,6 +24,8 @@ export interface TaskTables {
     scheduledTime: string | null;
     plannedMinutes: number | null;
     showsEarlierRepairs: 0 | 1;
+    /** JSON. A closed task keeps those that it had when it closed. */
+    earlierRepairs: string | null;
     followsTaskId: string | null;
     status: Status;
     technicianId: string | null;
@@ -42,8 +44,8 @@ export interface TaskTables {
     remindedVersion: number;
     /** The scheduled day for which an admin dismissed the overdue entry. */
     dismissedDay: string | null;
-    /** Rises across the shop with every change that search must learn of. */
-    changeSeq: number;
+    /** The domain's `searchTextOf`. */
+    search: string;
     seenAt: Time | null;
     createdAt: Time;
     updatedAt: Time;
