@@ -1,6 +1,5 @@
 import {
   addDays,
-  ATTENTION_KINDS,
   type AttentionReason,
   dayIn,
   instantAt,
@@ -31,25 +30,12 @@ const STOP_COLUMNS = [
   'createdAt',
 ] as const;
 
-export function weightOf({ kind, refusedStatus }: Cause): number {
-  return refusedStatus === 'completed' ? -1 : ATTENTION_KINDS.indexOf(kind);
-}
-
-/** A backlog of overdue work must push nothing else off the list. */
-function rankOf(group: Group): number {
-  const stored = group.filter(({ rowId }) => rowId);
-  return stored.reduce<number>(
-    (rank, cause) => Math.min(rank, weightOf(cause)),
-    ATTENTION_KINDS.length,
-  );
-}
-
 /** What a technician wrote about one machine must not be dismissed unread with its stop. */
 function isAboutOneTask({ kind, note }: Pick<Cause, 'kind' | 'note'>): boolean {
   return note !== null && kind !== 'declined';
 }
 
-/** All that needs an admin now, one group for each entry, weightiest first and then newest. */
+/** All that needs an admin now, one group for each entry, newest first and overdue last. */
 export async function attentionGroups(sql: Sql, now: number, timeZone?: string): Promise<Group[]> {
   const stored = await sql
     .selectFrom('attention')
@@ -96,8 +82,5 @@ export async function attentionGroups(sql: Sql, now: number, timeZone?: string):
     missedAt.set(day, since);
     add(task, { kind: 'overdue', note: null, refusedStatus: null, since, technicianId });
   }
-  return [...groups.values()]
-    .map((group) => ({ group, rank: rankOf(group) }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ group }) => group);
+  return [...groups.values()];
 }

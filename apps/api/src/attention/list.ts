@@ -6,6 +6,8 @@ import {
   shorten,
   type Task,
   toInstant,
+  weightiestFirst,
+  weightOf,
 } from '@dispatch/domain';
 import { ADMINS } from '../context/change-feed';
 import { commit } from '../context/commit';
@@ -15,7 +17,7 @@ import type { Tables } from '../database/tables';
 import { inBatches } from '../foundation/batches';
 import { found } from '../foundation/request-error';
 import { findTasks } from '../rows/task-rows';
-import { attentionGroups, type Cause, type Group, weightOf } from './groups';
+import { attentionGroups, type Cause, type Group } from './groups';
 
 /** An entry is a summary. The task's own page has the rest. */
 const MOST = { reasons: 6, steps: 5, noteLength: 500 };
@@ -88,10 +90,13 @@ export const listAttention: Handler<'listAttention'> = ({ db, now }, { query }) 
     const groups = await attentionGroups(sql, now(), query.timeZone);
     if (groups.length === 0) return { items: [], total: 0 };
 
-    const shown = groups.slice(0, LIMITS.page.max).map((group) => {
-      const causes = distinctCauses(group);
-      return { group, causes, taskId: found(causes[0]).taskId };
-    });
+    const kept = new Set(weightiestFirst(groups, (group) => group).slice(0, LIMITS.page.max));
+    const shown = groups
+      .filter((group) => kept.has(group))
+      .map((group) => {
+        const causes = distinctCauses(group);
+        return { group, causes, taskId: found(causes[0]).taskId };
+      });
     const tasks = await findTasks(
       sql,
       shown.map(({ taskId }) => taskId),

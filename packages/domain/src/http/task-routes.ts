@@ -174,7 +174,7 @@ export const taskRoutes = {
   },
   listAttention: {
     endpoint: 'GET /attention',
-    summary: 'The tasks and stops that need an admin, weightiest first',
+    summary: 'The 200 weightiest tasks and stops that need an admin, newest first',
     access: 'admin',
     query: zoneQuery,
     reply: z.object({ items: z.array(attentionItemSchema), total: z.number() }),

@@ -1,4 +1,5 @@
 export * from './durations';
+export * from './attention';
 export * from './edit-rules';
 export * from './edits';
 export * from './paper-view';

@@ -8,6 +8,7 @@ import {
   stopKeyOf,
   type Task,
   type TaskEvent,
+  weightiestFirst,
   type Workload,
 } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
@@ -88,9 +89,14 @@ export function useWeek(from: string): UseQueryResult<Reply<'getWeek'>> {
   });
 }
 
+function byWeight({ items, total }: Reply<'listAttention'>): Reply<'listAttention'> {
+  return { items: weightiestFirst(items, ({ reasons }) => reasons), total };
+}
+
 export function useAttention(): UseQueryResult<Reply<'listAttention'>> {
   const { api } = useSession();
   return useQuery({
+    select: byWeight,
     queryKey: keys.attention,
     queryFn: () => api.call('listAttention', { query: { timeZone: todayZone() } }),
     subscribed: useIsFocused(),
