@@ -1,4 +1,4 @@
-import { isOnVisit, type Task } from '@dispatch/domain';
+import type { Task } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -11,7 +11,7 @@ import { BatchReport } from './batch-report';
 import { describeChanged } from './conflict';
 import { DayChoice, nearDays } from './day-choice';
 import { TechnicianPicker } from './technician-picker';
-import { UnderWayWarnings } from './under-way-warning';
+import { UnderWayWarnings, useNeedsWarning } from './under-way-warning';
 import { useBatchSheet } from './use-batch-sheet';
 import { type Destination, useMove } from './use-move';
 
@@ -48,6 +48,7 @@ export function MoveSheet({ tasks: opened, to, onClose, onMoved }: Props): React
   const move = useMove();
   const sheet = useBatchSheet(describeTasks(tasks), to === 'day' ? 'moved' : 'assigned', onClose);
   const now = useNow();
+  const needsWarning = useNeedsWarning();
   const only = tasks.length === 1 ? tasks[0] : undefined;
 
   function moveTo(destination: Destination): void {
@@ -68,7 +69,7 @@ export function MoveSheet({ tasks: opened, to, onClose, onMoved }: Props): React
   }
 
   function question(): ReactElement {
-    if (typeof to !== 'string' || (!isWarned && tasks.some((task) => isOnVisit(task.status)))) {
+    if (typeof to !== 'string' || (!isWarned && tasks.some(needsWarning))) {
       return (
         <>
           <UnderWayWarnings tasks={tasks} />

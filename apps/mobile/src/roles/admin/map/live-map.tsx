@@ -1,103 +1,147 @@
 import type { Day, LiveTechnician, Task } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { memo, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shopClock } from '@/components/format';
 import { surfaces, useIsDesk } from '@/components/layout';
 import { type MapPin, MapView } from '@/components/map';
 import type { HomeProps } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
-import { colors } from '@/theme';
+import { colors, space } from '@/theme';
+import { showRefusals } from '../assign/move-sender';
 import { MoveSheet } from '../assign/move-sheet';
+import { useNeedsWarning } from '../assign/under-way-warning';
+import { showMoveFailure, useMove } from '../assign/use-move';
+import { DateRow } from '../days/date-row';
+import { dayFromAddress } from '../days/day-from-address';
 import { technicianPins } from '../live/contact';
 import { useLiveTechnicians } from '../queries/live';
 import { useDay } from '../queries/tasks';
-import { assignedTogether, jobPins, missingDestinations } from './job-pins';
 import { PeopleList } from './people-list';
+import { PlanList } from './plan-list';
+import { assignedTogether, isOnMapOf, missingDestinations, taskPins } from './task-pins';
 
 const NO_ROWS: LiveTechnician[] = [];
 const SIDE_LIST_WIDTH = 340;
 
 interface MapProps extends Pick<HomeProps, 'open'> {
   rows: LiveTechnician[];
-  jobs: MapPin[];
+  pins: MapPin[];
   day: Day | undefined;
   followedId: string | undefined;
-  onFollow: (technicianId: undefined) => void;
+  onUnfollow: () => void;
   onAssign: (tasks: Task[]) => void;
 }
 
 const DayMap = memo(function DayMap(props: MapProps): ReactElement {
-  const { rows, jobs, day, followedId, open, onFollow, onAssign } = props;
-  const pins = [...technicianPins(rows, useNow()), ...missingDestinations(rows, jobs), ...jobs];
+  const { rows, pins, day, followedId, open, onUnfollow, onAssign } = props;
+  const people = technicianPins(rows, useNow());
 
   function openPin(id: string): void {
-    const unassigned = assignedTogether(id, day?.tasks ?? []);
+    const shown = day?.tasks.filter((task) => isOnMapOf(day.date, task, day.today));
+    const unassigned = assignedTogether(id, shown ?? []);
     if (unassigned.length > 0) onAssign(unassigned);
     else open('Task', { id: rows.find((row) => row.technicianId === id)?.taskId ?? id });
   }
 
   return (
     <MapView
-      label="Technicians and today’s jobs"
-      pins={pins}
+      label="Technicians and the day’s tasks"
+      pins={[...people, ...missingDestinations(rows, pins), ...pins]}
       followedId={followedId}
-      onFitAll={() => onFollow(undefined)}
+      fitKey={day?.date}
+      onFitAll={onUnfollow}
       onPinPress={openPin}
       style={styles.map}
     />
   );
 });
 
-export function LiveMap({ open }: HomeProps): ReactElement {
-  const live = useLiveTechnicians(useIsFocused());
+/** Today is live. Any other day shows its plan. */
+export function LiveMap({ open, params, setParams }: HomeProps): ReactElement {
   const { day: today, time } = shopClock(useNow());
-  const dayQuery = useDay(today);
-  const day = dayQuery.data;
+  const date = dayFromAddress(params.date) ?? today;
+  const isToday = date === today;
+  const live = useLiveTechnicians(useIsFocused() && isToday);
+  const dayQuery = useDay(date);
+  const day = dayQuery.data?.date === date ? dayQuery.data : undefined;
+  // Today's picked technician is followed. On another day, they get the pins that are tapped.
   const [pickedId, setPickedId] = useState<string>();
   const [toAssign, setToAssign] = useState<Task[]>([]);
+  const move = useMove();
+  const needsWarning = useNeedsWarning();
   const isDesk = useIsDesk();
 
-  const rows = live.data ?? NO_ROWS;
-  const jobs = useMemo(
-    () => (day ? jobPins(day.tasks, { day: day.today, time }) : []),
-    [day, time],
-  );
-  const hasMap = rows.length + jobs.length > 0;
+  const rows = (isToday && live.data) || NO_ROWS;
+  const pins = useMemo(() => (day ? taskPins(day, { day: today, time }) : []), [day, today, time]);
+  const hasMap = rows.length + pins.length > 0;
   // Following someone ends with their visit, and must not come back with their next one.
-  if (pickedId && !rows.some((row) => row.technicianId === pickedId)) setPickedId(undefined);
+  if (isToday && pickedId && !rows.some((row) => row.technicianId === pickedId))
+    setPickedId(undefined);
 
+  const unfollow = useCallback(() => isToday && setPickedId(undefined), [isToday]);
+  const assign = useCallback(
+    (tasks: Task[]) => {
+      if (isToday || !pickedId || tasks.some(needsWarning)) return setToAssign(tasks);
+      move(tasks, { technicianId: pickedId }).then(
+        (result) => result.refused.length > 0 && showRefusals(result),
+        (error: unknown) => showMoveFailure(tasks, error),
+      );
+    },
+    [isToday, pickedId, move, needsWarning],
+  );
   // Hundreds of pins are redrawn after the list and in slices, between which the page still answers.
-  const onMap = useDeferredValue(useMemo(() => ({ rows, jobs, day }), [rows, jobs, day]));
-  const closeSheet = (): void => setToAssign([]);
+  const onMap = useDeferredValue(useMemo(() => ({ rows, pins, day }), [rows, pins, day]));
+
+  function showDay(chosen: string): void {
+    setPickedId(undefined);
+    setParams({ date: chosen === today ? undefined : chosen });
+  }
 
   return (
-    <View style={[surfaces.page, isDesk && styles.sideBySide]}>
-      {hasMap && (
-        <DayMap
-          {...onMap}
-          followedId={pickedId}
-          open={open}
-          onFollow={setPickedId}
-          onAssign={setToAssign}
-        />
-      )}
-      <View style={isDesk && hasMap ? styles.sideList : styles.lowerList}>
-        <PeopleList
-          query={dayQuery.error ? dayQuery : live}
-          rows={live.data}
-          day={day}
-          followedId={pickedId}
-          open={open}
-          onFollow={setPickedId}
-        />
+    <View style={surfaces.page}>
+      <View style={styles.days}>
+        <DateRow date={date} onChange={showDay} />
       </View>
-      {toAssign.length > 0 && <MoveSheet tasks={toAssign} to="technician" onClose={closeSheet} />}
+      <View style={[surfaces.page, isDesk && styles.sideBySide]}>
+        {hasMap && (
+          <DayMap
+            {...onMap}
+            followedId={isToday ? pickedId : undefined}
+            open={open}
+            onUnfollow={unfollow}
+            onAssign={assign}
+          />
+        )}
+        <View style={isDesk && hasMap ? styles.sideList : styles.lowerList}>
+          {isToday ? (
+            <PeopleList
+              query={dayQuery.error ? dayQuery : live}
+              rows={live.data}
+              day={day}
+              followedId={pickedId}
+              open={open}
+              onFollow={setPickedId}
+            />
+          ) : (
+            <PlanList query={dayQuery} day={day} pickedId={pickedId} onPick={setPickedId} />
+          )}
+        </View>
+      </View>
+      {toAssign.length > 0 && (
+        <MoveSheet tasks={toAssign} to="technician" onClose={() => setToAssign([])} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  days: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   sideBySide: { flexDirection: 'row-reverse' },
   map: { flex: 3 },
   lowerList: { flex: 2, borderTopWidth: 1, borderTopColor: colors.border },

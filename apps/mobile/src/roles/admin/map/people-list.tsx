@@ -23,7 +23,7 @@ import type { Loadable } from '@/queries/use-paged';
 import { colors, fonts, radii, space, statusTones } from '@/theme';
 import { formatArrival } from '../live/arrival';
 import { ContactLine } from '../live/contact';
-import { isForToday, whenDue } from './job-pins';
+import { isOnMapOf, whenDue } from './task-pins';
 
 const NOBODY = {
   icon: 'explore',
@@ -46,7 +46,7 @@ function itemsOf(rows: LiveTechnician[], day: Day | undefined): Item[] {
 
   const { today } = day;
   const jobs = inWorkOrder(day.tasks, shopClock(Date.now())).filter((task) =>
-    isForToday(task, today),
+    isOnMapOf(today, task, today),
   );
   const free = day.technicians
     .filter(({ id, isAway }) => !isAway && !busy.has(id))

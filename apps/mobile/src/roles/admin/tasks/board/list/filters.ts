@@ -1,6 +1,6 @@
 import { STATUSES, type Status } from '@dispatch/domain';
 import type { Filters } from '@/navigation/routes';
-import { dayFromAddress } from '../parts/day-sheet';
+import { dayFromAddress } from '../../../days/day-from-address';
 
 export const DUE_LABELS = { open: 'Open', overdue: 'Overdue', paused: 'Paused' } as const;
 export const DUE_FILTERS = ['open', 'overdue', 'paused'] as const;

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/button';
-import { dayProblem } from '@/components/forms/day-picker';
 import { Sheet } from '@/components/sheets/sheet';
 import { useNow } from '@/queries/session';
 import { DayChoice, nearDays } from '../../../assign/day-choice';
 
-/** A day from the address, where anything can be typed. */
-export function dayFromAddress(param: string | undefined): string | undefined {
-  return param && !dayProblem(param) ? param : undefined;
-}
+export { dayFromAddress } from '../../../days/day-from-address';
 
 interface Props {
   /** Undefined is "Any day". */

@@ -1,5 +1,6 @@
 import {
   byWorkOrder,
+  type Day,
   describeProgress,
   dueOf,
   groupIntoStops,
@@ -15,9 +16,10 @@ import { counted, formatTime, joinParts } from '@/components/format';
 import type { MapPin } from '@/components/map';
 import { taskPin } from '@/components/map/task-pin';
 
-/** Undated work that someone holds can wait, and would only crowd the map. */
-export function isForToday(task: Task, today: string): boolean {
-  return isWorkOn(today, task, today) || (!task.scheduledFor && task.status === 'unassigned');
+/** Undated work that someone holds can wait, and would only crowd today's map. */
+export function isOnMapOf(date: string, task: Task, today: string): boolean {
+  const isWaiting = date === today && !task.scheduledFor && task.status === 'unassigned';
+  return isWaiting || isWorkOn(date, task, today);
 }
 
 export function whenDue(task: Task, today: string): string | null {
@@ -30,7 +32,7 @@ function captionOf(task: Task, stop: Stop<Task>, today: string): string {
     const { length } = stop.tasks;
     return joinParts('Unassigned', isFolded(stop) ? counted(length, 'task') : whenDue(task, today));
   }
-  if (isFolded(stop)) return describeProgress(stop);
+  if (isFolded(stop)) return joinParts(describeProgress(stop), task.technician?.name);
   // The technician's own pin says who is coming.
   return isOnVisit(task.status) ? '' : joinParts(whenDue(task, today), task.technician?.name);
 }
@@ -44,14 +46,22 @@ export function assignedTogether(id: string, tasks: readonly Task[]): Task[] {
   return isFolded(stop) ? stop.tasks : stop.tasks.filter((task) => task.id === id);
 }
 
-/** A pin for each of today's open tasks. Those of one stop lie together, and share a label. */
-export function jobPins(tasks: readonly Task[], now: WallClock): MapPin[] {
+function initialsOf(name: string): string {
+  const letters = name.split(/\s+/).map(([first]) => first);
+  return letters.slice(0, 2).join('');
+}
+
+/** A pin for each of a day's open tasks. Those of one stop lie together, and share a label. */
+export function taskPins({ tasks, date }: Day, now: WallClock): MapPin[] {
   const today = now.day;
   return groupIntoStops([...tasks].sort(byWorkOrder(now))).flatMap((stop) => {
     const [first] = stop.tasks;
+    // Whose it is still shows where there is no room for a label.
+    const shortCaption = first.technician ? initialsOf(first.technician.name) : undefined;
     const pins = stop.tasks
-      .filter((task) => isForToday(task, today))
-      .flatMap((task) => taskPin(task, captionOf(task, stop, today)));
+      .filter((task) => isOnMapOf(date, task, today))
+      .flatMap((task) => taskPin(task, captionOf(task, stop, today)))
+      .map((pin) => (isOnVisit(pin.status) ? pin : { ...pin, shortCaption }));
     const isAssignedAsOne = isFolded(stop) && first.status === 'unassigned';
     // With no choice of its own, the chooser names the customer and the number of tasks.
     return isAssignedAsOne ? pins.slice(0, 1).map(({ choice, ...pin }) => pin) : pins;
@@ -59,8 +69,8 @@ export function jobPins(tasks: readonly Task[], now: WallClock): MapPin[] {
 }
 
 /** The destinations that the day's tasks lack, because they have yet to load or to catch up. */
-export function missingDestinations(rows: readonly LiveTechnician[], jobs: MapPin[]): MapPin[] {
-  const known = new Set(jobs.map(({ id }) => id));
+export function missingDestinations(rows: readonly LiveTechnician[], pins: MapPin[]): MapPin[] {
+  const known = new Set(pins.map(({ id }) => id));
   return rows.flatMap(({ taskId, destination, status, customerName }) =>
     destination && !known.has(taskId)
       ? {
