@@ -1,4 +1,4 @@
-import { type DeviceLocation, FIX_INTERVAL_MS, type Position } from '@dispatch/domain';
+import { type DeviceLocation, FIX_INTERVAL_MS, type RawFix } from '@dispatch/domain';
 import { t } from '@lingui/core/macro';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
@@ -78,12 +78,12 @@ export async function watchFixes(handle: FixHandler): Promise<() => void> {
   return () => subscription.remove();
 }
 
-export async function currentPosition(): Promise<Position> {
+export async function currentPosition(): Promise<Omit<RawFix, 'timestamp'>> {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted) throw new Error(t`Location is not allowed. Allow it in the phone’s settings`);
   const { coords } = await Location.getCurrentPositionAsync({
     accuracy: Location.Accuracy.High,
     mayShowUserSettingsDialog: false,
   }).catch(() => Promise.reject(noPosition()));
-  return { lat: coords.latitude, lon: coords.longitude };
+  return { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };
 }

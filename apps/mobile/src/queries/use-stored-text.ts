@@ -15,6 +15,9 @@ export function storeText(key: string, text: string): void {
   writePreference(key, text || null).catch(reportCrash);
 }
 
+/** What `useStoredText` has read so far, for code outside a component. */
+export const storedText = (key: string): string | undefined => useTexts.getState()[key];
+
 /** Texts that outlive their screen and a restart. Each is undefined until read, and empty if not set. */
 export function useStoredTexts(keys: readonly string[]): (string | undefined)[] {
   const allKeys = keys.join('\n');

@@ -75,7 +75,11 @@ export function PickerInput({
           display={mode === 'date' ? 'inline' : 'spinner'}
           themeVariant="light"
           value={instant}
-          onValueChange={pick}
+          onValueChange={(event, picked) => {
+            pick(event, picked);
+            // The calendar also reports each month that is passed, with the day left as it was.
+            if (mode === 'date' && picked.getDate() !== instant.getDate()) setOpen(false);
+          }}
         />
       )}
     </View>

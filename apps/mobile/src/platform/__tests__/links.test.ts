@@ -61,7 +61,7 @@ test('a call dials the digits alone, and a tablet says that it cannot', async ()
 
 test('"Use my location" asks, and says what to do when it cannot answer', async () => {
   const { currentPosition } = require('../location');
-  expect(await currentPosition()).toEqual(phone.position);
+  expect(await currentPosition()).toEqual({ ...phone.position, accuracyM: 8 });
   phone.isLocationOn = false;
   await expect(currentPosition()).rejects.toThrow('Check that location is switched on');
   phone.locationGrant = 'denied';

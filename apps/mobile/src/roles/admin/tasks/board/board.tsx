@@ -3,7 +3,7 @@ import { type KeyboardEvent, type ReactElement, useCallback, useEffect, useState
 import { View } from 'react-native';
 import { surfaces } from '@/components/layout';
 import type { HomeProps } from '@/navigation/routes';
-import { useStoredText } from '@/queries/use-stored-text';
+import { storedText, useStoredText } from '@/queries/use-stored-text';
 import { MoveSheet } from '../../assign/move-sheet';
 import { useIsNewShop } from '../../queries/shop-start';
 import { NeedsAttention } from './attention/needs-attention';
@@ -17,12 +17,10 @@ import { SelectionBar } from './selection/selection-bar';
 
 const VIEW_PREFERENCE = 'board-view';
 
-/** A task booked while Day shows another date starts on that date. */
+/** A task booked from Day starts on the date in view. */
 export function openNewTask({ open, params }: Pick<HomeProps, 'open' | 'params'>): void {
-  open(
-    'NewTask',
-    params.date && params.view !== 'list' ? { scheduledFor: params.date } : undefined,
-  );
+  const isDay = (params.view ?? storedText(VIEW_PREFERENCE)) === 'day';
+  open('NewTask', isDay ? { scheduledFor: params.date ?? 'today' } : undefined);
 }
 
 /** The Tasks tab: the same work as a List or as a Day. */
