@@ -9,7 +9,7 @@ const LATE_FROM_MINUTES = 15;
 const EARLY_VISIT_MS = HOUR;
 
 type Booked = Pick<Task, 'status' | 'scheduledFor' | 'scheduledTime'>;
-type Visited = Booked & { lastVisit?: { arrivedAt: string | null; endedAt: string | null } | null };
+type Visited = Booked & Pick<Task, 'lastVisit'>;
 
 function hasArrived({ status, lastVisit }: Visited, bookedAt: Time): boolean {
   if (status === 'on_site' || status === 'completed') return true;

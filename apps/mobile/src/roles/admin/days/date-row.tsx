@@ -49,7 +49,10 @@ function DayButton({ day, counts, date, onChange, onDrop }: DayProps): ReactElem
         onPress={() => onChange(day)}
         style={[styles.day, isShown && styles.shown, hanging && styles.target]}
       >
-        <Text numberOfLines={1} style={[fonts.fixed, { color: isShown ? colors.primary : colors.mutedOnFill }]}>
+        <Text
+          numberOfLines={1}
+          style={[fonts.fixed, { color: isShown ? colors.primary : colors.mutedOnFill }]}
+        >
           {name}
         </Text>
         <View style={styles.counts}>
@@ -79,7 +82,7 @@ export function DateRow(props: Props): ReactElement {
   const isDesk = useIsDesk();
   const weeks = Math.floor((Date.parse(props.date) - Date.parse(today)) / DAY / DAYS_IN_ROW);
   const from = addDays(today, weeks * DAYS_IN_ROW);
-  const week = useWeek(from);
+  const week = useWeek(from).data?.days;
   const days = Array.from({ length: DAYS_IN_ROW }, (_, offset) => addDays(from, offset));
   return (
     <View role="group" aria-label="Days" style={styles.row}>

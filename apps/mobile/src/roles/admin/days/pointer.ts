@@ -34,7 +34,8 @@ interface Edge {
 export const useDraggable: (tile: ViewRef, drag: () => Drag) => void = () => undefined;
 
 /** Takes dropped tasks, and says what a drop would do while some hang over it. */
-export const useDropTarget: (view: ViewRef, target: DropTarget) => Drop | undefined = () => undefined;
+export const useDropTarget: (view: ViewRef, target: DropTarget) => Drop | undefined = () =>
+  undefined;
 
 /** Lets a handle be pulled sideways. */
 export const useEdgeDrag: (handle: ViewRef, edge: Edge) => void = () => undefined;

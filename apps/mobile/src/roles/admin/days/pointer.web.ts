@@ -1,4 +1,7 @@
-import { draggable, dropTargetForElements } from '@atlaskit/pragmatic-drag-and-drop/adapter/element-adapter';
+import {
+  draggable,
+  dropTargetForElements,
+} from '@atlaskit/pragmatic-drag-and-drop/adapter/element-adapter';
 import { setCustomNativeDragPreview } from '@atlaskit/pragmatic-drag-and-drop/utils/set-custom-native-drag-preview';
 import type { Task } from '@dispatch/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -20,7 +23,8 @@ interface DragState {
 function drawLabel(container: HTMLElement, tasks: Task[]): void {
   const label = container.appendChild(document.createElement('div'));
   const [first] = tasks;
-  label.textContent = first && tasks.length === 1 ? first.customer.name : counted(tasks.length, 'task');
+  label.textContent =
+    first && tasks.length === 1 ? first.customer.name : counted(tasks.length, 'task');
   Object.assign(label.style, {
     marginTop: `${space.xxl}px`,
     padding: `${space.xs}px ${space.sm}px`,

@@ -1,20 +1,17 @@
-import { DAY, groupIntoStops, isWorkOn, type Stop, type Task, type Workload } from '@dispatch/domain';
+import { groupIntoStops, isWorkOn, type Stop, type Task, type Workload } from '@dispatch/domain';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Banner, ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
-import { counted, dayOf, formatDay, formatSchedule, joinParts } from '@/components/format';
+import { counted, dayOf, formatSchedule, joinParts } from '@/components/format';
 import { Row, Section } from '@/components/layout';
 import { NotLoaded } from '@/components/load-state';
 import { Sheet } from '@/components/sheets/sheet';
-import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { useNow } from '@/queries/session';
 import { colors, fonts, space } from '@/theme';
-import { DayChoice, nearDays } from '../../../assign/day-choice';
+import { AwaySheet } from '../../../assign/away-sheet';
 import { MoveSheet } from '../../../assign/move-sheet';
 import { useTask, useTasks } from '../../../queries/tasks';
-import { useWrite } from '../../../queries/use-write';
 
 interface Props {
   person: Workload;
@@ -27,7 +24,11 @@ function MovedTo({ id }: { id: string }): ReactElement {
   const { data: task } = useTask(id);
   const now = useNow();
   const place = task && joinParts(task.technician?.name ?? 'Unassigned', formatSchedule(task, now));
-  return <Text style={[fonts.detail, { color: colors.success }]}>{place ? `Now ${place}` : 'Moved'}</Text>;
+  return (
+    <Text style={[fonts.detail, { color: colors.success }]}>
+      {place ? `Now ${place}` : 'Moved'}
+    </Text>
+  );
 }
 
 function Caller({ stop, onMove }: { stop: Stop<Task>; onMove?: () => void }): ReactElement {
@@ -38,7 +39,10 @@ function Caller({ stop, onMove }: { stop: Stop<Task>; onMove?: () => void }): Re
       <View style={styles.words}>
         <Text style={fonts.strong}>{task.customer.name}</Text>
         <Text style={fonts.detail}>
-          {joinParts(formatSchedule(task, useNow()), count > 1 ? counted(count, 'task') : task.title)}
+          {joinParts(
+            formatSchedule(task, useNow()),
+            count > 1 ? counted(count, 'task') : task.title,
+          )}
         </Text>
         {!onMove && <MovedTo id={task.id} />}
         {!task.customer.phone && <Text style={fonts.detail}>No phone number</Text>}
@@ -60,11 +64,16 @@ function WorkLeft({ person, from, until, onClose }: Props & { until: string }): 
 
   const left = (items ?? []).filter((task) => {
     const day = task.scheduledFor ?? '';
-    return task.technicianId === person.id && day <= until && (day >= from || isWorkOn(from, task, today));
+    return (
+      task.technicianId === person.id &&
+      day <= until &&
+      (day >= from || isWorkOn(from, task, today))
+    );
   });
   const unlisted = left.filter(({ id }) => !listed.some((task) => task.id === id));
   if (unlisted.length > 0) setListed([...listed, ...unlisted]);
-  const when = ({ scheduledFor, scheduledTime }: Task): string => `${scheduledFor} ${scheduledTime}`;
+  const when = ({ scheduledFor, scheduledTime }: Task): string =>
+    `${scheduledFor} ${scheduledTime}`;
   const stops = groupIntoStops([...listed].sort((a, b) => when(a).localeCompare(when(b))));
 
   if (moving) return <MoveSheet {...moving} onClose={() => setMoving(undefined)} />;
@@ -73,13 +82,22 @@ function WorkLeft({ person, from, until, onClose }: Props & { until: string }): 
       {!items && <NotLoaded query={query} />}
       {items && (
         <Text style={fonts.body}>
-          {left.length > 0 ? `They still hold ${counted(left.length, 'task')} for that time.` : 'They hold no work for that time.'}
+          {left.length > 0
+            ? `They still hold ${counted(left.length, 'task')} for that time.`
+            : 'They hold no work for that time.'}
         </Text>
       )}
       {left.length > 0 && !hasMore && (
         <Row>
           {(['technician', 'day'] as const).map((to) => (
-            <Button key={to} isSmall look={to === 'day' ? 'tinted' : 'primary'} label={`Move all to a ${to}`} style={styles.choice} onPress={() => setMoving({ tasks: left, to })} />
+            <Button
+              key={to}
+              isSmall
+              look={to === 'day' ? 'tinted' : 'primary'}
+              label={`Move all to a ${to}`}
+              style={styles.choice}
+              onPress={() => setMoving({ tasks: left, to })}
+            />
           ))}
         </Row>
       )}
@@ -88,7 +106,8 @@ function WorkLeft({ person, from, until, onClose }: Props & { until: string }): 
           <View role="list" aria-label="Customers to ring">
             {stops.map((stop) => {
               const tasks = left.filter(({ id }) => stop.tasks.some((task) => task.id === id));
-              const onMove = tasks.length > 0 ? () => setMoving({ tasks, to: 'technician' }) : undefined;
+              const onMove =
+                tasks.length > 0 ? () => setMoving({ tasks, to: 'technician' }) : undefined;
               return <Caller key={stop.key} stop={stop} onMove={onMove} />;
             })}
           </View>
@@ -100,38 +119,15 @@ function WorkLeft({ person, from, until, onClose }: Props & { until: string }): 
 }
 
 /** A sick day: mark the person away, move their work, and ring their customers. */
-export function AwayFlow(props: Props): ReactElement {
-  const { person, from, onClose } = props;
-  const now = useNow();
-  const write = useWrite();
-  const [until, setUntil] = useState(person.isAway ? person.awayUntil : null);
-  const saving = useGuardedMutation(async (awayUntil: string) => {
-    await write('setMemberState', { id: person.id, body: { awayFrom: from, awayUntil } });
-    setUntil(awayUntil);
-  });
-  if (until) return <WorkLeft {...props} until={until} />;
-
-  const daysAhead = Math.round((Date.parse(from) - Date.parse(dayOf(now))) / DAY);
-  const { awayFrom, awayUntil } = person;
-  return (
-    <Sheet title={`Mark ${person.name} away`} onClose={onClose}>
-      <DayChoice
-        isFutureOnly
-        presets={nearDays(now, daysAhead)}
-        button={{ label: 'Mark away', isBusy: saving.isPending }}
-        onChoose={saving.mutate}
-      >
-        <Text style={fonts.body}>{`First day: ${formatDay(from, now)}. Choose the last day.`}</Text>
-        {awayUntil && awayUntil >= dayOf(now) && (
-          <Banner
-            icon="event-busy"
-            title="This replaces their other absence"
-            lines={[`${formatDay(awayFrom ?? dayOf(now), now)} to ${formatDay(awayUntil, now)}`]}
-          />
-        )}
-        <ErrorBanner message={saving.errorMessage} />
-      </DayChoice>
-    </Sheet>
+export function AwayFlow({ person, from, onClose }: Props): ReactElement {
+  const { isAway, awayUntil } = person;
+  const [absence, setAbsence] = useState(
+    isAway && awayUntil ? { awayFrom: from, awayUntil } : null,
+  );
+  return absence ? (
+    <WorkLeft {...{ person, onClose }} from={absence.awayFrom} until={absence.awayUntil} />
+  ) : (
+    <AwaySheet member={person} firstDay={from} onAway={setAbsence} onClose={onClose} />
   );
 }
 

@@ -36,24 +36,38 @@ export function clockFor(lanes: Lane[], width: number, nowMinutes: number | null
   spans.push({ start: WORKING_HOURS.from * 60, end: WORKING_HOURS.to * 60 });
   const isUsed = (hour: number): boolean =>
     spans.some(({ start, end }) => start < (hour + 1) * 60 && Math.max(end, start + 1) > hour * 60);
-  const hours = [...Array(24).keys()].filter((hour) => isUsed(hour) || (isUsed(hour - 1) && isUsed(hour + 1)));
+  const hours = [...Array(24).keys()].filter(
+    (hour) => isUsed(hour) || (isUsed(hour - 1) && isUsed(hour + 1)),
+  );
 
-  const untimed = Math.max(0, ...lanes.map((lane) => lane.tiles.filter(({ span }) => !span).length));
+  const untimed = Math.max(
+    0,
+    ...lanes.map((lane) => lane.tiles.filter(({ span }) => !span).length),
+  );
   const hasTimes = tiles.some(({ span, isActual }) => span && !isActual);
   const spare = width - HEAD_WIDTH - LEAST_CLOCK_WIDTH[hasTimes ? 'withTimes' : 'without'];
-  const columns = Math.min(Math.ceil(untimed / 2), Math.max(1, Math.floor(spare / UNTIMED_TILE_WIDTH)));
+  const columns = Math.min(
+    Math.ceil(untimed / 2),
+    Math.max(1, Math.floor(spare / UNTIMED_TILE_WIDTH)),
+  );
   const untimedWidth = columns > 0 ? columns * UNTIMED_TILE_WIDTH + TILE_GAP : EMPTY_UNTIMED_WIDTH;
   return { hours, untimedWidth, hourWidth: (width - HEAD_WIDTH - untimedWidth) / hours.length };
 }
 
 export function xAt({ hours, hourWidth }: Clock, minutes: number): number {
-  return hours.reduce((x, hour) => x + hourWidth * Math.min(1, Math.max(0, minutes / 60 - hour)), 0);
+  return hours.reduce(
+    (x, hour) => x + hourWidth * Math.min(1, Math.max(0, minutes / 60 - hour)),
+    0,
+  );
 }
 
 /** The quarter hour that is nearest to a point. */
 export function quarterAt({ hours, hourWidth }: Clock, x: number): number {
   const perHour = 60 / QUARTER_HOUR;
-  const quarter = Math.min(hours.length * perHour - 1, Math.max(0, Math.round((x / hourWidth) * perHour)));
+  const quarter = Math.min(
+    hours.length * perHour - 1,
+    Math.max(0, Math.round((x / hourWidth) * perHour)),
+  );
   return (hours[Math.floor(quarter / perHour)] ?? 0) * 60 + (quarter % perHour) * QUARTER_HOUR;
 }
 
@@ -107,7 +121,9 @@ export function placeTiles(tiles: Tile[], clock: Clock): PlacedTile[] {
 export function roomNeeded({ tiles }: Lane, clock: Clock): number {
   const columns = Math.max(1, Math.floor(clock.untimedWidth / UNTIMED_TILE_WIDTH));
   const untimedRows = Math.ceil(tiles.filter(({ span }) => !span).length / columns);
-  return ROW_HEIGHT * Math.max(untimedRows, ...placeTiles(tiles, clock).map(({ rowCount }) => rowCount));
+  return (
+    ROW_HEIGHT * Math.max(untimedRows, ...placeTiles(tiles, clock).map(({ rowCount }) => rowCount))
+  );
 }
 
 /** The most height that every lane's tiles can have while the whole day fits. */

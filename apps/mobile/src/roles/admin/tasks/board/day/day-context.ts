@@ -1,18 +1,19 @@
 import { createContext, useContext } from 'react';
-import type { Density } from './density';
+import type { Drop } from '../../../days/pointer';
+import type { Lane } from './lanes';
 
-/** What every lane and tile of the shown day has in common. */
-export interface DaySettings extends Density {
+/** What every lane and tile of the shown day has in common. A change here redraws them all. */
+export interface DaySettings {
   date: string;
   today: string;
-  isNarrow: boolean;
-  /** The task that is open beside the day. */
+  /** The task that is open over the day. */
   currentId: string | undefined;
-  /** Dropped on another lane, with the server's answer still to come. */
-  movingIds: ReadonlySet<string>;
   unfolded: ReadonlySet<string>;
   onUnfold: (key: string) => void;
   onOpen: (taskId: string) => void;
+  onDrop: (drop: Drop) => void;
+  onBook: (technicianId: string, scheduledTime?: string) => void;
+  onAway: (lane: Lane) => void;
 }
 
 export const DayContext = createContext<DaySettings | null>(null);

@@ -1,21 +1,30 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MINUTE, minutesOfDay } from '@dispatch/domain';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { EmptyState } from '@/components/empty-state';
-import { dayOf } from '@/components/format';
+import { formatDate, shopClock } from '@/components/format';
+import { surfaces } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
-import { keyOfRow, rowsOfStop, useUnfolded } from '@/components/tasks/stops';
+import { keyOfRow, useUnfolded } from '@/components/tasks/stops';
+import { Touchable } from '@/components/touchable';
 import { useNow } from '@/queries/session';
-import { space, widths } from '@/theme';
+import { colors, fonts, space, widths } from '@/theme';
+import { DateRow, DayArrow } from '../../../days/date-row';
+import { useIsNewShop } from '../../../queries/shop-start';
 import { useDay } from '../../../queries/tasks';
-import { dayFromAddress } from '../parts/day-sheet';
+import { DaySheet, dayFromAddress } from '../parts/day-sheet';
 import { type BoardViewProps, Toolbar } from '../parts/toolbar';
+import { useSelectionOrder } from '../selection/selection';
 import { SelectionBarSpace } from '../selection/selection-bar';
-import { DateRow, Overview } from './date-row';
+import { AwayFlow } from './away-flow';
+import { type Clock, clockFor, HEAD_WIDTH, LANE_FRAME, tileRoomFor } from './clock';
 import { DayContext, type DaySettings } from './day-context';
-import { densityFor, heightOf, NARROW } from './density';
-import { LaneRow } from './lane-row';
+import { Ruler } from './lane-clock';
+import { LaneList, LaneRow, UnassignedLane } from './lane-row';
 import { type Lane, lanesOf } from './lanes';
+import { Overview } from './overview';
+import { PrintDay } from './print-day';
 import { useDrop } from './use-drop';
 
 const NO_TECHNICIANS = {
@@ -23,112 +32,194 @@ const NO_TECHNICIANS = {
   title: 'No technicians yet',
   hint: 'Invite one under Team, and they get a lane here.',
 } as const;
-const STACKED_LANE_HEIGHT = 280;
+const LIST_LANE_HEIGHT = 400;
 
-function tileCount({ stops, shownCount }: Lane): number {
-  const tiles = stops.slice(0, shownCount).flatMap((stop) => rowsOfStop(stop, new Set()));
-  return tiles.length + Number(shownCount < stops.length);
+type Query = ReturnType<typeof useDay>;
+
+/** At a desk: the unassigned work, then the technicians on one clock. */
+function ClockLanes({
+  lanes,
+  query,
+  nowMinutes,
+}: {
+  lanes: Lane[] | undefined;
+  query: Query;
+  nowMinutes: number | null;
+}): ReactElement {
+  const window = useWindowDimensions();
+  const [height, setHeight] = useState(window.height);
+  const width = window.width - widths.rail - 2 * (space.lg + 1);
+  const [unassigned] = lanes ?? [];
+  const crew = useMemo(() => lanes?.slice(1), [lanes]);
+  // By its values, so that a step which leaves the clock as it is redraws none of it.
+  const values = JSON.stringify(clockFor(crew ?? [], width, nowMinutes));
+  const clock = useMemo(() => JSON.parse(values) as Clock, [values]);
+  const room = useMemo(() => tileRoomFor(crew ?? [], clock, height), [crew, clock, height]);
+  const renderLane = useCallback(
+    (lane: Lane) => <LaneRow {...{ lane, clock, room }} />,
+    [clock, room],
+  );
+
+  return (
+    <>
+      <View style={styles.gutters}>
+        {unassigned && <UnassignedLane lane={unassigned} width={width} />}
+        {!!crew?.length && (
+          <View style={styles.ruler}>
+            <Text style={[styles.untimed, { width: clock.untimedWidth }]}>Any time</Text>
+            <Ruler clock={clock} />
+          </View>
+        )}
+      </View>
+      <View
+        style={surfaces.grow}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        <CardList
+          items={crew}
+          query={query}
+          keyOf={keyOfRow}
+          renderItem={renderLane}
+          rowHeight={room + LANE_FRAME}
+          gap={0}
+          empty={NO_TECHNICIANS}
+          header={null}
+          footer={<SelectionBarSpace isNarrow={false} />}
+          contentStyle={styles.lanes}
+        />
+      </View>
+    </>
+  );
 }
 
+const renderList = (lane: Lane): ReactElement => <LaneList lane={lane} />;
+
 /** One date, with a lane for the unassigned work and one for each technician. */
-export function DayView({
-  params,
-  setParams,
-  isNarrow,
-  selectedId,
-  onOpen,
-  toolbar,
-  attention,
-}: BoardViewProps): ReactElement {
-  const today = dayOf(useNow());
+export function DayView(props: BoardViewProps): ReactElement {
+  const { params, setParams, isNarrow, selectedId, open, onOpen, toolbar, attention } = props;
+  const now = useNow();
+  const minute = now - (now % MINUTE);
+  const { day: today, time } = shopClock(minute);
   const date = dayFromAddress(params.date) ?? today;
   const query = useDay(date);
   const day = query.data;
-  const lanes = useMemo(() => day && lanesOf(day), [day]);
+  const lanes = useMemo(() => day && lanesOf(day, minute, params.q), [day, minute, params.q]);
+  useSelectionOrder(
+    useMemo(() => lanes?.flatMap(({ tiles }) => tiles.flatMap(({ tasks }) => tasks)), [lanes]),
+  );
+  // The first steps take the lanes' place.
+  const isBare = useIsNewShop() && lanes?.length === 1;
   const [unfolded, onUnfold] = useUnfolded();
-  const { onDrop, movingIds, sheet } = useDrop();
-
-  const window = useWindowDimensions();
-  const tileCounts = useMemo(() => lanes?.map(tileCount) ?? [0], [lanes]);
-  const { size, columns } = isNarrow ? NARROW : densityFor(tileCounts, window);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [away, onAway] = useState<Lane>();
+  const { onDrop, sheet } = useDrop(today);
   const settings = useMemo<DaySettings>(
     () => ({
-      date,
-      today,
-      isNarrow,
-      size,
-      columns,
+      ...{ date, today, unfolded, onUnfold, onOpen, onDrop, onAway },
       currentId: selectedId,
-      movingIds,
-      unfolded,
-      onUnfold,
-      onOpen,
+      onBook: (technicianId, scheduledTime) =>
+        open('NewTask', { technicianId, scheduledFor: date, scheduledTime }),
     }),
-    [date, today, isNarrow, size, columns, selectedId, movingIds, unfolded, onUnfold, onOpen],
-  );
-  const lastKey = lanes?.at(-1)?.key;
-  const renderLane = useCallback(
-    (lane: Lane) => <LaneRow lane={lane} isLast={lane.key === lastKey} onDrop={onDrop} />,
-    [lastKey, onDrop],
-  );
-  const currentLane = lanes?.find(({ stops }) =>
-    stops.some(({ tasks }) => tasks.some(({ id }) => id === selectedId)),
+    [date, today, selectedId, unfolded, onUnfold, open, onOpen, onDrop],
   );
 
-  const hasOverviewInLine = !isNarrow && window.width >= widths.twoColumns;
-  const overview = day && lanes && <Overview day={day} lanes={lanes} isCard={!hasOverviewInLine} />;
+  // With no date in the address, a tab left open moves on to the next morning.
+  const onChange = (next = today): void => setParams({ date: next === today ? undefined : next });
+  const dates = { date, onChange, onDrop };
+  const hasOverviewInLine = useWindowDimensions().width >= widths.twoColumns;
+  const overview = lanes && !isBare && <Overview lanes={lanes} isCard={!hasOverviewInLine} />;
   const notices = (
     <>
       {!hasOverviewInLine && overview}
       {attention}
       {day?.isTruncated && (
-        <Banner
-          title="Not every task fits here"
-          lines={['List shows them all. Try its Open and Overdue filters.']}
-        />
+        <Banner title="Not every task fits here" lines={['List shows them all.']} />
       )}
     </>
+  );
+  const name = formatDate(date, {
+    day: 'numeric',
+    month: 'short',
+    ...(date.slice(0, 4) !== today.slice(0, 4) && { year: 'numeric' }),
+  });
+  const chooser = (
+    <Touchable
+      aria-label={`Choose a day: ${name}`}
+      onPress={() => setIsChoosing(true)}
+      style={[styles.date, isNarrow && surfaces.grow]}
+    >
+      <Text numberOfLines={1} style={[fonts.strong, { color: colors.primary }]}>
+        {name}
+      </Text>
+    </Touchable>
   );
 
   return (
     <DayContext value={settings}>
       <Toolbar {...toolbar}>
-        <DateRow
-          {...{ date, today, isNarrow }}
-          // With no date in the address, a tab left open moves on to the next morning.
-          onChange={(next) => setParams({ date: next === today ? undefined : next })}
-        />
-        {hasOverviewInLine && overview}
-      </Toolbar>
-      {!isNarrow && <View style={styles.notices}>{notices}</View>}
-      <CardList
-        items={lanes}
-        query={query}
-        keyOf={keyOfRow}
-        renderItem={renderLane}
-        currentKey={currentLane?.key}
-        rowHeight={
-          isNarrow
-            ? STACKED_LANE_HEIGHT
-            : heightOf(tileCounts, { size, columns }) / tileCounts.length
-        }
-        gap={isNarrow ? space.sm : 0}
-        empty={NO_TECHNICIANS}
-        header={isNarrow ? notices : null}
-        footer={
+        {isNarrow ? (
+          <View style={styles.stepper}>
+            <DayArrow {...dates} days={-1} />
+            {chooser}
+            <DayArrow {...dates} days={1} />
+          </View>
+        ) : (
           <>
-            {lanes?.length === 1 && <EmptyState {...NO_TECHNICIANS} />}
-            <SelectionBarSpace isNarrow={isNarrow} />
+            {chooser}
+            <DateRow {...dates} />
+            <View style={surfaces.grow} />
+            {hasOverviewInLine && overview}
           </>
-        }
-        contentStyle={styles.content}
-      />
+        )}
+        <PrintDay day={day} hasButton={!isNarrow} isInFront={!selectedId} />
+      </Toolbar>
+      <View style={[styles.gutters, styles.notices]}>
+        {isNarrow ? <DateRow {...dates} /> : notices}
+      </View>
+      {isBare ? (
+        isNarrow && <ScrollView style={styles.gutters}>{attention}</ScrollView>
+      ) : isNarrow ? (
+        <CardList
+          items={lanes}
+          query={query}
+          keyOf={keyOfRow}
+          renderItem={renderList}
+          rowHeight={LIST_LANE_HEIGHT}
+          empty={NO_TECHNICIANS}
+          header={notices}
+          footer={
+            <>
+              {lanes?.length === 1 && <EmptyState {...NO_TECHNICIANS} />}
+              <SelectionBarSpace isNarrow />
+            </>
+          }
+          contentStyle={styles.lanes}
+        />
+      ) : (
+        <ClockLanes {...{ lanes, query }} nowMinutes={date === today ? minutesOfDay(time) : null} />
+      )}
       {sheet}
+      {isChoosing && <DaySheet onChoose={onChange} onClose={() => setIsChoosing(false)} />}
+      {away?.person && (
+        <AwayFlow person={away.person} from={date} onClose={() => onAway(undefined)} />
+      )}
     </DayContext>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  content: { paddingBottom: space.sm },
+  gutters: { paddingHorizontal: space.lg },
+  notices: { gap: space.xs, paddingBottom: space.xs },
+  stepper: { flex: 1, flexDirection: 'row' },
+  /** The days stay under the pointer while the date changes. */
+  date: { minWidth: 60, alignItems: 'center', justifyContent: 'center' },
+  ruler: {
+    flexDirection: 'row',
+    paddingVertical: space.xs,
+    paddingLeft: HEAD_WIDTH + 1,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  untimed: { ...fonts.fixed, paddingLeft: space.xs, color: colors.mutedOnFill },
+  lanes: { paddingBottom: 0 },
 });

@@ -1,4 +1,13 @@
-import { groupIntoStops, isOnVisit, isOpen, lengthOf, MINUTE, minutesOfDay, type Span, timeAfter } from '@dispatch/domain';
+import {
+  groupIntoStops,
+  isOnVisit,
+  isOpen,
+  lengthOf,
+  MINUTE,
+  minutesOfDay,
+  type Span,
+  timeAfter,
+} from '@dispatch/domain';
 import { memo, type ReactElement, useRef, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { formatDuration, formatTime, shopClock } from '@/components/format';
@@ -6,7 +15,16 @@ import { useNow } from '@/queries/session';
 import { colors, fonts, radii, space } from '@/theme';
 import { type Drag, useDropTarget, useEdgeDrag } from '../../../days/pointer';
 import type { Destination } from '../../../queries/pending-moves';
-import { type Clock, type PlacedTile, placeTiles, QUARTER_HOUR, quarterAt, ROW_HEIGHT, TILE_GAP, xAt } from './clock';
+import {
+  type Clock,
+  type PlacedTile,
+  placeTiles,
+  QUARTER_HOUR,
+  quarterAt,
+  ROW_HEIGHT,
+  TILE_GAP,
+  xAt,
+} from './clock';
 import { useDaySettings } from './day-context';
 import type { Lane } from './lanes';
 import { DayTile } from './tile';
@@ -18,7 +36,15 @@ const DAY_MINUTES = 24 * 60;
 const formatMinutes = (minutes: number): string => formatTime(timeAfter(minutes));
 
 /** Where a new task, a drop or a new length would lie. */
-function Outline({ clock, span, label }: { clock: Clock; span: Span; label: string }): ReactElement {
+function Outline({
+  clock,
+  span,
+  label,
+}: {
+  clock: Clock;
+  span: Span;
+  label: string;
+}): ReactElement {
   const left = xAt(clock, span.start);
   return (
     <View style={[styles.outline, { left, width: xAt(clock, span.end) - left }]}>
@@ -31,7 +57,11 @@ const HourLines = memo(function HourLines({ clock }: { clock: Clock }): ReactEle
   return clock.hours.map((hour, index) => (
     <View
       key={hour}
-      style={[styles.hour, { left: index * clock.hourWidth }, clock.hours[index - 1] !== hour - 1 && styles.firstHour]}
+      style={[
+        styles.hour,
+        { left: index * clock.hourWidth },
+        clock.hours[index - 1] !== hour - 1 && styles.firstHour,
+      ]}
     />
   ));
 });
@@ -53,7 +83,12 @@ export function Ruler({ clock }: { clock: Clock }): ReactElement {
   return (
     <View style={styles.ruler}>
       {clock.hours.map((hour) => (
-        <Text key={hour} testID={`hour-${hour}`} numberOfLines={1} style={[styles.hourLabel, { width: clock.hourWidth }]}>
+        <Text
+          key={hour}
+          testID={`hour-${hour}`}
+          numberOfLines={1}
+          style={[styles.hourLabel, { width: clock.hourWidth }]}
+        >
           {formatMinutes(hour * 60).replace(/:00(?=\s)/, '')}
         </Text>
       ))}
@@ -75,18 +110,30 @@ function FreeSlots({ clock, technicianId }: { clock: Clock; technicianId: string
       onPointerMove={({ nativeEvent }) => setStart(slotAt(nativeEvent.offsetX))}
       onHoverOut={() => setStart(undefined)}
       onPress={({ nativeEvent }) => {
-        const x = nativeEvent.locationX ?? (nativeEvent as Partial<MouseEvent>).offsetX;
+        // A browser hands over its own click.
+        const x = nativeEvent.locationX ?? (nativeEvent as unknown as MouseEvent).offsetX;
         onBook(technicianId, timeAfter(slotAt(x)));
       }}
     >
       {start !== undefined && (
-        <Outline clock={clock} span={{ start, end: start + lengthOf([]) }} label={`+ ${formatMinutes(start)}`} />
+        <Outline
+          clock={clock}
+          span={{ start, end: start + lengthOf([]) }}
+          label={`+ ${formatMinutes(start)}`}
+        />
       )}
     </Pressable>
   );
 }
 
-function LengthHandle({ tile, left, width, clock, top, height }: PlacedTile & { clock: Clock; top: number; height: number }): ReactElement {
+function LengthHandle({
+  tile,
+  left,
+  width,
+  clock,
+  top,
+  height,
+}: PlacedTile & { clock: Clock; top: number; height: number }): ReactElement {
   const { onDrop } = useDaySettings();
   const handle = useRef<View>(null);
   const [length, setLength] = useState<number>();
@@ -107,14 +154,32 @@ function LengthHandle({ tile, left, width, clock, top, height }: PlacedTile & { 
   });
   return (
     <>
-      <View ref={handle} testID={`edge-${tile.tasks[0]?.id}`} style={[styles.edge, { top, height, left: left + width - space.sm }]} />
-      {length && <Outline clock={clock} span={{ start, end: start + length }} label={formatDuration(length * MINUTE)} />}
+      <View
+        ref={handle}
+        testID={`edge-${tile.tasks[0]?.id}`}
+        style={[styles.edge, { top, height, left: left + width - space.sm }]}
+      />
+      {length && (
+        <Outline
+          clock={clock}
+          span={{ start, end: start + length }}
+          label={formatDuration(length * MINUTE)}
+        />
+      )}
     </>
   );
 }
 
 /** One technician's timed work. `room` is the height that its tiles share. */
-export function LaneClock({ lane, clock, room }: { lane: Lane; clock: Clock; room: number }): ReactElement {
+export function LaneClock({
+  lane,
+  clock,
+  room,
+}: {
+  lane: Lane;
+  clock: Clock;
+  room: number;
+}): ReactElement {
   const { date, onDrop } = useDaySettings();
   const view = useRef<View>(null);
   const { technicianId, person } = lane;
@@ -126,9 +191,15 @@ export function LaneClock({ lane, clock, room }: { lane: Lane; clock: Clock; roo
     if (others.length > 0 || tasks.some(({ status }) => isOnVisit(status))) return { technicianId };
     const [{ scheduledFor, scheduledTime }] = stop.tasks;
     const start = quarterAt(clock, x);
-    const promised = scheduledFor === date && scheduledTime ? minutesOfDay(scheduledTime) : Infinity;
-    const isKept = Math.abs(start - promised) <= (isFromClock ? QUARTER_HOUR / 2 : PROMISE_PULL_MINUTES);
-    return { technicianId, scheduledFor: date, scheduledTime: timeAfter(isKept ? promised : start) };
+    const promised =
+      scheduledFor === date && scheduledTime ? minutesOfDay(scheduledTime) : Infinity;
+    const isKept =
+      Math.abs(start - promised) <= (isFromClock ? QUARTER_HOUR / 2 : PROMISE_PULL_MINUTES);
+    return {
+      technicianId,
+      scheduledFor: date,
+      scheduledTime: timeAfter(isKept ? promised : start),
+    };
   }
   const hanging = useDropTarget(view, { destinationOf, onDrop });
   const dropStart = hanging?.to.scheduledTime ? minutesOfDay(hanging.to.scheduledTime) : null;
@@ -136,7 +207,14 @@ export function LaneClock({ lane, clock, room }: { lane: Lane; clock: Clock; roo
   const placed = placeTiles(lane.tiles, clock);
   const minHeight = Math.max(room, ...placed.map(({ rowCount }) => rowCount * ROW_HEIGHT));
   return (
-    <View ref={view} style={[styles.clock, { minHeight: minHeight + TILE_GAP }, hanging && dropStart === null && styles.target]}>
+    <View
+      ref={view}
+      style={[
+        styles.clock,
+        { minHeight: minHeight + TILE_GAP },
+        hanging && dropStart === null && styles.target,
+      ]}
+    >
       <HourLines clock={clock} />
       <NowLine clock={clock} />
       {person && <FreeSlots clock={clock} technicianId={person.id} />}
@@ -149,13 +227,29 @@ export function LaneClock({ lane, clock, room }: { lane: Lane; clock: Clock; roo
         return [
           <View key={tile.key} style={[styles.tile, { top: box.top, left: left + 1 }]}>
             <DayTile isOnClock tile={tile} width={width - TILE_GAP} height={box.height} />
-            {isWidened && <View style={[styles.trueTime, { left: Math.min(from - left, width - space.sm), width: Math.max(space.xs, to - from) }]} />}
+            {isWidened && (
+              <View
+                style={[
+                  styles.trueTime,
+                  {
+                    left: Math.min(from - left, width - space.sm),
+                    width: Math.max(space.xs, to - from),
+                  },
+                ]}
+              />
+            )}
           </View>,
-          !tile.isActual && <LengthHandle key={`${tile.key} edge`} {...each} {...box} clock={clock} />,
+          !tile.isActual && (
+            <LengthHandle key={`${tile.key} edge`} {...each} {...box} clock={clock} />
+          ),
         ];
       })}
       {hanging && dropStart !== null && (
-        <Outline clock={clock} span={{ start: dropStart, end: dropStart + lengthOf(hanging.tasks) }} label={formatMinutes(dropStart)} />
+        <Outline
+          clock={clock}
+          span={{ start: dropStart, end: dropStart + lengthOf(hanging.tasks) }}
+          label={formatMinutes(dropStart)}
+        />
       )}
     </View>
   );
@@ -170,7 +264,12 @@ const styles = StyleSheet.create({
   firstHour: { backgroundColor: colors.borderStrong },
   now: { ...upright, width: 2, marginLeft: -1, backgroundColor: colors.accent },
   ruler: { flexDirection: 'row' },
-  hourLabel: { ...fonts.fixed, paddingLeft: space.xs, fontWeight: '400', color: colors.mutedOnFill },
+  hourLabel: {
+    ...fonts.fixed,
+    paddingLeft: space.xs,
+    fontWeight: '400',
+    color: colors.mutedOnFill,
+  },
   nowDot: {
     position: 'absolute',
     bottom: -space.sm,
@@ -182,7 +281,13 @@ const styles = StyleSheet.create({
   },
   tile: { position: 'absolute' },
   /** A tile that is wider than its time marks the time itself along its foot. */
-  trueTime: { position: 'absolute', bottom: 0, height: 2, backgroundColor: colors.muted, pointerEvents: 'none' },
+  trueTime: {
+    position: 'absolute',
+    bottom: 0,
+    height: 2,
+    backgroundColor: colors.muted,
+    pointerEvents: 'none',
+  },
   edge: { position: 'absolute', width: space.sm },
   outline: {
     ...upright,
@@ -193,5 +298,10 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     borderRadius: radii.small / 2,
   },
-  outlineLabel: { ...fonts.fixed, paddingHorizontal: space.xs, color: colors.primary, backgroundColor: colors.primaryTint },
+  outlineLabel: {
+    ...fonts.fixed,
+    paddingHorizontal: space.xs,
+    color: colors.primary,
+    backgroundColor: colors.primaryTint,
+  },
 });

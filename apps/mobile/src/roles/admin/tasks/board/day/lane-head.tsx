@@ -1,125 +1,123 @@
-import { inWorkOrder, isOpen, STATUS_LABELS } from '@dispatch/domain';
-import dayjs from 'dayjs';
+import { isOnVisit, isOpen, STATUS_LABELS } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { counted, formatTime, joinParts } from '@/components/format';
-import { Icon, type IconName } from '@/components/icon';
+import { counted, joinParts } from '@/components/format';
+import { Icon } from '@/components/icon';
 import { surfaces } from '@/components/layout';
+import { Menu } from '@/components/menu';
+import { Touchable } from '@/components/touchable';
+import { callPhone } from '@/platform/links';
+import { useSession } from '@/queries/session';
 import { colors, fonts, sizes, space, statusTones } from '@/theme';
 import { formatAway } from '../../../cards/away';
 import { CheckBox } from '../selection/check-box';
 import { type DaySettings, useDaySettings } from './day-context';
-import { LANE_HEAD_WIDTH, TILE_HEIGHTS } from './density';
-import type { Lane } from './lanes';
+import { isUnfinished, type Lane } from './lanes';
 
-interface Activity {
+interface Line {
   words: string;
-  icon: IconName;
   color?: string;
 }
 
-/** What the person is doing now, or why they cannot work. */
-function activitiesOf(lane: Lane, { date, today }: DaySettings): Activity[] {
-  const { visit, awayUntil, due } = lane;
-  if (!lane.technicianId) {
-    const count = lane.stops.flatMap(({ tasks }) => tasks).length;
-    return count > 0
-      ? [{ icon: 'inbox', words: `${count} to assign`, color: statusTones.unassigned.text }]
-      : [{ icon: 'done-all', words: 'Nothing to assign' }];
+/** Why the person cannot work, or on today what they are doing, and then how much work they have. */
+function linesOf(
+  { technicianId, person, stops }: Lane,
+  { date, today }: DaySettings,
+  nowMs: number,
+): Line[] {
+  const left = stops.filter(isUnfinished);
+  if (!technicianId) {
+    const color = statusTones.unassigned.text;
+    return [
+      left.length > 0
+        ? { words: `${left.length} to assign`, color }
+        : { words: 'Nothing to assign' },
+    ];
   }
 
-  const activities: Activity[] = [];
-  if (lane.isDisabled)
-    activities.push({ icon: 'block', words: 'Account disabled', color: colors.danger });
-  if (awayUntil) {
-    const words = formatAway(awayUntil, dayjs(today).valueOf());
-    activities.push({ icon: 'event-busy', words, color: colors.warning });
+  const doneCount = stops.length - left.length;
+  const load =
+    doneCount > 0 ? `${doneCount} of ${stops.length} done` : counted(stops.length, 'stop');
+  const amount = { words: stops.length > 0 ? load : 'Free' };
+  if (!person) return [{ words: 'Account disabled', color: colors.danger }, amount];
+  if (person.isAway && person.awayUntil) {
+    const away = { words: formatAway(person.awayUntil, nowMs), color: colors.warning };
+    return stops.length > 0 ? [away, amount] : [away];
   }
-  if (visit) {
-    activities.push({
-      icon: visit.status === 'en_route' ? 'directions-car' : 'build',
-      words: joinParts(STATUS_LABELS[visit.status], visit.customer.name),
-      color: statusTones[visit.status].text,
-    });
-  }
-  if (activities.length > 0) return activities;
-
-  if (due.length === 0) return [{ icon: 'event-available', words: 'Free' }];
-  const left = inWorkOrder(due, { day: today, time: '00:00' });
-  if (left.length === 0) return [{ icon: 'done-all', words: 'All done', color: colors.success }];
-  if (date !== today) return [{ icon: 'event', words: counted(left.length, 'open task') }];
-  const next = left.find(
-    (task) => task.scheduledFor === today && task.scheduledTime,
-  )?.scheduledTime;
-  return [
-    {
-      icon: 'schedule',
-      words: next ? `Free, next at ${formatTime(next)}` : `Free, ${left.length} to do`,
-    },
-  ];
+  const visit = left.flatMap(({ tasks }) => tasks).find(({ status }) => isOnVisit(status));
+  if (!visit || date !== today) return [amount];
+  const words = joinParts(STATUS_LABELS[visit.status], visit.customer.name);
+  return [{ words, color: statusTones[visit.status].text }, amount];
 }
 
-export function LaneHead({ lane }: { lane: Lane }): ReactElement {
+/** `isTall` gives its words two lines each. */
+export function LaneHead({ lane, isTall }: { lane: Lane; isTall?: boolean }): ReactElement {
   const day = useDaySettings();
-  const open = lane.due.filter(({ status }) => isOpen(status));
-  const doneCount = lane.due.length - open.length;
+  const { clock } = useSession();
+  const { person, name } = lane;
+  const open = lane.stops.flatMap(({ tasks }) => tasks).filter(({ status }) => isOpen(status));
+  const lines = linesOf(lane, day, clock.now());
+  const phone = person?.phone;
+
+  const words = (
+    <View style={surfaces.grow}>
+      <Text numberOfLines={isTall ? 2 : 1} style={styles.name}>
+        {name}
+      </Text>
+      {lines.map(({ words, color = colors.mutedOnFill }) => (
+        <Text key={words} numberOfLines={isTall ? 2 : 1} style={[styles.line, { color }]}>
+          {words}
+        </Text>
+      ))}
+    </View>
+  );
   return (
-    <View
-      style={[
-        styles.head,
-        !day.isNarrow && { width: LANE_HEAD_WIDTH, minHeight: TILE_HEIGHTS[day.size] },
-      ]}
-    >
+    <View style={styles.head}>
       <View style={styles.box}>
         {open.length > 0 && (
           <CheckBox
             tasks={open}
             label={
-              lane.technicianId
-                ? `Select the day of ${lane.name}`
-                : 'Select the day’s unassigned tasks'
+              lane.technicianId ? `Select the day of ${name}` : 'Select the day’s unassigned tasks'
             }
           />
         )}
       </View>
       <View style={surfaces.grow}>
-        <View style={styles.line}>
-          <Text
-            role="heading"
-            aria-level={2}
-            numberOfLines={1}
-            style={[fonts.strong, surfaces.grow]}
-          >
-            {lane.name}
-          </Text>
-          {lane.technicianId && lane.due.length > 0 && (
-            <Text style={fonts.caption}>{`${doneCount}/${lane.due.length}`}</Text>
-          )}
-        </View>
-        {activitiesOf(lane, day).map(({ icon, words, color = colors.mutedOnFill }) => (
-          <View key={icon} style={styles.activity}>
-            <Icon name={icon} size={fonts.caption.lineHeight} color={color} />
-            <Text
-              numberOfLines={day.size === 'short' ? 1 : 2}
-              style={[fonts.caption, surfaces.grow, { color }]}
-            >
-              {words}
-            </Text>
-          </View>
-        ))}
+        {person ? (
+          <Menu
+            label={name}
+            items={[
+              { label: 'New task', icon: 'add', onPress: () => day.onBook(person.id) },
+              day.date >= day.today && {
+                label: person.isAway ? 'Move their work' : 'Mark away',
+                icon: 'event-busy',
+                onPress: () => day.onAway(lane),
+              },
+              !!phone && { label: `Call ${phone}`, icon: 'call', onPress: () => callPhone(phone) },
+            ]}
+            trigger={(openMenu) => (
+              <Touchable
+                aria-label={joinParts(`More for ${name}`, ...lines.map((line) => line.words))}
+                onPress={openMenu}
+                style={styles.head}
+              >
+                {words}
+                <Icon name="more-vert" size={space.lg} color={colors.muted} />
+              </Touchable>
+            )}
+          />
+        ) : (
+          words
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  head: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.touch,
-    paddingRight: space.sm,
-  },
+  head: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touch },
   box: { width: sizes.touch },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  activity: { flexDirection: 'row', gap: space.xs },
+  name: { ...fonts.label, fontWeight: '700', color: colors.ink },
+  line: { ...fonts.caption, lineHeight: undefined },
 });

@@ -1,84 +1,158 @@
-import type { Task } from '@dispatch/domain';
-import { type ReactElement, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { rowsOfStop } from '@/components/tasks/stops';
-import { colors, radii, space } from '@/theme';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Button } from '@/components/button';
+import { colors, radii, sizes, space } from '@/theme';
+import { useDropTarget } from '../../../days/pointer';
+import type { Destination } from '../../../queries/pending-moves';
+import { type Clock, HEAD_WIDTH, ROW_HEIGHT, TILE_GAP, UNTIMED_TILE_WIDTH } from './clock';
 import { useDaySettings } from './day-context';
-import { TILE_GAP } from './density';
-import { useDropTarget } from './pointer';
+import { LaneClock } from './lane-clock';
 import { LaneHead } from './lane-head';
-import type { Lane } from './lanes';
-import { MoreTile, StopTile, TaskTile } from './tile';
+import type { Lane, Tile } from './lanes';
+import { Machines, TileGrid } from './tile-grid';
 
-interface Props {
-  lane: Lane;
-  isLast: boolean;
-  onDrop: (tasks: Task[], lane: Lane) => void;
+const UNASSIGNED = { tileWidth: 160, mostRows: 5 };
+
+const groupProps = ({ key, name }: Lane) =>
+  ({ role: 'group', 'aria-label': name, testID: `lane-${key}` }) as const;
+
+function DropZone({
+  to,
+  style,
+  children,
+}: {
+  to: Destination | null;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}): ReactElement {
+  const { onDrop } = useDaySettings();
+  const view = useRef<View>(null);
+  const hanging = useDropTarget(view, { destinationOf: () => to, onDrop });
+  return (
+    <View ref={view} style={[style, hanging && styles.target]}>
+      {children}
+    </View>
+  );
 }
 
-/** One person's day: beside their name at a desk, and under it on a phone. */
-export function LaneRow({ lane, isLast, onDrop }: Props): ReactElement {
-  const { isNarrow, unfolded, onUnfold } = useDaySettings();
-  const row = useRef<View>(null);
-  const isDropTarget = useDropTarget(row, {
-    accepts: (tasks) =>
-      !lane.isDisabled && tasks.some((task) => task.technicianId !== lane.technicianId),
-    onDrop: (tasks) => onDrop(tasks, lane),
-  });
-  const { stops, shownCount } = lane;
-  const hiddenCount = stops.slice(shownCount).flatMap(({ tasks }) => tasks).length;
-  const showsAll = unfolded.has(lane.key);
-
+/** The lane's own tiles, then a fold with the unassigned work of other days. */
+function AllTiles({ lane, width }: { lane: Lane; width?: number }): ReactElement {
+  const { date, today, unfolded, onUnfold } = useDaySettings();
+  const isUnfolded = unfolded.has(lane.key);
+  const tiles = isUnfolded ? [...lane.tiles, ...lane.later] : lane.tiles;
+  const count = `${new Set(lane.later.map(({ stop }) => stop.key)).size} ${date === today ? 'later' : 'on other days'}`;
   return (
-    <View
-      ref={row}
-      role="group"
-      aria-label={lane.name}
-      testID={`lane-${lane.key}`}
-      style={[
-        styles.lane,
-        isNarrow ? styles.card : styles.row,
-        !isNarrow && !lane.technicianId && styles.first,
-        !isNarrow && isLast && styles.last,
-        !!lane.awayUntil && styles.away,
-        isDropTarget && styles.dropTarget,
-      ]}
-    >
-      <LaneHead lane={lane} />
-      <View style={[styles.tiles, isNarrow ? styles.tilesBelow : styles.tilesBeside]}>
-        {stops
-          .slice(0, showsAll ? undefined : shownCount)
-          .flatMap((stop) => rowsOfStop(stop, unfolded))
-          .map((tile) =>
-            tile.stop ? (
-              <StopTile key={tile.key} stop={tile.stop} isUnfolded={tile.isUnfolded} />
-            ) : (
-              <TaskTile key={tile.key} task={tile.task} isInStop={tile.isInStop} />
-            ),
-          )}
-        {hiddenCount > 0 && (
-          <MoreTile
-            label={showsAll ? 'Show fewer' : `Show ${hiddenCount} more`}
+    <>
+      <TileGrid tiles={tiles} width={width}>
+        {lane.later.length > 0 && (
+          <Button
+            isSmall
+            look="quiet"
+            icon={isUnfolded ? 'expand-less' : 'expand-more'}
+            label={count}
             onPress={() => onUnfold(lane.key)}
+            style={styles.fold}
           />
         )}
+      </TileGrid>
+      {width && <UnfoldedStops tiles={tiles} />}
+    </>
+  );
+}
+
+function UnfoldedStops({ tiles }: { tiles: Tile[] }): ReactElement[] {
+  return tiles
+    .filter(({ isFolded }) => isFolded)
+    .map((tile) => <Machines key={tile.key} isDesk tile={tile} />);
+}
+
+/** On a phone, a lane is a list under its name. */
+export function LaneList({ lane }: { lane: Lane }): ReactElement {
+  return (
+    <View {...groupProps(lane)}>
+      <LaneHead lane={lane} />
+      <AllTiles lane={lane} />
+    </View>
+  );
+}
+
+/** At a desk, the unassigned work stays in reach above the clock. */
+export function UnassignedLane({ lane, width }: { lane: Lane; width: number }): ReactElement {
+  const room = width - HEAD_WIDTH;
+  const tileWidth = Math.floor(room / Math.floor(room / UNASSIGNED.tileWidth)) - TILE_GAP;
+  return (
+    <View {...groupProps(lane)}>
+      <DropZone to={{ technicianId: null }} style={[styles.line, styles.unassigned]}>
+        <View style={styles.head}>
+          <LaneHead lane={lane} />
+        </View>
+        <ScrollView style={styles.unassignedTiles} contentContainerStyle={styles.tiles}>
+          <AllTiles lane={lane} width={tileWidth} />
+        </ScrollView>
+      </DropZone>
+    </View>
+  );
+}
+
+/** One technician at a desk. A drop on the name keeps the time, and one beside it clears the time. */
+export function LaneRow({
+  lane,
+  clock,
+  room,
+}: {
+  lane: Lane;
+  clock: Clock;
+  room: number;
+}): ReactElement {
+  const { date } = useDaySettings();
+  const { person, technicianId } = lane;
+  const untimed = lane.tiles.filter(({ span }) => !span);
+  const isOneRow = untimed.length * UNTIMED_TILE_WIDTH <= clock.untimedWidth;
+  return (
+    <View {...groupProps(lane)} style={[styles.lane, person?.isAway && styles.away]}>
+      <View style={styles.line}>
+        <DropZone to={person ? { technicianId } : null} style={styles.head}>
+          <LaneHead lane={lane} isTall={room >= 2 * ROW_HEIGHT} />
+        </DropZone>
+        <DropZone
+          to={person ? { technicianId, scheduledFor: date, scheduledTime: null } : null}
+          style={[styles.tiles, styles.untimed, { width: clock.untimedWidth }]}
+        >
+          <TileGrid
+            tiles={untimed}
+            width={UNTIMED_TILE_WIDTH - TILE_GAP}
+            height={isOneRow ? room - TILE_GAP : sizes.touch}
+          />
+        </DropZone>
+        <LaneClock {...{ lane, clock, room }} />
+      </View>
+      <View style={styles.machines}>
+        <UnfoldedStops tiles={lane.tiles} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  lane: { paddingVertical: TILE_GAP, borderColor: colors.border, backgroundColor: colors.card },
-  card: { borderWidth: 1, borderRadius: radii.card },
-  row: { flexDirection: 'row', alignItems: 'flex-start', borderWidth: 1, borderTopWidth: 0 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  away: { backgroundColor: colors.page },
-  dropTarget: {
-    backgroundColor: colors.primaryTint,
-    boxShadow: `inset 0 0 0 2px ${colors.accent}`,
+  lane: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
   },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
-  tilesBeside: { flex: 1, minWidth: 0, paddingRight: space.xs },
-  tilesBelow: { paddingHorizontal: space.xs },
+  away: { backgroundColor: colors.fill },
+  line: { flexDirection: 'row' },
+  head: { width: HEAD_WIDTH, justifyContent: 'center' },
+  tiles: { paddingVertical: TILE_GAP },
+  untimed: { paddingLeft: TILE_GAP, backgroundColor: colors.page },
+  machines: { paddingLeft: HEAD_WIDTH },
+  unassigned: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.small,
+    backgroundColor: colors.card,
+  },
+  unassignedTiles: { flex: 1, maxHeight: UNASSIGNED.mostRows * ROW_HEIGHT + space.xs },
+  fold: { borderRadius: radii.small },
+  target: { backgroundColor: colors.primaryTint, boxShadow: `inset 0 0 0 2px ${colors.accent}` },
 });

@@ -13,19 +13,38 @@ export function Overview({ lanes, isCard }: { lanes: Lane[]; isCard: boolean }):
   const now = useNow();
   const stops = lanes.flatMap((lane) => lane.stops);
   const countOf = (test: (stop: Stop<Task>) => unknown): number => stops.filter(test).length;
-  const withTask = (test: (task: Task) => boolean): number => countOf(({ tasks }) => tasks.some(test));
+  const withTask = (test: (task: Task) => boolean): number =>
+    countOf(({ tasks }) => tasks.some(test));
   const isToday = date === today;
   const figures = [
-    isToday && { label: 'Under way', count: withTask(({ status }) => isOnVisit(status)), color: statusTones.en_route.text },
-    { label: 'Unassigned', count: withTask(({ status }) => status === 'unassigned'), color: statusTones.unassigned.text },
-    isToday && { label: 'Late', count: countOf(({ tasks }) => formatLate(tasks, now)), color: colors.danger },
-    date <= today && { label: 'Overdue', count: withTask((task) => isOverdue(task, today)), color: colors.danger },
+    isToday && {
+      label: 'Under way',
+      count: withTask(({ status }) => isOnVisit(status)),
+      color: statusTones.en_route.text,
+    },
+    {
+      label: 'Unassigned',
+      count: withTask(({ status }) => status === 'unassigned'),
+      color: statusTones.unassigned.text,
+    },
+    isToday && {
+      label: 'Late',
+      count: countOf(({ tasks }) => formatLate(tasks, now)),
+      color: colors.danger,
+    },
+    date <= today && {
+      label: 'Overdue',
+      count: withTask((task) => isOverdue(task, today)),
+      color: colors.danger,
+    },
   ].filter((figure) => !!figure);
   return (
     <View role="group" aria-label="Overview" style={[styles.overview, isCard && styles.spread]}>
       <View style={styles.figure}>
         <Text style={fonts.strong}>
-          {date > today ? stops.length : `${stops.length - countOf(isUnfinished)} of ${stops.length}`}
+          {date > today
+            ? stops.length
+            : `${stops.length - countOf(isUnfinished)} of ${stops.length}`}
         </Text>
         <Text style={fonts.caption}>{date > today ? 'Booked' : 'Done'}</Text>
       </View>

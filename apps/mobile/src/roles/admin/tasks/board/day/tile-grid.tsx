@@ -22,7 +22,13 @@ interface Props {
 }
 
 /** Tiles that are not on the clock, one after the other. */
-export function TileGrid({ tiles, width, height = sizes.touch, isInStop, children }: Props): ReactElement {
+export function TileGrid({
+  tiles,
+  width,
+  height = sizes.touch,
+  isInStop,
+  children,
+}: Props): ReactElement {
   const { shown, moreButton } = useShown(tiles, { first: SHOWN_AT_FIRST });
   return (
     <View style={width ? styles.grid : [styles.list, isInStop && styles.indented]}>
@@ -40,7 +46,14 @@ export function TileGrid({ tiles, width, height = sizes.touch, isInStop, childre
 export function Machines({ tile, isDesk }: { tile: Tile; isDesk?: boolean }): ReactElement | null {
   const { unfolded } = useDaySettings();
   if (!unfolded.has(tile.key)) return null;
-  const tiles = tile.tasks.map((task) => ({ ...tile, key: task.id, tasks: [task], isFolded: false, late: null, clash: null }));
+  const tiles = tile.tasks.map((task) => ({
+    ...tile,
+    key: task.id,
+    tasks: [task],
+    isFolded: false,
+    late: null,
+    clash: null,
+  }));
   if (!isDesk) return <TileGrid isInStop tiles={tiles} />;
   const { name, addressText } = tile.stop.tasks[0].customer;
   return (

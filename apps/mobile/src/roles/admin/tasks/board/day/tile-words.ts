@@ -1,6 +1,13 @@
-import { describeProgress, isOnVisit, isOpen, isOverdue, machineOf, STATUS_LABELS, type Task } from '@dispatch/domain';
+import {
+  isOnVisit,
+  isOpen,
+  isOverdue,
+  machineOf,
+  STATUS_LABELS,
+  type Task,
+} from '@dispatch/domain';
 import { counted, formatClock, formatDate, formatTime, joinParts } from '@/components/format';
-import { leadingTask } from '@/components/tasks/stops';
+import { formatProgress, leadingTask, machineTag } from '@/components/tasks/stops';
 import { colors, statusTones, type Tone, tones } from '@/theme';
 import type { DaySettings } from './day-context';
 import type { Tile } from './lanes';
@@ -32,14 +39,11 @@ function whenOf(task: Task, { date, today }: DaySettings): string | null {
   return formatDate(task.scheduledFor, { weekday: 'short', day: 'numeric', month: 'short' });
 }
 
-/** The machines of a stop are often of one model, so the serial and its own notes come first. */
-function machineWords(task: Task): Pick<TileWords, 'name' | 'place'> {
-  const { machine, title } = task;
-  const model = machine?.serial && joinParts(machine.brand, machine.model);
-  return { name: machine?.serial ?? machineOf(task) ?? title, place: joinParts(machine?.notes, model, title) };
-}
-
-export function wordsOf(tile: Tile, day: DaySettings, isInStop: boolean): TileWords {
+export function wordsOf(
+  tile: Tile,
+  day: DaySettings,
+  { isInStop, hasNote }: Record<'isInStop' | 'hasNote', boolean>,
+): TileWords {
   const task = (!tile.isFolded && tile.tasks[0]) || leadingTask(tile.stop);
   const open = tile.tasks.filter(({ status }) => isOpen(status));
   const paused = open.filter(({ pauseReason }) => pauseReason);
@@ -56,23 +60,28 @@ export function wordsOf(tile: Tile, day: DaySettings, isInStop: boolean): TileWo
   );
   const pause = paused.length > 0 && (tile.isFolded ? `${paused.length} paused` : 'Paused');
   const isUnassigned = status === 'unassigned';
-  const progress = isUnassigned ? counted(tile.tasks.length, 'task') : describeProgress(tile.stop);
+  const progress = isUnassigned ? counted(tile.tasks.length, 'task') : formatProgress(tile.stop);
   const own = statusTones[status];
   const calm = isUnassigned || isOnVisit(status) ? own : null;
   return {
     marks: [
       ...alarms,
-      ...marked(colors.warning, tile.clash, pause),
+      ...marked(colors.warning, tile.clash, pause, hasNote && 'New note'),
       ...marked(colors.text, !isInStop && whenOf(task, day), tile.isFolded && progress),
       ...marked(own.text, !isUnassigned && (tile.isFolded || !pause) && STATUS_LABELS[status]),
     ],
-    ...(isInStop ? machineWords(task) : { name: task.customer.name, place: task.customer.addressText }),
+    name: isInStop ? machineTag(task) : task.customer.name,
+    place: isInStop ? (paused[0]?.pauseReason ?? task.title) : task.customer.addressText,
     details: [
-      paused[0]?.pauseReason,
+      !isInStop && paused[0]?.pauseReason,
       !isInStop && task.title,
-      !isInStop && !tile.isFolded && machineOf(task),
+      !tile.isFolded && machineOf(task),
     ].filter((detail): detail is string => !!detail),
     stripe: own.solid,
-    tone: tile.clash ? tones.warning : alarms.length > 0 && !isOnVisit(status) ? tones.danger : calm,
+    tone: tile.clash
+      ? tones.warning
+      : alarms.length > 0 && !isOnVisit(status)
+        ? tones.danger
+        : calm,
   };
 }

@@ -1,21 +1,14 @@
-import {
-  isOnVisit,
-  isOpen,
-  isOverdue,
-  machineOf,
-  STATUS_LABELS,
-  type Stop,
-  type Task,
-} from '@dispatch/domain';
-import dayjs from 'dayjs';
+import { isOpen } from '@dispatch/domain';
 import { memo, type ReactElement, useContext, useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { formatClock, formatDay, formatTime, joinParts } from '@/components/format';
+import { shallow } from 'zustand/shallow';
+import { joinParts } from '@/components/format';
 import { Icon } from '@/components/icon';
-import { ProgressBar } from '@/components/tasks/stop-card';
+import { surfaces } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
-import { colors, fonts, radii, statusTones } from '@/theme';
-import { contentOfStop, contentOfTask, type TaskContent } from '../parts/task-content';
+import { colors, fonts, radii, space } from '@/theme';
+import { useDraggable, useTooltip } from '../../../days/pointer';
+import { useUnreadNoteIds } from '../../../queries/notes';
 import { CheckMark } from '../selection/check-box';
 import {
   SelectionContext,
@@ -23,220 +16,207 @@ import {
   useSelectingPress,
   useSelection,
 } from '../selection/selection';
-import { type DaySettings, useDaySettings } from './day-context';
-import { TILE_GAP, TILE_HEIGHTS } from './density';
-import { useDraggable, useTooltip } from './pointer';
+import { useDaySettings } from './day-context';
+import { isUnfinished, type Tile } from './lanes';
+import { type TileWords, wordsOf } from './tile-words';
 
-/** Only a visit under way has its full tint, so that the eye finds it first. */
-const PALE = '80';
-const ICON_SIZE = 14;
+const LINE_HEIGHT = 14;
+/** From this width, a name has room on one line. */
+const WIDE = 150;
 
-/** The time, or why the task is in this day although it is not booked for it. */
-function whenOf(task: Task, { date, today }: DaySettings): string {
-  if (task.completedAt) return formatClock(task.completedAt);
-  if (task.scheduledFor === date)
-    return task.scheduledTime ? formatTime(task.scheduledTime) : 'Any time';
-  if (isOverdue(task, today)) return 'Overdue';
-  return task.scheduledFor ? formatDay(task.scheduledFor, dayjs(today).valueOf()) : 'No date';
+interface Props {
+  tile: Tile;
+  /** Left out on a phone, where it is a row of a list. */
+  width?: number;
+  height?: number;
+  isOnClock?: boolean;
+  isInStop?: boolean;
 }
 
-/** What has no line of its own follows on the last one, as far as that reaches. */
-function fitted(lines: string[], count: number): string[] {
-  if (lines.length <= count) return lines;
-  return [...lines.slice(0, count - 1), joinParts(...lines.slice(count - 1))];
+/** Lines for which there is no room wrap into a second column, out of sight, so that none is cut in half. */
+function BoxText({
+  words,
+  width = 0,
+  height,
+  isDone,
+}: {
+  words: TileWords;
+  width?: number;
+  height: number;
+  isDone: boolean;
+}): ReactElement {
+  const lines = Math.floor(height / LINE_HEIGHT);
+  const twoFrom = (needed: number): number => (lines >= needed ? 2 : 1);
+  return (
+    <View style={[styles.box, { height: lines * LINE_HEIGHT }]}>
+      {words.marks.length > 0 && (
+        <View style={[styles.marks, { maxHeight: twoFrom(width < WIDE ? 6 : 5) * LINE_HEIGHT }]}>
+          {words.marks.map(({ text, color }) => (
+            <Text key={text} numberOfLines={1} style={[styles.mark, { color }]}>
+              {text}
+            </Text>
+          ))}
+        </View>
+      )}
+      <Text
+        numberOfLines={twoFrom(4)}
+        style={[styles.line, isDone ? styles.doneName : styles.name]}
+      >
+        {words.name}
+      </Text>
+      <Text numberOfLines={twoFrom(5)} style={[styles.line, styles.place]}>
+        {words.place}
+      </Text>
+      {words.details.map((detail, index) => (
+        <Text key={index} numberOfLines={1} style={styles.line}>
+          {detail}
+        </Text>
+      ))}
+    </View>
+  );
 }
 
-interface FaceProps {
-  content: TaskContent;
-  tasks: readonly Task[];
-  onOpen: () => void;
-  /** The lines under the title, most needed first. */
-  details: (string | null)[];
-  stop?: Stop<Task>;
-  isUnfolded?: boolean;
+function RowText({ words }: { words: TileWords }): ReactElement {
+  return (
+    <View style={surfaces.grow}>
+      <View style={styles.marks}>
+        {words.marks.map(({ text, color }) => (
+          <Text key={text} style={[fonts.label, { color }]}>
+            {text}
+          </Text>
+        ))}
+      </View>
+      <Text numberOfLines={1} style={fonts.strong}>
+        {words.name}
+      </Text>
+      {[words.place, joinParts(...words.details)].map(
+        (line, index) =>
+          !!line && (
+            <Text key={index} numberOfLines={1} style={[fonts.detail, styles.rowDetail]}>
+              {line}
+            </Text>
+          ),
+      )}
+    </View>
+  );
 }
 
-function Face({ content, tasks, onOpen, details, stop, isUnfolded }: FaceProps): ReactElement {
+function Face({ tile, width, height, isOnClock = false, isInStop = false }: Props): ReactElement {
   const day = useDaySettings();
-  const { task, pause } = content;
+  const { tasks, isFolded, key, stop } = tile;
   const store = useContext(SelectionContext);
   const isSelecting = useSelection((selection) => selection.isSelecting);
   const checked = useChecked(tasks);
-  const press = useSelectingPress(tasks, onOpen);
+  const press = useSelectingPress(tasks, () => (isFolded ? day.onUnfold(key) : day.onOpen(key)));
   const cell = useRef<View>(null);
-  useDraggable(cell, () =>
-    (checked === true ? [...store.getState().tasks.values()] : tasks).filter(({ status }) =>
+  useDraggable(cell, () => ({
+    tasks: (checked === true ? [...store.getState().tasks.values()] : tasks).filter(({ status }) =>
       isOpen(status),
     ),
-  );
+    isFromClock: isOnClock,
+  }));
 
-  const tone = statusTones[task.status];
-  const isDone = !isOpen(task.status);
-  const isWaiting = !isDone && task.scheduledFor !== day.date && !isOnVisit(task.status);
-  const when = whenOf(task, day);
-  const isMoving = day.movingIds.has(task.id);
-  const status = isMoving ? 'Moving…' : pause ? 'Paused' : STATUS_LABELS[task.status];
-  const lines = details.filter((detail) => detail !== null);
+  const hasNote = useUnreadNoteIds(tasks).length > 0;
+  const words = wordsOf(tile, day, { isInStop, hasNote });
+  const { name, place, marks, details, stripe, tone } = words;
   const label = joinParts(
-    content.isUrgent && 'Urgent',
-    content.title,
-    ...lines,
-    when,
-    status,
-    !stop && `#${task.number}`,
+    name,
+    place,
+    ...marks.map(({ text }) => text),
+    ...details,
+    !isFolded && `#${tasks[0]?.number}`,
   );
   useTooltip(cell, label);
-  const close = day.size === 'short' && styles.close;
-  const isCurrent = !stop && task.id === day.currentId;
-
-  const whenAndStatus = (
-    <View style={styles.line}>
-      <Text
-        numberOfLines={1}
-        style={[styles.when, close, isOverdue(task, day.today) && styles.late]}
-      >
-        {when}
-      </Text>
-      <Text style={[fonts.caption, close, { color: pause ? colors.warning : tone.text }]}>
-        {status}
-      </Text>
-    </View>
-  );
+  const isCurrent = key === day.currentId;
+  const isUnfolded = day.unfolded.has(key);
+  const isDone = !isUnfinished(tile);
 
   return (
-    <View
-      ref={cell}
-      testID={content.testID}
-      style={[styles.cell, { width: `${100 / day.columns}%` }]}
-    >
+    <View ref={cell} testID={isFolded ? `stop-${stop.tasks[0].id}` : `task-${key}`}>
       <Touchable
         {...press}
         aria-label={label}
         aria-current={isCurrent}
-        aria-expanded={isSelecting ? undefined : isUnfolded}
+        aria-expanded={isFolded && !isSelecting ? isUnfolded : undefined}
         isSelected={isSelecting ? checked === true : undefined}
         style={[
           styles.tile,
-          {
-            minHeight: TILE_HEIGHTS[day.size],
-            backgroundColor: `${tone.tint}${PALE}`,
-            borderLeftColor: tone.solid,
-          },
-          isOnVisit(task.status) && { backgroundColor: tone.tint, borderColor: tone.solid },
+          height ? { width, height } : styles.row,
+          tone && { backgroundColor: tone.tint, borderColor: tone.solid },
           isDone && styles.done,
-          isWaiting && styles.waiting,
-          isMoving && styles.moving,
+          { borderLeftColor: stripe },
           (checked === true || isCurrent) && styles.marked,
         ]}
       >
-        {whenAndStatus}
-        <View style={styles.line}>
-          {isSelecting && <CheckMark checked={checked} size={ICON_SIZE} />}
-          {content.isUrgent && <Icon name="priority-high" size={ICON_SIZE} color={colors.danger} />}
-          <Text numberOfLines={1} style={[styles.title, close, isDone && styles.doneTitle]}>
-            {content.title}
-          </Text>
-          {stop && (
-            <Icon
-              name={isUnfolded ? 'expand-less' : 'expand-more'}
-              size={ICON_SIZE}
-              color={colors.text}
-            />
-          )}
-        </View>
-        {fitted(lines, day.size === 'tall' ? 2 : 1).map((line, index) => (
-          <Text
-            key={index}
-            numberOfLines={1}
-            style={[fonts.caption, close, !!pause && line.startsWith(pause) && styles.paused]}
-          >
-            {line}
-          </Text>
-        ))}
-        {stop && day.size === 'tall' && (
-          <View style={styles.progress}>
-            <ProgressBar done={stop.doneCount} total={stop.tasks.length} />
+        {!height && isSelecting && <CheckMark checked={checked} />}
+        {height ? (
+          <BoxText {...{ words, width, isDone }} height={height - 2} />
+        ) : (
+          <RowText words={words} />
+        )}
+        {!!height && isSelecting && (
+          <View style={styles.tick}>
+            <CheckMark checked={checked} size={LINE_HEIGHT} />
           </View>
+        )}
+        {isFolded && (
+          <Icon
+            name={isUnfolded ? 'expand-less' : 'expand-more'}
+            size={height && LINE_HEIGHT}
+            color={colors.primary}
+          />
         )}
       </Touchable>
     </View>
   );
 }
 
-export const TaskTile = memo(function TaskTile({
-  task,
-  isInStop,
-}: {
-  task: Task;
-  isInStop: boolean;
-}): ReactElement {
-  const { onOpen, size } = useDaySettings();
-  const content = contentOfTask(task);
-  const [customer, machine] = [task.customer.name, machineOf(task)];
-  // In a stop, only the machine tells one tile from the next.
-  const facts = isInStop ? [machine, customer] : [customer, machine];
-  if (content.pause) facts.splice(size === 'tall' ? 1 : 0, 0, content.pause);
-  return <Face content={content} tasks={[task]} details={facts} onOpen={() => onOpen(task.id)} />;
-});
+/** The lanes are worked out anew on every change, so a tile is compared by what it shows. */
+export const DayTile = memo(
+  Face,
+  ({ tile: a, ...before }, { tile: b, ...after }) =>
+    shallow(before, after) && shallow(a.tasks, b.tasks) && a.late === b.late && a.clash === b.clash,
+);
 
-export function StopTile({
-  stop,
-  isUnfolded,
-}: {
-  stop: Stop<Task>;
-  isUnfolded: boolean;
-}): ReactElement {
-  const { onUnfold } = useDaySettings();
-  const content = contentOfStop(stop);
-  const { name } = content.task.customer;
-  return (
-    <Face
-      content={{ ...content, title: name }}
-      tasks={stop.tasks}
-      details={[content.detail]}
-      stop={stop}
-      isUnfolded={isUnfolded}
-      onOpen={() => onUnfold(stop.key)}
-    />
-  );
-}
-
-export function MoreTile({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
-  const { columns, size } = useDaySettings();
-  return (
-    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
-      <Touchable
-        onPress={onPress}
-        style={[styles.tile, styles.done, { minHeight: TILE_HEIGHTS[size] }]}
-      >
-        <Text style={styles.more}>{label}</Text>
-      </Touchable>
-    </View>
-  );
-}
+const small = { ...fonts.fixed, lineHeight: LINE_HEIGHT, textAlign: 'left' } as const;
 
 const styles = StyleSheet.create({
-  cell: { padding: TILE_GAP / 2 },
   tile: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: 6,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    paddingLeft: space.xs,
+    paddingRight: 1,
     borderWidth: 1,
-    borderLeftWidth: 4,
-    borderColor: 'transparent',
+    borderLeftWidth: 3,
+    borderColor: colors.borderStrong,
+    borderRadius: radii.small / 2,
+    backgroundColor: colors.card,
+  },
+  row: {
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.md,
+    borderLeftWidth: space.xs,
+    borderColor: colors.border,
     borderRadius: radii.small,
   },
-  done: { backgroundColor: colors.fill },
-  waiting: { backgroundColor: colors.card, borderColor: colors.borderStrong },
-  moving: { opacity: 0.6 },
+  done: { borderColor: colors.border, backgroundColor: colors.fill },
   marked: { boxShadow: `0 0 0 2px ${colors.primary}` },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  when: { ...fonts.caption, flex: 1, color: colors.text },
-  late: { fontWeight: '600', color: colors.danger },
-  title: { ...fonts.label, flex: 1, lineHeight: 16, color: colors.ink },
-  doneTitle: { fontWeight: '400', color: colors.mutedOnFill },
-  close: { fontSize: fonts.caption.fontSize, lineHeight: ICON_SIZE },
-  paused: { color: colors.warning },
-  progress: { paddingVertical: 6 },
-  more: { ...fonts.label, textAlign: 'center', color: colors.primary },
+  box: { flex: 1, minWidth: 0, flexWrap: 'wrap', overflow: 'hidden' },
+  marks: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm - 2,
+    overflow: 'hidden',
+  },
+  mark: { ...small, fontWeight: '500' },
+  line: { ...small, width: '100%', fontWeight: '400', color: colors.mutedOnFill },
+  name: { fontWeight: '700', color: colors.ink },
+  doneName: { fontWeight: '600' },
+  place: { color: colors.text },
+  rowDetail: { color: colors.mutedOnFill },
+  tick: { position: 'absolute', right: 0, bottom: 0, backgroundColor: colors.card },
 });

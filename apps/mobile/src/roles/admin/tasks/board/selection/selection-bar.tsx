@@ -1,5 +1,5 @@
 import { isOpen, type Task } from '@dispatch/domain';
-import { type ReactElement, useContext, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AddButton, IconButton } from '@/components/button';
 import { Icon, type IconName } from '@/components/icon';
@@ -8,6 +8,8 @@ import { Touchable } from '@/components/touchable';
 import { colors, fonts, radii, shadows, space } from '@/theme';
 import { BookAgainSheet } from '../../../assign/book-again-sheet';
 import { MoveSheet } from '../../../assign/move-sheet';
+import { useMoveSender } from '../../../assign/use-move';
+import { refocus } from './focus';
 import { SelectionContext, useSelection } from './selection';
 
 type Action = 'technician' | 'day' | 'book';
@@ -27,13 +29,24 @@ interface Props {
 /** What can be done with the ticked tasks. */
 export function SelectionBar({ isNarrow, onAdd }: Props): ReactElement {
   const store = useContext(SelectionContext);
-  const { tasks: ticked, isSelecting, clear } = useSelection((selection) => selection);
+  const {
+    tasks: ticked,
+    isSelecting,
+    clear,
+    handOver,
+    takeBack,
+  } = useSelection((selection) => selection);
+  const sender = useMoveSender();
+  useEffect(() => sender.onRefused(takeBack), [sender, takeBack]);
   const [sheet, setSheet] = useState<{ action: Action; tasks: Task[] }>();
   const tasks = [...ticked.values()];
   const open = tasks.filter((task) => isOpen(task.status));
-  const closeSheet = (): void => setSheet(undefined);
+  function closeSheet(): void {
+    setSheet(undefined);
+    refocus(sheet?.tasks[0]?.id);
+  }
   // A slow answer must not clear what has been ticked since.
-  const finish = (): void => void (store.getState().tasks === ticked && clear());
+  const finish = (): void => void (store.getState().tasks === ticked && handOver());
 
   const buttons = ACTIONS.map(({ action, label, icon }) => {
     const subjects = action === 'book' ? tasks : open;

@@ -17,6 +17,12 @@ interface Selection {
   /** Ticks these, and all between them and the last one. */
   tickRange: (tasks: readonly Task[]) => void;
   clear: () => void;
+  /** What was ticked when a move was last started. */
+  handedOver: ReadonlyMap<string, Task>;
+  /** Clears the selection for a move, which may yet be refused. */
+  handOver: () => void;
+  /** Leaves only these ticked, as they now stand, if they are or were the selection. */
+  takeBack: (tasks: readonly Task[]) => void;
 }
 
 export type SelectionStore = StoreApi<Selection>;
@@ -49,7 +55,20 @@ export function createSelection(): SelectionStore {
       if (added.length > 0) toggle(added);
       set({ lastId });
     },
-    clear: () => set({ tasks: new Map(), isSelecting: false, lastId: undefined }),
+    clear: () =>
+      set({ tasks: new Map(), handedOver: new Map(), isSelecting: false, lastId: undefined }),
+    handedOver: new Map(),
+    handOver() {
+      const { tasks: handedOver, clear } = get();
+      clear();
+      set({ handedOver });
+    },
+    takeBack(refused) {
+      const { tasks, handedOver } = get();
+      const own = refused.filter(({ id }) => (tasks.size > 0 ? tasks : handedOver).has(id));
+      if (own.length > 0)
+        set({ tasks: new Map(own.map((task) => [task.id, task])), isSelecting: true });
+    },
   }));
 }
 
@@ -93,6 +112,7 @@ export function useSelectingPress(tasks: readonly Task[], onOpen: () => void): P
       else if (ctrlKey || metaKey || store.getState().isSelecting) toggle();
       else onOpen();
     },
-    onLongPress: toggle,
+    // A ticked task is often held for a moment before it is dragged.
+    onLongPress: () => void (tasks.every(({ id }) => store.getState().tasks.has(id)) || toggle()),
   };
 }
