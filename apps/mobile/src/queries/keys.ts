@@ -28,6 +28,7 @@ export const keys = {
   customer: (id: string) => ['customers', 'one', id],
   notifications: ['notifications', 'list'],
   unreadNotes: ['notifications', 'unread-notes'],
+  storageKept: ['device', 'storage'],
   alertPermission: ['device', 'notifications'],
   team: ['team'],
   workTotals: (filter: Query<'listWorkTotals'>) => ['team', 'totals', filter],

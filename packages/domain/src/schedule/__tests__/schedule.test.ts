@@ -70,6 +70,8 @@ test("the stop's next machine comes before overdue work, and later days are not 
   expect(nextJob(completed, [overdue, machine, later], NOW)).toBe(machine);
   expect(nextJob(completed, [later, overdue], NOW)).toBe(overdue);
   expect(nextJob(completed, [later], NOW)).toBeUndefined();
+  const paused = { ...machine, number: 0, pauseReason: 'Fetching parts' };
+  expect(nextJob(completed, [paused, machine], NOW)).toBe(machine);
 });
 
 test('a technician counts as still at the stop for an hour, unless they have set off', () => {

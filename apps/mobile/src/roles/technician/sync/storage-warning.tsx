@@ -3,12 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { IconButton } from '@/components/button';
 import { isStorageKept } from '@/platform/storage-keeping';
+import { keys } from '@/queries/keys';
 import { useStoredText } from '@/queries/use-stored-text';
 import { tones } from '@/theme';
 import { NoticeLine } from './notice-line';
 
 export function useIsStorageAtRisk(): boolean {
-  const asked = { queryKey: ['device', 'storage'], queryFn: isStorageKept };
+  const asked = { queryKey: keys.storageKept, queryFn: isStorageKept };
   // A browser may change its mind, as it does once the app is installed.
   return useQuery({ ...asked, refetchInterval: false }).data === false;
 }
