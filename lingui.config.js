@@ -8,6 +8,7 @@ module.exports = {
     {
       path: '<rootDir>/locales/{locale}',
       include: [
+        'apps/mobile/app.config.ts',
         'apps/mobile/src',
         'apps/api/src',
         'packages/domain/src',

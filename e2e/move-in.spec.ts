@@ -113,10 +113,9 @@ test('a caller is recognised by their number, and a pasted link pins them in pla
     { lat: 48.2, lon: 11.6, isPinApproximate: false },
   ]);
 
-  await shop.addCustomer({ name: 'Harbour Sails', addressText: '20 Mill Lane' });
   await page.goto('/app/customers/import');
   await chooseFile(page, 'Choose a file', Buffer.from(SPREADSHEET));
-  const similar = page.getByRole('group', { name: 'Row 5' });
+  const similar = page.getByRole('group', { name: 'Row 3' });
   await inspectBoth(page, 'import-similar', similar);
   await button(similar, 'Add as new').click();
   await loseOneReply(page, '/import/customers?preview=false');

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { withAppDelegate, withDangerousMod, withEntitlementsPlist } from 'expo/config-plugins';
@@ -6,9 +6,14 @@ import { version } from '../../package.json';
 
 const APP_ID = 'com.example.servicedispatch';
 const DARK = '#111827';
-const LOCATION_REASON =
-  'While you are on a visit, your position is shared with your dispatcher. It is never recorded between visits.';
-const MOTION_REASON = 'Service Dispatch does not read your motion activity.';
+const CATALOGUES_FOLDER = '../../packages/domain/generated';
+/** What iOS says when it asks. Android words its own dialogs. */
+const PERMISSION_TEXTS = {
+  NSLocationWhenInUseUsageDescription:
+    /*i18n*/ 'While you are on a visit, your position is shared with your dispatcher. It is never recorded between visits.',
+  NSMotionUsageDescription: /*i18n*/ 'Service Dispatch does not read your motion activity.',
+  NSLocalNetworkUsageDescription: /*i18n*/ 'To reach your dispatch server on this network.',
+};
 
 /** A file, because EAS, Xcode and Android Studio all read this config without the user's shell. */
 const SETTINGS_FILE = 'build-settings.json';
@@ -49,6 +54,20 @@ function buildNumberFrom({ BUILD_NUMBER }: Settings): number {
   if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER))
     throw new Error(`BUILD_NUMBER must be a whole number, but is "${BUILD_NUMBER}"`);
   return Number(BUILD_NUMBER);
+}
+
+/** The permission texts in each language, from the catalogues that the build has compiled. */
+function localesFrom(folder: string): ExpoConfig['locales'] {
+  const locales = (existsSync(folder) ? readdirSync(folder) : []).map((file) => {
+    const messages = readJson(path.join(folder, file))?.messages as Record<string, string[]>;
+    const texts = Object.entries(PERMISSION_TEXTS).map(([key, english]) => {
+      const text = messages[english]?.[0] ?? english;
+      // Expo writes it between quotation marks as it is.
+      return [key, JSON.stringify(text).slice(1, -1)];
+    });
+    return [path.basename(file, '.json'), { ios: Object.fromEntries(texts) }];
+  });
+  return Object.fromEntries(locales);
 }
 
 /** Where a generated native project keeps what the app will be told about its build. */
@@ -96,7 +115,8 @@ const BACKGROUND_START = `#if !DEBUG
         factory.rootViewFactory.initializeReactHost(
           launchOptions: nil,
           bundleConfiguration: factory.bundleConfiguration,
-          devMenuConfiguration: factory.devMenuConfiguration ?? RCTDevMenuConfiguration.default())
+          // In a release build the factory's own and the default are nil, which is not allowed here.
+          devMenuConfiguration: RCTDevMenuConfiguration())
       }
     }
 #endif
@@ -148,8 +168,9 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'light',
     icon: './assets/icon.png',
+    locales: localesFrom(path.join(projectRoot, CATALOGUES_FOLDER)),
     experiments: { baseUrl: '/app' },
-    web: { bundler: 'metro', output: 'single', lang: 'en', favicon: './assets/favicon.png' },
+    web: { bundler: 'metro', output: 'single', lang: 'en' },
     ios: {
       bundleIdentifier: appId,
       buildNumber: String(buildNumber),
@@ -160,7 +181,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
         NSAppTransportSecurity: allowsPlainHttp
           ? { NSAllowsArbitraryLoads: true }
           : { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
-        NSLocalNetworkUsageDescription: 'To reach your dispatch server on this network.',
+        NSLocalNetworkUsageDescription: PERMISSION_TEXTS.NSLocalNetworkUsageDescription,
+        CFBundleAllowMixedLocalizations: true,
       },
     },
     android: {
@@ -187,12 +209,12 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       [
         'expo-location',
         {
-          locationWhenInUsePermission: LOCATION_REASON,
+          locationWhenInUsePermission: PERMISSION_TEXTS.NSLocationWhenInUseUsageDescription,
           // A visit always starts in the foreground, so "Always" is never asked for.
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
           // Never shown, but the library links CoreMotion and the store then demands the text.
-          motionUsagePermission: MOTION_REASON,
+          motionUsagePermission: PERMISSION_TEXTS.NSMotionUsageDescription,
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
           androidForegroundServiceIcon: './assets/notification-icon.png',

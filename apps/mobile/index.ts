@@ -1,3 +1,4 @@
+import '@/platform/start-up';
 import { registerRootComponent } from 'expo';
 import { App } from '@/app';
 import { startCrashReports } from '@/platform/crash-reports';

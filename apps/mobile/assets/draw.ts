@@ -1,9 +1,9 @@
-// Draws every image in this folder: npm run draw -w apps/mobile
+// Draws the icons here and in `public`: npm run draw -w apps/mobile
 /// <reference types="node" />
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { PNG } from 'pngjs';
-import { colors } from '@/theme';
+import { colors } from '@/theme/colors';
 
 /** Whether a point is inside; the picture spans -1 to 1 both ways. */
 type Shape = (x: number, y: number) => boolean;
@@ -57,4 +57,6 @@ draw('icon', 1024, [everything, colors.ink], [mark(0.66), colors.darkBrand]);
 // Android crops an adaptive icon to its middle two thirds.
 draw('mark', 1024, [mark(0.44), colors.darkBrand]);
 draw('notification-icon', 96, [mark(0.92), colors.onDark]);
-draw('favicon', 48, [mark(1), colors.primary]);
+draw('../public/favicon', 48, [mark(1), colors.primary]);
+for (const size of [192, 512])
+  draw(`../public/icon-${size}`, size, [everything, colors.ink], [mark(0.66), colors.darkBrand]);

@@ -8,6 +8,9 @@
     />
     <meta name="color-scheme" content="only light" />
     <meta name="theme-color" content="#111827" />
+    <link rel="icon" href="/app/favicon.png" />
+    <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <link rel="manifest" href="/app/manifest.json" />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -31,10 +34,20 @@
       #root {
         display: flex;
       }
+      /* Safari learnt this unit together with the lookbehind patterns that the app needs. */
+      @supports (margin: 1lh) {
+        #too-old {
+          display: none;
+        }
+      }
     </style>
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="too-old" style="margin: 16px">
+        This browser is too old. Use Safari 16.4, Chrome 110, Firefox 120 or later.
+      </p>
+    </div>
   </body>
 </html>

@@ -15,6 +15,7 @@ interface Line {
   nativeId: number;
   coordinates: LatLng[];
   lineDashPattern?: number[];
+  lineCap?: string;
 }
 interface Props {
   ref: React.Ref<unknown>;
@@ -100,6 +101,12 @@ export class NativeMap {
       ({ coordinates }) => new Set(coordinates.map((at) => JSON.stringify(at))).size > 1,
     );
   }
+}
+
+/** Caps are round unless given, and Android then draws dots for dashes (MapPolyline.java:141). */
+export function patternOf({ lineDashPattern, lineCap = 'round' }: Line) {
+  if (!lineDashPattern) return 'solid';
+  return !isIos && lineCap === 'round' ? 'dots' : 'dashes';
 }
 
 let lineCount = 0;

@@ -16,7 +16,8 @@ export async function buildApp(context: Context, webRoot?: string): Promise<Fast
   // Fastify gets no logger: its own lines quote addresses, which hold tokens and search text.
   const app = Fastify({
     bodyLimit: LIMITS.bodyBytes,
-    requestTimeout: 2 * MINUTE,
+    // Time for a file of 10 MB to arrive over a slow line.
+    requestTimeout: 10 * MINUTE,
     trustProxy: settings.trustedProxies ?? false,
     // While closing, a request on an open connection is still served, and the connection ended.
     return503OnClosing: false,

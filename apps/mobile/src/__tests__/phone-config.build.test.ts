@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import {
   cpSync,
   existsSync,
+  mkdirSync,
   mkdtempSync,
   readFileSync,
   rmSync,
@@ -160,6 +161,10 @@ describe('generated native projects', () => {
   const read = (file: string) => readFileSync(path.join(project, file), 'utf8');
   beforeAll(() => {
     project = newProject(stored);
+    const catalogues = path.join(project, '../../packages/domain/generated');
+    const messages = { 'To reach your dispatch server on this network.': ['Para el "servidor".'] };
+    mkdirSync(catalogues, { recursive: true });
+    writeFileSync(path.join(catalogues, 'es.json'), JSON.stringify({ messages }));
     expo(project, 'prebuild --no-install', { SERVER_URL, GOOGLE_MAPS_ANDROID_KEY: 'android-key' });
   });
 
@@ -175,6 +180,16 @@ describe('generated native projects', () => {
     expect(read('ios/ServiceDispatch/AppDelegate.swift')).toMatch(
       /ExpoReactNativeFactoryProvider[^]*let factory[^]*connectedScenes.isEmpty[^]*initializeReactHost/,
     );
+    // The default is nil in a release build (RCTDevMenu.mm), and Swift traps on that.
+    expect(read('ios/ServiceDispatch/AppDelegate.swift')).toContain(
+      'devMenuConfiguration: RCTDevMenuConfiguration())',
+    );
+  });
+
+  test('ask for permissions in the languages of the catalogues, or else in English', () => {
+    const texts = read('ios/ServiceDispatch/Supporting/es.lproj/InfoPlist.strings');
+    expect(texts).toContain('NSLocalNetworkUsageDescription = "Para el \\"servidor\\".";');
+    expect(texts).toContain('NSLocationWhenInUseUsageDescription = "While you are on a visit');
   });
 
   test('keep their settings when an IDE reads the config with other ones', () => {

@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { Platform, Share } from 'react-native';
+import { Platform, Share, ToastAndroid } from 'react-native';
+
+const DOCUMENTS = 'content://com.android.externalstorage.documents/document/primary%3ADocuments';
 
 export interface PickedFile {
   name: string;
@@ -25,7 +27,9 @@ export async function saveFile(name: string, type: string, bytes: Uint8Array): P
     return action === Share.sharedAction;
   }
   // Android's Share takes only text, so the user picks a folder. A name in use gets a number.
-  const folder = await Directory.pickDirectoryAsync().catch((error: unknown) => {
+  // Since Android 11 its picker refuses Downloads. The system's toast shows above that picker.
+  ToastAndroid.show('Choose a folder other than Downloads', ToastAndroid.LONG);
+  const folder = await Directory.pickDirectoryAsync(DOCUMENTS).catch((error: unknown) => {
     if ((error as { code?: string }).code === 'ERR_PICKER_CANCELLED') return null;
     throw error;
   });

@@ -16,3 +16,7 @@ export const webPlace = (place: Position | string): string =>
   `https://www.google.com/maps/search/?api=1&query=${placeParameter(place)}`;
 
 export const phoneLink = (phone: string): string => `tel:${phone.replace(/[^\d+]/g, '')}`;
+
+/** Android reads the text after a "?", and iOS after a "&". */
+export const textLink = (phone: string, text: string): string =>
+  `sms:${phone.replace(/[^\d+]/g, '')}?&body=${encodeURIComponent(text)}`;

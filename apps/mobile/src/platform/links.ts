@@ -2,7 +2,14 @@ import { formatPosition, type Position } from '@dispatch/domain';
 import { t } from '@lingui/core/macro';
 import * as Linking from 'expo-linking';
 import { Platform, Share } from 'react-native';
-import { APP_SCHEME, phoneLink, placeParameter, webDirections, webPlace } from './link-targets';
+import {
+  APP_SCHEME,
+  phoneLink,
+  placeParameter,
+  textLink,
+  webDirections,
+  webPlace,
+} from './link-targets';
 import { finishStartingFixes } from './location';
 import { showToast } from './toast';
 
@@ -38,6 +45,12 @@ export function openInMaps(place: Position | string): Promise<void> {
 export async function callPhone(phone: string): Promise<void> {
   await Linking.openURL(phoneLink(phone)).catch(() =>
     showToast(t`This device cannot make calls`, { description: phone }),
+  );
+}
+
+export async function sendText(phone: string, text: string): Promise<void> {
+  await Linking.openURL(textLink(phone, text)).catch(() =>
+    showToast(t`This device cannot send texts`, { description: phone }),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Position } from '@dispatch/domain';
-import { APP_SCHEME, phoneLink, webDirections, webPlace } from './link-targets';
+import { APP_SCHEME, phoneLink, textLink, webDirections, webPlace } from './link-targets';
 
 export const linkPrefixes: string[] = [`${window.location.origin}/app`];
 
@@ -13,6 +13,10 @@ export async function openInMaps(place: Position | string): Promise<void> {
 
 export async function callPhone(phone: string): Promise<void> {
   window.location.assign(phoneLink(phone));
+}
+
+export async function sendText(phone: string, text: string): Promise<void> {
+  window.location.assign(textLink(phone, text));
 }
 
 /** A page cannot open the browser's settings. */

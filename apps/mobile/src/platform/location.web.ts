@@ -1,5 +1,6 @@
 import { type DeviceLocation, FIX_INTERVAL_MS, SECOND, type RawFix } from '@dispatch/domain';
-import { NO_POSITION, toFix, type FixHandler, type LocationAccess } from './fixes';
+import { noPosition, toFix, type FixHandler, type LocationAccess } from './fixes';
+import { keepScreenOn } from './browser-sharing.web';
 
 // With no cached answers allowed, a fix is as old as its arrival; browsers' own stamps disagree.
 const FRESH: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
@@ -68,16 +69,6 @@ function watch(handle: FixHandler): () => void {
 
 export const watchFixes = async (handle: FixHandler): Promise<() => void> => watch(handle);
 
-/**
- * A browser gives no fixes once its screen is off. It drops the lock when the page is hidden,
- * and the fixes are started again on each return.
- */
-function keepScreenOn(): () => void {
-  // A browser may lack the lock, or refuse it to save its battery.
-  const lock = navigator.wakeLock?.request('screen').catch(() => null);
-  return () => void lock?.then((held) => held?.release());
-}
-
 export async function startFixes(): Promise<void> {
   void stopFixes();
   running.push(
@@ -96,7 +87,7 @@ function currentFix(): Promise<RawFix> {
       (position) => resolve(noteFix(position)),
       (error) => {
         noteError(error);
-        reject(new Error(lastAnswer === 'denied' ? whyDenied() : NO_POSITION));
+        reject(lastAnswer === 'denied' ? new Error(whyDenied()) : noPosition());
       },
       { ...FRESH, timeout: 15 * SECOND },
     );

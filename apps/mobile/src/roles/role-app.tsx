@@ -1,6 +1,7 @@
 import type { Role } from '@dispatch/domain';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { loadPart } from '@/platform/load-part';
 
 const LOADERS: Record<Role, () => Promise<ReactElement>> = {
   admin: () => import('./admin/admin-app').then(({ AdminApp }) => <AdminApp />),
@@ -13,7 +14,7 @@ export function RoleApp({ role }: { role: Role }): ReactElement | null {
   const [loaded, setLoaded] = useState<{ role: Role; screens: ReactElement }>();
   const { showBoundary } = useErrorBoundary();
   useEffect(() => {
-    LOADERS[role]().then((screens) => setLoaded({ role, screens }), showBoundary);
+    loadPart(LOADERS[role]()).then((screens) => setLoaded({ role, screens }), showBoundary);
   }, [role, showBoundary]);
   return loaded?.role === role ? loaded.screens : null;
 }

@@ -8,6 +8,7 @@ import {
 import { type RawFix, SECOND } from '@dispatch/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isInForeground, onForegroundChange } from '@/platform/app-activity';
+import { browserSharing } from '@/platform/browser-sharing';
 import { reportCrash } from '@/platform/crash-reports';
 import { askForLocation, readDeviceLocation, startFixes, stopFixes } from '@/platform/location';
 import { createOwnPosition } from './own-position';
@@ -138,6 +139,10 @@ export async function runTracking(
   // Nothing may be recorded under a permission that was withdrawn while the app was closed.
   await checkDevice();
   void settle();
+  // After a reload, Safari and Firefox have forgotten that location was allowed.
+  const { visit, permission, isTrackedElsewhere } = tracker.store.getState();
+  if (browserSharing && visit && permission === 'undetermined' && !isTrackedElsewhere)
+    void askForLocationIfNeeded();
   const reminders = runVisitReminders(tracker, work, clock);
   const deviceTimer = setInterval(() => {
     if (!tracker.store.getState().visit && !own.isWanted()) return;
@@ -146,6 +151,12 @@ export async function runTracking(
       .then(settle);
   }, DEVICE_CHECK_MS);
   const stopListening = [
+    ...(browserSharing
+      ? [
+          browserSharing.askForLockInTaps(),
+          onForegroundChange((inFront) => tracker.setPageHidden(!inFront)),
+        ]
+      : []),
     onForegroundChange((inFront) => inFront && void restartFixes()),
     tracker.store.subscribe(({ shouldTrack }, before) => {
       publish();

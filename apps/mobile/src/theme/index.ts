@@ -1,35 +1,9 @@
 import type { Status } from '@dispatch/domain';
 import type { TextStyle } from 'react-native';
+import { colors } from './colors';
 import { scaled } from './text-size';
 
-export const colors = {
-  ink: '#111827',
-  text: '#374151',
-  muted: '#6B7280',
-  /** Secondary text on a grey or tinted fill, where `muted` falls below 4.5:1. */
-  mutedOnFill: '#4B5563',
-  page: '#F9FAFB',
-  card: '#FFFFFF',
-  fill: '#F3F4F6',
-  border: '#E5E7EB',
-  borderStrong: '#D1D5DB',
-  primary: '#2563EB',
-  accent: '#3B82F6',
-  primaryTint: '#EFF6FF',
-  success: '#15803D',
-  danger: '#B91C1C',
-  dangerTint: '#FEE2E2',
-  warning: '#92400E',
-  warningTint: '#FFFBEB',
-  warningBorder: '#FDE68A',
-  backdrop: 'rgba(17, 24, 39, 0.5)',
-  onDark: '#FFFFFF',
-  darkField: '#1F2937',
-  darkBorder: '#374151',
-  darkMuted: '#D1D5DB',
-  darkBrand: '#60A5FA',
-  darkDanger: '#F87171',
-} as const;
+export { colors };
 
 export interface Tone {
   solid: string;

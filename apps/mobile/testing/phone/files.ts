@@ -43,8 +43,9 @@ class File {
 class Directory {
   constructor(readonly uri: string) {}
 
-  static async pickDirectoryAsync() {
-    if (files.picked) return new Directory(files.picked);
+  /** The user takes the folder that it opens on, unless Android refuses it, as it does Downloads. */
+  static async pickDirectoryAsync(initialUri = 'content://documents/Download') {
+    if (files.picked && !initialUri.endsWith('Download')) return new Directory(files.picked);
     const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
     throw Object.assign(new Error('The file picker was cancelled by the user'), { code });
   }

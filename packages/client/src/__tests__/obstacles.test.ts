@@ -109,6 +109,24 @@ describe('on a slow link', () => {
     expect(phone.state.tasks).toHaveLength(2);
   });
 
+  test('a file that is still being sent is not timed out', async () => {
+    const { network, time } = await startWorkday();
+    const api = createApi({
+      serverUrl: 'http://shop.test',
+      clock: createServerClock(time),
+      adapter: network.adapter,
+    });
+    network.set({
+      upMs: 3 * MINUTE,
+      answer: { status: 403, data: { code: 'forbidden', message: 'No' } },
+    });
+    const sending = api
+      .call('importCustomers', { body: new Uint8Array(1) })
+      .catch((error) => error);
+    await time.pass(4 * MINUTE);
+    expect(await sending).toMatchObject({ status: 403 });
+  });
+
   test('a tap does not wait behind a refresh, which is then made again', async () => {
     const { shop, phone, network, time, taskId, technicianId, timeline } = await startWorkday();
     await shop.addTask(technicianId);

@@ -9,7 +9,7 @@ import { NetworkError } from './errors';
  */
 const WHOLE_CALL_MS = 10 * MINUTE;
 
-/** Makes one request, and gives up when no byte has come for `silenceMs`. A later reply is ignored. */
+/** Makes one request, and gives up when no byte has moved for `silenceMs`. A later reply is ignored. */
 export function exchange(
   http: AxiosInstance,
   clock: DeviceClock,
@@ -25,7 +25,7 @@ export function exchange(
     let cancelTimer: (() => void) | null = clock.after(silenceMs, () => giveUp('timeout'));
     signal?.addEventListener('abort', cancel);
 
-    function onDownloadProgress(): void {
+    function onProgress(): void {
       // axios delays progress events, so the last one can come after the reply.
       if (!cancelTimer) return;
       cancelTimer();
@@ -49,7 +49,14 @@ export function exchange(
       .request({
         ...request,
         timeout: WHOLE_CALL_MS,
-        onDownloadProgress,
+        onDownloadProgress: onProgress,
+        // Only a file takes long to send, and watching any other would make a request dearer.
+        ...(request.headers?.['Content-Type'] === 'application/octet-stream' && {
+          onUploadProgress(event) {
+            onProgress();
+            request.onUploadProgress?.(event);
+          },
+        }),
         signal: connection.signal,
       })
       .then(

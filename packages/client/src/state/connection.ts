@@ -32,6 +32,8 @@ export interface Connection {
   uploadedAt: number | null;
   /** The visit and location state last reported. */
   reported: string | null;
+  /** In a browser, which then gives no fixes and may soon freeze the page. */
+  isPageHidden: boolean;
   latestNotificationId: string | null;
   /** When a hanging request was last given up for a reconnect. */
   abandonedAt: number | null;
@@ -46,6 +48,7 @@ export const INITIAL_CONNECTION: Connection = {
   batchSize: PINGS_PER_BATCH.most,
   uploadedAt: null,
   reported: null,
+  isPageHidden: false,
   latestNotificationId: null,
   abandonedAt: null,
   isSignedIn: true,

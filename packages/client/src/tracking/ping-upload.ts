@@ -1,4 +1,9 @@
-import { locationStateOf, PING_INTERVAL_MS, type PingReceipt } from '@dispatch/domain';
+import {
+  type LocationState,
+  locationStateOf,
+  PING_INTERVAL_MS,
+  type PingReceipt,
+} from '@dispatch/domain';
 import type { Body } from '../api/api';
 import type { Context } from '../state/context';
 import { visitAmong } from '../state/overlay';
@@ -14,22 +19,24 @@ function visitToReport(context: Context): CurrentVisit | null {
   return current && !wasRefused(current.claim) ? current : null;
 }
 
+function locationOf({ local, connection }: Context): LocationState {
+  const state = locationStateOf(local.saved.getState().sharing);
+  return state === 'on' && connection.getState().isPageHidden ? 'hidden' : state;
+}
+
 /** Names what this phone would report now. A change is sent at once; null has nothing to report. */
 export function currentReport(context: Context): string | null {
   const current = visitToReport(context);
-  const location = locationStateOf(context.local.saved.getState().sharing);
+  const location = locationOf(context);
   // With the first fix among the changes, the dot appears without waiting for the next upload.
   return current && [current.visit.id, location, current.claim?.at, !!current.progress].join(' ');
 }
 
-function reportOf(
-  { clock, local }: Context,
-  { claim, progress }: CurrentVisit,
-): Partial<Body<'sendPings'>> {
+function reportOf(context: Context, { claim, progress }: CurrentVisit): Partial<Body<'sendPings'>> {
   const fixedAt = progress?.track.latest.at ?? -Infinity;
   return {
-    location: locationStateOf(local.saved.getState().sharing),
-    hasFix: clock.now() - fixedAt <= PING_INTERVAL_MS,
+    location: locationOf(context),
+    hasFix: context.clock.now() - fixedAt <= PING_INTERVAL_MS,
     ...(claim?.at && !claim.answer && { claim: { taskId: claim.taskId, at: claim.at } }),
   };
 }

@@ -47,6 +47,8 @@ export interface Tracker {
   /** Records, waits briefly for an upload that is due, and resolves to whether to go on tracking. */
   recordInBackground(fixes: readonly RawFix[]): Promise<boolean>;
   setDeviceLocation(device: DeviceLocation): Promise<void>;
+  /** Tells the admin at once why a browser's positions will stop. */
+  setPageHidden(isPageHidden: boolean): void;
   setSharing(on: boolean): Promise<void>;
   /** Makes this device the one that tracks the visit. */
   takeOver(): Promise<void>;
@@ -124,6 +126,10 @@ export function createTracker(context: Context, sender: { flush(): Promise<void>
           ? null
           : { sharing: { ...sharing, permission, servicesEnabled } },
       ),
+    setPageHidden(isPageHidden) {
+      connection.setState({ isPageHidden });
+      void sender.flush();
+    },
     setSharing: (on) =>
       local.commit(({ sharing }) =>
         sharing.sharingEnabled === on

@@ -5,8 +5,8 @@ import { pinPrecisionSchema } from './customer';
 import { statusSchema } from './status';
 
 export const locationStateSchema = z.enum(
-  ['on', 'approximate', 'off', 'denied'],
-  'The location state is on, approximate, off or denied',
+  ['on', 'approximate', 'off', 'denied', 'hidden'],
+  'The location state is on, approximate, off, denied or hidden',
 );
 export type LocationState = z.infer<typeof locationStateSchema>;
 

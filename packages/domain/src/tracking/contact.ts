@@ -25,6 +25,7 @@ export type ContactState =
   | 'no_fix'
   | 'uploads_failing'
   | 'no_contact'
+  | 'page_hidden'
   | 'past_limit';
 
 const msOf = (instant: string | null): number => timeOrNull(instant) ?? -Infinity;
@@ -38,6 +39,8 @@ export function contactState(row: LiveTechnician, nowMs: number): ContactState {
 
   const seenAt = msOf(row.lastSeenAt);
   const heardAt = Math.max(seenAt, msOf(row.lastContactAt));
+  // A desktop's browser goes on sharing behind other windows, and a phone's stops.
+  if (row.location === 'hidden' && !isCurrentPosition(seenAt, nowMs)) return 'page_hidden';
   if (nowMs - heardAt > SILENCE_MS) return 'no_contact';
   if (isCurrentPosition(seenAt, nowMs))
     return row.location === 'approximate' || isApproximate(row.accuracyM) ? 'approximate' : 'live';

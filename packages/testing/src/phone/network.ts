@@ -69,7 +69,7 @@ function requestOf(config: InternalAxiosRequestConfig): Request {
     path: config.url!,
     query: present(config.params ?? {}),
     headers: present(config.headers.toJSON()),
-    body: config.data && JSON.parse(config.data),
+    body: typeof config.data === 'string' ? JSON.parse(config.data) : undefined,
   };
 }
 
@@ -127,6 +127,10 @@ export class Network {
       const { upMs = USUAL_LEG_MS, downMs = USUAL_LEG_MS } = fate;
       if (fate.isOffline) return reject(new Error('Network Error'));
       if (upMs === Infinity) return;
+      for (let ms = 0; config.onUploadProgress && ms < upMs; ms += PROGRESS_EVERY_MS)
+        this.time.after(ms, () =>
+          config.onUploadProgress?.({ loaded: 1, bytes: 1, lengthComputable: false }),
+        );
       this.time.after(upMs, async () => {
         const { server } = this;
         const answer = fate.isRedirected

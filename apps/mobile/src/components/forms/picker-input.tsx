@@ -16,11 +16,12 @@ export interface PickerInputProps {
   onChange(value: string | null): void;
 }
 
-const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+/** Hermes and the system disagree on a zone's offset in other years, so a time is picked in UTC. */
+const ZONES = { date: undefined, time: 'UTC' };
 
 /** The system's pickers deal in instants. These are ones that no change of the clocks touches. */
 function instantOf(mode: PickerInputProps['mode'], value: string | null): Date {
-  if (mode === 'time') return dayjs(`2001-01-15T${value ?? '09:00'}`).toDate();
+  if (mode === 'time') return new Date(`2001-01-15T${value ?? '09:00'}Z`);
   return dayjs(value ?? undefined)
     .startOf('day')
     .hour(12)
@@ -45,13 +46,20 @@ export function PickerInput({
   }
   const instant = instantOf(mode, value);
   const pick = (_event: unknown, picked: Date): void =>
-    onChange(dayjs(picked).format(FORMATS[mode]));
+    onChange(
+      mode === 'time' ? picked.toISOString().slice(11, 16) : dayjs(picked).format('YYYY-MM-DD'),
+    );
 
   function open(): void {
     Keyboard.dismiss();
     if (Platform.OS === 'android') {
       // As a component, the dialog would jump back to `value` whenever the form redraws.
-      return DateTimePickerAndroid.open({ mode, value: instant, onValueChange: pick });
+      return DateTimePickerAndroid.open({
+        mode,
+        timeZoneName: ZONES[mode],
+        value: instant,
+        onValueChange: pick,
+      });
     }
     // iOS reports no tap on the value that it opens on.
     if (!value) pick(null, instant);
@@ -72,6 +80,7 @@ export function PickerInput({
       {isOpen && (
         <DateTimePicker
           mode={mode}
+          timeZoneName={ZONES[mode]}
           display={mode === 'date' ? 'inline' : 'spinner'}
           themeVariant="light"
           value={instant}

@@ -36,7 +36,7 @@ function MapOrFallback({ renderGrid, ...props }: Props): ReactNode {
 }
 
 function LoadedMap({ ref, ...props }: SurfaceProps): ReactNode {
-  const { getCamera, onTap, onTilesChange } = props;
+  const { getCamera, onTapThrough, onTilesChange } = props;
   const map = useMap();
   const [camera, setCamera] = useState(getCamera);
   useImperativeHandle(ref, () => ({
@@ -61,10 +61,10 @@ function LoadedMap({ ref, ...props }: SurfaceProps): ReactNode {
           setCamera({ center: { lat: center.lat, lon: center.lng }, zoom })
         }
         onClick={({ detail: { latLng } }) => {
-          if (latLng) onTap?.({ lat: latLng.lat, lon: latLng.lng });
+          if (latLng) onTapThrough({ lat: latLng.lat, lon: latLng.lng });
         }}
       />
-      <WebOverlay camera={camera} {...props} />
+      <WebOverlay isOverGoogle camera={camera} {...props} />
     </>
   );
 }

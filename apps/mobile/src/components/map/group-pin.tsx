@@ -26,6 +26,8 @@ interface Props {
   /** A destination that has joined the group, drawn where it is so that the line still ends on it. */
   ahead?: { pin: MapPin; point: Point };
   movingStyle?: ViewStyle;
+  /** The keyboard and a screen reader can still press it. */
+  letsTouchesThrough?: boolean;
   onFocus(): void;
   onPress?: () => void;
   onDrop?: (point: Point) => void;
@@ -120,7 +122,12 @@ export function GroupPin(props: Props): ReactElement {
       ]}
     >
       {onPress ? (
-        <Touchable {...shared} onPress={onPress} onFocus={onFocus} style={styles.target}>
+        <Touchable
+          {...shared}
+          onPress={onPress}
+          onFocus={onFocus}
+          style={[styles.target, props.letsTouchesThrough && styles.inert]}
+        >
           {content}
         </Touchable>
       ) : (

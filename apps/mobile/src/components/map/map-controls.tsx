@@ -8,7 +8,7 @@ import type { Box } from './labels';
 
 const COLUMN = { width: sizes.touch + space.md, height: 3 * (sizes.touch + space.xs) + space.sm };
 /** For Google's logo, or for the grid's scale and note. */
-const FOOT_PX = 36;
+export const FOOT_PX = 36;
 
 /** The parts of a map that no label may cover. */
 export function reservedBoxes({ width, height }: Size): Box[] {

@@ -1,7 +1,7 @@
 import { distanceM, type Position } from '@dispatch/domain';
 import { t } from '@lingui/core/macro';
 import { type ComponentType, type ReactElement, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, space } from '@/theme';
 import { Text } from '../text';
 import { type Camera, clampZoom, fitCamera, type Size, ZOOM } from './camera';
@@ -9,8 +9,8 @@ import type { PinGroup } from './groups';
 import { destinationOf, linesOf } from './lines';
 import { MapControls } from './map-controls';
 import { usePinChooser } from './pin-chooser';
-import { PinLayer } from './pin-layer';
-import type { MapViewProps, SurfaceHandle, SurfaceProps } from './types';
+import { PinLayer, type PinLayerHandle } from './pin-layer';
+import type { MapViewProps, PinOptions, SurfaceHandle, SurfaceProps } from './types';
 import { useFollowing } from './use-following';
 import { canPlaceAt, usePlacing } from './use-placing';
 
@@ -42,6 +42,7 @@ export function MapFrame({ label, style, ...props }: Props): ReactElement {
 function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): ReactElement {
   const { Surface, size, pins, trail = NONE, followedId, onPinPress, onPlace } = props;
   const surface = useRef<SurfaceHandle>(null);
+  const pinLayer = useRef<PinLayerHandle>(null);
   const lines = useMemo(() => linesOf(pins, trail, followedId), [pins, trail, followedId]);
   const picked = pins.find(({ id }) => id === followedId);
   const followed = useMemo(
@@ -75,14 +76,15 @@ function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): React
     else openGroup(group);
   }
 
-  const renderPins = (camera: Camera, movingStyle?: ViewStyle): ReactElement => (
+  const renderPins = (camera: Camera, options?: PinOptions): ReactElement => (
     <>
       <PinLayer
         pins={pins}
         lines={lines}
         camera={camera}
         size={size}
-        movingStyle={movingStyle}
+        {...options}
+        ref={pinLayer}
         tapped={placing.tapped}
         onShow={(center) => view.stop({ ...camera, center })}
         onPress={onPinPress && pressGroup}
@@ -97,7 +99,8 @@ function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): React
   const [onlyCustomer, another] = pins.filter(({ kind }) => kind === 'customer');
   return (
     <>
-      <View style={StyleSheet.absoluteFill}>
+      {/* Flattened away, it would let a pin's zIndex lift it over the controls. */}
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Surface
           ref={surface}
           size={size}
@@ -111,6 +114,9 @@ function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): React
             view.stop();
           }}
           onTap={onPlace && placing.tap}
+          onTapThrough={(position) => {
+            if (!pinLayer.current?.pressAt(position) && onPlace) placing.tap(position);
+          }}
           onTilesChange={props.onTilesChange}
         />
       </View>

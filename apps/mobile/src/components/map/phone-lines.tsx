@@ -52,6 +52,8 @@ export const PhoneLines = memo(function PhoneLines({ lines }: { lines: MapLine[]
           coordinates={points.map(({ lat, lon }) => ({ latitude: lat, longitude: lon }))}
           strokeColor={LINE_LOOKS[kind].color}
           strokeWidth={LINE_LOOKS[kind].width}
+          // With round caps, Android draws each dash as a dot.
+          lineCap={LINE_LOOKS[kind].dashes ? 'butt' : 'round'}
           lineDashPattern={dashesFor(kind, points)}
         />
       ))}

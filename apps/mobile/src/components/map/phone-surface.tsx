@@ -1,7 +1,7 @@
 import type { Position } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import GoogleMap, {
   type Camera as NativeCamera,
   type LatLng,
@@ -9,6 +9,7 @@ import GoogleMap, {
   type Region,
 } from 'react-native-maps';
 import { type Camera, cameraOfBounds, ZOOM } from './camera';
+import { FOOT_PX } from './map-controls';
 import { PhoneLines } from './phone-lines';
 import type { SurfaceProps } from './types';
 
@@ -29,7 +30,7 @@ export function PhoneSurface(props: SurfaceProps): ReactNode {
 }
 
 function NativeMap({ ref, ...props }: SurfaceProps): ReactNode {
-  const { size, lines, getCamera, renderPins, onTap } = props;
+  const { size, lines, getCamera, renderPins, onTapThrough } = props;
   const map = useRef<GoogleMap>(null);
   const [firstCamera] = useState(getCamera);
   const [camera, setCamera] = useState(firstCamera);
@@ -71,13 +72,25 @@ function NativeMap({ ref, ...props }: SurfaceProps): ReactNode {
         onRegionChangeStart={(_region, { isGesture }) => isGesture && props.onMoveByHand()}
         onRegionChange={showRegion}
         onRegionChangeComplete={showRegion}
-        onPress={({ nativeEvent }) => onTap?.(fromLatLng(nativeEvent.coordinate))}
+        onPress={({ nativeEvent }) => onTapThrough(fromLatLng(nativeEvent.coordinate))}
         // A tap on a shop's own label arrives here instead.
-        onPoiClick={({ nativeEvent }) => onTap?.(fromLatLng(nativeEvent.coordinate))}
+        onPoiClick={({ nativeEvent }) => onTapThrough(fromLatLng(nativeEvent.coordinate))}
       >
         <PhoneLines lines={lines} />
       </GoogleMap>
-      {renderPins(camera)}
+      <View testID="above-logo" style={styles.aboveLogo}>
+        {renderPins(camera, { letsTouchesThrough: true })}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Google's terms forbid covering its logo.
+  aboveLogo: {
+    ...StyleSheet.absoluteFill,
+    bottom: FOOT_PX,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+});

@@ -1,5 +1,5 @@
 import type { Position } from '@dispatch/domain';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, type Ref, useImperativeHandle, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { colors, radii } from '@/theme';
 import {
@@ -16,7 +16,7 @@ import { groupPins, type PinGroup } from './groups';
 import { boxesAlong, isInView, overlaps, pinBox, placeLabels } from './labels';
 import { reservedBoxes } from './map-controls';
 import { pinColor } from './pin-face';
-import type { MapLine, MapPin } from './types';
+import type { MapLine, MapPin, PinOptions } from './types';
 
 /** A smaller circle would hide behind its pin, and a larger one only tint the whole map. */
 const CIRCLE_PX = { min: 20, max: 1500 };
@@ -25,12 +25,17 @@ const MOST_GLIDING = 40;
 const TAP_MARK_PX = 12;
 const AVOIDED_TRAIL_POINTS = 40;
 
-interface Props {
+export interface PinLayerHandle {
+  /** Presses the nearest pin whose face or label is there, and says whether there was one. */
+  pressAt(position: Position): boolean;
+}
+
+interface Props extends PinOptions {
+  ref: Ref<PinLayerHandle>;
   pins: MapPin[];
   lines: MapLine[];
   camera: Camera;
   size: Size;
-  movingStyle?: ViewStyle;
   /** Where a pin is about to be placed. */
   tapped: Position | null;
   onShow(position: Position): void;
@@ -42,7 +47,7 @@ interface Props {
  * The pins of every form of the map, as views above it. Google's web markers need a map id from its
  * console; react-native-maps' markers lose their picture on iOS, and cannot carry text on Android.
  */
-export function PinLayer(props: Props): ReactElement {
+export function PinLayer({ ref, ...props }: Props): ReactElement {
   const { pins, lines, camera, size, tapped, onShow, onPress, onPlace } = props;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   // A surface reports the zoom that it was given a little off.
@@ -78,6 +83,23 @@ export function PinLayer(props: Props): ReactElement {
   ];
   const labels = placeLabels(placed, { view: size, reserved, avoided, fontScale });
 
+  useImperativeHandle(ref, () => ({
+    pressAt(position) {
+      const tap = { ...pointOf(position), width: 1, height: 1 };
+      const away = ({ x, y }: Point): number => Math.hypot(x - tap.x, y - tap.y);
+      const [hit] = placed
+        .filter(({ group, point }) => {
+          const label = labels.get(group);
+          const isOnLabel =
+            label && overlaps(tap, { ...label, x: point.x + label.x, y: point.y + label.y });
+          return group.choices.length > 0 && (isOnLabel || overlaps(tap, pinBox(point)));
+        })
+        .sort((a, b) => away(a.point) - away(b.point));
+      if (hit) onPress?.(hit.group);
+      return !!hit && !!onPress;
+    },
+  }));
+
   return (
     <View style={styles.layer}>
       {pins.map((pin) => {
@@ -99,6 +121,7 @@ export function PinLayer(props: Props): ReactElement {
           point={point}
           label={labels.get(group)}
           ahead={ahead}
+          letsTouchesThrough={props.letsTouchesThrough}
           movingStyle={movingStyle}
           onFocus={() => isInView(point, size) || onShow(group.position)}
           onPress={onPress && group.choices.length > 0 ? () => onPress(group) : undefined}

@@ -63,6 +63,13 @@ export interface SurfaceHandle {
   moveTo(camera: Camera, isInstant?: boolean): void;
 }
 
+export interface PinOptions {
+  /** For whatever follows a position. */
+  movingStyle?: ViewStyle;
+  /** Google's map lies beside the pins, and would never get a gesture that starts on one. */
+  letsTouchesThrough?: boolean;
+}
+
 /** What each form of the map is given by the frame around it. */
 export interface SurfaceProps extends Pick<MapViewProps, 'onTilesChange'> {
   ref: Ref<SurfaceHandle>;
@@ -70,8 +77,9 @@ export interface SurfaceProps extends Pick<MapViewProps, 'onTilesChange'> {
   /** The view to open on. A surface can mount again, or give way to another. */
   getCamera(): Camera;
   lines: MapLine[];
-  /** `movingStyle` is for whatever follows a position. */
-  renderPins(camera: Camera, movingStyle?: ViewStyle): ReactNode;
+  renderPins(camera: Camera, options?: PinOptions): ReactNode;
+  /** A tap on a map whose pins let touches through. It may be meant for one of them. */
+  onTapThrough(position: Position): void;
   /** The place that "Open in Maps" shows, or else the middle of the view. */
   mainPosition?: Position;
   onCameraChange(camera: Camera): void;

@@ -9,6 +9,7 @@ import {
 import type { ViewStyle } from 'react-native';
 import { type Camera, cameraKey, toPoint } from './camera';
 import { LINE_LOOKS } from './lines';
+import { FOOT_PX } from './map-controls';
 import type { MapLine, SurfaceProps } from './types';
 
 const GLIDE = { transitionDuration: '900ms', transitionTimingFunction: 'ease-in-out' };
@@ -17,11 +18,12 @@ const SETTLE_MS = 100;
 
 type Props = Pick<SurfaceProps, 'size' | 'lines' | 'renderPins' | 'onCameraChange'> & {
   camera: Camera;
+  isOverGoogle?: boolean;
 };
 
 /** Everything that the browser draws on top of a map, whichever map that is. */
 export function WebOverlay(props: Props): ReactElement {
-  const { camera, size, lines, renderPins } = props;
+  const { camera, size, lines, renderPins, isOverGoogle } = props;
   const view = cameraKey(camera);
   const key = `${view} ${size.width} ${size.height}`;
   const [settledKey, setSettledKey] = useState('');
@@ -44,7 +46,7 @@ export function WebOverlay(props: Props): ReactElement {
 
   return (
     // The classes tell the grid that a press on a pin is not a press on the map.
-    <div className="pigeon-drag-block pigeon-click-block" style={LAYER}>
+    <div className="pigeon-drag-block pigeon-click-block" style={isOverGoogle ? ABOVE_LOGO : LAYER}>
       <svg aria-hidden {...size} fill="none" strokeLinecap="round" strokeLinejoin="round">
         {Object.entries(LINE_LOOKS).map(([kind, { color, width, dashes }]) => (
           <path
@@ -61,7 +63,10 @@ export function WebOverlay(props: Props): ReactElement {
           />
         ))}
       </svg>
-      {renderPins(camera, glides ? PIN_GLIDE : undefined)}
+      {renderPins(camera, {
+        movingStyle: glides ? PIN_GLIDE : undefined,
+        letsTouchesThrough: isOverGoogle,
+      })}
     </div>
   );
 }
@@ -74,3 +79,6 @@ const LAYER: CSSProperties = {
   contain: 'strict',
   pointerEvents: 'none',
 };
+
+/** Google's terms forbid covering its logo. */
+const ABOVE_LOGO: CSSProperties = { ...LAYER, bottom: FOOT_PX };

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, space } from '@/theme';
+import { Toaster } from '../toaster';
 
 export interface SheetFrameProps {
   label: string;
@@ -50,6 +51,8 @@ export function SheetFrame({ label, onClose, children }: SheetFrameProps): React
             </BottomSheet>
           </View>
         </KeyboardAvoidingView>
+        {/* There a modal is a window of its own, which covers the app's toasts. */}
+        {Platform.OS === 'android' && <Toaster />}
       </GestureHandlerRootView>
     </Modal>
   );

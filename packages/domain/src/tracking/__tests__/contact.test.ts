@@ -103,3 +103,7 @@ test('late points take their place in a trail, and a whole reply replaces it', (
   expect(mergeTrail(known, reply).map(({ lat }) => lat)).toEqual([0, 10, 20, 30]);
   expect(mergeTrail(known, { ...reply, isWhole: true })).toEqual(reply.points);
 });
+
+test('a hidden browser is named as the reason, unless its positions keep coming', () => {
+  expect([stateOf('hidden', 600, 600), stateOf('hidden', 5, 5)]).toEqual(['page_hidden', 'live']);
+});

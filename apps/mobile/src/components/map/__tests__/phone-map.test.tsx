@@ -1,7 +1,7 @@
 import type * as Testing from '@testing-library/react-native/pure';
 import { statusTones } from '@/theme';
 import { customer, moved, SIZE, technician, trail } from '../../../../testing/map-sample';
-import { NativeMap, reactNativeMaps } from '../../../../testing/native-map';
+import { NativeMap, patternOf, reactNativeMaps } from '../../../../testing/native-map';
 import { isIos, phone } from '../../../../testing/phone';
 import type { MapViewProps } from '../types';
 
@@ -95,6 +95,7 @@ test("with a key, Google's map opens on the pins, with the accuracy and the trai
   expect(screen.getAllByTestId('accuracy')).toHaveLength(1);
   const [driven, gap] = lines().map(({ lineDashPattern }) => lineDashPattern);
   expect(driven).toBeUndefined();
+  expect(lines().map(patternOf)).toEqual(['solid', 'dashes']);
   // iOS measures in metres, of which the gap has 371, and Android in pixels.
   expect(gap![0]! + gap![1]!).toBeCloseTo(isIos ? 371 / 16 : 20, 0);
 
@@ -158,6 +159,26 @@ test('the view follows until a gesture moves it, keeps that view while hidden, a
   expect(NativeMap.mounted!.camera.zoom).toBeCloseTo(8);
   fireEvent.press(screen.getByRole('button', { name: 'Fit all' }));
   expect(latitude()).toBeCloseTo(50, 3);
+});
+
+test('pins leave gestures to the map but open on a tap, and cover neither its logo nor the controls', () => {
+  const onPinPress = jest.fn();
+  const { screen, fireEvent } = show({ pins: [customer, technician], onPinPress });
+  const { StyleSheet } = require('react-native');
+  const styleOf = (testID: string) => StyleSheet.flatten(screen.getByTestId(testID).props.style);
+  // A touch goes to the topmost view that takes it, and never on to that view's sibling.
+  expect(styleOf('technician-a').pointerEvents).toBe('none');
+  for (const latitude of [48.11, technician.position.lat + 0.0001])
+    fireEvent(screen.getByTestId('native-map'), 'press', {
+      nativeEvent: { coordinate: latLng(latitude) },
+    });
+  expect(onPinPress.mock.calls).toEqual([['a']]);
+
+  expect(styleOf('above-logo')).toMatchObject({ bottom: 36, overflow: 'hidden' });
+  // Only such a view keeps its children's zIndex to itself (ViewShadowNode.cpp:50).
+  const [stack] = screen.UNSAFE_getAllByProps({ collapsable: false });
+  expect(stack!.findAllByProps({ testID: 'technician-a' })).not.toEqual([]);
+  expect(stack!.findAllByProps({ 'aria-label': 'Zoom in' })).toEqual([]);
 });
 
 test('pins stay in place on a view that spans the date line', () => {

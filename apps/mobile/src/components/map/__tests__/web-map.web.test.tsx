@@ -157,6 +157,19 @@ test("on Google's map a pan ends following, a tap places the pin, and a double c
   expect(onPlace.mock.calls).toEqual([[{ lat: 1, lon: 2 }]]);
 });
 
+test("on Google's map a pin leaves gestures to the map but opens on a click, and the logo stays clear", async () => {
+  installGoogleMaps();
+  const onPinPress = jest.fn();
+  const { after } = await show('key', { pins: [customer, technician], onPinPress });
+  expect(getComputedStyle(find('technician-a')!).pointerEvents).toBe('none');
+  expect(find('technician-a')!.closest<HTMLElement>('.pigeon-drag-block')!.style.bottom).toBe(
+    '36px',
+  );
+  const { lat, lon } = technician.position;
+  await after(() => [lat + 0.01, lat].map((at) => GoogleMap.latest!.click({ lat: at, lng: lon })));
+  expect(onPinPress.mock.calls).toEqual([['a']]);
+});
+
 test('when Google refuses the key, the grid takes over with the same pins', async () => {
   installGoogleMaps();
   const { after } = await show('key', { pins: [technician] });

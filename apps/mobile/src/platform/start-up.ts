@@ -1,0 +1,2 @@
+// A phone needs nothing before the app's own modules load.
+export {};
