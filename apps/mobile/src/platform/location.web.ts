@@ -1,4 +1,5 @@
 import { type DeviceLocation, FIX_INTERVAL_MS, SECOND, type RawFix } from '@dispatch/domain';
+import { t } from '@lingui/core/macro';
 import { noPosition, toFix, type FixHandler, type LocationAccess } from './fixes';
 import { keepScreenOn } from './browser-sharing.web';
 
@@ -96,8 +97,8 @@ function currentFix(): Promise<RawFix> {
 
 function whyDenied(): string {
   return window.isSecureContext
-    ? 'Location is not allowed. Allow it in the browser’s settings for this site'
-    : 'The browser only gives its location to a page on HTTPS';
+    ? t`Location is not allowed. Allow it in the browser’s settings for this site`
+    : t`The browser only gives its location to a page on HTTPS`;
 }
 
 export const currentPosition = currentFix;

@@ -10,6 +10,7 @@ import { useUnfolded } from '@/components/tasks/stops';
 import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import type { HomeProps } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
+import { InstallOffer } from '../browser-tips';
 import { LocationBanner } from '../location/location-banner';
 import { VisitBar } from '../location/visit-bar';
 import { Notices } from '../sync/notices';
@@ -65,6 +66,7 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
             {!selectedId && <LocationBanner isBrief />}
             <NotificationsOffBanner />
             <StorageWarning />
+            <InstallOffer />
             {hasOnlyHistory && <EmptyState {...noTasks} />}
           </>
         }

@@ -12,6 +12,7 @@ import { NoteComposer } from '@/components/timeline/note-composer';
 import { Timeline } from '@/components/timeline/timeline';
 import type { ScreenProps } from '@/navigation/routes';
 import { showToast } from '@/platform/toast';
+import { NavigateTip } from '../browser-tips';
 import { VisitBanners, VisitStatus } from '../location/visit-status';
 import { VisitCustomer, VisitMap } from '../map/visit-place';
 import { Notices } from '../sync/notices';
@@ -80,6 +81,7 @@ function TaskPage({ task, navigation }: Navigation & { task: WorkTask }): ReactE
         }
         customer={<VisitCustomer task={task} hasNavigate={!isTextLarge || !isHeld(task.status)} />}
       />
+      {isVisit && <NavigateTip />}
       <EarlierRepairs task={task} />
       <VisitMap task={task} />
       <Section title={t`Timeline`}>

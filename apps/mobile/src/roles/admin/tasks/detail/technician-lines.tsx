@@ -1,14 +1,18 @@
 import { isOpen, receiptOf, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
+import { Button } from '@/components/button';
+import { CallButton } from '@/components/call-button';
 import { DetailLine } from '@/components/detail-line';
 import { formatMoment } from '@/components/format';
+import { Row } from '@/components/layout';
 import { useNow } from '@/queries/session';
 import { colors, fonts } from '@/theme';
 import { ArrivalLine } from '../../live/arrival';
 import { ContactLine } from '../../live/contact';
 import { useLiveRow } from '../../queries/live';
 import { useTeam } from '../../queries/team';
+import { textAction } from '../text-technician';
 
 const SUBJECTS = { assignment: 'Assignment', edit: 'The edit', cancellation: 'Cancellation' };
 
@@ -33,6 +37,7 @@ export function TechnicianLines({ task }: { task: Task }): ReactElement {
   const member = useTeam().data?.find(({ id }) => id === task.technicianId);
   const { technician, status } = task;
   if (!technician) return <Text style={fonts.body}>No technician</Text>;
+  const text = textAction(task);
 
   return (
     <>
@@ -43,6 +48,12 @@ export function TechnicianLines({ task }: { task: Task }): ReactElement {
         </DetailLine>
       )}
       <Receipt task={task} />
+      {text && (
+        <Row>
+          <CallButton phone={technician.phone} label="Call" />
+          <Button isSmall look="tinted" {...text} />
+        </Row>
+      )}
       {status === 'assigned' && member?.hasAlerts === false && (
         <DetailLine icon="notifications-off" color={colors.warning}>
           Their phone does not ring for new tasks. Call if it is urgent.

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/touchable';
 import { callPhone } from '@/platform/links';
 import { useNow } from '@/queries/session';
 import { colors, fonts, space } from '@/theme';
+import { textAction } from '../../text-technician';
 import { taskName } from '../../../assign/batch';
 import { useAcceptWork } from '../../../assign/use-accept-work';
 import { useSheetAction } from '../../../assign/use-sheet-action';
@@ -46,6 +47,8 @@ function buttonsFor(item: AttentionItem, actions: EntryActions): ButtonProps[] {
   const phone = reasonAmong(TO_CALL)?.technician?.phone;
   const buttons: ButtonProps[] = [];
   if (phone) buttons.push({ label: 'Call', icon: 'call', onPress: () => callPhone(phone) });
+  const text = phone && textAction(task);
+  if (text) buttons.push(text);
   if (reasonAmong(TO_RESCHEDULE))
     buttons.push({ label: 'New date', onPress: () => actions.onMove({ item, to: 'day' }) });
   if (reasonAmong(TO_REASSIGN)) {
