@@ -38,6 +38,8 @@ test('2. a new customer shows in the list and in the task editor', async ({ shop
   await field(page, 'Address').fill('12 Mill Lane');
   await field(page, 'Coordinates or maps link').fill('48,137; 11,575');
   await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Ателье 縫製' })).toBeVisible();
+  await button(page, 'Back').click();
   await expect(
     page.getByRole('button', { name: 'Ателье 縫製 12 Mill Lane 089 555 01 23' }),
   ).toBeVisible();
@@ -63,7 +65,7 @@ test('3. a task assigned in six taps reaches the technician as a push and under 
   await button(desk, 'Corner Alterations 12 Mill Lane').click();
   await field(desk, 'Title').click();
   await desk.keyboard.type('Belt snapped');
-  await button(desk, 'Technician: No technician yet').click();
+  await button(desk, 'All technicians').click();
   await text(sheet(desk), 'Technician A').click();
   await button(desk, 'Save').click();
 

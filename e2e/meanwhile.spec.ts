@@ -87,8 +87,7 @@ test('saving a new task again after a lost reply does not take it from its next 
   await button(desk, 'Corner Alterations 12 Mill Lane').click();
   await expect(button(desk, 'Change customer: Corner Alterations')).toBeVisible();
   await field(desk, 'Title').fill('Belt snapped');
-  await button(desk, 'Technician: No technician yet').click();
-  await text(sheet(desk), 'Technician A').click();
+  await button(desk, 'Technician A').click();
   await loseOneReply(desk, '/tasks');
   await button(desk, 'Save').click();
   await expect(text(desk, 'Cannot reach the server')).toBeVisible();
@@ -111,7 +110,7 @@ test('a draft that reassigns a task can still be saved after the task is complet
   const task = await shop.addTask(a, { status: 'on_site' });
   const desk = await open(shop.admin, { path: `/app/tasks/${task.id}/edit` });
   await field(desk, 'Description').fill('Under warranty');
-  await button(desk, 'Technician: Technician A').click();
+  await button(desk, 'All technicians').click();
   await text(sheet(desk), 'Technician B').click();
   await shop.move(a, task, 'completed', 'Set the timing');
   await button(desk, 'Save').click();

@@ -78,12 +78,9 @@ test('a new owner gets from an empty shop and a spreadsheet to a first assigned 
   await tab(desk, 'Tasks').click();
   await button(desk, 'New task').click();
   await button(desk, 'Harbour Sails 20 Mill Lane, Leeds').click();
-  const neighbour = button(desk, /^12 Mill Lane, Leeds Approximate/);
-  await inspectBoth(desk, 'pin-request', neighbour);
-  await neighbour.click();
+  await expect(text(desk, 'a rough one near 12 Mill Lane, Leeds')).toBeVisible();
   await field(desk, 'Title').fill('Walking foot sticks');
-  await button(desk, 'Technician: No technician yet').click();
-  await text(sheet(desk), 'Technician A').click();
+  await button(desk, 'Technician A').click();
   await button(desk, 'Save').click();
 
   await expect(text(desk, 'Assigned').first()).toBeVisible();
@@ -106,8 +103,10 @@ test('a caller is recognised by their number, and a pasted link pins them in pla
   await inspector(page, 'phone')('duplicate-customer', known);
   await known.click();
 
+  await expect(text(page, 'This customer needs a pin')).toBeVisible();
+  await button(page, 'Place a pin').click();
   await field(page, 'Coordinates or maps link').fill('https://waze.com/ul?ll=48.2%2C11.6.');
-  await button(page, 'Use this pin').click();
+  await button(page, 'Save customer').click();
   await expect(field(page, 'Coordinates or maps link')).toHaveCount(0);
   expect((await shop.admin.call('listCustomers')).customers).toMatchObject([
     { lat: 48.2, lon: 11.6, isPinApproximate: false },
@@ -154,7 +153,7 @@ test('the arrival becomes the pin, the repair shows on its machine, and the job 
   await expect(button(desk, /Set the hook timing$/)).toHaveCount(1);
   await button(desk, 'Show earlier repairs').click();
   await expect(button(desk, /^Today .* Set the hook timing$/)).toBeVisible();
-  await inspectBoth(desk, 'customer-history', text(desk, 'Open jobs'));
+  await inspectBoth(desk, 'customer-history', text(desk, 'Open tasks'));
 
   await text(desk, 'Motor hums').click();
   await expect(text(desk, 'arrived 222 m from the approximate pin')).toBeVisible();

@@ -1,5 +1,6 @@
 import {
   button,
+  choose,
   DEPOT,
   expect,
   field,
@@ -107,11 +108,11 @@ test('1 November picked late at night in UTC−10 is still 1 November in UTC+14'
 
   const east = await open(shop.admin, { path, timezoneId: 'Pacific/Kiritimati' });
   await expect(field(east, 'Scheduled date')).toHaveValue('2025-11-01');
-  await button(east, 'Urgent').click();
+  await button(east, 'Low').click();
   await button(east, 'Save').click();
   await expect
     .poll(() => shop.task(task))
-    .toMatchObject({ priority: 'urgent', scheduledFor: '2025-11-01' });
+    .toMatchObject({ priority: 'low', scheduledFor: '2025-11-01' });
 });
 
 test('a pin is placed by search, location, tap and drag, and a bad one is explained', async ({
@@ -137,10 +138,10 @@ test('a pin is placed by search, location, tap and drag, and a bad one is explai
   await button(desk, 'Swap them').click();
   await expect(coordinates).toHaveValue('48.14000, 11.58000');
 
-  await button(desk, 'Search known places').click();
-  await desk.getByRole('button', { name: /^12 Mill Lane Approximate/ }).click();
+  await coordinates.fill('');
+  await desk.getByRole('button', { name: /^12 Mill Lane Nearby/ }).click();
   await expect(coordinates).toHaveValue('48.13700, 11.57500');
-  await expect(text(desk, 'This pin is approximate')).toBeVisible();
+  await expect(text(desk, 'This pin is rough')).toBeVisible();
   await button(desk, 'Use my location').click();
   await expect(coordinates).toHaveValue('48.11900, 11.57500');
 
@@ -184,7 +185,7 @@ test('machines are added, edited, picked and removed; a customer with open tasks
   await button(desk, 'Remove').click();
   await button(desk, 'Remove machine').click();
   await expect(desk.getByRole('dialog')).toHaveCount(0);
-  await button(desk, 'Delete').click();
+  await choose(desk, 'Delete');
   await button(desk, 'Delete customer').click();
   await expect(sheet(desk)).toContainText('still has open tasks');
 
@@ -286,7 +287,7 @@ test('the desk works by keyboard alone', async ({ shop, open }) => {
   await activate(button(desk, 'Corner Alterations 12 Mill Lane'));
   await tabTo(field(desk, 'Title'));
   await desk.keyboard.type('Belt snapped');
-  await activate(button(desk, 'Technician: No technician yet'));
+  await activate(button(desk, 'All technicians'));
   await activate(sheet(desk).getByRole('button', { name: /^Technician A/ }));
   await activate(button(desk, 'Save'));
   await activate(button(desk, 'More'));

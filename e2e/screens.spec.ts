@@ -140,7 +140,7 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       await check('task-long', button(page, 'More'));
       await page.goto('/app/tasks/new');
       await field(page, 'Title').fill('Oil');
-      await check('new-task', text(page, '12 Mill Lane'));
+      await check('new-task', field(page, 'Find a customer'));
       await button(page, 'Back').click();
       await check('leave', button(page, 'Keep editing'));
       await button(page, 'Discard').click();

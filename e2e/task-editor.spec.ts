@@ -30,7 +30,7 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
     await field(page, 'Description').fill(`${DESCRIPTION} Bring a size 110 needle.`);
     await field(page, 'Title').fill('Skipped stitches ');
     await field(page, 'Another machine').fill('Old treadle');
-    await button(page, 'Urgent').click();
+    await button(page, 'Low').click();
     await holdRefreshes(page, task);
     const theirs = await shop.edit(task, {
       description: `${DESCRIPTION} Not before three.`,
@@ -60,7 +60,7 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
         description: combined,
         title: 'Breaks needles',
         type: 'maintenance',
-        priority: 'urgent',
+        priority: 'low',
         scheduledFor: '2031-05-06',
         machineId: null,
         machineText: 'Old treadle',
@@ -100,7 +100,7 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       'New belt fitted',
       'Set the timing',
     ]);
-    await expect(page.getByRole('checkbox', { name: /Put them on the task/ })).toBeChecked();
+    await expect(page.getByRole('checkbox', { name: /Show them to the technician/ })).toBeChecked();
     await page.getByRole('checkbox').scrollIntoViewIfNeeded();
     await check('repairs', page.getByRole('checkbox'));
     await button(page, 'Tick all 3').click();
@@ -117,15 +117,13 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
 
     const { tasks } = await shop.admin.call('listTasks', { query: { status: 'unassigned' } });
     expect(tasks.map(({ scheduledTime }) => scheduledTime)).toEqual(['14:30', '14:30', '14:30']);
-    expect(Object.fromEntries(tasks.map((task) => [task.machine.model, task.description]))).toEqual(
-      {
-        'Line 10': expect.stringMatching(
-          /^Earlier repairs.*\n.*New hook.*\n.*New belt.*\n.*timing$/,
-        ),
-        'Line 11': null,
-        'Line 12': null,
-      },
-    );
+    const repairsOf = (task) => task.earlierRepairs.map(({ resolutionNote }) => resolutionNote);
+    expect(Object.fromEntries(tasks.map((task) => [task.machine.model, repairsOf(task)]))).toEqual({
+      'Line 10': ['New hook fitted', 'New belt fitted', 'Set the timing'],
+      'Line 11': [],
+      'Line 12': [],
+    });
+    expect(tasks.map(({ description }) => description)).toEqual([null, null, null]);
   });
 }
 
@@ -151,10 +149,10 @@ test('a wrong date is an error at its field, and a lost reply leaves no unchosen
   await date.fill('2031-03-02');
 
   await page.route(`**/tasks/${task.id}`, (route) => route.fetch().then(() => route.abort()));
-  await button(page, 'Urgent').click();
+  await button(page, 'Normal').click();
   await button(page, 'Save').click();
   await expect(text(page, 'Cannot reach the server')).toBeVisible();
-  expect((await shop.task(task)).priority).toBe('urgent');
+  expect((await shop.task(task)).priority).toBe('normal');
   await button(page, 'Low').click();
   await page.unrouteAll({ behavior: 'wait' });
   await holdRefreshes(page, task);
@@ -178,7 +176,7 @@ test('a draft has a way on when its machine, its technician’s visit or its tas
   await expect(text(page, 'no longer on this customer’s list')).toBeVisible();
   await button(page, 'Removed machine').click();
 
-  await button(page, 'Technician: Technician A').click();
+  await button(page, 'All technicians').click();
   await text(sheet(page), 'Technician B').click();
   await holdRefreshes(page, task);
   await shop.move(a, task, 'en_route');

@@ -25,9 +25,9 @@ test('an admin on a phone creates a task, follows it on the board and the map, a
   await tap(/Corner Alterations/);
   await type('Title', 'Noisy motor');
   await tap('Tomorrow');
-  await tap('Technician: No technician yet');
-  await tap(/Technician A/);
+  await tap('Technician A');
   await tap('Save');
+  await tap('Back');
   const [task] = (await shop.admin.call('listTasks')).tasks;
   expect(task).toMatchObject({
     status: 'assigned',
@@ -80,7 +80,6 @@ test('an admin on a phone keeps the customers, the team and their own profile', 
   await type('Address', '3 Quay Road');
   await tap('Use my location');
   await tap('Save');
-  await tap(/Harbour Sailmakers/);
   await tap('Add machine');
   await type('Brand', 'Juki');
   await tap('Save machine');

@@ -1,4 +1,12 @@
-import { useRef, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -6,13 +14,24 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { space } from '@/theme';
 
 export interface FormScrollProps {
   contentContainerStyle?: StyleProp<ViewStyle>;
   footer?: ReactNode;
   children: ReactNode;
+}
+
+const ScrollTo = createContext<(field: View) => void>(() => undefined);
+
+/** Brings a field of the surrounding form into view. */
+export function useScrollTo(): (field: View) => void {
+  return useContext(ScrollTo);
 }
 
 export function FormScroll({
@@ -30,14 +49,24 @@ export function FormScroll({
       setSpaceBelow(Math.max(0, windowHeight - y - height)),
     );
 
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null) as RefObject<View>;
+  const scrollTo = useCallback((field: View) => {
+    field.measureLayout(content.current, (_x, y) =>
+      scroller.current?.scrollTo({ y: Math.max(0, y - space.lg) }),
+    );
+  }, []);
+
   return (
     <View ref={frame} style={styles.fill} onLayout={measure}>
       <KeyboardAwareScrollView
+        ref={scroller}
+        innerViewRef={content}
         bottomOffset={footerHeight + space.xxl}
         contentContainerStyle={contentContainerStyle}
         keyboardShouldPersistTaps="handled"
       >
-        {children}
+        <ScrollTo value={scrollTo}>{children}</ScrollTo>
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView

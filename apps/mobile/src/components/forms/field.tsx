@@ -1,7 +1,14 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useLayoutEffect } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { colors, fonts } from '@/theme';
+import { useScrollTo } from '../form-scroll';
 import { Text } from '../text';
 
 export interface FieldProps {
@@ -37,6 +44,23 @@ export function useUnmarkedError(errors: string[]): string | undefined {
   return useDeferredValue(unmarked) === unmarked ? unmarked : undefined;
 }
 
+/** Each field that shows an error, and how to bring it into view. */
+const markedFields = new Map<View, (field: View) => void>();
+
+/** Scrolls to the topmost field with an error. One on a hidden screen has no height. */
+export async function showMarkedField(): Promise<void> {
+  const fields = await Promise.all(
+    [...markedFields.keys()].map(
+      (view) =>
+        new Promise<{ view: View; top: number; height: number }>((resolve) =>
+          view.measureInWindow((_left, top, _width, height) => resolve({ view, top, height })),
+        ),
+    ),
+  );
+  const [first] = fields.filter(({ height }) => height > 0).sort((a, b) => a.top - b.top);
+  if (first) markedFields.get(first.view)?.(first.view);
+}
+
 /** A label above an input, and its hint or error below. */
 export function Field({
   label,
@@ -45,14 +69,21 @@ export function Field({
   isOnDark,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  const frame = useRef<View>(null);
+  const scrollTo = useScrollTo();
   useLayoutEffect(() => {
+    const view = frame.current;
     if (!error) return undefined;
     countShown(error, 1);
-    return () => countShown(error, -1);
-  }, [error]);
+    if (view) markedFields.set(view, scrollTo);
+    return () => {
+      countShown(error, -1);
+      if (view) markedFields.delete(view);
+    };
+  }, [error, scrollTo]);
 
   return (
-    <View style={styles.field}>
+    <View ref={frame} collapsable={false} style={styles.field}>
       <Text style={[fonts.label, isOnDark && styles.onDark]}>{label}</Text>
       {children}
       <FieldError error={error} isOnDark={isOnDark} />

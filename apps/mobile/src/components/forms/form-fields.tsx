@@ -38,7 +38,12 @@ export function FormChoice<Values extends FieldValues, Output>({
   name,
   label,
   choices,
-}: Bound<Values, Output> & { label: string; choices: Record<string, string> }): ReactElement {
+  onChoose,
+}: Bound<Values, Output> & {
+  label: string;
+  choices: Record<string, string>;
+  onChoose?: (value: string) => void;
+}): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={label} error={fieldState.error?.message}>
@@ -48,7 +53,10 @@ export function FormChoice<Values extends FieldValues, Output>({
             key={value}
             label={choice}
             isSelected={field.value === value}
-            onPress={() => field.onChange(value)}
+            onPress={() => {
+              field.onChange(value);
+              onChoose?.(value);
+            }}
           />
         ))}
       </Chips>

@@ -28,6 +28,8 @@ export interface DraftOptions<Saved, Values extends FieldValues, Output> extends
   /** The newest copy that the screen has. Without one, the form creates a record. */
   saved: Saved | undefined;
   valuesOf: (saved: Saved | undefined) => NoInfer<Values>;
+  /** Whom a new record was begun for. A kept draft returns only to a form begun for the same. */
+  startedFor?: string;
   /** A field's value in words, for a clash. The default is the value itself. */
   describe?: (
     name: Name<NoInfer<Values>>,
@@ -196,7 +198,8 @@ export function useDraftForm<Saved extends SavedRecord, Values extends FieldValu
   }, [newest]);
 
   const hasChanges = merger.changed(state, values).length > 0;
-  useKeptAcrossSignIn<State<Saved, Values> & { values: Values }>(`${noun}:${newest?.id ?? 'new'}`, {
+  const keptAs = `${noun}:${newest?.id ?? `new${options.startedFor ?? ''}`}`;
+  useKeptAcrossSignIn<State<Saved, Values> & { values: Values }>(keptAs, {
     read: () => (hasChanges ? { ...store.getState(), values: form.getValues() } : null),
     restore: ({ values: typed, ...kept }) => {
       store.setState(kept);

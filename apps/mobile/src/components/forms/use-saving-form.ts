@@ -1,7 +1,7 @@
 import { ApiError } from '@dispatch/client';
 import type { ErrorCode } from '@dispatch/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   type DefaultValues,
   type FieldPath,
@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 import type { ZodType } from 'zod';
 import { messageOf } from '../format';
+import { showMarkedField } from './field';
 import { useKeptAcrossSignIn } from './use-kept-across-sign-in';
 
 export interface SavingOptions<Values extends FieldValues, Output> {
@@ -46,12 +47,17 @@ export function useSavingForm<Values extends FieldValues, Output>({
     resolver: zodResolver(schema),
     defaultValues: initial as DefaultValues<Values>,
   });
-  const { errors, isSubmitting, isDirty } = form.formState;
+  const { errors, isSubmitting, isDirty, submitCount } = form.formState;
   const isRunning = useRef(false);
   useKeptAcrossSignIn<Values>(keepAs, {
     read: () => (isDirty ? form.getValues() : null),
     restore: (values) => form.reset(values, { keepDefaultValues: true }),
   });
+
+  useEffect(() => {
+    // A field can learn of its error a render later than its form does.
+    if (submitCount > 0) requestAnimationFrame(showMarkedField);
+  }, [submitCount]);
 
   function showFailure(error: unknown): void {
     const named = error instanceof ApiError ? Object.entries(error.fields) : [];

@@ -1,11 +1,11 @@
 import type { Customer } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { SaveButton } from '@/components/forms/save-button';
-import { useIsDesk } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { Page } from '@/components/page';
 import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import type { ScreenProps } from '@/navigation/routes';
+import { useTitle } from '@/navigation/use-title';
 import { showToast } from '@/platform/toast';
 import { useCustomer } from '../queries/customers';
 import { CustomerFields } from './customer-fields';
@@ -19,6 +19,7 @@ interface Props {
 
 function CustomerEditor({ customer, onSaved, onChooseExisting }: Props): ReactElement {
   const form = useCustomerForm(customer);
+  useTitle(customer && `Edit ${customer.name}`);
   const guard = useLeaveGuard(form.hasChanges);
   const save = form.saveThen((saved) => guard.leave(() => onSaved(saved)));
   return (
@@ -30,10 +31,9 @@ function CustomerEditor({ customer, onSaved, onChooseExisting }: Props): ReactEl
 }
 
 export function NewCustomerScreen({ navigation }: ScreenProps<'NewCustomer'>): ReactElement {
-  const isDesk = useIsDesk();
   return (
     <CustomerEditor
-      onSaved={({ id }) => (isDesk ? navigation.replace('Customer', { id }) : navigation.goBack())}
+      onSaved={({ id }) => navigation.replace('Customer', { id })}
       onChooseExisting={({ id }) => navigation.push('Customer', { id })}
     />
   );

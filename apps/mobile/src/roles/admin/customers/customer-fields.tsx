@@ -1,24 +1,14 @@
 import { type Customer, LIMITS } from '@dispatch/domain';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Banner } from '@/components/banner';
 import { joinParts } from '@/components/format';
 import { FormText } from '@/components/forms/form-fields';
 import { Option } from '@/components/lists/option';
+import { useDebounced } from '@/components/use-debounced';
 import { useSimilarCustomers } from '../queries/customers';
 import { PinField } from './pin/pin-field';
 import type { CustomerForm } from './use-customer-form';
-
-const TYPING_PAUSE_MS = 300;
-
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 function SimilarCustomers({
   form,
@@ -29,7 +19,7 @@ function SimilarCustomers({
   addressText: string;
   onChoose: (customer: Customer) => void;
 }): ReactElement | null {
-  const phone = useSettled(useWatch({ control: form.control, name: 'phone' }) ?? '');
+  const phone = useDebounced(useWatch({ control: form.control, name: 'phone' }) ?? '');
   const matches = useSimilarCustomers({ phone, addressText }).filter(
     // After a lost reply, the customer that is found may be this very one.
     ({ customer }) => customer.id !== form.saved?.id,
@@ -62,9 +52,9 @@ export function CustomerFields({ form, onChooseExisting }: Props): ReactElement 
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name: 'pin' });
-  const isApproximate = useWatch({ control, name: 'isPinApproximate' });
+  const precision = useWatch({ control, name: 'pinPrecision' });
   const typedAddress = useWatch({ control, name: 'addressText' });
-  const address = useSettled(typedAddress.trim().slice(0, LIMITS.address));
+  const address = useDebounced(typedAddress.trim().slice(0, LIMITS.address));
   return (
     <>
       <FormText
@@ -82,12 +72,13 @@ export function CustomerFields({ form, onChooseExisting }: Props): ReactElement 
       <PinField
         inputRef={ref}
         text={value}
-        isApproximate={isApproximate}
+        precision={precision}
+        isLeftBehind={form.isPinLeftBehind}
         address={address}
         error={fieldState.error?.message}
         onKeepFarPin={form.keepFarPin}
-        onChange={(text, isPinApproximate) => {
-          form.setValue('isPinApproximate', isPinApproximate);
+        onChange={(text, pinPrecision) => {
+          form.setValue('pinPrecision', pinPrecision);
           form.clearErrors('pin');
           onChange(text);
         }}
@@ -97,7 +88,7 @@ export function CustomerFields({ form, onChooseExisting }: Props): ReactElement 
         name="notes"
         kind="multiline"
         label="Notes"
-        placeholder="Door code, parking, opening hours"
+        placeholder="Door code, parking, a second phone number"
       />
     </>
   );

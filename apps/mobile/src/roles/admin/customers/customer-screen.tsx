@@ -1,51 +1,48 @@
-import { type CustomerDetail, positionOf } from '@dispatch/domain';
-import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import type { CustomerDetail, PinPrecision } from '@dispatch/domain';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
 import { DetailLine } from '@/components/detail-line';
 import { Card, Row } from '@/components/layout';
 import { OutOfDateBanner } from '@/components/load-state';
 import { Loaded } from '@/components/loaded';
+import { Menu } from '@/components/menu';
 import { Page } from '@/components/page';
-import { ConfirmButton } from '@/components/sheets/confirm-button';
+import { PhoneLinks } from '@/components/phone-links';
+import { ConfirmSheet } from '@/components/sheets/confirm-button';
 import type { ScreenProps } from '@/navigation/routes';
+import { useTitle } from '@/navigation/use-title';
 import { showToast } from '@/platform/toast';
-import { colors, fonts } from '@/theme';
+import { TaskSection } from '../cards/task-section';
 import { useCustomer } from '../queries/customers';
 import { useWrite } from '../queries/use-write';
-import { CustomerTasks } from './customer-tasks';
 import { Machines } from './machines';
+
+const PIN_REMARKS: Record<PinPrecision | 'none', string | null> = {
+  exact: null,
+  street: 'The pin is rough, until the next visit settles it.',
+  area: 'The pin marks only the area, until the next visit settles it.',
+  none: 'No pin yet. Their first task gives them a rough one.',
+};
 
 function Summary({
   customer,
-  onAddTask,
-  onEdit,
+  children,
 }: {
   customer: CustomerDetail;
-  onAddTask: () => void;
-  onEdit: () => void;
+  children: ReactNode;
 }): ReactElement {
-  const pinWarning = positionOf(customer)
-    ? customer.isPinApproximate && 'The pin is approximate.'
-    : 'No pin yet. Their first task asks for one.';
+  const pinRemark = PIN_REMARKS[customer.pinPrecision ?? 'none'];
   return (
     <Card>
-      <Text selectable role="heading" aria-level={2} style={fonts.heading}>
-        {customer.name}
-      </Text>
       <DetailLine icon="place">{customer.addressText}</DetailLine>
-      {pinWarning && (
-        <DetailLine icon="not-listed-location" color={colors.warning}>
-          {pinWarning}
+      {pinRemark && <DetailLine icon="not-listed-location">{pinRemark}</DetailLine>}
+      {customer.notes && (
+        <DetailLine icon="sticky-note-2">
+          <PhoneLinks text={customer.notes} />
         </DetailLine>
       )}
-      {customer.notes && <DetailLine icon="sticky-note-2">{customer.notes}</DetailLine>}
-      <Row>
-        <Button isSmall icon="add-task" label="Add a task" onPress={onAddTask} />
-        <Button isSmall look="tinted" icon="edit" label="Edit" onPress={onEdit} />
-        <CallButton phone={customer.phone} />
-      </Row>
+      <Row>{children}</Row>
     </Card>
   );
 }
@@ -54,9 +51,12 @@ export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): 
   const { id } = route.params;
   const query = useCustomer(id);
   const write = useWrite();
+  const [isDeleting, setIsDeleting] = useState(false);
+  useTitle(query.data?.name);
   const openTask = (taskId: string): void => navigation.push('Task', { id: taskId });
   const addTask = (machineId?: string): void =>
     navigation.push('NewTask', { customerId: id, ...(machineId && { machineId }) });
+  const edit = (): void => navigation.push('EditCustomer', { id });
 
   async function remove(): Promise<void> {
     await write('deleteCustomer', { id });
@@ -68,34 +68,41 @@ export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): 
     <Loaded query={query}>
       {(customer) => (
         <Page key={id} banners={<OutOfDateBanner query={query} />}>
-          <Summary
-            customer={customer}
-            onAddTask={() => addTask()}
-            onEdit={() => navigation.push('EditCustomer', { id })}
-          />
-          <CustomerTasks
-            title="Open jobs"
+          <Summary customer={customer}>
+            <Button isSmall label="Add a task" onPress={() => addTask()} />
+            <CallButton phone={customer.phone} />
+            <Button isSmall look="tinted" label="Edit" onPress={edit} />
+            <Menu
+              items={[
+                {
+                  label: 'Delete',
+                  icon: 'delete-outline',
+                  isDanger: true,
+                  onPress: () => setIsDeleting(true),
+                },
+              ]}
+            />
+          </Summary>
+          <TaskSection
+            title="Open tasks"
             filter={{ customerId: id, due: 'open' }}
             onOpen={openTask}
           />
           <Machines customer={customer} onAddTask={addTask} onOpenTask={openTask} />
-          <CustomerTasks
+          <TaskSection
             title="History"
             filter={{ customerId: id, status: 'completed,cancelled' }}
             onOpen={openTask}
           />
-          <Row>
-            <ConfirmButton
-              label="Delete"
-              icon="delete-outline"
-              question={{
-                title: 'Delete this customer?',
-                consequence: `${customer.name} leaves the lists. Closed tasks keep the name and address.`,
-                confirmLabel: 'Delete customer',
-                onConfirm: remove,
-              }}
+          {isDeleting && (
+            <ConfirmSheet
+              title="Delete this customer?"
+              consequence={`${customer.name} leaves the lists. Closed tasks keep the name and address.`}
+              confirmLabel="Delete customer"
+              onConfirm={remove}
+              onClose={() => setIsDeleting(false)}
             />
-          </Row>
+          )}
         </Page>
       )}
     </Loaded>

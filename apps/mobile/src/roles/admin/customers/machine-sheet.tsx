@@ -14,10 +14,11 @@ const schema = newMachineInput.omit({ id: true });
 interface Props {
   customerId: string;
   machine?: Machine;
+  onSaved: (machine: Machine) => void;
   onClose: () => void;
 }
 
-export function MachineSheet({ customerId, machine, onClose }: Props): ReactElement {
+export function MachineSheet({ customerId, machine, onSaved, onClose }: Props): ReactElement {
   const { api } = useSession();
   const write = useWrite();
   const [isRemoving, setIsRemoving] = useState(false);
@@ -28,17 +29,25 @@ export function MachineSheet({ customerId, machine, onClose }: Props): ReactElem
       { label: 'Brand', names: ['brand'] },
       { label: 'Model', names: ['model'] },
       { label: 'Serial number', names: ['serial'] },
+      { label: 'Notes', names: ['notes'], isText: true },
     ],
     saved: machine,
+    startedFor: customerId,
     valuesOf: (saved: Machine | undefined) => ({
       brand: saved?.brand ?? '',
       model: saved?.model ?? '',
       serial: saved?.serial ?? '',
+      notes: saved?.notes ?? '',
     }),
     create: (values, id) => api.call('addMachine', { id: customerId, body: { ...values, id } }),
-    update: (body, { id }) => api.call('editMachine', { id, body }),
+    update: (changes, { id, version }) =>
+      api.call('editMachine', { id, body: { ...changes, version } }),
+    reload: async (id, conflict) => {
+      const { machines } = await api.call('getCustomer', { id: customerId });
+      return machines.find((listed) => listed.id === id) ?? Promise.reject(conflict);
+    },
   });
-  const save = form.saveThen(onClose);
+  const save = form.saveThen(onSaved);
 
   if (machine && isRemoving) {
     return (
@@ -62,6 +71,13 @@ export function MachineSheet({ customerId, machine, onClose }: Props): ReactElem
       <FormText {...field} name="brand" kind="name" label="Brand" autoFocus={!machine} />
       <FormText {...field} name="model" kind="code" label="Model" />
       <FormText {...field} name="serial" kind="code" label="Serial number" />
+      <FormText
+        control={form.control}
+        name="notes"
+        kind="multiline"
+        label="Notes"
+        placeholder="Where it stands"
+      />
       <SaveButton form={form} label="Save machine" onPress={save} />
       {machine && (
         <Button isSmall look="danger" label="Remove" onPress={() => setIsRemoving(true)} />

@@ -3,7 +3,7 @@ import {
   describeMachine,
   LIMITS,
   type Machine,
-  matchesSearch,
+  matchesMachine,
   type Repair,
 } from '@dispatch/domain';
 import { type ReactElement, useMemo, useState } from 'react';
@@ -13,6 +13,7 @@ import { dayOf, formatDay, joinParts } from '@/components/format';
 import { FieldError } from '@/components/forms/field';
 import { SearchField } from '@/components/forms/text-field';
 import { Row, Section, surfaces } from '@/components/layout';
+import { PhoneLinks } from '@/components/phone-links';
 import { Touchable } from '@/components/touchable';
 import { useShown } from '@/components/lists/use-shown';
 import { useNow } from '@/queries/session';
@@ -54,6 +55,11 @@ function MachineCard({
       <View style={styles.top}>
         <View style={surfaces.grow}>
           <Text style={fonts.strong}>{name}</Text>
+          {machine.notes && (
+            <Text style={fonts.body}>
+              <PhoneLinks text={machine.notes} />
+            </Text>
+          )}
           {latest?.length === 0 && <Text style={fonts.detail}>No repairs yet</Text>}
           <FieldError error={all.error?.message} />
         </View>
@@ -86,10 +92,14 @@ export function Machines({
 }: Actions & { customer: CustomerDetail }): ReactElement {
   const [editing, setEditing] = useState<{ machine?: Machine } | null>(null);
   const search = useSearch();
+  // A machine that was just added comes first, since the end of the list may be folded away.
+  const [addedId, setAddedId] = useState<string>();
   const matching = useMemo(
-    () =>
-      machines.filter((machine) => !search.q || matchesSearch(describeMachine(machine), search.q)),
-    [machines, search.q],
+    () => [
+      ...machines.filter((machine) => machine.id === addedId),
+      ...machines.filter((machine) => machine.id !== addedId && matchesMachine(machine, search.q)),
+    ],
+    [machines, addedId, search.q],
   );
   const { shown, moreButton } = useShown(matching, {
     first: MACHINES_SHOWN,
@@ -130,6 +140,10 @@ export function Machines({
           machine={
             machines.find((machine) => machine.id === editing.machine?.id) ?? editing.machine
           }
+          onSaved={(saved) => {
+            if (!editing.machine) setAddedId(saved.id);
+            setEditing(null);
+          }}
           onClose={() => setEditing(null)}
         />
       )}

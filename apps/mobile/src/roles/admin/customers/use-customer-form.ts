@@ -4,6 +4,7 @@ import {
   formatPosition,
   newCustomerInput,
   pinChangeProblem,
+  pinPrecisionSchema,
   positionOf,
   readPosition,
 } from '@dispatch/domain';
@@ -12,6 +13,7 @@ import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import type { DraftField } from '@/components/forms/merge';
 import { type DraftForm, useDraftForm } from '@/components/forms/use-draft-form';
+import { finishPlacing } from '@/components/map/use-placing';
 import { useSession } from '@/queries/session';
 import { useShopArea } from '../queries/customers';
 
@@ -28,20 +30,22 @@ const pin = z
     return z.NEVER;
   });
 
-const schema = z.object({ name, addressText, phone, notes, pin, isPinApproximate: z.boolean() });
+const schema = z.object({ name, addressText, phone, notes, pin, pinPrecision: pinPrecisionSchema });
 type Values = z.input<typeof schema>;
 
 const FIELDS: DraftField<Values>[] = [
   { label: 'Name', names: ['name'] },
   { label: 'Phone', names: ['phone'] },
   { label: 'Address', names: ['addressText'] },
-  { label: 'Pin', names: ['pin', 'isPinApproximate'] },
+  { label: 'Pin', names: ['pin', 'pinPrecision'] },
   { label: 'Notes', names: ['notes'], isText: true },
 ];
 
 export interface CustomerForm extends DraftForm<Customer, Values, z.output<typeof schema>> {
   /** Set while the pin is far from all others. Nothing is saved until it is kept or changed. */
   keepFarPin?: () => void;
+  /** The address has been changed, and the pin has not. */
+  isPinLeftBehind: boolean;
 }
 
 function valuesOf(customer: Partial<Customer>): Values {
@@ -52,7 +56,7 @@ function valuesOf(customer: Partial<Customer>): Values {
     phone: customer.phone ?? '',
     notes: customer.notes ?? '',
     pin: position ? formatPosition(position) : '',
-    isPinApproximate: customer.isPinApproximate ?? false,
+    pinPrecision: customer.pinPrecision ?? 'exact',
   };
 }
 
@@ -64,6 +68,7 @@ export function useCustomerForm(latest?: Customer, first: Partial<Customer> = {}
     schema,
     fields: FIELDS,
     saved: latest,
+    startedFor: first.phone ?? first.name,
     valuesOf: (saved) => valuesOf(saved ?? first),
     create: ({ pin: position, ...details }, id) =>
       api.call('createCustomer', { body: { id, ...details, ...position } }),
@@ -74,13 +79,19 @@ export function useCustomerForm(latest?: Customer, first: Partial<Customer> = {}
 
   const area = useShopArea();
   const [keptPin, setKeptPin] = useState('');
-  const typed = useWatch({ control: form.control, name: 'pin' });
-  const { data: position } = pin.safeParse(typed);
-  const isNewPin = typed !== keptPin && typed !== valuesOf(form.saved ?? {}).pin;
-  const isFar = !!position && isNewPin && distanceIfFarM(position, area) !== null;
-  const problem = isFar
-    ? 'Keep this pin or change it before you save'
-    : position === null && pinChangeProblem(positionOf(form.saved ?? {}), position);
+  const [typed, address] = useWatch({ control: form.control, name: ['pin', 'addressText'] });
+  const saved = valuesOf(form.saved ?? {});
+
+  function isFar(text: string): boolean {
+    const { data: position } = pin.safeParse(text);
+    const isNew = text !== keptPin && text !== saved.pin;
+    return !!position && isNew && distanceIfFarM(position, area) !== null;
+  }
+
+  function problemWith(text: string): string | null {
+    if (isFar(text)) return 'Keep this pin or change it before you save';
+    return text.trim() ? null : pinChangeProblem(positionOf(form.saved ?? {}), null);
+  }
 
   function keepFarPin(): void {
     setKeptPin(typed);
@@ -89,10 +100,13 @@ export function useCustomerForm(latest?: Customer, first: Partial<Customer> = {}
 
   return {
     ...form,
-    keepFarPin: isFar ? keepFarPin : undefined,
-    saveThen: (onSaved) =>
-      problem
-        ? () => form.setError('pin', { message: problem }, { shouldFocus: true })
-        : form.saveThen(onSaved),
+    keepFarPin: isFar(typed) ? keepFarPin : undefined,
+    isPinLeftBehind: !!typed && typed === saved.pin && address.trim() !== saved.addressText,
+    saveThen: (onSaved) => () => {
+      finishPlacing();
+      const message = problemWith(form.getValues('pin'));
+      if (message) form.setError('pin', { message }, { shouldFocus: true });
+      else form.saveThen(onSaved)();
+    },
   };
 }

@@ -5,16 +5,16 @@ import {
   MINUTE,
   type Place,
   type Position,
+  positionOf,
   type Repair,
   type Reply,
 } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { keys } from '@/queries/keys';
-import { useSession } from '@/queries/session';
+import { useSession, useShop } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
-
-const NO_PLACES: Position[] = [];
 
 export function useCustomers(q: string): Paged<Customer> {
   const { api } = useSession();
@@ -38,24 +38,30 @@ export function useCustomer(id: string): UseQueryResult<CustomerDetail> {
   });
 }
 
-/** Where the shop's pins are, the busiest district first. Empty until it is known. */
+/** Where the shop's pins are, the busiest district first, and then the shop itself. */
 export function useShopArea(): Position[] {
   const { api } = useSession();
   const { data } = useQuery({
-    queryKey: ['customers', 'area'],
+    queryKey: keys.shopArea,
     queryFn: () => api.call('getShopArea'),
     refetchInterval: false,
   });
-  return data?.places ?? NO_PLACES;
+  const { lat, lon } = useShop();
+  return useMemo(
+    () => (data?.places ?? []).concat(positionOf({ lat, lon }) ?? []),
+    [data, lat, lon],
+  );
 }
 
-/** Known places with this address, or on its street or postcode. */
+/** Known places with this address, or on its street or postcode, or else one in its town. */
 export function useKnownPlaces(q: string): UseQueryResult<Place[]> {
   const { api } = useSession();
   return useQuery({
-    queryKey: ['customers', 'places', q],
+    queryKey: keys.knownPlaces(q),
     queryFn: async () => (await api.call('geocode', { query: { q } })).results,
+    enabled: q !== '',
     refetchInterval: false,
+    placeholderData: keepPreviousData,
   });
 }
 
@@ -64,7 +70,7 @@ export function useSimilarCustomers(
 ): Reply<'listSimilarCustomers'>['matches'] {
   const { api } = useSession();
   const { data } = useQuery({
-    queryKey: ['customers', 'similar', query],
+    queryKey: keys.similarCustomers(query),
     queryFn: () => api.call('listSimilarCustomers', { query }),
     refetchInterval: false,
     placeholderData: keepPreviousData,
@@ -80,7 +86,7 @@ export function useRepairs(
 ): UseQueryResult<Repair[]> {
   const { api } = useSession();
   return useQuery({
-    queryKey: ['tasks', 'repairs', id, query],
+    queryKey: keys.repairs(id, query),
     queryFn: async () => (await api.call('listRepairs', { id, query })).repairs,
     enabled,
     // A factory's list is long, and the long poll tells of every change to it.

@@ -1,6 +1,7 @@
 import { distanceIfFarM, type Position } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Banner } from '@/components/banner';
+import { formatDistance } from '@/components/format';
 import { useShopArea } from '../../queries/customers';
 
 interface Props {
@@ -9,7 +10,7 @@ interface Props {
   onSwap: (swapped: Position) => void;
 }
 
-/** Draws nothing for a pin near another customer's. */
+/** Draws nothing for a pin near the shop or another customer's. */
 export function FarPinQuestion({ pin, onKeep, onSwap }: Props): ReactElement | null {
   const area = useShopArea();
   const metres = distanceIfFarM(pin, area);
@@ -19,7 +20,7 @@ export function FarPinQuestion({ pin, onKeep, onSwap }: Props): ReactElement | n
   return (
     <Banner
       icon="wrong-location"
-      title={`This pin is ${Math.round(metres / 1000)} km from all your other customers`}
+      title={`This pin is ${formatDistance(metres)} from all your other customers and the shop`}
       lines={[looksSwapped ? 'Latitude and longitude may be swapped.' : 'Is it the right place?']}
       actions={[
         looksSwapped && { label: 'Swap them', onPress: () => onSwap(swapped) },

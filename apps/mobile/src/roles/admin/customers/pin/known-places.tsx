@@ -1,14 +1,15 @@
-import { formatPosition, type Place } from '@dispatch/domain';
+import { formatPosition, type PinPrecision, type Place } from '@dispatch/domain';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
-import { Button } from '@/components/button';
 import { FieldError } from '@/components/forms/field';
 import { Option } from '@/components/lists/option';
-import { openInMaps } from '@/platform/links';
-import { fonts } from '@/theme';
 import { useKnownPlaces } from '../../queries/customers';
 
 const SHOWN = 3;
+const WORTH: Record<PinPrecision, string> = {
+  exact: 'Same address: use its pin',
+  street: 'Nearby: use it as a rough pin',
+  area: 'Same area: use it as a rough pin',
+};
 
 interface Props {
   address: string;
@@ -17,42 +18,20 @@ interface Props {
 
 /** Other customers' pins at this address, or near enough to send a technician to. */
 export function KnownPlaces({ address, onChoose }: Props): ReactElement {
-  const { data: places, error } = useKnownPlaces(address);
-  if (!places)
-    return error ? (
-      <FieldError error={error.message} />
-    ) : (
-      <Text style={fonts.detail}>Looking…</Text>
-    );
+  const { data: places = [], error, isPlaceholderData } = useKnownPlaces(address);
   return (
     <>
-      {places.length === 0 && (
-        <Text style={fonts.detail}>
-          No other customer has a pin on this street or in this postcode.
-        </Text>
-      )}
+      <FieldError error={error?.message} />
       {places.slice(0, SHOWN).map((place) => (
         <Option
-          key={`${place.addressText} ${formatPosition(place)} ${place.approximate}`}
+          key={`${place.addressText} ${formatPosition(place)} ${place.pinPrecision}`}
           title={place.addressText}
-          detail={place.approximate ? 'Approximate: use this place’s pin for now' : 'Same address'}
+          detail={WORTH[place.pinPrecision]}
           icon={place.approximate ? 'not-listed-location' : 'place'}
+          disabled={isPlaceholderData}
           onPress={() => onChoose(place)}
         />
       ))}
     </>
-  );
-}
-
-export function OpenAddressButton({ address }: { address: string }): ReactElement {
-  return (
-    <Button
-      isSmall
-      look="tinted"
-      icon="open-in-new"
-      label="Open address in Maps"
-      disabled={!address}
-      onPress={() => openInMaps(address)}
-    />
   );
 }

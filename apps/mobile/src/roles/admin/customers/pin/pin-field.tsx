@@ -1,4 +1,12 @@
-import { formatPosition, mainArea, type Position, readPosition } from '@dispatch/domain';
+import {
+  formatPosition,
+  isRough,
+  mainArea,
+  type PinPrecision,
+  type Position,
+  precisionOfFix,
+  readPosition,
+} from '@dispatch/domain';
 import { type ReactElement, type Ref, useMemo, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 import { Button } from '@/components/button';
@@ -6,34 +14,40 @@ import { FieldError } from '@/components/forms/field';
 import { Row, Section, surfaces } from '@/components/layout';
 import { type MapPin, MapView } from '@/components/map';
 import { useOnEnter } from '@/components/page';
-import { useAction } from '@/components/use-action';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
+import { openInMaps } from '@/platform/links';
 import { currentPosition } from '@/platform/location';
 import { useShopArea } from '../../queries/customers';
 import { FarPinQuestion } from './far-pin-question';
-import { KnownPlaces, OpenAddressButton } from './known-places';
+import { KnownPlaces } from './known-places';
 import { PositionInput } from './position-input';
 
 const HINTS = {
   exact: 'Paste the place from any maps app. On a map, tap or drag to adjust it.',
-  approximate: 'This pin is approximate, and technicians are told so. Move it to make it exact.',
+  street: 'This pin is rough, so technicians go by the address. Move it to make it exact.',
+  area: 'This pin marks only the area, so technicians go by the address. Move it to make it exact.',
+  leftBehind: 'If this is another house, place the pin anew. Otherwise it will count as rough.',
 };
 
 interface Props {
   /** The pin is text that is typed or pasted. The map and the buttons only fill that text in. */
   text: string;
-  isApproximate: boolean;
+  precision: PinPrecision;
+  /** The address has been changed, and the pin has not. */
+  isLeftBehind: boolean;
   address: string;
   error?: string;
   inputRef: Ref<TextInput>;
-  onChange: (text: string, isApproximate: boolean) => void;
+  onChange: (text: string, precision: PinPrecision) => void;
   /** Set while a pin far from all others would need the admin's word. */
   onKeepFarPin?: () => void;
 }
 
 export function PinField(props: Props): ReactElement {
-  const { text, isApproximate, address, error, inputRef, onChange, onKeepFarPin } = props;
-  const [isSearching, setIsSearching] = useState(false);
-  const locating = useAction();
+  const { text, precision, isLeftBehind, address, error, inputRef, onChange, onKeepFarPin } = props;
+  const locating = useGuardedMutation(currentPosition, {
+    onSuccess: (fix) => place({ ...fix, pinPrecision: precisionOfFix(fix.accuracyM) }),
+  });
   const area = useShopArea();
   const startNear = useMemo(() => mainArea(area), [area]);
 
@@ -47,6 +61,7 @@ export function PinField(props: Props): ReactElement {
           kind: 'customer',
           position,
           status: 'en_route',
+          isApproximate: isRough(precision),
           title: 'Pin',
         },
       ]
@@ -55,9 +70,8 @@ export function PinField(props: Props): ReactElement {
   const [placedByHand, setPlacedByHand] = useState({ text: '', fitKey: '' });
   const fitKey = text === placedByHand.text ? placedByHand.fitKey : text;
 
-  function place(at: Position & { approximate?: boolean }): void {
-    onChange(formatPosition(at), at.approximate ?? false);
-    setIsSearching(false);
+  function place(at: Position & { pinPrecision?: PinPrecision }): void {
+    onChange(formatPosition(at), at.pinPrecision ?? 'exact');
   }
 
   function placeByHand(at: Position): void {
@@ -67,12 +81,15 @@ export function PinField(props: Props): ReactElement {
 
   return (
     <Section title="Pin">
+      {address !== '' && (!text || isLeftBehind || precision === 'area') && (
+        <KnownPlaces address={address} onChoose={place} />
+      )}
       <PositionInput
         ref={inputRef}
         value={text}
         error={error}
-        hint={isApproximate ? HINTS.approximate : HINTS.exact}
-        onChangeText={(typed) => onChange(typed, false)}
+        hint={HINTS[isLeftBehind ? 'leftBehind' : precision]}
+        onChangeText={(typed) => onChange(typed, 'exact')}
         onSubmitEditing={useOnEnter()}
       />
       {position && onKeepFarPin && (
@@ -82,23 +99,21 @@ export function PinField(props: Props): ReactElement {
         <Button
           isSmall
           look="tinted"
-          icon="search"
-          label="Search known places"
-          onPress={() => setIsSearching(true)}
+          icon="open-in-new"
+          label="Open address in Maps"
+          disabled={!address}
+          onPress={() => openInMaps(address)}
         />
-        <OpenAddressButton address={address} />
         <Button
           isSmall
           look="tinted"
           icon="my-location"
           label="Use my location"
-          isBusy={locating.isBusy}
-          onPress={() => locating.run(() => currentPosition().then(place))}
+          isBusy={locating.isPending}
+          onPress={() => locating.mutate()}
         />
       </Row>
-      <FieldError error={locating.error} />
-      {isSearching && !address && <FieldError error="Type the address first" />}
-      {isSearching && address ? <KnownPlaces address={address} onChoose={place} /> : null}
+      <FieldError error={locating.errorMessage} />
       <View style={surfaces.insetMap}>
         <MapView
           label="Customer’s pin"

@@ -2,21 +2,26 @@ import { type Customer, positionOf, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 import { Button } from '@/components/button';
+import { DetailLine } from '@/components/detail-line';
 import { joinParts } from '@/components/format';
 import { Field } from '@/components/forms/field';
 import { SearchField } from '@/components/forms/text-field';
 import { Row } from '@/components/layout';
 import { Option } from '@/components/lists/option';
 import { NotLoaded } from '@/components/load-state';
+import { PhoneLinks } from '@/components/phone-links';
 import { fonts } from '@/theme';
-import { PinRequest } from '../../customers/pin/pin-request';
+import { FirstPinLine } from '../../customers/pin/first-pin';
 import { useCustomers } from '../../queries/customers';
 import { useSearch } from '../../search/use-search';
+import { OpenTasks } from './open-tasks';
 
 const SUGGESTIONS = 4;
 
 interface Props {
   chosen: Customer | Task['customer'] | undefined;
+  /** The task that is being edited. */
+  taskId?: string;
   /** A closed task keeps its customer. */
   isFixed?: boolean;
   error?: string;
@@ -32,11 +37,19 @@ function CustomerSearch({
   const search = useSearch();
   const customers = useCustomers(search.q);
   const { items } = customers;
+  const hasMore = !!items && items.length > SUGGESTIONS;
+  // Before anything is typed, only a list that is whole is worth showing.
+  const shown = hasMore && (!search.q || customers.isOutdated) ? [] : items?.slice(0, SUGGESTIONS);
   return (
     <>
-      <SearchField label="Find a customer" autoFocus {...search.field} />
+      <SearchField
+        label="Find a customer"
+        placeholder="Name, street or phone number"
+        autoFocus
+        {...search.field}
+      />
       {!items && <NotLoaded query={customers} />}
-      {items?.slice(0, SUGGESTIONS).map((customer) => (
+      {shown?.map((customer) => (
         <Option
           key={customer.id}
           title={customer.name}
@@ -47,9 +60,7 @@ function CustomerSearch({
       {items?.length === 0 && (
         <Text style={fonts.detail}>{search.q ? 'No customer matches.' : 'No customers yet.'}</Text>
       )}
-      {items && items.length > SUGGESTIONS && (
-        <Text style={fonts.detail}>Type a name, street or phone number to find the others.</Text>
-      )}
+      {hasMore && !!search.q && <Text style={fonts.detail}>Type more to find the others.</Text>}
       <Row>
         <Button
           isSmall
@@ -65,18 +76,20 @@ function CustomerSearch({
 
 export function CustomerField({
   chosen,
+  taskId,
   isFixed,
   error,
   onPlacePin,
   ...search
 }: Props): ReactElement {
+  const note = chosen?.notes?.split('\n')[0];
   return (
     <Field label="Customer" error={error}>
       {chosen ? (
         <Option
           label={`Change customer: ${chosen.name}`}
           title={chosen.name}
-          detail={joinParts(chosen.addressText, chosen.isPinApproximate && 'approximate pin')}
+          detail={joinParts(chosen.addressText, chosen.isPinApproximate && 'rough pin')}
           icon={isFixed ? undefined : 'swap-horiz'}
           disabled={isFixed}
           onPress={() => search.onChange(null)}
@@ -84,14 +97,13 @@ export function CustomerField({
       ) : (
         <CustomerSearch {...search} />
       )}
-      {chosen && 'version' in chosen && !positionOf(chosen) && (
-        <PinRequest
-          key={chosen.id}
-          customer={chosen}
-          onSaved={search.onChange}
-          onOpenMap={onPlacePin}
-        />
+      {note && (
+        <DetailLine isBrief icon="sticky-note-2">
+          <PhoneLinks text={note} />
+        </DetailLine>
       )}
+      {chosen && !isFixed && <OpenTasks customerId={chosen.id} exceptId={taskId} />}
+      {chosen && !positionOf(chosen) && <FirstPinLine customer={chosen} onPlace={onPlacePin} />}
     </Field>
   );
 }

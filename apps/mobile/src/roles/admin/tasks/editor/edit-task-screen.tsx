@@ -7,6 +7,7 @@ import { isGone } from '@/components/load-state';
 import { Loaded } from '@/components/loaded';
 import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import type { ScreenProps } from '@/navigation/routes';
+import { useTitle } from '@/navigation/use-title';
 import { UnderWayWarning } from '../../assign/under-way-warning';
 import { useTask } from '../../queries/tasks';
 import { DeleteTaskButton } from '../detail/task-actions';
@@ -21,6 +22,7 @@ interface Props extends Pick<ScreenProps<'EditTask'>, 'navigation'> {
 function EditForm({ latest, isDeleted, navigation }: Props): ReactElement {
   const [hasCustomerDraft, setHasCustomerDraft] = useState(false);
   const form = useTaskForm(latest);
+  useTitle(`Edit #${latest.number}, ${latest.customer.name}`);
   const guard = useLeaveGuard(form.hasChanges || hasCustomerDraft);
   const [customerId, technicianId] = useWatch({
     control: form.control,

@@ -1,3 +1,4 @@
+import { USUAL_MINUTES } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -5,13 +6,17 @@ import { Chip, Chips } from '@/components/chip';
 import { dayOf } from '@/components/format';
 import { DayPicker, TimePicker } from '@/components/forms/day-picker';
 import { Field } from '@/components/forms/field';
+import { Menu } from '@/components/menu';
 import { useNow } from '@/queries/session';
 import { space } from '@/theme';
+import { formatLength, LENGTHS } from '../../assign/time-control';
 import type { TaskForm } from './use-task-form';
 
 export function ScheduleFields({ form }: { form: TaskForm }): ReactElement {
   const day = useController({ control: form.control, name: 'scheduledFor' });
   const time = useController({ control: form.control, name: 'scheduledTime' });
+  const length = useController({ control: form.control, name: 'plannedMinutes' }).field;
+  const minutes = length.value ?? USUAL_MINUTES;
   const now = useNow();
   const shortcuts = { 'No date': null, Today: dayOf(now), Tomorrow: dayOf(now, 1) };
 
@@ -59,6 +64,22 @@ export function ScheduleFields({ form }: { form: TaskForm }): ReactElement {
         {time.field.value !== null && (
           <Chip label="No time" isSelected={false} onPress={() => time.field.onChange(null)} />
         )}
+        <Menu
+          label="Length"
+          items={LENGTHS.map((choice) => ({
+            label: formatLength(choice),
+            isSelected: choice === minutes,
+            onPress: () => length.onChange(choice),
+          }))}
+          trigger={(open) => (
+            <Chip
+              label={`Takes ${formatLength(minutes)}`}
+              icon="expand-more"
+              isSelected={false}
+              onPress={open}
+            />
+          )}
+        />
       </Chips>
     </View>
   );

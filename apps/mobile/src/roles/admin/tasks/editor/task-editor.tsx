@@ -1,20 +1,26 @@
 import { type Customer, lockedReason } from '@dispatch/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { Banner } from '@/components/banner';
-import { PRIORITY_LABELS, TYPE_LABELS } from '@/components/format';
+import { dayOf, PRIORITY_LABELS, TYPE_LABELS } from '@/components/format';
 import { FormChoice, FormText } from '@/components/forms/form-fields';
 import { SaveButton } from '@/components/forms/save-button';
+import { dayProblem } from '@/components/forms/day-picker';
+import { useIsDesk } from '@/components/layout';
 import { Page } from '@/components/page';
-import { fonts } from '@/theme';
+import { ConfirmSheet } from '@/components/sheets/confirm-button';
+import { useNow } from '@/queries/session';
+import { fonts, space } from '@/theme';
+import { describePastDay } from '../../assign/day-choice';
 import { InlineCustomerEditor } from '../../customers/inline-customer-editor';
 import { useCustomer } from '../../queries/customers';
 import { CustomerField } from './customer-field';
-import { MachineField } from './machine-field';
+import { MachineField, MachineText } from './machine-field';
 import { RepairsField } from './repairs-field';
 import { ScheduleFields } from './schedule-fields';
 import { TechnicianField } from './technician-field';
+import { TitleField } from './title-field';
 import type { TaskForm } from './use-task-form';
 
 interface Props {
@@ -43,6 +49,25 @@ export function TaskEditor({
   const customer = loaded ?? (picked?.id === field.value ? picked : undefined);
   const [customerDraft, setCustomerDraft] = useState<{ name: string } | null>(null);
 
+  const [pastDay, setPastDay] = useState<string>();
+  const today = dayOf(useNow());
+  const isDesk = useIsDesk();
+
+  function save(): void {
+    const day = form.getValues('scheduledFor');
+    const isNewDay = day && day !== task?.scheduledFor && !dayProblem(day);
+    if (isNewDay && day < today) setPastDay(day);
+    else onSave();
+  }
+
+  function bringForward(priority: string): void {
+    if (priority !== 'urgent' || form.getValues('scheduledFor') === today) return;
+    // A time that was given for another day says nothing about today.
+    if (form.getValues('scheduledFor')) form.setValue('scheduledTime', null);
+    form.setValue('scheduledFor', today);
+    form.clearErrors(['scheduledFor', 'scheduledTime']);
+  }
+
   function draftCustomer(draft: { name: string } | null): void {
     setCustomerDraft(draft);
     onCustomerDraft(draft !== null);
@@ -58,6 +83,9 @@ export function TaskEditor({
     }
     field.onChange(customerId);
     draftCustomer(null);
+    // On a phone, the keyboard would cover the usual titles.
+    if (choice && isDesk && !form.getValues('title'))
+      requestAnimationFrame(() => form.setFocus('title'));
   }
 
   if (customerDraft) {
@@ -75,7 +103,16 @@ export function TaskEditor({
     <>
       {warning}
       {taskCount > 1 && <Text style={fonts.detail}>{`${taskCount} machines, one task each`}</Text>}
-      <SaveButton form={form} onPress={onSave} />
+      <SaveButton form={form} onPress={save} />
+      {pastDay && (
+        <ConfirmSheet
+          title={describePastDay(pastDay)}
+          consequence="Is that the day you meant?"
+          confirmLabel="Save anyway"
+          onConfirm={async () => onSave()}
+          onClose={() => setPastDay(undefined)}
+        />
+      )}
     </>
   );
   // A changed list of machines could no longer be matched with the tasks that may be stored.
@@ -99,34 +136,52 @@ export function TaskEditor({
       : loaded?.machines;
   const isLocked = !!task && lockedReason(task) !== null;
   return (
-    <Page footer={footer} onEnter={onSave}>
+    <Page footer={footer} onEnter={save}>
       <CustomerField
         chosen={customer ?? own?.customer}
+        taskId={task?.id}
         isFixed={isLocked && !!own}
         error={fieldState.error?.message}
         onChange={choose}
         onCreate={(name) => draftCustomer({ name })}
         onPlacePin={() => draftCustomer({ name: '' })}
       />
-      <FormText
-        control={control}
-        name="title"
-        label="Title"
-        placeholder="Skips stitches on denim"
-      />
-      <FormChoice control={control} name="type" label="Issue type" choices={TYPE_LABELS} />
-      <MachineField
-        key={field.value}
-        form={form}
-        machines={machines}
-        allowsSeveral={!task && !form.isUnconfirmed}
-      />
-      <RepairsField form={form} isNew={!task} />
-      <FormText control={control} name="description" kind="multiline" label="Description" />
-      <FormChoice control={control} name="priority" label="Priority" choices={PRIORITY_LABELS} />
+      <TitleField form={form} />
       <ScheduleFields form={form} />
       {!isLocked && <TechnicianField form={form} />}
+      <View style={styles.choices}>
+        <FormChoice
+          control={control}
+          name="priority"
+          label="Priority"
+          choices={PRIORITY_LABELS}
+          onChoose={isLocked ? undefined : bringForward}
+        />
+        <FormChoice control={control} name="type" label="Issue type" choices={TYPE_LABELS} />
+      </View>
+      {machines ? (
+        <MachineField
+          key={field.value}
+          form={form}
+          customerId={field.value}
+          machines={machines}
+          allowsSeveral={!task && !form.isUnconfirmed}
+        />
+      ) : (
+        <MachineText form={form} label="Machine" />
+      )}
+      <RepairsField form={form} />
+      <FormText control={control} name="description" kind="multiline" label="Description" />
       {children}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.lg,
+  },
+});

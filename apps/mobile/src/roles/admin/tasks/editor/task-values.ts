@@ -12,6 +12,8 @@ export const taskFormSchema = newTaskInput
     description: true,
     priority: true,
     technicianId: true,
+    plannedMinutes: true,
+    showsEarlierRepairs: true,
   })
   .extend({ machineIds: z.array(z.string()), scheduledFor: pickedDay, scheduledTime: pickedTime })
   .superRefine((values, context) => {
@@ -36,6 +38,8 @@ export const TASK_FIELDS: DraftField<TaskValues>[] = [
   { label: 'Priority', names: ['priority'] },
   { label: 'Scheduled date', names: ['scheduledFor'] },
   { label: 'Time', names: ['scheduledTime'] },
+  { label: 'Length', names: ['plannedMinutes'] },
+  { label: 'Earlier repairs', names: ['showsEarlierRepairs'] },
   { label: 'Technician', names: ['technicianId'] },
 ];
 
@@ -51,6 +55,8 @@ export function valuesOf(task: Partial<Task>): TaskValues {
     priority: task.priority ?? 'normal',
     scheduledFor: task.scheduledFor ?? null,
     scheduledTime: task.scheduledTime ?? null,
+    plannedMinutes: task.plannedMinutes ?? null,
+    showsEarlierRepairs: task.showsEarlierRepairs ?? true,
     technicianId: task.technicianId ?? null,
   };
 }

@@ -6,9 +6,9 @@ import {
   type Member,
   STATUS_LABELS,
   type Task,
+  USUAL_MINUTES,
 } from '@dispatch/domain';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 import { v5 as derivedId } from 'uuid';
 import { formatDay, formatTime, PRIORITY_LABELS, TYPE_LABELS } from '@/components/format';
 import { dayProblem, pickedTime } from '@/components/forms/day-picker';
@@ -16,7 +16,8 @@ import { type DraftForm, useDraftForm } from '@/components/forms/use-draft-form'
 import type { StackParams } from '@/navigation/routes';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
-import { repairsQuery, withoutRepairs, withRepairs } from './earlier-repairs';
+import { formatLength } from '../../assign/time-control';
+import { withFirstPin } from '../../customers/pin/first-pin';
 import {
   type CheckedTask,
   TASK_FIELDS,
@@ -25,11 +26,7 @@ import {
   valuesOf,
 } from './task-values';
 
-export interface TaskForm extends DraftForm<Task, TaskValues, CheckedTask> {
-  /** Whether a new task's description gets its machine's earlier repairs. */
-  addsRepairs: boolean;
-  setAddsRepairs: (addsRepairs: boolean) => void;
-}
+export type TaskForm = DraftForm<Task, TaskValues, CheckedTask>;
 
 /** The values that the form holds as ids and codes, as the screen words them. */
 function wordsFor(
@@ -55,6 +52,8 @@ function wordsFor(
     priority: PRIORITY_LABELS[values.priority ?? 'normal'],
     scheduledFor: day && !dayProblem(day) ? formatDay(day, now) : '',
     scheduledTime: time && pickedTime.safeParse(time).success ? formatTime(time) : '',
+    plannedMinutes: formatLength(values.plannedMinutes ?? USUAL_MINUTES),
+    showsEarlierRepairs: values.showsEarlierRepairs ? 'Shown' : 'Not shown',
     technicianId: technician?.name ?? '',
   };
 }
@@ -66,29 +65,14 @@ export function useTaskForm(
 ): TaskForm {
   const { api, clock } = useSession();
   const queries = useQueryClient();
-  const [addsRepairs, setAddsRepairs] = useState(true);
-
-  async function descriptionsFor(values: CheckedTask): Promise<(string | null)[]> {
-    const { customerId, machineIds, description = null } = values;
-    if (!addsRepairs || machineIds.length === 0) return [];
-    const repairs = await queries.ensureQueryData(repairsQuery(api, customerId, machineIds));
-    return machineIds.map((id) =>
-      withRepairs(
-        description,
-        repairs.filter(({ machineId }) => machineId === id),
-      ),
-    );
-  }
 
   async function create(values: CheckedTask, id: string): Promise<Task> {
     const { machineIds, ...details } = values;
-    const descriptions = await descriptionsFor(values);
     const bodyFor = (index: number): typeof details & { id: string; machineId?: string } => ({
       ...details,
       // The same ids on every attempt, so that none is stored twice.
       id: index === 0 ? id : derivedId(String(index), id),
       machineId: machineIds[index],
-      description: descriptions[index] ?? details.description,
     });
     if (machineIds.length <= 1) return api.call('createTask', { body: bodyFor(0) });
     const body = { tasks: machineIds.map((_, index) => bodyFor(index)) };
@@ -99,11 +83,6 @@ export function useTaskForm(
     if ('technicianId' in changes || 'customerId' in changes) stopIfMovedOn(saved, seen, changes);
     const { machineIds, ...details } = changes;
     const body = { ...details, ...(machineIds && { machineId: machineIds[0] ?? null }) };
-    // A new task is only edited after a lost reply, and then still needs its earlier repairs.
-    if (!latest && (machineIds || 'description' in changes)) {
-      const values = taskFormSchema.parse(form.getValues());
-      body.description = (await descriptionsFor(values))[0] ?? values.description;
-    }
     return api.call('editTask', { id: saved.id, body: { ...body, version: saved.version } });
   }
 
@@ -122,20 +101,19 @@ export function useTaskForm(
       throw new Error(`${status}. Saving ends that visit`);
   }
 
-  const form = useDraftForm({
+  const form: TaskForm = useDraftForm({
     noun: 'task',
     schema: taskFormSchema,
     fields: TASK_FIELDS,
     saved: latest,
-    valuesOf: (task) => {
-      if (!task) return valuesOf(first);
-      return valuesOf(latest ? task : { ...task, description: withoutRepairs(task.description) });
-    },
+    startedFor: first.customerId,
+    valuesOf: (task) => valuesOf(task ?? first),
     describe: (name, values, saved) => wordsFor(values, saved, queries, clock.now())[name],
-    create,
-    update,
+    create: (values, id) => withFirstPin(api, values.customerId, () => create(values, id)),
+    update: (changes, saved, seen) =>
+      withFirstPin(api, changes.customerId ?? saved.customerId, () => update(changes, saved, seen)),
     reload: async (id, conflict) => conflict.body.task ?? api.call('getTask', { id }),
     fieldFor: { customer_has_no_pin: 'customerId', technician_not_active: 'technicianId' },
   });
-  return { ...form, addsRepairs, setAddsRepairs };
+  return form;
 }
