@@ -15,6 +15,7 @@ import type { TextFieldProps } from '@/components/forms/text-field';
 import { useSavingForm } from '@/components/forms/use-saving-form';
 import { openInPhoneApp } from '@/platform/links';
 import { currentPosition } from '@/platform/location';
+import { languageStore } from '@/runtime/language';
 import { sessionStore, signInWith } from '@/runtime/session';
 import { deviceZone } from '@/runtime/shop';
 
@@ -53,9 +54,18 @@ async function placeShopHere(): Promise<void> {
   const state = sessionStore.getState();
   if (state.phase !== 'signed_in') return;
   const { api } = state.session;
-  const body = await currentPosition();
+  const { lat, lon } = await currentPosition();
   // The browser's question can stay open while the admin enters the place by hand.
-  if ((await api.call('getShop')).lat === null) await api.call('editShop', { body });
+  if ((await api.call('getShop')).lat === null) await api.call('editShop', { body: { lat, lon } });
+}
+
+/** Their e-mails are then written in the language in which they joined. */
+async function reportLanguage(): Promise<void> {
+  const state = sessionStore.getState();
+  if (state.phase !== 'signed_in') return;
+  const { api, user } = state.session;
+  const language = languageStore.getState();
+  if (language !== (user.language ?? 'en')) await api.call('editProfile', { body: { language } });
 }
 
 interface Props {
@@ -107,6 +117,7 @@ export function InviteForm({
   const submit = form.saveWith(async (body) => {
     const { password } = body;
     await redeem(serverUrl, { email, password }, (api) => api.call('acceptInvite', { body }));
+    reportLanguage().catch(() => undefined);
     onDone();
   });
   return (

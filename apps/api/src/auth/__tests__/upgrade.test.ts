@@ -49,6 +49,17 @@ test('a shop that 1.1 took over from 1.0 is signed out too', async () => {
   expect(await device('admin@example.com').outcome('me')).toBe('unauthenticated');
 });
 
+test('going back to the backup from before the upgrade is noticed', async () => {
+  const email = 'technician-a@example.com';
+  const before = await upgrade('release-1.1.sqlite', release11.now);
+  await before(email).call('addNote', { id: release11.visitId, body: { note: 'A note' } });
+  const { historyMark: knownMark } = await before(email).call('syncWork', { body: {} });
+
+  const after = await upgrade('release-1.1.sqlite', release11.now, 'delete from "restoreReports"');
+  await after(email).try('syncWork', { body: { knownMark } });
+  expect((await after('admin@example.com').call('getRestoreNotice')).notice).not.toBeNull();
+});
+
 test('a shop that 1.1 began stays signed in, and is asked for its record once', async () => {
   const admin = (await upgrade('release-1.1.sqlite', release11.now))('admin@example.com');
   expect(await admin.call('getShop')).toMatchObject({ name: null, isAskedFor: true });

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { sql as raw } from 'kysely';
 import { type Migration, runScript } from './migration';
 
@@ -45,7 +45,11 @@ const endFirstReleaseSignIns: Migration = async (sql, engine) => {
 
 export const signIns: Migration = async (sql, engine) => {
   await runScript(sql, SCRIPT);
-  const markKey = randomBytes(32).toString('hex');
+  // A secret that a backup from before the upgrade also holds, so that it gets the same key.
+  const { rows } = await raw<{ secret: string }>`
+    select "passwordHash" as secret from users where "passwordHash" is not null
+    order by "createdAt", id limit 1`.execute(sql);
+  const markKey = hash('sha256', rows[0]?.secret ?? randomBytes(32));
   await runScript(sql, `insert into "restoreState" values ('${markKey}', null, 1, 0)`);
   await endFirstReleaseSignIns(sql, engine);
 };

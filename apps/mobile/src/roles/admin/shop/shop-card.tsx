@@ -45,10 +45,10 @@ export function ShopQuestion({ open }: Pick<HomeProps, 'open'>): ReactElement | 
     <TopBanner
       tone="info"
       icon="store"
-      title="Add your shop’s name, place and time zone"
+      title="Add your shop’s details"
       detail={
         declining.errorMessage ??
-        'Then “today” is the same day for everyone, and reports carry your name. You can also do this later, under Profile.'
+        'Its name goes on reports, and its time zone sets “today”. They are under Profile.'
       }
       actions={[
         { label: 'Add details', onPress: () => open('Shop') },

@@ -1,4 +1,5 @@
 import {
+  isAwayOn,
   type LiveTechnician,
   type Member,
   MINUTE,
@@ -7,7 +8,7 @@ import {
 } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/badge';
-import { joinParts } from '@/components/format';
+import { dayOf, joinParts } from '@/components/format';
 import { tones } from '@/theme';
 
 export const isWorking = ({ role, state }: Member): boolean =>
@@ -25,10 +26,14 @@ export function MemberBadge({ member }: { member: Member }): ReactElement {
 }
 
 /** What a technician is doing now. `visits` is undefined until it is known who is on one. */
-export function describeActivity(member: Member, visits: LiveTechnician[] | undefined): string {
+export function describeActivity(
+  member: Member,
+  visits: LiveTechnician[] | undefined,
+  nowMs: number,
+): string {
   if (!isWorking(member) || !visits) return '';
   const visit = visits.find(({ technicianId }) => technicianId === member.id);
-  if (!visit) return 'Not on a visit';
+  if (!visit) return isAwayOn(dayOf(nowMs), member) ? '' : 'Not on a visit';
   return joinParts(STATUS_LABELS[visit.status], visit.customerName, visit.taskTitle);
 }
 

@@ -26,7 +26,8 @@ function MemberCard({ member }: { member: Member }): ReactElement {
   const { name, email, phone, role, language, hasAlerts } = member;
   const [sheet, setSheet] = useState<'edit' | 'away' | null>(null);
   const { data: visits } = useLiveTechnicians(useIsFocused());
-  const absence = formatAbsence(member, useNow());
+  const now = useNow();
+  const absence = formatAbsence(member, now);
   const isOwn = useSession().user.id === member.id;
   const close = (): void => setSheet(null);
   useTitle(name);
@@ -38,7 +39,7 @@ function MemberCard({ member }: { member: Member }): ReactElement {
       <Fact label="Role">{joinParts(ROLE_LABELS[role], isOwn && 'your own account')}</Fact>
       <Fact label="E-mail">{email}</Fact>
       <Fact label="Language">{role === 'technician' && language && LANGUAGES[language]}</Fact>
-      <Fact label="Now">{describeActivity(member, visits)}</Fact>
+      <Fact label="Now">{describeActivity(member, visits, now)}</Fact>
       <Fact label="Absence" color={colors.warning}>
         {isWorking(member) && absence}
       </Fact>

@@ -54,7 +54,9 @@ const COLUMNS: Column<Line>[] = [
   {
     title: 'Now',
     share: 4,
-    cell: ({ activity, absence }) => <Cell detail={warning(absence)}>{activity}</Cell>,
+    cell: ({ activity, absence }) => (
+      <Cell detail={activity && warning(absence)}>{activity || warning(absence)}</Cell>
+    ),
   },
   {
     title: 'Open tasks',
@@ -126,7 +128,7 @@ export function TeamList(props: HomeProps): ReactElement {
     const totals = work.data?.find(({ technicianId }) => technicianId === member.id);
     return {
       member,
-      activity: describeActivity(member, visits),
+      activity: describeActivity(member, visits, now),
       absence: isWorking(member) ? formatAbsence(member, now) : null,
       // Someone who has since left or become an admin still shows what they did then.
       hasTotals: !!totals || (!!work.data && isWorking(member)),
