@@ -9,6 +9,7 @@ import {
   FAULTS,
   type Letter,
   LETTERS,
+  SHOP_NAME,
 } from './sample-day';
 
 export interface Account extends SignedIn {
@@ -54,6 +55,18 @@ export async function openSampleShop(
       body: { token: setupToken, name: 'Admin', email: 'admin@example.com', password },
     }),
   );
+
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  await admin.api.call('editShop', {
+    body: {
+      name: SHOP_NAME,
+      phone: '+1 202 555 0100',
+      lat: centre.lat,
+      lon: centre.lon,
+      timeZone,
+      country: 'GB',
+    },
+  });
 
   const technicians = await inTurn(LETTERS, async (letter, index) => {
     const { link } = await admin.api.call('invite', {

@@ -25,7 +25,9 @@ test("the demo opens on a full day, and the simulated technicians work on but le
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const readDay = () => api.call('getDay', { query: { timeZone } });
 
-  const { tasks, technicians, today } = await readDay();
+  const { tasks: all, technicians, today } = await readDay();
+  const tasks = all.filter(({ scheduledFor }) => !scheduledFor || scheduledFor <= today);
+  expect((await api.call('getWeek')).days[1]).toMatchObject({ stops: 17, unassigned: 12 });
   const stops = groupIntoStops(tasks);
   expect(technicians).toHaveLength(6);
   expect(stops.length).toBe(30);
