@@ -63,7 +63,10 @@ test('a pane opens over the board, which keeps its place, its ticks and its warn
     await target.click();
     await expect(button(desk, 'Edit')).toBeVisible();
     expect(await places()).toEqual(before);
-    await button(desk, 'Back').click();
+    await desk.keyboard.press('Tab');
+    await expect(button(desk, 'Back')).toBeFocused();
+    await desk.keyboard.press('Enter');
+    await expect(target.getByRole('button')).toBeFocused();
     expect(await places()).toEqual(before);
   });
 

@@ -108,11 +108,11 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       await button(page, 'I already have a password').click();
       await signIn(page, admin.email, 'not the password');
       await check('sign-in', text(page, 'Wrong e-mail or password'));
+      await page.route(/\/customers\?/, (route) => route.abort());
       await signIn(page, admin.email);
       await check('board', text(page, 'No tasks yet, create the first one'));
       await tab(page, 'Map').click();
       await check('map', text(page, 'No technicians on a visit'));
-      await page.route('**/customers*', (route) => route.abort());
       await tab(page, 'Customers').click();
       await check('failing', text(page, 'Could not load this'));
       await button(page, 'New customer').click();

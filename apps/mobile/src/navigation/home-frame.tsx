@@ -3,7 +3,7 @@ import {
   type NavigationAction,
   type NavigationState,
 } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/button';
 import { CrashBoundary } from '@/components/crash-boundary';
@@ -14,6 +14,7 @@ import { DeskHeader, Header } from './header';
 import { HeaderSearch } from './header-search';
 import type { RolePlan, TabPlan } from './role-plan';
 import type { Filters, HomeProps, ScreenName } from './routes';
+import { usePaneFocus } from './use-pane-focus';
 
 interface Props {
   tab: TabPlan;
@@ -24,7 +25,7 @@ interface Props {
   };
   params: Filters | undefined;
   /** The screens that are open above the first, the one in front last. */
-  above?: readonly { name: string; params?: object }[];
+  above?: readonly { key: string; name: string; params?: object }[];
   /** The stack that draws them. On a phone it covers the frame, and draws the first one too. */
   children?: ReactNode;
 }
@@ -73,6 +74,8 @@ export function HomeFrame({
       ? widths.form
       : widths.pane;
   const overlay = front ? [styles.pane, { width: paneWidth }] : styles.closed;
+  const pane = useRef<View>(null);
+  usePaneFocus(pane, isDesk ? front?.key : undefined);
 
   const { add } = tab;
   const TopBar = isDesk ? DeskHeader : Header;
@@ -115,7 +118,15 @@ export function HomeFrame({
             </CrashBoundary>
           </View>
         )}
-        {children && <View style={isSplit || !isDesk ? surfaces.grow : overlay}>{children}</View>}
+        {children && (
+          <View
+            ref={pane}
+            tabIndex={isDesk ? -1 : undefined}
+            style={[styles.stack, isSplit || !isDesk ? surfaces.grow : overlay]}
+          >
+            {children}
+          </View>
+        )}
       </View>
     </>
   );
@@ -134,5 +145,6 @@ const styles = StyleSheet.create({
     borderLeftColor: colors.borderStrong,
     boxShadow: shadows.pane,
   },
+  stack: { outlineWidth: 0, outlineStyle: 'solid' },
   closed: { width: 0, overflow: 'hidden' },
 });

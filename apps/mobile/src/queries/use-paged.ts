@@ -55,7 +55,11 @@ function keepIfUnchanged(...copies: unknown[]): unknown {
 export function usePaged<Item>(
   queryKey: QueryKey,
   fetchPage: FetchPage<Item>,
-  options: { subscribed: boolean; placeholderData?: typeof keepPreviousData },
+  options: {
+    subscribed: boolean;
+    refetchInterval?: number;
+    placeholderData?: typeof keepPreviousData;
+  },
 ): Paged<Item> {
   const query = useInfiniteQuery({
     queryKey,

@@ -71,7 +71,11 @@ export function TextField({
   );
 }
 
-export function SearchField({ label, ...props }: TextInputProps & { label: string }): ReactElement {
+export function SearchField({
+  label,
+  style,
+  ...props
+}: TextInputProps & { label: string }): ReactElement {
   const font = useTextStyle(fonts.input);
   return (
     <View>
@@ -80,7 +84,7 @@ export function SearchField({ label, ...props }: TextInputProps & { label: strin
         placeholder={label}
         placeholderTextColor={colors.muted}
         inputMode="search"
-        style={[styles.input, font, styles.besideLens]}
+        style={[styles.input, font, styles.besideLens, style]}
         {...VERBATIM}
         {...props}
       />

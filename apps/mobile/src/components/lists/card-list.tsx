@@ -23,7 +23,6 @@ interface Props<Item> extends Pick<
   | 'onEndReached'
   | 'gap'
   | 'topKey'
-  | 'currentKey'
   | 'contentStyle'
 > {
   /** Undefined until there is something to show. */

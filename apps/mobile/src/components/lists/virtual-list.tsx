@@ -17,8 +17,6 @@ export interface VirtualListProps<Item> {
   stickyHead?: ReactElement | null;
   footer?: ReactElement | null;
   contentStyle?: StyleProp<ViewStyle>;
-  /** In a browser, this row is kept in view when the rows change their height around it. */
-  currentKey?: string;
   /** When this changes, the list returns to its top. */
   topKey?: string;
   onRefresh: () => unknown;

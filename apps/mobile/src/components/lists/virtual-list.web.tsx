@@ -1,13 +1,5 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
-import {
-  memo,
-  type ReactElement,
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { VirtualListProps } from './virtual-list';
 
@@ -37,7 +29,6 @@ export function VirtualList<Item>({
   stickyHead,
   footer,
   contentStyle,
-  currentKey,
   topKey,
   onEndReached,
 }: VirtualListProps<Item>): ReactElement {
@@ -60,12 +51,6 @@ export function VirtualList<Item>({
   const rows = list.getVirtualItems();
 
   useEffect(() => list.scrollToOffset(0), [list, topKey]);
-
-  const showCurrent = useEffectEvent(() => {
-    const index = currentKey ? items.findIndex((item) => keyOf(item) === currentKey) : -1;
-    if (index >= 0) list.scrollToIndex(index, { align: 'center' });
-  });
-  useEffect(() => showCurrent(), [rowHeight]);
 
   const isNearEnd = (rows.at(-1)?.index ?? -Infinity) >= items.length - ROWS_BEFORE_END;
   useEffect(() => {

@@ -12,17 +12,16 @@ import {
 import { useNow } from '@/queries/session';
 import { colors } from '@/theme';
 import { useUnreadNoteIds } from '../queries/notes';
-import { useTasks } from '../queries/tasks';
+import { useDay } from '../queries/tasks';
 import type { TaskContent } from './task-content';
 
 // Each goes inside a Text. They follow the clock by themselves, so that its tick redraws no row.
 
 /** A stop is not late once someone has arrived for any of its tasks, which a filter may hide. */
 function LateStop({ task, before }: { task: Task; before: string }): ReactNode {
-  const day = task.scheduledFor ?? undefined;
-  const { items } = useTasks({ customerId: task.customerId, from: day, to: day });
-  const stop = items?.filter((other) => isSameStop(other, task));
-  const late = formatLate(stop ?? [], useNow());
+  const now = useNow();
+  const others = useDay(dayOf(now)).data?.tasks.filter((other) => isSameStop(other, task));
+  const late = others && formatLate([task, ...others], now);
   return late && <Text style={styles.alarm}>{`${before}${late}`}</Text>;
 }
 

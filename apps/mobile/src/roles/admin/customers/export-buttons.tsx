@@ -6,7 +6,7 @@ import { dayOf } from '@/components/format';
 import { DayPicker, dayProblem } from '@/components/forms/day-picker';
 import { Field, FieldError } from '@/components/forms/field';
 import { Sheet } from '@/components/sheets/sheet';
-import { useAction } from '@/components/use-action';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { saveFile } from '@/platform/files';
 import { showToast } from '@/platform/toast';
 import { useSession } from '@/queries/session';
@@ -22,9 +22,9 @@ async function saveWorkbook(name: string, bytes: Uint8Array): Promise<boolean> {
 
 export function ExportCustomersButton(): ReactElement {
   const { api, clock } = useSession();
-  const { run, isBusy, error } = useAction();
   const download = async (): Promise<boolean> =>
     saveWorkbook(`customers-${dayOf(clock.now())}`, await api.call('exportCustomers'));
+  const exporting = useGuardedMutation(download);
   return (
     <>
       <Button
@@ -32,10 +32,10 @@ export function ExportCustomersButton(): ReactElement {
         look="tinted"
         icon="download"
         label="Export"
-        isBusy={isBusy}
-        onPress={() => run(download)}
+        isBusy={exporting.isPending}
+        onPress={() => exporting.mutate()}
       />
-      <FieldError error={error} />
+      <FieldError error={exporting.errorMessage} />
     </>
   );
 }
@@ -48,7 +48,6 @@ interface Days {
 
 function ExportJobsSheet({ onClose, ...first }: Days & { onClose: () => void }): ReactElement {
   const { api } = useSession();
-  const { run, isBusy, error } = useAction();
   const [from, setFrom] = useState<string | null>(first.from);
   const [to, setTo] = useState<string | null>(first.to);
   const fromProblem = from ? dayProblem(from) : 'Choose the first day';
@@ -60,6 +59,7 @@ function ExportJobsSheet({ onClose, ...first }: Days & { onClose: () => void }):
     const bytes = await api.call('exportTasks', { query: { from, to, timeZone: todayZone() } });
     if (await saveWorkbook(`completed-jobs-${from}-to-${to}`, bytes)) onClose();
   }
+  const exporting = useGuardedMutation(download);
 
   return (
     <Sheet title="Export completed jobs" onClose={onClose}>
@@ -73,12 +73,12 @@ function ExportJobsSheet({ onClose, ...first }: Days & { onClose: () => void }):
       <Field label="Last day" error={toProblem}>
         <DayPicker label="Last day" value={to} onChange={setTo} isInvalid={!!toProblem} />
       </Field>
-      <FieldError error={error} />
+      <FieldError error={exporting.errorMessage} />
       <Button
         icon="download"
         label="Export as XLSX"
-        isBusy={isBusy}
-        onPress={() => run(download)}
+        isBusy={exporting.isPending}
+        onPress={() => exporting.mutate()}
       />
     </Sheet>
   );

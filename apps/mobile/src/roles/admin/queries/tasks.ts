@@ -28,7 +28,10 @@ import { useAsMoved } from './pending-moves';
 
 // A screen stays mounted under the one in front; `subscribed` stops its polling meanwhile.
 
-export function useTasks(filter: Query<'listTasks'>): Paged<Task> {
+export function useTasks(
+  filter: Query<'listTasks'>,
+  poll?: { refetchInterval: number },
+): Paged<Task> {
   const { api } = useSession();
   const asMoved = useAsMoved();
   const paged = usePaged(
@@ -40,7 +43,7 @@ export function useTasks(filter: Query<'listTasks'>): Paged<Task> {
       });
       return { items: tasks, nextCursor };
     },
-    { subscribed: useIsFocused() },
+    { subscribed: useIsFocused(), ...poll },
   );
   return { ...paged, items: useMemo(() => paged.items?.map(asMoved), [paged.items, asMoved]) };
 }

@@ -5,6 +5,7 @@ import { DetailLine } from '@/components/detail-line';
 import { formatSchedule, joinParts } from '@/components/format';
 import { isGone } from '@/components/load-state';
 import { Touchable } from '@/components/touchable';
+import { SLOW_POLL_MS } from '@/queries/query-client';
 import { useNow } from '@/queries/session';
 import { colors, space } from '@/theme';
 import { useTask, useTasks } from '../../queries/tasks';
@@ -33,7 +34,7 @@ function EarlierTask({ id, onOpen }: { id: string } & Pick<Props, 'onOpen'>): Re
 
 /** The task that this one was booked from, and those that were booked from it. */
 export function LinkedTasks({ task, onOpen }: Props): ReactElement {
-  const later = useTasks({ followsTaskId: task.id }).items;
+  const later = useTasks({ followsTaskId: task.id }, { refetchInterval: SLOW_POLL_MS }).items;
   return (
     <>
       {task.followsTaskId && <EarlierTask id={task.followsTaskId} onOpen={onOpen} />}

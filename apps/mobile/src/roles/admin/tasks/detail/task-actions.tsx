@@ -83,11 +83,12 @@ export function TaskActions({ task, onEdit, onOpenCustomer, onDeleted }: Props):
   const phone = task.technician?.phone;
   const hasCustomer = !task.customer.isDeleted;
   const actions = {
-    reopen: ruleFor('reopen') && {
-      label: 'Reopen',
-      icon: 'replay',
-      onPress: () => reopening.mutate(),
-    },
+    reopen: hasCustomer &&
+      ruleFor('reopen') && {
+        label: 'Reopen',
+        icon: 'replay',
+        onPress: () => reopening.mutate(),
+      },
     assign: ruleFor('assign') && {
       label: task.technicianId ? 'Reassign' : 'Assign',
       icon: 'person-add',

@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Badge, StatusBadge } from '@/components/badge';
 import { Fact } from '@/components/fact';
 import { FoldedText } from '@/components/folded-text';
-import { formatSchedule, joinParts } from '@/components/format';
+import { formatMoment, formatSchedule, joinParts } from '@/components/format';
 import { priorityLabel, typeLabel } from '@/components/labels';
 import { Card, Row } from '@/components/layout';
 import { useNow } from '@/queries/session';
@@ -66,15 +66,13 @@ export function TaskFacts({
         </Fact>
         <Fact label="Address">{customer.addressText}</Fact>
         <Fact label="Phone">{customer.phone}</Fact>
-        <Fact label="Booked for">
-          {task.completedAt && task.scheduledFor && formatSchedule(task, now)}
-        </Fact>
-        <Fact label="When">
+        <Fact label="Scheduled">
           <Text style={styles.value}>
-            <When task={task} />
+            {isLive ? <When task={task} /> : formatSchedule(task, now)}
           </Text>
           {isLive && <TimeControl tasks={[task]} />}
         </Fact>
+        <Fact label="Finished">{task.completedAt && formatMoment(task.completedAt, now)}</Fact>
         <Fact label="Technician">
           <TechnicianLines task={task} />
         </Fact>
