@@ -1,5 +1,16 @@
 import { DAY, dayIn } from '@dispatch/domain';
-import { button, complete, DESK, expect, PHONE, row, test, text } from './support/fixtures';
+import {
+  button,
+  complete,
+  DESK,
+  expect,
+  field,
+  PHONE,
+  row,
+  tab,
+  test,
+  text,
+} from './support/fixtures';
 import { inspector } from './support/inspector';
 
 for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
@@ -21,7 +32,7 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
     });
     const { id: customerId } = await shop.addCustomer({ name: 'Riverside Uniforms' });
     const round = [];
-    for (const serial of [1, 2, 3]) {
+    for (const serial of [1, 2, 3, 4, 5, 6]) {
       const machineText = `Lockstitch ${serial}`;
       round.push(
         await shop.addTask(technician, {
@@ -37,39 +48,46 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       title: 'Broken needle bar',
       scheduledFor: dayIn(shop.now() - 2 * DAY),
     });
-    await shop.admin.call('addNote', { id: overdue.id, body: { note: 'Not before 3 pm' } });
+    for (const note of ['Dog in the yard', 'Ring 089 555 0123 first'])
+      await shop.admin.call('addNote', { id: overdue.id, body: { note } });
+    await shop.edit(afternoon, { scheduledTime: '23:30' });
 
     const phone = await open(technician, { viewport, locale: 'en-US' });
     const check = inspector(phone, `${width}-technician-day`);
     await expect(phone.getByTestId(/^(task|stop)-/)).toHaveText([
-      /overdue.*Broken needle bar/,
-      /9:00.AM.*Riverside.*0 of 3 done/,
-      /3:00.PM.*Loose belt/,
+      /overdue.*Broken needle bar.*2 new notes/,
+      /9:00.AM.*Riverside.*0 of 6 done/,
+      /11:30.PM.*Loose belt.*New time/,
     ]);
     await check('list', button(phone, 'Accept all'));
     await phone.context().setOffline(true);
 
     await button(phone, 'Accept all').click();
-    await button(phone, 'Later · 1 task').click();
-    await expect(row(phone, later)).toContainText('Assigned');
+    await expect(phone.getByRole('button', { name: /^Later · 1 task/ })).toContainText(
+      '1 to answer',
+    );
     await phone.getByTestId(`stop-${round[0].id}`).click();
+    await field(phone, 'Find a machine').fill('stitch 1');
+    await expect(row(phone, round[1])).toBeHidden();
+    await check('round', row(phone, round[0]));
     await row(phone, round[0]).click();
     await button(phone, 'Start travel').dblclick();
     await button(phone, 'Arrived').click();
     await complete(phone, 'Oiled and timed');
-    for (const done of [1, 2]) {
+    for (const done of [1, 2, 3, 4, 5]) {
       await expect(phone.getByTestId('next-job')).toContainText(
-        `Next: Lockstitch ${done + 1}${done} of 3 done`,
+        `Next: Lockstitch ${done + 1}${done} of 6 done`,
       );
       if (done === 1) await check('next-machine', button(phone, 'Start next machine'));
-      await button(phone, 'Start next machine').click();
-      await complete(phone, 'Oiled and timed');
+      for (const tap of ['Start next machine', 'Mark complete', 'Oiled and timed', 'Save'])
+        await button(phone, tap).press('Enter');
     }
     await button(phone, 'Open next job').click();
     await check('note', text(phone, 'Note from Admin'));
-    await expect(text(phone, 'Not before 3 pm').first()).toBeInViewport();
+    await expect(text(phone, 'Dog in the yard')).toBeInViewport();
+    await expect(phone.getByRole('link', { name: '089 555 0123' }).first()).toBeInViewport();
     await button(phone, 'Got it').click();
-    await expect(text(phone, 'Note from Admin')).toBeHidden();
+    await expect(text(phone, /Note from Admin|new notes/)).toHaveCount(0);
 
     await phone.context().setOffline(false);
     const statuses = () =>
@@ -78,9 +96,60 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       );
     await expect
       .poll(statuses)
-      .toEqual(['completed', 'completed', 'completed', 'accepted', 'accepted', 'assigned']);
+      .toEqual([...round.map(() => 'completed'), 'accepted', 'accepted', 'assigned']);
+    expect((await shop.task(round[5])).resolutionNote).toBe('Oiled and timed');
   });
 }
+
+test('news about a stop takes one line and ends with its cause, and large text keeps the buttons in reach', async ({
+  shop,
+  open,
+}) => {
+  const [technician, other] = [await shop.hire(), await shop.hire('Technician B')];
+  const { id: customerId } = await shop.addCustomer({
+    name: 'Riverside Uniforms',
+    notes: 'A remark\n'.repeat(200),
+  });
+  const accepted = { status: 'accepted', scheduledFor: dayIn(shop.now()) };
+  const round = [];
+  while (round.length < 3) round.push(await shop.addTask(technician, { ...accepted, customerId }));
+  const [regained, cancelled] = [
+    await shop.addTask(technician, accepted),
+    await shop.addTask(technician, accepted),
+  ];
+  const phone = await open(technician);
+  const notices = text(phone, 'This task was changed by the admin');
+  await expect(text(phone, 'This browser may delete unsent work')).toBeVisible();
+  await expect(row(phone, regained)).toBeVisible();
+
+  await shop.edit(regained, { technicianId: other.id });
+  await expect(notices).toHaveCount(1);
+  await shop.edit(regained, { technicianId: technician.id });
+  await row(phone, regained).click();
+  await button(phone, 'Accept').click();
+  await expect(notices).toHaveCount(0);
+
+  for (const task of round) await shop.edit(task, { scheduledTime: '16:00' });
+  await shop.cancel(cancelled);
+  await tab(phone, 'Map').click();
+  await expect(text(phone, 'Riverside Uniforms · 3 tasks')).toBeVisible();
+  await expect(notices).toHaveCount(2);
+  await inspector(phone, 'phone-technician')('notices', button(phone, 'Clear all'));
+  await button(phone, 'Clear all').click();
+  await expect(notices).toHaveCount(0);
+
+  await tab(phone, 'Profile').click();
+  await phone.getByRole('switch', { name: 'Large text' }).click();
+  await expect(text(phone, 'Large text')).toHaveCSS('font-size', '22.5px');
+  await phone.goto(`/app/tasks/${round[0].id}`);
+  await button(phone, 'Start travel').click();
+  await phone.addStyleTag({ content: 'html { font-size: 200% }' });
+  await phone.setViewportSize({ ...PHONE, height: 640 });
+  await expect(text(phone, 'Arrived')).toHaveCSS('font-size', '32px');
+  for (const name of ['Navigate', 'Pause', 'Arrived'])
+    await expect(button(phone, name)).toBeInViewport({ ratio: 1 });
+  await inspector(phone, 'phone-technician')('twice-the-size', button(phone, 'Arrived'));
+});
 
 test('a burst of news is one toast, and all of it is behind the bell on every device', async ({
   shop,

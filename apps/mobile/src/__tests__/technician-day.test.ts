@@ -1,8 +1,11 @@
-import { phone, setAppState, setOnline } from '../../testing/phone';
+import { StyleSheet } from 'react-native';
+import { killApp, phone, setAppState, setOnline } from '../../testing/phone';
 import {
   button,
   expectNoText,
   expectText,
+  launch,
+  screen,
   settle,
   signInAs,
   tap,
@@ -20,7 +23,7 @@ async function completeTask() {
   await tap('Save');
 }
 
-test('offline, a day is accepted in one tap and each further machine takes three', async () => {
+test('offline, a day is accepted in one tap and each further machine takes four, with no typing', async () => {
   const user = await shop.hire();
   const round = [await assignTask(user), await assignTask(user), await assignTask(user)];
   await signInAs(user);
@@ -32,14 +35,37 @@ test('offline, a day is accepted in one tap and each further machine takes three
   await tap('Start travel');
   await tap('Arrived');
   await completeTask();
-  await tap('Start next machine');
-  await completeTask();
+  for (const name of ['Start next machine', 'Mark complete', 'Oiled and timed', 'Save'])
+    await tap(name);
   expectText(/2 of 3 done/);
 
   await setOnline(true);
   await settle();
   const tasks = await Promise.all(round.map((task) => shop.task(task)));
   expect(tasks.map(({ status }) => status)).toEqual(['completed', 'completed', 'accepted']);
+  expect(tasks[1].resolutionNote).toBe('Oiled and timed');
+});
+
+test('Large text enlarges the text on top of the system’s size, up to twice, and is kept', async () => {
+  const sizeOf = (words: string) =>
+    StyleSheet.flatten(screen().getByText(words).props.style).fontSize;
+  const setSystemScale = (fontScale: number) => {
+    const { Dimensions } = require('react-native');
+    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+    return settle();
+  };
+  await signInAs(await shop.hire());
+  await setSystemScale(1);
+  const usual = sizeOf('No tasks assigned');
+  await tap('Profile', 'tab');
+  await tap('Large text', 'switch');
+
+  killApp();
+  await launch();
+  await setSystemScale(1);
+  expect(sizeOf('No tasks assigned')).toBe(1.5 * usual);
+  await setSystemScale(2);
+  expect(sizeOf('No tasks assigned')).toBe(usual);
 });
 
 test('refused notifications show a banner and are told to the admin, until they are allowed', async () => {

@@ -23,7 +23,11 @@ export const DetailLine = memo(function DetailLine({
   return (
     <View style={styles.line}>
       <View style={[styles.icon, { height: (isBrief ? 18 : 21) * scale }]}>
-        <Icon name={icon} size={isBrief ? 16 : 18} color={color ?? colors.muted} />
+        <Icon
+          name={icon}
+          size={(isBrief ? 16 : 18) * Math.sqrt(scale)}
+          color={color ?? colors.muted}
+        />
       </View>
       <Text
         numberOfLines={isBrief ? Math.ceil(scale) : undefined}

@@ -3,9 +3,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/button';
-import { Text } from '@/components/text';
+import { Text, useTextScale } from '@/components/text';
 import { useShop } from '@/queries/session';
 import { colors, fonts, sizes, space, widths } from '@/theme';
+import { barTextSize } from '@/theme/text-size';
 
 interface Props {
   title?: string;
@@ -17,6 +18,7 @@ interface Props {
 /** The stock header is as low as 32 points and clips a title in large text. */
 export function Header({ title, onBack, actions, search }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
+  const fontSize = barTextSize(17, useTextScale());
   return (
     <View style={[styles.dark, { paddingTop: top }]}>
       <View style={styles.line}>
@@ -25,7 +27,13 @@ export function Header({ title, onBack, actions, search }: Props): ReactElement 
             <IconButton label={t`Back`} icon="arrow-back" color={colors.onDark} onPress={onBack} />
           )}
         </View>
-        <Text role="heading" aria-level={1} numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          aria-level={1}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[styles.title, { fontSize }]}
+        >
           {title}
         </Text>
         <View style={[styles.side, styles.actions]}>{actions}</View>

@@ -17,11 +17,13 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/icon';
 import { useIsDesk } from '@/components/layout';
+import { useTextScale } from '@/components/text';
 import { colors, fonts, sizes, space, widths } from '@/theme';
+import { barTextSize } from '@/theme/text-size';
 
 /**
  * When the browser's Back undoes one entry of the tab history, React Navigation closes the open
@@ -62,11 +64,12 @@ const RAIL: BottomTabNavigationOptions = {
 
 /** The stock bar has a fixed height, which large text would overflow. */
 function useBottomBar(): BottomTabNavigationOptions {
-  const labelHeight = 18 * useWindowDimensions().fontScale;
+  const fontSize = barTextSize(fonts.fixed.fontSize, useTextScale());
   return {
     tabBarLabelPosition: 'below-icon',
-    tabBarStyle: { height: sizes.touch + labelHeight + useSafeAreaInsets().bottom },
-    tabBarLabelStyle: { ...fonts.fixed, fontFamily: 'System' },
+    tabBarStyle: { height: sizes.touch + 1.5 * fontSize + useSafeAreaInsets().bottom },
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: { ...fonts.fixed, fontSize, fontFamily: 'System' },
   };
 }
 

@@ -45,7 +45,3 @@ export function isFolded({ tasks }: Stop<Pick<Task, 'title'>>): boolean {
   const isSameJob = tasks.every(({ title }) => title === tasks[0].title);
   return tasks.length >= FOLD_FROM[isSameJob ? 'sameJob' : 'differentJobs'];
 }
-
-export function describeProgress({ tasks, doneCount }: Stop<unknown>): string {
-  return `${doneCount} of ${tasks.length} done`;
-}

@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  note: { fontSize: fonts.badge.fontSize, color: colors.mutedOnFill, pointerEvents: 'none' },
+  note: { fontSize: fonts.fixed.fontSize, color: colors.mutedOnFill, pointerEvents: 'none' },
   link: { justifyContent: 'center', paddingLeft: space.sm, paddingRight: space.md },
   linkText: { fontWeight: '600', color: colors.primary },
 });

@@ -4,15 +4,11 @@ import { colors } from '@/theme';
 import { DetailLine } from '../detail-line';
 import { joinParts } from '../format';
 import { Icon } from '../icon';
-import { ProgressBar as Bar } from '../progress-bar';
+import { ProgressBar } from '../progress-bar';
 import { formatProgress, leadingTask, machineTag } from './stops';
 import { describePause, PauseLine, TaskCard } from './task-card';
 
 const MOST_PAUSES = 2;
-
-export function ProgressBar({ done, total }: { done: number; total: number }): ReactElement {
-  return <Bar fraction={done / total} />;
-}
 
 interface Props {
   stop: Stop<Task>;
@@ -48,9 +44,9 @@ export function StopCard({
           <DetailLine isBrief icon="layers">
             {summary ?? formatProgress(whole)}
           </DetailLine>
-          {!summary && <ProgressBar done={whole.doneCount} total={whole.tasks.length} />}
+          {!summary && <ProgressBar fraction={whole.doneCount / whole.tasks.length} />}
           {paused.map((task) => (
-            <PauseLine key={task.id}>{joinParts(machineTag(task), describePause(task))}</PauseLine>
+            <PauseLine key={task.id}>{joinParts(describePause(task), machineTag(task))}</PauseLine>
           ))}
         </>
       }

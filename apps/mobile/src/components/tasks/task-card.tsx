@@ -7,7 +7,7 @@ import { colors, fonts, statusTones, tones } from '@/theme';
 import { Badge, StatusBadge } from '../badge';
 import { DetailLine } from '../detail-line';
 import { dayOf, formatLate, formatMoment, formatSchedule, joinParts } from '../format';
-import { choiceLabel } from '../labels';
+import { priorityLabel } from '../labels';
 import { Row } from '../layout';
 import { ListCard } from '../lists/list-card';
 import { noteInWords } from '../ready-reasons';
@@ -33,12 +33,15 @@ export function TaskDate({ task, stopTasks = [task] }: DateProps): ReactElement 
   );
 }
 
+export function UrgentBadge({ task }: { task: Task }): ReactElement | null {
+  if (task.priority !== 'urgent' || !isOpen(task.status)) return null;
+  return <Badge label={priorityLabel('urgent')} icon="priority-high" tone={tones.danger} />;
+}
+
 export function TaskBadges({ task, children }: { task: Task; children?: ReactNode }): ReactElement {
   return (
     <Row style={styles.badges}>
-      {task.priority === 'urgent' && isOpen(task.status) && (
-        <Badge label={choiceLabel('urgent')} icon="priority-high" tone={tones.danger} />
-      )}
+      <UrgentBadge task={task} />
       <StatusBadge status={task.status} />
       {children}
     </Row>

@@ -6,8 +6,8 @@ import { colors, fonts, space } from '@/theme';
 import { DetailLine } from '../detail-line';
 import { FoldedText } from '../folded-text';
 import { dayOf, formatDate, joinParts } from '../format';
-import { choiceLabel } from '../labels';
-import { Card, Section, surfaces } from '../layout';
+import { typeLabel } from '../labels';
+import { Card, Row, Section } from '../layout';
 import { PhoneLinks } from '../phone-links';
 import { noteInWords } from '../ready-reasons';
 import { Text } from '../text';
@@ -21,36 +21,29 @@ function describePriority({ priority, status }: Task): string | null {
 
 interface Props {
   task: Task;
-  stopTasks?: readonly Task[];
-  badge?: ReactNode;
-  /** An icon button for the top right corner. */
-  corner?: ReactNode;
+  stopTasks: readonly Task[];
+  badge: ReactNode;
   /** Who and where, above the fault. */
-  customer?: ReactNode;
-  children?: ReactNode;
+  customer: ReactNode;
 }
 
 /** What the task is, at the top of its screen. */
-export function TaskSummary(props: Props): ReactElement {
-  const { task, stopTasks, badge, corner, customer, children } = props;
+export function TaskSummary({ task, stopTasks, badge, customer }: Props): ReactElement {
   const { resolutionNote, cancelReason } = task;
   const declineReason = task.declineReason && noteInWords(task.declineReason);
   const machine = machineOf(task);
   const pause = describePause(task);
   return (
     <Card>
-      <View style={styles.top}>
-        <View style={surfaces.grow}>
-          <TaskBadges task={task}>{badge}</TaskBadges>
-        </View>
+      <TaskBadges task={task}>{badge}</TaskBadges>
+      <Row style={styles.top}>
+        <TaskDate task={task} stopTasks={stopTasks} />
         {/* A copy that release 1.0 stored has no number until it is refreshed. */}
         {task.number > 0 && (
           <Text selectable style={[fonts.label, styles.number]}>{`#${task.number}`}</Text>
         )}
-        {corner && <View style={styles.corner}>{corner}</View>}
-      </View>
-      <TaskDate task={task} stopTasks={stopTasks} />
-      {customer && <View style={styles.customer}>{customer}</View>}
+      </Row>
+      <View style={styles.customer}>{customer}</View>
       <Text role="heading" aria-level={2} selectable style={fonts.title}>
         {task.title}
       </Text>
@@ -62,7 +55,7 @@ export function TaskSummary(props: Props): ReactElement {
         </DetailLine>
       )}
       <DetailLine icon="build">
-        {joinParts(choiceLabel(task.type), describePriority(task))}
+        {joinParts(typeLabel(task.type), describePriority(task))}
       </DetailLine>
       {pause && (
         <DetailLine icon="pause-circle-outline" color={colors.warning}>
@@ -84,7 +77,6 @@ export function TaskSummary(props: Props): ReactElement {
           {t`Reason for declining: ${declineReason}`}
         </DetailLine>
       )}
-      {children}
     </Card>
   );
 }
@@ -108,9 +100,8 @@ export function EarlierRepairs({ task }: { task: Task }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  top: { justifyContent: 'space-between' },
   number: { color: colors.muted },
-  corner: { margin: -space.sm },
   customer: {
     gap: space.md,
     marginTop: -space.sm,

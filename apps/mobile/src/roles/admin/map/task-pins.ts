@@ -1,7 +1,6 @@
 import {
   byWorkOrder,
   type Day,
-  describeProgress,
   dueOf,
   groupIntoStops,
   isFolded,
@@ -15,6 +14,7 @@ import {
 import { counted, formatTime, joinParts } from '@/components/format';
 import type { MapPin } from '@/components/map';
 import { taskPin } from '@/components/map/task-pin';
+import { formatProgress } from '@/components/tasks/stops';
 
 /** Undated work that someone holds can wait, and would only crowd today's map. */
 export function isOnMapOf(date: string, task: Task, today: string): boolean {
@@ -32,7 +32,7 @@ function captionOf(task: Task, stop: Stop<Task>, today: string): string {
     const { length } = stop.tasks;
     return joinParts('Unassigned', isFolded(stop) ? counted(length, 'task') : whenDue(task, today));
   }
-  if (isFolded(stop)) return joinParts(describeProgress(stop), task.technician?.name);
+  if (isFolded(stop)) return joinParts(formatProgress(stop), task.technician?.name);
   // The technician's own pin says who is coming.
   return isOnVisit(task.status) ? '' : joinParts(whenDue(task, today), task.technician?.name);
 }

@@ -68,7 +68,6 @@ export function MyMap({ open }: HomeProps): ReactElement {
           />
         )}
         <LocationBanner isBrief />
-        <View />
       </FixedBanners>
       <MapView
         label={t`Your position and your tasks`}

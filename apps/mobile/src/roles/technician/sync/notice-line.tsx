@@ -34,10 +34,10 @@ export function NoticeLine(props: Props): ReactElement {
         >
           {!isTextLarge && <Icon name={icon} color={tone.text} />}
           <View style={surfaces.grow}>
-            <Text role="alert" style={[fonts.label, color]}>
+            <Text role="alert" style={[isTextLarge ? fonts.badge : fonts.label, color]}>
               {title}
             </Text>
-            {detail && (isOpen || !isTextLarge) ? (
+            {detail && (isOpen !== undefined || !isTextLarge) ? (
               <Text numberOfLines={isOpen ? undefined : 1} style={[fonts.caption, color]}>
                 {detail}
               </Text>

@@ -6,7 +6,7 @@ import { Button, IconButton } from '@/components/button';
 import { formatMoment, joinParts } from '@/components/format';
 import { FieldError } from '@/components/forms/field';
 import { draftKey } from '@/components/forms/use-draft';
-import { Row } from '@/components/layout';
+import { Row, useIsTextLarge } from '@/components/layout';
 import { noteInWords } from '@/components/ready-reasons';
 import { ConfirmButton } from '@/components/sheets/confirm-button';
 import { Text } from '@/components/text';
@@ -20,8 +20,6 @@ import { fonts, tones } from '@/theme';
 import { requireStored, useTechnician, useWork } from '../use-technician';
 import { groupNotices, isSettled, type NoticeGroup } from './notice-groups';
 import { NoticeLine } from './notice-line';
-
-const MOST_SHOWN = 2;
 
 /** What was being typed for a task that has been taken away, and has nowhere else to show. */
 interface StrandedText {
@@ -202,7 +200,8 @@ export function Notices({ about = Boolean, isAboutOpenTask }: Props): ReactEleme
     if (settled.length > 0) work.dismissNotices(settled.map(({ id }) => id)).catch(reportCrash);
   }, [work, all, tasks]);
 
-  const shown = showsAll ? groups : groups.slice(0, MOST_SHOWN);
+  const mostShown = useIsTextLarge() ? 1 : 2;
+  const shown = showsAll ? groups : groups.slice(0, mostShown);
   const count = groups.length - shown.length;
   return (
     <>
@@ -215,7 +214,7 @@ export function Notices({ about = Boolean, isAboutOpenTask }: Props): ReactEleme
             <Button
               isSmall
               look="quiet"
-              label={plural(count, { one: '# more notice', other: '# more notices' })}
+              label={plural(count, { one: '# more', other: '# more' })}
               onPress={() => setShowsAll(true)}
             />
           )}

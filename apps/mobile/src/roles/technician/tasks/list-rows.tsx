@@ -77,7 +77,6 @@ export function MyTasksRow({
   onToggle,
   onSearch,
 }: Props): ReactElement {
-  const toggle = (): void => onToggle(row.key);
   switch (row.type) {
     case 'heading':
       return (
@@ -95,7 +94,11 @@ export function MyTasksRow({
       const { tasks, newCount, isUnfolded } = row;
       const count = tasks.length;
       return (
-        <Touchable aria-expanded={isUnfolded} onPress={toggle} style={styles.later}>
+        <Touchable
+          aria-expanded={isUnfolded}
+          onPress={() => onToggle(row.key)}
+          style={styles.later}
+        >
           <Row style={surfaces.grow}>
             <Text style={fonts.strong}>
               {plural(count, { one: 'Later · # task', other: 'Later · # tasks' })}
@@ -114,7 +117,12 @@ export function MyTasksRow({
     }
     case 'stop':
       return (
-        <StopCard stop={row.stop} whole={row.whole} isUnfolded={row.isUnfolded} onPress={toggle}>
+        <StopCard
+          stop={row.stop}
+          whole={row.whole}
+          isUnfolded={row.isUnfolded}
+          onPress={() => onToggle(row.foldKey)}
+        >
           <TaskMarks tasks={row.stop.tasks} />
         </StopCard>
       );
@@ -124,7 +132,7 @@ export function MyTasksRow({
           <SearchField
             label={t`Find a machine`}
             value={row.query}
-            onChangeText={(query) => onSearch(row.stopKey, query)}
+            onChangeText={(query) => onSearch(row.foldKey, query)}
           />
           {!row.hasMatches && (
             <Text

@@ -25,10 +25,13 @@ export function MachineLine({ task, whole, isSelected, onPress }: Props): ReactE
   const isPlain = status === 'accepted' || status === 'completed';
   const isAllNew = whole.tasks.every((each) => each.status === 'assigned');
   const hasBadges = !(isPlain || isAllNew) || (priority === 'urgent' && isOpen(status));
+  const lines = Math.round(useTextScale());
   const tag = machineTag(task);
   const rest = joinParts(
     task.title !== leadingTask(whole).title && task.title !== tag && task.title,
-    (machine?.serial || machine?.notes) && [machine.brand, machine.model].join(' ').trim(),
+    lines === 1 &&
+      (machine?.serial || machine?.notes) &&
+      [machine.brand, machine.model].join(' ').trim(),
   );
   return (
     <View testID={`task-${task.id}`} style={styles.indented}>
@@ -42,7 +45,7 @@ export function MachineLine({ task, whole, isSelected, onPress }: Props): ReactE
           isSelected && styles.selected,
         ]}
       >
-        <Text numberOfLines={Math.ceil(useTextScale())} style={fonts.strong}>
+        <Text numberOfLines={lines} style={fonts.strong}>
           {tag}
           {rest && <Text style={styles.rest}>{` · ${rest}`}</Text>}
         </Text>

@@ -73,7 +73,10 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
         renderItem={(row) => (
           <MyTasksRow
             {...{ row, selectedId }}
-            onOpenTask={(id) => open('Task', { id })}
+            onOpenTask={(id) => {
+              setQueries({});
+              open('Task', { id });
+            }}
             onToggle={toggle}
             onSearch={(key, query) => setQueries({ ...queries, [key]: query })}
           />

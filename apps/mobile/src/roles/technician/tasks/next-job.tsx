@@ -13,13 +13,13 @@ import { View } from 'react-native';
 import { ErrorBanner } from '@/components/banner';
 import { Button, type ButtonProps } from '@/components/button';
 import { joinParts, shopClock } from '@/components/format';
-import { Row } from '@/components/layout';
+import { Row, useIsTextLarge } from '@/components/layout';
 import { formatProgress, machineTag } from '@/components/tasks/stops';
-import { describePause, TaskBadges, TaskDate } from '@/components/tasks/task-card';
-import { Text, useTextScale } from '@/components/text';
+import { describePause, TaskDate, UrgentBadge } from '@/components/tasks/task-card';
+import { Text } from '@/components/text';
 import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { useNow } from '@/queries/session';
-import { fonts } from '@/theme';
+import { fonts, space } from '@/theme';
 import { requireStored, useWork } from '../use-technician';
 import { useTakeSteps } from './use-steps';
 
@@ -63,29 +63,27 @@ interface Props {
 
 export function NextJob({ completed, next, onOpenTask }: Props): ReactElement {
   const tasks = useWork((state) => state.tasks);
-  const lines = Math.ceil(useTextScale());
+  const isTextLarge = useIsTextLarge();
   const open = (): void => onOpenTask(next.id);
   const [stop] = groupIntoStops(tasks.filter((task) => isSameStop(task, next)));
   const isHere = isSameStop(completed, next);
   const name = isHere ? machineTag(next) : next.customer.name;
   return (
     <>
-      <View testID="next-job">
-        <Text numberOfLines={lines} style={fonts.title}>{t`Next: ${name}`}</Text>
-        {isHere && stop ? (
-          <Text numberOfLines={1} style={fonts.detail}>
-            {joinParts(formatProgress(stop), describePause(next) ?? next.title)}
+      <View testID="next-job" style={{ gap: space.xs }}>
+        <Text numberOfLines={2} style={fonts.title}>{t`Next: ${name}`}</Text>
+        {!isTextLarge && (
+          <Text numberOfLines={1} style={fonts.body}>
+            {isHere && stop
+              ? joinParts(formatProgress(stop), describePause(next) ?? next.title)
+              : joinParts(next.customer.addressText, next.title)}
           </Text>
-        ) : (
-          <>
-            <Text numberOfLines={1} style={fonts.body}>
-              {joinParts(next.customer.addressText, next.title)}
-            </Text>
-            <Row>
-              <TaskDate task={next} stopTasks={stop?.tasks} />
-              {next.priority === 'urgent' && <TaskBadges task={next} />}
-            </Row>
-          </>
+        )}
+        {!isHere && (
+          <Row>
+            <UrgentBadge task={next} />
+            <TaskDate task={next} stopTasks={stop?.tasks} />
+          </Row>
         )}
       </View>
       {isHere ? (

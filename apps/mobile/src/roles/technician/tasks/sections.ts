@@ -21,8 +21,14 @@ export type ListRow = { key: string } & (
   | { type: 'heading'; section: SectionName; toAccept: WorkTask[] }
   | { type: 'day'; day: string; toAccept: WorkTask[] }
   | { type: 'later'; tasks: WorkTask[]; newCount: number; isUnfolded: boolean }
-  | { type: 'stop'; stop: Stop<WorkTask>; whole: Stop<WorkTask>; isUnfolded: boolean }
-  | { type: 'search'; stopKey: string; query: string; hasMatches: boolean }
+  | {
+      type: 'stop';
+      foldKey: string;
+      stop: Stop<WorkTask>;
+      whole: Stop<WorkTask>;
+      isUnfolded: boolean;
+    }
+  | { type: 'search'; foldKey: string; query: string; hasMatches: boolean }
   | { type: 'task' | 'machine'; task: WorkTask; whole: Stop<WorkTask> }
 );
 
@@ -61,16 +67,18 @@ export function inSections(
     if (!isFolded(whole) || stop.tasks.length === 1)
       return stop.tasks.map((task) => ({ type: 'task', key: task.id, task, whole }));
 
-    const isUnfolded = opened.has(key);
-    const query = queries[key] ?? '';
+    // A stop stays unfolded when accepting moves it from New to Active.
+    const foldKey = isOpen(stop.tasks[0].status) ? stop.key : key;
+    const isUnfolded = opened.has(foldKey);
+    const query = queries[foldKey] ?? '';
     // The machine that is being worked on is never folded away.
     const shown = stop.tasks.filter((task) =>
       isUnfolded ? matchesMachine(task, query) : isOnVisit(task.status),
     );
-    const rows: ListRow[] = [{ type: 'stop', key, stop, whole, isUnfolded }];
+    const rows: ListRow[] = [{ type: 'stop', key, foldKey, stop, whole, isUnfolded }];
     const hasMatches = shown.length > 0;
     if (isUnfolded && (query !== '' || stop.tasks.length >= SEARCH_FROM))
-      rows.push({ type: 'search', key: `${key} search`, stopKey: key, query, hasMatches });
+      rows.push({ type: 'search', key: `${key} search`, foldKey, query, hasMatches });
     return rows.concat(shown.map((task) => ({ type: 'machine', key: task.id, task, whole })));
   }
 

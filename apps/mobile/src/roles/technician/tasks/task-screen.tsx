@@ -6,11 +6,13 @@ import { EmptyState } from '@/components/empty-state';
 import { Card, Section, useIsTextLarge } from '@/components/layout';
 import { NotLoaded } from '@/components/load-state';
 import { Page } from '@/components/page';
+import { machineTag } from '@/components/tasks/stops';
 import { EarlierRepairs, TaskSummary } from '@/components/tasks/task-summary';
 import { UnreadNote } from '@/components/tasks/unread-note';
 import { NoteComposer } from '@/components/timeline/note-composer';
 import { Timeline } from '@/components/timeline/timeline';
 import type { ScreenProps } from '@/navigation/routes';
+import { useTitle } from '@/navigation/use-title';
 import { showToast } from '@/platform/toast';
 import { NavigateTip } from '../browser-tips';
 import { VisitBanners, VisitStatus } from '../location/visit-status';
@@ -46,6 +48,8 @@ function TaskPage({ task, navigation }: Navigation & { task: WorkTask }): ReactE
 
   const isVisit = isOnVisit(task.status);
   const stopTasks = useWork((state) => state.tasks).filter((other) => isSameStop(other, task));
+  // At a round, the machine is what tells this screen from the last one.
+  useTitle(stopTasks.length > 1 ? (task.machine?.serial ?? machineTag(task)) : t`Task`);
   // Large text leaves the foot of the screen room for its buttons alone.
   const isTextLarge = useIsTextLarge();
   const status = isVisit && <VisitStatus />;

@@ -58,7 +58,7 @@ test('a stop folds to one row that counts its finished machines, and keeps the v
   expect(stop).toMatchObject({ type: 'stop', whole: { doneCount: 1, tasks: { length: 4 } } });
   expect(visit.key).toBe('machine 1');
   expect(keysOf(tasks)).not.toContain('machine 2');
-  expect(keysOf(tasks, stop.key)).toContain('machine 2');
+  expect(keysOf(tasks, stop.foldKey)).toContain('machine 2');
 });
 
 test('"Accept all" leaves an urgent task, and the tab counts stops that are due', () => {
