@@ -19,11 +19,16 @@ function usePrinting(): boolean {
   useEffect(() => {
     const media = matchMedia('print');
     const listening = new AbortController();
-    // The browser lays out its pages as soon as the event returns.
-    const set = (value: boolean): void => flushSync(() => setPrinting(value));
-    addEventListener('beforeprint', () => set(true), listening);
-    addEventListener('afterprint', () => set(media.matches), listening);
-    media.addEventListener('change', ({ matches }) => set(matches), listening);
+    // Chromium reports the screen again while it counts the pages, which would leave it only one.
+    let isUnderWay = false;
+    function update({ type }: Event): void {
+      if (type !== 'change') isUnderWay = type === 'beforeprint';
+      // The browser lays out its pages as soon as the event returns.
+      flushSync(() => setPrinting(isUnderWay || media.matches));
+    }
+    addEventListener('beforeprint', update, listening);
+    addEventListener('afterprint', update, listening);
+    media.addEventListener('change', update, listening);
     return () => listening.abort();
   }, []);
   return isPrinting;

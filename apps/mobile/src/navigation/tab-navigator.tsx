@@ -59,7 +59,13 @@ const RAIL: BottomTabNavigationOptions = {
   tabBarLabelPosition: 'below-icon',
   tabBarActiveBackgroundColor: colors.primaryTint,
   tabBarStyle: { flex: 1, minWidth: 0, paddingStart: space.xs, paddingEnd: space.xs },
-  tabBarLabelStyle: { ...fonts.fixed, fontFamily: 'System' },
+  // The stock item's padding would cut "Customers" short.
+  tabBarLabelStyle: {
+    ...fonts.fixed,
+    fontFamily: 'System',
+    maxWidth: widths.rail,
+    marginHorizontal: -space.sm,
+  },
 };
 
 /** The stock bar has a fixed height, which large text would overflow. */
