@@ -142,6 +142,7 @@ test('a redirect or a filter costs no work, and the phone says what it waits for
   await inspector(phone, 'sync')('blocked', text(phone, 'Not getting through'));
   await button(phone, 'Set this note aside').click();
   await expect.poll(async () => (await shop.task(task)).status).toBe('en_route');
+  await expect(text(phone, 'Not sent yet: 1 step')).toBeVisible();
   await phone.unrouteAll();
   await phone.goBack();
   await inspector(phone, 'sync')('set-aside', text(phone, 'Needs attention'));

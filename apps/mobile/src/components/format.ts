@@ -5,7 +5,6 @@ import {
   lateMinutes,
   MINUTE,
   type Priority,
-  type Role,
   type Task,
   type TaskType,
   usesMiles,
@@ -27,7 +26,6 @@ export const PRIORITY_LABELS: Record<Priority, string> = {
   normal: 'Normal',
   urgent: 'Urgent',
 };
-export const ROLE_LABELS: Record<Role, string> = { technician: 'Technician', admin: 'Admin' };
 
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);

@@ -2,7 +2,6 @@ import type { Reply } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
 import { Fact } from '@/components/fact';
-import { ROLE_LABELS } from '@/components/format';
 import { SaveButton } from '@/components/forms/save-button';
 import { useSavingForm } from '@/components/forms/use-saving-form';
 import { Card } from '@/components/layout';
@@ -14,6 +13,7 @@ import { newId } from '@/platform/ids';
 import { useWrite } from '../queries/use-write';
 import { LinkCard } from './link-card';
 import { MemberFields, memberFields } from './member-fields';
+import { ROLE_LABELS } from './roles';
 
 export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElement {
   const [invited, setInvited] = useState<Reply<'invite'> | null>(null);

@@ -2,8 +2,8 @@ import { inviteInput, LANGUAGES } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import type * as z from 'zod';
-import { ROLE_LABELS } from '@/components/format';
 import { FormChoice, FormText } from '@/components/forms/form-fields';
+import { ROLE_LABELS } from './roles';
 
 export const memberFields = inviteInput.omit({ id: true });
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { CallButton } from '@/components/call-button';
 import { EmptyState } from '@/components/empty-state';
 import { Fact } from '@/components/fact';
-import { joinParts, ROLE_LABELS } from '@/components/format';
+import { joinParts } from '@/components/format';
 import { Card, Row, Section } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { Page } from '@/components/page';
@@ -21,6 +21,7 @@ import { useTeam } from '../queries/team';
 import { AccountActions } from './account-actions';
 import { EditMemberSheet } from './edit-member-sheet';
 import { describeActivity, isWorking, MemberBadge } from './member-lines';
+import { ROLE_LABELS } from './roles';
 
 function MemberCard({ member }: { member: Member }): ReactElement {
   const { name, email, phone, role, language, hasAlerts } = member;

@@ -5,7 +5,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { AddButton } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
 import { EmptyState } from '@/components/empty-state';
-import { counted, joinParts, ROLE_LABELS } from '@/components/format';
+import { counted, joinParts } from '@/components/format';
 import { Row, surfaces } from '@/components/layout';
 import { ListCard } from '@/components/lists/list-card';
 import { Cell, type Column, Table } from '@/components/lists/table';
@@ -20,6 +20,7 @@ import { useTeam, useWorkTotals } from '../queries/team';
 import { describeActivity, FIGURES, isWorking, MemberBadge } from './member-lines';
 import { periodIn } from './period';
 import { PeriodBar } from './period-bar';
+import { ROLE_LABELS } from './roles';
 
 const NO_TECHNICIANS = {
   icon: 'groups',

@@ -1,0 +1,3 @@
+import type { Role } from '@dispatch/domain';
+
+export const ROLE_LABELS: Record<Role, string> = { technician: 'Technician', admin: 'Admin' };
