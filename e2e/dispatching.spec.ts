@@ -189,7 +189,9 @@ test('a double tap moves one step', async ({ shop, open }) => {
   await tap();
   await setSpeed(1);
 
-  await button(phone, 'Arrived').click({ trial: true, position: { x: width - 30, y: 20 } });
+  const arrived = button(phone, 'Arrived');
+  const position = { x: (await arrived.boundingBox()).width - 30, y: 20 };
+  await arrived.click({ trial: true, position });
   await expect.poll(async () => (await shop.task(task)).status).toBe('en_route');
 });
 

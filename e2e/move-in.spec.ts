@@ -84,7 +84,7 @@ test('a new owner gets from an empty shop and a spreadsheet to a first assigned 
   await button(desk, 'Save').click();
 
   await expect(text(desk, 'Assigned').first()).toBeVisible();
-  await button(phone, /Walking foot sticks.*Harbour Sails/).click();
+  await button(phone, /Harbour Sails.*Walking foot sticks/).click();
   await expect(text(phone, 'The pin is approximate')).toBeVisible();
   await expect(button(phone, 'Accept')).toBeVisible();
 });
@@ -117,7 +117,7 @@ test('a caller is recognised by their number, and a pasted link pins them in pla
   const similar = page.getByRole('group', { name: 'Row 3' });
   await inspectBoth(page, 'import-similar', similar);
   await button(similar, 'Add as new').click();
-  await loseOneReply(page, '/import/customers?preview=false');
+  await loseOneReply(page, '/import/customers?preview=false*');
   const start = button(page, /^Import 2 customers/);
   await start.click();
   await expect(text(page, 'nobody is added twice')).toBeVisible();

@@ -5,6 +5,11 @@ import { shop } from '../../testing/shop';
 
 withRealScreens();
 
+const systemToast = { show: jest.fn() };
+jest.doMock('react-native/Libraries/Components/ToastAndroid/ToastAndroid', () => ({
+  default: systemToast,
+}));
+
 test('an admin on a phone imports a spreadsheet, and exports the customers again', async () => {
   await signInAs(shop.admin);
   const { files }: typeof Files = require('../../testing/phone/files');
@@ -30,11 +35,10 @@ test('an admin on a phone imports a spreadsheet, and exports the customers again
     exported = files.stored.get(url!);
     return { action: 'sharedAction' };
   });
-  const hint = jest.spyOn(require('react-native').ToastAndroid, 'show').mockImplementation();
   files.picked = null;
   await tapStep('Export');
   expect(phone.process.toasts).toEqual([]);
-  expect(hint).toHaveBeenCalledTimes(isIos ? 0 : 1);
+  expect(systemToast.show).toHaveBeenCalledTimes(isIos ? 0 : 1);
   files.picked = 'content://documents/tree/Shop';
   await tapStep('Export');
   expect(phone.process.toasts).toMatchObject([{ description: 'customers-2027-03-10.xlsx' }]);

@@ -2,10 +2,13 @@ import { DOUBLE_TAP } from '@/theme';
 
 test('the second half of a double tap is ignored, also by the control that has taken the place', () => {
   const { render, fireEvent } = require('@testing-library/react-native/pure');
+  const { View } = require('react-native');
   const { Touchable } = require('../touchable');
   const pressed: string[] = [];
   const control = (name: string, isRepeatable = false) => (
-    <Touchable key={name} isRepeatable={isRepeatable} onPress={() => pressed.push(name)} />
+    <View>
+      <Touchable key={name} isRepeatable={isRepeatable} onPress={() => pressed.push(name)} />
+    </View>
   );
   const screen = render(control('first'));
   function tap(next: React.ReactElement, timestamp: number, pageX = 100) {

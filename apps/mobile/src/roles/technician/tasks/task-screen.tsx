@@ -83,9 +83,13 @@ function TaskPage({ task, navigation }: Navigation & { task: WorkTask }): ReactE
             <SyncBadge mark={task.sync} />
           </>
         }
-        customer={<VisitCustomer task={task} hasNavigate={!isTextLarge || !isHeld(task.status)} />}
+        customer={
+          <>
+            <VisitCustomer task={task} hasNavigate={!isTextLarge || !isHeld(task.status)} />
+            {isVisit && <NavigateTip />}
+          </>
+        }
       />
-      {isVisit && <NavigateTip />}
       <EarlierRepairs task={task} />
       <VisitMap task={task} />
       <Section title={t`Timeline`}>
