@@ -8,7 +8,7 @@ import { Touchable } from '@/components/touchable';
 import { useNow } from '@/queries/session';
 import { colors, fonts, radii, space, statusTones } from '@/theme';
 import { useWeek } from '../queries/tasks';
-import { type Drop, useDropTarget } from './pointer';
+import { type Drop, useDropTarget, useTooltip } from './pointer';
 
 const DAYS_IN_ROW = 7;
 const DAY_WIDTH = 68;
@@ -36,16 +36,18 @@ function DayButton({ day, counts, date, onChange, onDrop }: DayProps): ReactElem
   const unassigned = counts?.unassigned ?? 0;
   const weekday = formatDate(day, { weekday: 'short' });
   const name = day === dayOf(now) ? 'Today' : `${weekday} ${Number(day.slice(8))}`;
+  const label = joinParts(
+    formatDay(day, now),
+    counts && counted(counts.stops, 'stop'),
+    unassigned > 0 && `${unassigned} to assign`,
+  );
+  useTooltip(cell, label);
   return (
     <View ref={cell} testID={`day-${day}`} style={isDesk ? styles.deskDay : styles.phoneDay}>
       <Touchable
         isRepeatable
         isSelected={isShown}
-        aria-label={joinParts(
-          formatDay(day, now),
-          counts && counted(counts.stops, 'stop'),
-          unassigned > 0 && `${unassigned} to assign`,
-        )}
+        aria-label={label}
         onPress={() => onChange(day)}
         style={[styles.day, isShown && styles.shown, hanging && styles.target]}
       >
@@ -57,7 +59,7 @@ function DayButton({ day, counts, date, onChange, onDrop }: DayProps): ReactElem
         </Text>
         <View style={styles.counts}>
           <Text style={[fonts.strong, !counts?.stops && styles.none]}>{counts?.stops ?? ' '}</Text>
-          {unassigned > 0 && <View style={styles.unassigned} />}
+          {unassigned > 0 && <Text style={styles.unassigned}>{unassigned}</Text>}
         </View>
       </Touchable>
     </View>
@@ -111,10 +113,12 @@ const styles = StyleSheet.create({
   counts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   none: { fontWeight: '400', color: colors.mutedOnFill },
   unassigned: {
-    width: space.sm,
-    height: space.sm,
-    borderWidth: 2,
+    ...fonts.fixed,
+    paddingHorizontal: space.xs,
+    borderWidth: 1,
     borderRadius: radii.round,
     borderColor: statusTones.unassigned.solid,
+    color: statusTones.unassigned.text,
+    backgroundColor: statusTones.unassigned.tint,
   },
 });

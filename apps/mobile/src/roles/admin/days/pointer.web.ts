@@ -1,6 +1,7 @@
 import {
   draggable,
   dropTargetForElements,
+  monitorForElements,
 } from '@atlaskit/pragmatic-drag-and-drop/adapter/element-adapter';
 import { setCustomNativeDragPreview } from '@atlaskit/pragmatic-drag-and-drop/utils/set-custom-native-drag-preview';
 import type { Task } from '@dispatch/domain';
@@ -35,6 +36,19 @@ function drawLabel(container: HTMLElement, tasks: Task[]): void {
   });
 }
 
+/** A toast lies over the last lanes, and would take their drop. */
+function hideToastsUntilDrop(): void {
+  const style = document.head.appendChild(document.createElement('style'));
+  style.textContent = '[data-sonner-toaster] { visibility: hidden }';
+  // The tile itself may be gone by then, if someone else has moved it.
+  const stop = monitorForElements({
+    onDrop() {
+      style.remove();
+      stop();
+    },
+  });
+}
+
 export const useDraggable: typeof Phone.useDraggable = (tile, drag) => {
   const isDesk = useIsDesk();
   const currentDrag = useEffectEvent(drag);
@@ -55,7 +69,10 @@ export const useDraggable: typeof Phone.useDraggable = (tile, drag) => {
           nativeSetDragImage,
           render: ({ container }) => drawLabel(container, currentDrag().tasks),
         }),
-      onDragStart: () => element.style.setProperty('opacity', '0.4'),
+      onDragStart() {
+        element.style.setProperty('opacity', '0.4');
+        hideToastsUntilDrop();
+      },
       onDrop: () => element.style.removeProperty('opacity'),
     });
   }, [tile, isDesk]);

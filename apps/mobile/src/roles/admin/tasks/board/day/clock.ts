@@ -7,7 +7,7 @@ import type { Lane, Tile } from './lanes';
 export const QUARTER_HOUR = 15;
 export const TILE_GAP = 2;
 export const HEAD_WIDTH = 176;
-export const UNTIMED_TILE_WIDTH = 128;
+export const UNTIMED_TILE_WIDTH = 120;
 /** The least that a tile takes, with the gap below it. */
 export const ROW_HEIGHT = sizes.touch + TILE_GAP;
 /** The gap above a lane's tiles, and its rule. */
@@ -19,8 +19,8 @@ const EMPTY_UNTIMED_WIDTH = 64;
 /** A shop that gives no times gets the clock's room for its tiles. */
 const LEAST_CLOCK_WIDTH = { withTimes: 720, without: 460 };
 const NARROWEST_TILE = { least: 72, most: 112 };
-/** The heights of a lane's tiles, tried in turn until the day fits. A day that never fits scrolls. */
-const TILE_ROOMS = [2 * ROW_HEIGHT, 76, 62, ROW_HEIGHT] as const;
+/** A day that never fits scrolls, with the usual height. */
+const TILE_ROOM = { most: 106, usual: 76 };
 
 export interface Clock {
   /** The working hours, and any others in which something happens. */
@@ -31,7 +31,12 @@ export interface Clock {
 
 export function clockFor(lanes: Lane[], width: number, nowMinutes: number | null): Clock {
   const tiles = lanes.flatMap((lane) => lane.tiles);
-  const spans = tiles.flatMap(({ span }) => span ?? []);
+  // Setting off a few minutes early is not worth an hour of every lane.
+  const spans = tiles.flatMap(({ span, isActual }) =>
+    span
+      ? { ...span, start: isActual ? Math.min(span.end, span.start + QUARTER_HOUR) : span.start }
+      : [],
+  );
   if (nowMinutes !== null) spans.push({ start: nowMinutes, end: nowMinutes });
   spans.push({ start: WORKING_HOURS.from * 60, end: WORKING_HOURS.to * 60 });
   const isUsed = (hour: number): boolean =>
@@ -131,5 +136,6 @@ export function tileRoomFor(lanes: Lane[], clock: Clock, height: number): number
   const needs = lanes.map((lane) => roomNeeded(lane, clock));
   const fits = (room: number): boolean =>
     needs.reduce((sum, need) => sum + Math.max(need, room) + LANE_FRAME, 0) <= height;
-  return TILE_ROOMS.find(fits) ?? TILE_ROOMS[1];
+  for (let room = TILE_ROOM.most; room >= ROW_HEIGHT; room -= 1) if (fits(room)) return room;
+  return TILE_ROOM.usual;
 }

@@ -260,7 +260,7 @@ const upright = { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none'
 const styles = StyleSheet.create({
   clock: { flex: 1, overflow: 'hidden' },
   target: { backgroundColor: colors.primaryTint },
-  hour: { ...upright, width: 1, backgroundColor: colors.fill },
+  hour: { ...upright, width: 1, backgroundColor: colors.border },
   firstHour: { backgroundColor: colors.borderStrong },
   now: { ...upright, width: 2, marginLeft: -1, backgroundColor: colors.accent },
   ruler: { flexDirection: 'row' },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { counted, joinParts } from '@/components/format';
 import { Icon } from '@/components/icon';
-import { surfaces } from '@/components/layout';
+import { surfaces, useIsDesk } from '@/components/layout';
 import { Menu } from '@/components/menu';
 import { Touchable } from '@/components/touchable';
 import { callPhone } from '@/platform/links';
@@ -53,6 +53,7 @@ function linesOf(
 /** `isTall` gives its words two lines each. */
 export function LaneHead({ lane, isTall }: { lane: Lane; isTall?: boolean }): ReactElement {
   const day = useDaySettings();
+  const isDesk = useIsDesk();
   const { clock } = useSession();
   const { person, name } = lane;
   const open = lane.stops.flatMap(({ tasks }) => tasks).filter(({ status }) => isOpen(status));
@@ -61,7 +62,7 @@ export function LaneHead({ lane, isTall }: { lane: Lane; isTall?: boolean }): Re
 
   const words = (
     <View style={surfaces.grow}>
-      <Text numberOfLines={isTall ? 2 : 1} style={styles.name}>
+      <Text numberOfLines={isTall ? 2 : 1} style={isDesk ? styles.name : fonts.title}>
         {name}
       </Text>
       {lines.map(({ words, color = colors.mutedOnFill }) => (

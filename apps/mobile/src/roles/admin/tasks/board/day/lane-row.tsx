@@ -13,6 +13,9 @@ import { Machines, TileGrid } from './tile-grid';
 
 const UNASSIGNED = { tileWidth: 160, mostRows: 5 };
 
+/** From this height, a lane's head has room for five lines. */
+const TALL_ROOM = 84;
+
 const groupProps = ({ key, name }: Lane) =>
   ({ role: 'group', 'aria-label': name, testID: `lane-${key}` }) as const;
 
@@ -70,7 +73,7 @@ function UnfoldedStops({ tiles }: { tiles: Tile[] }): ReactElement[] {
 export function LaneList({ lane }: { lane: Lane }): ReactElement {
   return (
     <View {...groupProps(lane)}>
-      <LaneHead lane={lane} />
+      <LaneHead lane={lane} isTall />
       <AllTiles lane={lane} />
     </View>
   );
@@ -112,7 +115,7 @@ export function LaneRow({
     <View {...groupProps(lane)} style={[styles.lane, person?.isAway && styles.away]}>
       <View style={styles.line}>
         <DropZone to={person ? { technicianId } : null} style={styles.head}>
-          <LaneHead lane={lane} isTall={room >= 2 * ROW_HEIGHT} />
+          <LaneHead lane={lane} isTall={room >= TALL_ROOM} />
         </DropZone>
         <DropZone
           to={person ? { technicianId, scheduledFor: date, scheduledTime: null } : null}

@@ -3,15 +3,13 @@ import {
   byWorkOrder,
   type Day,
   dueOf,
-  foldPhoneForSearch,
   groupIntoStops,
   isFolded,
   isOnVisit,
   isOpen,
   isWorkOn,
   lengthOf,
-  machineOf,
-  matchesSearch,
+  matchesTask,
   minutesOfDay,
   overlappingStops,
   type Span,
@@ -83,20 +81,6 @@ function actualSpan(tasks: Task[], { date, today }: Day, now: WallClock): Span |
   return { start, end: Math.max(last, arrival + lengthOf(tasks)) };
 }
 
-function isFound(task: Task, search: string): boolean {
-  const { name, addressText, phone } = task.customer;
-  const words = [
-    `#${task.number}`,
-    task.title,
-    task.description,
-    task.pauseReason,
-    machineOf(task),
-    name,
-    addressText,
-  ];
-  return matchesSearch([...words, phone && foldPhoneForSearch(phone)].join(' '), search);
-}
-
 /** An address ends with its district or town, so read backwards it puts neighbours side by side. */
 const areaOf = ({ customer }: Task): string => customer.addressText.split(',').reverse().join();
 
@@ -121,7 +105,7 @@ export function lanesOf(day: Day, nowMs: number, search = ''): [Lane, ...Lane[]]
       const clash =
         isAway && stop.tasks.some(isOfDay) ? 'Away' : overlapping.has(stop.key) ? 'Overlaps' : null;
       return (folds ? [stop.tasks] : stop.tasks.map((task) => [task]))
-        .filter((tasks) => !search || tasks.some((task) => isFound(task, search)))
+        .filter((tasks) => !search || tasks.some((task) => matchesTask(task, search)))
         .map((tasks): Tile => {
           const actual = actualSpan(tasks, day, now);
           const span = actual ?? booked;
@@ -150,7 +134,10 @@ export function lanesOf(day: Day, nowMs: number, search = ''): [Lane, ...Lane[]]
         ? date === today && !task.scheduledFor
         : date >= today && ['undated', 'overdue'].includes(dueOf(task, today));
     const isShown = (task: Task): boolean => isOfDay(task) || couldJoin(task);
-    const stops = groupIntoStops([...done, ...open.filter(isShown)]);
+    const shown = open.filter(isShown);
+    // On a later day, what could join it follows what is booked for it.
+    if (date > today) shown.sort((a, b) => Number(isOfDay(b)) - Number(isOfDay(a)));
+    const stops = groupIntoStops([...done, ...shown]);
     return {
       key: technicianId ?? 'unassigned',
       name,

@@ -25,6 +25,8 @@ export interface TileWords {
   name: string;
   place: string;
   details: string[];
+  /** It is going to plan, so its marks may give way to the rest. */
+  isQuiet: boolean;
   stripe: string;
   /** Only a visit under way, and work that needs a person, are tinted. */
   tone: Tone | null;
@@ -32,7 +34,7 @@ export interface TileWords {
 
 function whenOf(task: Task, { date, today }: DaySettings): string | null {
   const time = task.scheduledTime && formatTime(task.scheduledTime);
-  if (task.completedAt) return formatClock(task.completedAt);
+  if (task.completedAt) return null;
   if (task.scheduledFor === date) return time;
   if (!task.scheduledFor) return 'No date';
   if (isOverdue(task, today)) return null;
@@ -59,6 +61,7 @@ export function wordsOf(
     isOverdue(task, day.today) && 'Overdue',
   );
   const pause = paused.length > 0 && (tile.isFolded ? `${paused.length} paused` : 'Paused');
+  const warnings = marked(colors.warning, tile.clash, pause, hasNote && 'New note');
   const isUnassigned = status === 'unassigned';
   const progress = isUnassigned ? counted(tile.tasks.length, 'task') : formatProgress(tile.stop);
   const own = statusTones[status];
@@ -66,9 +69,10 @@ export function wordsOf(
   return {
     marks: [
       ...alarms,
-      ...marked(colors.warning, tile.clash, pause, hasNote && 'New note'),
+      ...warnings,
       ...marked(colors.text, !isInStop && whenOf(task, day), tile.isFolded && progress),
       ...marked(own.text, !isUnassigned && (tile.isFolded || !pause) && STATUS_LABELS[status]),
+      ...marked(colors.mutedOnFill, task.completedAt && formatClock(task.completedAt)),
     ],
     name: isInStop ? machineTag(task) : task.customer.name,
     place: isInStop ? (paused[0]?.pauseReason ?? task.title) : task.customer.addressText,
@@ -77,6 +81,7 @@ export function wordsOf(
       !isInStop && task.title,
       !tile.isFolded && machineOf(task),
     ].filter((detail): detail is string => !!detail),
+    isQuiet: ['accepted', 'completed'].includes(status) && alarms.length + warnings.length === 0,
     stripe: own.solid,
     tone: tile.clash
       ? tones.warning

@@ -21,8 +21,10 @@ import { isUnfinished, type Tile } from './lanes';
 import { type TileWords, wordsOf } from './tile-words';
 
 const LINE_HEIGHT = 14;
-/** From this width, a name has room on one line. */
-const WIDE = 150;
+/** Roughly, at a tile's type size. */
+const LETTER_WIDTH = 6.5;
+/** Added to a colour, to make it see-through. */
+const PALE = '80';
 
 interface Props {
   tile: Tile;
@@ -31,6 +33,15 @@ interface Props {
   height?: number;
   isOnClock?: boolean;
   isInStop?: boolean;
+}
+
+/** An address that is too long gives its street a line without the number, and its district another. */
+function addressLines(address: string, width: number): string[] {
+  const fits = (text: string): boolean => text.length * LETTER_WIDTH <= width;
+  if (fits(address)) return [address];
+  const [street = '', ...rest] = address.split(/,\s*/);
+  const short = fits(street) ? street : street.replace(/^\d+[a-z]?\s+/i, '');
+  return rest.length > 0 ? [short, rest.join(', ')] : [short];
 }
 
 /** Lines for which there is no room wrap into a second column, out of sight, so that none is cut in half. */
@@ -47,10 +58,12 @@ function BoxText({
 }): ReactElement {
   const lines = Math.floor(height / LINE_HEIGHT);
   const twoFrom = (needed: number): number => (lines >= needed ? 2 : 1);
+  const address = addressLines(words.place, width);
+  const markLines = words.isQuiet ? 1 : twoFrom(5);
   return (
     <View style={[styles.box, { height: lines * LINE_HEIGHT }]}>
       {words.marks.length > 0 && (
-        <View style={[styles.marks, { maxHeight: twoFrom(width < WIDE ? 6 : 5) * LINE_HEIGHT }]}>
+        <View style={[styles.marks, { maxHeight: markLines * LINE_HEIGHT }]}>
           {words.marks.map(({ text, color }) => (
             <Text key={text} numberOfLines={1} style={[styles.mark, { color }]}>
               {text}
@@ -64,9 +77,15 @@ function BoxText({
       >
         {words.name}
       </Text>
-      <Text numberOfLines={twoFrom(5)} style={[styles.line, styles.place]}>
-        {words.place}
-      </Text>
+      {(lines > 3 ? address : [address.join(', ')]).map((line, index) => (
+        <Text
+          key={index}
+          numberOfLines={address.length > 1 ? 1 : twoFrom(6)}
+          style={[styles.line, styles.place]}
+        >
+          {line}
+        </Text>
+      ))}
       {words.details.map((detail, index) => (
         <Text key={index} numberOfLines={1} style={styles.line}>
           {detail}
@@ -132,7 +151,11 @@ function Face({ tile, width, height, isOnClock = false, isInStop = false }: Prop
   const isDone = !isUnfinished(tile);
 
   return (
-    <View ref={cell} testID={isFolded ? `stop-${stop.tasks[0].id}` : `task-${key}`}>
+    <View
+      ref={cell}
+      testID={isFolded ? `stop-${stop.tasks[0].id}` : `task-${key}`}
+      style={styles.cell}
+    >
       <Touchable
         {...press}
         aria-label={label}
@@ -142,7 +165,7 @@ function Face({ tile, width, height, isOnClock = false, isInStop = false }: Prop
         style={[
           styles.tile,
           height ? { width, height } : styles.row,
-          tone && { backgroundColor: tone.tint, borderColor: tone.solid },
+          tone && { backgroundColor: tone.tint + PALE, borderColor: tone.solid + PALE },
           isDone && styles.done,
           { borderLeftColor: stripe },
           (checked === true || isCurrent) && styles.marked,
@@ -181,6 +204,7 @@ export const DayTile = memo(
 const small = { ...fonts.fixed, lineHeight: LINE_HEIGHT, textAlign: 'left' } as const;
 
 const styles = StyleSheet.create({
+  cell: { borderRadius: radii.small, backgroundColor: colors.card },
   tile: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -1,13 +1,12 @@
-import { isOnVisit } from '@dispatch/domain';
-import { type ReactElement, useCallback, useContext, useState } from 'react';
+import { type ReactElement, useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
-import { formatDate } from '@/components/format';
 import { Sheet } from '@/components/sheets/sheet';
 import { describeTasks } from '../../../assign/batch';
+import { describePastDay } from '../../../assign/day-choice';
 import { isAt, showRefusals } from '../../../assign/move-sender';
-import { UnderWayWarnings } from '../../../assign/under-way-warning';
+import { UnderWayWarnings, useNeedsWarning } from '../../../assign/under-way-warning';
 import { showMoveFailure, useMove } from '../../../assign/use-move';
 import type { Drop } from '../../../days/pointer';
 import { SelectionContext } from '../selection/selection';
@@ -18,14 +17,18 @@ function pastDayOf({ tasks, to: { scheduledFor } }: Drop, today: string): string
   return scheduledFor && scheduledFor < today && isNew ? scheduledFor : undefined;
 }
 
-const takesVisit = ({ tasks, to: { plannedMinutes, scheduledTime, ...to } }: Drop): boolean =>
-  tasks.some((task) => isOnVisit(task.status) && !isAt(task, to));
-
 /** Moves dropped tasks at once, unless a visit is under way or the day is over. `sheet` then asks. */
 export function useDrop(today: string): { onDrop: (drop: Drop) => void; sheet?: ReactElement } {
   const move = useMove();
   const selection = useContext(SelectionContext);
   const [asking, setAsking] = useState<Drop>();
+
+  const needsWarning = useNeedsWarning();
+  const takesWork = ({ tasks, to: { plannedMinutes, scheduledTime, ...to } }: Drop): boolean =>
+    tasks.some((task) => needsWarning(task) && !isAt(task, to));
+  // Read at the drop, so that news for Needs attention does not redraw every tile.
+  const latest = useRef(takesWork);
+  useEffect(() => void (latest.current = takesWork));
 
   const carryOut = useCallback(
     ({ tasks, to }: Drop) => {
@@ -43,24 +46,24 @@ export function useDrop(today: string): { onDrop: (drop: Drop) => void; sheet?: 
     ({ tasks, to }: Drop) => {
       const drop = { tasks: tasks.filter((task) => !isAt(task, to)), to };
       if (drop.tasks.length === 0) return;
-      (takesVisit(drop) || pastDayOf(drop, today) ? setAsking : carryOut)(drop);
+      (latest.current(drop) || pastDayOf(drop, today) ? setAsking : carryOut)(drop);
     },
     [carryOut, today],
   );
   if (!asking) return { onDrop };
 
   const pastDay = pastDayOf(asking, today);
-  const isReassigned = takesVisit(asking) && asking.to.technicianId !== undefined;
+  const isReassigned = takesWork(asking) && asking.to.technicianId !== undefined;
   const sheet = (
     <Sheet
-      title={pastDay ? 'Move to a past day?' : 'Move a visit under way?'}
+      title={pastDay ? 'Move to a past day?' : 'Move work that has begun?'}
       onClose={() => setAsking(undefined)}
     >
       <DetailLine icon="assignment">{describeTasks(asking.tasks)}</DetailLine>
       {pastDay && (
         <Banner
           icon="history"
-          title={`${formatDate(pastDay)} is in the past`}
+          title={describePastDay(pastDay)}
           lines={['The work would be overdue at once.']}
         />
       )}

@@ -3,8 +3,6 @@ import { Sheet } from '@/components/sheets/sheet';
 import { useNow } from '@/queries/session';
 import { DayChoice, nearDays } from '../../../assign/day-choice';
 
-export { dayFromAddress } from '../../../days/day-from-address';
-
 interface Props {
   onChoose: (day: string) => void;
   onClose: () => void;
