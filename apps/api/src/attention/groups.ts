@@ -55,7 +55,8 @@ export async function attentionGroups(sql: Sql, now: number, timeZone?: string):
     // Late work that someone is already at needs no admin.
     .where('status', 'not in', VISIT_STATUSES)
     .whereRef('dismissedDay', 'is distinct from', 'scheduledFor')
-    .orderBy('scheduledFor', 'desc')
+    // Sorting by the bare column would lead SQLite to its index after all.
+    .orderBy((eb) => eb.fn.coalesce('scheduledFor', eb.val('')), 'desc')
     .orderBy('seq', 'desc')
     .execute();
 

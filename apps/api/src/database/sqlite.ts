@@ -26,6 +26,29 @@ class Dialect extends SqliteDialect {
   }
 }
 
+/** The driver takes twice as long to hand over a row as an object than as an array. */
+function withQuickRows(statement: BetterSqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values: unknown): object {
+    const row: Record<string, unknown> = { ...blank };
+    names.forEach((name, column) => (row[name] = (values as unknown[])[column]));
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    run: (parameters) => statement.run(parameters),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 export function openSqlite(filename: string): Database {
   const file = new BetterSqlite(filename);
   file.pragma('journal_mode = WAL');
@@ -36,7 +59,7 @@ export function openSqlite(filename: string): Database {
     max: 500,
     maxSize: 500_000,
     sizeCalculation: (_, text) => text.length,
-    memoMethod: (text) => file.prepare(text),
+    memoMethod: (text) => withQuickRows(file.prepare(text)),
   });
   const sql = new Kysely<Tables>({
     dialect: new Dialect({

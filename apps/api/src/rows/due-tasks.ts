@@ -1,3 +1,4 @@
+import { OPEN_STATUSES } from '@dispatch/domain';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Tables } from '../database/tables';
 
@@ -6,5 +7,6 @@ export function isOverdueOn(
   eb: ExpressionBuilder<Tables, 'tasks'>,
   today: string,
 ): Expression<SqlBool> {
-  return eb('scheduledFor', '<', today).and('closedAt', 'is', null);
+  // By status, since SQLite would otherwise read every past day through that column's index.
+  return eb('status', 'in', OPEN_STATUSES).and('scheduledFor', '<', today);
 }

@@ -98,10 +98,11 @@ export const getWeek: Handler<'getWeek'> = async ({ db, now }, { query }) => {
     .select(['id', 'customerId', 'technicianId', 'status', 'scheduledFor', 'scheduledTime'])
     .select(['createdAt', 'completedAt'])
     .where('deletedAt', 'is', null);
+  // A task that is read twice still makes one stop.
   const rows = await select
     .where((eb) => belongsTo(eb, from, addDays(from, DAYS_IN_WEEK - 1), timeZone))
-    .union(select.where((eb) => isOverdueOn(eb, today)))
-    .union(select.where('status', 'in', VISIT_STATUSES))
+    .unionAll(select.where((eb) => isOverdueOn(eb, today)))
+    .unionAll(select.where('status', 'in', VISIT_STATUSES))
     .execute();
   const tasks = rows.map((row) => ({ ...row, createdAt: toInstant(row.createdAt) }));
 
