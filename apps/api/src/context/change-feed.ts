@@ -1,7 +1,6 @@
 import { type Actor, SECOND, type Topic } from '@dispatch/domain';
 import type { Logger } from 'pino';
 import type { Database, Sql } from '../database/database';
-import { prepared } from '../database/prepared';
 
 /** A technician's id, or `ADMINS`, who all see the same. */
 export type Audience = string;
@@ -13,17 +12,6 @@ export function audienceOf({ id, role }: Actor): Audience {
   return role === 'admin' ? ADMINS : id;
 }
 
-const countChange = prepared((sql, change: { audience: Audience; topic: Topic }) =>
-  sql
-    .insertInto('changeCounters')
-    .values({ audience: change.audience, topic: change.topic, count: 1 })
-    .onConflict((row) =>
-      row
-        .columns(['audience', 'topic'])
-        .doUpdateSet((eb) => ({ count: eb('changeCounters.count', '+', 1) })),
-    ),
-);
-
 /** The counters are the truth, and commit with the change. A wake only says "look at them now". */
 export async function recordChanges(
   db: Database,
@@ -31,8 +19,18 @@ export async function recordChanges(
   changes: Map<Audience, Iterable<Topic>>,
 ): Promise<void> {
   if (changes.size === 0) return;
-  for (const [audience, topics] of changes)
-    for (const topic of topics) await countChange(tx, { audience, topic });
+  const rows = [...changes].flatMap(([audience, topics]) =>
+    [...topics].map((topic) => ({ audience, topic, count: 1 })),
+  );
+  await tx
+    .insertInto('changeCounters')
+    .values(rows)
+    .onConflict((row) =>
+      row
+        .columns(['audience', 'topic'])
+        .doUpdateSet((eb) => ({ count: eb('changeCounters.count', '+', 1) })),
+    )
+    .execute();
   await db.broadcast(tx, [...changes.keys()]);
 }
 

@@ -1,21 +1,9 @@
 import type { Status } from '@dispatch/domain';
 import type { Sql } from '../database/database';
-import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
 
 /** The owner under which every task is counted, besides its technician. */
 export const WHOLE_SHOP = 'shop';
-
-const addToCount = prepared((sql, { owner, status, count }: Tables['taskCounts']) =>
-  sql
-    .insertInto('taskCounts')
-    .values({ owner, status, count })
-    .onConflict((row) =>
-      row
-        .columns(['owner', 'status'])
-        .doUpdateSet((eb) => ({ count: eb('taskCounts.count', '+', eb.ref('excluded.count')) })),
-    ),
-);
 
 /** Adds up a transaction's changes to the stored counts, so that each count is written once. */
 export class CountChanges {
@@ -29,6 +17,16 @@ export class CountChanges {
   }
 
   async save(sql: Sql): Promise<void> {
-    for (const row of this.rows.values()) if (row.count !== 0) await addToCount(sql, row);
+    const rows = [...this.rows.values()].filter(({ count }) => count !== 0);
+    if (rows.length === 0) return;
+    await sql
+      .insertInto('taskCounts')
+      .values(rows)
+      .onConflict((row) =>
+        row
+          .columns(['owner', 'status'])
+          .doUpdateSet((eb) => ({ count: eb('taskCounts.count', '+', eb.ref('excluded.count')) })),
+      )
+      .execute();
   }
 }

@@ -6,7 +6,8 @@ class Placeholder {
 }
 
 /**
- * A query that is built once for each engine: building one costs more than SQLite takes to run it.
+ * A query that is built once for each engine. It is for the path of a ping, whose queries cost more
+ * to build than to run. Elsewhere it gains a tenth at most.
  * `build` gets a placeholder for each parameter, so it may only pass them on as values.
  */
 export function prepared<Params extends object, Row>(

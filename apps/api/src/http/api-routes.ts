@@ -9,7 +9,7 @@ import { handlers } from './handlers';
 import { RequestError, rateLimited } from '../foundation/request-error';
 import { zoneFor } from '../rows/shop-rows';
 import { JsonBody, sendFile, sendJson } from './send';
-import { createSharedReads, SHARED_BY_ADMINS } from './shared-reads';
+import { createSharedReads } from './shared-reads';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -96,7 +96,7 @@ export async function registerApiRoutes(app: FastifyInstance, context: Context):
           onDisconnect: (listener) =>
             reply.raw.destroyed ? listener() : void reply.raw.once('close', listener),
         } as Call<RouteName>;
-        const result = await (SHARED_BY_ADMINS.has(name) && request.caller?.role === 'admin'
+        const result = await (name === 'listLive'
           ? shareRead(request.url, async () => new JsonBody((await handler(context, call)) ?? {}))
           : handler(context, call));
         if (route.download && result instanceof Uint8Array)

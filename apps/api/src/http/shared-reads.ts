@@ -1,18 +1,8 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { RouteName } from '@dispatch/domain';
-
-/** What the admins' screens fetch again after a change, and is the same for every admin. */
-export const SHARED_BY_ADMINS: ReadonlySet<RouteName> = new Set([
-  'listLive',
-  'listTasks',
-  'countTasks',
-  'getDay',
-  'listAttention',
-] as const);
 
 /**
- * A change wakes every admin at the same moment, so equal requests that arrive together share one
- * read. It starts after the last of them came, and is therefore never older than a request.
+ * Pings wake every admin's live map at the same moment, so equal requests that arrive together share
+ * one read. It starts after the last of them came, and is therefore never older than a request.
  */
 export function createSharedReads<T>(): (url: string, read: () => Promise<T>) => Promise<T> {
   const waiting = new Map<string, Promise<T>>();

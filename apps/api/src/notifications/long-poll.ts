@@ -1,6 +1,5 @@
 import { LONG_POLL_MS, type Reply, SECOND, topicSchema } from '@dispatch/domain';
 import type { Sql } from '../database/database';
-import { prepared } from '../database/prepared';
 import type { Handler } from '../context/handler';
 import { invalid, rateLimited } from '../foundation/request-error';
 import { type Audience, audienceOf } from '../context/change-feed';
@@ -9,10 +8,6 @@ export const MAX_OPEN_POLLS = { own: 32, all: 10_000 };
 
 const TOPICS = topicSchema.options;
 const CURSOR = new RegExp(`^\\d+(\\.\\d+){${TOPICS.length - 1}}$`);
-
-const selectCounters = prepared((sql, { audience }: { audience: Audience }) =>
-  sql.selectFrom('changeCounters').select(['topic', 'count']).where('audience', '=', audience),
-);
 
 /**
  * A cursor holds one counter for each topic, and a topic has changed when its counter differs. It
@@ -23,7 +18,11 @@ async function changesSince(
   audience: Audience,
   after: string | undefined,
 ): Promise<Reply<'waitForChanges'>> {
-  const rows = await selectCounters(sql, { audience });
+  const rows = await sql
+    .selectFrom('changeCounters')
+    .select(['topic', 'count'])
+    .where('audience', '=', audience)
+    .execute();
   const counts = TOPICS.map((topic) => rows.find((row) => row.topic === topic)?.count ?? 0);
   const seen = after?.split('.').map(Number) ?? counts;
   return { cursor: counts.join('.'), topics: TOPICS.filter((_, i) => counts[i] !== seen[i]) };

@@ -8,7 +8,6 @@ import {
 } from '@dispatch/domain';
 import { type InferResult, sql as raw } from 'kysely';
 import type { Sql } from '../database/database';
-import { prepared } from '../database/prepared';
 import { because, found } from '../foundation/request-error';
 
 /** A task with what only the server needs to know about it. */
@@ -192,13 +191,9 @@ function toStored(
   return { task: toTask(row), statusVersion, statusAt, isDeleted: deletedAt !== null };
 }
 
-const selectById = prepared((sql, { id }: { id: string }) =>
-  selectTasks(sql).select(STORED).where('tasks.id', '=', id),
-);
-
 /** Also finds a deleted task, and anybody's. */
 export async function findTask(sql: Sql, id: string): Promise<StoredTask | undefined> {
-  const [row] = await selectById(sql, { id });
+  const row = await selectTasks(sql).select(STORED).where('tasks.id', '=', id).executeTakeFirst();
   return row && toStored(row);
 }
 

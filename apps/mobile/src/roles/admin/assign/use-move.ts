@@ -4,6 +4,7 @@ import { createContext, useCallback, useContext, useEffect, useState } from 'rea
 import { formatDuration, formatSchedule, messageOf } from '@/components/format';
 import { newId } from '@/platform/ids';
 import { dismissToast, showToast } from '@/platform/toast';
+import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
 import {
   afterMove,
@@ -47,7 +48,7 @@ function wayBack(before: Task, to: Destination): Destination {
 /** Whoever was chosen came from the lanes or the picker, and so is among the replies at hand. */
 function technicianAtHand(queryClient: QueryClient, id: string): Task['technician'] {
   const person = queryClient
-    .getQueriesData<Partial<Day> | Workload[]>({ queryKey: ['tasks'] })
+    .getQueriesData<Partial<Day> | Workload[]>({ queryKey: keys.allTasks })
     .flatMap(([, reply]) => (Array.isArray(reply) ? reply : (reply?.technicians ?? [])))
     .find((each) => each.id === id);
   return person ? { id, name: person.name, phone: person.phone, state: 'active' } : null;
