@@ -8,6 +8,7 @@ import { openLocalStore } from './storage/local-store';
 import { INITIAL_CONNECTION } from './state/connection';
 import { startSender } from './sync/sender';
 import type { ServerClock } from './time/server-clock';
+import { notingEndedVisits } from './tracking/ended-visits';
 import { createTracker, type Tracker } from './tracking/tracker';
 import { createOverlay } from './state/overlay';
 import type { Work } from './work/types';
@@ -49,13 +50,14 @@ export async function openTechnician(options: {
   }));
   local.keep('clockOffset', clock.offset, (stored) => clock.offset.getState() ?? stored);
 
+  const overlay = createOverlay(user);
   const context: Context = {
     self: user,
     api,
     clock,
-    local,
+    local: notingEndedVisits(local, overlay),
     connection,
-    overlay: createOverlay(user),
+    overlay,
     newId: (atMs) => v7({ msecs: Math.max(0, atMs), random: randomBytes(16) }),
     random: () => (randomBytes(1)[0] ?? 0) / 255,
     onInboxChanged: async () => options.onInboxChanged?.(),

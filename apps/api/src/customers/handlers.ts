@@ -3,7 +3,6 @@ import { commit } from '../context/commit';
 import type { Handler } from '../context/handler';
 import { createCustomer, deleteCustomer, editCustomer } from './editor';
 import { exportCustomers } from './export/export-customers';
-import { exportTasks } from './export/export-tasks';
 import { getImportProgress, importCustomers } from './import/import-customers';
 import { getCustomer, listCustomers } from './lookup';
 import { addMachine, editMachine, removeMachine } from './machines';
@@ -17,7 +16,6 @@ export const customerHandlers = {
   geocode,
   getShopArea,
   exportCustomers,
-  exportTasks,
   importCustomers,
   getImportProgress,
   createCustomer: (context, { caller, body }) =>

@@ -1,12 +1,30 @@
-import type { ErrorValues, TaskEvent } from '@dispatch/domain';
+import {
+  type ErrorValues,
+  isOpen,
+  type Problem,
+  type Task,
+  type TaskEvent,
+} from '@dispatch/domain';
 import { raiseRefusal } from '../attention/entries';
+import { ADMINS } from '../context/change-feed';
+import type { Transaction } from '../context/commit';
 import { RequestError } from '../foundation/request-error';
 import { notify } from '../notifications/inbox';
 import { announceTask, setDeleted } from '../tasks/save-task';
-import { customerIdAt, insertEvent } from '../tasks/timeline';
-import { entryOf, type StepRequest, taskForCaller } from './step';
+import { customerIdAt, type Entry, insertEvent } from '../tasks/timeline';
+import { wasRecoveredFrom } from './lost-tasks';
+import { type StepRequest, taskForCaller } from './step';
 
 type RefusalCode = NonNullable<TaskEvent['refusalCode']>;
+
+export type Refusal = Problem<RefusalCode>;
+
+/** The assignment on which the step was tapped has ended, or a restore has lost it. */
+export async function endedCode({ tx, caller, stored }: StepRequest): Promise<RefusalCode> {
+  return (await wasRecoveredFrom(tx.sql, caller.id, stored.task.id))
+    ? 'task_lost'
+    : 'version_conflict';
+}
 
 export function refusalError(
   request: StepRequest,
@@ -21,30 +39,37 @@ async function workCustomerId({ tx, stored: { task }, step }: StepRequest): Prom
   return step.customerId ?? customerIdAt(tx.sql, task, version);
 }
 
+/** A customer with an open task is never hidden, so they come back with it. */
+async function bringBack(tx: Transaction, task: Task): Promise<void> {
+  await setDeleted(tx, task, false);
+  if (!isOpen(task.status) || !task.customer.isDeleted) return;
+  await tx.sql
+    .updateTable('customers')
+    .set({ deletedAt: null })
+    .where('id', '=', task.customerId)
+    .execute();
+  tx.announce(ADMINS, 'customers');
+}
+
 /**
  * The task stays as it is, but the work is kept on its timeline and the admins are told. Its
  * position is not kept, since the visit was never the technician's to make.
  */
 export async function refuse(
   request: StepRequest,
-  code: RefusalCode,
-  values?: ErrorValues,
+  { code, values }: Refusal,
+  entry: Entry & { at: number },
 ): Promise<RequestError> {
   const { tx, caller, stored, step } = request;
   // With no id a status step cannot be told from its own retry, so it would be kept many times.
-  if (caller.role === 'admin' || (step.kind === 'status' && !step.id))
-    return refusalError(request, code, values);
+  if (step.kind === 'status' && !step.id) return refusalError(request, code, values);
 
   const { task } = stored;
-  if (stored.isDeleted) await setDeleted(tx, task, false);
-  const entry = entryOf(request);
-  const statuses =
-    step.kind === 'status'
-      ? { fromStatus: step.fromStatus ?? task.status, toStatus: step.toStatus }
-      : { fromStatus: null, toStatus: null };
+  if (stored.isDeleted) await bringBack(tx, task);
+  const toStatus = step.kind === 'status' ? step.toStatus : null;
   await insertEvent(tx, task, caller, 'refused', {
     ...entry,
-    ...statuses,
+    toStatus,
     workCustomerId: await workCustomerId(request),
     refusalCode: code,
     refusalValues: values ? JSON.stringify(values) : null,
@@ -53,7 +78,7 @@ export async function refuse(
     taskId: task.id,
     technicianId: caller.id,
     note: step.note ?? null,
-    refusedStatus: statuses.toStatus,
+    refusedStatus: toStatus,
     since: entry.at,
   });
   await notify(tx, { kind: 'refused', to: 'admins' }, task, caller, { text: step.note });

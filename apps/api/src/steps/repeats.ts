@@ -42,48 +42,10 @@ export async function earlierVerdict(request: StepRequest): Promise<Verdict | un
   return { task: taskForCaller(request), event: toEvent(row, caller) };
 }
 
-interface OwnEntry {
-  id: string;
-  note: string | null;
-}
-
-/** The caller's latest entry that took the task to this status. */
-export function ownEntry(
-  { tx, caller, stored }: StepRequest,
-  toStatus: Status,
-): Promise<OwnEntry | undefined> {
-  return tx.sql
-    .selectFrom('events')
-    .select(['id', 'note'])
-    .where('taskId', '=', stored.task.id)
-    .where('byUserId', '=', caller.id)
-    .where('kind', '=', 'status')
-    .where('toStatus', '=', toStatus)
-    .orderBy('seq', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-}
-
-/** The caller's decline, if that is how the assignment ended on which this step was tapped. */
-export async function ownDecline(request: StepRequest<StatusStep>): Promise<OwnEntry | undefined> {
-  const { tx, caller, stored, step } = request;
-  if (!step.fromStatus || typeof step.version !== 'number') return undefined;
-  const next = await tx.sql
-    .selectFrom('events')
-    .select(['id', 'note', 'byUserId', 'toStatus'])
-    .where('taskId', '=', stored.task.id)
-    .where('kind', '=', 'status')
-    .where('version', '>', step.version)
-    .orderBy('seq')
-    .limit(1)
-    .executeTakeFirst();
-  return next?.byUserId === caller.id && next.toStatus === 'unassigned' ? next : undefined;
-}
-
 /** Answers with the entry that the step repeats. Words that the entry lacks are kept as a note. */
 export async function acceptRepeat(
   request: StepRequest<StatusStep>,
-  earlier: OwnEntry,
+  earlier: { id: string; note: string | null },
 ): Promise<Verdict> {
   const { tx, caller, step } = request;
   const { id, toStatus, note, at } = step;

@@ -9,8 +9,6 @@ import { RequestError } from '../foundation/request-error';
 import { announceUser } from '../auth/users';
 import { readHistoryMark, timeOfMark } from './history-marks';
 
-export { requireMark } from './history-marks';
-
 const LEAST_NUMBERS_SKIPPED = 1000;
 
 /** What a command, which runs with no server around it, can give of a transaction. */

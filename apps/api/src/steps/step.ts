@@ -1,7 +1,7 @@
 import { type Reply, settleTime, type Task, timeOrNull } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Call, Caller } from '../context/handler';
-import type { RequestError } from '../foundation/request-error';
+import { RequestError } from '../foundation/request-error';
 import { isVisibleTo, type StoredTask } from '../rows/task-rows';
 import type { Entry } from '../tasks/timeline';
 
@@ -21,6 +21,14 @@ export type Verdict = Reply<'transition'> | RequestError;
 
 export function taskForCaller({ caller, stored }: StepRequest): Task | null {
   return isVisibleTo(caller, stored) ? stored.task : null;
+}
+
+export function holdsTask({ caller, stored: { task } }: StepRequest): boolean {
+  return task.technicianId === caller.id && task.status !== 'cancelled';
+}
+
+export function resumable({ stored: { task } }: StepRequest): RequestError {
+  return new RequestError('version_conflict', { resumable: true, task });
 }
 
 /** The step's id, note and time, the last held between `notBefore` and now. */

@@ -1,95 +1,123 @@
-import { type ErrorValues, fitOfStep, isOnAssignment, timeOrNull } from '@dispatch/domain';
+import { applyChange, isVisitStep, toInstant } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
-import { found, RequestError } from '../foundation/request-error';
-import { findTask, loadVisibleTask } from '../rows/task-rows';
-import { claimVisit } from '../rows/visit-rows';
+import { errorAt, found, RequestError } from '../foundation/request-error';
+import { findTask, requireVisible } from '../rows/task-rows';
+import { recordStatusChange } from '../tasks/status-change';
 import { everHeld } from '../tasks/timeline';
-import { wasRecoveredFrom } from './lost-tasks';
+import { findOpenVisit } from '../visits/rows';
+import { requireMark } from './history-marks';
+import { followHandIn } from './lost-tasks';
 import { recordNote } from './notes';
-import { refuse } from './refusals';
-import { acceptRepeat, earlierVerdict, ownDecline, ownEntry } from './repeats';
-import { requireMark } from './restores';
-import { applyStatusStep } from './status-steps';
-import type { NoteStep, StatusStep, Step, StepRequest, Verdict } from './step';
-
-function holdsTask({ caller, stored: { task } }: StepRequest): boolean {
-  return task.technicianId === caller.id && task.status !== 'cancelled';
-}
-
-/** The assignment on which the step was tapped has ended, or a restore has lost it. */
-async function refuseAsEnded(request: StepRequest, values?: ErrorValues): Promise<Verdict> {
-  const isLost = await wasRecoveredFrom(request.tx.sql, request.caller.id, request.stored.task.id);
-  return refuse(request, isLost ? 'task_lost' : 'version_conflict', values);
-}
-
-function resumable({ stored: { task } }: StepRequest): RequestError {
-  return new RequestError('version_conflict', { resumable: true, task });
-}
+import { endedCode, refusalError, refuse } from './refusals';
+import { earlierVerdict } from './repeats';
+import { judgeStatusStep } from './status-steps';
+import {
+  entryOf,
+  holdsTask,
+  type NoteStep,
+  resumable,
+  type StatusStep,
+  type Step,
+  type StepRequest,
+  type Verdict,
+} from './step';
 
 async function judgeAdminsStep(request: StepRequest<StatusStep>): Promise<Verdict> {
-  const { task, statusVersion } = request.stored;
-  const version = request.step.version ?? task.version;
-  if (version === task.version) return applyStatusStep(request);
-  const onlyDetailsChanged = version >= statusVersion && version < task.version;
-  return onlyDetailsChanged ? resumable(request) : refuse(request, 'version_conflict');
-}
-
-async function judgeTechniciansStep(request: StepRequest<StatusStep>): Promise<Verdict> {
-  const { stored, step } = request;
-  const { task } = stored;
+  const { tx, caller, step } = request;
+  const { task, statusVersion, statusAt } = request.stored;
   const version = step.version ?? task.version;
-  // After a restore a version can be ahead of the task's, which only an assignment's id can excuse.
-  const isAhead = version > task.version && !step.assignmentId;
-
-  if (!holdsTask(request) || isAhead || !isOnAssignment({ ...step, version }, task)) {
-    const decline = await ownDecline(request);
-    if (decline && step.toStatus === 'unassigned') return acceptRepeat(request, decline);
-    return refuseAsEnded(request, decline && { reason: 'declined_elsewhere' });
+  if (version !== task.version) {
+    const onlyDetailsChanged = version >= statusVersion && version < task.version;
+    return onlyDetailsChanged ? resumable(request) : refusalError(request, 'version_conflict');
   }
-  if (version !== task.version) return resumable(request);
-
-  const fit = fitOfStep(step, task.status);
-  if (fit === 'applies') return applyStatusStep(request);
-  const earlier = fit === 'repeat' && (await ownEntry(request, step.toStatus));
-  if (earlier) return acceptRepeat(request, earlier);
-  return refuse(request, 'illegal_transition', { reason: 'step_outdated', status: task.status });
+  const entry = entryOf(request, statusAt);
+  const outcome = applyChange(task, caller, { ...step, at: toInstant(entry.at) });
+  if (outcome.ok) return recordStatusChange(tx, caller, task, outcome, entry);
+  return outcome.code === 'invalid_request'
+    ? errorAt('note', outcome)
+    : refusalError(request, outcome.code, outcome.values);
 }
 
 async function judgeNote(request: StepRequest<NoteStep>): Promise<Verdict> {
-  if (request.caller.role === 'technician' && !holdsTask(request)) return refuseAsEnded(request);
+  if (request.caller.role === 'technician' && !holdsTask(request))
+    return refuse(request, { code: await endedCode(request) }, entryOf(request));
   return { task: request.stored.task, event: await recordNote(request) };
 }
 
-/** A former holder's step is still judged, also on a task that was deleted. */
-async function loadForStep(
-  { sql }: Transaction,
-  caller: Caller,
-  id: string,
-): Promise<StepRequest['stored']> {
-  if (caller.role === 'admin') return loadVisibleTask(sql, caller, id);
-  const stored = await findTask(sql, id);
-  return found(stored && (await everHeld(sql, caller.id, stored.task)) ? stored : null);
+/** Only a technician takes these steps, and only a technician's phone names an assignment. */
+function isTechniciansStep(step: Step): boolean {
+  if (step.kind === 'note') return false;
+  return !!step.assignmentId || step.toStatus === 'accepted' || isVisitStep(step);
 }
 
-/** Judges one step and writes what comes of it. docs/sync.md gives the order. */
-export async function takeStep(
+/**
+ * A former holder's step is still judged, also on a task that was deleted, and also once they have
+ * been made an admin while it waited on their phone.
+ */
+async function requestFor(
+  tx: Transaction,
+  caller: Caller,
+  taskId: string,
+  step: Step,
+): Promise<StepRequest> {
+  const stored = await findTask(tx.sql, taskId);
+  const mayBeWork = caller.role === 'technician' || isTechniciansStep(step) || stored?.isDeleted;
+  if (stored && mayBeWork && (await everHeld(tx.sql, caller.id, stored.task)))
+    return { tx, caller: { ...caller, role: 'technician' }, stored, step };
+  return {
+    tx,
+    caller,
+    step,
+    stored: requireVisible(caller, found(caller.role === 'admin' ? stored : null)),
+  };
+}
+
+async function judge(request: StepRequest): Promise<Verdict> {
+  const { caller, step } = request;
+  const earlier = await earlierVerdict(request);
+  if (earlier) return earlier;
+  if (step.kind === 'note') return judgeNote({ ...request, step });
+  return (caller.role === 'admin' ? judgeAdminsStep : judgeStatusStep)({ ...request, step });
+}
+
+async function judgeWithRest(
   tx: Transaction,
   caller: Caller,
   taskId: string,
   step: Step,
 ): Promise<Verdict> {
-  await requireMark(tx.sql, step.knownMark);
-  const request = { tx, caller, step, stored: await loadForStep(tx, caller, taskId) };
-  const earlier = await earlierVerdict(request);
-  if (earlier) return earlier;
-  if (step.kind === 'note') return judgeNote({ ...request, step });
-  if (caller.role === 'admin') return judgeAdminsStep({ ...request, step });
+  const rest = (step.kind === 'status' && step.restOfVisit) || [];
+  const open = rest.length > 0 && (await findOpenVisit(tx.sql, caller.id));
+  const verdict = await judge(await requestFor(tx, caller, taskId, step));
+  if (!open || open.taskId === taskId || verdict instanceof RequestError) return verdict;
 
-  const verdict = await judgeTechniciansStep({ ...request, step });
-  if (step.deviceId && !(verdict instanceof RequestError)) {
-    const at = Math.min(timeOrNull(step.at) ?? tx.now, tx.now);
-    await claimVisit(tx.sql, { taskId, technicianId: caller.id, deviceId: step.deviceId, at });
+  // Beside another visit the rest is taken at once, so that work which is over never shows as live.
+  let latest = verdict;
+  for (const next of rest) {
+    const { assignmentId, customerId } = step as StatusStep;
+    const after = next.after ?? [latest.event.id];
+    const fromStatus = next.fromStatus ?? latest.event.toStatus;
+    const given = { ...next, fromStatus, assignmentId, customerId, after, isResent: true };
+    const outcome = await judge(await requestFor(tx, caller, taskId, { ...given, kind: 'status' }));
+    if (outcome instanceof RequestError) break;
+    latest = outcome;
   }
+  return { task: latest.task, event: verdict.event };
+}
+
+/** Judges one step and writes what comes of it. */
+export async function takeStep(
+  tx: Transaction,
+  caller: Caller,
+  namedTaskId: string,
+  given: Step,
+): Promise<Verdict> {
+  await requireMark(tx.sql, given.knownMark);
+  const { taskId, step } = await followHandIn(tx, caller, namedTaskId, given);
+  const verdict = await judgeWithRest(tx, caller, taskId, step);
+  // The task that the phone named is gone, even if the one that stands for it is on their list.
+  if (taskId !== namedTaskId)
+    (verdict instanceof RequestError ? verdict.body : verdict).task = null;
   return verdict;
 }

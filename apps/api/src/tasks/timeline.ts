@@ -1,6 +1,7 @@
 import {
   type Actor,
   type FieldChange,
+  inTimelineOrder,
   type Task,
   type TaskEvent,
   toInstant,
@@ -54,6 +55,8 @@ export function toEvent(row: EventRow, viewer: Actor): TaskEvent {
     refusalCode: row.refusalCode,
     workCustomerId: viewer.role === 'admin' ? row.workCustomerId : null,
     acceptedEventId: row.acceptedEventId,
+    isLate: row.isLate === 1,
+    isAutomatic: row.isAutomatic === 1,
   };
 }
 
@@ -79,7 +82,7 @@ function withoutFormerCustomers(events: TaskEvent[], rows: EventRow[]): TaskEven
   );
 }
 
-/** In the order in which the server took them, whatever the phones' clocks said. */
+/** Task by task, in the order in which the server took them. A late step stands at its own time. */
 export async function timelinesOf(
   sql: Sql,
   viewer: Actor,
@@ -87,7 +90,9 @@ export async function timelinesOf(
 ): Promise<TaskEvent[]> {
   if (taskIds.length === 0) return [];
   const rows = await selectEvents(sql).where('taskId', 'in', taskIds).orderBy('seq').execute();
-  const events = rows.map((row) => toEvent(row, viewer));
+  const byTask = new Map(taskIds.map((id) => [id, [] as TaskEvent[]]));
+  for (const row of rows) byTask.get(row.taskId)?.push(toEvent(row, viewer));
+  const events = [...byTask.values()].flatMap(inTimelineOrder);
   const readable = viewer.role === 'admin' ? events : withoutFormerCustomers(events, rows);
   return readable.filter(({ kind, changes }) => kind !== 'edit' || changes.length > 0);
 }

@@ -1,7 +1,7 @@
 import { DAY, LIMITS } from '@dispatch/domain';
 import { sql as raw } from 'kysely';
 import type { Context } from '../context/context';
-import { NO_POSITION } from '../rows/visit-rows';
+import { NO_POSITION } from '../visits/rows';
 
 export const PING_LIFE_MS = LIMITS.pingDays * DAY;
 

@@ -8,7 +8,7 @@ import {
 } from '@dispatch/domain';
 import type { Handler } from '../context/handler';
 import { prepared } from '../database/prepared';
-import { NO_POSITION } from '../rows/visit-rows';
+import { NO_POSITION } from '../visits/rows';
 import { checkpointsOf } from './open-visit';
 
 const selectOpenVisits = prepared((sql) =>

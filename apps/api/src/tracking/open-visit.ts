@@ -12,7 +12,7 @@ import type { Call } from '../context/handler';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
-import { NO_POSITION, type Visit } from '../rows/visit-rows';
+import { NO_POSITION, type VisitRow } from '../visits/rows';
 
 export type Upload = Call<'sendPings'>['body'];
 export type PingRow = Selectable<Tables['pings']>;
@@ -20,7 +20,7 @@ export type PingRow = Selectable<Tables['pings']>;
 /** Pings from after a correction may be on their way; what is moved back must come before them. */
 const CORRECTION_MARGIN_MS = 5 * MINUTE;
 
-export const saveOpenVisit = prepared((sql, visit: Visit) =>
+export const saveOpenVisit = prepared((sql, visit: VisitRow) =>
   sql
     .updateTable('visits')
     .set({
@@ -41,7 +41,7 @@ export const saveOpenVisit = prepared((sql, visit: Visit) =>
     .returning('seq'),
 );
 
-export function checkpointsOf({ checkpoints }: Pick<Visit, 'checkpoints'>): Checkpoint[] {
+export function checkpointsOf({ checkpoints }: Pick<VisitRow, 'checkpoints'>): Checkpoint[] {
   return checkpoints ? (JSON.parse(checkpoints) as Checkpoint[]) : [];
 }
 
@@ -49,8 +49,16 @@ export function checkpointsOf({ checkpoints }: Pick<Visit, 'checkpoints'>): Chec
  * Moves back what the server wrote about a visit while its clock was ahead. Left as it is, the
  * visit would refuse every true ping as too early, and its dot would outrank them.
  */
-export async function correctFutureTimes(sql: Sql, visit: Visit, now: number): Promise<Visit> {
-  const latest = Math.max(visit.startedAt, visit.reportedAt ?? 0, visit.lastSeenAt ?? 0);
+export async function correctFutureTimes(
+  sql: Sql,
+  visit: VisitRow,
+  now: number,
+): Promise<VisitRow> {
+  const latest = Math.max(
+    visit.arrivedAt ?? visit.startedAt,
+    visit.reportedAt ?? 0,
+    visit.lastSeenAt ?? 0,
+  );
   if (!isInFuture(latest, now)) return visit;
 
   const aheadMs = latest - now + CORRECTION_MARGIN_MS;
@@ -62,13 +70,32 @@ export async function correctFutureTimes(sql: Sql, visit: Visit, now: number): P
     .where('at', '>', now)
     .execute();
   const startedAt = visit.startedAt > now ? visit.startedAt - aheadMs : visit.startedAt;
-  const corrected = { startedAt, ...NO_POSITION, reportedAt: null, claimedAt: startedAt };
+  const steps = await sql
+    .updateTable('events')
+    .set({ at: startedAt, timeUncertain: 1 })
+    .where('taskId', '=', visit.taskId)
+    .where('seq', '>=', visit.startSeq)
+    .where('isVisitStep', '=', 1)
+    .where('at', '>', now)
+    .executeTakeFirstOrThrow();
+  const corrected = {
+    startedAt,
+    ...(steps.numUpdatedRows > 0 && { timeUncertain: 1 as const }),
+    arrivedAt: (visit.arrivedAt ?? 0) > now ? startedAt : visit.arrivedAt,
+    ...NO_POSITION,
+    reportedAt: null,
+    claimedAt: startedAt,
+  };
   await sql.updateTable('visits').set(corrected).where('seq', '=', visit.seq).execute();
   return { ...visit, ...corrected };
 }
 
 /** The latest claim wins. A visit with none goes to the first device that has its location. */
-export function withClaim(visit: Visit, { deviceId, claim, location }: Upload, now: number): Visit {
+export function withClaim(
+  visit: VisitRow,
+  { deviceId, claim, location }: Upload,
+  now: number,
+): VisitRow {
   if (!deviceId) return visit;
   if (claim?.taskId === visit.taskId) {
     const claimedAt = Math.min(Date.parse(claim.at), now);
@@ -79,15 +106,18 @@ export function withClaim(visit: Visit, { deviceId, claim, location }: Upload, n
 }
 
 /** An upload that names no device always counts. */
-export function isTrackedElsewhere(visit: Visit, { deviceId }: Upload): boolean {
+export function isTrackedElsewhere(
+  visit: Pick<VisitRow, 'deviceId'>,
+  { deviceId }: Upload,
+): boolean {
   return !!deviceId && visit.deviceId !== null && deviceId !== visit.deviceId;
 }
 
 export function withReport(
-  visit: Visit,
+  visit: VisitRow,
   { deviceId, location, hasFix }: Upload,
   now: number,
-): Visit {
+): VisitRow {
   // A device that could not take the visit says nothing against positions from an unnamed sender.
   const isBystander = !!deviceId && visit.deviceId === null;
   if (!location || (isBystander && isCurrentPosition(visit.lastSeenAt ?? -Infinity, now)))
@@ -96,7 +126,7 @@ export function withReport(
 }
 
 /** The dot follows the newest ping by time, so a late batch never moves it backwards. */
-export function withPings(visit: Visit, pings: readonly PingRow[], now: number): Visit {
+export function withPings(visit: VisitRow, pings: readonly PingRow[], now: number): VisitRow {
   const newer = pings.filter(({ at }) => at >= (visit.lastSeenAt ?? -Infinity));
   let checkpoints = checkpointsOf(visit);
   let from = positionOf(visit);

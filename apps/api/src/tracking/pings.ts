@@ -1,12 +1,14 @@
 import { type PingReceipt, pingSchema } from '@dispatch/domain';
 import type { InsertQueryBuilder } from 'kysely';
+import { commit } from '../context/commit';
 import type { Handler } from '../context/handler';
 import type { Sql } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
 import { latestNotificationId } from '../notifications/inbox';
 import { noteContact } from '../auth/users';
-import { findOpenVisit, type Visit } from '../rows/visit-rows';
+import { settlePin } from '../tasks/settle-pin';
+import { findOpenVisit, type VisitRow } from '../visits/rows';
 import {
   correctFutureTimes,
   isTrackedElsewhere,
@@ -17,7 +19,7 @@ import {
   withPings,
   withReport,
 } from './open-visit';
-import { msOutside, placePing, type VisitSpan } from './placement';
+import { msOutside, placePing, trackedPartOf, type VisitSpan } from './placement';
 
 type Rejection = PingReceipt['rejected'][number];
 
@@ -26,7 +28,8 @@ const MAX_ID_ECHOED = 100;
 const selectVisits = prepared((sql, of: { taskId: string; technicianId: string }) =>
   sql
     .selectFrom('visits')
-    .select(['seq', 'startedAt', 'endedAt', 'ownEndReceivedAt', 'batches'])
+    .select(['seq', 'startedAt', 'endedAt', 'ownEndReceivedAt', 'assignmentEndedAt'])
+    .select(['batches', 'deviceId', 'claimedAt'])
     .where('taskId', '=', of.taskId)
     .where('technicianId', '=', of.technicianId)
     .orderBy('seq', 'desc'),
@@ -45,12 +48,16 @@ function idOf(item: unknown): string | null {
 async function validatePings(
   sql: Sql,
   upload: Upload,
-  { technicianId, open, now }: { technicianId: string; open: Visit | undefined; now: number },
+  { technicianId, open, now }: { technicianId: string; open: VisitRow | undefined; now: number },
 ): Promise<{ accepted: PingRow[]; rejected: Rejection[] }> {
   const accepted: PingRow[] = [];
   const rejected: Rejection[] = [];
   const visitsByTask = new Map<string, VisitSpan[]>();
-  const takenOverAt = open && isTrackedElsewhere(open, upload) ? open.claimedAt : null;
+  function takenOverAt(span: VisitSpan): number {
+    // This upload's own claim on the open visit is not stored yet.
+    const visit = span.seq === open?.seq ? open : span;
+    return (isTrackedElsewhere(visit, upload) ? visit.claimedAt : null) ?? Infinity;
+  }
 
   for (const item of upload.pings) {
     const { data: ping } = pingSchema.safeParse(item);
@@ -62,13 +69,15 @@ async function validatePings(
     const claimed = Date.parse(ping.at);
     const isInOpenVisit = open?.taskId === taskId && msOutside(open, claimed) === 0;
     if (!isInOpenVisit && !visitsByTask.has(taskId))
-      visitsByTask.set(taskId, await selectVisits(sql, { taskId, technicianId }));
+      visitsByTask.set(
+        taskId,
+        (await selectVisits(sql, { taskId, technicianId })).flatMap(trackedPartOf),
+      );
 
     const visits = isInOpenVisit ? [open] : (visitsByTask.get(taskId) ?? []);
     const place = placePing(ping, visits, { claimed, now });
     if (typeof place === 'string') rejected.push({ id, code: place });
-    else if (place.visit.seq === open?.seq && place.at > (takenOverAt ?? Infinity))
-      rejected.push({ id, code: 'other_device' });
+    else if (place.at > takenOverAt(place.visit)) rejected.push({ id, code: 'other_device' });
     else
       accepted.push({
         id,
@@ -112,7 +121,7 @@ async function insertPings(sql: Sql, pings: PingRow[]): Promise<PingRow[]> {
 async function updateVisits(
   sql: Sql,
   upload: Upload,
-  { open, stored, now }: { open: Visit | undefined; stored: PingRow[]; now: number },
+  { open, stored, now }: { open: VisitRow | undefined; stored: PingRow[]; now: number },
 ): Promise<void> {
   const batchCounts = new Map(stored.map(({ visitSeq, batch }) => [visitSeq, batch]));
   if (open) {
@@ -130,9 +139,11 @@ async function updateVisits(
 }
 
 export const sendPings: Handler<'sendPings'> = async (
-  { db, feed, now: clock },
+  context,
   { caller: { id: technicianId }, body: upload },
 ) => {
+  const { db, feed, now: clock } = context;
+  const pastTaskIds = new Set<string>();
   const receipt = await db.writeUnordered(async (sql) => {
     const now = clock();
     // First, because its row lock makes one technician's batches take turns.
@@ -142,6 +153,7 @@ export const sendPings: Handler<'sendPings'> = async (
     const { accepted, rejected } = await validatePings(sql, upload, { technicianId, open, now });
     const stored = await insertPings(sql, accepted);
     await updateVisits(sql, upload, { open, stored, now });
+    for (const { taskId } of stored) if (taskId !== open?.taskId) pastTaskIds.add(taskId);
     return {
       stored: stored.length,
       duplicates: accepted.length - stored.length,
@@ -153,5 +165,7 @@ export const sendPings: Handler<'sendPings'> = async (
     };
   });
   if (receipt.activeTaskId || receipt.stored > 0) feed.positionsMoved();
+  // A visit's last pings go up after its completion.
+  for (const taskId of pastTaskIds) await commit(context, (tx) => settlePin(tx, taskId));
   return receipt;
 };

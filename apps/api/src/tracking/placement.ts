@@ -1,10 +1,20 @@
 import { CLOCK_TOLERANCE_MS, isInFuture, isPastTrackingLimit, type Ping } from '@dispatch/domain';
-import type { Visit } from '../rows/visit-rows';
+import type { VisitRow } from '../visits/rows';
 
 export type VisitSpan = Pick<
-  Visit,
-  'seq' | 'startedAt' | 'endedAt' | 'ownEndReceivedAt' | 'batches'
+  VisitRow,
+  'seq' | 'startedAt' | 'endedAt' | 'ownEndReceivedAt' | 'batches' | 'deviceId' | 'claimedAt'
 >;
+
+/** A visit goes on to its technician's own last step, but its positions end with its assignment. */
+export function trackedPartOf(visit: VisitSpan & Pick<VisitRow, 'assignmentEndedAt'>): VisitSpan[] {
+  const { assignmentEndedAt: limit, startedAt, endedAt, ownEndReceivedAt } = visit;
+  if (limit === null) return [visit];
+  if (limit < startedAt) return [];
+  return (endedAt ?? Infinity) > limit
+    ? [{ ...visit, endedAt: limit, ownEndReceivedAt: null }]
+    : [{ ...visit, ownEndReceivedAt: ownEndReceivedAt && Math.min(ownEndReceivedAt, limit) }];
+}
 
 export interface Placement {
   visit: VisitSpan;

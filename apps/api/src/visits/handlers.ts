@@ -1,3 +1,5 @@
+import { exportTasks } from './export';
 import { listVisits } from './read';
+import { listWorkTotals } from './totals';
 
-export const visitHandlers = { listVisits };
+export const visitHandlers = { exportTasks, listVisits, listWorkTotals };

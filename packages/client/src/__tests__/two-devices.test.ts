@@ -88,7 +88,7 @@ describe('a visit made offline, while another is open on the server', () => {
     expect(phone.state).toMatchObject({ notices: [], visit: { id: otherId } });
   });
 
-  test('is refused, and kept for the admin, if the two overlap', async () => {
+  test('is taken, and ends the other, if the two overlap', async () => {
     const day = await startWorkday();
     const { shop, phone, network, time, taskId } = day;
     const otherId = await day.secondTask();
@@ -100,12 +100,8 @@ describe('a visit made offline, while another is open on the server', () => {
     await phone.tapThrough(taskId, 'on_site', 'completed');
     await phone.reconnect();
 
-    expect((await day.timeline()).slice(1)).toEqual([
-      'refused en_route',
-      'refused on_site',
-      'refused completed',
-    ]);
-    const { items } = await shop.admin.call('listAttention');
-    expect(items.find(({ task }) => task.id === taskId)!.acceptableEventId).not.toBeNull();
+    expect(await day.timeline()).toEqual(WHOLE_JOB.map((status) => `status ${status}`));
+    expect(await shop.task(otherId)).toMatchObject({ status: 'accepted' });
+    expect(phone.state).toMatchObject({ notices: [], visit: null });
   });
 });

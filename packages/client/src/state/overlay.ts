@@ -3,12 +3,14 @@ import {
   fitOfStep,
   isOnAssignment,
   isOnVisit,
+  isVisitStep,
+  type Status,
   type Task,
   type TaskEvent,
   type User,
   visitStartIn,
 } from '@dispatch/domain';
-import type { Saved, Step, TaskCopy } from '../storage/saved';
+import type { Saved, StatusStep, Step, TaskCopy } from '../storage/saved';
 
 export type Self = Pick<User, 'id' | 'name'>;
 
@@ -21,8 +23,8 @@ export interface TaskWithQueuedSteps {
   hasQueuedSteps: boolean;
 }
 
-export interface Visit {
-  /** The id of its Start travel. */
+export interface OpenVisit {
+  /** The id of the step that began it. */
   id: string;
   task: Task;
   startedAt: number;
@@ -40,7 +42,7 @@ function queuedEvent(
     id: step.id,
     taskId: step.taskId,
     kind: step.kind,
-    fromStatus: isStatus ? before.status : null,
+    fromStatus: isStatus ? (step.fromStatus ?? before.status) : null,
     toStatus: step.toStatus,
     byUserId: self.id,
     byName: self.name,
@@ -58,14 +60,39 @@ function queuedEvent(
     refusalCode: null,
     workCustomerId: null,
     acceptedEventId: null,
+    isLate: isStatus && after === before,
+    isAutomatic: false,
     isQueued: true,
   };
+}
+
+/** The technician's own steps of visits, as far as these entries show them. */
+export function ownVisitSteps<Event extends TaskEvent>(
+  events: readonly Event[],
+  self: Self,
+): Event[] {
+  return events.filter(
+    (event) =>
+      event.kind === 'status' &&
+      event.byUserId === self.id &&
+      !event.isAutomatic &&
+      isVisitStep(event),
+  );
+}
+
+/** The status that the server will apply the step to, or null if it will leave the task alone. */
+function statusFor(step: StatusStep, status: Status, hasLaterStep: boolean): Status | null {
+  const fit = fitOfStep(step, status);
+  if (!isVisitStep(step) || !step.fromStatus) return fit === 'applies' ? status : null;
+  if (status === 'completed' || (hasLaterStep && step.toStatus !== 'completed')) return null;
+  return step.fromStatus;
 }
 
 function withSteps(copy: TaskCopy, steps: readonly Step[], self: Self): TaskWithQueuedSteps {
   let { task } = copy;
   let base = task.version;
   const events: TaskWithQueuedSteps['events'] = [...copy.events];
+  let unseen = ownVisitSteps(copy.events, self).at(-1);
   for (const step of steps) {
     // Its reply was lost, and a refresh has brought its outcome since.
     if (copy.events.some(({ id }) => id === step.id)) continue;
@@ -73,15 +100,15 @@ function withSteps(copy: TaskCopy, steps: readonly Step[], self: Self): TaskWith
     if (step.kind === 'status') {
       const { toStatus, note, at, assignmentId } = step;
       if (!isOnAssignment({ assignmentId, version: step.base }, copy.task)) continue;
-      if (fitOfStep(step, task.status) !== 'applies') continue;
-      const outcome = applyChange(
-        task,
-        { id: self.id, role: 'technician' },
-        { toStatus, note, at },
-      );
-      if (!outcome.ok) continue;
-      task = { ...outcome.task, updatedAt: at };
-      base = step.base;
+      if (unseen && isVisitStep(step) && (step.after?.includes(unseen.id) ?? true))
+        unseen = undefined;
+      const status = statusFor(step, task.status, !!unseen && unseen.at > at);
+      const actor = { id: self.id, role: 'technician' } as const;
+      const outcome = status && applyChange({ ...task, status }, actor, { toStatus, note, at });
+      if (outcome?.ok) {
+        task = { ...outcome.task, updatedAt: at };
+        base = step.base;
+      } else if (!isVisitStep(step)) continue;
     }
     events.push(queuedEvent(step, before, task, self));
   }
@@ -123,10 +150,13 @@ export function createOverlay(self: Self): Overlay {
   };
 }
 
-export function visitAmong(tasks: readonly TaskWithQueuedSteps[]): Visit | null {
-  const visiting = tasks.find(({ task }) => isOnVisit(task.status));
-  if (!visiting) return null;
-  const { task, events } = visiting;
-  const start = visitStartIn(events);
-  return { id: start?.id ?? task.id, task, startedAt: Date.parse(start?.at ?? task.updatedAt) };
+/** Two tasks can be on a visit until the server has heard all. The later start ends the other. */
+export function visitAmong(tasks: readonly TaskWithQueuedSteps[]): OpenVisit | null {
+  const visits = tasks
+    .filter(({ task }) => isOnVisit(task.status))
+    .map(({ task, events }) => {
+      const start = visitStartIn(events);
+      return { id: start?.id ?? task.id, task, startedAt: Date.parse(start?.at ?? task.updatedAt) };
+    });
+  return visits.sort((a, b) => b.startedAt - a.startedAt)[0] ?? null;
 }

@@ -55,8 +55,21 @@ function upgradeNotice({ message, ...notice }: OldNotice, copy: OldCopy | undefi
   };
 }
 
+/** Release 1.0 stored no claims, only what it had recorded. Its visit under way is tracked on. */
+const CLAIM_RECORDED_VISIT = `
+  INSERT OR IGNORE INTO documents (owner, name, value)
+  SELECT progress.owner, 'claim', json_object('taskId', step ->> 'taskId', 'at', step ->> 'at',
+    'answer', json_object('visitId', step ->> 'id', 'isGranted', json('true')))
+  FROM documents progress JOIN (
+    SELECT owner, payload AS step FROM outbox WHERE kind = 'status'
+    UNION ALL SELECT owner, event.value FROM documents, json_each(documents.value, '$.events') event
+    WHERE name LIKE 'task:%'
+  ) steps ON steps.owner = progress.owner AND step ->> 'id' = progress.value ->> 'visitId'
+  WHERE progress.name = 'progress'`;
+
 /** Gives the copies the fields that a task has gained, and each notice a code for its sentence. */
 export async function toFormat3(sql: SqlConnection): Promise<void> {
+  await sql.execAsync(CLAIM_RECORDED_VISIT);
   const rows = await sql.getAllAsync<{ owner: string; name: string; value: string }>(
     "SELECT owner, name, value FROM documents WHERE name = 'notices' OR name LIKE 'task:%'",
     [],

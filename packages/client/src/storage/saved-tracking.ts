@@ -22,6 +22,8 @@ export interface SavedTracking {
   clockWatch: ClockWatch | null;
   deviceId: string | null;
   claim: Claim | null;
+  /** The latest visits that this device has seen end. */
+  endedVisitIds: string[];
 }
 
 export const FIRST_TRACKING_DOCUMENTS: SavedTracking = {
@@ -35,6 +37,7 @@ export const FIRST_TRACKING_DOCUMENTS: SavedTracking = {
   clockWatch: null,
   deviceId: null,
   claim: null,
+  endedVisitIds: [],
 };
 
 /** What the tracker adds to a queued step. */

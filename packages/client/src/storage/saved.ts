@@ -23,6 +23,8 @@ export type Step = QueuedStep &
     /** The assignment that they were looking at. Release 1.0 did not record it. */
     assignmentId: string | null;
     summary: TaskSummary;
+    /** The ids of the steps that it comes after, whatever the clock says. */
+    after?: string[];
     /** The server had it once, and lost it in a restore. */
     isResent?: true;
   };

@@ -1,4 +1,4 @@
-import { isOnVisit, PING_INTERVAL_MS, SECOND } from '@dispatch/domain';
+import { isVisitStep, PING_INTERVAL_MS, SECOND } from '@dispatch/domain';
 import { type Connection, PINGS, retryWait } from '../state/connection';
 import { isStartTravel, type Saved, type Step } from '../storage/saved';
 import { timeLeft } from '../time/waits';
@@ -11,11 +11,6 @@ export type OutboxRequest = { kind: 'step'; step: Step } | { kind: 'pings' };
 export const retryKeyOf = (request: OutboxRequest): string =>
   request.kind === 'step' ? request.step.taskId : PINGS;
 
-/** A step of unknown origin may be a pause, so it counts. */
-function isPartOfVisit({ kind, fromStatus, toStatus }: Step): boolean {
-  return kind === 'status' && (isOnVisit(toStatus) || !fromStatus || isOnVisit(fromStatus));
-}
-
 /** The first step of each task, except a Start travel that has an earlier visit before it. */
 function sendableSteps(steps: readonly Step[]): Step[] {
   const taskIds = new Set<string>();
@@ -24,7 +19,7 @@ function sendableSteps(steps: readonly Step[]): Step[] {
   for (const step of steps) {
     if (!taskIds.has(step.taskId) && !(isStartTravel(step) && hasEarlierVisit)) sendable.push(step);
     taskIds.add(step.taskId);
-    hasEarlierVisit ||= isPartOfVisit(step);
+    hasEarlierVisit ||= isVisitStep(step);
   }
   return sendable;
 }
@@ -59,12 +54,19 @@ export function nextRequest(
     waitMs: Math.max(leastMs, retryWait(outage, now), retryWait(retries[retryKeyOf(request)], now)),
   });
 
+  // The admin is watching a visit, so it does not wait behind a round of accepts, nor do its pings.
+  const onVisit = new Set(saved.steps.filter(isVisitStep).map(({ taskId }) => taskId));
+  const canWait = (step: Step): boolean =>
+    step.fromStatus === 'assigned' && !onVisit.has(step.taskId);
   // Tasks that keep failing take turns, so that none holds up the others.
-  const candidates = sendableSteps(saved.steps)
-    .sort((a, b) => failedAt(a) - failedAt(b))
-    .map((step) => due({ kind: 'step', step }));
+  const steps = sendableSteps(saved.steps).sort(
+    (a, b) => failedAt(a) - failedAt(b) || Number(canWait(a)) - Number(canWait(b)),
+  );
+  const candidates = steps.map((step) => due({ kind: 'step', step }));
   const uploadMs = timeUntilUpload(connection, saved, report, now);
-  if (uploadMs !== null) candidates.push(due({ kind: 'pings' }, uploadMs));
+  const goesFirst = !retries[PINGS] && steps.length > 1 && steps.every(canWait);
+  if (uploadMs !== null)
+    candidates[goesFirst ? 'unshift' : 'push'](due({ kind: 'pings' }, uploadMs));
 
   const soonest = Math.min(...candidates.map(({ waitMs }) => waitMs));
   return candidates.find(({ waitMs }) => waitMs === soonest) ?? null;

@@ -7,13 +7,13 @@ import { handInTaskOf } from './hand-ins';
 import { afterSuccess, afterVerdict, isVerdictOn, type StepReply } from './verdicts';
 
 function statusFieldsOf(step: StatusStep): Body<'transition'> {
-  const { id, fromStatus, toStatus, note, at, summary } = step;
+  const { id, fromStatus, toStatus, note, at, after, summary } = step;
   const customerId = summary.customer?.id;
-  return { id, fromStatus, toStatus, note, at, customerId, ...trackingFieldsOf(step) };
+  return { id, fromStatus, toStatus, note, at, after, customerId, ...trackingFieldsOf(step) };
 }
 
-/** Lets the server take a visit that is over, although a later one is open on another device. */
-function restOfVisit({ steps }: Saved, start: Step): Body<'transition'>[] | undefined {
+/** Shows the server that a Start travel is no live tap, which the one-visit rule would stop. */
+function restOfVisit({ steps }: Saved, start: Step): Body<'transition'>[] {
   const later = steps
     .slice(steps.findIndex(({ id }) => id === start.id) + 1)
     .filter((step) => step.kind === 'status')
@@ -21,7 +21,7 @@ function restOfVisit({ steps }: Saved, start: Step): Body<'transition'>[] | unde
       ({ taskId, assignmentId }) => taskId === start.taskId && assignmentId === start.assignmentId,
     );
   const end = later.slice(0, 2).findIndex(({ toStatus }) => !isOnVisit(toStatus));
-  return end < 0 ? undefined : later.slice(0, end + 1).map(statusFieldsOf);
+  return later.slice(0, end < 0 ? 1 : end + 1).map(statusFieldsOf);
 }
 
 function post({ api, local }: Context, step: Step, signal: AbortSignal): Promise<StepReply> {
@@ -36,6 +36,7 @@ function post({ api, local }: Context, step: Step, signal: AbortSignal): Promise
     ...statusFieldsOf(step),
     version: step.base,
     assignmentId: step.assignmentId,
+    isResent: step.isResent,
     knownMark,
     restOfVisit: isStartTravel(step) ? restOfVisit(saved, step) : undefined,
   };
@@ -60,7 +61,8 @@ export async function sendStep(
     });
     if (!reply) return false;
     await local.commit((saved) => afterSuccess(saved, step, reply));
-    return reply.event.id === step.id;
+    const isAsShown = !('task' in reply) || (reply.task?.status ?? 'unassigned') === step.toStatus;
+    return reply.event.id === step.id && !reply.event.isLate && isAsShown;
   } catch (error) {
     if (!isVerdictOn(step, error)) throw error;
     await local.commit((saved) => afterVerdict(saved, step, error));

@@ -32,10 +32,13 @@ export function currentReport(context: Context): string | null {
   return current && [current.visit.id, location, current.claim?.at, !!current.progress].join(' ');
 }
 
-function reportOf(context: Context, { claim, progress }: CurrentVisit): Partial<Body<'sendPings'>> {
+function reportOf(
+  context: Context,
+  { claim, progress, needsTap }: CurrentVisit,
+): Partial<Body<'sendPings'>> {
   const fixedAt = progress?.track.latest.at ?? -Infinity;
   return {
-    location: locationOf(context),
+    location: needsTap ? 'off' : locationOf(context),
     hasFix: context.clock.now() - fixedAt <= PING_INTERVAL_MS,
     ...(claim?.at && !claim.answer && { claim: { taskId: claim.taskId, at: claim.at } }),
   };
@@ -54,9 +57,9 @@ function afterReceipt(
 
   // A tap while the request was out has made a newer claim, which this does not answer.
   if (sent.current?.visit.task.id === receipt.activeTaskId && saved.claim === sent.savedClaim) {
-    const { visit, claim } = sent.current;
+    const { visit, claim, needsTap } = sent.current;
     const answer = { visitId: visit.id, isGranted: !receipt.isTrackedElsewhere };
-    if (claim?.answer?.isGranted !== answer.isGranted)
+    if (claim?.answer?.isGranted !== answer.isGranted && !(needsTap && answer.isGranted))
       update.claim = { taskId: visit.task.id, at: claim?.at ?? null, answer };
     // If this device takes over later, its first fix must become a ping.
     if (!answer.isGranted) update.progress = null;

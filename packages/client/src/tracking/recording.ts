@@ -9,7 +9,7 @@ import {
   thin,
 } from '@dispatch/domain';
 import type { Context } from '../state/context';
-import { type Visit, visitAmong } from '../state/overlay';
+import { type OpenVisit, visitAmong } from '../state/overlay';
 import type { Update } from '../storage/local-store';
 import type { Saved } from '../storage/saved';
 import type { Claim, VisitProgress } from '../storage/saved-tracking';
@@ -17,8 +17,10 @@ import { type QueuedPing, readClock, timingOf } from '../time/clock-jumps';
 import { claimOn, tracksHere } from './claims';
 
 export interface CurrentVisit {
-  visit: Visit;
+  visit: OpenVisit;
   claim: Claim | null;
+  /** It had ended and has come back, and nobody has tapped here since. */
+  needsTap: boolean;
   /** What this device has recorded of it. */
   progress: VisitProgress | null;
   /** Whether this device should be tracking it now. */
@@ -35,6 +37,7 @@ export function currentVisit(
   return {
     visit,
     claim,
+    needsTap: !claim && saved.endedVisitIds.includes(visit.id),
     progress: saved.progress?.visitId === visit.id ? saved.progress : null,
     isTracked: shouldTrack({
       ...saved.sharing,

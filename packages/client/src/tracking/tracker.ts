@@ -2,6 +2,7 @@ import {
   type DeviceLocation,
   type Fix,
   isPastTrackingLimit,
+  isVisitStep,
   type RawFix,
   SECOND,
   type Sharing,
@@ -11,6 +12,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { failuresOf, PINGS } from '../state/connection';
 import type { Context } from '../state/context';
 import { derivedStore, reuse } from '../state/derived-store';
+import { isStartTravel } from '../storage/saved';
 import { startWatching } from '../time/clock-jumps';
 import { tracksHere } from './claims';
 import { afterFixes, currentVisit } from './recording';
@@ -27,7 +29,11 @@ export interface TrackerState extends Sharing {
   visit: { id: string; taskId: string; startedAt: number } | null;
   /** The visit's latest step, or a take-over, was on another device. */
   isTrackedElsewhere: boolean;
+  /** A restore or a late step has brought the visit back. `takeOver` goes on with it. */
+  needsTap: boolean;
   isPastLimit: boolean;
+  /** The admin cannot see the visit yet, since its Start travel is still on the phone. */
+  isStartUnsent: boolean;
   /** Positions are recorded, but wait on the phone. */
   areUploadsFailing: boolean;
   /** The visit's newest believed fix, however old. */
@@ -59,9 +65,16 @@ export interface Tracker {
 function viewOf(context: Context, previous?: TrackerState): TrackerState {
   const saved = context.local.saved.getState();
   const { sharingEnabled, permission, servicesEnabled } = saved.sharing;
-  const { visit, claim = null, progress, isTracked = false } = currentVisit(context, saved) ?? {};
+  const current = currentVisit(context, saved);
+  const { visit, claim = null, progress, isTracked = false, needsTap = false } = current ?? {};
   const task = isTracked ? visit?.task : undefined;
-  const failures = failuresOf(context.connection.getState(), PINGS);
+  // Pings wait for their Start travel, and that for the steps of earlier visits.
+  const isStartUnsent = saved.steps.some(isStartTravel);
+  const waitingKeys = [
+    ...(saved.pingCount > 0 ? [PINGS] : []),
+    ...(isStartUnsent ? saved.steps.filter(isVisitStep).map(({ taskId }) => taskId) : []),
+  ];
+  const connection = context.connection.getState();
   return {
     sharingEnabled,
     permission,
@@ -71,9 +84,13 @@ function viewOf(context: Context, previous?: TrackerState): TrackerState {
       previous?.visit,
       visit ? { id: visit.id, taskId: visit.task.id, startedAt: visit.startedAt } : null,
     ),
-    isTrackedElsewhere: !!visit && !tracksHere(claim),
+    isTrackedElsewhere: !!visit && !needsTap && !tracksHere(claim),
+    needsTap,
+    isStartUnsent,
     isPastLimit: !!visit && isPastTrackingLimit(visit.startedAt, context.clock.now()),
-    areUploadsFailing: saved.pingCount > 0 && failures >= FAILURES_WORTH_TELLING,
+    areUploadsFailing: waitingKeys.some(
+      (key) => failuresOf(connection, key) >= FAILURES_WORTH_TELLING,
+    ),
     position: progress?.track.latest ?? null,
     arrivalPromptTaskId:
       task?.status === 'en_route' && progress?.arrivalPrompt === 'showing' ? task.id : null,

@@ -2,13 +2,14 @@ import {
   applyChange,
   i18n,
   isOnVisit,
+  isVisitStep,
   messageOf,
   noteInput,
   toInstant,
   transitionInput,
 } from '@dispatch/domain';
 import type { Context } from '../state/context';
-import type { TaskWithQueuedSteps } from '../state/overlay';
+import { ownVisitSteps, type TaskWithQueuedSteps } from '../state/overlay';
 import { summaryOf } from '../state/task-summary';
 import type { Saved, Step } from '../storage/saved';
 import { NO_TRACKING, trackingForTap } from '../tracking/step-tracking';
@@ -51,6 +52,22 @@ function formerTarget({ notices, sent }: Saved, taskId: string): Target | undefi
   };
 }
 
+/** This device's last step of a visit, and the last own ones on screen: on this task, and on any. */
+function stepsFollowed(
+  { overlay, self }: Context,
+  saved: Saved,
+  shown: TaskWithQueuedSteps,
+): string[] {
+  const onScreen = overlay(saved).flatMap(({ events }) => ownVisitSteps(events, self).slice(-1));
+  const followed = [
+    [...saved.sent, ...saved.steps].filter(isVisitStep).at(-1),
+    shown.events.filter(({ kind, byUserId }) => kind === 'status' && byUserId === self.id).at(-1),
+    ownVisitSteps(shown.events, self).at(-1),
+    onScreen.sort((a, b) => Date.parse(b.at) - Date.parse(a.at))[0],
+  ];
+  return [...new Set(followed.flatMap((step) => step?.id ?? []))];
+}
+
 export function decideStep(context: Context, saved: Saved, tap: Tap, now: number): Decision {
   const tasks = context.overlay(saved);
   const shown = tasks.find(({ task }) => task.id === tap.taskId);
@@ -76,6 +93,7 @@ export function decideStep(context: Context, saved: Saved, tap: Tap, now: number
     toStatus,
     note,
     at,
+    after: tap.from === 'assigned' ? [] : stepsFollowed(context, saved, shown),
     ...targetOf(shown),
     ...trackingForTap(context, saved, tap, now),
   };

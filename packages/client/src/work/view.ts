@@ -1,9 +1,9 @@
-import { isOnVisit, isOpen, LIMITS } from '@dispatch/domain';
+import { isOpen, LIMITS } from '@dispatch/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import { type Connection, failuresOf, isOutage, PINGS } from '../state/connection';
 import type { Context } from '../state/context';
 import { derivedStore, reuse } from '../state/derived-store';
-import type { TaskWithQueuedSteps } from '../state/overlay';
+import { type TaskWithQueuedSteps, visitAmong } from '../state/overlay';
 import type { SyncMark, WorkState, WorkTask } from './types';
 
 const FAILURES_UNTIL_NOT_SYNCED = 5;
@@ -36,6 +36,7 @@ export function createWorkStore(context: Context): StoreApi<WorkState> {
     const steps = [...handIns.flatMap((handIn) => handIn.steps), ...saved.steps];
     const { problem, retries, lastSyncAt } = connection;
     const tasks = overlay(saved).map((source) => toWorkTask(source, connection));
+    const visitTaskId = visitAmong(overlay(saved))?.task.id;
     const closedCount = tasks.filter(({ status }) => !isOpen(status)).length;
 
     const waitingKeys = steps.map(({ taskId }) => taskId);
@@ -49,7 +50,7 @@ export function createWorkStore(context: Context): StoreApi<WorkState> {
     return {
       hasLoaded: snapshot !== null,
       tasks: reuse(previous?.tasks, tasks),
-      visit: tasks.find(({ status }) => isOnVisit(status)) ?? null,
+      visit: tasks.find(({ id }) => id === visitTaskId) ?? null,
       hasOlderHistory: !!snapshot?.hasOlderHistory && closedCount < LIMITS.history.max,
       notices,
       restore,

@@ -46,5 +46,9 @@ export const eventSchema = z.object({
   workCustomerId: z.string().nullable(),
   /** On a completion that the admin accepted: the refused entry that it came from. */
   acceptedEventId: z.string().nullable(),
+  /** A step that arrived after a later one of its technician, and so left the status alone. */
+  isLate: z.boolean().default(false),
+  /** A pause that nobody tapped: the technician began another visit while this one was open. */
+  isAutomatic: z.boolean().default(false),
 });
 export type TaskEvent = z.infer<typeof eventSchema>;

@@ -20,6 +20,8 @@ const stepFields = {
   customerId: field.id.nullish(),
 };
 
+const STEPS_FOLLOWED = 5;
+
 const statusStep = z.object({
   toStatus: statusSchema,
   /** The status that was on screen. It tells Accept from Pause, and a repeat from a mistake. */
@@ -27,6 +29,8 @@ const statusStep = z.object({
   ...stepFields,
   /** The device that took the step, which then tracks the visit. */
   deviceId: field.id.nullish(),
+  /** Ids of the technician's steps that the device had taken or shown. It counts as after them. */
+  after: z.array(field.id).max(STEPS_FOLLOWED).nullish(),
   note: field.optionalText(LIMITS.freeText),
   lat: field.latitude.nullish(),
   lon: field.longitude.nullish(),
@@ -40,7 +44,9 @@ export const transitionInput = statusStep
     version: field.version.nullish(),
     assignmentId: field.id.nullish(),
     knownMark,
-    /** With the Start travel of a visit that is already over: its later status steps. */
+    /** It is sent again after a restore, so it is no live tap, however recent. */
+    isResent: z.boolean().nullish(),
+    /** With a Start travel: those status steps of its visit that have already been tapped. */
     restOfVisit: z
       .array(statusStep.superRefine(field.requireWholePosition))
       .max(STEPS_AFTER_START)

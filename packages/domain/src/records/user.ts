@@ -61,6 +61,8 @@ export const workTotalsSchema = z.object({
   jobsDone: z.number(),
   travelMs: z.number(),
   onSiteMs: z.number(),
+  /** How many of the visits have a reason to be checked. */
+  visitsToCheck: z.number(),
 });
 export type WorkTotals = z.infer<typeof workTotalsSchema>;
 

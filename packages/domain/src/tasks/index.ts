@@ -1,4 +1,3 @@
-export * from './durations';
 export * from './attention';
 export * from './edit-rules';
 export * from './edits';

@@ -1,1 +1,3 @@
+export * from './from-steps';
 export * from './minutes';
+export * from './timeline';

@@ -1,11 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import { CLOCK_TOLERANCE_MS, isOnVisit } from '@dispatch/domain';
+import { CLOCK_TOLERANCE_MS } from '@dispatch/domain';
 import { type Ending, statusEvents } from './check-steps';
 import type { FieldWorker } from './field-worker';
 import type { WitnessedPing } from './witness';
 
 /** Whether the server accepted the ping's visit, and the ping's time lies within it. */
-function isOwed(ping: WitnessedPing, worker: FieldWorker, { timelines, restoredAt }: Ending) {
+function isOwed(
+  ping: WitnessedPing,
+  worker: FieldWorker,
+  { timelines, restoredAt, visits }: Ending,
+) {
   const statuses = statusEvents(timelines.get(ping.taskId)!);
   const start = statuses.findIndex(({ id }) => id === ping.visitId);
   const tap = worker.witness.steps.find(({ id }) => id === ping.visitId);
@@ -16,9 +20,17 @@ function isOwed(ping: WitnessedPing, worker: FieldWorker, { timelines, restoredA
     .some(({ answer }) => String(answer?.data).includes(`"${ping.id}","code":"other_device"`));
   if (wasTrackedElsewhere && !worker.isOnlyDevice) return false;
 
-  const end = statuses.slice(start).find(({ toStatus }) => !isOnVisit(toStatus!));
+  const end = statuses.slice(start + 1).find(({ toStatus }) => toStatus !== 'on_site');
+  const { endedAt } = visits.findLast(
+    ({ taskId, startedAt }) =>
+      taskId === ping.taskId && startedAt === Date.parse(statuses[start]!.at),
+  )!;
   const at = Date.parse(ping.at);
-  const latest = Math.min(ping.trueAt + CLOCK_TOLERANCE_MS, end ? Date.parse(end.at) : Infinity);
+  const latest = Math.min(
+    ping.trueAt + CLOCK_TOLERANCE_MS,
+    end ? Date.parse(end.at) : Infinity,
+    endedAt ?? Infinity,
+  );
   return at >= Date.parse(statuses[start]!.at) && at <= latest;
 }
 

@@ -1,11 +1,6 @@
-import {
-  CLOCK_TOLERANCE_MS,
-  isOnVisit,
-  SECOND,
-  type Status,
-  type TaskEvent,
-} from '@dispatch/domain';
+import { CLOCK_TOLERANCE_MS, type TaskEvent } from '@dispatch/domain';
 import type { FieldWorker } from './field-worker';
+import { endsAssignment } from './real-work';
 import type { ServerRecords } from './records';
 import type { WitnessedStep } from './witness';
 
@@ -16,63 +11,32 @@ export interface Ending extends ServerRecords {
   restoredAt: number[];
 }
 
-const WAY: (Status | null | undefined)[] = ['accepted', 'en_route', 'on_site', 'completed'];
-
 export const statusEvents = (events: TaskEvent[]) => events.filter(({ kind }) => kind === 'status');
 const nameOf = (step: WitnessedStep) => `step ${step.id} (${step.toStatus ?? 'note'})`;
 
-/** Whether the visit that this Start travel began was over before every other open one began. */
-function endedBeforeOthers(
-  start: WitnessedStep,
-  worker: FieldWorker,
-  refusal: TaskEvent,
-  { timelines }: Ending,
-) {
-  const { steps } = worker.witness;
-  const end = steps
-    .slice(steps.indexOf(start))
-    .find(
-      ({ assignmentId, toStatus }) =>
-        assignmentId === start.assignmentId && toStatus && !isOnVisit(toStatus),
-    );
-  const firstTry = worker.phone.network.log.find(
-    ({ request, answer }) =>
-      request.body?.id === start.id && String(answer?.data).includes('visit_in_progress'),
-  );
-  if (!end?.hadSteadyClock || !firstTry || end.trueAt >= firstTry.sentAt) return false;
-  return [...timelines.values()].every((events) => {
-    const before = statusEvents(events).filter(
-      ({ receivedAt }) => receivedAt <= refusal.receivedAt,
-    );
-    const last = before.at(-1);
-    if (last?.byUserId !== worker.id || !isOnVisit(last.toStatus!)) return true;
-    const otherStart = before.findLast(({ toStatus }) => toStatus === 'en_route')!;
-    return end.trueAt + 10 * SECOND < Date.parse(otherStart.at);
-  });
+/** Whether a step first left its device moments after the tap, with no later one behind it. */
+function wasLive(step: WitnessedStep, { phone, witness }: FieldWorker) {
+  const { sentAt = Infinity } =
+    phone.network.log.find(({ request }) => request.body?.id === step.id) ?? {};
+  const next = witness.steps
+    .slice(witness.steps.indexOf(step) + 1)
+    .find(({ assignmentId, toStatus }) => toStatus && assignmentId === step.assignmentId);
+  const hadGoneOn =
+    step.toStatus === 'en_route' && next?.fromStatus === 'en_route' && next.trueAt < sentAt;
+  return !step.hadSteadyClock || (sentAt - step.trueAt <= 2 * CLOCK_TOLERANCE_MS && !hadGoneOn);
 }
 
-/** A step on its own assignment is refused only where a second device or a restore got in between. */
-function isFairRefusal(
-  step: WitnessedStep,
-  worker: FieldWorker,
-  event: TaskEvent,
-  earlier: TaskEvent[],
-  ending: Ending,
-) {
-  if (!step.toStatus || (worker.isOnlyDevice && ending.restoredAt.length === 0)) return false;
-  if (event.refusalCode === 'visit_in_progress')
-    return !endedBeforeOthers(step, worker, event, ending);
-  const goal = WAY.indexOf(step.toStatus);
-  const wasAlreadyDone = goal >= 0 && WAY.indexOf(earlier.at(-1)?.toStatus) >= goal;
-  return event.refusalCode === 'illegal_transition' && !wasAlreadyDone;
+/** On its own assignment, only a live start or a decline is refused, and never on one device alone. */
+function isFairRefusal(step: WitnessedStep, worker: FieldWorker, event: TaskEvent, ending: Ending) {
+  if (worker.isOnlyDevice && ending.restoredAt.length === 0) return false;
+  if (event.refusalCode === 'visit_in_progress') return wasLive(step, worker);
+  return event.refusalCode === 'illegal_transition' && step.toStatus === 'unassigned';
 }
 
 function* checkVerdict(step: WitnessedStep, worker: FieldWorker, event: TaskEvent, ending: Ending) {
   const events = ending.timelines.get(step.taskId)!;
   const earlier = statusEvents(events.slice(0, events.indexOf(event)));
-  const assignment = earlier.findLast(
-    (e) => e.byUserId !== worker.id || e.toStatus === 'unassigned',
-  );
+  const assignment = earlier.findLast(endsAssignment);
   const mayApply = step.toStatus
     ? assignment !== undefined && assignment.id === ending.assignments.get(step.assignmentId)
     : earlier.at(-1)?.toTechnician?.id === worker.id && earlier.at(-1)?.toStatus !== 'cancelled';
@@ -81,7 +45,9 @@ function* checkVerdict(step: WitnessedStep, worker: FieldWorker, event: TaskEven
     if (!mayApply) yield `unseen: ${nameOf(step)} landed on an assignment that was not on screen`;
     return;
   }
-  if (mayApply && !isFairRefusal(step, worker, event, earlier, ending)) {
+  if (mayApply && step.toStatus === 'completed')
+    yield `finished: ${nameOf(step)} was refused, and no admin or decline came between`;
+  if (mayApply && !isFairRefusal(step, worker, event, ending)) {
     yield `false conflict: ${nameOf(step)} was refused as ${event.refusalCode}`;
   }
   if (event.workCustomerId !== step.customerId) yield `customer: ${nameOf(step)} names another`;
@@ -122,6 +88,8 @@ function* checkStep(step: WitnessedStep, worker: FieldWorker, ending: Ending): G
   const repeated = events.find(({ id }) => id === standInId && id !== step.id);
   if (repeated && !events.some(({ id }) => id === step.id)) {
     if (step.note && step.note !== repeated.note) yield `once: ${nameOf(step)} lost its note`;
+    const isMidVisit = step.fromStatus !== 'assigned' && step.toStatus !== 'completed';
+    if (isMidVisit && !wasLive(step, worker)) yield `once: ${nameOf(step)} was taken for a repeat`;
     return;
   }
   const event = events.find(({ id }) => id === step.id);
@@ -132,9 +100,10 @@ function* checkStep(step: WitnessedStep, worker: FieldWorker, ending: Ending): G
   yield* checkVerdict(step, worker, event, ending);
   yield* checkTold(step, worker, event, ending);
 
-  // A status cannot be older than the one before it, which another device may have set later.
-  const previous = statusEvents(events.slice(0, events.indexOf(event))).at(-1);
-  const isHeldBack = !worker.isOnlyDevice && event.kind === 'status' && event.at === previous?.at;
+  // A step comes after those that it saw, which a device with a jumping clock may have made.
+  const isHeldBack = ending.workers.some(
+    ({ id, witness }) => id === worker.id && witness !== worker.witness && !witness.hasSteadyClock,
+  );
   const isTrue = Math.abs(Date.parse(event.at) - step.trueAt) <= CLOCK_TOLERANCE_MS;
   if (step.hadSteadyClock && !isHeldBack && (!isTrue || event.timeUncertain)) {
     yield `time: ${nameOf(step)} lost its true time`;
@@ -148,7 +117,8 @@ function* checkOrder(worker: FieldWorker, ending: Ending) {
   const standIns = new Set(ending.repeats.values());
   for (const [taskId, events] of ending.timelines) {
     const own = events.filter(
-      ({ byUserId, kind }) => byUserId === worker.id && kind !== 'recovered',
+      ({ byUserId, kind, isAutomatic }) =>
+        byUserId === worker.id && !['recovered', 'edit'].includes(kind) && !isAutomatic,
     );
     if (own.some(({ id }) => !tappedAnywhere.has(id) && !standIns.has(id))) {
       yield `once: the timeline of ${taskId} has an entry that nobody tapped`;
@@ -164,7 +134,10 @@ function* checkOrder(worker: FieldWorker, ending: Ending) {
     if (groups.map(places).some((list) => list.some((place, i) => place < (list[i - 1] ?? 0)))) {
       yield `order: the timeline of ${taskId} is not in the order of the taps`;
     }
-    const times = statusEvents(events).map(({ at }) => at);
+    // One device's Accept stands for another's, whose steps may be earlier.
+    const times = statusEvents(events)
+      .filter((e) => e.fromStatus !== 'assigned')
+      .map(({ at }) => at);
     if (times.join() !== times.toSorted().join()) yield `time: ${taskId} runs backwards`;
   }
 }

@@ -48,6 +48,14 @@ export class Dispatcher {
     await this.noteAssignments();
   }
 
+  async cancelTrip(id: string) {
+    const task = await this.find(id);
+    if (!task || !isHeld(task.status)) return;
+    this.record('admin: cancel a trip after a backup');
+    await this.shop.cancel(id);
+    await this.noteAssignments();
+  }
+
   async backUp() {
     this.record('backup');
     this.restoreBackup = await this.shop.backUp();
@@ -100,7 +108,7 @@ export class Dispatcher {
     const [ifOpen, ifHeld] = [Number(isOpen(status)), Number(isHeld(status))];
 
     return [
-      [8 * ifOpen, ['edit', () => edit({ title: `Job ${dice.int(100, 999)}` })]],
+      [8 * ifOpen, ['edit', () => edit({ title: `Job ${dice.int(0, 1e9)}` })]],
       [3, ['move the pin', movePin]],
       [2, ['note', () => shop.admin.call('addNote', { id, body: { note: 'Ring first' } })]],
       [status === 'unassigned' ? 40 : 3 * ifHeld, ['assign', () => edit({ technicianId })]],
@@ -169,7 +177,9 @@ export class Dispatcher {
     const customerId = this.dice.pick(this.customerIds);
     // The phone lists tasks by age, and by id where they are as old; ids are not seeded.
     await this.shop.time.pass(1);
-    this.taskIds.push((await this.shop.addTask(technicianId, { customerId })).id);
+    // With the same title, it would be taken for a lost task that was entered again.
+    const title = `Task ${this.taskIds.length}`;
+    this.taskIds.push((await this.shop.addTask(technicianId, { customerId, title })).id);
   }
 
   private async noteAssignments() {

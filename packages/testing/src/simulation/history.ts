@@ -3,6 +3,7 @@ import { Phone } from '../phone/phone';
 import { TimedShop } from '../phone/timed-shop';
 import { checkAgreement, checkDrained, checkPings } from './check-phone';
 import { checkSteps } from './check-steps';
+import { checkVisits } from './check-visits';
 import { Dice } from './dice';
 import { Dispatcher } from './dispatcher';
 import { FieldWorker } from './field-worker';
@@ -11,9 +12,11 @@ import { readRecords } from './records';
 const ACTIONS = 50;
 const RESTORE_PERCENT = 40;
 const CONFIRM_PERCENT = 8;
-const SECOND_DEVICE_PERCENT = 35;
+const SECOND_DEVICE_PERCENT = 50;
 /** A timeout, the longest backoff, and some time to send. */
 const TIME_TO_DRAIN_MS = MINUTE;
+/** A history begins just before a full hour, which is midnight in the zone of its totals. */
+const UNTIL_MIDNIGHT_MS = 2 * MINUTE;
 
 export interface Report {
   violations: { seed: number; problem: string }[];
@@ -71,7 +74,13 @@ async function playActions({ time }: TimedShop, { dispatcher, workers }: Cast, d
     actors.push([1, { act: async () => tablet.setOffAfter(await phone.doWholeJob()) }]);
   }
   for (let action = 0; action <= ACTIONS; action++) {
-    if (backups.includes(action)) await dispatcher.backUp();
+    if (backups.includes(action)) {
+      // A trip that is cancelled after the backup comes back with the restore.
+      if (dice.percent(30)) await phone!.setOffAfter('');
+      await dispatcher.backUp();
+      const trip = phone!.phone.state.visit;
+      if (trip && dice.percent(50)) await dispatcher.cancelTrip(trip.id);
+    }
     if (restores.includes(action)) await dispatcher.restore();
     if (!dispatcher.isRestoreConfirmed && dice.percent(CONFIRM_PERCENT))
       await confirmRestore({ dispatcher, workers });
@@ -80,6 +89,7 @@ async function playActions({ time }: TimedShop, { dispatcher, workers }: Cast, d
       [10, 60],
       [9, 3 * SECOND],
       [2, 40 * SECOND],
+      [1, 3 * MINUTE],
     ]);
     await time.pass(dice.int(0, longestPause));
   }
@@ -115,6 +125,7 @@ async function playHistory(
   dice: Dice,
   record: (event: string) => void,
 ) {
+  const midnight = shop.time.now() + UNTIL_MIDNIGHT_MS;
   const idOf = (phone: Phone) => phone.account.user.id;
   const workers = phones.map((phone) => {
     const isOnlyDevice = phones.filter((other) => idOf(other) === idOf(phone)).length === 1;
@@ -131,6 +142,8 @@ async function playHistory(
 
   const { taskIds, assignments, restoredAt } = dispatcher;
   const ending = { ...(await readRecords(shop, taskIds)), workers, assignments, restoredAt };
+  for await (const problem of checkVisits(shop, ending, { midnight, record }))
+    problems.push(problem);
   for (const worker of workers) {
     problems.push(
       ...worker.witness.problems,
@@ -144,8 +157,9 @@ async function playHistory(
     for (const { id } of worker.witness.steps) if (ending.repeats.has(id)) record('own repeat');
     if (worker.phone.state.restore?.resentCount) record('steps sent again after a restore');
   }
-  for (const { kind, refusalCode } of [...ending.timelines.values()].flat()) {
-    record(`timeline: ${refusalCode ? `refused, ${refusalCode}` : kind}`);
+  for (const { kind, refusalCode, isLate, isAutomatic } of [...ending.timelines.values()].flat()) {
+    const status = isLate ? 'late' : isAutomatic ? 'automatic' : kind;
+    record(`timeline: ${refusalCode ? `refused, ${refusalCode}` : status}`);
   }
   return problems;
 }
@@ -161,7 +175,7 @@ export async function simulate(seeds: number[], hooks: Hooks = {}): Promise<Repo
 
   for (const seed of seeds) {
     // Date headers have whole seconds, so a replay needs the same start within the second.
-    await shop.time.pass(HOUR - (shop.time.now() % HOUR));
+    await shop.time.pass(2 * HOUR - (shop.time.now() % HOUR) - UNTIL_MIDNIGHT_MS);
     const phones = [
       new Phone(shop, await shop.hire(`A${seed}`)),
       new Phone(shop, await shop.hire(`B${seed}`)),

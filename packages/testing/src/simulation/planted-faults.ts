@@ -52,6 +52,17 @@ const refreshesCannotBeCancelled: Sabotage = (phone) => {
   };
 };
 
+const goesOnUnasked: Sabotage = (phone) => {
+  const start = phone.start.bind(phone);
+  phone.start = async () => {
+    await start();
+    const { tracker } = phone.app;
+    tracker.store.subscribe(
+      ({ needsTap }) => needsTap && tracker.takeOver().catch(() => undefined),
+    );
+  };
+};
+
 const STEPS = /(transition|notes)$/;
 
 /** Each disables one mechanism, and names the check that must then fail. */
@@ -95,6 +106,7 @@ export const PLANTED_FAULTS: [fault: string, check: string, sabotage: Sabotage][
     'false conflict',
     inRequests(/transition$/, () => ({ restOfVisit: null })),
   ],
+  ['a visit that comes back and is tracked with no tap', 'unasked', goesOnUnasked],
   ['changes that never remove a task', 'agreement', inReplies(/work$/, () => ({ staleTags: [] }))],
   [
     'a timeout that ignores arriving bytes',

@@ -1,5 +1,6 @@
 import { timelinesOf } from '@dispatch/api/tasks/timeline';
-import type { TaskEvent } from '@dispatch/domain';
+import { selectVisits } from '@dispatch/api/visits/read';
+import type { Status, TaskEvent, VisitTimes } from '@dispatch/domain';
 import type { TimedShop } from '../phone/timed-shop';
 
 /** What the server holds when a history ends. The API would hide deleted tasks. */
@@ -9,6 +10,10 @@ export interface ServerRecords {
   /** For each step that repeated its technician's own, the id of the entry that stands for it. */
   repeats: Map<string, string>;
   pingIds: Set<string>;
+  /** By task id. */
+  statuses: Map<string, Status>;
+  /** Oldest first. */
+  visits: (VisitTimes & { technicianId: string; taskId: string })[];
 }
 
 export async function readRecords(shop: TimedShop, taskIds: string[]): Promise<ServerRecords> {
@@ -19,7 +24,14 @@ export async function readRecords(shop: TimedShop, taskIds: string[]): Promise<S
   }
   const repeats = await sql.selectFrom('repeatedSteps').select(['id', 'eventId']).execute();
   const pings = await sql.selectFrom('pings').select('id').where('taskId', 'in', taskIds).execute();
+  const tasks = await sql
+    .selectFrom('tasks')
+    .select(['id', 'status'])
+    .where('id', 'in', taskIds)
+    .execute();
   return {
+    statuses: new Map(tasks.map(({ id, status }) => [id, status])),
+    visits: await selectVisits(sql).where('taskId', 'in', taskIds).execute(),
     timelines,
     repeats: new Map(repeats.map(({ id, eventId }) => [id, eventId])),
     pingIds: new Set(pings.map(({ id }) => id)),

@@ -1,16 +1,19 @@
 import type { QueuedStep, WorkState } from '@dispatch/client';
 import type { SqlValue } from '@dispatch/client/storage/database';
-import type { Ping, Status } from '@dispatch/domain';
+import { isOnVisit, type Ping, type Status } from '@dispatch/domain';
 import type { Phone } from '../phone/phone';
 
 export interface WitnessedStep {
   id: string;
   taskId: string;
+  fromStatus: Status | null;
   toStatus: Status | null;
   note: string | null;
   /** The assignment and the customer that were on screen. */
   assignmentId: string;
   customerId: string;
+  /** By the device's clock. */
+  at: number;
   trueAt: number;
   hadSteadyClock: boolean;
 }
@@ -32,6 +35,8 @@ export class Witness {
   hasSteadyClock = true;
   /** A step is on the disk a moment before it is on the screen. */
   private readonly shown = new Set<string>();
+  /** The visit that a tap here began or went on with, until it leaves the screen. */
+  private tappedVisitTaskId: string | null = null;
   private atCommit: (() => void)[] = [];
 
   constructor(
@@ -53,15 +58,19 @@ export class Witness {
     if (kind === 'ping') this.sawPing(JSON.parse(String(payload)));
   }
 
-  private sawStep({ id, taskId, toStatus, note }: QueuedStep) {
+  private sawStep({ id, taskId, fromStatus, toStatus, note, at }: QueuedStep) {
     if (this.steps.some((known) => known.id === id)) return;
     const { assignmentId, customerId } = this.phone.shown(taskId)!;
     const step = {
-      ...{ id, taskId, toStatus, note, assignmentId, customerId },
+      ...{ id, taskId, fromStatus, toStatus, note, assignmentId, customerId },
+      at: Date.parse(at),
       trueAt: this.phone.shop.time.now(),
       hadSteadyClock: this.hasSteadyClock,
     };
-    this.atCommit.push(() => this.steps.push(step));
+    this.atCommit.push(() => {
+      this.steps.push(step);
+      if (toStatus && isOnVisit(toStatus)) this.tappedVisitTaskId = taskId;
+    });
   }
 
   private sawPing(ping: Ping) {
@@ -69,6 +78,8 @@ export class Witness {
     if (!sharingEnabled || this.phone.state.visit?.id !== ping.taskId) {
       this.problems.push(`privacy: ping ${ping.id} was recorded off a visit or with sharing off`);
     }
+    if (this.tappedVisitTaskId !== ping.taskId)
+      this.problems.push(`unasked: ping ${ping.id} was recorded with no tap that began its visit`);
     const trueAt = this.phone.shop.time.now();
     this.atCommit.push(() => this.pings.push({ ...ping, visitId: visit?.id ?? '', trueAt }));
   }
@@ -80,8 +91,16 @@ export class Witness {
       .some(({ answer }) => String(answer?.data).includes('visit_in_progress'));
   }
 
+  /** Or a later start ends the reopened visit. */
+  private hasSetOffSince(taskId: string) {
+    const last = this.steps.findLast(({ toStatus }) => toStatus && isOnVisit(toStatus));
+    const own = this.steps.findLast((step) => step.taskId === taskId && step.toStatus);
+    return last !== own && !!own && isOnVisit(own.toStatus!);
+  }
+
   /** Until someone else steps in, a task shows the status last tapped, also through a restore. */
-  private checkProgress({ tasks, steps }: WorkState) {
+  private checkProgress({ tasks, steps, visit }: WorkState) {
+    if (visit?.id !== this.tappedVisitTaskId) this.tappedVisitTaskId = null;
     for (const { id } of steps) this.shown.add(id);
     const tapped = this.steps.filter(({ id, toStatus }) => toStatus && this.shown.has(id));
     for (const { id, status, assignmentId, events } of tasks) {
@@ -91,7 +110,7 @@ export class Witness {
       const shouldShow = tapped.findLast((step) => step.assignmentId === assignmentId)?.toStatus;
       const isUntouched = ['assigned', 'cancelled', 'completed'].includes(status);
       if (!this.isOnlyDevice || (shouldShow ? status === shouldShow : isUntouched)) continue;
-      if (this.wasHeldBack(id)) continue;
+      if (this.wasHeldBack(id) || (status === 'accepted' && this.hasSetOffSince(id))) continue;
       this.problems.push(`screen: task ${id} showed ${status}, not ${shouldShow ?? 'untouched'}`);
     }
   }

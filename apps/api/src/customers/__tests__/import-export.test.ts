@@ -192,6 +192,8 @@ onBothEngines((open) => {
         25,
         45,
         'A reason',
+        null,
+        'Europe/Berlin',
       ],
     ]);
     expect(await rowsFor({ to: '2026-03-02', timeZone: 'UTC' })).toHaveLength(2);
@@ -210,7 +212,7 @@ test('work that the admin accepts later is exported with its own times', async (
   await technician.step(task, 'completed', step);
   await shop.admin.call('acceptWork', { id, body: { version, eventId: step.id } });
   const [sheet] = (await readXlsx(await shop.admin.call('exportTasks'))).sheets;
-  expect(sheet!.rows[1]!.slice(-3)).toEqual([0, 10, 'Replaced the hook']);
+  expect(sheet!.rows[1]!.slice(10, 13)).toEqual([0, 10, 'Replaced the hook']);
 });
 
 test('a near match is shown for a decision, and a row added to the export joins its customer', async () => {

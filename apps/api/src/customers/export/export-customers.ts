@@ -1,8 +1,8 @@
 import type { Handler } from '../../context/handler';
 import type { Sql } from '../../database/database';
+import { type CellValue, writeWorkbook } from '../../foundation/workbook';
 import { allCustomers } from '../all-customers';
 import { EXPORT_COLUMNS } from '../export-columns';
-import { type CellValue, writeWorkbook } from './workbook';
 
 /** One row for each machine, and one for a customer who has none. */
 async function* customerRows(sql: Sql): AsyncGenerator<CellValue[]> {
@@ -17,4 +17,4 @@ async function* customerRows(sql: Sql): AsyncGenerator<CellValue[]> {
 }
 
 export const exportCustomers: Handler<'exportCustomers'> = ({ db }) =>
-  writeWorkbook('Customers', EXPORT_COLUMNS, customerRows(db.sql));
+  writeWorkbook([{ name: 'Customers', columns: EXPORT_COLUMNS, rows: customerRows(db.sql) }]);

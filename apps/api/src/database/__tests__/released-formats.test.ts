@@ -8,7 +8,11 @@ import { Person } from '@dispatch/testing/shop/person';
 import { PASSWORD } from '@dispatch/testing/shop/shop';
 import { sqliteFile } from '../data-folder';
 import firstRelease from './fixtures/first-release.json';
-import release11 from './fixtures/release-1.1.json';
+import answered11 from './fixtures/release-1.1.json';
+
+// Release 1.1 ended one visit at its cancellation, five minutes before its refused completion.
+const release11 = structuredClone(answered11);
+release11.replies.find(({ route }) => route === 'listWorkTotals')!.reply.totals![2]!.onSiteMs *= 2;
 
 async function signIn({ app }: TestServer, email: string) {
   const { token } = await new Person(app).call('signIn', { body: { email, password: PASSWORD } });

@@ -10,6 +10,17 @@ export interface StepTables {
   };
   /** The technicians whose phones have noticed a restore, until an admin confirms it. */
   restoreReports: { technicianId: string; at: Time };
+  /** The lost tasks that phones have handed in, and what each has become. */
+  handIns: {
+    lostTaskId: string;
+    technicianId: string;
+    /** Another id if an admin had entered the task again. */
+    taskId: string;
+    lostCustomerId: string | null;
+    customerId: string | null;
+    /** The server knows the task only from phones. */
+    isRecreated: 0 | 1;
+  };
   /** One row. */
   restoreState: {
     /** Signs history marks. */
@@ -22,4 +33,4 @@ export interface StepTables {
   };
 }
 
-export const STEP_TABLES = ['repeatedSteps', 'restoreReports', 'restoreState'] as const;
+export const STEP_TABLES = ['repeatedSteps', 'restoreReports', 'handIns', 'restoreState'] as const;

@@ -9,12 +9,16 @@ export interface TrackingTables {
     technicianId: string;
     /** Whom the task was for at the time. Null where release 1.0 did not record it. */
     customerId: string | null;
+    /** The timeline entry that began it. */
+    startSeq: number;
     startedAt: Time;
     arrivedAt: Time | null;
     endedAt: Time | null;
     endedBy: VisitEnd | null;
     timeUncertain: Generated<0 | 1>;
-    /** When the technician's own Complete or Pause arrived; null if an admin ended the visit. */
+    /** No position from after this is kept. */
+    assignmentEndedAt: Time | null;
+    /** When the technician's own completion or Pause arrived; null if neither ended the visit. */
     ownEndReceivedAt: Time | null;
     /** The device that tracks the visit, and since when. */
     deviceId: string | null;

@@ -160,7 +160,7 @@ onBothEngines((open) => {
       code: 'version_conflict',
       message: 'This task was changed by the admin',
       resumable: false,
-      task: cancelled,
+      task: { ...cancelled, lastVisit: { ...cancelled.lastVisit, endedAt: step.at } },
       stepId: step.id,
     });
     expect((await technician.step(onSite, 'completed', step)).body).toEqual(refusal.body);

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { onBothEngines } from '@dispatch/testing/engines';
 import { pingOf } from '@dispatch/testing/shop/shop';
-import { startVisit } from '../../rows/visit-rows';
 
 const times = <T>(count: number, make: (index: number) => Promise<T>) =>
   Promise.all(Array.from({ length: count }, (_, index) => make(index)));
@@ -41,7 +40,16 @@ onBothEngines((open) => {
     await shop.addVisit(technician);
     const other = await shop.addTask(technician);
     const second = shop.server.context.db.write((sql) =>
-      startVisit(sql, other.id, technician.id, 0),
+      sql
+        .insertInto('visits')
+        .values({
+          seq: 2,
+          taskId: other.id,
+          technicianId: technician.id,
+          startSeq: 0,
+          startedAt: 0,
+        })
+        .execute(),
     );
     await expect(second).rejects.toThrow(/unique/i);
   });

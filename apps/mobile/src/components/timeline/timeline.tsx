@@ -1,12 +1,10 @@
-import { timeSpentIn } from '@dispatch/domain';
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNow } from '@/queries/session';
-import { Badge } from '../badge';
 import { FoldToggle } from '../folded-text';
-import { formatDuration, formatMoment } from '../format';
-import { Row, surfaces } from '../layout';
+import { formatMoment } from '../format';
+import { surfaces } from '../layout';
 import { colors, fonts, radii, space, statusTones, type Tone, tones } from '@/theme';
 import { PhoneLinks } from '../phone-links';
 import { noteInWords } from '../ready-reasons';
@@ -14,15 +12,6 @@ import { Text } from '../text';
 import { relativeTo } from './edit-wording';
 import { TextChange } from './text-change';
 import { facts, headline, type TimelineEvent, timeRemark } from './wording';
-
-const TIMED = [
-  {
-    status: 'en_route',
-    icon: 'directions-car',
-    words: (duration: string) => t`${duration} travelling`,
-  },
-  { status: 'on_site', icon: 'build', words: (duration: string) => t`${duration} on site` },
-] as const;
 
 function toneOf({ kind, toStatus }: TimelineEvent): Tone {
   if (kind === 'refused') return tones.danger;
@@ -92,23 +81,10 @@ export function Timeline({ events, folds }: Props): ReactElement {
   const shown = isOpen ? events : events.slice(-1);
   if (events.length === 0) return <Text style={fonts.detail}>{t`Nothing has happened yet.`}</Text>;
 
-  const current = events.filter((event) => event.kind === 'status').at(-1);
-  const totals = TIMED.flatMap(({ status, icon, words }) => {
-    const spent = timeSpentIn(status, events, now);
-    return spent === null ? (
-      []
-    ) : (
-      <Badge
-        key={status}
-        icon={icon}
-        tone={statusTones[status]}
-        label={words(formatDuration(spent))}
-      />
-    );
-  });
+  const applied = events.filter(({ kind, isLate }) => kind === 'status' && !isLate);
+  const current = applied.sort((a, b) => a.version - b.version).at(-1);
   return (
     <>
-      {totals.length > 0 && <Row>{totals}</Row>}
       <View role="list" aria-label={t`Timeline`}>
         {shown.map((event, index) => (
           <Entry

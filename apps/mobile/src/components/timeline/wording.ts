@@ -41,6 +41,7 @@ function describeStatusChange(event: TaskEvent, name: string): string {
         ? t`${name} declined`
         : t`${name} took it back from ${former}`;
     case 'accepted':
+      if (event.isAutomatic) return t`${name} began another visit, which paused this one`;
       return fromStatus && isOnVisit(fromStatus)
         ? t`${name} paused the visit`
         : t`${name} accepted`;
@@ -108,5 +109,6 @@ export function timeRemark(event: TimelineEvent): string | null {
   if (event.timeUncertain) return t`time uncertain: the phone’s clock was off`;
   const delayMs = Date.parse(event.receivedAt) - Date.parse(event.at);
   const duration = formatDuration(delayMs);
+  if (event.isLate) return t`sent after later steps, so the status stayed as it was`;
   return delayMs >= MINUTE ? t`sent ${duration} later` : null;
 }

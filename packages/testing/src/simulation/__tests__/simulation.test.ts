@@ -15,6 +15,7 @@ test('no work is lost, doubled or misplaced in 50 histories full of faults', asy
     ...['timeline: refused, version_conflict', 'timeline: refused, task_lost', 'own repeat'],
     ...['steps sent again after a restore', 'redirect', 'gateway error', 'slow link', 'filter'],
     ...['admin: move several to a technician', 'admin: accept work', 'tap during a refresh'],
+    ...['work compared with the record, on 2 devices', 'timeline: late', 'timeline: automatic'],
   ];
   expect(mustOccur.filter((event) => !tally[event])).toEqual([]);
 });
