@@ -106,6 +106,13 @@ export function isSamePostcode(a: Address, b: Address): boolean {
   return a.postcode !== '' && a.postcode.replace(/\W/g, '') === b.postcode.replace(/\W/g, '');
 }
 
+/** Whether an edited address is surely the same house. A town that is newly named may be a move. */
+export function isStillSameHouse(before: string, after: string): boolean {
+  const [a, b] = [readAddress(before), readAddress(after)];
+  const isSameArea = b.areas.length === 0 || isSameTown(a, b);
+  return addressKey(before) === addressKey(after) || (isSameHouse(a, b) && isSameArea);
+}
+
 /** The same house, where one address may say more than the other, such as the town. */
 export function isSameHouse(a: Address, b: Address): boolean {
   const covers = (long: Address, short: Address): boolean =>

@@ -18,7 +18,7 @@ import { recordCustomerChange, refreshTasksOf } from '../tasks/customer-change';
 import { openTasksOf } from '../rows/task-rows';
 import { findCustomer, toCustomer, withMachines } from '../rows/customer-rows';
 import { requireOnePhone } from '../rows/shop-rows';
-import { isSameHouse, readAddress } from './address';
+import { isStillSameHouse } from './address';
 
 export function newCustomerRow(
   input: NewCustomer,
@@ -65,9 +65,8 @@ export async function editCustomer(
   if (edit.version !== undefined && edit.version !== before.version)
     throw because('version_conflict', 'customer_changed');
   if (edit.phone !== before.phone) await requireOnePhone(tx.sql, edit.phone);
-  const address = readAddress(edit.addressText ?? before.addressText);
-  const isSame = isSameHouse(readAddress(before.addressText), address);
-  const result = applyCustomerEdit(before, edit, isSame);
+  const isSameHouse = isStillSameHouse(before.addressText, edit.addressText ?? before.addressText);
+  const result = applyCustomerEdit(before, edit, isSameHouse);
   if (!result.ok) throw invalid(result.field, result.message);
 
   const after = result.customer;

@@ -1,4 +1,4 @@
-import { type Customer, lockedReason } from '@dispatch/domain';
+import { type Customer, describeMachine, lockedReason, type Machine } from '@dispatch/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
@@ -33,6 +33,14 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Stands beside Save, since the list of machines may be scrolled out of sight. */
+function describeTicked(ids: string[], machines: Machine[] = []): string | undefined {
+  if (ids.length > 1) return `${ids.length} machines, one task each`;
+  const ticked = machines.find(({ id }) => id === ids[0]);
+  if (ticked) return `For ${describeMachine(ticked)}`;
+  return machines.length > 0 ? 'None of their machines is ticked' : undefined;
+}
+
 export function TaskEditor({
   form,
   onSave,
@@ -42,7 +50,8 @@ export function TaskEditor({
 }: Props): ReactElement {
   const { control, saved: task } = form;
   const { field, fieldState } = useController({ control, name: 'customerId' });
-  const taskCount = useWatch({ control, name: 'machineIds' }).length;
+  const machineIds = useWatch({ control, name: 'machineIds' });
+  const taskCount = machineIds.length;
   const loaded = useCustomer(field.value).data;
   // Shown at once, and also when its details cannot be loaded.
   const [picked, setPicked] = useState<Customer | null>(null);
@@ -99,10 +108,11 @@ export function TaskEditor({
     );
   }
 
+  const ticked = !task && describeTicked(machineIds, loaded?.machines);
   const footer = (
     <>
       {warning}
-      {taskCount > 1 && <Text style={fonts.detail}>{`${taskCount} machines, one task each`}</Text>}
+      {ticked && <Text style={fonts.detail}>{ticked}</Text>}
       <SaveButton form={form} onPress={save} />
       {pastDay && (
         <ConfirmSheet

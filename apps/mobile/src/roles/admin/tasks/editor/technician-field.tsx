@@ -5,6 +5,7 @@ import { Chip, Chips } from '@/components/chip';
 import { dayOf } from '@/components/format';
 import { dayProblem } from '@/components/forms/day-picker';
 import { Field } from '@/components/forms/field';
+import { useIsDesk } from '@/components/layout';
 import { Sheet } from '@/components/sheets/sheet';
 import { useNow } from '@/queries/session';
 import { TechnicianPicker } from '../../assign/technician-picker';
@@ -12,7 +13,7 @@ import { useWorkloads } from '../../queries/tasks';
 import { useTeam } from '../../queries/team';
 import type { TaskForm } from './use-task-form';
 
-const OFFERED = 2;
+const OFFERED = { desk: 6, phone: 2 };
 
 const bookings = ({ bookedTimes }: Workload): number => bookedTimes.length;
 
@@ -21,8 +22,7 @@ function useOffered(day: string): Workload[] {
   const { data = [], isFetchedAfterMount } = useWorkloads({ day });
   const [offer, setOffer] = useState({ day: '', ids: [] as string[] });
   const present = data.filter(({ isAway }) => !isAway).sort((a, b) => bookings(a) - bookings(b));
-  if (isFetchedAfterMount && offer.day !== day)
-    setOffer({ day, ids: present.slice(0, OFFERED).map(({ id }) => id) });
+  if (isFetchedAfterMount && offer.day !== day) setOffer({ day, ids: present.map(({ id }) => id) });
   return offer.ids.flatMap((id) => present.find((person) => person.id === id) ?? []);
 }
 
@@ -32,12 +32,10 @@ export function TechnicianField({ form }: { form: TaskForm }): ReactElement {
   const [typedDay, customerId] = useWatch({ control, name: ['scheduledFor', 'customerId'] });
   const today = dayOf(useNow());
   const day = typedDay && !dayProblem(typedDay) && typedDay > today ? typedDay : today;
-  const offered = useOffered(day);
+  const offered = useOffered(day).slice(0, useIsDesk() ? OFFERED.desk : OFFERED.phone);
   const chosen = useTeam().data?.find(({ id }) => id === field.value);
   const people =
-    chosen && !offered.some(({ id }) => id === chosen.id)
-      ? [chosen, ...offered.slice(0, -1)]
-      : offered;
+    chosen && !offered.some(({ id }) => id === chosen.id) ? [...offered, chosen] : offered;
   const [isPicking, setIsPicking] = useState(false);
 
   function pick(id: string | null): void {
