@@ -1,4 +1,5 @@
 import expo from 'eslint-config-expo/flat.js';
+import lingui from 'eslint-plugin-lingui';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 import { floors } from './scripts/eslint-floors.mjs';
@@ -11,6 +12,17 @@ const DEVICE = [
   '!expo-splash-screen',
   '@react-native-async-storage/*',
   '@sentry/*',
+];
+
+/** All that a technician can meet. */
+const TRANSLATED =
+  'apps/mobile/src/{roles/technician,account,components,navigation,runtime,platform}/**';
+/** Only an admin or a crash report meets the words of these. */
+const ENGLISH_ONLY = [
+  'apps/mobile/src/components/{fact,menu,print-page*,lists/table}.tsx',
+  'apps/mobile/src/components/forms/{clash-panel,day-picker,picker-input*}.tsx',
+  'apps/mobile/src/components/forms/use-draft-form.ts',
+  'apps/mobile/src/platform/{files*,sqlite-worker.ts,storage-error.ts}',
 ];
 
 const ban = (message, ...group) => ({ group, message });
@@ -84,6 +96,56 @@ export default defineConfig(
           property,
           message: 'Hermes, the phones’ JavaScript engine, lacks this.',
         })),
+      ],
+    },
+  },
+  {
+    files: [TRANSLATED],
+    ignores: [...TESTS, ...ENGLISH_ONLY],
+    plugins: { lingui },
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ImportDeclaration[source.value='react-native'] > [imported.name='Text'][local.name='Text']",
+          message: 'Use components/text, which follows Large text.',
+        },
+      ],
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-expression-in-message': 'error',
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // One word that does not start with a capital is a code, and so is one in capitals.
+          ignore: [
+            '^\\s*[^A-Z\\s]\\S*\\s*$',
+            '^[A-Z\\d_]+$',
+            '^Service Dispatch$',
+            '^linear-gradient',
+          ],
+          ignoreNames: [
+            'name',
+            'initialRouteName',
+            'type',
+            'key',
+            'testID',
+            'style',
+            'overflow',
+            'padding',
+            'border',
+            'background',
+            'fontFamily',
+          ],
+          ignoreFunctions: [
+            'open',
+            'navigation.*',
+            '*Actions.*',
+            'StyleSheet.create',
+            'matchMedia',
+            'require*Module',
+          ],
+        },
       ],
     },
   },

@@ -1,14 +1,4 @@
-import {
-  DAY,
-  HOUR,
-  inSentence,
-  lateMinutes,
-  MINUTE,
-  type Priority,
-  type Task,
-  type TaskType,
-  usesMiles,
-} from '@dispatch/domain';
+import { DAY, HOUR, inSentence, lateMinutes, MINUTE, type Task, usesMiles } from '@dispatch/domain';
 import { plural, t } from '@lingui/core/macro';
 import { i18n } from '@/i18n';
 import { dayOf, formatDay, formatTime, shopClock } from '@/runtime/dates';
@@ -16,16 +6,6 @@ import { shopStore, shopZone } from '@/runtime/shop';
 
 // An alert words days and times too, in a background task that loads no screens.
 export * from '@/runtime/dates';
-
-export const TYPE_LABELS: Record<TaskType, string> = {
-  repair: 'Repair',
-  maintenance: 'Maintenance',
-};
-export const PRIORITY_LABELS: Record<Priority, string> = {
-  low: 'Low',
-  normal: 'Normal',
-  urgent: 'Urgent',
-};
 
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : String(error);

@@ -1,5 +1,5 @@
 import type { Priority, Status, TaskType } from '@dispatch/domain';
-import { msg } from '@lingui/core/macro';
+import { msg, t } from '@lingui/core/macro';
 import { i18n } from '@/i18n';
 
 const STATUSES = {
@@ -11,17 +11,15 @@ const STATUSES = {
   completed: msg`Completed`,
   cancelled: msg`Cancelled`,
 };
-const TYPES = { repair: msg`Repair`, maintenance: msg`Maintenance` };
-const PRIORITIES = { low: msg`Low`, normal: msg`Normal`, urgent: msg`Urgent` };
 
-const CHOICES: Partial<Record<string, ReturnType<typeof msg>>> = { ...TYPES, ...PRIORITIES };
-
-/** A type or a priority. One that only a newer server knows stays as it came. */
-export function choiceLabel(value: string): string {
-  const label = CHOICES[value];
-  return label ? i18n._(label) : value;
+export function typeLabels(): Record<TaskType, string> {
+  return { repair: t`Repair`, maintenance: t`Maintenance` };
 }
 
-export const typeLabel = (type: TaskType): string => i18n._(TYPES[type]);
-export const priorityLabel = (priority: Priority): string => i18n._(PRIORITIES[priority]);
+export function priorityLabels(): Record<Priority, string> {
+  return { low: t`Low`, normal: t`Normal`, urgent: t`Urgent` };
+}
+
 export const statusLabel = (status: Status): string => i18n._(STATUSES[status]);
+export const typeLabel = (type: TaskType): string => typeLabels()[type];
+export const priorityLabel = (priority: Priority): string => priorityLabels()[priority];

@@ -5,6 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { joinParts } from '@/components/format';
 import { Icon } from '@/components/icon';
 import { colors, sizes } from '@/theme';
 import { onOpenAlert } from '@/platform/alerts';
@@ -45,7 +46,7 @@ export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
       linking={linking}
       onReady={() => setIsReady(true)}
       documentTitle={{
-        formatter: (options) => `${options?.title ?? plan.tabs[0].label} · Service Dispatch`,
+        formatter: (options) => joinParts(options?.title ?? plan.tabs[0].label, 'Service Dispatch'),
       }}
     >
       <Tabs.Navigator>

@@ -27,12 +27,13 @@ export function notificationHeadline(notification: Notification): string {
         : plural(count, { one: 'A task was changed', other: '# tasks were changed' }),
     work_accepted: () => t`${name} accepted your work`,
     note: () => t`${name} added a note`,
-    // Only admins get these.
+    /* eslint-disable lingui/no-unlocalized-strings -- Only admins get these. */
     accepted: () => `${name} accepted ${count > 1 ? `${count} tasks` : 'a task'}`,
     declined: () => `${name} declined ${isUrgent ? 'an urgent task' : 'a task'}`,
     completed: () => `${name} completed a task`,
     paused: () => `${name} paused a visit`,
     refused: () => `Work by ${name} needs your attention`,
+    /* eslint-enable lingui/no-unlocalized-strings */
   };
   return Object.hasOwn(headlines, kind)
     ? headlines[kind as NotificationKind]()

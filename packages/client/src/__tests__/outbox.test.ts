@@ -238,7 +238,7 @@ describe('a step that gets no verdict', () => {
     };
     await time.pass(MINUTE);
     expect(network.sent('/transition').length).toBeLessThan(10);
-    expect(phone.state.lastError).toMatch(/could not save/);
+    expect(phone.state.lastError).toBe('storage');
 
     phone.beforeWrite = () => undefined;
     await time.pass(MINUTE);

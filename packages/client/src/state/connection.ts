@@ -2,12 +2,10 @@ import { ApiError, NetworkError } from '../api/errors';
 import { backoffMs, timeLeft } from '../time/waits';
 
 const PINGS_PER_BATCH = { least: 10, most: 200 };
-const STORAGE_FAILED = 'This phone could not save. Free some storage space';
 
 /** Why a request did not get through. */
 export interface Problem {
   reason: NetworkError['reason'] | 'busy' | 'server_error' | 'storage';
-  message: string;
 }
 
 /** Failed attempts in a row, and the wait after the last. `failedAt` is null once that is cut short. */
@@ -55,19 +53,15 @@ export const INITIAL_CONNECTION: Connection = {
   lastSyncAt: null,
 };
 
-function networkProblem(reason: NetworkError['reason']): Problem {
-  return { reason, message: new NetworkError(reason).message };
-}
-
 export function problemFor(error: unknown): Problem {
-  if (error instanceof NetworkError) return networkProblem(error.reason);
-  if (!(error instanceof ApiError)) return { reason: 'storage', message: STORAGE_FAILED };
-  const { status, message } = error;
-  if (status === 429) return { reason: 'busy', message: 'The server is busy' };
-  if (status === 500) return { reason: 'server_error', message };
-  if (status === 408) return networkProblem('timeout');
+  if (error instanceof NetworkError) return { reason: error.reason };
+  if (!(error instanceof ApiError)) return { reason: 'storage' };
+  const { status } = error;
+  if (status === 429) return { reason: 'busy' };
+  if (status === 500) return { reason: 'server_error' };
+  if (status === 408) return { reason: 'timeout' };
   // This API would have given a verdict, so "Not found" and the like are a gateway's words.
-  return networkProblem(status > 500 ? 'server_down' : 'not_the_api');
+  return { reason: status > 500 ? 'server_down' : 'not_the_api' };
 }
 
 /** Whether other requests would fail too. A filter or a fault may object to just this one. */

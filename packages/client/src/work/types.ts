@@ -33,7 +33,7 @@ export interface WorkState {
   isOffline: boolean;
   /** What is wrong with the connection as a whole. */
   problem: Problem | null;
-  lastError: string | null;
+  lastError: Problem['reason'] | null;
   lastSyncAt: string | null;
 }
 

@@ -61,7 +61,7 @@ export function createWorkStore(context: Context): StoreApi<WorkState> {
       sync: markFor(connection, waitingKeys),
       isOffline: problem !== null && problem.reason !== 'storage',
       problem: reuse(previous?.problem, problem),
-      lastError: (problem ?? failing[0]?.[1].problem)?.message ?? null,
+      lastError: (problem ?? failing[0]?.[1].problem)?.reason ?? null,
       lastSyncAt,
     };
   });

@@ -2,7 +2,7 @@ import { type FieldChange, inSentence } from '@dispatch/domain';
 import { msg, t } from '@lingui/core/macro';
 import { i18n } from '@/i18n';
 import { formatDay, formatTime } from '../format';
-import { choiceLabel } from '../labels';
+import { priorityLabels, typeLabels } from '../labels';
 
 const NOUNS: Record<FieldChange['field'], ReturnType<typeof msg>> = {
   title: msg`the title`,
@@ -28,7 +28,8 @@ export function relativeTo(nowMs: number): DayWording {
 function valueWords(field: FieldChange['field'], value: string, wordDay: DayWording): string {
   if (field === 'scheduledFor') return wordDay(value);
   if (field === 'scheduledTime') return formatTime(value);
-  if (field === 'type' || field === 'priority') return choiceLabel(value);
+  const choices: Partial<Record<string, string>> = { ...typeLabels(), ...priorityLabels() };
+  if (field === 'type' || field === 'priority') return choices[value] ?? value;
   return field === 'title' ? `“${inSentence(value)}”` : inSentence(value);
 }
 

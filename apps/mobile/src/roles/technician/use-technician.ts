@@ -5,6 +5,7 @@ import type { LocationView, TechnicianRuntime } from '@/runtime/session';
 
 export function useTechnician(): TechnicianRuntime {
   const { technician } = useSession();
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- For a crash report.
   if (!technician) throw new Error('This screen needs the phone’s storage to be open');
   return technician;
 }

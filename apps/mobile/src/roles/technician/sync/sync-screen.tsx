@@ -82,8 +82,8 @@ export function SyncScreen(): ReactElement {
   const isFirstOfTask = (step: QueuedStep): boolean =>
     steps.find(({ taskId }) => taskId === step.taskId) === step;
   // What blocks a step is said on its card.
-  const hasOtherError = Object.keys(blocked).length === 0 && state.lastError !== null;
-  const otherError = hasOtherError && t`Some of your work is not getting through`;
+  const otherError =
+    Object.keys(blocked).length === 0 && state.lastError && describeProblem(state.lastError).title;
   const ago = state.lastSyncAt && formatAgo(state.lastSyncAt, now);
   const trouble = problem ? [problem.title, problem.advice].filter(Boolean).join('. ') : otherError;
 

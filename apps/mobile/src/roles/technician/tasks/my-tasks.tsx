@@ -16,7 +16,7 @@ import { VisitBar } from '../location/visit-bar';
 import { Notices } from '../sync/notices';
 import { StorageWarning } from '../sync/storage-warning';
 import { OfflineBanner } from '../sync/sync-marks';
-import { useProblem } from '../sync/use-problem';
+import { describeProblem } from '../sync/use-problem';
 import { useTechnician, useWork } from '../use-technician';
 import { MyTasksRow } from './list-rows';
 import { inSections } from './sections';
@@ -35,7 +35,6 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
     [tasks, day, time, opened, queries],
   );
   const older = useGuardedMutation(() => work.loadOlderHistory());
-  const problem = useProblem();
   const noTasks = {
     icon: 'task-alt',
     title: t`No tasks assigned`,
@@ -48,7 +47,7 @@ export function MyTasks({ open, selectedId }: HomeProps): ReactElement {
       <CardList
         items={hasLoaded ? rows : undefined}
         query={{
-          error: lastError ? new Error(problem?.title ?? lastError) : null,
+          error: lastError ? new Error(describeProblem(lastError).title) : null,
           refetch: () => work.retryNow(),
         }}
         keyOf={(row) => row.key}

@@ -67,16 +67,19 @@ export function NextJob({ completed, next, onOpenTask }: Props): ReactElement {
   const open = (): void => onOpenTask(next.id);
   const [stop] = groupIntoStops(tasks.filter((task) => isSameStop(task, next)));
   const isHere = isSameStop(completed, next);
+  const title = describePause(next) ?? (!isTextLarge && next.title);
+  const detail =
+    isHere && stop
+      ? joinParts(formatProgress(stop), title)
+      : !isTextLarge && joinParts(next.customer.addressText, title);
   const name = isHere ? machineTag(next) : next.customer.name;
   return (
     <>
       <View testID="next-job" style={{ gap: space.xs }}>
         <Text numberOfLines={2} style={fonts.title}>{t`Next: ${name}`}</Text>
-        {!isTextLarge && (
+        {detail && (
           <Text numberOfLines={1} style={fonts.body}>
-            {isHere && stop
-              ? joinParts(formatProgress(stop), describePause(next) ?? next.title)
-              : joinParts(next.customer.addressText, next.title)}
+            {detail}
           </Text>
         )}
         {!isHere && (

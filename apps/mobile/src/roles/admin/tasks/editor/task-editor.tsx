@@ -3,10 +3,11 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, Text, View } from 'react-native';
 import { Banner } from '@/components/banner';
-import { dayOf, PRIORITY_LABELS, TYPE_LABELS } from '@/components/format';
+import { dayOf } from '@/components/format';
 import { FormChoice, FormText } from '@/components/forms/form-fields';
 import { SaveButton } from '@/components/forms/save-button';
 import { dayProblem } from '@/components/forms/day-picker';
+import { priorityLabels, typeLabels } from '@/components/labels';
 import { useIsDesk } from '@/components/layout';
 import { Page } from '@/components/page';
 import { ConfirmSheet } from '@/components/sheets/confirm-button';
@@ -164,10 +165,10 @@ export function TaskEditor({
           control={control}
           name="priority"
           label="Priority"
-          choices={PRIORITY_LABELS}
+          choices={priorityLabels()}
           onChoose={isLocked ? undefined : bringForward}
         />
-        <FormChoice control={control} name="type" label="Issue type" choices={TYPE_LABELS} />
+        <FormChoice control={control} name="type" label="Issue type" choices={typeLabels()} />
       </View>
       {machines ? (
         <MachineField

@@ -10,9 +10,10 @@ import {
 } from '@dispatch/domain';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { v5 as derivedId } from 'uuid';
-import { formatDay, formatTime, PRIORITY_LABELS, TYPE_LABELS } from '@/components/format';
+import { formatDay, formatTime } from '@/components/format';
 import { dayProblem, pickedTime } from '@/components/forms/day-picker';
 import { type DraftForm, useDraftForm } from '@/components/forms/use-draft-form';
+import { priorityLabels, typeLabels } from '@/components/labels';
 import type { StackParams } from '@/navigation/routes';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
@@ -48,8 +49,8 @@ function wordsFor(
   return {
     customerId: [name, addressText].filter(Boolean).join(', '),
     machineIds: machine ? describeMachine(machine) : (values.machineText ?? ''),
-    type: TYPE_LABELS[values.type],
-    priority: PRIORITY_LABELS[values.priority ?? 'normal'],
+    type: typeLabels()[values.type],
+    priority: priorityLabels()[values.priority ?? 'normal'],
     scheduledFor: day && !dayProblem(day) ? formatDay(day, now) : '',
     scheduledTime: time && pickedTime.safeParse(time).success ? formatTime(time) : '',
     plannedMinutes: formatLength(values.plannedMinutes ?? USUAL_MINUTES),
