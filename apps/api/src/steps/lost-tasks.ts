@@ -13,7 +13,7 @@ import type { Caller } from '../context/handler';
 import { createCustomer } from '../customers/editor';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
-import { found, invalid } from '../foundation/request-error';
+import { found, invalidAt } from '../foundation/request-error';
 import { findCustomer } from '../rows/customer-rows';
 import { findTask } from '../rows/task-rows';
 import { saveDetails } from '../tasks/edit-task';
@@ -49,7 +49,7 @@ function taskCustomerOf(customer: Customer): Task['customer'] {
 
 async function recreateTask(tx: Transaction, lost: LostTask, customer: Customer): Promise<Task> {
   const problem = scheduleProblem(lost);
-  if (problem) throw invalid('scheduledTime', problem);
+  if (problem) throw invalidAt('scheduledTime', problem);
   // No entry may be older than its task, so the task keeps its first age.
   const claimed = timeOrNull(lost.createdAt) ?? tx.now;
   const createdAt = Math.max(tx.now - OLDEST_MS, Math.min(claimed, tx.now));

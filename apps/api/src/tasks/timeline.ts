@@ -4,13 +4,13 @@ import {
   inTimelineOrder,
   type Task,
   type TaskEvent,
+  technicianView,
   toInstant,
 } from '@dispatch/domain';
 import type { InferResult } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../context/commit';
 import { nextSeq, type Sql } from '../database/database';
-import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
 import { found } from '../foundation/request-error';
 
@@ -31,9 +31,8 @@ function person(id: string | null, name: string | null): TaskEvent['toTechnician
   return id && name ? { id, name } : null;
 }
 
-export function toEvent(row: EventRow, viewer: Actor): TaskEvent {
-  const maySeePosition = viewer.role === 'admin' || viewer.id === row.byUserId;
-  return {
+export function toEvent(row: EventRow, viewer: Actor, switchedAt?: number): TaskEvent {
+  const event: TaskEvent = {
     id: row.id,
     taskId: row.taskId,
     kind: row.kind,
@@ -45,41 +44,24 @@ export function toEvent(row: EventRow, viewer: Actor): TaskEvent {
     at: toInstant(row.at),
     receivedAt: toInstant(row.receivedAt),
     timeUncertain: row.timeUncertain === 1,
-    lat: maySeePosition ? row.lat : null,
-    lon: maySeePosition ? row.lon : null,
-    distanceToPinM: maySeePosition ? row.distanceToPinM : null,
+    lat: row.lat,
+    lon: row.lon,
+    distanceToPinM: row.distanceToPinM,
     version: row.version,
     fromTechnician: person(row.fromTechnicianId, row.fromName),
     toTechnician: person(row.toTechnicianId, row.toName),
     changes: row.changes ? (JSON.parse(row.changes) as FieldChange[]) : [],
     refusalCode: row.refusalCode,
-    workCustomerId: viewer.role === 'admin' ? row.workCustomerId : null,
+    workCustomerId: row.workCustomerId,
     acceptedEventId: row.acceptedEventId,
     isLate: row.isLate === 1,
     isAutomatic: row.isAutomatic === 1,
   };
+  return viewer.role === 'admin' ? event : technicianView(event, viewer.id, switchedAt);
 }
 
-const selectById = prepared((sql, { id }: { id: string }) =>
-  selectEvents(sql).where('events.id', '=', id),
-);
-
-export async function findEvent(sql: Sql, id: string): Promise<EventRow | undefined> {
-  return (await selectById(sql, { id }))[0];
-}
-
-const ABOUT_CUSTOMER: FieldChange['field'][] = ['customer', 'address', 'pin', 'machine'];
-
-/** A technician may know a task's present customer, but nothing of one that it had before. */
-function withoutFormerCustomers(events: TaskEvent[], rows: EventRow[]): TaskEvent[] {
-  const switchedAt = new Map<string, number>();
-  for (const row of rows)
-    if (row.formerCustomerId !== null) switchedAt.set(row.taskId, row.version);
-  return events.map((event) =>
-    event.version > (switchedAt.get(event.taskId) ?? -1)
-      ? event
-      : { ...event, changes: event.changes.filter(({ field }) => !ABOUT_CUSTOMER.includes(field)) },
-  );
+export function findEvent(sql: Sql, id: string): Promise<EventRow | undefined> {
+  return selectEvents(sql).where('events.id', '=', id).executeTakeFirst();
 }
 
 /** Task by task, in the order in which the server took them. A late step stands at its own time. */
@@ -91,10 +73,12 @@ export async function timelinesOf(
   if (taskIds.length === 0) return [];
   const rows = await selectEvents(sql).where('taskId', 'in', taskIds).orderBy('seq').execute();
   const byTask = new Map(taskIds.map((id) => [id, [] as TaskEvent[]]));
-  for (const row of rows) byTask.get(row.taskId)?.push(toEvent(row, viewer));
+  const switches = rows.filter(({ formerCustomerId }) => formerCustomerId !== null);
+  const switchedAt = new Map(switches.map(({ taskId, version }) => [taskId, version]));
+  for (const row of rows)
+    byTask.get(row.taskId)?.push(toEvent(row, viewer, switchedAt.get(row.taskId)));
   const events = [...byTask.values()].flatMap(inTimelineOrder);
-  const readable = viewer.role === 'admin' ? events : withoutFormerCustomers(events, rows);
-  return readable.filter(({ kind, changes }) => kind !== 'edit' || changes.length > 0);
+  return events.filter(({ kind, changes }) => kind !== 'edit' || changes.length > 0);
 }
 
 /** Whom the task was for at an earlier version, or null where that was not recorded. */

@@ -7,3 +7,4 @@ export * from './refused-work';
 export * from './rules';
 export * from './search';
 export * from './step-fit';
+export * from './technician-view';
