@@ -37,21 +37,24 @@ export function Menu({ items: all, label = t`More`, trigger }: Props): ReactElem
   const anchor = useRef<View>(null);
   const window = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
-  const [box, setBox] = useState({ right: 0, top: 0, bottom: 0 });
+  const [box, setBox] = useState({ left: 0, right: 0, top: 0, bottom: 0 });
   const items = all.filter((item) => !!item);
   if (items.length === 0) return null;
 
   const close = (): void => setIsOpen(false);
   function open(): void {
     anchor.current?.measureInWindow((x, top, width, height) =>
-      setBox({ right: x + width, top, bottom: top + height }),
+      setBox({ left: x, right: x + width, top, bottom: top + height }),
     );
     setIsOpen(true);
   }
 
   const below = window.height - box.bottom;
   const place = {
-    left: Math.max(space.sm, Math.min(box.right, window.width - space.sm) - widths.menu),
+    left:
+      box.left + widths.menu < window.width
+        ? box.left
+        : Math.max(space.sm, box.right - widths.menu),
     ...(below > Math.min(box.top, (items.length + 1) * sizes.touch)
       ? { top: box.bottom + space.xs, maxHeight: below - space.lg }
       : { bottom: window.height - box.top + space.xs, maxHeight: box.top - space.lg }),

@@ -15,6 +15,8 @@ export interface News extends TaskAlert {
   weight: 'routine' | 'usual' | 'pressing';
 }
 
+/** After a long absence, more than this would only be swiped away. */
+const MOST_RINGS = 20;
 const LONGEST_BODY = 90;
 
 const listeners = new Set<OpenListener>();
@@ -53,7 +55,7 @@ function toastAlerts(alerts: News[]): void {
 /** `alerts` are oldest first. A hidden phone app hands each to the system, which groups them. */
 export async function showAlerts(alerts: News[]): Promise<void> {
   if (Platform.OS === 'web' || isInForeground()) return toastAlerts(alerts);
-  for (const alert of alerts) await notify(alert);
+  for (const alert of alerts.slice(-MOST_RINGS)) await notify(alert);
 }
 
 export function onOpenAlert(listener: OpenListener): () => void {

@@ -1,10 +1,10 @@
-import type { Notification } from '@dispatch/domain';
+import { LIMITS, type Notification, type Reply } from '@dispatch/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Api } from '../api/api';
 import { ApiError, NetworkError } from '../api/errors';
 import { oneAtATime, sharedRun } from '../one-at-a-time';
 
-/** After a long absence, more alerts than this would only be swiped away. */
+/** Enough to hold all that is new, except after an absence. */
 const NEWEST = 20;
 
 export interface InboxState {
@@ -37,22 +37,28 @@ export function createPushGateway(options: {
 
   const store = createStore<InboxState>(() => ({ notifications: null, bellCount: 0 }));
 
+  const list = (limit: number): Promise<Reply<'listNotifications'>> =>
+    api.call('listNotifications', { query: { limit } });
+
   async function deliver(): Promise<void> {
     if (handlers.size === 0) return;
-    const { notifications, bellCount } = await api.call('listNotifications', {
-      query: { limit: NEWEST },
-    });
+    const { notifications, bellCount, nextCursor } = await list(NEWEST);
     store.setState({ notifications, bellCount });
     const shown = await memory.read();
     // Ids rather than a position, since messages need not commit in their order.
     const ids = JSON.stringify(notifications.map(({ id }) => id));
     if (ids === shown) return;
-    await memory.write(ids);
     // What was there before the first sign-in on this device is not news.
-    if (shown === null) return;
-    for (const message of notifications
-      .filter(({ id, isRead }) => !isRead && !shown.includes(id))
-      .reverse()) {
+    if (shown === null) return memory.write(ids);
+    const isKnown = ({ id }: Notification): boolean => shown.includes(id);
+    const hasGap = nextCursor !== null && !notifications.some(isKnown);
+    const recent = hasGap ? (await list(LIMITS.page.max)).notifications : notifications;
+    const end = hasGap ? recent.findLastIndex(isKnown) : -1;
+    const news = (end < 0 ? recent : recent.slice(0, end)).filter(
+      (each) => !each.isRead && !isKnown(each),
+    );
+    await memory.write(ids);
+    for (const message of news.reverse()) {
       for (const handler of handlers) handler(message);
     }
   }

@@ -112,6 +112,15 @@ test('a toast never hides a decline behind later news, and counts what it stands
   });
 });
 
+test('a toast after an absence counts all that came meanwhile', async () => {
+  const { task } = await withAcceptedTask();
+  await setAppState('background');
+  for (let count = 0; count < 25; count++)
+    await shop.admin.call('addNote', { id: task.id, body: { note: 'Ring twice' } });
+  await setAppState('active');
+  expect(phone.process.toasts.at(-1)!.description).toContain('24 more notifications');
+});
+
 test('with notifications denied, the list still refreshes on opening the app', async () => {
   phone.notificationAnswer = 'denied';
   const { user } = await withAcceptedTask();

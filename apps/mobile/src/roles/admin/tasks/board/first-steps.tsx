@@ -69,7 +69,7 @@ export function FirstSteps({ open }: Pick<HomeProps, 'open'>): ReactElement {
 const MARK = space.xxl;
 
 const styles = StyleSheet.create({
-  card: { width: '100%', maxWidth: widths.form, alignSelf: 'center', marginVertical: space.sm },
+  card: { width: '100%', maxWidth: widths.form, alignSelf: 'center', marginVertical: space.lg },
   step: {
     flexDirection: 'row',
     flexWrap: 'wrap',

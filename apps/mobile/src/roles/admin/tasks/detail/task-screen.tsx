@@ -1,4 +1,4 @@
-import type { Task, TaskEvent } from '@dispatch/domain';
+import { isOnVisit, type Task, type TaskEvent } from '@dispatch/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useRef } from 'react';
 import { ErrorBanner } from '@/components/banner';
@@ -104,8 +104,9 @@ export function TaskScreen({ route, navigation }: ScreenProps<'Task'>): ReactEle
           <ArrivalPin task={task} events={events.data} />
           <TaskFacts task={task} onOpen={(other) => navigation.push('Task', { id: other })} />
           <Visits task={task} />
-          <Whereabouts task={task} />
+          {isOnVisit(task.status) && <Whereabouts task={task} />}
           <TaskTimeline taskId={id} events={events} />
+          {!isOnVisit(task.status) && <Whereabouts task={task} />}
         </Page>
       )}
     </Loaded>

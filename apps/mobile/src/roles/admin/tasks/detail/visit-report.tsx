@@ -119,7 +119,7 @@ export function VisitReport({ paper }: { paper: PaperView }): ReactElement {
         </>
       )}
       <footer>
-        <p>Customer’s signature</p>
+        <p>{`Customer’s signature, for report #${paper.number}`}</p>
         <p>Date</p>
       </footer>
     </article>

@@ -16,9 +16,20 @@ export interface RowContent {
 }
 
 const AGE_WIDTH = 88;
-const TECHNICIAN_WIDTH = { usual: 150, roomy: 240 };
+const TECHNICIAN_WIDTH = { tight: 130, usual: 150, roomy: 240 };
+type TableLook = keyof typeof TECHNICIAN_WIDTH;
 
-function columnsWith(technicianWidth: number): Column<RowContent>[] {
+function created({ content }: RowContent): ReactElement {
+  return (
+    <Text style={styles.age}>
+      <Age task={content.task} />
+    </Text>
+  );
+}
+
+/** A tight table has the age under the status, in place of a column. */
+function columnsOf(look: TableLook): Column<RowContent>[] {
+  const isTight = look === 'tight';
   return [
     {
       title: 'Customer',
@@ -51,11 +62,16 @@ function columnsWith(technicianWidth: number): Column<RowContent>[] {
     {
       title: 'Status',
       width: 108,
-      cell: ({ content }) => <StatusBadge status={content.task.status} />,
+      cell: (row) => (
+        <>
+          <StatusBadge status={row.content.task.status} />
+          {isTight && created(row)}
+        </>
+      ),
     },
     {
       title: 'Scheduled',
-      width: 150,
+      width: isTight ? 124 : 150,
       cell: ({ content }) => (
         <Text style={styles.when}>
           <When isStacked task={content.task} />
@@ -64,27 +80,19 @@ function columnsWith(technicianWidth: number): Column<RowContent>[] {
     },
     {
       title: 'Technician',
-      width: technicianWidth,
+      width: TECHNICIAN_WIDTH[look],
       cell: ({ content: { task } }) => (
         <Cell detail={receiptWarning(task)}>{task.technician?.name}</Cell>
       ),
     },
-    {
-      title: 'Created',
-      width: AGE_WIDTH,
-      isNumber: true,
-      cell: ({ content }) => (
-        <Text style={styles.age}>
-          <Age task={content.task} />
-        </Text>
-      ),
-    },
+    ...(isTight ? [] : [{ title: 'Created', width: AGE_WIDTH, isNumber: true, cell: created }]),
   ];
 }
 
 export const COLUMNS = {
-  usual: columnsWith(TECHNICIAN_WIDTH.usual),
-  roomy: columnsWith(TECHNICIAN_WIDTH.roomy),
+  tight: columnsOf('tight'),
+  usual: columnsOf('usual'),
+  roomy: columnsOf('roomy'),
 };
 
 /** Lies over the empty technician's cell, since one button cannot hold another. */
@@ -92,11 +100,14 @@ export function AssignLink({
   look,
   onPress,
 }: {
-  look: keyof typeof COLUMNS;
+  look: TableLook;
   onPress: () => void;
 }): ReactElement {
   return (
-    <Touchable onPress={onPress} style={[styles.assign, { width: TECHNICIAN_WIDTH[look] }]}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.assign, { width: TECHNICIAN_WIDTH[look] }, look === 'tight' && styles.last]}
+    >
       <Icon name="person-add" size={16} color={colors.primary} />
       <Text style={styles.link}>Assign</Text>
     </Touchable>
@@ -117,5 +128,6 @@ const styles = StyleSheet.create({
     gap: 6,
     outlineOffset: -2,
   },
+  last: { right: space.lg },
   link: { ...fonts.label, color: colors.primary },
 });

@@ -52,8 +52,8 @@ export function ListView({
   useSelectionOrder(items);
 
   const { width } = useWindowDimensions();
-  const tableLook = width >= widths.roomy ? 'roomy' : 'usual';
-  const isTable = width >= widths.page;
+  const tableLook = width >= widths.roomy ? 'roomy' : width >= widths.page ? 'usual' : 'tight';
+  const isTable = !isNarrow;
   const look: RowLook = isTable ? tableLook : 'card';
   const lastLoaded = hasMore ? items?.at(-1) : undefined;
   const renderRow = useCallback(
