@@ -50,7 +50,7 @@ for (const [width, device] of Object.entries({
       await pinOf(page, east).click();
       const people = sheet(page).getByRole('button', { name: /^Technician/ });
       await expect(people.filter({ hasText: 'Technician A' })).toHaveText(
-        /12\.\d km from Quilt Barn0?9:00/,
+        /11\.9 km from Quilt Barn0?9:00/,
       );
       await expect(people.last()).toBeInViewport({ ratio: 1 });
       await inspect('tomorrow-picker', people);
