@@ -103,6 +103,7 @@ test('a first pin starts at the shop, a coarse fix stays rough, and a quick Save
 
   await button(desk, 'Edit').click();
   await button(desk, 'Use my location').click();
+  await desk.getByTestId('rough-pin').scrollIntoViewIfNeeded();
   await inspector(desk, 'booking')('rough-pin', desk.getByTestId('rough-pin'));
   await button(desk, 'Save').click();
   await expect.poll(saved).toMatchObject({ lat: DEPOT.latitude, pinPrecision: 'area' });
@@ -116,7 +117,12 @@ test('a first pin starts at the shop, a coarse fix stays rough, and a quick Save
       ...pin,
     });
   }
-  await inspector(desk, 'booking')('customer', button(desk, 'Add a task'));
+  await button(desk, 'Add machine').click();
+  await field(desk, 'Brand').fill('Juki');
+  await field(desk, 'Notes').fill('Line 3, place 8');
+  await button(desk, 'Save machine').click();
+  await expect(desk.getByRole('dialog')).toHaveCount(0);
+  await inspector(desk, 'booking')('customer', text(desk, 'Line 3, place 8'));
   await desk.goto('/app/customers');
   await inspector(desk, 'booking')('customers', text(desk, 'Atelier 1'));
   await expect(button(desk, /^Atelier/).nth(11)).toBeInViewport({ ratio: 1 });

@@ -150,7 +150,8 @@ test('the arrival becomes the pin, the repair shows on its machine, and the job 
 
   const desk = await open(shop.admin, { path: `/app/customers/${id}` });
   await field(desk, 'Find a machine').fill('s7');
-  await expect(button(desk, /Set the hook timing$/)).toHaveCount(1);
+  await expect(button(desk, /^Today .* New belt$/)).toBeVisible();
+  await expect(button(desk, /^Today .* Set the hook timing$/)).toHaveCount(0);
   await button(desk, 'Show earlier repairs').click();
   await expect(button(desk, /^Today .* Set the hook timing$/)).toBeVisible();
   await inspectBoth(desk, 'customer-history', text(desk, 'Open tasks'));

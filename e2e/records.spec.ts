@@ -297,5 +297,6 @@ test('the desk works by keyboard alone', async ({ shop, open }) => {
   await expect(desk.getByRole('dialog')).toHaveCount(0);
   await activate(tab(desk, 'Team'));
 
-  await expect(text(desk, '1 open task')).toBeVisible();
+  await expect(desk).toHaveURL('/app/team');
+  expect((await shop.admin.call('listTasks')).tasks).toMatchObject([{ status: 'assigned' }]);
 });

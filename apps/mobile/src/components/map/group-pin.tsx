@@ -68,7 +68,7 @@ export function GroupPin(props: Props): ReactElement {
           <PinFace
             kind="customer"
             status={ahead.pin.status}
-            isApproximate={ahead.pin.isApproximate}
+            pinPrecision={ahead.pin.pinPrecision}
           />
         </View>
       )}
@@ -83,7 +83,7 @@ export function GroupPin(props: Props): ReactElement {
               kind={pin.kind}
               status={pin.status}
               isStale={pin.isStale}
-              isApproximate={pin.isApproximate}
+              pinPrecision={pin.pinPrecision}
             />
           )}
         </View>
@@ -92,7 +92,7 @@ export function GroupPin(props: Props): ReactElement {
         kind={first.kind}
         status={first.status}
         isStale={first.isStale}
-        isApproximate={first.isApproximate}
+        pinPrecision={first.pinPrecision}
         isFaint={first.isFaint}
       />
       {group.choices.length > 1 && (

@@ -1,10 +1,11 @@
+import { isRough } from '@dispatch/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, statusTones } from '@/theme';
 import { Icon } from '../icon';
 import type { MapPin } from './types';
 
-type Look = Pick<MapPin, 'kind' | 'status' | 'isStale' | 'isApproximate' | 'isFaint'>;
+type Look = Pick<MapPin, 'kind' | 'status' | 'isStale' | 'pinPrecision' | 'isFaint'>;
 
 /** A stale pin is grey, whatever its task's status. */
 export const pinColor = ({ status, isStale }: Look): string =>
@@ -17,7 +18,7 @@ export const pinColor = ({ status, isStale }: Look): string =>
 export const PinFace = memo(function PinFace(look: Look): ReactElement {
   const color = pinColor(look);
   const customer = [styles.face, styles.customer, look.isFaint && styles.faint];
-  if (look.kind === 'customer' && look.isApproximate)
+  if (isRough(look.pinPrecision))
     return (
       <View testID="rough-pin" style={[customer, styles.rough, { borderColor: color }]}>
         <Icon name="question-mark" size={14} color={colors.ink} />

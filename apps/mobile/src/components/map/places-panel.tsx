@@ -1,4 +1,4 @@
-import { distanceM, formatPosition } from '@dispatch/domain';
+import { distanceM, pinFor, formatPosition } from '@dispatch/domain';
 import { plural, t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -54,7 +54,8 @@ function Place({ group: { pins }, origin, onPress }: PlaceProps): ReactNode {
     count > 1 && plural(count, { one: '# task', other: '# tasks' }),
     pin.caption,
   );
-  const distance = origin ? formatDistance(distanceM(origin.position, pin.position)) : '';
+  const to = pinFor('distance', { ...pin.position, pinPrecision: pin.pinPrecision });
+  const distance = origin && to ? formatDistance(distanceM(origin.position, to)) : '';
   return (
     <Pressable
       testID={pin.testID}

@@ -1,4 +1,4 @@
-import { machineOf, positionOf, type Task } from '@dispatch/domain';
+import { machineOf, positionOf, precisionOf, type Task } from '@dispatch/domain';
 import { formatTime, joinParts } from '../format';
 import { statusLabel } from '../labels';
 import type { MapPin } from './types';
@@ -18,7 +18,7 @@ export function taskPin(task: Task, caption?: string): MapPin[] {
       technician?.name,
     ),
   };
-  const isApproximate = customer.isPinApproximate;
+  const pinPrecision = precisionOf(customer);
   const title = customer.name;
   return [
     {
@@ -27,7 +27,7 @@ export function taskPin(task: Task, caption?: string): MapPin[] {
       kind: 'customer',
       position,
       status,
-      isApproximate,
+      pinPrecision,
       title,
       caption,
       choice,

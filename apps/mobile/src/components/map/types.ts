@@ -1,4 +1,4 @@
-import type { Position, Status } from '@dispatch/domain';
+import type { PinPrecision, Position, Status } from '@dispatch/domain';
 import type { ReactNode, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { Camera, Size } from './camera';
@@ -17,8 +17,9 @@ export interface MapPin {
   accuracyM?: number | null;
   /** When a technician was at this position, on the server's clock. */
   seenAt?: string;
-  /** A technician's coarse position, or a customer's rough pin. */
   isApproximate?: boolean;
+  /** Of a customer's pin. */
+  pinPrecision?: PinPrecision | null;
   /** The pin of the task that a technician is on. A line joins the two on the way. */
   destinationId?: string;
   /** Its row in the chooser of a group, where the title and caption would not tell it apart. */

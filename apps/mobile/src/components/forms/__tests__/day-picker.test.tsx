@@ -33,6 +33,15 @@ test('1 November, picked at 23:30 in UTC−10, is still 1 November in UTC+14', (
   expect(pick(shown)).toBe('2027-11-01');
 });
 
+test('choosing a day closes the calendar, and passing a month does not', () => {
+  const { act } = require('@testing-library/react-native/pure');
+  const { screen, pick } = openPicker('UTC', '2027-11-01');
+  act(() => void pick(new Date('2027-12-01T12:00:00Z')));
+  expect(screen.UNSAFE_queryAllByType('DateTimePicker')).toHaveLength(isIos ? 1 : 0);
+  act(() => void pick(new Date('2027-12-09T12:00:00Z')));
+  expect(screen.UNSAFE_queryAllByType('DateTimePicker')).toHaveLength(0);
+});
+
 test.each([
   ['Pacific/Honolulu', '2027-11-01', 1],
   ['America/Santiago', '2027-09-05', 5],

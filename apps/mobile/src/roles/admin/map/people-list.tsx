@@ -4,6 +4,7 @@ import {
   estimateArrival,
   inWorkOrder,
   type LiveTechnician,
+  pinFor,
   positionOf,
   type Task,
   type Workload,
@@ -64,8 +65,9 @@ function itemsOf(rows: LiveTechnician[], day: Day | undefined): Item[] {
 function WayToGo({ row }: { row: LiveTechnician }): ReactElement | null {
   const now = useNow();
   const position = positionOf(row);
-  if (row.status !== 'en_route' || !position || !row.destination || !row.lastSeenAt) return null;
-  const distance = formatDistance(distanceM(position, row.destination));
+  const destination = pinFor('distance', { ...row.destination, pinPrecision: row.pinPrecision });
+  if (row.status !== 'en_route' || !position || !destination || !row.lastSeenAt) return null;
+  const distance = formatDistance(distanceM(position, destination));
   const range = estimateArrival(row, now);
   return (
     <DetailLine isBrief icon="timer">

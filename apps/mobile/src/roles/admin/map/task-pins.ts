@@ -71,7 +71,7 @@ export function taskPins({ tasks, date }: Day, now: WallClock): MapPin[] {
 /** The destinations that the day's tasks lack, because they have yet to load or to catch up. */
 export function missingDestinations(rows: readonly LiveTechnician[], pins: MapPin[]): MapPin[] {
   const known = new Set(pins.map(({ id }) => id));
-  return rows.flatMap(({ taskId, destination, status, customerName }) =>
+  return rows.flatMap(({ taskId, destination, pinPrecision, status, customerName }) =>
     destination && !known.has(taskId)
       ? {
           id: taskId,
@@ -79,6 +79,7 @@ export function missingDestinations(rows: readonly LiveTechnician[], pins: MapPi
           kind: 'customer',
           position: destination,
           status,
+          pinPrecision,
           title: customerName,
         }
       : [],

@@ -1,6 +1,5 @@
 import {
   formatPosition,
-  isRough,
   mainArea,
   type PinPrecision,
   type Position,
@@ -61,7 +60,7 @@ export function PinField(props: Props): ReactElement {
           kind: 'customer',
           position,
           status: 'en_route',
-          isApproximate: isRough(precision),
+          pinPrecision: precision,
           title: 'Pin',
         },
       ]
