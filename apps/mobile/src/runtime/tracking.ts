@@ -20,6 +20,8 @@ const DEVICE_CHECK_MS = 10 * SECOND;
 export interface LocationView extends Omit<TrackerState, 'shouldTrack'> {
   /** The device has been told to deliver fixes, and has agreed. */
   isTracking: boolean;
+  /** The newest fix of this visit, which is what the admin gets. */
+  visitPosition: TrackerState['position'];
   /** Since when, on the server's clock. */
   trackingSince: number;
   /** Whether asking for the permission would show the system's dialog. */
@@ -68,7 +70,8 @@ export async function runTracking(
   function view(): LocationView {
     const { shouldTrack, ...state } = tracker.store.getState();
     const isTracking = shouldTrack && stream === 'running';
-    return { ...state, isTracking, trackingSince, canAsk, position: own.position() };
+    const positions = { visitPosition: state.position, position: own.position() };
+    return { ...state, isTracking, trackingSince, canAsk, ...positions };
   }
   const location = createStore(view);
   const publish = (): void => location.setState(view(), true);
@@ -140,8 +143,8 @@ export async function runTracking(
   await checkDevice();
   void settle();
   // After a reload, Safari and Firefox have forgotten that location was allowed.
-  const { visit, permission, isTrackedElsewhere } = tracker.store.getState();
-  if (browserSharing && visit && permission === 'undetermined' && !isTrackedElsewhere)
+  const { visit, permission, isTrackedElsewhere, needsTap } = tracker.store.getState();
+  if (browserSharing && visit && permission === 'undetermined' && !isTrackedElsewhere && !needsTap)
     void askForLocationIfNeeded();
   const reminders = runVisitReminders(tracker, work, clock);
   const deviceTimer = setInterval(() => {

@@ -19,6 +19,8 @@ export interface WorkState {
   /** The technician's tasks, open and closed, newest first. A declined one leaves at once. */
   tasks: WorkTask[];
   visit: WorkTask | null;
+  /** The task of the technician's latest Start travel, which may have left their list since. */
+  lastTripTaskId: string | undefined;
   hasOlderHistory: boolean;
   notices: Notice[];
   restore: RestoreReport | null;

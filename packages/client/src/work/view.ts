@@ -4,6 +4,7 @@ import { type Connection, failuresOf, isOutage, PINGS } from '../state/connectio
 import type { Context } from '../state/context';
 import { derivedStore, reuse } from '../state/derived-store';
 import { type TaskWithQueuedSteps, visitAmong } from '../state/overlay';
+import { isStartTravel, type Saved } from '../storage/saved';
 import type { SyncMark, WorkState, WorkTask } from './types';
 
 const FAILURES_UNTIL_NOT_SYNCED = 5;
@@ -14,6 +15,14 @@ function markFor(connection: Connection, waitingKeys: string[]): SyncMark {
     (key) => failuresOf(connection, key) >= FAILURES_UNTIL_NOT_SYNCED,
   );
   return isStuck ? 'not_synced' : 'saved';
+}
+
+function lastTripOf({ copies, sent, steps }: Saved, selfId: string): string | undefined {
+  const own = [...sent, ...steps].filter(isStartTravel).slice(-1);
+  const stored = copies.flatMap(({ task: { id, lastVisit } }) =>
+    lastVisit?.technicianId === selfId ? { taskId: id, at: lastVisit.startedAt } : [],
+  );
+  return [...own, ...stored].sort((a, b) => Date.parse(b.at) - Date.parse(a.at))[0]?.taskId;
 }
 
 /** The store that the technician's screens read. */
@@ -51,6 +60,7 @@ export function createWorkStore(context: Context): StoreApi<WorkState> {
       hasLoaded: snapshot !== null,
       tasks: reuse(previous?.tasks, tasks),
       visit: tasks.find(({ id }) => id === visitTaskId) ?? null,
+      lastTripTaskId: lastTripOf(saved, context.self.id),
       hasOlderHistory: !!snapshot?.hasOlderHistory && closedCount < LIMITS.history.max,
       notices,
       restore,

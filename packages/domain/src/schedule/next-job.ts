@@ -12,11 +12,17 @@ const STILL_ON_SITE_MS = HOUR;
 const WAY_TO_SITE: readonly Status[] = ['assigned', 'accepted', 'en_route', 'on_site'];
 
 /** The task that a technician has just completed, unless they have set off again. */
-export function justCompleted<T extends Task>(tasks: readonly T[], nowMs: number): T | undefined {
+export function justCompleted<T extends Task>(
+  tasks: readonly T[],
+  nowMs: number,
+  lastTripTaskId?: string,
+): T | undefined {
   if (tasks.some(({ status }) => isOnVisit(status))) return undefined;
   const finishedAt = ({ completedAt }: T): number => (completedAt ? Date.parse(completedAt) : 0);
   const [latest] = [...tasks].sort((a, b) => finishedAt(b) - finishedAt(a));
-  return latest && nowMs - finishedAt(latest) <= STILL_ON_SITE_MS ? latest : undefined;
+  if (!latest || nowMs - finishedAt(latest) > STILL_ON_SITE_MS) return undefined;
+  const trip = lastTripTaskId ? tasks.find(({ id }) => id === lastTripTaskId) : latest;
+  return trip && (trip === latest || isSameStop(trip, latest)) ? latest : undefined;
 }
 
 /** What follows a completed task: urgent work, the stop's next machine, or the next that is due. */

@@ -103,7 +103,10 @@ export function fitCamera(
 
 /** Whether a view that follows these positions can stay. One that moved with each would hide all movement. */
 export function showsWell(camera: Camera, positions: Position[], size: Size): boolean {
-  if (fitCamera(positions, size).zoom >= camera.zoom + 1) return false;
+  return fitCamera(positions, size).zoom < camera.zoom + 1 && keepsInView(camera, positions, size);
+}
+
+export function keepsInView(camera: Camera, positions: Position[], size: Size): boolean {
   return positions.every((position) => {
     const { x, y } = toPoint(position, camera, size);
     return (

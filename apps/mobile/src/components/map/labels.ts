@@ -19,9 +19,9 @@ export const LABEL_TEXT = { fontSize: 12, lineHeight: 15, paddingX: 6, paddingY:
 const MOST_TECHNICIANS = 3;
 const SAME_PLACE_M = 150;
 const WIDEST_PX = 176;
-/** Beyond this, a map is read by its colours and counts, and only technicians are named. */
+/** Beyond this many pins, a map is read by its colours and counts, and only technicians are named. */
 const MOST_CUSTOMER_LABELS = 24;
-/** Beyond this, technicians keep only the time on their pin. */
+/** Beyond this many, technicians keep only the time on their pin. */
 const MOST_LABELS = 40;
 const REACH_PX = sizes.touch / 2;
 
@@ -127,7 +127,7 @@ interface Room {
 
 /**
  * Gives each group in view, in order, a label that covers no pin, no other label and nothing that
- * is reserved. A group for which there is no room gets none.
+ * is reserved. Where there is no room, a technician's name may cover a customer's pin.
  */
 export function placeLabels(
   placed: readonly { group: PinGroup; point: Point }[],
@@ -139,33 +139,50 @@ export function placeLabels(
     point: { x: Math.round(point.x), y: Math.round(point.y) },
   }));
   const inView = rounded.filter(({ point }) => isInView(point, view));
-  const taken = [...reserved, ...rounded.map(({ point }) => pinBox(point))];
+  const isTechnician = ({ group }: { group: PinGroup }): boolean =>
+    group.pins[0].kind === 'technician';
+  const taken = [...reserved, ...rounded.filter(isTechnician).map(({ point }) => pinBox(point))];
+  const customers = rounded.filter((each) => !isTechnician(each)).map(({ point }) => pinBox(point));
+  const technicians = inView.filter(isTechnician);
   const labels = new Map<PinGroup, Label>();
 
-  if (inView.length > MOST_LABELS) return labels;
+  if (technicians.length > MOST_LABELS) return labels;
 
-  function findRoom(entries: LabelEntry[], point: Point, mayShift: boolean): Label | undefined {
+  function findRoom(
+    entries: LabelEntry[],
+    point: Point,
+    mayShift: boolean,
+    alsoTaken: Box[],
+  ): Label | undefined {
     const size = sizeOf(entries, fontScale);
     const corners = { width: view.width - size.width, height: view.height - size.height };
     const free = cornersAround(size, mayShift)
       .map(({ x, y }) => ({ ...size, x: point.x + x, y: point.y + y }))
-      .filter((box) => isInView(box, corners) && !taken.some((other) => overlaps(box, other)));
+      .filter(
+        (box) =>
+          isInView(box, corners) && ![...taken, ...alsoTaken].some((other) => overlaps(box, other)),
+      );
     const box = free.find((each) => !avoided.some((other) => overlaps(each, other))) ?? free[0];
     if (!box) return undefined;
     taken.push(box);
     return { ...size, x: box.x - point.x, y: box.y - point.y, entries };
   }
 
-  for (const { group, point } of inView) {
+  function label({ group, point }: (typeof inView)[number]): void {
     // A shifted label can be taken for a neighbour's, which only a technician's is worth.
-    const isTechnician = group.pins[0].kind === 'technician';
-    if (!isTechnician && inView.length > MOST_CUSTOMER_LABELS) continue;
-    for (const entries of wordingsOf(group)) {
-      const label = findRoom(entries, point, isTechnician);
-      if (!label) continue;
-      labels.set(group, label);
-      break;
+    const isPerson = isTechnician({ group });
+    const wordings = wordingsOf(group);
+    const attempts = wordings.map((entries) => ({ entries, alsoTaken: customers }));
+    if (isPerson)
+      attempts.push(...wordings.slice(-1).map((entries) => ({ entries, alsoTaken: [] })));
+    for (const { entries, alsoTaken } of attempts) {
+      const found = findRoom(entries, point, isPerson, alsoTaken);
+      if (found) return void labels.set(group, found);
     }
   }
+
+  technicians.forEach(label);
+  if (labels.size === technicians.length && inView.length <= MOST_CUSTOMER_LABELS)
+    inView.filter((each) => !isTechnician(each)).forEach(label);
   return labels;
 }

@@ -4,7 +4,7 @@ import { type ComponentType, type ReactElement, useMemo, useRef, useState } from
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, space } from '@/theme';
 import { Text } from '../text';
-import { type Camera, clampZoom, fitCamera, type Size, ZOOM } from './camera';
+import { type Camera, fitCamera, type Size, ZOOM } from './camera';
 import type { PinGroup } from './groups';
 import { destinationOf, linesOf } from './lines';
 import { MapControls } from './map-controls';
@@ -58,7 +58,9 @@ function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): React
     followed,
     pinCount: pins.length,
     startNear: props.startNear ?? NONE,
-    resumeKey: `${props.fitKey} ${picked?.id}`,
+    resumeKey: `${props.fitKey}`,
+    picked,
+    onUnpick: props.onFitAll,
   });
 
   function place(position: Position): void {
@@ -111,7 +113,7 @@ function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): React
           onCameraChange={view.onCameraChange}
           onMoveByHand={() => {
             placing.cancel();
-            view.stop();
+            view.onMoveByHand();
           }}
           onTap={onPlace && placing.tap}
           onTapThrough={(position) => {
@@ -122,10 +124,7 @@ function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): React
       </View>
       <MapControls
         isFollowingAll={view.isFollowing && !picked}
-        onZoom={(levels) => {
-          const { center, zoom } = view.getCamera();
-          view.stop({ center, zoom: clampZoom(zoom + levels) });
-        }}
+        onZoom={view.zoomBy}
         onFitAll={
           pins.length > 0
             ? () => {

@@ -1,6 +1,22 @@
 import type { Position } from '@dispatch/domain';
-import { type RefObject, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { type Camera, cameraKey, cameraNear, fitCamera, showsWell, type Size } from './camera';
+import {
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import {
+  type Camera,
+  cameraKey,
+  cameraNear,
+  clampZoom,
+  fitCamera,
+  keepsInView,
+  showsWell,
+  type Size,
+} from './camera';
 import type { SurfaceHandle } from './types';
 
 interface Options {
@@ -11,7 +27,14 @@ interface Options {
   startNear: Position[];
   /** A change resumes following. */
   resumeKey: string;
+  /** The one pin that is followed, if any. Zooming keeps it in view, and only a drag lets it go. */
+  picked: { id: string; position: Position } | undefined;
+  onUnpick?: () => void;
 }
+
+/** A gesture has ended once the view has been still for this long. */
+const GESTURE_END_MS = 250;
+const LEAST_ZOOM_CHANGE = 0.05;
 
 interface Following {
   isFollowing: boolean;
@@ -20,6 +43,8 @@ interface Following {
   onCameraChange(camera: Camera): void;
   /** Leaves the view where it is, or moves it for the user. */
   stop(moveTo?: Camera): void;
+  zoomBy(levels: number): void;
+  onMoveByHand(): void;
   resume(): void;
 }
 
@@ -31,9 +56,12 @@ export function useFollowing({
   pinCount,
   startNear,
   resumeKey,
+  picked,
+  onUnpick,
 }: Options): Following {
   const [resumeCount, setResumeCount] = useState(0);
-  const run = `${resumeKey} ${resumeCount}`;
+  const runOf = (pickedId?: string): string => `${resumeKey} ${pickedId} ${resumeCount}`;
+  const run = runOf(picked?.id);
   const [stoppedRun, setStoppedRun] = useState<string | null>(null);
   if (stoppedRun !== null && stoppedRun !== run) setStoppedRun(null);
   const isFollowing = stoppedRun !== run;
@@ -51,13 +79,46 @@ export function useFollowing({
     surface.current?.moveTo(camera, isInstant);
   }
 
+  function stop(moveTo?: Camera): void {
+    setStoppedRun(onUnpick ? runOf() : run);
+    if (picked) onUnpick?.();
+    if (moveTo) move(moveTo);
+    else asked.current = null;
+  }
+
+  const [chosen, setChosen] = useState<{ run: string; zoom: number } | null>(null);
+  if (chosen && chosen.run !== run) setChosen(null);
+  function zoomTo(zoom: number): void {
+    if (!picked || !isFollowing) return stop({ center: getCamera().center, zoom });
+    setChosen({ run, zoom });
+    move({ center: picked.position, zoom });
+  }
+
+  // Only its end tells a wheel or a pinch from a drag.
+  const [gesture, setGesture] = useState<{ zoomBefore: number } | null>(null);
+  const endGesture = useEffectEvent((zoomBefore: number) => {
+    const { zoom } = shown.current;
+    setGesture(null);
+    asked.current = null;
+    if (Math.abs(zoom - zoomBefore) < LEAST_ZOOM_CHANGE) stop();
+    else zoomTo(zoom);
+  });
+  useEffect(() => {
+    if (!gesture) return undefined;
+    const timer = setTimeout(() => endGesture(gesture.zoomBefore), GESTURE_END_MS);
+    return () => clearTimeout(timer);
+  }, [gesture]);
+
   const knownPinCount = useRef(pinCount);
   const follow = useEffectEvent((isForced: boolean) => {
     // A new pin is in view from its first frame.
     const hasNewPin = pinCount > knownPinCount.current;
     knownPinCount.current = pinCount;
-    if (!isFollowing || followed.length + startNear.length === 0) return;
-    if (isForced || followed.length === 0 || !showsWell(getCamera(), followed, size)) {
+    if (!isFollowing || gesture || followed.length + startNear.length === 0) return;
+    if (picked && chosen?.run === run) {
+      if (!keepsInView(getCamera(), [picked.position], size))
+        move({ center: picked.position, zoom: chosen.zoom });
+    } else if (isForced || followed.length === 0 || !showsWell(getCamera(), followed, size)) {
       move(bestView(), hasNewPin);
     }
   });
@@ -68,11 +129,15 @@ export function useFollowing({
   return {
     isFollowing,
     getCamera,
-    onCameraChange: (camera) => void (shown.current = camera),
-    stop(moveTo) {
-      setStoppedRun(run);
-      if (moveTo) move(moveTo);
-      else asked.current = null;
+    onCameraChange(camera) {
+      shown.current = camera;
+      if (gesture) setGesture({ ...gesture });
+    },
+    stop,
+    zoomBy: (levels) => zoomTo(clampZoom(getCamera().zoom + levels)),
+    onMoveByHand() {
+      if (!picked || !isFollowing) stop();
+      else setGesture({ zoomBefore: gesture?.zoomBefore ?? getCamera().zoom });
     },
     resume: () => setResumeCount((count) => count + 1),
   };

@@ -6,7 +6,8 @@ import { openAppSettings } from '@/platform/links';
 import type { LocationView } from '@/runtime/session';
 import { useLocation, useTechnician, useWork } from '../use-technician';
 
-type Problem = 'elsewhere' | 'toggle' | 'can_ask' | 'denied' | 'services' | 'approximate';
+type Problem =
+  'elsewhere' | 'came_back' | 'toggle' | 'can_ask' | 'denied' | 'services' | 'approximate';
 
 /** `fix` names the one tap in the app that mends it, if there is one. */
 const problems = (): Record<Problem, { title: string; why: string; fix: string | null }> => ({
@@ -14,6 +15,11 @@ const problems = (): Record<Problem, { title: string; why: string; fix: string |
     title: t`Another device tracks this visit`,
     why: t`If you carry this one, take over. The other then stops.`,
     fix: t`Track from this device`,
+  },
+  came_back: {
+    title: t`This visit had ended, and is open again`,
+    why: t`Your location is not shared. Go on with the visit, or pause it.`,
+    fix: t`Go on and share`,
   },
   toggle: {
     title: t`Location sharing is off`,
@@ -46,6 +52,7 @@ function problemOf(view: LocationView): Problem | null {
   const { permission } = view;
   if (view.isPastLimit) return null;
   if (view.isTrackedElsewhere) return 'elsewhere';
+  if (view.needsTap) return 'came_back';
   if (!view.sharingEnabled) return 'toggle';
   if (permission === 'undetermined') return 'can_ask';
   // Android's "Only this time" ends as a refusal that may be asked about again.
@@ -60,7 +67,7 @@ export function LocationBanner({ isBrief }: { isBrief?: boolean }): ReactElement
   const problem = useLocation(problemOf);
   const isOnVisit = useWork(({ visit }) => visit !== null);
   const mending = useGuardedMutation(() => {
-    if (problem === 'elsewhere') return takeOver();
+    if (problem === 'elsewhere' || problem === 'came_back') return takeOver();
     return problem === 'toggle' ? setSharing(true) : requestLocationPermission();
   });
   if (!problem) return null;

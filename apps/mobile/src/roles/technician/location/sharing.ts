@@ -29,11 +29,12 @@ const wording = (): Record<SharingState, { icon: IconName; label: string }> => (
 });
 
 function sharingStateOf(view: LocationView, nowMs: number): SharingState {
-  const { position } = view;
+  const { visitPosition: position } = view;
   if (view.isPastLimit) return 'past_limit';
   if (view.isTrackedElsewhere) return 'elsewhere';
   if (!view.isTracking) return 'off';
   if (view.areUploadsFailing) return 'uploads_failing';
+  if (view.isStartUnsent) return 'starting';
   if (view.permission === 'approximate') return 'approximate';
   if (position && isCurrentPosition(position.at, nowMs))
     return isApproximate(position.accuracyM) ? 'approximate' : 'sharing';

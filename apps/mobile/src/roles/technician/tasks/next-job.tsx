@@ -48,7 +48,8 @@ interface Offers {
 export function useOffers(task: WorkTask): Offers {
   const tasks = useWork((state) => state.tasks);
   const now = useNow();
-  const completed = justCompleted(tasks, now);
+  const lastTripTaskId = useWork((state) => state.lastTripTaskId);
+  const completed = justCompleted(tasks, now, lastTripTaskId);
   return {
     next: completed === task ? nextJob(task, tasks, shopClock(now)) : undefined,
     canStartOnSite: !!completed && isHeld(task.status) && isSameStop(task, completed),
