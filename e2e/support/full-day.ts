@@ -1,6 +1,7 @@
-import { dayIn, DAY } from '@dispatch/domain';
+import { dayIn, DAY, instantAt } from '@dispatch/domain';
 
 const TIME_ZONE = 'UTC';
+export const PHONE_NUMBER = '+1 202 555 0110';
 
 const CUSTOMERS = [
   'Corner Alterations',
@@ -28,10 +29,17 @@ const PROGRESS = ['on_site', 'en_route', 'accepted', 'on_site', 'accepted', 'en_
 
 export const dayAfter = (shop, days = 0) => dayIn(shop.now() + days * DAY, TIME_ZONE);
 
+/** Moves the server's clock on to the next such time of day. */
+export function passUntil(shop, time) {
+  const wait = instantAt(dayAfter(shop), time, TIME_ZONE) - shop.now();
+  shop.passTime(wait < 0 ? wait + DAY : wait);
+}
+
 /** Technicians with so many jobs each today, and one unassigned, one overdue and one undated job. */
 export async function arrangeFullDay(shop, jobCounts = [5, 5, 4, 4, 5, 4]) {
   const customers = [];
-  for (const name of CUSTOMERS) customers.push(await shop.addCustomer({ name }));
+  for (const name of CUSTOMERS)
+    customers.push(await shop.addCustomer({ name, phone: PHONE_NUMBER }));
   const tasks = [];
   async function addJob(technician, fields) {
     const count = tasks.length;
@@ -81,6 +89,24 @@ export async function arrangeRound(shop, technician, { machines, done }) {
 
 export const LAPTOP = { viewport: { width: 1280, height: 800 }, timezoneId: TIME_ZONE };
 export const lane = (page, owner) => page.getByTestId(`lane-${owner.id ?? owner}`);
+
+/** The point of a lane that lies under a time on the ruler. */
+export async function pointAt(page, owner, hours) {
+  const hour = await page.getByTestId(`hour-${Math.floor(hours)}`).boundingBox();
+  const { y } = await lane(page, owner).boundingBox();
+  return { x: hour.x + (hours % 1) * hour.width + 2, y: y + 20 };
+}
+
+/** Takes hold of something just inside its left edge, and lets go of it at a point. */
+export async function drag(page, source, { x, y }, { holdMs = 0 } = {}) {
+  await source.hover({ position: { x: 3, y: 20 } });
+  await page.mouse.down();
+  if (holdMs) await page.waitForTimeout(holdMs);
+  await page.mouse.move(x, y, { steps: 3 });
+  await page.mouse.move(x, y + 1);
+  await page.mouse.up();
+}
+
 export const tickBox = (scope, name) => scope.getByRole('checkbox', { name, exact: true });
 export const attentionToggle = (page) => page.getByRole('button', { name: /^Needs attention/ });
 

@@ -74,7 +74,11 @@ export function Board(home: HomeProps): ReactElement {
     <SelectionContext value={selection}>
       <View style={surfaces.page} {...keys}>
         {/* Before the rows, so that the keyboard need not pass them all to reach it. */}
-        <SelectionBar isNarrow={isNarrow} onAdd={isNarrow ? () => openNewTask(home) : undefined} />
+        <SelectionBar
+          hasPane={!!home.selectedId}
+          isNarrow={isNarrow}
+          onAdd={isNarrow ? () => openNewTask(home) : undefined}
+        />
         <CurrentView
           {...home}
           {...{ toolbar, attention }}

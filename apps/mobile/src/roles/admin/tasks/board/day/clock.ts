@@ -8,10 +8,10 @@ export const QUARTER_HOUR = 15;
 export const TILE_GAP = 2;
 export const HEAD_WIDTH = 176;
 export const UNTIMED_TILE_WIDTH = 120;
-/** The least that a tile takes, with the gap below it. */
+/** The least that a tile takes, with the gap around it. */
 export const ROW_HEIGHT = sizes.touch + TILE_GAP;
-/** The gap above a lane's tiles, and its rule. */
-export const LANE_FRAME = TILE_GAP + 1;
+/** The rule below a lane. */
+export const LANE_FRAME = 1;
 
 const WORKING_HOURS = { from: 8, to: 18 };
 /** The place for work with no time, while it is only somewhere to drop. */
@@ -101,10 +101,10 @@ export function placeTiles(tiles: Tile[], clock: Clock): PlacedTile[] {
     });
 
   let next: PlacedTile | undefined;
-  for (const each of [...placed].reverse()) {
+  for (const each of placed.filter(({ tile }) => tile.isActual).reverse()) {
     const excess = next ? each.left + each.width - next.left : 0;
     const isOver = each.tile.tasks.every(({ completedAt }) => completedAt);
-    if (isOver && excess > 0 && excess <= narrowest) each.left = Math.max(0, each.left - excess);
+    if (isOver && excess > 0) each.left = Math.max(0, each.left - Math.min(excess, narrowest));
     next = each;
   }
 

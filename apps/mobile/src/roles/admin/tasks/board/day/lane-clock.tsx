@@ -209,19 +209,18 @@ export function LaneClock({
   return (
     <View
       ref={view}
-      style={[
-        styles.clock,
-        { minHeight: minHeight + TILE_GAP },
-        hanging && dropStart === null && styles.target,
-      ]}
+      style={[styles.clock, { minHeight }, hanging && dropStart === null && styles.target]}
     >
       <HourLines clock={clock} />
       <NowLine clock={clock} />
       {person && <FreeSlots clock={clock} technicianId={person.id} />}
       {placed.flatMap((each) => {
         const { tile, left, width, row, rowCount } = each;
-        const share = Math.min(Math.floor(minHeight / rowCount), Math.max(room, 2 * ROW_HEIGHT));
-        const box = { top: TILE_GAP + row * share, height: share - TILE_GAP };
+        const share = Math.min(
+          Math.floor(minHeight / rowCount),
+          Math.max(room, ROW_HEIGHT + space.lg),
+        );
+        const box = { top: TILE_GAP / 2 + row * share, height: share - TILE_GAP };
         const [from, to] = [xAt(clock, tile.span.start), xAt(clock, tile.span.end)];
         const isWidened = to - from < width - space.sm;
         return [

@@ -21,7 +21,7 @@ interface Line {
 
 /** Why the person cannot work, or on today what they are doing, and then how much work they have. */
 function linesOf(
-  { technicianId, person, stops }: Lane,
+  { technicianId, person, stops, tiles }: Lane,
   { date, today }: DaySettings,
   nowMs: number,
 ): Line[] {
@@ -31,7 +31,7 @@ function linesOf(
     return [
       left.length > 0
         ? { words: `${left.length} to assign`, color }
-        : { words: 'Nothing to assign' },
+        : { words: tiles.length > 0 ? 'None for this day' : 'Nothing to assign' },
     ];
   }
 

@@ -119,7 +119,7 @@ export function LaneRow({
         </DropZone>
         <DropZone
           to={person ? { technicianId, scheduledFor: date, scheduledTime: null } : null}
-          style={[styles.tiles, styles.untimed, { width: clock.untimedWidth }]}
+          style={[styles.untimed, { width: clock.untimedWidth }]}
         >
           <TileGrid
             tiles={untimed}
@@ -147,7 +147,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   head: { width: HEAD_WIDTH, justifyContent: 'center' },
   tiles: { paddingVertical: TILE_GAP },
-  untimed: { paddingLeft: TILE_GAP, backgroundColor: colors.page },
+  untimed: { paddingLeft: TILE_GAP, paddingVertical: TILE_GAP / 2, backgroundColor: colors.page },
   machines: { paddingLeft: HEAD_WIDTH },
   unassigned: {
     borderWidth: 1,

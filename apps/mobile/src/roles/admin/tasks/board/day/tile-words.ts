@@ -65,21 +65,26 @@ export function wordsOf(
   const isUnassigned = status === 'unassigned';
   const progress = isUnassigned ? counted(tile.tasks.length, 'task') : formatProgress(tile.stop);
   const own = statusTones[status];
+  const when = marked(colors.text, !isInStop && whenOf(task, day), tile.isFolded && progress);
+  const state = marked(
+    own.text,
+    !isUnassigned && (tile.isFolded || !pause) && STATUS_LABELS[status],
+  );
+  const name = isInStop ? machineTag(task) : task.customer.name;
   const calm = isUnassigned || isOnVisit(status) ? own : null;
   return {
     marks: [
       ...alarms,
       ...warnings,
-      ...marked(colors.text, !isInStop && whenOf(task, day), tile.isFolded && progress),
-      ...marked(own.text, !isUnassigned && (tile.isFolded || !pause) && STATUS_LABELS[status]),
+      ...(isOnVisit(status) ? [...state, ...when] : [...when, ...state]),
       ...marked(colors.mutedOnFill, task.completedAt && formatClock(task.completedAt)),
     ],
-    name: isInStop ? machineTag(task) : task.customer.name,
+    name,
     place: isInStop ? (paused[0]?.pauseReason ?? task.title) : task.customer.addressText,
     details: [
       !isInStop && paused[0]?.pauseReason,
       !isInStop && task.title,
-      !tile.isFolded && machineOf(task),
+      !tile.isFolded && machineOf(task) !== name && machineOf(task),
     ].filter((detail): detail is string => !!detail),
     isQuiet: ['accepted', 'completed'].includes(status) && alarms.length + warnings.length === 0,
     stripe: own.solid,

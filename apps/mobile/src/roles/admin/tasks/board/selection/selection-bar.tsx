@@ -22,12 +22,14 @@ const ACTIONS: { action: Action; label: string; icon: IconName }[] = [
 
 interface Props {
   isNarrow: boolean;
+  /** The bar lies clear of the toasts on the left, unless a pane covers the right. */
+  hasPane: boolean;
   /** The "+" has the bar's place while nothing is being selected. */
   onAdd?: () => void;
 }
 
 /** What can be done with the ticked tasks. */
-export function SelectionBar({ isNarrow, onAdd }: Props): ReactElement {
+export function SelectionBar({ isNarrow, hasPane, onAdd }: Props): ReactElement {
   const store = useContext(SelectionContext);
   const {
     tasks: ticked,
@@ -41,10 +43,9 @@ export function SelectionBar({ isNarrow, onAdd }: Props): ReactElement {
   const [sheet, setSheet] = useState<{ action: Action; tasks: Task[] }>();
   const tasks = [...ticked.values()];
   const open = tasks.filter((task) => isOpen(task.status));
-  function closeSheet(): void {
-    setSheet(undefined);
-    refocus(sheet?.tasks[0]?.id);
-  }
+  const closeSheet = (): void => setSheet(undefined);
+  // The bar's button opened the sheet, and is gone when it closes.
+  useEffect(() => sheet && (() => refocus(sheet.tasks[0]?.id)), [sheet]);
   // A slow answer must not clear what has been ticked since.
   const finish = (): void => void (store.getState().tasks === ticked && handOver());
 
@@ -72,7 +73,7 @@ export function SelectionBar({ isNarrow, onAdd }: Props): ReactElement {
         </View>
       )}
       {isSelecting && (
-        <View style={styles.dock}>
+        <View style={[styles.dock, { alignItems: hasPane ? 'flex-start' : 'flex-end' }]}>
           <View
             role="toolbar"
             aria-label="Selection"
