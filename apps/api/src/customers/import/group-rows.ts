@@ -122,7 +122,8 @@ export class CustomerGroups {
     this.groups.push(group);
     namesakes.push(group);
     this.byKey.set(key, namesakes);
-    this.byName.set(compact(name), this.byName.has(compact(name)) ? null : group);
+    const nameKey = compact(name);
+    this.byName.set(nameKey, this.byName.has(nameKey) ? null : group);
     return group;
   }
 

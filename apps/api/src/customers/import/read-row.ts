@@ -47,15 +47,16 @@ function readName(row: RowCells): string {
     ...row.of('company').map((cell) => [cell]),
     ...row.of('name').map((cell) => [cell]),
   ];
-  names.push(person, ...row.of('contact').map((cell) => [cell]));
+  names.push(...(person.length > 0 ? [person] : []), ...row.of('contact').map((cell) => [cell]));
   const said = new Map<string, string>();
-  for (const cells of names.filter(({ length }) => length > 0)) {
+  for (const cells of names) {
     use(...cells);
     const text = cells.map((cell) => cell.text).join(' ');
-    if (said.has(compact(text))) continue;
+    const key = names.length > 1 ? compact(text) : text;
+    if (said.has(key)) continue;
     const header = cells.flatMap(({ column }) => column.header || []).join(', ');
     if (said.size > 0) row.notes.push(header ? `${header}: ${text}` : text);
-    said.set(compact(text), text);
+    said.set(key, text);
   }
   return [...said.values()][0] ?? '';
 }
@@ -74,7 +75,7 @@ function readPhones(row: RowCells, labels: number[][], { country }: Options): Ro
         return [];
       }
       // A second number is noted by itself, and an extension or a remark with its number.
-      if (readPhone(rest, country).phone) row.notes.push(noteOf({ ...cell, text: rest }));
+      if (rest && readPhone(rest, country).phone) row.notes.push(noteOf({ ...cell, text: rest }));
       else if (!ONLY_A_LABEL.test(rest)) row.notes.push(note);
       return { phone, note };
     });
