@@ -11,7 +11,8 @@ import {
   positionOf,
   truncate,
 } from '@dispatch/domain';
-import { compact, customerKey, isSamePhone, machineKey, SAME_PLACE_M } from './matching';
+import { isSamePhone } from '../../foundation/phone-numbers';
+import { compact, customerKey, machineKey, SAME_PLACE_M } from './matching';
 import type { RowMachine } from './read-machines';
 import type { RowValues } from './read-row';
 import { type Row, textOfRow } from './table';
@@ -135,7 +136,7 @@ export class CustomerGroups {
     for (const note of values.notes) notes.add(note);
     for (const { phone, note } of values.phones) {
       fields.phone ??= phone;
-      if (!isSamePhone(phone, fields.phone)) notes.add(note);
+      if (phone !== fields.phone && !isSamePhone(phone, fields.phone)) notes.add(note);
     }
     const [{ pin }, first] = [values, positionOf(fields)];
     if (pin && !first) Object.assign(fields, pin);

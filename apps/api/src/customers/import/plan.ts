@@ -14,9 +14,10 @@ import {
 import { v7 as newId } from 'uuid';
 import type { Sql } from '../../database/database';
 import { inBatches } from '../../foundation/batches';
+import { isSamePhone } from '../../foundation/phone-numbers';
 import { addressKey } from '../address';
 import type { FileCustomer } from './group-rows';
-import { compact, isSamePhone, SAME_PLACE_M } from './matching';
+import { compact, SAME_PLACE_M } from './matching';
 import { type Stored, StoredCustomers } from './stored-customers';
 
 /** What a file would add. Customers who are already there are never changed, but gain machines. */

@@ -53,7 +53,8 @@ function swallowsRows(cells: string[], raw: string, delimiter: string): boolean 
   const isRow = (line: string): boolean =>
     !line.includes(`${delimiter} `) && line.split(delimiter).length === Math.max(cells.length, 3);
   const strict = { ...FORGIVING, delimiter, relax_quotes: false, rtrim: true };
-  return innerLines.some(isRow) || !parseOne(raw, strict);
+  const hasQuote = innerLines.some((line) => line.includes('"'));
+  return innerLines.some(isRow) || (hasQuote && !parseOne(raw, strict));
 }
 
 function parseOne(text: string, options: Options): string[] | undefined {

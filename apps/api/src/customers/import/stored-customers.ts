@@ -1,9 +1,10 @@
 import type { Customer, Machine } from '@dispatch/domain';
 import type { Sql } from '../../database/database';
+import { isSamePhone, phoneKey } from '../../foundation/phone-numbers';
 import { type Address, isSameHouse, readAddress } from '../address';
 import { allCustomers } from '../all-customers';
 import type { FileCustomer } from './group-rows';
-import { compact, customerKey, isSamePhone, machineKey, phoneKey } from './matching';
+import { compact, customerKey, machineKey } from './matching';
 
 export interface Stored {
   customer: Customer;
@@ -38,7 +39,7 @@ export class StoredCustomers {
       append(all.byId, customer.id, stored);
       append(all.byKey, key, stored);
       append(all.byName, compact(customer.name), stored);
-      if (customer.phone) append(all.byPhone, phoneKey(customer.phone), stored);
+      if (phoneKey(customer.phone)) append(all.byPhone, phoneKey(customer.phone), stored);
     }
     return all;
   }
