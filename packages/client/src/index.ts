@@ -12,4 +12,4 @@ export type { Tracker, TrackerState } from './tracking/tracker';
 export type { Problem } from './state/connection';
 export type { SenderState } from './sync/sender';
 export type { Notice, QueuedStep, RestoreReport } from './storage/saved';
-export type { StepResult, SyncMark, Tap, Work, WorkState, WorkTask } from './work/types';
+export type { StepResult, SyncStatus, Tap, Work, WorkState, WorkTask } from './work/types';

@@ -30,7 +30,7 @@ export async function openTechnician(options: {
   /** The same clock that `api` corrects. */
   clock: ServerClock;
   randomBytes(count: number): Uint8Array;
-  /** A ping's receipt has shown that the inbox holds something new. */
+  /** The reply to an upload has shown that the inbox holds something new. */
   onInboxChanged?(): Promise<void>;
 }): Promise<Technician> {
   const { api, clock, user, randomBytes } = options;

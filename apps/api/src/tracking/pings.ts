@@ -1,4 +1,4 @@
-import { type PingReceipt, pingSchema } from '@dispatch/domain';
+import { type UploadReply, pingSchema } from '@dispatch/domain';
 import type { InsertQueryBuilder } from 'kysely';
 import { commit } from '../context/commit';
 import type { Handler } from '../context/handler';
@@ -21,7 +21,7 @@ import {
 } from './open-visit';
 import { msOutside, placePing, trackedPartOf, type VisitSpan } from './placement';
 
-type Rejection = PingReceipt['rejected'][number];
+type Rejection = UploadReply['rejected'][number];
 
 const MAX_ID_ECHOED = 100;
 
@@ -144,7 +144,7 @@ export const sendPings: Handler<'sendPings'> = async (
 ) => {
   const { db, feed, now: clock } = context;
   const pastTaskIds = new Set<string>();
-  const receipt = await db.writeUnordered(async (sql) => {
+  const reply = await db.writeUnordered(async (sql) => {
     const now = clock();
     // First, because its row lock makes one technician's batches take turns.
     await noteContact(sql, { userId: technicianId, now });
@@ -164,8 +164,8 @@ export const sendPings: Handler<'sendPings'> = async (
       isTrackedElsewhere: !!open && isTrackedElsewhere(open, upload),
     };
   });
-  if (receipt.activeTaskId || receipt.stored > 0) feed.positionsMoved();
+  if (reply.activeTaskId || reply.stored > 0) feed.positionsMoved();
   // A visit's last pings go up after its completion.
   for (const taskId of pastTaskIds) await commit(context, (tx) => settlePin(tx, taskId));
-  return receipt;
+  return reply;
 };

@@ -17,7 +17,7 @@ async function startVisit() {
       ),
   };
 }
-type Visit = Awaited<ReturnType<typeof startVisit>>;
+type DayOnVisit = Awaited<ReturnType<typeof startVisit>>;
 
 const gaps = (times: number[]) => times.slice(1).map((at, index) => at - times[index]!);
 
@@ -253,7 +253,7 @@ describe('the background job', () => {
     expect((await shop.task(taskId)).seenAt).not.toBeNull();
   });
 
-  test.each<[string, (visit: Visit) => Promise<unknown>]>([
+  test.each<[string, (visit: DayOnVisit) => Promise<unknown>]>([
     ['completion', ({ phone, taskId }) => phone.tapThrough(taskId, 'on_site', 'completed')],
     ['a pause', ({ phone, taskId }) => phone.tapThrough(taskId, 'accepted')],
     ['cancellation', ({ shop, phone, taskId }) => shop.cancel(taskId).then(() => phone.refresh())],

@@ -90,7 +90,7 @@ export function afterFailure(
   }
   const own = { ...again(connection.retries[key]), problem };
   if (!isOutage(problem)) return { retries: { ...connection.retries, [key]: own } };
-  // The outage does the waiting. The time of the failure gives the next turn to another task.
+  // All work waits for the outage, so this task needs no wait of its own. Its failure time puts it last.
   const retries = { ...connection.retries, [key]: { ...own, backoffMs: 0 } };
   return { problem, outage: again(connection.outage), retries };
 }

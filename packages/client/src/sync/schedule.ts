@@ -3,7 +3,7 @@ import { type Connection, PINGS, retryWait } from '../state/connection';
 import { isStartTravel, type Saved, type Step } from '../storage/saved';
 import { timeLeft } from '../time/waits';
 
-/** An upload's headers and receipt cost as much as four pings, so pings on the move share one. */
+/** An upload's headers and reply cost as much as four pings, so pings on the move share one. */
 export const UPLOAD_SPACING_MS = 12 * SECOND;
 
 export type OutboxRequest = { kind: 'step'; step: Step } | { kind: 'pings' };

@@ -15,7 +15,7 @@ import { refreshWork } from './refresh';
 import { isRestore, recoverFromRestore } from './restore';
 import { nextRequest, type OutboxRequest, retryKeyOf } from './schedule';
 import { sendStep } from './send-step';
-import { followReceipt, uploadPings } from './upload';
+import { followReply, uploadPings } from './upload';
 
 /** At a reconnect, a request that has been out this long is taken to hang on the old network. */
 const HANGING_AFTER_MS = 2 * SECOND;
@@ -54,7 +54,7 @@ export function startSender(context: Context): Sender {
   const { clock, connection, local } = context;
   const state = createStore<SenderState>(() => ({ phase: 'idle' }));
   const refreshCallers: ((succeeded: boolean) => void)[] = [];
-  const receiptsBeingFollowed = new Set<Promise<void>>();
+  const repliesBeingFollowed = new Set<Promise<void>>();
   let history: number = LIMITS.history.default;
 
   const next = (): ReturnType<typeof nextRequest> =>
@@ -71,8 +71,8 @@ export function startSender(context: Context): Sender {
       else if (request.kind === 'step') {
         if (!(await sendStep(context, request.step, signal))) void refresh();
       } else {
-        const receipt = await uploadPings(context, signal);
-        if (receipt) track(followReceipt(context, receipt, refresh));
+        const reply = await uploadPings(context, signal);
+        if (reply) track(followReply(context, reply, refresh));
       }
     } catch (error) {
       if (!isRestore(error)) throw error;
@@ -82,8 +82,8 @@ export function startSender(context: Context): Sender {
   }
 
   function track(following: Promise<void>): void {
-    receiptsBeingFollowed.add(following);
-    void following.finally(() => receiptsBeingFollowed.delete(following));
+    repliesBeingFollowed.add(following);
+    void following.finally(() => repliesBeingFollowed.delete(following));
   }
 
   function noteSuccess(request: Request): void {
@@ -179,7 +179,7 @@ export function startSender(context: Context): Sender {
         });
       });
     }
-    await Promise.all(receiptsBeingFollowed);
+    await Promise.all(repliesBeingFollowed);
   }
 
   function abandonHangingRequest(): void {

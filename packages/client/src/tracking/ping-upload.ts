@@ -2,7 +2,7 @@ import {
   type LocationState,
   locationStateOf,
   PING_INTERVAL_MS,
-  type PingReceipt,
+  type UploadReply,
 } from '@dispatch/domain';
 import type { Body } from '../api/api';
 import type { Context } from '../state/context';
@@ -44,11 +44,11 @@ function reportOf(
   };
 }
 
-function afterReceipt(
+function afterReply(
   { clock }: Context,
   saved: Saved,
   sent: { batch: PingBatch; current: CurrentVisit | null; savedClaim: Saved['claim'] },
-  receipt: PingReceipt,
+  reply: UploadReply,
 ): Update | null {
   const update: Update = {};
   if (sent.batch.pings.length > 0) update.sentPings = sent.batch;
@@ -56,9 +56,9 @@ function afterReceipt(
     update.clockWatch = startWatching(clock);
 
   // A tap while the request was out has made a newer claim, which this does not answer.
-  if (sent.current?.visit.task.id === receipt.activeTaskId && saved.claim === sent.savedClaim) {
+  if (sent.current?.visit.task.id === reply.activeTaskId && saved.claim === sent.savedClaim) {
     const { visit, claim, needsTap } = sent.current;
-    const answer = { visitId: visit.id, isGranted: !receipt.isTrackedElsewhere };
+    const answer = { visitId: visit.id, isGranted: !reply.isTrackedElsewhere };
     if (claim?.answer?.isGranted !== answer.isGranted && !(needsTap && answer.isGranted))
       update.claim = { taskId: visit.task.id, at: claim?.at ?? null, answer };
     // If this device takes over later, its first fix must become a ping.
@@ -67,12 +67,12 @@ function afterReceipt(
   return Object.keys(update).length > 0 ? update : null;
 }
 
-/** A ping that the receipt lists as rejected would be rejected again, so the whole batch goes. */
+/** A ping that the reply lists as rejected would be rejected again, so the whole batch goes. */
 export async function sendPings(
   context: Context,
   batch: PingBatch,
   signal: AbortSignal,
-): Promise<PingReceipt> {
+): Promise<UploadReply> {
   const { api, clock, local } = context;
   if (!local.saved.getState().deviceId) {
     await local.commit(({ deviceId }) => ({ deviceId: deviceId ?? context.newId(clock.now()) }));
@@ -83,18 +83,18 @@ export async function sendPings(
   const { deviceId, claim: savedClaim } = local.saved.getState();
   const current = visitToReport(context);
   const pings = batch.pings.map((ping) => retimed(ping, clock));
-  const receipt = await api.call('sendPings', {
+  const reply = await api.call('sendPings', {
     body: { pings, deviceId, ...(current && reportOf(context, current)) },
     signal,
   });
   const sent = { batch, current, savedClaim };
-  await local.commit((saved) => afterReceipt(context, saved, sent, receipt));
-  return receipt;
+  await local.commit((saved) => afterReply(context, saved, sent, reply));
+  return reply;
 }
 
-/** Whether the receipt shows the visit that this phone shows. If not, the phone refreshes. */
-export function matchesReceipt({ local, overlay }: Context, receipt: PingReceipt): boolean {
-  const { activeTaskId, activeTaskVersion } = receipt;
+/** Whether the reply shows the visit that this phone shows. If not, the phone refreshes. */
+export function matchesReply({ local, overlay }: Context, reply: UploadReply): boolean {
+  const { activeTaskId, activeTaskVersion } = reply;
   const task = visitAmong(overlay(local.saved.getState()))?.task;
   return task
     ? task.id === activeTaskId && task.version === activeTaskVersion

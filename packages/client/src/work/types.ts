@@ -5,12 +5,12 @@ import type { Problem } from '../state/connection';
 import type { HandIn, Notice, QueuedStep, RestoreReport } from '../storage/saved';
 import type { SenderState } from '../sync/sender';
 
-export type SyncMark = 'synced' | 'saved' | 'not_synced';
+export type SyncStatus = 'synced' | 'saved' | 'not_synced';
 
 /** The server's copy with the queued steps on top. An unchanged task keeps its identity. */
 export interface WorkTask extends Task {
   events: TaskWithQueuedSteps['events'];
-  sync: SyncMark;
+  sync: SyncStatus;
 }
 
 export interface WorkState {
@@ -30,7 +30,7 @@ export interface WorkState {
   /** By task id: why its next step does not get through, although the server answers. */
   blocked: Record<string, Problem['reason']>;
   pingCount: number;
-  sync: SyncMark;
+  sync: SyncStatus;
   /** The last request got no valid reply. */
   isOffline: boolean;
   /** What is wrong with the connection as a whole. */

@@ -5,11 +5,11 @@ import type { Context } from '../state/context';
 import { derivedStore, reuse } from '../state/derived-store';
 import { type TaskWithQueuedSteps, visitAmong } from '../state/overlay';
 import { isStartTravel, type Saved } from '../storage/saved';
-import type { SyncMark, WorkState, WorkTask } from './types';
+import type { SyncStatus, WorkState, WorkTask } from './types';
 
 const FAILURES_UNTIL_NOT_SYNCED = 5;
 
-function markFor(connection: Connection, waitingKeys: string[]): SyncMark {
+function syncStatusOf(connection: Connection, waitingKeys: string[]): SyncStatus {
   if (waitingKeys.length === 0) return 'synced';
   const isStuck = waitingKeys.some(
     (key) => failuresOf(connection, key) >= FAILURES_UNTIL_NOT_SYNCED,
@@ -31,7 +31,7 @@ export function createWorkStore(context: Context): StoreApi<WorkState> {
   const cache = new WeakMap<TaskWithQueuedSteps, WorkTask>();
 
   function toWorkTask(source: TaskWithQueuedSteps, connection: Connection): WorkTask {
-    const sync = markFor(connection, source.hasQueuedSteps ? [source.task.id] : []);
+    const sync = syncStatusOf(connection, source.hasQueuedSteps ? [source.task.id] : []);
     const known = cache.get(source);
     const task = known?.sync === sync ? known : { ...source.task, events: source.events, sync };
     cache.set(source, task);
@@ -68,7 +68,7 @@ export function createWorkStore(context: Context): StoreApi<WorkState> {
       steps: reuse(previous?.steps, steps),
       blocked: reuse(previous?.blocked, Object.fromEntries(blocked)),
       pingCount,
-      sync: markFor(connection, waitingKeys),
+      sync: syncStatusOf(connection, waitingKeys),
       isOffline: problem !== null && problem.reason !== 'storage',
       problem: reuse(previous?.problem, problem),
       lastError: (problem ?? failing[0]?.[1].problem)?.reason ?? null,

@@ -12,7 +12,7 @@ export const trackingRoutes = {
     summary: 'Store pings and report the location state',
     access: 'technician',
     body: ping.pingBatchInput,
-    reply: ping.pingReceiptSchema,
+    reply: ping.uploadReplySchema,
   },
   listLive: {
     endpoint: 'GET /technicians/live',

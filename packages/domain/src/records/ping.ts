@@ -44,7 +44,7 @@ export const pingBatchInput = z.object({
   claim: z.object({ taskId: field.id, at: field.instant }).nullish(),
 });
 
-export const pingReceiptSchema = z.object({
+export const uploadReplySchema = z.object({
   stored: z.number(),
   duplicates: z.number(),
   rejected: z.array(z.object({ id: z.string().nullable(), code: z.string() })),
@@ -56,7 +56,7 @@ export const pingReceiptSchema = z.object({
   /** Another of the caller's devices tracks the current visit. */
   isTrackedElsewhere: z.boolean(),
 });
-export type PingReceipt = z.infer<typeof pingReceiptSchema>;
+export type UploadReply = z.infer<typeof uploadReplySchema>;
 
 export const trailPointSchema = z.object({
   technicianId: z.string(),

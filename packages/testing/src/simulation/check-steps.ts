@@ -123,13 +123,14 @@ function* checkOrder(worker: FieldWorker, ending: Ending) {
     if (own.some(({ id }) => !tappedAnywhere.has(id) && !standIns.has(id))) {
       yield `once: the timeline of ${taskId} has an entry that nobody tapped`;
     }
-    // The status steps of a visit that is taken whole go ahead of its notes.
+    // A late step, or one of a visit that is taken whole, goes ahead of notes and refused steps.
     const mayPassNotes = !worker.isOnlyDevice || ending.restoredAt.length > 0;
     const places = (steps: WitnessedStep[]) =>
       steps.map((step) => own.findIndex(({ id }) => id === step.id)).filter((place) => place >= 0);
     const { steps } = worker.witness;
+    const kindOf = (step: WitnessedStep) => own.find(({ id }) => id === step.id)?.kind;
     const groups = mayPassNotes
-      ? [steps.filter((s) => s.toStatus), steps.filter((s) => !s.toStatus)]
+      ? ['status', 'note', 'refused'].map((kind) => steps.filter((step) => kindOf(step) === kind))
       : [steps];
     if (groups.map(places).some((list) => list.some((place, i) => place < (list[i - 1] ?? 0)))) {
       yield `order: the timeline of ${taskId} is not in the order of the taps`;

@@ -92,9 +92,9 @@ export class Witness {
   }
 
   /** Or a later start ends the reopened visit. */
-  private hasSetOffSince(taskId: string) {
+  private hasSetOffSince(assignmentId: string) {
     const last = this.steps.findLast(({ toStatus }) => toStatus && isOnVisit(toStatus));
-    const own = this.steps.findLast((step) => step.taskId === taskId && step.toStatus);
+    const own = this.steps.findLast((step) => step.assignmentId === assignmentId && step.toStatus);
     return last !== own && !!own && isOnVisit(own.toStatus!);
   }
 
@@ -110,7 +110,8 @@ export class Witness {
       const shouldShow = tapped.findLast((step) => step.assignmentId === assignmentId)?.toStatus;
       const isUntouched = ['assigned', 'cancelled', 'completed'].includes(status);
       if (!this.isOnlyDevice || (shouldShow ? status === shouldShow : isUntouched)) continue;
-      if (this.wasHeldBack(id) || (status === 'accepted' && this.hasSetOffSince(id))) continue;
+      if (this.wasHeldBack(id) || (status === 'accepted' && this.hasSetOffSince(assignmentId)))
+        continue;
       this.problems.push(`screen: task ${id} showed ${status}, not ${shouldShow ?? 'untouched'}`);
     }
   }

@@ -74,21 +74,21 @@ onBothEngines((open) => {
     });
   });
 
-  test('late pings from a visit that was cancelled still count, and the receipt tells the phone', async () => {
+  test('late pings from a visit that was cancelled still count, and the reply tells the phone', async () => {
     const { shop, task, start, send, live } = await onVisit();
     const before = await send([]);
     await shop.admin.move(task, 'cancelled');
     const end = shop.clock.ms;
     shop.clock.advance(HOUR);
-    const receipt = await send(
+    const reply = await send(
       [start, end + 29 * SECOND, end + 31 * SECOND].map((at) => pingOf(task, at)),
     );
-    expect(receipt).toMatchObject({
+    expect(reply).toMatchObject({
       stored: 2,
       rejected: [{ code: 'outside_visit' }],
       activeTaskId: null,
     });
-    expect(receipt.latestNotificationId).not.toBe(before.latestNotificationId);
+    expect(reply.latestNotificationId).not.toBe(before.latestNotificationId);
     expect(await live()).toEqual([]);
   });
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/layout';
 import { SwitchRow } from '@/components/switch-row';
 import { useStoredText } from '@/queries/use-stored-text';
 import { SharingSettings } from './location/sharing-settings';
-import { describeWaiting } from './sync/sync-marks';
+import { describeWaiting } from './sync/sync-status';
 import { VisitBar } from './location/visit-bar';
 import { useWork } from './use-technician';
 

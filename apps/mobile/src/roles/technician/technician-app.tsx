@@ -7,7 +7,7 @@ import type { RolePlan } from '@/navigation/role-plan';
 import { useNow } from '@/queries/session';
 import { MyMap } from './map/my-map';
 import { MyProfile, useLargeText } from './my-profile';
-import { SyncButton } from './sync/sync-marks';
+import { SyncButton } from './sync/sync-status';
 import { SyncScreen } from './sync/sync-screen';
 import { MyTasks } from './tasks/my-tasks';
 import { countNewStops } from './tasks/sections';

@@ -34,7 +34,7 @@ import {
 } from '../../../testing/runtime';
 import { CUSTOMER, shop } from '../../../testing/shop';
 
-type Visit = Awaited<ReturnType<typeof onVisit>>;
+type DayOnVisit = Awaited<ReturnType<typeof onVisit>>;
 
 const longestGapMs = (points: { at: string }[]) =>
   Math.max(...points.slice(1).map(({ at }, i) => Date.parse(at) - Date.parse(points[i]!.at)));
@@ -254,7 +254,7 @@ describe('during a visit', () => {
   });
 });
 
-const OWN_ENDINGS: Record<string, (visit: Visit) => Promise<unknown>> = {
+const OWN_ENDINGS: Record<string, (visit: DayOnVisit) => Promise<unknown>> = {
   async completion({ task }) {
     await step(task, 'on_site');
     await step(task, 'completed', 'Timing adjusted');

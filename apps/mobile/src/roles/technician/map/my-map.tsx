@@ -15,7 +15,7 @@ import { LocationBanner } from '../location/location-banner';
 import { useOwnPin, useWatchOwnPosition } from '../location/use-own-pin';
 import { VisitBar } from '../location/visit-bar';
 import { Notices } from '../sync/notices';
-import { OfflineBanner } from '../sync/sync-marks';
+import { OfflineBanner } from '../sync/sync-status';
 import { useLocation, useTechnician, useWork } from '../use-technician';
 
 function pinsOf(tasks: readonly Task[], now: number): MapPin[] {

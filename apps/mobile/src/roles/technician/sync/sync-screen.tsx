@@ -17,7 +17,7 @@ import { colors, fonts } from '@/theme';
 import { useTechnician, useWork } from '../use-technician';
 import { Notices } from './notices';
 import { StorageWarning } from './storage-warning';
-import { describeWaiting, MarkBadge, overallMark, RestoreLine } from './sync-marks';
+import { describeWaiting, SyncStatusBadge, overallStatus, RestoreLine } from './sync-status';
 import { describeProblem, useProblem } from './use-problem';
 
 /** A refresh comes and goes too quickly to be worth a line. */
@@ -100,7 +100,7 @@ export function SyncScreen(): ReactElement {
     >
       <Card>
         <Row>
-          <MarkBadge mark={overallMark(state)} />
+          <SyncStatusBadge status={overallStatus(state)} />
         </Row>
         <Text style={fonts.name}>{waiting ?? t`Nothing is waiting`}</Text>
         {trouble && (

@@ -15,7 +15,7 @@ import { LocationBanner } from '../location/location-banner';
 import { VisitBar } from '../location/visit-bar';
 import { Notices } from '../sync/notices';
 import { StorageWarning } from '../sync/storage-warning';
-import { OfflineBanner } from '../sync/sync-marks';
+import { OfflineBanner } from '../sync/sync-status';
 import { describeProblem } from '../sync/use-problem';
 import { useTechnician, useWork } from '../use-technician';
 import { MyTasksRow } from './list-rows';

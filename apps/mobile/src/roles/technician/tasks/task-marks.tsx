@@ -5,7 +5,7 @@ import { Badge } from '@/components/badge';
 import { Row } from '@/components/layout';
 import { NoteBadge, useUnreadNotes } from '@/components/tasks/unread-note';
 import { tones } from '@/theme';
-import { SyncBadge } from '../sync/sync-marks';
+import { SyncBadge } from '../sync/sync-status';
 
 /** Once the task is accepted, a notice tells of such a change instead. */
 function hasNewTime({ status, events, assignedVersion }: WorkTask): boolean {
@@ -31,7 +31,7 @@ export function TaskMarks({ tasks }: { tasks: readonly WorkTask[] }): ReactEleme
     <Row>
       <NoteBadge count={notes.length} />
       <NewTimeBadge tasks={tasks} />
-      {waiting && <SyncBadge mark={waiting.sync} />}
+      {waiting && <SyncBadge status={waiting.sync} />}
     </Row>
   );
 }

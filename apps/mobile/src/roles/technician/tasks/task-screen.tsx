@@ -18,7 +18,7 @@ import { NavigateTip } from '../browser-tips';
 import { VisitBanners, VisitStatus } from '../location/visit-status';
 import { VisitCustomer, VisitMap } from '../map/visit-place';
 import { Notices } from '../sync/notices';
-import { OfflineBanner, SyncBadge } from '../sync/sync-marks';
+import { OfflineBanner, SyncBadge } from '../sync/sync-status';
 import { requireStored, useTechnician, useWork, useWorkTask } from '../use-technician';
 import { NextJob, StartOnSiteButton, useOffers } from './next-job';
 import { StepButtons } from './step-buttons';
@@ -80,7 +80,7 @@ function TaskPage({ task, navigation }: Navigation & { task: WorkTask }): ReactE
         badge={
           <>
             <NewTimeBadge tasks={[task]} />
-            <SyncBadge mark={task.sync} />
+            <SyncBadge status={task.sync} />
           </>
         }
         customer={

@@ -1,4 +1,4 @@
-import type { SyncMark, WorkState } from '@dispatch/client';
+import type { SyncStatus, WorkState } from '@dispatch/client';
 import { msg, plural, t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { Badge } from '@/components/badge';
@@ -14,7 +14,7 @@ import { useProblem } from './use-problem';
 
 const MOST_TITLES = 3;
 
-const SYNC_MARKS = {
+const SYNC_BADGES = {
   synced: { label: msg`Synced`, icon: 'cloud-done', tone: tones.good },
   out_of_date: { label: msg`Not up to date`, icon: 'cloud-off', tone: tones.warning },
   saved: { label: msg`Saved on this phone`, icon: 'cloud-queue', tone: tones.warning },
@@ -25,7 +25,7 @@ const setAsideCount = ({ notices }: WorkState): number =>
   notices.flatMap(({ kind, steps }) => (kind === 'set_aside' ? steps : [])).length;
 
 /** How the phone stands as a whole. A step that was set aside has not arrived either. */
-export function overallMark(state: WorkState): keyof typeof SYNC_MARKS {
+export function overallStatus(state: WorkState): keyof typeof SYNC_BADGES {
   if (setAsideCount(state) > 0) return 'not_synced';
   if (state.sync !== 'synced') return state.sync;
   if (state.handIns.length > 0) return 'saved';
@@ -46,17 +46,17 @@ export function describeWaiting(state: WorkState): string | null {
   return waiting ? t`Not sent yet: ${waiting}` : null;
 }
 
-export function MarkBadge({ mark }: { mark: keyof typeof SYNC_MARKS }): ReactElement {
-  return <Badge {...SYNC_MARKS[mark]} label={i18n._(SYNC_MARKS[mark].label)} />;
+export function SyncStatusBadge({ status }: { status: keyof typeof SYNC_BADGES }): ReactElement {
+  return <Badge {...SYNC_BADGES[status]} label={i18n._(SYNC_BADGES[status].label)} />;
 }
 
-export function SyncBadge({ mark }: { mark: SyncMark }): ReactElement | null {
-  return mark === 'synced' ? null : <MarkBadge mark={mark} />;
+export function SyncBadge({ status }: { status: SyncStatus }): ReactElement | null {
+  return status === 'synced' ? null : <SyncStatusBadge status={status} />;
 }
 
 export function SyncButton({ open }: Pick<HomeProps, 'open'>): ReactElement {
   const icon = useWork((state) =>
-    state.isOffline ? 'cloud-off' : SYNC_MARKS[overallMark(state)].icon,
+    state.isOffline ? 'cloud-off' : SYNC_BADGES[overallStatus(state)].icon,
   );
   return (
     <IconButton
