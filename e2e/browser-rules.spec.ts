@@ -100,6 +100,6 @@ test("a technician's browser is offered for installing, and shares as long as it
     await phone.context().setOffline(true);
     shop.passTime(3 * MINUTE);
     await desk.clock.fastForward(3 * MINUTE);
-    await inspector(desk, 'desk')('page-hidden', text(desk, /browser hidden/));
+    await inspector(desk, 'desk')('page-hidden', text(desk, /sharing paused by Navigate/));
   });
 });

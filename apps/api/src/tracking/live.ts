@@ -63,7 +63,9 @@ function toLiveTechnician(row: Row, now: number): LiveTechnician {
     destination: positionOf({ lat: row.pinLat, lon: row.pinLon }),
     pinPrecision: row.pinPrecision,
     startedAt: toInstant(row.startedAt),
-    location: row.location,
+    // An admin's app of release 1.1 knows no such state.
+    location: row.location === 'hidden' ? 'on' : row.location,
+    isPageHidden: row.location === 'hidden',
     lastContactAt: instantOrNull(known(row.lastContactAt)),
     reportedAt: instantOrNull(known(row.reportedAt)),
     hasFix: row.hasFix === null ? null : row.hasFix === 1,

@@ -91,7 +91,9 @@ export const liveTechnicianSchema = z.object({
   pinPrecision: pinPrecisionSchema.nullable().catch(null),
   startedAt: z.string(),
   /** Null until the phone has reported on this visit. */
-  location: locationStateSchema.nullable(),
+  location: locationStateSchema.exclude(['hidden']).nullable(),
+  /** The technician's browser is behind another app, where a phone stops sharing. */
+  isPageHidden: z.boolean().default(false),
   /** The technician's latest request of any kind. */
   lastContactAt: z.string().nullable(),
   /** The latest upload from the device that tracks this visit. */

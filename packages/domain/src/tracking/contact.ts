@@ -40,7 +40,7 @@ export function contactState(row: LiveTechnician, nowMs: number): ContactState {
   const seenAt = msOf(row.lastSeenAt);
   const heardAt = Math.max(seenAt, msOf(row.lastContactAt));
   // A desktop's browser goes on sharing behind other windows, and a phone's stops.
-  if (row.location === 'hidden' && !isCurrentPosition(seenAt, nowMs)) return 'page_hidden';
+  if (row.isPageHidden && !isCurrentPosition(seenAt, nowMs)) return 'page_hidden';
   if (nowMs - heardAt > SILENCE_MS) return 'no_contact';
   if (isCurrentPosition(seenAt, nowMs))
     return row.location === 'approximate' || isApproximate(row.accuracyM) ? 'approximate' : 'live';

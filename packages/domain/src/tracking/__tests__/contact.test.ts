@@ -105,5 +105,6 @@ test('late points take their place in a trail, and a whole reply replaces it', (
 });
 
 test('a hidden browser is named as the reason, unless its positions keep coming', () => {
-  expect([stateOf('hidden', 600, 600), stateOf('hidden', 5, 5)]).toEqual(['page_hidden', 'live']);
+  const states = [600, 5].map((ago) => stateOf('on', ago, ago, { isPageHidden: true }));
+  expect(states).toEqual(['page_hidden', 'live']);
 });

@@ -24,7 +24,7 @@ const STATES: Record<ContactState, { words: string; icon: IconName }> = {
   no_fix: { words: 'no GPS fix', icon: 'gps-off' },
   uploads_failing: { words: 'positions not arriving', icon: 'sync-problem' },
   past_limit: { words: 'sharing stopped after 12 hours', icon: 'timer-off' },
-  page_hidden: { words: 'sharing paused: browser hidden, as by Navigate', icon: 'visibility-off' },
+  page_hidden: { words: 'sharing paused by Navigate or another app', icon: 'visibility-off' },
   no_contact: { words: 'no contact', icon: 'cloud-off' },
 };
 

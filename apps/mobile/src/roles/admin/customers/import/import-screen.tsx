@@ -81,7 +81,7 @@ export function ImportScreen({ navigation }: ScreenProps<'ImportCustomers'>): Re
           <Text role="status" style={fonts.body}>
             {joinParts(
               `${result.customersAdded} new`,
-              `${result.customersMatched} already there`,
+              result.customersMatched > 0 && `${result.customersMatched} already there`,
               counted(result.problems.length, 'problem'),
             )}
           </Text>
