@@ -1,4 +1,4 @@
-import { DAY, MINUTE } from '@dispatch/domain';
+import { DAY, HOUR, MINUTE } from '@dispatch/domain';
 import { button, expect, field, PHONE, sheet, tab, test, text } from './support/fixtures';
 import { inspector } from './support/inspector';
 
@@ -26,6 +26,9 @@ for (const [width, viewport] of Object.entries({
     for (const letter of 'ABCDEF')
       team.push(await shop.hire(`Technician ${letter}`, { phone: '5550100' }));
     const [busy, driving, sick] = team;
+    const forgotten = await shop.addTask(team[3], { status: 'on_site' });
+    shop.passTime(13 * HOUR);
+    await team[3].move(forgotten, 'completed');
     const done = await shop.addTask(busy, { status: 'en_route' });
     shop.passTime(25 * MINUTE);
     await busy.move(done, 'on_site');
@@ -41,8 +44,12 @@ for (const [width, viewport] of Object.entries({
     await expect(card(page, busy)).toContainText(/On site · Corner Alterations · Loud motor/);
     await expect(card(page, busy)).toContainText(/1\D*25 min\D*1 h 3[56] min/);
     await expect(card(page, driving)).toContainText('En route');
+    await expect(card(page, team[3])).toContainText('1 visit');
     await check('team-totals', card(page, busy));
     if (width === 'desk') {
+      await page.setViewportSize({ width: 1920, height: 1080 });
+      await inspector(page, 'wide')('team-totals', text(page, '5550100'));
+      await page.setViewportSize(viewport);
       await expect(text(page, 'Invite expired')).toBeInViewport();
       await expect(page.getByTestId(/^member-/)).toHaveCount(8);
       await expect(page.getByTestId(/^member-/).last()).toBeInViewport({ ratio: 1 });

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '@dispatch/domain';
+import { CATALOGUES, MINUTE, SECOND } from '@dispatch/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { type LocalShop, onBothEngines, openShop } from '@dispatch/testing/engines';
 import { MAIL_FROM, startMailServer } from '@dispatch/testing/server/mail-server';
@@ -21,6 +21,24 @@ test('an invite is mailed with its link, and a name stays plain text', async () 
   expect(email.text).toContain(`\n${link}\n`);
   expect(email.text).toContain('Hello <b>Tëch</b> Bcc: other@example.com,');
   expect([email.html, email.bcc]).toEqual([undefined, undefined]);
+});
+
+test("a technician's e-mails are in their language, and the API's errors stay in English", async () => {
+  const messages = { 'Hello {name},': 'Hola, {name}:', 'Not found': 'No encontrado' };
+  const catalogue = vi.spyOn(CATALOGUES, 'es').mockResolvedValue({ messages });
+  onTestFinished(() => catalogue.mockRestore());
+  const post = await startMailServer();
+  const shop = await openShop({ env: post.env });
+  const technician = await shop.hire('Technician A', { language: 'es' });
+  await shop.admin.call('renewLink', technician);
+  await shop.addTask(technician);
+  shop.clock.advance(5 * MINUTE);
+  await remind(shop);
+
+  expect(post.emails.map(({ text }) => text.split('\n')[0])).toEqual(
+    Array(3).fill('Hola, Technician A:'),
+  );
+  expect((await shop.admin.try('getTask', technician)).body.message).toBe('Not found');
 });
 
 test('with the mail server down, the admin still gets the link and is told', async () => {

@@ -28,12 +28,17 @@ const NO_TECHNICIANS = {
   hint: 'Invite one by e-mail or with a link.',
 } as const;
 
+const TO_CHECK =
+  'A visit to check was cut short, or its time is uncertain. The export’s Visits sheet says which, and why.';
+
 interface Line {
   member: Member;
   activity: string;
   absence: string | null;
   hasTotals: boolean;
   totals: WorkTotals | undefined;
+  /** The visits whose minutes are in doubt. */
+  toCheck: string | null;
 }
 
 function warning(words: string | null): ReactElement | null {
@@ -72,10 +77,11 @@ const COLUMNS: Column<Line>[] = [
     isNumber: true,
     cell: ({ hasTotals, totals }: Line) => (hasTotals ? figure(totals) : ''),
   })),
+  { title: 'To check', width: 64, isNumber: true, cell: ({ toCheck }) => warning(toCheck) },
 ];
 
 function MemberCard({ line, onPress }: { line: Line; onPress: () => void }): ReactElement {
-  const { member, activity, absence, hasTotals, totals } = line;
+  const { member, activity, absence, hasTotals, totals, toCheck } = line;
   const { id, name, email, role, openTaskCount } = member;
   return (
     <ListCard
@@ -104,6 +110,11 @@ function MemberCard({ line, onPress }: { line: Line; onPress: () => void }): Rea
             </View>
           ))}
         </View>
+      )}
+      {toCheck && (
+        <DetailLine isBrief icon="error-outline" color={colors.warning}>
+          {`${toCheck} to check`}
+        </DetailLine>
       )}
     </ListCard>
   );
@@ -134,6 +145,7 @@ export function TeamList(props: HomeProps): ReactElement {
       // Someone who has since left or become an admin still shows what they did then.
       hasTotals: !!totals || (!!work.data && isWorking(member)),
       totals,
+      toCheck: totals?.visitsToCheck ? counted(totals.visitsToCheck, 'visit') : null,
     };
   }
 
@@ -158,7 +170,14 @@ export function TeamList(props: HomeProps): ReactElement {
             </Row>
           )
         }
-        footer={hasOnlyAdmins ? <EmptyState {...NO_TECHNICIANS} /> : null}
+        footer={
+          <>
+            {hasOnlyAdmins && <EmptyState {...NO_TECHNICIANS} />}
+            {work.data?.some(({ visitsToCheck }) => visitsToCheck > 0) && (
+              <Text style={styles.footnote}>{TO_CHECK}</Text>
+            )}
+          </>
+        }
       />
       {isNarrow && <AddButton label="Invite" onPress={() => open('Invite')} />}
     </View>
@@ -166,7 +185,8 @@ export function TeamList(props: HomeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  warning: { color: colors.warning },
+  warning: { ...fonts.detail, color: colors.warning },
+  footnote: { ...fonts.detail, paddingVertical: space.md },
   totals: {
     flexDirection: 'row',
     gap: space.xs,
