@@ -36,7 +36,7 @@ async function hasTaskAt(sql: Sql, technicianId: string, customerId: string): Pr
     .select('seq')
     .where('customerId', '=', customerId)
     .where('technicianId', '=', technicianId)
-    .where(IS_CURRENT)
+    .where('deletedAt', 'is', null)
     .limit(1)
     .executeTakeFirst();
   return task !== undefined;

@@ -16,7 +16,7 @@ import { useSavingForm } from '@/components/forms/use-saving-form';
 import { openInPhoneApp } from '@/platform/links';
 import { currentPosition } from '@/platform/location';
 import { languageStore } from '@/runtime/language';
-import { sessionStore, signInWith } from '@/runtime/session';
+import { type Session, signInWith } from '@/runtime/session';
 import { deviceZone } from '@/runtime/shop';
 
 export function isDeadLink(error: unknown): boolean {
@@ -28,7 +28,7 @@ function redeem(
   serverUrl: string,
   body: { email: string; password: string },
   request: (api: Api) => Promise<SignedIn>,
-): Promise<void> {
+): Promise<Session> {
   return signInWith(serverUrl, (api) =>
     request(api).catch((error: unknown) => {
       if (!isDeadLink(error)) throw error;
@@ -50,22 +50,10 @@ function passwordField(): TextFieldProps & { name: 'password' } {
 }
 
 /** The shop is most likely where it is set up. A device that will not say leaves the place empty. */
-async function placeShopHere(): Promise<void> {
-  const state = sessionStore.getState();
-  if (state.phase !== 'signed_in') return;
-  const { api } = state.session;
+async function placeShopHere({ api }: Session): Promise<void> {
   const { lat, lon } = await currentPosition();
   // The browser's question can stay open while the admin enters the place by hand.
   if ((await api.call('getShop')).lat === null) await api.call('editShop', { body: { lat, lon } });
-}
-
-/** Their e-mails are then written in the language in which they joined. */
-async function reportLanguage(): Promise<void> {
-  const state = sessionStore.getState();
-  if (state.phase !== 'signed_in') return;
-  const { api, user } = state.session;
-  const language = languageStore.getState();
-  if (language !== (user.language ?? 'en')) await api.call('editProfile', { body: { language } });
 }
 
 interface Props {
@@ -84,8 +72,10 @@ export function SetUpForm({ token, serverUrl, onDone }: Props): ReactElement {
   const submit = form.saveWith(async ({ shopName, ...account }) => {
     const { email, password } = account;
     const body = { ...account, shop: { name: shopName, timeZone: deviceZone } };
-    await redeem(serverUrl, { email, password }, (api) => api.call('setUp', { body }));
-    placeShopHere().catch(() => undefined);
+    const session = await redeem(serverUrl, { email, password }, (api) =>
+      api.call('setUp', { body }),
+    );
+    placeShopHere(session).catch(() => undefined);
     onDone();
   });
   const field = { control: form.control, isOnDark: true, onSubmitEditing: submit };
@@ -116,8 +106,13 @@ export function InviteForm({
   const form = useSavingForm({ schema: acceptInviteInput, initial: { token, password: '' } });
   const submit = form.saveWith(async (body) => {
     const { password } = body;
-    await redeem(serverUrl, { email, password }, (api) => api.call('acceptInvite', { body }));
-    reportLanguage().catch(() => undefined);
+    const session = await redeem(serverUrl, { email, password }, (api) =>
+      api.call('acceptInvite', { body }),
+    );
+    // Their e-mails are then written in the language in which they joined.
+    const language = languageStore.getState();
+    if (language !== (session.user.language ?? 'en'))
+      session.api.call('editProfile', { body: { language } }).catch(() => undefined);
     onDone();
   });
   return (

@@ -45,7 +45,7 @@ export const sessionStore = createStore<SessionState>(() => ({ phase: 'starting'
 const inTurn = oneAtATime();
 let current: { credentials: Credentials; open: OpenSession } | null = null;
 
-async function begin(credentials: Credentials): Promise<void> {
+async function begin(credentials: Credentials): Promise<Session> {
   const whileCurrent = (job: () => Promise<void>): void =>
     void inTurn(async () => {
       if (current?.credentials.id === credentials.id) await job();
@@ -70,6 +70,7 @@ async function begin(credentials: Credentials): Promise<void> {
   await followShop(open.session).catch(reportCrash);
   current = { credentials, open };
   sessionStore.setState({ phase: 'signed_in', session: open.session }, true);
+  return open.session;
 }
 
 async function reopen(): Promise<void> {
@@ -127,13 +128,14 @@ export async function restoreSession(): Promise<void> {
 export async function signInWith(
   serverUrl: string,
   request: (api: Api) => Promise<SignedIn>,
-): Promise<void> {
+): Promise<Session> {
   const signedIn = await request(createApi({ serverUrl, clock: createServerClock() }));
-  await inTurn(async () => {
+  const session = await inTurn(async () => {
     await end(null);
-    await begin(await saveSignIn(serverUrl, signedIn));
+    return begin(await saveSignIn(serverUrl, signedIn));
   });
   askForNotifications().catch(reportCrash);
+  return session;
 }
 
 const lastSends = new Set<() => Promise<void>>();

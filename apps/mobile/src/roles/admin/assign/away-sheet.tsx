@@ -17,7 +17,7 @@ import { SectionLabel } from '@/components/layout';
 import { Sheet } from '@/components/sheets/sheet';
 import { useNow } from '@/queries/session';
 import { fonts } from '@/theme';
-import { formatAbsence, hasAbsence } from '../cards/away';
+import { formatAbsence } from '../cards/away';
 import { useWrite } from '../queries/use-write';
 import { DayChoice } from './day-choice';
 import { useSheetAction } from './use-sheet-action';
@@ -42,7 +42,7 @@ export function AwaySheet({ member, firstDay, onAway, onClose }: Props): ReactEl
   const write = useWrite();
   const action = useSheetAction(`The absence of ${name} was not saved`);
   // As the sheet opened, so that nothing moves between the save and its closing.
-  const [present] = useState(hasAbsence(member, today) && member);
+  const [present] = useState(formatAbsence(member, now) !== null && member);
   const [first, setFirst] = useState<string | null>(
     firstDay ?? ((present && present.awayFrom) || today),
   );

@@ -12,16 +12,11 @@ export function formatAway(awayUntil: string, nowMs: number): string {
   return awayUntil === dayOf(nowMs) ? 'Away today' : `Away until ${dayWord(awayUntil, nowMs)}`;
 }
 
-/** Whether one has begun or lies ahead. */
-export function hasAbsence({ awayUntil }: Absence, today: string): boolean {
-  return awayUntil !== null && awayUntil >= today;
-}
-
 /** Names the first day too while that lies ahead. Null with no absence to tell of. */
 export function formatAbsence(absence: Absence, nowMs: number): string | null {
   const { awayFrom, awayUntil } = absence;
   const today = dayOf(nowMs);
-  if (!awayUntil || !hasAbsence(absence, today)) return null;
+  if (!awayUntil || awayUntil < today) return null;
   if (!awayFrom || awayFrom <= today) return formatAway(awayUntil, nowMs);
   const first = dayWord(awayFrom, nowMs);
   return awayFrom === awayUntil
