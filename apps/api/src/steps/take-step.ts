@@ -93,8 +93,9 @@ async function judgeWithRest(
   if (!open || open.taskId === taskId || verdict instanceof RequestError) return verdict;
 
   // Beside another visit the rest is taken at once, so that work which is over never shows as live.
+  const isFirstTry = verdict.event.receivedAt === toInstant(tx.now);
   let latest = verdict;
-  for (const next of rest) {
+  for (const next of isFirstTry ? rest : []) {
     const { assignmentId, customerId } = step as StatusStep;
     const after = next.after ?? [latest.event.id];
     const fromStatus = next.fromStatus ?? latest.event.toStatus;

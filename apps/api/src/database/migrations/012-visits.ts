@@ -35,6 +35,7 @@ const script = (key: string): string => `
   alter table visits add column "endedBy" text;
   alter table visits add column "timeUncertain" integer not null default 0;
   alter table visits add column "assignmentEndedAt" bigint;
+  create index last_visit_of_task on visits ("taskId", "startedAt", seq);
   create index visits_by_technician on visits ("technicianId", "startedAt");
 
   update events set "isVisitStep" = 1, "assignmentEndedAt" = case

@@ -4,6 +4,8 @@ import { onBothEngines, openShop } from '@dispatch/testing/engines';
 import { pingOf } from '@dispatch/testing/shop/shop';
 import { readXlsx } from 'hucre/xlsx';
 import { expect, test } from 'vitest';
+import { visits as upgrade } from '../../database/migrations/012-visits';
+import { runScript } from '../../database/migrations/migration';
 
 /** A step and its minute of the day, such as "on_site 20". */
 type Tap = `${Status} ${number}`;
@@ -126,6 +128,43 @@ onBothEngines((open) => {
     expect(await shop.task(trip)).toMatchObject({ status: 'accepted' });
     expect((await shop.events(trip)).at(-1)).toMatchObject({ isAutomatic: true });
     expect(await visitsOf(trip)).toEqual([[0, null, 30, 'later_start']]);
+  });
+
+  test('the upgrade makes the same visits from timelines as the steps did', async () => {
+    const { shop, technician, accepted, device, goTo } = await startDay(open);
+    const tasks = await Promise.all([1, 2, 3, 4].map(() => accepted()));
+    const devices = tasks.map((task) => device(task));
+    goTo(30);
+    await devices[0]!('en_route 0', 'on_site 5', 'accepted 10', 'en_route 20');
+    await shop.edit(tasks[0]!, { customerId: (await shop.addCustomer()).id });
+    await shop.cancel(tasks[1]!);
+    goTo(100);
+    await devices[1]!('en_route 40', 'on_site 50', 'completed 45');
+    await devices[2]!('en_route 60', 'on_site 70', 'completed 80');
+    await devices[3]!('en_route 90', 'on_site 95');
+    const read = () => Promise.all(tasks.map((task) => shop.admin.call('listVisits', task)));
+    const before = await read();
+
+    const { db } = shop.server.context;
+    const added = {
+      events: 'endedAssignmentId isVisitStep assignmentEndedAt deviceId signIn isLate isAutomatic',
+      visits: 'customerId startSeq arrivedAt endedBy timeUncertain assignmentEndedAt',
+    };
+    await db.write(async (sql) => {
+      await runScript(
+        sql,
+        'drop table "handIns"; drop index visits_by_technician; drop index last_visit_of_task; drop index steps_by_technician',
+      );
+      for (const [table, columns] of Object.entries(added))
+        for (const column of columns.split(' '))
+          await runScript(sql, `alter table ${table} drop column "${column}"`);
+      // Release 1.1 stored no visit for refused steps.
+      await sql.deleteFrom('visits').where('taskId', '=', tasks[1]!.id).execute();
+      await upgrade(sql, db.engine);
+    });
+    expect(before.flatMap(({ visits }) => visits)).toHaveLength(5);
+    expect(await read()).toEqual(before);
+    expect((await technician.move(tasks[3]!, 'completed')).lastVisit!.endedAt).not.toBeNull();
   });
 
   test('the export has every visit and each day of each person, and agrees with Team', async () => {
