@@ -1,6 +1,6 @@
 import {
   type FieldChange,
-  isOpen,
+  isUrgent,
   MINUTE,
   type NotificationToSend,
   ROUTINE_KINDS,
@@ -33,10 +33,6 @@ interface Details {
   hasOtherCustomers?: boolean;
   text?: string | null;
   changes?: FieldChange[];
-}
-
-export function isUrgentNews({ priority, status }: Pick<Task, 'priority' | 'status'>): boolean {
-  return priority === 'urgent' && isOpen(status);
 }
 
 /** Removes the recipient's newest notification if this one repeats it, and returns it. */
@@ -87,7 +83,7 @@ export async function notify(
         taskCount: (earlier?.taskCount ?? 0) + taskCount,
         customerName: task.customer.name,
         hasOtherCustomers: hasOtherCustomers || wasForOthers ? 1 : 0,
-        isUrgent: isUrgentNews(task) ? 1 : 0,
+        isUrgent: isUrgent(task) ? 1 : 0,
         changes: changes?.length ? JSON.stringify(changes) : null,
         text: text ? shorten(text, LONGEST_TEXT) : null,
         isRead: 0,

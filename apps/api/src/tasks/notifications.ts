@@ -1,7 +1,13 @@
-import type { FieldChange, NotificationKind, NotificationToSend, Task } from '@dispatch/domain';
+import {
+  type FieldChange,
+  isUrgent,
+  type NotificationKind,
+  type NotificationToSend,
+  type Task,
+} from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
-import { isUrgentNews, notify } from '../notifications/inbox';
+import { notify } from '../notifications/inbox';
 
 /** A task as an operation left it, and who has yet to be told. */
 export interface TaskChange {
@@ -59,7 +65,7 @@ export async function notifyOfChanges(
   const groups = new Map<string, { news: NotificationToSend; tasks: [Task, ...Task[]] }>();
   for (const { task, notify: notifications } of changes) {
     for (const news of notifications) {
-      const key = JSON.stringify([news.kind, news.to, isUrgentNews(task)]);
+      const key = JSON.stringify([news.kind, news.to, isUrgent(task)]);
       const group = groups.get(key);
       if (group) group.tasks.push(task);
       else groups.set(key, { news, tasks: [task] });

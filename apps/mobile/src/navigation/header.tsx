@@ -18,11 +18,12 @@ interface Props {
 /** The stock header is as low as 32 points and clips a title in large text. */
 export function Header({ title, onBack, actions, search }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
+  const side = [styles.side, !actions && { width: sizes.touch }];
   const fontSize = barTextSize(17, useTextScale());
   return (
     <View style={[styles.dark, { paddingTop: top }]}>
       <View style={styles.line}>
-        <View style={styles.side}>
+        <View style={side}>
           {onBack && (
             <IconButton label={t`Back`} icon="arrow-back" color={colors.onDark} onPress={onBack} />
           )}
@@ -36,7 +37,7 @@ export function Header({ title, onBack, actions, search }: Props): ReactElement 
         >
           {title}
         </Text>
-        <View style={[styles.side, styles.actions]}>{actions}</View>
+        <View style={[side, styles.actions]}>{actions}</View>
       </View>
       {search && <View style={styles.searchLine}>{search}</View>}
     </View>
@@ -69,7 +70,7 @@ export function PaneHeader({
   return (
     <View style={[styles.line, styles.pane]}>
       {!isFirst && back}
-      <Text role="heading" aria-level={1} numberOfLines={1} style={styles.paneTitle}>
+      <Text role="heading" aria-level={1} numberOfLines={2} style={styles.paneTitle}>
         {title}
       </Text>
       {isFirst && back}

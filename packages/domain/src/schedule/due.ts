@@ -13,6 +13,10 @@ export function dueOf({ scheduledFor }: Pick<Task, 'scheduledFor'>, today: strin
   return scheduledFor < today ? 'overdue' : 'later';
 }
 
+export function isUrgent({ priority, status }: Pick<Task, 'priority' | 'status'>): boolean {
+  return priority === 'urgent' && isOpen(status);
+}
+
 export function isOverdue(task: Dated, today: string): boolean {
   return isOpen(task.status) && dueOf(task, today) === 'overdue';
 }

@@ -1,9 +1,9 @@
 import type { Query } from '@dispatch/client';
-import { isOpen, machineOf, receiptOf, type Stop, type Task } from '@dispatch/domain';
+import { isOpen, isUrgent, machineOf, receiptOf, type Stop, type Task } from '@dispatch/domain';
 import { joinParts } from '@/components/format';
 import { formatProgress, leadingTask, type StopRow } from '@/components/tasks/stops';
 
-/** What a row, a card or a tile says, whether it is one task or a folded stop. */
+/** What a row or a card says, whether it is one task or a folded stop. */
 export interface TaskContent {
   /** The task whose status, date, customer and technician it shows. */
   task: Task;
@@ -16,10 +16,9 @@ export interface TaskContent {
   testID: string;
 }
 
-const isUrgent = ({ priority, status }: Task): boolean => priority === 'urgent' && isOpen(status);
 const pauseOf = (task: Task): string | null => (isOpen(task.status) ? task.pauseReason : null);
 
-export function contentOfTask(task: Task): TaskContent {
+function contentOfTask(task: Task): TaskContent {
   return {
     task,
     tasks: [task],
@@ -31,7 +30,7 @@ export function contentOfTask(task: Task): TaskContent {
   };
 }
 
-export function contentOfStop(stop: Stop<Task>, summary?: string): TaskContent {
+function contentOfStop(stop: Stop<Task>, summary?: string): TaskContent {
   const { tasks } = stop;
   const task = leadingTask(stop);
   const isOneJob = tasks.every(({ title }) => title === task.title);

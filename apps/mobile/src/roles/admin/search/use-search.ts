@@ -8,8 +8,8 @@ interface Search {
   field: { value: string; onChangeText: (text: string) => void; maxLength: number };
 }
 
-export function useSearch(initial = ''): Search {
-  const [value, onChangeText] = useState(initial);
+export function useSearch(): Search {
+  const [value, onChangeText] = useState('');
   const q = useDebounced(value.trim());
   return { q, field: { value, onChangeText, maxLength: LIMITS.search } };
 }

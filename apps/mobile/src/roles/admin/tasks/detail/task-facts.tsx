@@ -1,4 +1,4 @@
-import { isOpen, machineOf, type Task } from '@dispatch/domain';
+import { isOpen, isUrgent, machineOf, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Badge, StatusBadge } from '@/components/badge';
@@ -36,7 +36,7 @@ export function TaskFacts({
   const now = useNow();
   const { customer, machine, priority } = task;
   const isLive = isOpen(task.status);
-  const hasBadge = isLive && priority === 'urgent';
+  const hasBadge = isUrgent(task);
   return (
     <Card>
       <Row>

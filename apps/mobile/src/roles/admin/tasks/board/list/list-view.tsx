@@ -1,18 +1,18 @@
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chips } from '@/components/chip';
 import { CardList } from '@/components/lists/card-list';
 import { TABLE_ROW_HEIGHT, TableHead } from '@/components/lists/table';
 import { keyOfRow, type StopRow, stopRows, useUnfolded } from '@/components/tasks/stops';
 import { space, widths } from '@/theme';
 import { partialSummary } from '../../../cards/task-content';
 import { useTasks } from '../../../queries/tasks';
+import { TechnicianFilter } from '../../../search/technician-filter';
 import { type BoardViewProps, Toolbar } from '../parts/toolbar';
 import { CheckBox } from '../selection/check-box';
 import { useSelectionOrder } from '../selection/selection';
 import { SelectionBarSpace } from '../selection/selection-bar';
 import { COLUMNS } from './columns';
-import { FilterChips } from './filter-chips';
+import { DueMenu } from './due-menu';
 import { filterIn } from './filters';
 import { ListRow, type RowLook } from './list-row';
 import { StatusChips } from './status-chips';
@@ -68,13 +68,11 @@ export function ListView({
     [look, onOpen, onAssign, onUnfold, selectedId, filter, lastLoaded],
   );
 
+  const dueMenu = <DueMenu filter={filter} setParams={setParams} />;
   const statusChips = (
-    <StatusChips {...filter} scrolls={isNarrow} onChange={(status) => setParams({ status })} />
-  );
-  const filterChips = (
-    <Chips scrolls={isNarrow}>
-      <FilterChips filter={filter} setParams={setParams} />
-    </Chips>
+    <StatusChips {...filter} scrolls={isNarrow} onChange={(status) => setParams({ status })}>
+      {isNarrow && dueMenu}
+    </StatusChips>
   );
   const controls = (
     <>
@@ -86,7 +84,11 @@ export function ListView({
   return (
     <>
       <Toolbar {...toolbar} hasTickBoxes={isTable}>
-        <View style={styles.filters}>{filterChips}</View>
+        <TechnicianFilter
+          technicianId={filter.technicianId}
+          onChange={(technicianId) => setParams({ technicianId })}
+        />
+        {isTable && dueMenu}
         {look === 'roomy' && statusChips}
       </Toolbar>
       {isTable && <View style={styles.controls}>{controls}</View>}
@@ -118,6 +120,5 @@ export function ListView({
 
 const styles = StyleSheet.create({
   controls: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
-  filters: { flexShrink: 1, minWidth: 0 },
   content: { paddingBottom: space.sm },
 });

@@ -1,16 +1,19 @@
 import type { Query } from '@dispatch/client';
 import { type Status, STATUS_LABELS, STATUSES } from '@dispatch/domain';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { Chip, Chips } from '@/components/chip';
 import { useTaskCounts } from '../../../queries/tasks';
 
 interface Props extends Query<'countTasks'> {
   status?: Status;
   scrolls: boolean;
+  /** A chip before the statuses. */
+  children: ReactNode;
   onChange: (status: Status | undefined) => void;
 }
 
-export const StatusChips = memo(function StatusChips({
+export function StatusChips({
+  children,
   status,
   onChange,
   scrolls,
@@ -20,6 +23,7 @@ export const StatusChips = memo(function StatusChips({
   const total = counts && Object.values(counts).reduce((sum, count) => sum + count);
   return (
     <Chips scrolls={scrolls}>
+      {children}
       <Chip label="All" count={total} isSelected={!status} onPress={() => onChange(undefined)} />
       {STATUSES.map((chip) => (
         <Chip
@@ -32,4 +36,4 @@ export const StatusChips = memo(function StatusChips({
       ))}
     </Chips>
   );
-});
+}

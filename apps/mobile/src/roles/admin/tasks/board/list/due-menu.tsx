@@ -4,7 +4,6 @@ import { dayOf, formatDay, joinParts } from '@/components/format';
 import { Menu } from '@/components/menu';
 import type { Filters, HomeProps } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
-import { TechnicianFilter } from '../../../search/technician-filter';
 import { DaySheet } from '../parts/day-sheet';
 import { DUE_FILTERS, DUE_LABELS, type ListFilter } from './filters';
 
@@ -14,8 +13,8 @@ interface Props extends Pick<HomeProps, 'setParams'> {
   filter: ListFilter;
 }
 
-/** The filters beside the status: a technician, and one menu for when the work is due. */
-export function FilterChips({ filter, setParams }: Props): ReactElement {
+/** One choice among open, overdue, paused and a day. */
+export function DueMenu({ filter, setParams }: Props): ReactElement {
   const [isChoosingDay, setIsChoosingDay] = useState(false);
   const now = useNow();
   const { due, from: day } = filter;
@@ -38,10 +37,6 @@ export function FilterChips({ filter, setParams }: Props): ReactElement {
   ];
   return (
     <>
-      <TechnicianFilter
-        technicianId={filter.technicianId}
-        onChange={(technicianId) => setParams({ technicianId })}
-      />
       <Menu
         label="When it is due"
         items={items}
