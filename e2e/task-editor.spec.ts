@@ -100,9 +100,10 @@ for (const [width, viewport] of Object.entries({ phone: PHONE, desk: DESK })) {
       'New belt fitted',
       'Set the timing',
     ]);
-    await expect(page.getByRole('checkbox', { name: /Show them to the technician/ })).toBeChecked();
-    await page.getByRole('checkbox').scrollIntoViewIfNeeded();
-    await check('repairs', page.getByRole('checkbox'));
+    const showsRepairs = page.getByRole('checkbox', { name: 'Show them to the technician' });
+    await expect(showsRepairs).toBeChecked();
+    await showsRepairs.scrollIntoViewIfNeeded();
+    await check('repairs', showsRepairs);
     await button(page, 'Tick all 3').click();
     await field(page, 'Time').fill('14:30');
     await button(page, 'Save').click();
