@@ -38,7 +38,8 @@ function customersEntry([first, ...others]: MapPin[]): LabelEntry[] {
 function wordingsOf({ pins, position }: PinGroup): LabelEntry[][] {
   const [{ id, kind, title, shortCaption }] = pins;
   const customers = pins.filter((pin) => pin.kind === 'customer');
-  if (kind === 'customer') return [customersEntry(customers), [{ id, title }]];
+  if (kind === 'customer')
+    return [customersEntry(customers), [{ id, title, caption: shortCaption }]];
 
   const technicians = pins.filter((pin) => pin.kind === 'technician').slice(0, MOST_TECHNICIANS);
   // Naming a customer whom they only pass would read as if they were there.

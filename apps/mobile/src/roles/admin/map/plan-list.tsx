@@ -1,6 +1,6 @@
 import { byWorkOrder, type Day, groupIntoStops, isWorkOn } from '@dispatch/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { counted, joinParts, shopClock } from '@/components/format';
 import { CardList } from '@/components/lists/card-list';
 import { Option } from '@/components/lists/option';
@@ -48,17 +48,19 @@ export function PlanList({ query, day, pickedId, onPick }: Props): ReactElement 
       renderItem={({ id, name, isAway }) => {
         const own = stops.filter(({ technicianId }) => technicianId === id);
         return (
-          <Option
-            title={joinParts(name, isAway && 'Away', counted(own.length, 'stop'))}
-            isSelected={id === pickedId}
-            onPress={() => onPick(id === pickedId ? undefined : id)}
-          >
-            {own.map((task) => (
-              <Text key={task.id} numberOfLines={1} style={[fonts.detail, styles.stop]}>
-                {joinParts(whenDue(task, now.day), task.customer.name)}
-              </Text>
-            ))}
-          </Option>
+          <View>
+            <Option
+              title={joinParts(name, isAway && 'Away', counted(own.length, 'stop'))}
+              isSelected={id === pickedId}
+              onPress={() => onPick(id === pickedId ? undefined : id)}
+            >
+              {own.map((task) => (
+                <Text key={task.id} numberOfLines={1} style={[fonts.detail, styles.stop]}>
+                  {joinParts(whenDue(task, now.day), task.customer.name)}
+                </Text>
+              ))}
+            </Option>
+          </View>
         );
       }}
     />
