@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+// eslint-disable-next-line no-restricted-syntax -- A label's size is worked out before it is drawn.
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { colors, fonts, radii, shadows, sizes, space } from '@/theme';
 import { Touchable } from '../touchable';

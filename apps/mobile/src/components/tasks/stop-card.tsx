@@ -13,23 +13,14 @@ const MOST_PAUSES = 2;
 interface Props {
   stop: Stop<Task>;
   /** All of the stop, where the list has its other tasks in another section. */
-  whole?: Stop<Task>;
+  whole: Stop<Task>;
   isUnfolded: boolean;
   onPress: () => void;
-  onLongPress?: () => void;
-  /** Replaces "12 of 44 done" where only some of the stop's tasks are known. */
-  summary?: string;
   children?: ReactNode;
 }
 
 /** Several tasks at one customer, folded into one card. */
-export function StopCard({
-  stop,
-  whole = stop,
-  isUnfolded,
-  summary,
-  ...card
-}: Props): ReactElement {
+export function StopCard({ stop, whole, isUnfolded, ...card }: Props): ReactElement {
   const paused = stop.tasks.filter(describePause).slice(0, MOST_PAUSES);
   return (
     <TaskCard
@@ -42,9 +33,9 @@ export function StopCard({
       machines={
         <>
           <DetailLine isBrief icon="layers">
-            {summary ?? formatProgress(whole)}
+            {formatProgress(whole)}
           </DetailLine>
-          {!summary && <ProgressBar fraction={whole.doneCount / whole.tasks.length} />}
+          <ProgressBar fraction={whole.doneCount / whole.tasks.length} />
           {paused.map((task) => (
             <PauseLine key={task.id}>{joinParts(describePause(task), machineTag(task))}</PauseLine>
           ))}

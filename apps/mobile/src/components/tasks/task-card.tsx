@@ -16,11 +16,11 @@ import { Text } from '../text';
 interface DateProps {
   task: Task;
   /** All of its stop: nobody is late who has arrived for another machine there. */
-  stopTasks?: readonly Task[];
+  stopTasks: readonly Task[];
 }
 
 /** Only this follows the clock, so that its tick does not redraw every card. */
-export function TaskDate({ task, stopTasks = [task] }: DateProps): ReactElement {
+export function TaskDate({ task, stopTasks }: DateProps): ReactElement {
   const now = useNow();
   const moment = task.completedAt && formatMoment(task.completedAt, now);
   const delay = isOverdue(task, dayOf(now))

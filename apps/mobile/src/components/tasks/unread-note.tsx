@@ -56,14 +56,12 @@ export function NoteBadge({ count }: { count: number }): ReactElement | null {
   return <Badge label={label} icon="chat-bubble-outline" tone={tones.info} />;
 }
 
-type WithEvents = { events: readonly TaskEvent[] | undefined };
-
 /** The notes by others on these tasks that have not been marked as seen on this device. */
-export function useUnreadNotes(tasks: readonly WithEvents[]): NotesProps {
+export function useUnreadNotes(tasks: readonly { events: readonly TaskEvent[] }[]): NotesProps {
   const { user } = useSession();
   const keyOf = ({ taskId }: TaskEvent): string => `read-note:${user.id}:${taskId}`;
   const notes = tasks
-    .flatMap(({ events }) => events ?? [])
+    .flatMap(({ events }) => events)
     .filter(({ kind, byUserId }) => kind === 'note' && byUserId !== user.id);
   const seenIds = useStoredTexts(notes.map(keyOf));
   return {
@@ -73,8 +71,4 @@ export function useUnreadNotes(tasks: readonly WithEvents[]): NotesProps {
         storeText(key, notes.flatMap((note) => (keyOf(note) === key ? note.id : [])).join());
     },
   };
-}
-
-export function UnreadNote({ events }: WithEvents): ReactElement {
-  return <NotesBanner {...useUnreadNotes([{ events }])} />;
 }

@@ -66,7 +66,8 @@ export function NextJob({ completed, next, onOpenTask }: Props): ReactElement {
   const tasks = useWork((state) => state.tasks);
   const isTextLarge = useIsTextLarge();
   const open = (): void => onOpenTask(next.id);
-  const [stop] = groupIntoStops(tasks.filter((task) => isSameStop(task, next)));
+  const stopTasks = tasks.filter((task) => isSameStop(task, next));
+  const [stop] = groupIntoStops(stopTasks);
   const isHere = isSameStop(completed, next);
   const title = describePause(next) ?? (!isTextLarge && next.title);
   const detail =
@@ -86,7 +87,7 @@ export function NextJob({ completed, next, onOpenTask }: Props): ReactElement {
         {!isHere && (
           <Row>
             <UrgentBadge task={next} />
-            <TaskDate task={next} stopTasks={stop?.tasks} />
+            <TaskDate task={next} stopTasks={stopTasks} />
           </Row>
         )}
       </View>

@@ -8,7 +8,7 @@ import { NotLoaded } from '@/components/load-state';
 import { Page } from '@/components/page';
 import { machineTag } from '@/components/tasks/stops';
 import { EarlierRepairs, TaskSummary } from '@/components/tasks/task-summary';
-import { UnreadNote } from '@/components/tasks/unread-note';
+import { NotesBanner, useUnreadNotes } from '@/components/tasks/unread-note';
 import { NoteComposer } from '@/components/timeline/note-composer';
 import { Timeline } from '@/components/timeline/timeline';
 import type { ScreenProps } from '@/navigation/routes';
@@ -39,6 +39,7 @@ function TaskPage({ task, navigation }: Navigation & { task: WorkTask }): ReactE
   const { id } = task;
   const { work } = useTechnician();
   const { next, canStartOnSite } = useOffers(task);
+  const unread = useUnreadNotes([task]);
   const openTask = (other: string): void => navigation.replace('Task', { id: other });
 
   function leaveDeclined(): void {
@@ -71,7 +72,7 @@ function TaskPage({ task, navigation }: Navigation & { task: WorkTask }): ReactE
   );
   return (
     <Page banners={<Messages taskId={id} navigation={navigation} />} footer={footer}>
-      <UnreadNote events={task.events} />
+      <NotesBanner {...unread} />
       {isTextLarge && status}
       {isVisit && <VisitBanners />}
       <TaskSummary
