@@ -21,9 +21,14 @@ async function fire(event: 'press' | 'longPress', element: unknown) {
   await settle();
 }
 
-/** A sheet comes after the board, which may have the same words on it. */
-const tapInSheet = (name: string | RegExp) =>
-  fire('press', screen().getAllByRole('button', { name }).at(-1));
+/** The board under a sheet may have the same words on it. */
+function tapInSheet(name: string | RegExp) {
+  const { within } = require('@testing-library/react-native/pure');
+  return fire(
+    'press',
+    within(screen().UNSAFE_getByProps({ role: 'dialog' })).getByRole('button', { name }),
+  );
+}
 
 async function later(ms: number) {
   await pass(ms);

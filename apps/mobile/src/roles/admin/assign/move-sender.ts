@@ -26,6 +26,8 @@ export interface MoveSender {
   sendNow(moves: PendingMove[]): Promise<BatchResult>;
   /** Keeps the moves on the device, and sends them after a few seconds, until they are answered. */
   sendSoon(moves: PendingMove[], onLeaving: () => void): void;
+  /** Whether a waiting move's task has changed since the admin saw it. False with no answer. */
+  isOutdated(move: PendingMove): Promise<boolean>;
   withdraw(moves: PendingMove[]): void;
   /** Tells which tasks were refused, as they now stand. */
   onRefused(listener: (tasks: Task[]) => void): () => void;
@@ -207,6 +209,12 @@ export function createMoveSender(
     sendSoon(moves, onLeaving) {
       keep(moves);
       sendAfter(WAIT_MS, moves, onLeaving);
+    },
+    async isOutdated(move) {
+      const { taskId: id, version } = move;
+      const task = await api.call('getTask', { id }).catch(() => undefined);
+      const isWaiting = unanswered.has(move) && move.stage === 'waiting';
+      return isWaiting && !!task && task.version !== latestVersion(id, version);
     },
     onRefused(listener) {
       listeners.add(listener);

@@ -93,17 +93,21 @@ async function carryOut(
   sender.withdraw(unsent);
   if (moves.some((move) => costsAcceptance(move) || move.stage === 'failed')) {
     sender.sendSoon(moves, onLeaving);
-  } else if (moves.length > 0) {
-    const { done, refused } = await sender.sendNow(moves);
-    const answered = new Set([...done, ...refused.map(({ task }) => task)].map(({ id }) => id));
-    const returned = shown.filter(({ id }) => !moves.some(({ taskId }) => taskId === id));
-    for (const task of shown) {
-      if (!answered.has(task.id) && !returned.includes(task))
-        refused.push({ task, message: 'It has been deleted' });
-    }
-    return { done: [...done, ...returned], refused };
+    // A refusal that is certain should come while the admin is still looking at the task.
+    const [only] = moves.length === 1 ? moves : [];
+    if (!only || !(await sender.isOutdated(only))) return { done: shown, refused: [] };
+    sender.withdraw(moves);
   }
-  return { done: shown, refused: [] };
+  if (moves.length === 0) return { done: shown, refused: [] };
+
+  const { done, refused } = await sender.sendNow(moves);
+  const answered = new Set([...done, ...refused.map(({ task }) => task)].map(({ id }) => id));
+  const returned = shown.filter(({ id }) => !moves.some(({ taskId }) => taskId === id));
+  const deleted = shown.filter((task) => !answered.has(task.id) && !returned.includes(task));
+  return {
+    done: [...done, ...returned],
+    refused: [...refused, ...deleted.map((task) => ({ task, message: 'It has been deleted' }))],
+  };
 }
 
 function describeMove(tasks: Task[], to: Destination, nowMs: number): string {

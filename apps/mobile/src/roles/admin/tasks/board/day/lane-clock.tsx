@@ -222,7 +222,7 @@ export function LaneClock({
         );
         const box = { top: TILE_GAP / 2 + row * share, height: share - TILE_GAP };
         const [from, to] = [xAt(clock, tile.span.start), xAt(clock, tile.span.end)];
-        const isWidened = to - from < width - space.sm;
+        const isWidened = to - from < width - space.xl;
         return [
           <View key={tile.key} style={[styles.tile, { top: box.top, left: left + 1 }]}>
             <DayTile isOnClock tile={tile} width={width - TILE_GAP} height={box.height} />

@@ -183,11 +183,13 @@ function Face({ tile, width, height, isOnClock = false, isInStop = false }: Prop
           </View>
         )}
         {isFolded && (
-          <Icon
-            name={isUnfolded ? 'expand-less' : 'expand-more'}
-            size={height && LINE_HEIGHT}
-            color={colors.primary}
-          />
+          <View style={!!height && styles.fold}>
+            <Icon
+              name={isUnfolded ? 'expand-less' : 'expand-more'}
+              size={height && LINE_HEIGHT}
+              color={colors.primary}
+            />
+          </View>
         )}
       </Touchable>
     </View>
@@ -242,5 +244,6 @@ const styles = StyleSheet.create({
   doneName: { fontWeight: '600' },
   place: { color: colors.text },
   rowDetail: { color: colors.mutedOnFill },
+  fold: { position: 'absolute', right: 0, top: 0 },
   tick: { position: 'absolute', right: 0, bottom: 0, backgroundColor: colors.card },
 });
