@@ -12,7 +12,8 @@ const at = (northM, eastM = 0) => ({
 });
 
 const shown = (locator) => locator.filter({ visible: true });
-const mapOf = (page) => shown(page.getByRole('group', { name: /^(Technicians|Map of|Your pos)/ }));
+const mapOf = (page) =>
+  shown(page.getByRole('group', { name: /^(Technicians|Map of|Your pos)/ })).last();
 const job = (page, task) => shown(page.getByTestId(`job-${task.id}`));
 const card = (page, technician) => shown(page.getByTestId(`visit-${technician.id}`));
 const placeOf = async (locator) => {

@@ -1,4 +1,4 @@
-import { applyChange, isVisitStep, toInstant } from '@dispatch/domain';
+import { applyChange, isVisitStep, rulesFrom, toInstant } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
 import { errorAt, found, RequestError } from '../foundation/request-error';
@@ -99,6 +99,9 @@ async function judgeWithRest(
     const { assignmentId, customerId } = step as StatusStep;
     const after = next.after ?? [latest.event.id];
     const fromStatus = next.fromStatus ?? latest.event.toStatus;
+    // One that cannot follow is left to be judged when it is sent by itself.
+    if (!fromStatus || !rulesFrom(fromStatus, 'technician').some(({ to }) => to === next.toStatus))
+      break;
     const given = { ...next, fromStatus, assignmentId, customerId, after, isResent: true };
     const outcome = await judge(await requestFor(tx, caller, taskId, { ...given, kind: 'status' }));
     if (outcome instanceof RequestError) break;
