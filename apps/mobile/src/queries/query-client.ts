@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, type Topic } from '@dispatch/domain';
+import { SECOND, type Topic } from '@dispatch/domain';
 import { focusManager, onlineManager, type Query, QueryClient } from '@tanstack/react-query';
 import { isInForeground, onForegroundChange, onReconnect } from '@/platform/app-activity';
 
@@ -13,7 +13,7 @@ onlineManager.setEventListener((setOnline) =>
 );
 
 /** For what only adds to a screen. The long poll still refreshes it at once. */
-export const SLOW_POLL_MS = MINUTE;
+export const SLOW_POLL_MS = 30 * SECOND;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -54,6 +54,7 @@ export function useTaskCounts(query: Query<'countTasks'>): Record<Status, number
     queryKey: keys.taskCounts(query),
     queryFn: () => api.call('countTasks', { query: { ...query, timeZone: todayZone() } }),
     placeholderData: keepPreviousData,
+    refetchInterval: SLOW_POLL_MS,
     subscribed: useIsFocused(),
   }).data?.counts;
 }
@@ -88,6 +89,7 @@ export function useWeek(from: string): UseQueryResult<Reply<'getWeek'>> {
     queryKey: keys.week(from),
     queryFn: () => api.call('getWeek', { query: { from, timeZone: todayZone() } }),
     placeholderData: keepPreviousData,
+    refetchInterval: SLOW_POLL_MS,
     subscribed: useIsFocused(),
   });
 }

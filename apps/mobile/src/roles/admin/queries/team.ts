@@ -2,6 +2,7 @@ import { type Member, MINUTE, type WorkTotals } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { keys } from '@/queries/keys';
+import { SLOW_POLL_MS } from '@/queries/query-client';
 import { useSession } from '@/queries/session';
 import { todayZone } from '@/runtime/shop';
 
@@ -10,6 +11,7 @@ export function useTeam(): UseQueryResult<Member[]> {
   return useQuery({
     queryKey: keys.team,
     queryFn: async () => (await api.call('listTeam')).members,
+    refetchInterval: SLOW_POLL_MS,
     subscribed: useIsFocused(),
   });
 }
