@@ -28,6 +28,7 @@ test('an admin on a phone creates a task, follows it on the board and the map, a
   await tap('Technician A');
   await tap('Save');
   await tap('Back');
+  await tap('List');
   const [task] = (await shop.admin.call('listTasks')).tasks;
   expect(task).toMatchObject({
     status: 'assigned',

@@ -35,6 +35,7 @@ test('an admin on a phone books two machines for a day and a time', async () => 
   await type('Title', 'Spring service');
   await tap(/Juki/);
   await tap(/Pfaff/);
+  await tap('No date');
   await pickIn('Time', 'time', new Date(2001, 0, 15, 14, 30));
   await tap('Save');
   expectText('Choose a date for this time');

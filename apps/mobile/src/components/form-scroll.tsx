@@ -1,12 +1,4 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useRef,
-  useState,
-  type ReactNode,
-  type RefObject,
-} from 'react';
+import { useCallback, useRef, useState, type ReactNode, type RefObject } from 'react';
 import {
   StyleSheet,
   useWindowDimensions,
@@ -20,18 +12,12 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { space } from '@/theme';
+import { ScrollTo } from './scroll-to';
 
 export interface FormScrollProps {
   contentContainerStyle?: StyleProp<ViewStyle>;
   footer?: ReactNode;
   children: ReactNode;
-}
-
-const ScrollTo = createContext<(field: View) => void>(() => undefined);
-
-/** Brings a field of the surrounding form into view. */
-export function useScrollTo(): (field: View) => void {
-  return useContext(ScrollTo);
 }
 
 export function FormScroll({

@@ -2,11 +2,6 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { FormScrollProps } from './form-scroll';
 
-const scrollTo = (field: View): void =>
-  (field as unknown as HTMLElement).scrollIntoView({ block: 'nearest' });
-
-export const useScrollTo = (): typeof scrollTo => scrollTo;
-
 /** The browser itself keeps the focused field in view. */
 export function FormScroll({
   contentContainerStyle,

@@ -1,6 +1,7 @@
 import {
   type ReactElement,
   type ReactNode,
+  useContext,
   useDeferredValue,
   useLayoutEffect,
   useRef,
@@ -8,7 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { colors, fonts } from '@/theme';
-import { useScrollTo } from '../form-scroll';
+import { ScrollTo } from '../scroll-to';
 import { Text } from '../text';
 
 export interface FieldProps {
@@ -70,7 +71,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const frame = useRef<View>(null);
-  const scrollTo = useScrollTo();
+  const scrollTo = useContext(ScrollTo);
   useLayoutEffect(() => {
     const view = frame.current;
     if (!error) return undefined;

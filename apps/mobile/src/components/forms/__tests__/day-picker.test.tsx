@@ -6,7 +6,7 @@ afterAll(() => outside.setTimeZone(timeZone));
 
 function openPicker(zone: string, value: string | null) {
   outside.setTimeZone(zone);
-  const { render, fireEvent } = require('@testing-library/react-native/pure');
+  const { act, render, fireEvent } = require('@testing-library/react-native/pure');
   const { DayPicker } = require('../day-picker');
   const onChange = jest.fn();
   const screen = render(<DayPicker label="Scheduled date" value={value} onChange={onChange} />);
@@ -16,7 +16,7 @@ function openPicker(zone: string, value: string | null) {
   // Android's dialog is opened once, and a redraw of the form cannot reach it.
   expect(screen.UNSAFE_queryAllByType('DateTimePicker')).toHaveLength(isIos ? 1 : 0);
   function pick(instant: Date): string {
-    picker.onValueChange({}, instant);
+    act(() => picker.onValueChange({}, instant));
     return onChange.mock.lastCall[0];
   }
   return { screen, shown: picker.value as Date, pick };
@@ -34,11 +34,10 @@ test('1 November, picked at 23:30 in UTC−10, is still 1 November in UTC+14', (
 });
 
 test('choosing a day closes the calendar, and passing a month does not', () => {
-  const { act } = require('@testing-library/react-native/pure');
   const { screen, pick } = openPicker('UTC', '2027-11-01');
-  act(() => void pick(new Date('2027-12-01T12:00:00Z')));
+  pick(new Date('2027-12-01T12:00:00Z'));
   expect(screen.UNSAFE_queryAllByType('DateTimePicker')).toHaveLength(isIos ? 1 : 0);
-  act(() => void pick(new Date('2027-12-09T12:00:00Z')));
+  pick(new Date('2027-12-09T12:00:00Z'));
   expect(screen.UNSAFE_queryAllByType('DateTimePicker')).toHaveLength(0);
 });
 

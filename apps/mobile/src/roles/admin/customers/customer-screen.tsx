@@ -1,14 +1,12 @@
-import type { CustomerDetail, PinPrecision } from '@dispatch/domain';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { PinPrecision } from '@dispatch/domain';
+import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
-import { CallButton } from '@/components/call-button';
-import { DetailLine } from '@/components/detail-line';
-import { Card, Row } from '@/components/layout';
+import { Fact } from '@/components/fact';
+import { Card, Row, surfaces } from '@/components/layout';
 import { OutOfDateBanner } from '@/components/load-state';
 import { Loaded } from '@/components/loaded';
 import { Menu } from '@/components/menu';
 import { Page } from '@/components/page';
-import { PhoneLinks } from '@/components/phone-links';
 import { ConfirmSheet } from '@/components/sheets/confirm-button';
 import type { ScreenProps } from '@/navigation/routes';
 import { useTitle } from '@/navigation/use-title';
@@ -20,32 +18,10 @@ import { Machines } from './machines';
 
 const PIN_REMARKS: Record<PinPrecision | 'none', string | null> = {
   exact: null,
-  street: 'The pin is rough, until the next visit settles it.',
-  area: 'The pin marks only the area, until the next visit settles it.',
-  none: 'No pin yet. Their first task gives them a rough one.',
+  street: 'Rough, until the next visit settles it.',
+  area: 'Only the area, until the next visit settles it.',
+  none: 'None yet. Their first task gives them a rough one.',
 };
-
-function Summary({
-  customer,
-  children,
-}: {
-  customer: CustomerDetail;
-  children: ReactNode;
-}): ReactElement {
-  const pinRemark = PIN_REMARKS[customer.pinPrecision ?? 'none'];
-  return (
-    <Card>
-      <DetailLine icon="place">{customer.addressText}</DetailLine>
-      {pinRemark && <DetailLine icon="not-listed-location">{pinRemark}</DetailLine>}
-      {customer.notes && (
-        <DetailLine icon="sticky-note-2">
-          <PhoneLinks text={customer.notes} />
-        </DetailLine>
-      )}
-      <Row>{children}</Row>
-    </Card>
-  );
-}
 
 export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): ReactElement {
   const { id } = route.params;
@@ -64,25 +40,26 @@ export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): 
     navigation.goBack();
   }
 
+  const askToDelete = (): void => setIsDeleting(true);
+  const footer = (
+    <Row>
+      <Button isSmall label="Add a task" style={surfaces.grow} onPress={() => addTask()} />
+      <Button isSmall look="quiet" icon="edit" label="Edit" onPress={edit} />
+      <Menu
+        items={[{ label: 'Delete', icon: 'delete-outline', isDanger: true, onPress: askToDelete }]}
+      />
+    </Row>
+  );
   return (
     <Loaded query={query}>
       {(customer) => (
-        <Page key={id} banners={<OutOfDateBanner query={query} />}>
-          <Summary customer={customer}>
-            <Button isSmall label="Add a task" onPress={() => addTask()} />
-            <CallButton phone={customer.phone} />
-            <Button isSmall look="tinted" label="Edit" onPress={edit} />
-            <Menu
-              items={[
-                {
-                  label: 'Delete',
-                  icon: 'delete-outline',
-                  isDanger: true,
-                  onPress: () => setIsDeleting(true),
-                },
-              ]}
-            />
-          </Summary>
+        <Page key={id} banners={<OutOfDateBanner query={query} />} footer={footer}>
+          <Card>
+            <Fact label="Address">{customer.addressText}</Fact>
+            <Fact label="Pin">{PIN_REMARKS[customer.pinPrecision ?? 'none']}</Fact>
+            <Fact label="Phone">{customer.phone}</Fact>
+            <Fact label="Notes">{customer.notes}</Fact>
+          </Card>
           <TaskSection
             title="Open tasks"
             filter={{ customerId: id, due: 'open' }}
