@@ -64,16 +64,19 @@ test("a server restored from last night's backup gets the day's work back from t
   await expect.poll(async () => (await shop.task(lost)).status).toBe('completed');
   const { completedAt } = await shop.task(old);
 
+  await button(phone, 'Sync status').click();
+  await expect(text(phone, 'Nothing is waiting')).toBeVisible();
+
   await server.stop();
   await expect(text(phone, 'Cannot reach the server')).toBeVisible();
   await expect(text(phone, 'You are offline')).toBeHidden();
-  await button(phone, 'Sync status').click();
   await inspector(phone, 'sync')('server-down', text(phone, 'Not up to date'));
 
   const admin = shop.admin.at((await server.restore()).app);
   await button(phone, 'Retry').click();
   await expect.poll(async () => (await admin.call('getTask', old)).status).toBe('completed');
   await phone.goBack();
+  await expect(row(phone, old)).not.toContainText('Saved on this phone');
   await inspector(phone, 'sync')('restored-technician', text(phone, 'confirm a restore'));
   expect(await admin.call('getTask', old)).toMatchObject({
     resolutionNote: 'Retimed the hook',

@@ -59,7 +59,7 @@ const COLUMNS: Column<Line>[] = [
   { title: 'Status', width: 120, cell: ({ member }) => <MemberBadge member={member} /> },
   {
     title: 'Now',
-    share: 4,
+    share: 5,
     cell: ({ activity, absence }) => (
       <Cell detail={activity && warning(absence)}>{activity || warning(absence)}</Cell>
     ),
