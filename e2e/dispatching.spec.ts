@@ -60,13 +60,16 @@ test('Needs attention lists tasks of every kind, also an unknown one, until they
   await expect(entry('Pressing')).toContainText('Urgent, with no technician');
   await expect(entry('Forgotten')).toContainText('Technician A has been on this visit for 9 h');
 
-  await desk.route('**/attention?*', async (route) => {
+  await button(entry('Unseen'), 'Dismiss').click();
+  await expect(attention(desk)).toHaveCount(3);
+
+  await desk.route('**/attention*', async (route) => {
     const response = await route.fetch();
     const body = (await response.text()).replaceAll('"long_visit"', '"from_a_newer_server"');
     await route.fulfill({ response, body });
   });
-  await button(entry('Unseen'), 'Dismiss').click();
-  await expect(attention(desk)).toHaveCount(3);
+  await desk.reload();
+  await attentionToggle(desk).click();
   await expect(entry('Forgotten')).toContainText('Open the task to see what has happened');
   await desk.unrouteAll({ behavior: 'ignoreErrors' });
 });
@@ -103,9 +106,10 @@ test('reassigning a visit warns first, and work done offline meanwhile is not lo
     /“Mark complete” by Technician A was refused: Replaced the hook.*Note by Technician A: The shaft is worn too/,
   ]);
   await expect(timeline(desk).last()).toContainText('Replaced the hook');
-  await expect(text(phone, 'This task was changed by the admin')).toBeVisible();
+  await text(phone, 'This task was changed by the admin').click();
   await expect(text(phone, /Mark complete.*Replaced the hook/)).toBeVisible();
 
+  await button(desk, 'Back').click();
   await button(attention(desk), 'Accept this work').click();
   await expect(attentionToggle(desk)).toHaveCount(0);
   await expect(row(desk, task)).toHaveText(/Completed.*Technician A/);
@@ -135,9 +139,10 @@ test('a task is assigned from its row, cleared, cancelled, reopened and deleted'
 }) => {
   await shop.hire();
   const task = await shop.addTask();
-  const desk = await open(shop.admin, { path: `/app/tasks/${task.id}` });
+  const desk = await open(shop.admin);
   await button(row(desk, task), 'Assign').click();
   await text(sheet(desk), 'Technician A').click();
+  await row(desk, task).click();
   await button(desk, 'Reassign').click();
   await text(sheet(desk), 'No technician').click();
   await choose(desk, 'Cancel task');
@@ -152,7 +157,7 @@ test('a task is assigned from its row, cleared, cancelled, reopened and deleted'
   ]);
 
   await button(desk, 'Edit').click();
-  await choose(desk, 'Delete');
+  await button(desk, 'Delete').click();
   await button(desk, 'Delete task').click();
   await expect(text(desk, 'No tasks yet, create the first one')).toBeVisible();
 });

@@ -24,7 +24,7 @@ test('the board filters by status, technician and text, with counts', async ({ s
   await expect(button(desk, 'All')).toHaveText('All3');
 
   await button(desk, 'Completed').click();
-  await expect(rows).toHaveText([/Oiled.*Corner Alterations.*Technician A.*just now/]);
+  await expect(rows).toHaveText([/Corner Alterations.*Oiled.*Technician A.*just now/]);
   await button(desk, 'All').click();
   await field(desk, 'Search tasks').fill('оверлок 100%');
   await expect(rows).toHaveText([/stuck/]);

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, fonts, radii, shadows, sizes, space, widths } from '@/theme';
 import { Icon, type IconName } from './icon';
@@ -38,16 +38,17 @@ export function Menu({ items: all, label = t`More`, trigger }: Props): ReactElem
   const window = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
   const [box, setBox] = useState({ left: 0, right: 0, top: 0, bottom: 0 });
+  useLayoutEffect(() => {
+    if (!isOpen) return;
+    anchor.current?.measureInWindow((left, top, width, height) =>
+      setBox({ left, right: left + width, top, bottom: top + height }),
+    );
+  }, [isOpen, window]);
   const items = all.filter((item) => !!item);
   if (items.length === 0) return null;
 
   const close = (): void => setIsOpen(false);
-  function open(): void {
-    anchor.current?.measureInWindow((x, top, width, height) =>
-      setBox({ left: x, right: x + width, top, bottom: top + height }),
-    );
-    setIsOpen(true);
-  }
+  const open = (): void => setIsOpen(true);
 
   const below = window.height - box.bottom;
   const place = {
@@ -74,7 +75,10 @@ export function Menu({ items: all, label = t`More`, trigger }: Props): ReactElem
             onStartShouldSetResponder={() => true}
             onResponderRelease={close}
           />
-          <ScrollView style={[styles.menu, place]} onAccessibilityEscape={close}>
+          <ScrollView
+            style={[styles.menu, place, box.bottom === 0 && styles.unplaced]}
+            onAccessibilityEscape={close}
+          >
             {items.map((item) => (
               <Item
                 key={item.label}
@@ -108,6 +112,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  unplaced: { opacity: 0 },
   item: {
     flexDirection: 'row',
     alignItems: 'center',

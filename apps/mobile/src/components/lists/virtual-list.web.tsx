@@ -8,6 +8,8 @@ import type { VirtualListProps } from './virtual-list';
 /** The browser scrolls ahead of the script, and the keyboard needs the next row to be there. */
 const BEYOND_VIEW = { height: 480, rows: 2 };
 const ROWS_BEFORE_END = 25;
+/** Rows are drawn in the same frame only during a scroll, so a slow frame must not end it. */
+const SCROLL_END_MS = 500;
 
 const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', contain: 'strict' } as const;
 
@@ -47,6 +49,7 @@ export function VirtualList<Item>({
     estimateSize: () => rowHeight + gap,
     overscan: Math.max(BEYOND_VIEW.rows, Math.round(BEYOND_VIEW.height / rowHeight)),
     scrollMargin: headerHeight,
+    isScrollingResetDelay: SCROLL_END_MS,
   });
   const rows = list.getVirtualItems();
 
