@@ -50,11 +50,17 @@ export function instantAt(day: string, time: string, timeZone?: string): Time {
   return fits(before) || !fits(after) ? before : after;
 }
 
+/** A range may be given as 0000-01-01 to 9999-12-31, whose ends no clock can be read at. */
+function onClock(day: string): string {
+  const [first, last] = ['1970-01-01', '9000-01-01'];
+  return day < first ? first : day > last ? last : day;
+}
+
 /** From the first day's start up to, and not including, the end of the last. */
 export function dayRange(from: string, to: string, timeZone?: string): { start: Time; end: Time } {
   return {
-    start: instantAt(from, '00:00', timeZone),
-    end: instantAt(addDays(to, 1), '00:00', timeZone),
+    start: instantAt(onClock(from), '00:00', timeZone),
+    end: instantAt(addDays(onClock(to), 1), '00:00', timeZone),
   };
 }
 

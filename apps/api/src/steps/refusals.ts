@@ -10,6 +10,7 @@ import { ADMINS } from '../context/change-feed';
 import type { Transaction } from '../context/commit';
 import { RequestError } from '../foundation/request-error';
 import { notify } from '../notifications/inbox';
+import { refreshTasksOf } from '../tasks/customer-change';
 import { announceTask, setDeleted } from '../tasks/save-task';
 import { customerIdAt, type Entry, insertEvent } from '../tasks/timeline';
 import { wasRecoveredFrom } from './lost-tasks';
@@ -48,6 +49,7 @@ async function bringBack(tx: Transaction, task: Task): Promise<void> {
     .set({ deletedAt: null })
     .where('id', '=', task.customerId)
     .execute();
+  await refreshTasksOf(tx, task.customerId, { hasNewWords: true });
   tx.announce(ADMINS, 'customers');
 }
 
