@@ -22,7 +22,6 @@ import {
   passUntil,
   PHONE_NUMBER,
   pointAt,
-  tickBox,
 } from './support/full-day';
 import { inspector } from './support/inspector';
 import { loseOneReply } from './support/network';

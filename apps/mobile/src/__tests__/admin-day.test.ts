@@ -97,7 +97,7 @@ test('Undo keeps an acceptance, and a move that waits survives no signal and a r
   }
 
   await reassign();
-  phone.process.toasts.at(-1)!.action!.onPress();
+  phone.process.toasts.at(-1)!.action!.onClick();
   await later(7000);
   expect(await shop.task(task)).toMatchObject({ status: 'accepted', version: task.version });
 

@@ -24,7 +24,7 @@ interface DropTarget {
   onDrop: (drop: Drop) => void;
 }
 
-interface Edge {
+export interface Edge {
   onMove: (distance: number) => void;
   /** Null when the drag was called off. */
   onEnd: (distance: number | null) => void;

@@ -112,26 +112,29 @@ export const useDropTarget: typeof Phone.useDropTarget = (view, target) => {
   return hanging;
 };
 
+function followEdge(element: HTMLElement, { onMove, onEnd }: Phone.Edge): void {
+  Object.assign(element.style, { cursor: 'ew-resize', touchAction: 'none' });
+  element.onpointerdown = (down) => {
+    if (down.button !== 0) return;
+    down.preventDefault();
+    element.setPointerCapture(down.pointerId);
+    const finish = (distance: number | null): void => {
+      element.onpointermove = element.onpointerup = element.onpointercancel = null;
+      onEnd(distance);
+    };
+    element.onpointermove = ({ clientX }) => onMove(clientX - down.clientX);
+    element.onpointerup = ({ clientX }) => finish(clientX - down.clientX);
+    element.onpointercancel = () => finish(null);
+  };
+}
+
 export const useEdgeDrag: typeof Phone.useEdgeDrag = (handle, edge) => {
   const onMove = useEffectEvent(edge.onMove);
   const onEnd = useEffectEvent(edge.onEnd);
 
   useEffect(() => {
     const element: unknown = handle.current;
-    if (!(element instanceof HTMLElement)) return;
-    Object.assign(element.style, { cursor: 'ew-resize', touchAction: 'none' });
-    element.onpointerdown = (down) => {
-      if (down.button !== 0) return;
-      down.preventDefault();
-      element.setPointerCapture(down.pointerId);
-      const finish = (distance: number | null): void => {
-        element.onpointermove = element.onpointerup = element.onpointercancel = null;
-        onEnd(distance);
-      };
-      element.onpointermove = ({ clientX }) => onMove(clientX - down.clientX);
-      element.onpointerup = ({ clientX }) => finish(clientX - down.clientX);
-      element.onpointercancel = () => finish(null);
-    };
+    if (element instanceof HTMLElement) followEdge(element, { onMove, onEnd });
   }, [handle]);
 };
 

@@ -123,7 +123,7 @@ export function placeTiles(tiles: Tile[], clock: Clock): PlacedTile[] {
 }
 
 /** The least height for a lane's tiles. */
-export function roomNeeded({ tiles }: Lane, clock: Clock): number {
+function roomNeeded({ tiles }: Lane, clock: Clock): number {
   const columns = Math.max(1, Math.floor(clock.untimedWidth / UNTIMED_TILE_WIDTH));
   const untimedRows = Math.ceil(tiles.filter(({ span }) => !span).length / columns);
   return (

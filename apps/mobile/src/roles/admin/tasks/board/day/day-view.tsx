@@ -3,7 +3,7 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { EmptyState } from '@/components/empty-state';
-import { formatDate, shopClock } from '@/components/format';
+import { dayOf, formatDate, shopClock } from '@/components/format';
 import { surfaces } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
 import { keyOfRow, useUnfolded } from '@/components/tasks/stops';
@@ -100,8 +100,8 @@ export function DayView(props: BoardViewProps): ReactElement {
   const { params, setParams, isNarrow, selectedId, open, onOpen, toolbar, attention } = props;
   const now = useNow();
   const minute = now - (now % MINUTE);
-  const { day: today, time } = shopClock(minute);
-  const date = dayFromAddress(params.date) ?? today;
+  const today = dayOf(minute);
+  const date = useMemo(() => dayFromAddress(params.date) ?? today, [params.date, today]);
   const query = useDay(date);
   const day = query.data;
   const lanes = useMemo(() => day && lanesOf(day, minute, params.q), [day, minute, params.q]);
@@ -121,7 +121,7 @@ export function DayView(props: BoardViewProps): ReactElement {
       onBook: (technicianId, scheduledTime) =>
         open('NewTask', { technicianId, scheduledFor: date, scheduledTime }),
     }),
-    [date, today, selectedId, unfolded, onUnfold, open, onOpen, onDrop],
+    [date, today, selectedId, unfolded, onUnfold, open, onOpen, onDrop, onAway],
   );
 
   // With no date in the address, a tab left open moves on to the next morning.
@@ -197,7 +197,10 @@ export function DayView(props: BoardViewProps): ReactElement {
           contentStyle={styles.lanes}
         />
       ) : (
-        <ClockLanes {...{ lanes, query }} nowMinutes={date === today ? minutesOfDay(time) : null} />
+        <ClockLanes
+          {...{ lanes, query }}
+          nowMinutes={date === today ? minutesOfDay(shopClock(minute).time) : null}
+        />
       )}
       {sheet}
       {isChoosing && <DaySheet onChoose={onChange} onClose={() => setIsChoosing(false)} />}

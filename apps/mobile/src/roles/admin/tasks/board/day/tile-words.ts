@@ -6,7 +6,7 @@ import {
   STATUS_LABELS,
   type Task,
 } from '@dispatch/domain';
-import { counted, formatClock, formatDate, formatTime, joinParts } from '@/components/format';
+import { counted, formatClock, formatDate, formatTime } from '@/components/format';
 import { formatProgress, leadingTask, machineTag } from '@/components/tasks/stops';
 import { colors, statusTones, type Tone, tones } from '@/theme';
 import type { DaySettings } from './day-context';
