@@ -19,6 +19,7 @@ const SHIPPED_AS_SOURCE = [
   'kdbush',
 ];
 
+const SOURCE = path.join(path.dirname(module.filename), 'src');
 const cacheDirectory = '<rootDir>/../../.cache/jest';
 
 function project({ watchPlugins, ...preset }, own) {
@@ -36,10 +37,10 @@ function project({ watchPlugins, ...preset }, own) {
 
 /** A test runs as Android too if it asks `isIos`, or tests sessions or pushes, whose services differ. */
 function dependsOnPlatform(file) {
-  const source = readFileSync(path.join(__dirname, 'src', file), 'utf8');
+  const source = readFileSync(path.join(SOURCE, file), 'utf8');
   return /^runtime\/.*(pushes|session)/.test(file) || source.includes('isIos');
 }
-const RUN_TWICE = readdirSync(path.join(__dirname, 'src'), { recursive: true })
+const RUN_TWICE = readdirSync(SOURCE, { recursive: true })
   .map((file) => file.replaceAll(path.sep, '/'))
   .filter((file) => /\.test\.tsx?$/.test(file) && dependsOnPlatform(file))
   .map((file) => `**/src/${file}`);

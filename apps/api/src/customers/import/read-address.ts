@@ -1,7 +1,7 @@
 import type { ImportField } from '@dispatch/domain';
 import { ADDRESS_FIELDS } from './cells';
 import { addressRankOf, labelColumnsOf, wordsOf } from './headers';
-import { type IndexedColumn, noteOf, type RowCells, use } from './row-cells';
+import { type IndexedColumn, noteOf, type RowCells, markUsed } from './row-cells';
 
 /** How Google's contacts put several values into one cell. */
 const SEVERAL = /,? ?:::,? ?/;
@@ -62,7 +62,7 @@ export function addressReader(columns: IndexedColumn[]): (row: RowCells) => stri
           !ranksWithStreet.has(rankOf(cell)) &&
           !own.some(({ column }) => column.field === cell.column.field),
       );
-      use(...own, ...shared);
+      markUsed(...own, ...shared);
       const split = [...own, ...shared].map(({ column, text }) => ({
         field: column.field,
         texts: text.split(SEVERAL),

@@ -1,6 +1,6 @@
 import { type NewMachine, newMachineInput } from '@dispatch/domain';
 import { MACHINE_FIELDS, numberIn } from './headers';
-import { type IndexedColumn, noteOf, type RowCells, use } from './row-cells';
+import { type IndexedColumn, noteOf, type RowCells, markUsed } from './row-cells';
 
 /** A machine needs a brand, and a list may give only its serial number. */
 const NO_BRAND = 'Machine';
@@ -39,7 +39,7 @@ export function machineReader(columns: IndexedColumn[]): (row: RowCells) => RowM
         row.report('unreadable_machine', { ...first, text: own.map(({ text }) => text).join(' ') });
         return [];
       }
-      use(...own);
+      markUsed(...own);
       return { ...data, notes: own.filter((cell) => !named.includes(cell)).map(noteOf) };
     });
   };

@@ -11,7 +11,7 @@ import { labelColumnsOf } from './headers';
 import { compact } from './matching';
 import { addressReader } from './read-address';
 import { machineReader, type RowMachine } from './read-machines';
-import { type Cell, indexColumns, noteOf, RowCells, use } from './row-cells';
+import { type Cell, indexColumns, noteOf, RowCells, markUsed } from './row-cells';
 import type { Row } from './table';
 
 /** One row's customer and machines. Every filled cell that no field took is in `notes`. */
@@ -50,7 +50,7 @@ function readName(row: RowCells): string {
   names.push(...(person.length > 0 ? [person] : []), ...row.of('contact').map((cell) => [cell]));
   const said = new Map<string, string>();
   for (const cells of names) {
-    use(...cells);
+    markUsed(...cells);
     const text = cells.map((cell) => cell.text).join(' ');
     const key = names.length > 1 ? compact(text) : text;
     if (said.has(key)) continue;
@@ -64,7 +64,7 @@ function readName(row: RowCells): string {
 function readPhones(row: RowCells, labels: number[][], { country }: Options): RowValues['phones'] {
   return row.of('phone').flatMap((cell) => {
     if (/fax/i.test(row.textAt(labels[cell.column.index] ?? []))) return [];
-    use(cell);
+    markUsed(cell);
     return cell.text.split(PHONE_SEPARATOR).flatMap((text) => {
       const note = noteOf({ ...cell, text });
       const isFax = /fax/i.test(text);
@@ -112,7 +112,7 @@ function readPin(row: RowCells, { isVerbatim }: Options): RowValues['pin'] {
   for (const { cells, position } of sources) {
     // Other tools write 0, 0 for "not placed".
     const isPlaced = position && (isVerbatim || position.lat || position.lon);
-    if (position && (!pin || !isPlaced)) use(...cells);
+    if (position && (!pin || !isPlaced)) markUsed(...cells);
     if (isPlaced) pin ??= position;
     const text = cells.map((cell) => cell.link ?? cell.text).join('; ');
     if (!position && cells[0]) row.report('unreadable_position', { ...cells[0], text });
@@ -128,8 +128,8 @@ function readPin(row: RowCells, { isVerbatim }: Options): RowValues['pin'] {
   const [[given], [rough]] = [row.of('pinPrecision'), row.of('approximate')];
   const precision = PRECISIONS.find((name) => name === given?.text.toLowerCase());
   const isRough = /^(y|yes|true|1|x)$/i.test(rough?.text ?? '');
-  if (precision) use(given);
-  if (isRough || /^(n|no|false|0)$/i.test(rough?.text ?? '')) use(rough);
+  if (precision) markUsed(given);
+  if (isRough || /^(n|no|false|0)$/i.test(rough?.text ?? '')) markUsed(rough);
   const pinPrecision = isRough && precision !== 'area' ? 'street' : (precision ?? 'exact');
   return { ...pin, pinPrecision };
 }
@@ -147,7 +147,7 @@ export function rowReader(chosen: Column[], options: Options): (row: Row) => Row
     const [id] = row.of('customerId');
     const [ownAddress] = options.isVerbatim ? row.of('street') : [];
     // Another program's number for a customer stays in the notes. The app's own id says nothing.
-    use(ownAddress, options.isVerbatim ? id : undefined);
+    markUsed(ownAddress, options.isVerbatim ? id : undefined);
     const values = {
       name: readName(row),
       addressText: ownAddress?.text ?? readAddress(row),

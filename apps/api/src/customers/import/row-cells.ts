@@ -34,7 +34,7 @@ export const noteOf = ({ column, text }: Pick<Cell, 'column' | 'text'>): string 
   column.prefix + text;
 
 /** Marks cells as stored in a field. Whatever no reader marks ends up in the notes. */
-export function use(...cells: (Cell | undefined)[]): void {
+export function markUsed(...cells: (Cell | undefined)[]): void {
   for (const cell of cells) if (cell) cell.isUsed = true;
 }
 

@@ -13,7 +13,7 @@ import {
 } from './camera';
 import { GroupPin, MAX_FONT_SCALE } from './group-pin';
 import { groupPins, type PinGroup } from './groups';
-import { boxesAlong, isInView, overlaps, pinBox, placeLabels } from './labels';
+import { boxesAlong, isInView, type Label, overlaps, pinBox, placeLabels } from './labels';
 import { reservedBoxes } from './map-controls';
 import { pinColor } from './pin-face';
 import type { MapLine, MapPin, PinOptions } from './types';
@@ -47,8 +47,8 @@ interface Props extends PinOptions {
  * The pins of every form of the map, as views above it. Google's web markers need a map id from its
  * console; react-native-maps' markers lose their picture on iOS, and cannot carry text on Android.
  */
-export function PinLayer({ ref, ...props }: Props): ReactElement {
-  const { pins, lines, camera, size, tapped, onShow, onPress, onPlace } = props;
+export function PinLayer(props: Props): ReactElement {
+  const { ref, pins, lines, camera, size, tapped, onShow, onPress, onPlace } = props;
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   // A surface reports the zoom that it was given a little off.
   const zoom = roundZoomDown(camera.zoom + 0.01);
@@ -85,18 +85,9 @@ export function PinLayer({ ref, ...props }: Props): ReactElement {
 
   useImperativeHandle(ref, () => ({
     pressAt(position) {
-      const tap = { ...pointOf(position), width: 1, height: 1 };
-      const away = ({ x, y }: Point): number => Math.hypot(x - tap.x, y - tap.y);
-      const [hit] = placed
-        .filter(({ group, point }) => {
-          const label = labels.get(group);
-          const isOnLabel =
-            label && overlaps(tap, { ...label, x: point.x + label.x, y: point.y + label.y });
-          return group.choices.length > 0 && (isOnLabel || overlaps(tap, pinBox(point)));
-        })
-        .sort((a, b) => away(a.point) - away(b.point));
-      if (hit) onPress?.(hit.group);
-      return !!hit && !!onPress;
+      const hit = onPress && groupAt(pointOf(position), placed, labels);
+      if (hit) onPress(hit);
+      return !!hit;
     },
   }));
 
@@ -133,6 +124,22 @@ export function PinLayer({ ref, ...props }: Props): ReactElement {
       )}
     </View>
   );
+}
+
+function groupAt(
+  at: Point,
+  placed: { group: PinGroup; point: Point }[],
+  labels: Map<PinGroup, Label>,
+): PinGroup | undefined {
+  const tap = { ...at, width: 1, height: 1 };
+  const away = ({ x, y }: Point): number => Math.hypot(x - at.x, y - at.y);
+  const hits = placed.filter(({ group, point }) => {
+    const label = labels.get(group);
+    const isOnLabel =
+      label && overlaps(tap, { ...label, x: point.x + label.x, y: point.y + label.y });
+    return group.choices.length > 0 && (isOnLabel || overlaps(tap, pinBox(point)));
+  });
+  return hits.sort((a, b) => away(a.point) - away(b.point))[0]?.group;
 }
 
 function around({ x, y }: Point, radius: number): ViewStyle {

@@ -1,12 +1,6 @@
-import {
-  type CSSProperties,
-  type ReactElement,
-  startTransition,
-  useEffect,
-  useEffectEvent,
-  useState,
-} from 'react';
+import { type CSSProperties, type ReactElement, useEffect, useEffectEvent } from 'react';
 import type { ViewStyle } from 'react-native';
+import { useDebounced } from '../use-debounced';
 import { type Camera, cameraKey, toPoint } from './camera';
 import { LINE_LOOKS } from './lines';
 import { FOOT_PX } from './map-controls';
@@ -26,13 +20,9 @@ export function WebOverlay(props: Props): ReactElement {
   const { camera, size, lines, renderPins, isOverGoogle } = props;
   const view = cameraKey(camera);
   const key = `${view} ${size.width} ${size.height}`;
-  const [settledKey, setSettledKey] = useState('');
+  const settledKey = useDebounced(key, SETTLE_MS);
   const report = useEffectEvent(() => props.onCameraChange(camera));
   useEffect(() => report(), [view]);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setSettledKey(key)), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [key]);
   // While the map itself moves, pins have to stick to it.
   const glides = settledKey === key && !matchMedia('(prefers-reduced-motion: reduce)').matches;
 
