@@ -68,7 +68,7 @@ export function CustomerLines({
       {(action || phone) && (
         <Row>
           {action}
-          <CallButton phone={phone} />
+          <CallButton phone={phone} style={styles.wide} />
         </Row>
       )}
       <PinLines {...place} />
@@ -143,6 +143,7 @@ export function TaskMap(props: MapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  wide: { flexGrow: 1 },
   who: { gap: space.xs },
   fold: {
     flexDirection: 'row',
