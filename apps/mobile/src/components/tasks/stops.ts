@@ -23,7 +23,7 @@ export function stopRows(tasks: readonly Task[], unfolded: ReadonlySet<string>):
   return groupIntoStops(tasks).flatMap((stop) => rowsOfStop(stop, unfolded));
 }
 
-export function rowsOfStop(stop: Stop<Task>, unfolded: ReadonlySet<string>): StopRow[] {
+function rowsOfStop(stop: Stop<Task>, unfolded: ReadonlySet<string>): StopRow[] {
   const isInStop = isFolded(stop);
   const isUnfolded = !isInStop || unfolded.has(stop.key);
   const tasks = isUnfolded ? stop.tasks.map((task) => ({ key: task.id, task, isInStop })) : [];
