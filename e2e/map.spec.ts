@@ -144,7 +144,7 @@ test('the view follows everyone, or the one who is picked, until the admin moves
     await expect.poll(() => counts[0]).toBe(4);
     await moveTo(shop, a, visit, at(-7000, -40_000));
     await expect(text(desk, '40.6 km to go')).toBeVisible();
-    await expectOnMap(desk, pin(desk, a));
+    await expectOnMap(desk, pin(mapOf(desk), a));
     await expect(mapOf(desk).getByTestId('line-driven')).toHaveAttribute(
       'd',
       /^M([^L]+L){4}[^L]+$/,

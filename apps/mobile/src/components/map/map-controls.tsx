@@ -14,7 +14,8 @@ export const FOOT_PX = 36;
 export function reservedBoxes({ width, height }: Size): Box[] {
   return [
     { x: width - COLUMN.width, y: 0, ...COLUMN },
-    { x: 0, y: height - FOOT_PX, width, height: FOOT_PX },
+    // The grid's link is as high as a touch target.
+    { x: 0, y: height - sizes.touch, width, height: sizes.touch },
   ];
 }
 
