@@ -107,7 +107,6 @@ test('reassigning a visit warns first, and work done offline meanwhile is not lo
   ]);
   await expect(timeline(desk).last()).toContainText('Replaced the hook');
   await text(phone, 'This task was changed by the admin').click();
-  await text(phone, 'This task was changed by the admin').click();
   await expect(text(phone, /Mark complete.*Replaced the hook/)).toBeVisible();
 
   await button(desk, 'Back').click();
