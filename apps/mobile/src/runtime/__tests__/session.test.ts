@@ -121,6 +121,22 @@ describe('the profile', () => {
     expect(session().user.name).toBe('Technician B');
   });
 
+  test('sends what waits in the outbox before a promotion takes effect', async () => {
+    const { user, task } = await withAcceptedTask();
+    await setOnline(false);
+    for (const status of ['en_route', 'on_site'] as const) await step(task, status);
+    await step(task, 'completed', 'Retimed the hook');
+    killApp();
+    await shop.edit(task, { technicianId: null });
+    await shop.admin.call('setMemberState', { id: user.id, body: { role: 'admin' } });
+    await setOnline(true);
+    await openApp();
+    await quiet();
+
+    expect((await shop.events(task)).at(-1)).toMatchObject({ note: 'Retimed the hook' });
+    expect(session().user.role).toBe('admin');
+  });
+
   test('takes a new role with no new sign-in', async () => {
     const { id, email } = await shop.hire('Admin B', { role: 'admin' });
     await openApp();

@@ -37,4 +37,10 @@ test('a visit asks for location once, and offers it again when "Only this time" 
   await settle();
   expectText('Sharing your location');
   expect(await shop.liveRow()).toMatchObject({ location: 'on', lat: phone.position.lat });
+
+  // The fix that the phone has is from the visit before.
+  await tapStep('Pause');
+  await tap('Pause visit');
+  await tapStep('Start travel');
+  expectText('Finding your position');
 });
