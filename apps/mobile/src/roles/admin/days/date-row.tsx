@@ -7,7 +7,7 @@ import { useIsDesk } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
 import { useNow } from '@/queries/session';
 import { colors, fonts, radii, space, statusTones } from '@/theme';
-import { useWeek } from '../queries/tasks';
+import { usePrefetchDay, useWeek } from '../queries/tasks';
 import { type Drop, useDropTarget, useTooltip } from './pointer';
 
 const DAYS_IN_ROW = 7;
@@ -32,6 +32,7 @@ function DayButton({ day, counts, date, onChange, onDrop }: DayProps): ReactElem
   });
   const now = useNow();
   const isDesk = useIsDesk();
+  const prefetch = usePrefetchDay();
   const isShown = day === date;
   const unassigned = counts?.unassigned ?? 0;
   const weekday = formatDate(day, { weekday: 'short' });
@@ -48,6 +49,7 @@ function DayButton({ day, counts, date, onChange, onDrop }: DayProps): ReactElem
         isRepeatable
         isSelected={isShown}
         aria-label={label}
+        onHoverIn={() => prefetch(day)}
         onPress={() => onChange(day)}
         style={[styles.day, isShown && styles.shown, hanging && styles.target]}
       >

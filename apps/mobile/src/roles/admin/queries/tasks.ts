@@ -1,8 +1,9 @@
-import type { Query } from '@dispatch/client';
+import type { Api, Query } from '@dispatch/client';
 import {
   type Day,
   isSameStop,
   LIMITS,
+  MINUTE,
   type Reply,
   type Status,
   stopKeyOf,
@@ -16,6 +17,8 @@ import {
   keepPreviousData,
   type QueryClient,
   useQuery,
+  useQueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
@@ -59,16 +62,27 @@ export function useTaskCounts(query: Query<'countTasks'>): Record<Status, number
   }).data?.counts;
 }
 
+const dayQuery = (api: Api, date: string): UseQueryOptions<Day> => ({
+  queryKey: keys.day(date),
+  // The API client keeps unchanged tasks. This would copy each one whose place has shifted.
+  structuralSharing: false,
+  queryFn: () => api.call('getDay', { query: { date, timeZone: todayZone() } }),
+});
+
+/** Starts reading a day that is about to be chosen. */
+export function usePrefetchDay(): (date: string) => void {
+  const { api } = useSession();
+  const queryClient = useQueryClient();
+  return (date) => void queryClient.prefetchQuery({ ...dayQuery(api, date), staleTime: MINUTE });
+}
+
 /** A date's tasks and technicians, with the overdue, undated and unassigned work. */
 export function useDay(date: string): UseQueryResult<Day> {
   const { api } = useSession();
   const asMoved = useAsMoved();
   return useQuery({
     select: useCallback((day: Day) => ({ ...day, tasks: day.tasks.map(asMoved) }), [asMoved]),
-    queryKey: keys.day(date),
-    // The API client keeps unchanged tasks. This would copy each one whose place has shifted.
-    structuralSharing: false,
-    queryFn: () => api.call('getDay', { query: { date, timeZone: todayZone() } }),
+    ...dayQuery(api, date),
     subscribed: useIsFocused(),
   });
 }

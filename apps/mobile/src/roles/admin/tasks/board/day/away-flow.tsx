@@ -47,8 +47,10 @@ function Caller({ stop, onMove }: { stop: Stop<Task>; onMove?: () => void }): Re
         {!onMove && <MovedTo id={task.id} />}
         {!task.customer.phone && <Text style={fonts.detail}>No phone number</Text>}
       </View>
-      <CallButton phone={task.customer.phone} label={task.customer.phone ?? undefined} />
-      {onMove && <Button isSmall look="quiet" label="Move" onPress={onMove} />}
+      <Row>
+        <CallButton phone={task.customer.phone} label={task.customer.phone ?? undefined} />
+        {onMove && <Button isSmall look="quiet" label="Move" onPress={onMove} />}
+      </Row>
     </View>
   );
 }
