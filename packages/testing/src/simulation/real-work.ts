@@ -3,7 +3,7 @@ import type { Ending } from './check-steps';
 import type { FieldWorker } from './field-worker';
 import type { WitnessedStep } from './witness';
 
-export interface RealVisit {
+interface RealVisit {
   taskId: string;
   assignmentId: string;
   startedAt: number;
@@ -26,7 +26,7 @@ export const endsAssignment = ({ kind, isLate, toStatus, acceptedEventId }: Task
   (!!acceptedEventId || ['assigned', 'unassigned', 'cancelled'].includes(toStatus!));
 
 /** Infinity while it lasts, and 0 if a restore has lost it. */
-export function assignmentEnd({ taskId, assignmentId }: RealVisit | WitnessedStep, ending: Ending) {
+function assignmentEnd({ taskId, assignmentId }: RealVisit | WitnessedStep, ending: Ending) {
   const changes = ending.timelines.get(taskId)!.filter(endsAssignment);
   const index = changes.findIndex(({ id }) => id === ending.assignments.get(assignmentId));
   return index < 0 ? 0 : changes[index + 1] ? Date.parse(changes[index + 1]!.at) : Infinity;
