@@ -307,7 +307,7 @@ describe('tracking stops', () => {
       expect(sessionState()).toMatchObject({ phase: 'signed_out', reason: 'disabled' });
     } else {
       expect(shownNotifications()).toMatchObject([
-        { body: expect.stringContaining(visit.task.title) },
+        { body: expect.stringContaining(visit.task.customer.name) },
       ]);
     }
   });
