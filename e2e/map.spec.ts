@@ -186,7 +186,7 @@ test('the map says where people are going, who is free, who is nearest and when 
   await expect(job(desk, waiting)).toContainText('Technician A');
   await expect(job(desk, nextWeek)).toHaveCount(0);
   await expect(card(desk, a)).toContainText(/Quilt Barn.*3\.0 km · in \d+–\d+ min \(estimate\)/);
-  await expect(desk.getByTestId(`free-${b.id}`)).toContainText('No jobs left today');
+  await expect(desk.getByTestId(`free-${b.id}`)).toContainText('No stops left today');
   await expect(desk.getByTestId(`free-${d.id}`)).toHaveCount(0);
   await expect(text(desk, 'Streets need a map key')).toHaveCount(1);
   await inspect('day', text(desk, '2 of 5 done'));

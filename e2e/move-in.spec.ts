@@ -167,7 +167,7 @@ test('the arrival becomes the pin, the repair shows on its machine, and the job 
   });
 
   await tab(desk, 'Team').click();
-  await button(desk, 'Export jobs').click();
+  await button(desk, 'Export tasks').click();
   await inspector(desk, 'desk')('export-jobs', field(desk, 'Last day'));
   expect(await downloadedRows(desk, 'Export as XLSX')).toHaveLength(3);
 });

@@ -129,6 +129,6 @@ test('an assignment that fails after its sheet was closed says so', async ({ sho
   await button(desk, 'Close').click();
   await (await request).abort();
   await expect(
-    text(desk, `#${task.number} Skipped stitches may not have been assigned`),
+    text(desk, `#${task.number} Skipped stitches may not have been moved`),
   ).toBeVisible();
 });

@@ -58,7 +58,7 @@ for (const [width, viewport] of Object.entries({
     await button(page, 'Previous month').click();
     await page.reload();
     await expect(card(page, busy)).toContainText(/0\D*0 min\D*0 min/);
-    await button(page, 'Export jobs').click();
+    await button(page, 'Export tasks').click();
     await expect(field(page, 'First day')).toHaveValue(
       new URL(page.url()).searchParams.get('from'),
     );

@@ -29,6 +29,8 @@ export function formatDuration(ms: number): string {
   return ms % HOUR < MINUTE ? t`${hours} h` : t`${hours} h ${minutes} min`;
 }
 
+export const formatMinutes = (minutes: number): string => formatDuration(minutes * MINUTE);
+
 export function formatAgo(instant: string, nowMs: number): string {
   const age = nowMs - Date.parse(instant);
   if (age < MINUTE) return t`just now`;
@@ -59,7 +61,7 @@ export function formatSchedule(
 export function formatLate(stopTasks: readonly Task[], nowMs: number): string | null {
   const minutes = lateMinutes(stopTasks, nowMs, shopZone());
   if (minutes === null) return null;
-  const duration = formatDuration(minutes * MINUTE);
+  const duration = formatMinutes(minutes);
   return t`Late ${duration}`;
 }
 

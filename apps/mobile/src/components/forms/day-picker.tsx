@@ -3,9 +3,18 @@ import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import * as z from 'zod';
 import { formatTime } from '../format';
+import { Field } from './field';
 import { PickerInput, type PickerInputProps } from './picker-input';
 
-type PickerProps = Omit<PickerInputProps, 'mode' | 'text'>;
+type PickerProps = Pick<PickerInputProps, 'label' | 'value' | 'onChange'> & { error?: string };
+
+function PickerField({ error, ...input }: PickerInputProps & PickerProps): ReactNode {
+  return (
+    <Field label={input.label} error={error}>
+      <PickerInput {...input} isInvalid={!!error} />
+    </Field>
+  );
+}
 
 /** What a `DayPicker` may hold. The API's own message would ask for YYYY-MM-DD. */
 export const pickedDay = z.iso
@@ -26,11 +35,11 @@ export function dayProblem(day: string | null): string | undefined {
 /** It reports what was typed, never null for a mistake: check it with `dayProblem` or `pickedDay`. */
 export function DayPicker(props: PickerProps): ReactNode {
   const text = props.value ? dayjs(props.value).format('ddd D MMM YYYY') : 'Choose a date';
-  return <PickerInput mode="date" text={text} {...props} />;
+  return <PickerField mode="date" text={text} {...props} />;
 }
 
 export function TimePicker(props: PickerProps): ReactNode {
   return (
-    <PickerInput mode="time" text={props.value ? formatTime(props.value) : 'Any time'} {...props} />
+    <PickerField mode="time" text={props.value ? formatTime(props.value) : 'Any time'} {...props} />
   );
 }

@@ -173,8 +173,7 @@ export function useDraftForm<Saved extends SavedRecord, Values extends FieldValu
 
   const mutation = useMutation({
     mutationFn: () => saveRound(MOST_ROUNDS),
-    // A failure shows at once and keeps the draft, where the default would wait for a network.
-    networkMode: 'always',
+
     // After a failure too: a conflict means that the screen is old, and a lost reply may be stored.
     onSettled: () => void queryClient.invalidateQueries(),
   });

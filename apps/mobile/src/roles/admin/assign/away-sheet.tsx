@@ -1,7 +1,6 @@
 import {
   type Absence,
   absenceProblem,
-  addDays,
   describeReason,
   isAwayOn,
   type User,
@@ -10,19 +9,17 @@ import { type ReactElement, useState } from 'react';
 import { Text } from 'react-native';
 import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { dayOf, formatDay } from '@/components/format';
+import { dayOf } from '@/components/format';
 import { DayPicker, dayProblem } from '@/components/forms/day-picker';
-import { Field } from '@/components/forms/field';
 import { SectionLabel } from '@/components/layout';
 import { Sheet } from '@/components/sheets/sheet';
 import { useNow } from '@/queries/session';
 import { fonts } from '@/theme';
 import { formatAbsence } from '../cards/away';
 import { useWrite } from '../queries/use-write';
-import { DayChoice } from './day-choice';
+import { DayChoice, weekFrom } from './day-choice';
 import { useSheetAction } from './use-sheet-action';
 
-const FIRST_DAY = 'First day';
 const NO_ABSENCE = { awayFrom: null, awayUntil: null };
 
 interface Props {
@@ -49,7 +46,6 @@ export function AwaySheet({ member, firstDay, onAway, onClose }: Props): ReactEl
   const [problem, setProblem] = useState<string>();
   const firstProblem = first === null ? 'Choose the first day' : dayProblem(first);
   const start = !first || firstProblem || first < today ? today : first;
-  const lastDays = Array.from({ length: 7 }, (_, step) => addDays(start, step));
 
   const save = (body: Absence, onSaved: () => void): void =>
     void action.run(async () => {
@@ -72,13 +68,11 @@ export function AwaySheet({ member, firstDay, onAway, onClose }: Props): ReactEl
           ? `${formatAbsence(present, now)}. New days replace these.`
           : 'On these days they come last when you assign. Their tasks stay theirs until you move them.'}
       </Text>
-      <Field label={FIRST_DAY} error={firstProblem}>
-        <DayPicker label={FIRST_DAY} value={first} onChange={setFirst} isInvalid={!!firstProblem} />
-      </Field>
+      <DayPicker label="First day" value={first} onChange={setFirst} error={firstProblem} />
       <SectionLabel>Last day</SectionLabel>
       <DayChoice
         isFutureOnly
-        presets={Object.fromEntries(lastDays.map((day) => [formatDay(day, now), day]))}
+        presets={weekFrom(start, now)}
         button={{ label: 'Save', isBusy: action.isBusy }}
         onChoose={chooseLast}
       >

@@ -1,5 +1,6 @@
 import { BATCH_LIMITS, inSentence, type RefusedTask, type Task } from '@dispatch/domain';
 import { counted } from '@/components/format';
+import { showToast } from '@/platform/toast';
 
 /** What became of several tasks that were changed in one action. */
 export interface BatchResult {
@@ -39,4 +40,15 @@ export function taskName({ number, title }: Task): string {
 export function describeTasks(tasks: readonly Task[]): string {
   const [first] = tasks;
   return first && tasks.length === 1 ? taskName(first) : counted(tasks.length, 'task');
+}
+
+/** For a failure that has no screen left to show on. */
+export function showFailure(title: string, description: string): void {
+  showToast(title, { description, staysUntilClosed: true });
+}
+
+export function showRefusals({ refused }: BatchResult, verb = 'moved'): void {
+  if (refused.length === 0) return;
+  const reasons = refused.slice(0, 3).map(({ task, message }) => `${taskName(task)}: ${message}`);
+  showFailure(`${counted(refused.length, 'task')} could not be ${verb}`, reasons.join('. '));
 }

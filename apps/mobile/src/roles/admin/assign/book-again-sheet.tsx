@@ -1,20 +1,16 @@
 import { inSentence, type Task } from '@dispatch/domain';
 import dayjs from 'dayjs';
 import { type ReactElement, useState } from 'react';
-import { ErrorBanner } from '@/components/banner';
 import { Chip, Chips } from '@/components/chip';
-import { DetailLine } from '@/components/detail-line';
 import { dayOf, formatDay } from '@/components/format';
 import { Field } from '@/components/forms/field';
-import { Sheet } from '@/components/sheets/sheet';
 import { newId } from '@/platform/ids';
 import { showToast } from '@/platform/toast';
 import { useNow } from '@/queries/session';
 import { useWrite } from '../queries/use-write';
 import { type BatchResult, describeTasks, inBatches } from './batch';
-import { BatchReport } from './batch-report';
+import { BatchSheet, useBatch } from './batch-sheet';
 import { DayChoice } from './day-choice';
-import { useBatchSheet } from './use-batch-sheet';
 
 const MONTHS_OFFERED = [3, 6, 12];
 
@@ -46,13 +42,13 @@ export function BookAgainSheet({ tasks: opened, onClose, onBooked }: Props): Rea
   const [copyIds] = useState(() => new Map(opened.map(({ id }) => [id, newId()])));
   const [technicianId, setTechnicianId] = useState<string>();
   const write = useWrite();
-  const sheet = useBatchSheet(describeTasks(tasks), 'booked', onClose);
+  const batch = useBatch(tasks, 'booked', onClose);
   const now = useNow();
   const former = formerTechnician(tasks);
 
   async function book(scheduledFor: string): Promise<BatchResult> {
-    const result = await inBatches(tasks, async (batch) => {
-      const copies = batch.map(({ id }) => ({ id, newId: copyIds.get(id) }));
+    const result = await inBatches(tasks, async (part) => {
+      const copies = part.map(({ id }) => ({ id, newId: copyIds.get(id) }));
       const body = { tasks: copies, scheduledFor, technicianId };
       const { booked, refused } = await write('bookAgain', { body });
       return { done: booked, refused };
@@ -67,38 +63,30 @@ export function BookAgainSheet({ tasks: opened, onClose, onBooked }: Props): Rea
   }
 
   return (
-    <Sheet title="Book again" onClose={onClose}>
-      {sheet.report ? (
-        <BatchReport result={sheet.report} verb="booked" onClose={onClose} />
-      ) : (
-        <>
-          <DetailLine icon="assignment">{describeTasks(tasks)}</DetailLine>
-          <ErrorBanner message={sheet.error} />
-          <DayChoice
-            isFutureOnly
-            presets={presetsFrom(now)}
-            button={{ label: 'Book', isBusy: sheet.isBusy }}
-            onChoose={(day) => sheet.run(() => book(day))}
-          >
-            {former && (
-              <Field label="Technician">
-                <Chips>
-                  <Chip
-                    label="Decide later"
-                    isSelected={!technicianId}
-                    onPress={() => setTechnicianId(undefined)}
-                  />
-                  <Chip
-                    label={`${inSentence(former.name)} again`}
-                    isSelected={!!technicianId}
-                    onPress={() => setTechnicianId(former.id)}
-                  />
-                </Chips>
-              </Field>
-            )}
-          </DayChoice>
-        </>
-      )}
-    </Sheet>
+    <BatchSheet title="Book again" batch={batch}>
+      <DayChoice
+        isFutureOnly
+        presets={presetsFrom(now)}
+        button={{ label: 'Book', isBusy: batch.isBusy }}
+        onChoose={(day) => batch.run(() => book(day))}
+      >
+        {former && (
+          <Field label="Technician">
+            <Chips>
+              <Chip
+                label="Decide later"
+                isSelected={!technicianId}
+                onPress={() => setTechnicianId(undefined)}
+              />
+              <Chip
+                label={`${inSentence(former.name)} again`}
+                isSelected={!!technicianId}
+                onPress={() => setTechnicianId(former.id)}
+              />
+            </Chips>
+          </Field>
+        )}
+      </DayChoice>
+    </BatchSheet>
   );
 }

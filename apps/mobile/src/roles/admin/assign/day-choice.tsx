@@ -1,13 +1,11 @@
+import { addDays } from '@dispatch/domain';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button, type ButtonProps } from '@/components/button';
 import { Chip, Chips } from '@/components/chip';
 import { dayOf, formatDate, formatDay } from '@/components/format';
 import { DayPicker, dayProblem } from '@/components/forms/day-picker';
-import { Field } from '@/components/forms/field';
 import { useNow } from '@/queries/session';
-
-const LABEL = 'Date';
 
 interface Props {
   /** The usual days, by their label. */
@@ -23,9 +21,8 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A week of presets, starting so many days from today. */
-export function nearDays(nowMs: number, daysLater: number): Props['presets'] {
-  const days = Array.from({ length: 7 }, (_, step) => dayOf(nowMs, daysLater + step));
+export function weekFrom(first: string, nowMs: number): Props['presets'] {
+  const days = Array.from({ length: 7 }, (_, step) => addDays(first, step));
   return Object.fromEntries(days.map((day) => [formatDay(day, nowMs), day]));
 }
 
@@ -64,9 +61,7 @@ export function DayChoice(props: Props): ReactElement {
           />
         ))}
       </Chips>
-      <Field label={LABEL} error={error}>
-        <DayPicker label={LABEL} value={day} onChange={setDay} isInvalid={!!error} />
-      </Field>
+      <DayPicker label="Date" value={day} onChange={setDay} error={error} />
       {isQuestioned && <Banner icon="history" title={describePastDay(day)} />}
       {day !== null && (
         <Button

@@ -15,7 +15,7 @@ import {
   usePendingMoves,
 } from '../queries/pending-moves';
 import { showInDay } from '../queries/tasks';
-import { type BatchResult, taskName } from './batch';
+import { type BatchResult, showFailure, showRefusals } from './batch';
 
 /** As long as the toast offers Undo. */
 const WAIT_MS = 6 * SECOND;
@@ -36,17 +36,6 @@ export interface MoveSender {
 
 export const isAt = (place: Place, to: Destination): boolean =>
   Object.entries(to).every(([field, value]) => place[field as keyof Place] === value);
-
-export function showRefusals({ refused }: BatchResult): void {
-  if (refused.length === 0) return;
-  showToast(`${counted(refused.length, 'task')} could not be moved`, {
-    description: refused
-      .map(({ task, message }) => `${taskName(task)}: ${message}`)
-      .slice(0, 3)
-      .join('. '),
-    staysUntilClosed: true,
-  });
-}
 
 /** One request takes one destination, and only so many tasks. */
 function inRequests(moves: PendingMove[]): PendingMove[][] {
@@ -164,7 +153,7 @@ export function createMoveSender(
         const title = `${counted(moves.length, 'task')} not moved`;
         if (error instanceof ApiError && error.status < 500 && ![401, 429].includes(error.status)) {
           withdraw(moves);
-          return showToast(title, { description: messageOf(error), staysUntilClosed: true });
+          return showFailure(title, messageOf(error));
         }
         setStage(moves, 'failed');
         sendAfter(RETRY_MS, moves);

@@ -1,24 +1,19 @@
 import type { Task } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
-import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { DetailLine } from '@/components/detail-line';
-import { formatSchedule, joinParts } from '@/components/format';
-import { Sheet } from '@/components/sheets/sheet';
+import { dayOf } from '@/components/format';
 import { useNow, useSession } from '@/queries/session';
-import { describeTasks } from './batch';
-import { BatchReport } from './batch-report';
+import type { Destination } from '../queries/pending-moves';
+import { BatchSheet, useBatch } from './batch-sheet';
 import { describeChanged } from './conflict';
-import { DayChoice, nearDays } from './day-choice';
+import { DayChoice, weekFrom } from './day-choice';
 import { TechnicianPicker } from './technician-picker';
 import { UnderWayWarnings, useNeedsWarning } from './under-way-warning';
-import { useBatchSheet } from './use-batch-sheet';
-import { type Destination, useMove } from './use-move';
+import { useMove } from './use-move';
 
 interface Props {
   tasks: readonly Task[];
-  /** What to ask for, or the lane that the tasks were dropped on. */
-  to: 'technician' | 'day' | { technicianId: string | null; name: string };
+  to: 'technician' | 'day';
   onClose: () => void;
   /** All of them were moved. After a refusal the selection stays, for another try. */
   onMoved?: () => void;
@@ -35,7 +30,7 @@ function sharedBy(
 
 function titleOf(tasks: readonly Task[], to: Props['to']): string {
   if (to === 'day') return 'Move to a day';
-  if (to !== 'technician') return `Move to ${to.name}`;
+
   return tasks.some((task) => task.technicianId) ? 'Reassign to' : 'Assign to';
 }
 
@@ -46,13 +41,13 @@ export function MoveSheet({ tasks: opened, to, onClose, onMoved }: Props): React
   const [isWarned, setIsWarned] = useState(false);
   const { api } = useSession();
   const move = useMove();
-  const sheet = useBatchSheet(describeTasks(tasks), to === 'day' ? 'moved' : 'assigned', onClose);
+  const batch = useBatch(tasks, 'moved', onClose);
   const now = useNow();
   const needsWarning = useNeedsWarning();
   const only = tasks.length === 1 ? tasks[0] : undefined;
 
   function moveTo(destination: Destination): void {
-    sheet.run(async () => {
+    batch.run(async () => {
       const result = await move(tasks, destination);
       if (result.refused.length === 0) onMoved?.();
       else if (only) await showIfChanged(only);
@@ -69,17 +64,14 @@ export function MoveSheet({ tasks: opened, to, onClose, onMoved }: Props): React
   }
 
   function question(): ReactElement {
-    if (typeof to !== 'string' || (!isWarned && tasks.some(needsWarning))) {
+    if (!isWarned && tasks.some(needsWarning)) {
       return (
         <>
           <UnderWayWarnings tasks={tasks} />
           <Button
             look="danger"
             label={to === 'day' ? 'Move anyway' : 'Reassign anyway'}
-            isBusy={sheet.isBusy}
-            onPress={() =>
-              typeof to === 'string' ? setIsWarned(true) : moveTo({ technicianId: to.technicianId })
-            }
+            onPress={() => setIsWarned(true)}
           />
         </>
       );
@@ -89,8 +81,8 @@ export function MoveSheet({ tasks: opened, to, onClose, onMoved }: Props): React
         <>
           <DayChoice
             asksAboutPast
-            presets={nearDays(now, 0)}
-            button={{ label: 'Move', isBusy: sheet.isBusy }}
+            presets={weekFrom(dayOf(now), now)}
+            button={{ label: 'Move', isBusy: batch.isBusy }}
             onChoose={(scheduledFor) => moveTo({ scheduledFor })}
           />
           <Button
@@ -108,29 +100,15 @@ export function MoveSheet({ tasks: opened, to, onClose, onMoved }: Props): React
         day={sharedBy(tasks, 'scheduledFor')}
         currentId={sharedBy(tasks, 'technicianId')}
         canClear={tasks.some((task) => task.technicianId)}
-        disabled={sheet.isBusy}
+        disabled={batch.isBusy}
         onPick={(technicianId) => moveTo({ technicianId })}
       />
     );
   }
 
   return (
-    <Sheet title={titleOf(tasks, to)} onClose={onClose}>
-      {sheet.report ? (
-        <BatchReport result={sheet.report} verb="moved" onClose={onClose} />
-      ) : (
-        <>
-          <DetailLine icon="assignment">
-            {joinParts(
-              describeTasks(tasks),
-              only?.customer.name,
-              only && formatSchedule(only, now),
-            )}
-          </DetailLine>
-          <ErrorBanner message={sheet.error} />
-          {question()}
-        </>
-      )}
-    </Sheet>
+    <BatchSheet title={titleOf(tasks, to)} batch={batch}>
+      {question()}
+    </BatchSheet>
   );
 }

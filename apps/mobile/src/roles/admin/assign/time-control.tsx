@@ -4,35 +4,28 @@ import {
   groupIntoStops,
   isOpen,
   lengthOf,
-  MINUTE,
   minutesOfDay,
   type Task,
   timeAfter,
 } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { ErrorBanner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Chip, Chips } from '@/components/chip';
-import { dayOf, formatDay, formatDuration, formatTime, joinParts } from '@/components/format';
+import { dayOf, formatDay, formatMinutes, formatTime, joinParts } from '@/components/format';
 import { pickedTime, TimePicker } from '@/components/forms/day-picker';
-import { Field } from '@/components/forms/field';
-import { Section, surfaces } from '@/components/layout';
-import { Sheet } from '@/components/sheets/sheet';
+import { Section } from '@/components/layout';
 import { Touchable } from '@/components/touchable';
 import { useNow } from '@/queries/session';
 import { colors, fonts, radii, space } from '@/theme';
+import type { Destination } from '../queries/pending-moves';
 import { useDay } from '../queries/tasks';
-import { describeTasks } from './batch';
-import { BatchReport } from './batch-report';
-import { useBatchSheet } from './use-batch-sheet';
-import { type Destination, useMove } from './use-move';
+import { BatchSheet, useBatch } from './batch-sheet';
+import { useMove } from './use-move';
 
 /** Every half hour from 8:00 to 17:30. */
 const TIMES = Array.from({ length: 20 }, (_, step) => timeAfter(8 * 60 + step * 30));
 export const LENGTHS = [15, 30, 45, 60, 90, 120, 180, 240, 480];
-
-export const formatLength = (minutes: number): string => formatDuration(minutes * MINUTE);
 
 interface Props {
   /** One task, or those of one stop. */
@@ -49,8 +42,8 @@ function TimeSheet({ tasks: opened, onClose }: Props & { onClose: () => void }):
   // A time that is given to undated or overdue work is today's.
   const date = scheduledFor && scheduledFor > today ? scheduledFor : today;
   const move = useMove();
-  const sheet = useBatchSheet(describeTasks(tasks), 'moved', onClose);
-  const change = (to: Destination): void => sheet.run(() => move(tasks, to));
+  const batch = useBatch(tasks, 'moved', onClose);
+  const change = (to: Destination): void => batch.run(() => move(tasks, to));
   const setTime = (time: string | null): void =>
     change({ scheduledTime: time, ...(time && { scheduledFor: date }) });
 
@@ -91,49 +84,29 @@ function TimeSheet({ tasks: opened, onClose }: Props & { onClose: () => void }):
   }
 
   return (
-    <Sheet title="Time and length" onClose={onClose}>
-      {sheet.report ? (
-        <BatchReport result={sheet.report} verb="moved" onClose={onClose} />
+    <BatchSheet title="Time and length" batch={batch}>
+      <Section title={joinParts(formatDay(date, now), technician?.name)}>
+        <View style={styles.slots}>{TIMES.map(slot)}</View>
+      </Section>
+      <TimePicker label="Another time" value={typed} error={problem} onChange={setTyped} />
+      {typed !== scheduledTime ? (
+        <Button isSmall label="Set time" isBusy={batch.isBusy} onPress={setTypedTime} />
       ) : (
-        <>
-          <ErrorBanner message={sheet.error} />
-          <Section title={joinParts(formatDay(date, now), technician?.name)}>
-            <View style={styles.slots}>{TIMES.map(slot)}</View>
-          </Section>
-          <Field label="Another time" error={problem}>
-            <View style={styles.typed}>
-              <View style={surfaces.grow}>
-                <TimePicker
-                  label="Another time"
-                  value={typed}
-                  isInvalid={!!problem}
-                  onChange={setTyped}
-                />
-              </View>
-              {typed !== scheduledTime ? (
-                <Button isSmall label="Set time" isBusy={sheet.isBusy} onPress={setTypedTime} />
-              ) : (
-                typed && (
-                  <Button isSmall look="quiet" label="Any time" onPress={() => setTime(null)} />
-                )
-              )}
-            </View>
-          </Field>
-          <Section title="Length">
-            <Chips>
-              {LENGTHS.map((minutes) => (
-                <Chip
-                  key={minutes}
-                  label={formatLength(minutes)}
-                  isSelected={minutes === length}
-                  onPress={() => change({ plannedMinutes: minutes })}
-                />
-              ))}
-            </Chips>
-          </Section>
-        </>
+        typed && <Button isSmall look="quiet" label="Any time" onPress={() => setTime(null)} />
       )}
-    </Sheet>
+      <Section title="Length">
+        <Chips>
+          {LENGTHS.map((minutes) => (
+            <Chip
+              key={minutes}
+              label={formatMinutes(minutes)}
+              isSelected={minutes === length}
+              onPress={() => change({ plannedMinutes: minutes })}
+            />
+          ))}
+        </Chips>
+      </Section>
+    </BatchSheet>
   );
 }
 
@@ -148,7 +121,7 @@ export function TimeControl({ tasks }: Props): ReactElement {
         isSmall
         look="tinted"
         icon="schedule"
-        label={joinParts(time, formatLength(lengthOf(tasks)))}
+        label={joinParts(time, formatMinutes(lengthOf(tasks)))}
         style={styles.button}
         onPress={() => setIsAsking(true)}
       />
@@ -171,5 +144,4 @@ const styles = StyleSheet.create({
   },
   busy: { borderColor: colors.warningBorder, backgroundColor: colors.warningTint },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
-  typed: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

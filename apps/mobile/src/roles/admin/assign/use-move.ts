@@ -1,7 +1,7 @@
-import { type Day, inSentence, isHeld, MINUTE, type Task, type Workload } from '@dispatch/domain';
+import { type Day, inSentence, isHeld, type Task, type Workload } from '@dispatch/domain';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { createContext, useCallback, useContext, useEffect, useState } from 'react';
-import { formatDuration, formatSchedule, messageOf } from '@/components/format';
+import { formatMinutes, formatSchedule, messageOf } from '@/components/format';
 import { newId } from '@/platform/ids';
 import { dismissToast, showToast } from '@/platform/toast';
 import { keys } from '@/queries/keys';
@@ -13,10 +13,8 @@ import {
   type Place,
   usePendingMoves,
 } from '../queries/pending-moves';
-import { type BatchResult, describeTasks } from './batch';
-import { createMoveSender, isAt, type MoveSender, showRefusals } from './move-sender';
-
-export type { Destination };
+import { type BatchResult, describeTasks, showFailure, showRefusals } from './batch';
+import { createMoveSender, isAt, type MoveSender } from './move-sender';
 
 export const MoveSenderContext = createContext<MoveSender | null>(null);
 
@@ -120,13 +118,12 @@ function describeMove(tasks: Task[], to: Destination, nowMs: number): string {
       formatSchedule(isRetimed ? first : { ...first, scheduledTime: null }, nowMs),
   ].filter(Boolean);
   return places.length === 0 && to.plannedMinutes
-    ? `${subject} planned for ${formatDuration(to.plannedMinutes * MINUTE)}`
+    ? `${subject} planned for ${formatMinutes(to.plannedMinutes)}`
     : `${subject} moved to ${places.join(', ')}`;
 }
 
 export function showMoveFailure(tasks: readonly Task[], error: unknown): void {
-  const title = `${describeTasks(tasks)} may not have been moved`;
-  showToast(title, { description: messageOf(error), staysUntilClosed: true });
+  showFailure(`${describeTasks(tasks)} may not have been moved`, messageOf(error));
 }
 
 /** Only the latest move offers Undo, so that toasts do not pile up over the lanes. */

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { messageOf } from '@/components/format';
 import { useGuardedMutation } from '@/components/use-guarded-mutation';
-import { showToast } from '@/platform/toast';
+import { showFailure } from './batch';
 
 interface SheetAction {
   run: (work: () => Promise<unknown>) => void;
@@ -26,8 +26,4 @@ export function useSheetAction(failureTitle: string): SheetAction {
     { onError: (error) => !isMounted.current && showFailure(failureTitle, messageOf(error)) },
   );
   return { run: mutate, isBusy: isPending, error: errorMessage, isOpen: () => isMounted.current };
-}
-
-export function showFailure(title: string, description: string): void {
-  showToast(title, { description, staysUntilClosed: true });
 }

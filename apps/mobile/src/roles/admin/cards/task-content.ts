@@ -33,11 +33,11 @@ function contentOfTask(task: Task): TaskContent {
 function contentOfStop(stop: Stop<Task>, summary?: string): TaskContent {
   const { tasks } = stop;
   const task = leadingTask(stop);
-  const isOneJob = tasks.every(({ title }) => title === task.title);
+  const isOneTitle = tasks.every(({ title }) => title === task.title);
   return {
     task,
     tasks,
-    title: isOneJob ? task.title : `${task.title}, and more`,
+    title: isOneTitle ? task.title : `${task.title}, and more`,
     detail: summary ?? formatProgress(stop),
     pause: tasks.map(pauseOf).find(Boolean) ?? null,
     isUrgent: tasks.some(isUrgent),

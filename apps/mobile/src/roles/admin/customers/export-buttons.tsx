@@ -4,7 +4,7 @@ import { Text } from 'react-native';
 import { Button } from '@/components/button';
 import { dayOf } from '@/components/format';
 import { DayPicker, dayProblem } from '@/components/forms/day-picker';
-import { Field, FieldError } from '@/components/forms/field';
+import { FieldError } from '@/components/forms/field';
 import { Sheet } from '@/components/sheets/sheet';
 import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { saveFile } from '@/platform/files';
@@ -46,7 +46,7 @@ interface Days {
   to: string;
 }
 
-function ExportJobsSheet({ onClose, ...first }: Days & { onClose: () => void }): ReactElement {
+function ExportTasksSheet({ onClose, ...first }: Days & { onClose: () => void }): ReactElement {
   const { api } = useSession();
   const [from, setFrom] = useState<string | null>(first.from);
   const [to, setTo] = useState<string | null>(first.to);
@@ -57,22 +57,18 @@ function ExportJobsSheet({ onClose, ...first }: Days & { onClose: () => void }):
     if (!from || !to || fromProblem || toProblem) return;
     if (to < from) throw new Error('The last day comes before the first');
     const bytes = await api.call('exportTasks', { query: { from, to, timeZone: todayZone() } });
-    if (await saveWorkbook(`completed-jobs-${from}-to-${to}`, bytes)) onClose();
+    if (await saveWorkbook(`completed-tasks-${from}-to-${to}`, bytes)) onClose();
   }
   const exporting = useGuardedMutation(download);
 
   return (
-    <Sheet title="Export completed jobs" onClose={onClose}>
+    <Sheet title="Export completed tasks" onClose={onClose}>
       <Text style={fonts.body}>
-        One row for each job, with its technician, times, minutes travelling and on site, and
+        One row for each task, with its technician, times, minutes travelling and on site, and
         resolution.
       </Text>
-      <Field label="First day" error={fromProblem}>
-        <DayPicker label="First day" value={from} onChange={setFrom} isInvalid={!!fromProblem} />
-      </Field>
-      <Field label="Last day" error={toProblem}>
-        <DayPicker label="Last day" value={to} onChange={setTo} isInvalid={!!toProblem} />
-      </Field>
+      <DayPicker label="First day" value={from} onChange={setFrom} error={fromProblem} />
+      <DayPicker label="Last day" value={to} onChange={setTo} error={toProblem} />
       <FieldError error={exporting.errorMessage} />
       <Button
         icon="download"
@@ -85,7 +81,7 @@ function ExportJobsSheet({ onClose, ...first }: Days & { onClose: () => void }):
 }
 
 /** Starts from these days, which the admin can change. */
-export function ExportJobsButton(days: Days): ReactElement {
+export function ExportTasksButton(days: Days): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -93,10 +89,10 @@ export function ExportJobsButton(days: Days): ReactElement {
         isSmall
         look="tinted"
         icon="download"
-        label="Export jobs"
+        label="Export tasks"
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <ExportJobsSheet {...days} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ExportTasksSheet {...days} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

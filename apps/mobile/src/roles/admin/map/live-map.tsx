@@ -8,7 +8,7 @@ import { type MapPin, MapView } from '@/components/map';
 import type { HomeProps } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
 import { colors, space } from '@/theme';
-import { showRefusals } from '../assign/move-sender';
+import { showRefusals } from '../assign/batch';
 import { MoveSheet } from '../assign/move-sheet';
 import { useNeedsWarning } from '../assign/under-way-warning';
 import { showMoveFailure, useMove } from '../assign/use-move';
@@ -83,9 +83,8 @@ export function LiveMap({ open, params, setParams }: HomeProps): ReactElement {
   const assign = useCallback(
     (tasks: Task[]) => {
       if (isToday || !pickedId || tasks.some(needsWarning)) return setToAssign(tasks);
-      move(tasks, { technicianId: pickedId }).then(
-        (result) => result.refused.length > 0 && showRefusals(result),
-        (error: unknown) => showMoveFailure(tasks, error),
+      move(tasks, { technicianId: pickedId }).then(showRefusals, (error: unknown) =>
+        showMoveFailure(tasks, error),
       );
     },
     [isToday, pickedId, move, needsWarning],

@@ -15,21 +15,17 @@ import {
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
-import { Button } from '@/components/button';
-import { FieldError } from '@/components/forms/field';
 import { FormText } from '@/components/forms/form-fields';
 import { SaveButton } from '@/components/forms/save-button';
 import { useSavingForm } from '@/components/forms/use-saving-form';
 import { Row } from '@/components/layout';
 import { Page } from '@/components/page';
 import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
-import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import type { ScreenProps } from '@/navigation/routes';
-import { currentPosition } from '@/platform/location';
 import { showToast } from '@/platform/toast';
 import { useShop } from '@/queries/session';
 import { deviceZone, keepShop } from '@/runtime/shop';
-import { PositionInput } from '../customers/pin/position-input';
+import { LocateButton, PositionInput } from '../customers/pin/position-input';
 import { useWrite } from '../queries/use-write';
 import { SearchChoice } from './search-choice';
 
@@ -84,9 +80,6 @@ function ShopForm({ shop, onSaved }: { shop: Shop; onSaved: () => void }): React
   const zoneField = useController({ control, name: 'timeZone' });
   const countryField = useController({ control, name: 'country' });
   const guard = useLeaveGuard(isDirty);
-  const locating = useGuardedMutation(async () =>
-    placeField.field.onChange(formatPosition(await currentPosition())),
-  );
 
   const save = form.saveWith(async ({ place: position, ...fields }) => {
     // Only what differs is sent, so that another admin's change to the rest stays.
@@ -116,16 +109,8 @@ function ShopForm({ shop, onSaved }: { shop: Shop; onSaved: () => void }): React
         onChangeText={placeField.field.onChange}
       />
       <Row>
-        <Button
-          isSmall
-          look="tinted"
-          icon="my-location"
-          label="Use my location"
-          isBusy={locating.isPending}
-          onPress={() => locating.mutate()}
-        />
+        <LocateButton onFix={(fix) => placeField.field.onChange(formatPosition(fix))} />
       </Row>
-      <FieldError error={locating.errorMessage} />
       <SearchChoice
         label="Country"
         hint="Gives kilometres or miles, and how phone numbers are read."

@@ -14,7 +14,7 @@ import type { HomeProps } from '@/navigation/routes';
 import { useNow } from '@/queries/session';
 import { colors, fonts, space } from '@/theme';
 import { formatAbsence } from '../cards/away';
-import { ExportJobsButton } from '../customers/export-buttons';
+import { ExportTasksButton } from '../customers/export-buttons';
 import { useLiveTechnicians } from '../queries/live';
 import { useTeam, useWorkTotals } from '../queries/team';
 import { describeActivity, FIGURES, isWorking, MemberBadge } from './member-lines';
@@ -166,7 +166,7 @@ export function TeamList(props: HomeProps): ReactElement {
           hasOnlyAdmins === false && (
             <Row>
               <PeriodBar period={period} setParams={setParams} />
-              <ExportJobsButton from={period.from} to={period.to} />
+              <ExportTasksButton from={period.from} to={period.to} />
             </Row>
           )
         }

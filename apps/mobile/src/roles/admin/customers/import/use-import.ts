@@ -72,13 +72,10 @@ export function useImport(): CustomerImport {
       body: bytes,
       onUploadProgress: isPreview ? undefined : (fraction) => advance(fraction * UPLOAD_SHARE),
     });
-  const reading = useMutation({
-    mutationFn: (upload: Upload) => send(upload, true),
-    networkMode: 'always',
-  });
+  const reading = useMutation({ mutationFn: (upload: Upload) => send(upload, true) });
   const writing = useMutation({
     mutationFn: (upload: Upload) => send(upload, false),
-    networkMode: 'always',
+
     onMutate: () => setProgress(0),
     onSettled: () => void queryClient.invalidateQueries({ queryKey: keys.allCustomers }),
   });

@@ -9,17 +9,14 @@ import {
 import { type ReactElement, type Ref, useMemo, useState } from 'react';
 import { type TextInput, View } from 'react-native';
 import { Button } from '@/components/button';
-import { FieldError } from '@/components/forms/field';
 import { Row, Section, surfaces } from '@/components/layout';
 import { type MapPin, MapView } from '@/components/map';
 import { useOnEnter } from '@/components/page';
-import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { openInMaps } from '@/platform/links';
-import { currentPosition } from '@/platform/location';
 import { useShopArea } from '../../queries/customers';
 import { FarPinQuestion } from './far-pin-question';
 import { KnownPlaces } from './known-places';
-import { PositionInput } from './position-input';
+import { LocateButton, PositionInput } from './position-input';
 
 const HINTS = {
   exact: 'Paste the place from any maps app. On a map, tap or drag to adjust it.',
@@ -44,9 +41,7 @@ interface Props {
 
 export function PinField(props: Props): ReactElement {
   const { text, precision, isLeftBehind, address, error, inputRef, onChange, onKeepFarPin } = props;
-  const locating = useGuardedMutation(currentPosition, {
-    onSuccess: (fix) => place({ ...fix, pinPrecision: precisionOfFix(fix.accuracyM) }),
-  });
+
   const area = useShopArea();
   const startNear = useMemo(() => mainArea(area), [area]);
 
@@ -103,16 +98,10 @@ export function PinField(props: Props): ReactElement {
           disabled={!address}
           onPress={() => openInMaps(address)}
         />
-        <Button
-          isSmall
-          look="tinted"
-          icon="my-location"
-          label="Use my location"
-          isBusy={locating.isPending}
-          onPress={() => locating.mutate()}
+        <LocateButton
+          onFix={(fix) => place({ ...fix, pinPrecision: precisionOfFix(fix.accuracyM) })}
         />
       </Row>
-      <FieldError error={locating.errorMessage} />
       <View style={surfaces.insetMap}>
         <MapView
           label="Customer’s pin"

@@ -1,6 +1,10 @@
 import { readPosition } from '@dispatch/domain';
 import { type ReactElement, useState } from 'react';
+import { Button } from '@/components/button';
+import { FieldError } from '@/components/forms/field';
 import { TextField, type TextFieldProps } from '@/components/forms/text-field';
+import { useGuardedMutation } from '@/components/use-guarded-mutation';
+import { currentPosition } from '@/platform/location';
 
 interface Props extends Omit<TextFieldProps, 'label'> {
   value: string;
@@ -26,5 +30,26 @@ export function PositionInput({ value, onChangeText, error, ...props }: Props): 
       onBlur={() => setIsTyping(false)}
       {...props}
     />
+  );
+}
+
+export function LocateButton({
+  onFix,
+}: {
+  onFix: (fix: Awaited<ReturnType<typeof currentPosition>>) => void;
+}): ReactElement {
+  const locating = useGuardedMutation(currentPosition, { onSuccess: onFix });
+  return (
+    <>
+      <Button
+        isSmall
+        look="tinted"
+        icon="my-location"
+        label="Use my location"
+        isBusy={locating.isPending}
+        onPress={() => locating.mutate()}
+      />
+      <FieldError error={locating.errorMessage} />
+    </>
   );
 }

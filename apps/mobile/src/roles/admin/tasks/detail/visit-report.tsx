@@ -1,10 +1,10 @@
-import { MINUTE, type PaperView, STATUS_LABELS } from '@dispatch/domain';
+import { type PaperView, STATUS_LABELS } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import {
   dayOf,
   formatClock,
   formatDate,
-  formatDuration,
+  formatMinutes,
   formatTime,
   joinParts,
 } from '@/components/format';
@@ -30,7 +30,6 @@ const CSS = `
 
 // Paper is read on other days too, so nothing here says "Today".
 const dateOf = (instant: string): string => formatDate(dayOf(Date.parse(instant)));
-export const formatMinutes = (minutes: number): string => formatDuration(minutes * MINUTE);
 
 function Facts({ title, of }: { title: string; of: Record<string, string | null> }): ReactElement {
   return (
@@ -94,7 +93,7 @@ export function VisitReport({ paper }: { paper: PaperView }): ReactElement {
           of={{ Name: customer.name, Address: customer.addressText, Phone: customer.phone }}
         />
         <Facts
-          title="Job"
+          title="Task"
           of={{
             Work: paper.title,
             Machine: paper.machine,

@@ -2,13 +2,13 @@ import { CHECK_REASON_LABELS, paperView, type Task, type Visit } from '@dispatch
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { DetailLine } from '@/components/detail-line';
-import { formatClock, formatMoment, joinParts } from '@/components/format';
+import { formatClock, formatMinutes, formatMoment, joinParts } from '@/components/format';
 import { Card, Section } from '@/components/layout';
 import { PrintPage } from '@/components/print-page';
 import { useNow } from '@/queries/session';
 import { colors, fonts } from '@/theme';
 import { useVisits } from '../../queries/visits';
-import { formatMinutes, VisitReport } from './visit-report';
+import { VisitReport } from './visit-report';
 
 function VisitLines({ visit }: { visit: Visit }): ReactElement {
   const { startedAt, arrivedAt, endedAt } = visit;

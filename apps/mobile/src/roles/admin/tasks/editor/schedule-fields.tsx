@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Chip, Chips } from '@/components/chip';
-import { dayOf } from '@/components/format';
+import { dayOf, formatMinutes } from '@/components/format';
 import { DayPicker, TimePicker } from '@/components/forms/day-picker';
-import { Field } from '@/components/forms/field';
 import { Menu } from '@/components/menu';
 import { useNow } from '@/queries/session';
 import { space } from '@/theme';
-import { formatLength, LENGTHS } from '../../assign/time-control';
+import { LENGTHS } from '../../assign/time-control';
 import type { TaskForm } from './use-task-form';
 
 export function ScheduleFields({ form }: { form: TaskForm }): ReactElement {
@@ -29,24 +28,20 @@ export function ScheduleFields({ form }: { form: TaskForm }): ReactElement {
     <View style={styles.block}>
       <View style={styles.inputs}>
         <View style={styles.day}>
-          <Field label="Scheduled date" error={day.fieldState.error?.message}>
-            <DayPicker
-              label="Scheduled date"
-              value={day.field.value}
-              isInvalid={day.fieldState.invalid}
-              onChange={setDay}
-            />
-          </Field>
+          <DayPicker
+            label="Scheduled date"
+            value={day.field.value}
+            error={day.fieldState.error?.message}
+            onChange={setDay}
+          />
         </View>
         <View style={styles.time}>
-          <Field label="Time" error={time.fieldState.error?.message}>
-            <TimePicker
-              label="Time"
-              value={time.field.value}
-              isInvalid={time.fieldState.invalid}
-              onChange={time.field.onChange}
-            />
-          </Field>
+          <TimePicker
+            label="Time"
+            value={time.field.value}
+            error={time.fieldState.error?.message}
+            onChange={time.field.onChange}
+          />
         </View>
       </View>
       <Chips>
@@ -67,13 +62,13 @@ export function ScheduleFields({ form }: { form: TaskForm }): ReactElement {
         <Menu
           label="Length"
           items={LENGTHS.map((choice) => ({
-            label: formatLength(choice),
+            label: formatMinutes(choice),
             isSelected: choice === minutes,
             onPress: () => length.onChange(choice),
           }))}
           trigger={(open) => (
             <Chip
-              label={`Takes ${formatLength(minutes)}`}
+              label={`Takes ${formatMinutes(minutes)}`}
               icon="expand-more"
               isSelected={false}
               onPress={open}

@@ -10,14 +10,14 @@ import {
 } from '@dispatch/domain';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { v5 as derivedId } from 'uuid';
-import { formatDay, formatTime } from '@/components/format';
+import { formatDay, formatMinutes, formatTime } from '@/components/format';
 import { dayProblem, pickedTime } from '@/components/forms/day-picker';
 import { type DraftForm, useDraftForm } from '@/components/forms/use-draft-form';
 import { priorityLabels, typeLabels } from '@/components/labels';
 import type { StackParams } from '@/navigation/routes';
 import { keys } from '@/queries/keys';
 import { useSession } from '@/queries/session';
-import { formatLength } from '../../assign/time-control';
+
 import { withFirstPin } from '../../customers/pin/first-pin';
 import {
   type CheckedTask,
@@ -53,7 +53,7 @@ function wordsFor(
     priority: priorityLabels()[values.priority ?? 'normal'],
     scheduledFor: day && !dayProblem(day) ? formatDay(day, now) : '',
     scheduledTime: time && pickedTime.safeParse(time).success ? formatTime(time) : '',
-    plannedMinutes: formatLength(values.plannedMinutes ?? USUAL_MINUTES),
+    plannedMinutes: formatMinutes(values.plannedMinutes ?? USUAL_MINUTES),
     showsEarlierRepairs: values.showsEarlierRepairs ? 'Shown' : 'Not shown',
     technicianId: technician?.name ?? '',
   };

@@ -3,14 +3,13 @@ import {
   isOnVisit,
   isOpen,
   lengthOf,
-  MINUTE,
   minutesOfDay,
   type Span,
   timeAfter,
 } from '@dispatch/domain';
 import { memo, type ReactElement, useRef, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
-import { formatDuration, formatTime, shopClock } from '@/components/format';
+import { formatMinutes, formatTime, shopClock } from '@/components/format';
 import { useNow } from '@/queries/session';
 import { colors, fonts, radii, space } from '@/theme';
 import { type Drag, useDropTarget, useEdgeDrag } from '../../../days/pointer';
@@ -33,7 +32,7 @@ import { DayTile } from './tile';
 const PROMISE_PULL_MINUTES = 30;
 const DAY_MINUTES = 24 * 60;
 
-const formatMinutes = (minutes: number): string => formatTime(timeAfter(minutes));
+const formatTimeAfter = (minutes: number): string => formatTime(timeAfter(minutes));
 
 /** Where a new task, a drop or a new length would lie. */
 function Outline({
@@ -89,7 +88,7 @@ export function Ruler({ clock }: { clock: Clock }): ReactElement {
           numberOfLines={1}
           style={[styles.hourLabel, { width: clock.hourWidth }]}
         >
-          {formatMinutes(hour * 60).replace(/:00(?=\s)/, '')}
+          {formatTimeAfter(hour * 60).replace(/:00(?=\s)/, '')}
         </Text>
       ))}
       {left !== null && <View role="img" aria-label="Now" style={[styles.nowDot, { left }]} />}
@@ -119,7 +118,7 @@ function FreeSlots({ clock, technicianId }: { clock: Clock; technicianId: string
         <Outline
           clock={clock}
           span={{ start, end: start + lengthOf([]) }}
-          label={`+ ${formatMinutes(start)}`}
+          label={`+ ${formatTimeAfter(start)}`}
         />
       )}
     </Pressable>
@@ -163,7 +162,7 @@ function LengthHandle({
         <Outline
           clock={clock}
           span={{ start, end: start + length }}
-          label={formatDuration(length * MINUTE)}
+          label={formatMinutes(length)}
         />
       )}
     </>
@@ -247,7 +246,7 @@ export function LaneClock({
         <Outline
           clock={clock}
           span={{ start: dropStart, end: dropStart + lengthOf(hanging.tasks) }}
-          label={formatMinutes(dropStart)}
+          label={formatTimeAfter(dropStart)}
         />
       )}
     </View>
