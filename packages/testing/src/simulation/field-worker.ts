@@ -73,6 +73,15 @@ export class FieldWorker extends UnluckyDevice {
     if (next) await this.takeInTurn(next.id, ['accept', 'start_travel']);
   }
 
+  /** Finds a good signal, learns what is new, and drives on. */
+  async catchUp() {
+    await this.reopenIfNeeded();
+    this.weather = 'good';
+    if (this.phone.isRunning) void this.phone.app.work.retryNow();
+    await this.drive();
+    await this.drive();
+  }
+
   private async takeInTurn(id: string, actions: Rule['action'][]) {
     const { phone } = this;
     for (const action of actions) {

@@ -72,16 +72,28 @@ async function playActions({ time }: TimedShop, { dispatcher, workers }: Cast, d
   const [phone, , tablet] = workers;
   if (phone && tablet) {
     actors.push([1, { act: async () => tablet.setOffAfter(await phone.doWholeJob()) }]);
+    const leaveTripOpen = async () => {
+      await tablet.setOffAfter('');
+      await phone.doWholeJob();
+      await phone.catchUp();
+    };
+    actors.push([1, { act: leaveTripOpen }]);
   }
   for (let action = 0; action <= ACTIONS; action++) {
     if (backups.includes(action)) {
       // A trip that is cancelled after the backup comes back with the restore.
-      if (dice.percent(30)) await phone!.setOffAfter('');
+      if (dice.percent(50)) await phone!.catchUp().then(() => phone!.setOffAfter(''));
       await dispatcher.backUp();
       const trip = phone!.phone.state.visit;
-      if (trip && dice.percent(50)) await dispatcher.cancelTrip(trip.id);
+      if (trip && dice.percent(70)) {
+        await dispatcher.cancelTrip(trip.id);
+        await phone!.catchUp();
+      }
     }
-    if (restores.includes(action)) await dispatcher.restore();
+    if (restores.includes(action)) {
+      await dispatcher.restore();
+      if (dice.percent(50)) await phone!.catchUp();
+    }
     if (!dispatcher.isRestoreConfirmed && dice.percent(CONFIRM_PERCENT))
       await confirmRestore({ dispatcher, workers });
     await dice.weighted(actors).act();
