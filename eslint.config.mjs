@@ -19,9 +19,10 @@ const TRANSLATED =
   'apps/mobile/src/{roles/technician,account,components,navigation,runtime,platform}/**';
 /** Only an admin or a crash report meets the words of these. */
 const ENGLISH_ONLY = [
-  'apps/mobile/src/components/{fact,menu,print-page*,lists/table}.tsx',
+  'apps/mobile/src/components/{fact,menu,print-page*,lists/table,lists/use-shown}.tsx',
   'apps/mobile/src/components/forms/{clash-panel,day-picker,picker-input*}.tsx',
-  'apps/mobile/src/components/forms/use-draft-form.ts',
+  'apps/mobile/src/components/forms/use-{draft-form,kept-across-sign-in}.ts',
+  'apps/mobile/src/components/sheets/use-leave-guard.tsx',
   'apps/mobile/src/platform/{files*,sqlite-worker.ts,storage-error.ts}',
 ];
 

@@ -18,6 +18,7 @@ module.exports = {
     },
   ],
   catalogsMergePath: '<rootDir>/packages/domain/generated/{locale}',
+  orderBy: 'message',
   compileNamespace: 'json',
   format: formatter({ lineNumbers: false, printPlaceholdersInComments: false }),
   runtimeConfigModule: { i18n: ['@/i18n', 'i18n'] },

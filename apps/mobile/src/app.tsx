@@ -12,7 +12,8 @@ import { restoreSession, sessionStore } from '@/runtime/session';
 
 function CurrentScreen(): ReactElement | null {
   const state = useStore(sessionStore);
-  const language = useStore(languageStore);
+  // Draws the signed-out screens again in a new language, with what was typed still in them.
+  useStore(languageStore);
   if (state.phase === 'starting') return null;
   if (state.phase === 'signed_out') {
     return (
@@ -25,7 +26,7 @@ function CurrentScreen(): ReactElement | null {
   return (
     <AccountLinkGate user={user}>
       <SessionProvider key={`${user.id} ${user.role}`} session={state.session}>
-        <RoleApp key={language} role={user.role} />
+        <RoleApp role={user.role} />
       </SessionProvider>
     </AccountLinkGate>
   );

@@ -16,20 +16,22 @@ const PRODUCT = 'Service Dispatch';
 interface Props {
   title: string;
   intro: string;
+  /** Only an admin meets it, so it offers no other language. */
+  isEnglishOnly?: boolean;
   children: ReactNode;
 }
 
 /** The dark page behind every way of signing in. */
-export function AccountPage({ title, intro, children }: Props): ReactElement {
+export function AccountPage({ title, intro, isEnglishOnly, children }: Props): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const isSignedIn = useStore(sessionStore, ({ phase }) => phase === 'signed_in');
   return (
     <SafeAreaView style={styles.page}>
       <FormScroll contentContainerStyle={styles.content}>
         <Row style={styles.top}>
-          <Text style={fonts.brand}>{PRODUCT}</Text>
+          <Text style={fonts.brand}>{PRODUCT.toUpperCase()}</Text>
           <QueryClientProvider client={queryClient}>
-            {!isSignedIn && <LanguagePicker />}
+            {!isSignedIn && !isEnglishOnly && <LanguagePicker />}
           </QueryClientProvider>
         </Row>
         <Text role="heading" aria-level={1} style={[fonts.display, styles.closer]}>

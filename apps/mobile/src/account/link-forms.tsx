@@ -15,7 +15,7 @@ import type { TextFieldProps } from '@/components/forms/text-field';
 import { useSavingForm } from '@/components/forms/use-saving-form';
 import { openInPhoneApp } from '@/platform/links';
 import { currentPosition } from '@/platform/location';
-import { languageStore } from '@/runtime/language';
+import { languageStore, reportLanguage } from '@/runtime/language';
 import { type Session, signInWith } from '@/runtime/session';
 import { deviceZone } from '@/runtime/shop';
 
@@ -64,6 +64,7 @@ interface Props {
 
 const setUpFields = setUpInput.omit({ shop: true }).extend({ shopName: shopEditInput.shape.name });
 
+/* eslint-disable lingui/no-unlocalized-strings -- Only an admin sets up. */
 export function SetUpForm({ token, serverUrl, onDone }: Props): ReactElement {
   const form = useSavingForm({
     schema: setUpFields,
@@ -85,17 +86,18 @@ export function SetUpForm({ token, serverUrl, onDone }: Props): ReactElement {
         {...field}
         name="shopName"
         kind="name"
-        label={t`Your shop`}
+        label="Your shop"
         autoComplete="organization"
-        placeholder={t`What it is called`}
+        placeholder="What it is called"
       />
-      <FormText {...field} name="name" kind="name" label={t`Name`} autoComplete="name" />
-      <FormText {...field} name="email" kind="email" label={t`E-mail`} autoComplete="username" />
+      <FormText {...field} name="name" kind="name" label="Name" autoComplete="name" />
+      <FormText {...field} name="email" kind="email" label="E-mail" autoComplete="username" />
       <FormText {...field} {...passwordField()} />
-      <SaveButton isOnDark form={form} label={t`Create account`} onPress={submit} />
+      <SaveButton isOnDark form={form} label="Create account" onPress={submit} />
     </>
   );
 }
+/* eslint-enable lingui/no-unlocalized-strings */
 
 export function InviteForm({
   token,
@@ -109,10 +111,7 @@ export function InviteForm({
     const session = await redeem(serverUrl, { email, password }, (api) =>
       api.call('acceptInvite', { body }),
     );
-    // Their e-mails are then written in the language in which they joined.
-    const language = languageStore.getState();
-    if (language !== (session.user.language ?? 'en'))
-      session.api.call('editProfile', { body: { language } }).catch(() => undefined);
+    if (languageStore.getState() !== (session.user.language ?? 'en')) reportLanguage(session);
     onDone();
   });
   return (

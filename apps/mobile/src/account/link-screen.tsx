@@ -8,7 +8,7 @@ import { Button } from '@/components/button';
 import { fixedServerUrl } from '@/platform/server-address';
 import { keys } from '@/queries/keys';
 import { createQueryClient } from '@/queries/query-client';
-import { chooseLanguage } from '@/runtime/language';
+import { chooseLanguage, showLanguageFor } from '@/runtime/language';
 import type { AccountLink } from './account-link';
 import { AccountPage } from './account-page';
 import { InviteForm, isDeadLink, SetUpForm } from './link-forms';
@@ -35,10 +35,12 @@ function wordingFor(
   serverUrl: string,
 ): { title: string; intro: string } {
   if (!account) {
+    /* eslint-disable lingui/no-unlocalized-strings -- Only an admin sets up. */
     return {
-      title: t`Set up your shop`,
-      intro: t`Create the first admin account. You can invite the team next.`,
+      title: 'Set up your shop',
+      intro: 'Create the first admin account. You can invite the team next.',
     };
+    /* eslint-enable lingui/no-unlocalized-strings */
   }
   const host = serverUrl.replace(/^\w+:\/\//, '');
   const { email } = account;
@@ -66,6 +68,10 @@ export function LinkScreen({ link, signedInAs, onDone }: Props): ReactElement {
     // The picker stays on the page for when this fails.
     if (language) chooseLanguage(language).catch(() => undefined);
   }, [language]);
+  const isSetUp = data?.account === null;
+  useEffect(() => {
+    if (isSetUp) void showLanguageFor('admin');
+  }, [isSetUp]);
 
   const leave = (label: string): ReactElement => (
     <Button
@@ -96,7 +102,7 @@ export function LinkScreen({ link, signedInAs, onDone }: Props): ReactElement {
   const name = signedInAs && signedInAs.id !== account?.id && signedInAs.name;
   const form = { token: link.token, serverUrl, onDone: () => onDone(true) };
   return (
-    <AccountPage {...wordingFor(account, serverUrl)}>
+    <AccountPage {...wordingFor(account, serverUrl)} isEnglishOnly={isSetUp}>
       {name && (
         <Banner
           title={t`This device is signed in as ${name}`}

@@ -11,7 +11,7 @@ import { fonts } from '@/theme';
 import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { resetPageAddress } from '@/platform/page-address';
 import { useSession } from '@/queries/session';
-import { languageStore } from '@/runtime/language';
+import { languageStore, reportLanguage } from '@/runtime/language';
 import { signOut } from '@/runtime/session';
 import { LanguagePicker } from './language-picker';
 import { PasswordSheet } from './password-sheet';
@@ -31,20 +31,14 @@ export function Profile({ signOutWarning, children }: Props): ReactElement {
   const leaving = useGuardedMutation(leave);
   const isTechnician = user.role === 'technician';
 
-  useEffect(
-    () =>
-      // The server writes their e-mails in it. With no signal, those stay as they were.
-      languageStore.subscribe((language) => {
-        api.call('editProfile', { body: { language } }).catch(() => undefined);
-      }),
-    [api],
-  );
+  useEffect(() => languageStore.subscribe(() => reportLanguage({ api, user })), [api, user]);
 
   return (
     <Page>
       <Card>
         <Text style={fonts.heading}>{user.name}</Text>
-        <DetailLine icon="badge">{isTechnician ? t`Technician` : t`Admin`}</DetailLine>
+        {/* eslint-disable-next-line lingui/no-unlocalized-strings -- Only an admin reads it. */}
+        <DetailLine icon="badge">{isTechnician ? t`Technician` : 'Admin'}</DetailLine>
         <DetailLine icon="mail-outline">{user.email}</DetailLine>
         <DetailLine icon="call">{user.phone ?? t`No phone number`}</DetailLine>
         <Row>

@@ -9,6 +9,7 @@ import { SaveButton } from '@/components/forms/save-button';
 import { useSavingForm } from '@/components/forms/use-saving-form';
 import { isInForeground } from '@/platform/app-activity';
 import { fixedServerUrl } from '@/platform/server-address';
+import { languageStore, reportLanguage } from '@/runtime/language';
 import { recheckDisabledAccount, signInWith } from '@/runtime/session';
 import { readServerAddress } from './account-link';
 import { AccountPage } from './account-page';
@@ -41,9 +42,11 @@ export function SignInScreen({ reason, lastServerUrl }: Props): ReactElement {
     schema,
     initial: { server: fixedServerUrl ?? lastServerUrl ?? '', email: '', password: '' },
   });
-  const submit = form.saveWith(({ server, ...body }) =>
-    signInWith(server, (api) => api.call('signIn', { body })),
-  );
+  const submit = form.saveWith(async ({ server, ...body }) => {
+    const session = await signInWith(server, (api) => api.call('signIn', { body }));
+    // English may only be the device's, which is no reason to undo what the admin chose.
+    if (languageStore.getState() !== 'en') reportLanguage(session);
+  });
 
   const { reset } = form;
   useEffect(() => {

@@ -6,6 +6,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { i18n } from '@/i18n';
 import { colors, fonts, radii, shadows, space, widths } from '@/theme';
 import { Text, useTextScale } from './text';
 
@@ -34,7 +35,11 @@ export function Card({ children, style }: BoxProps): ReactElement {
 
 export function SectionLabel({ children }: { children: string }): ReactElement {
   return (
-    <Text role="heading" aria-level={2} style={fonts.section}>
+    <Text
+      role="heading"
+      aria-level={2}
+      style={[fonts.section, i18n.locale === 'en' && fonts.capitals]}
+    >
       {children}
     </Text>
   );

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, fonts, radii, shadows, sizes, space, widths } from '@/theme';
@@ -33,7 +32,7 @@ function Item({ label, icon, isDanger, isSelected, onPress }: MenuItem): ReactEl
 }
 
 /** Rare and destructive actions, or a few choices, in a list that opens beside its button. */
-export function Menu({ items: all, label = t`More`, trigger }: Props): ReactElement | null {
+export function Menu({ items: all, label = 'More', trigger }: Props): ReactElement | null {
   const anchor = useRef<View>(null);
   const window = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);

@@ -1,3 +1,4 @@
+import type { Language } from '@dispatch/domain';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -26,7 +27,13 @@ const THEME = {
   },
 };
 
-export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
+interface Props {
+  plan: RolePlan;
+  /** A change draws every screen anew, and leaves the same tab open. */
+  language?: Language;
+}
+
+export function RoleNavigator({ plan, language }: Props): ReactElement {
   const linking = useMemo(() => linkingFor(plan), [plan]);
   const navigation = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
@@ -63,7 +70,7 @@ export function RoleNavigator({ plan }: { plan: RolePlan }): ReactElement {
               ),
             }}
           >
-            {() => <TabStack tab={tab} plan={plan} />}
+            {() => <TabStack key={language} tab={tab} plan={plan} />}
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>

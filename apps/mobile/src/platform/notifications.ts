@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -17,7 +18,7 @@ export interface TaskAlert {
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Tasks',
+    name: t`Tasks`,
     importance: Notifications.AndroidImportance.HIGH,
   });
 }

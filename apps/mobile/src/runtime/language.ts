@@ -1,4 +1,5 @@
-import { CATALOGUES, isLanguage, type Language, type Role } from '@dispatch/domain';
+import type { Api } from '@dispatch/client';
+import { CATALOGUES, isLanguage, type Language, type Role, type User } from '@dispatch/domain';
 import type { Messages } from '@lingui/core';
 import { createStore } from 'zustand/vanilla';
 import { i18n } from '@/i18n';
@@ -41,4 +42,11 @@ export async function showLanguageFor(role: Role | null): Promise<void> {
 export async function chooseLanguage(language: Language): Promise<void> {
   await activate(language);
   await writePreference(CHOICE, language);
+}
+
+/** The server writes a technician's e-mails in it. With no signal, those stay as they were. */
+export function reportLanguage({ api, user }: { api: Api; user: User }): void {
+  const language = languageStore.getState();
+  if (user.role === 'technician')
+    api.call('editProfile', { body: { language } }).catch(() => undefined);
 }

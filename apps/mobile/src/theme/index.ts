@@ -103,14 +103,13 @@ export const fonts = {
     fontSize: scaled(14),
     fontWeight: '700',
     color: colors.darkBrand,
-    textTransform: 'uppercase',
     letterSpacing: 1,
   },
   section: {
     fontSize: scaled(13),
     fontWeight: '600',
     color: colors.muted,
-    textTransform: 'uppercase',
-    letterSpacing: 0.5,
   },
+  /** For English only: spacing breaks the joined letters of Hindi, and iOS drops Turkish's dots. */
+  capitals: { textTransform: 'uppercase', letterSpacing: 0.5 },
 } satisfies Record<string, TextStyle>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { withPlainDigits } from './digits';
+import { worded } from './fields';
 
 const { min, max } = LIMITS.phoneDigits;
 const COUNTRY_CODE = /^\W*(?:\+|00) ?\d{1,3}\b/;
@@ -56,19 +57,25 @@ function hasDiallableLength(phone: string): boolean {
 
 export const optionalPhone = z
   .string('Enter a phone number as text')
-  .max(LIMITS.name, { error: 'This is too long for a phone number', abort: true })
+  .max(LIMITS.name, { ...worded(/*i18n*/ 'This is too long for a phone number'), abort: true })
   .overwrite((typed) => withPlainDigits(typed.normalize('NFKC')))
   .refine((text) => !holdsSeveralNumbers(text), {
-    error: 'This looks like two phone numbers. Enter only one',
+    ...worded(/*i18n*/ 'This looks like two phone numbers. Enter only one'),
     abort: true,
   })
   .refine((text) => !hasExtension(text), {
-    error: 'An extension cannot be dialled. Enter the number without it',
+    ...worded(/*i18n*/ 'An extension cannot be dialled. Enter the number without it'),
     abort: true,
   })
   .overwrite(tidyPhone)
-  .regex(/^\+?[\d ]*$/, { error: 'Use digits and spaces, with "+" only at the start', abort: true })
-  .refine(hasDiallableLength, `A phone number has ${min} to ${max} digits`)
+  .regex(/^\+?[\d ]*$/, {
+    ...worded(/*i18n*/ 'Use digits and spaces, with "+" only at the start'),
+    abort: true,
+  })
+  .refine(
+    hasDiallableLength,
+    worded(/*i18n*/ 'A phone number has {min} to {max} digits', { min, max }),
+  )
   .transform((phone) => phone || null)
   .nullable()
   .optional();

@@ -55,7 +55,7 @@ export const transitionInput = statusStep
   .superRefine(field.requireWholePosition);
 
 export const noteInput = z.object({
-  note: field.requiredText(LIMITS.freeText, 'Write a note'),
+  note: field.requiredText(LIMITS.freeText, /*i18n*/ 'Write a note'),
   ...stepFields,
   knownMark,
 });

@@ -1,4 +1,4 @@
-import { ERRORS } from '@dispatch/domain';
+import { messageOf } from '@dispatch/domain';
 import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { Button } from '../button';
@@ -21,10 +21,10 @@ interface Props {
 export function SaveButton({ form, onPress, label = t`Save`, isOnDark }: Props): ReactElement {
   const { problem, fieldErrors, clashes: [clash, ...more] = [] } = form;
   const unmarked = useUnmarkedError(fieldErrors);
-  const marked = fieldErrors.length > 0 ? ERRORS.invalid_request.message : undefined;
+  const marked = fieldErrors.length > 0 ? messageOf({ code: 'invalid_request' }) : undefined;
   const [heldBy, setHeldBy] = useState<string>();
-  const unanswered =
-    clash && clash.label === heldBy ? t`Choose what to keep, then save` : undefined;
+  // eslint-disable-next-line lingui/no-unlocalized-strings -- Only an admin's forms clash.
+  const unanswered = clash && clash.label === heldBy ? 'Choose what to keep, then save' : undefined;
 
   function press(): void {
     setHeldBy(clash?.label);

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent } from 'react';
 import { reportCrash } from '@/platform/crash-reports';
 import { readPreference, writePreference } from '@/platform/preferences';
@@ -29,7 +28,7 @@ export function useKeptAcrossSignIn<Kept>(name: string | undefined, keeper: Keep
       .then(async (stored) => {
         if (!stored || !isOpen) return;
         restore(JSON.parse(stored) as Kept);
-        showToast(t`Your unsaved draft is back`);
+        showToast('Your unsaved draft is back');
         await writePreference(key, null);
       })
       .catch(reportCrash);

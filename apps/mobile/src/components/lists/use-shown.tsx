@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
 
@@ -26,7 +25,7 @@ export function useShown<Item>(
     shown: items.slice(0, count),
     moreButton:
       items.length > count || hasMore ? (
-        <Button isSmall look="quiet" label={label ?? t`Show more`} onPress={showMore} />
+        <Button isSmall look="quiet" label={label ?? 'Show more'} onPress={showMore} />
       ) : null,
   };
 }

@@ -1,5 +1,4 @@
 import { distanceM, type Position } from '@dispatch/domain';
-import { t } from '@lingui/core/macro';
 import { type ComponentType, type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts, radii, space } from '@/theme';
@@ -93,7 +92,8 @@ function SizedMap(props: Omit<Props, 'label' | 'style'> & { size: Size }): React
         onPlace={onPlace && canPlaceAt(camera.zoom) ? place : undefined}
       />
       {onPlace && !canPlaceAt(camera.zoom) && (
-        <Text style={styles.hint}>{t`Zoom in to place the pin`}</Text>
+        // eslint-disable-next-line lingui/no-unlocalized-strings -- Only admins place pins.
+        <Text style={styles.hint}>Zoom in to place the pin</Text>
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useLeaveWarning } from '@/platform/leave-warning';
@@ -25,7 +24,7 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const stay = (): void => setHeldBack(null);
   return {
     question: heldBack && (
-      <Sheet title={t`Leave without saving?`} onClose={stay}>
+      <Sheet title="Leave without saving?" onClose={stay}>
         <DiscardQuestion
           onKeep={stay}
           onDiscard={() => {

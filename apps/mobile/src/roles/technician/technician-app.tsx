@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { dayOf } from '@/components/format';
 import { LargeText } from '@/components/text';
 import { RoleNavigator } from '@/navigation/role-navigator';
 import type { RolePlan } from '@/navigation/role-plan';
 import { useNow } from '@/queries/session';
+import { languageStore } from '@/runtime/language';
 import { MyMap } from './map/my-map';
 import { MyProfile, useLargeText } from './my-profile';
 import { SyncButton } from './sync/sync-status';
@@ -45,12 +47,12 @@ const createPlan = (): RolePlan => ({
 });
 
 export function TechnicianApp(): ReactElement {
-  const [plan] = useState(createPlan);
+  const language = useStore(languageStore);
   const [isLarge] = useLargeText();
   return (
     <LargeText isOn={isLarge}>
       <WorkGate>
-        <RoleNavigator plan={plan} />
+        <RoleNavigator plan={createPlan()} language={language} />
       </WorkGate>
     </LargeText>
   );
