@@ -142,6 +142,58 @@ test('the work of a version 1.1 phone opens whole, and arrives, also what it had
   expect(await shop.trail(task)).toHaveLength(3);
 });
 
+test('the work of a version 1.2 phone opens whole, and arrives, also what waited for a restore', async () => {
+  const { shop, time, technicianId, taskId, timeline, phone: before } = await startWorkday();
+  before.kill();
+  await time.pass(5 * MINUTE);
+  const fixture = readFixture('phone-1.2.sql');
+  const [, owner, task, assignment] = /owner (\S+) task (\S+) assignment (\S+)/.exec(fixture)!;
+  const phone = new Phone(shop, before.account);
+  phone.disk.raw.exec(
+    fixture
+      .replaceAll(owner!, technicianId)
+      .replaceAll(task!, taskId)
+      .replaceAll(assignment!, (await shop.task(taskId)).assignmentId),
+  );
+  phone.skewMs = -HOUR;
+  phone.network.set(FATES.offline);
+  await phone.start();
+
+  expect(phone.state).toMatchObject({
+    visit: {
+      id: taskId,
+      status: 'on_site',
+      plannedMinutes: 90,
+      earlierRepairs: [{ title: 'Yearly service' }],
+      machine: { notes: 'Second floor' },
+      customer: { pinPrecision: 'exact' },
+      lastVisit: { technicianId },
+    },
+    pingCount: 3,
+    notices: [
+      { kind: 'set_aside', cause: { code: 'invalid_request' }, steps: [{ note: 'Bring a belt' }] },
+    ],
+    restore: { lostTitles: ['Noisy motor'] },
+  });
+  expect(phone.state.handIns).toHaveLength(1);
+  expect(phone.tracking.shouldTrack).toBe(true);
+
+  await shop.admin.call('confirmRestore');
+  await phone.signInAgain();
+  await phone.reconnect();
+  await time.pass(MINUTE);
+  expect(await timeline()).toEqual([
+    'status accepted',
+    'status en_route',
+    'note',
+    'status on_site',
+  ]);
+  expect(await shop.trail(taskId)).toHaveLength(3);
+  expect((await shop.admin.call('listAttention')).items).toMatchObject([
+    { task: { title: 'Noisy motor' }, refusedStatus: 'completed', note: 'Retimed the hook' },
+  ]);
+});
+
 test('a migration that is cut short leaves nothing behind, and runs again', async () => {
   const disk = openSqlite();
   const failing = {

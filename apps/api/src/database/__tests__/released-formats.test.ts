@@ -9,6 +9,7 @@ import { PASSWORD } from '@dispatch/testing/shop/shop';
 import { sqliteFile } from '../data-folder';
 import firstRelease from './fixtures/first-release.json';
 import answered11 from './fixtures/release-1.1.json';
+import release12 from './fixtures/release-1.2.json';
 
 // Release 1.1 ended one visit at its cancellation, five minutes before its refused completion.
 const release11 = structuredClone(answered11);
@@ -24,6 +25,7 @@ async function signIn({ app }: TestServer, email: string) {
 describe.each([
   { release: '1.0', file: 'first-release.sqlite', recorded: firstRelease, lastVersion: 5 },
   { release: '1.1', file: 'release-1.1.sqlite', recorded: release11, lastVersion: 6 },
+  { release: '1.2', file: 'release-1.2.sqlite', recorded: release12, lastVersion: 5 },
 ])('a database of release $release', ({ file, recorded, lastVersion }) => {
   function openFixture() {
     const dataDir = tempFolder();
