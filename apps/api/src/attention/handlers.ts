@@ -1,3 +1,1 @@
-import { dismissAttention, listAttention } from './list';
-
-export const attentionHandlers = { dismissAttention, listAttention };
+export { dismissAttention, listAttention } from './list';

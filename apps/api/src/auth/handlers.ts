@@ -1,13 +1,2 @@
-import { changePassword, editProfile, me } from './profile';
-import { acceptInvite, checkLink, setUp, signIn, signOut } from './sign-in';
-
-export const authHandlers = {
-  changePassword,
-  editProfile,
-  me,
-  acceptInvite,
-  checkLink,
-  setUp,
-  signIn,
-  signOut,
-};
+export { changePassword, editProfile, me } from './profile';
+export { acceptInvite, checkLink, setUp, signIn, signOut } from './sign-in';

@@ -1,23 +1,15 @@
 import type { Machine, MachineEdit, NewMachine } from '@dispatch/domain';
 import { v7 as newId } from 'uuid';
 import type { Transaction } from '../context/commit';
-import { IS_CURRENT } from '../database/current';
 import type { Caller } from '../context/handler';
 import { nextSeq, type Sql } from '../database/database';
 import { because, found, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
 import { recordMachineChange } from '../tasks/customer-change';
-import { findCustomer, MACHINE_COLUMNS } from '../rows/customer-rows';
+import { findCustomer, findMachine, MACHINE_COLUMNS } from '../rows/customer-rows';
 
 async function loadMachine(sql: Sql, id: string): Promise<Machine> {
-  const machine = found(
-    await sql
-      .selectFrom('machines')
-      .select(MACHINE_COLUMNS)
-      .where('id', '=', id)
-      .where(IS_CURRENT)
-      .executeTakeFirst(),
-  );
+  const machine = found(await findMachine(sql, id));
   found(await findCustomer(sql, machine.customerId));
   return machine;
 }
@@ -51,10 +43,11 @@ export async function editMachine(
   { version, ...edit }: MachineEdit,
 ): Promise<Machine> {
   const before = await loadMachine(tx.sql, id);
+  const names = Object.keys(edit) as (keyof typeof edit)[];
+  // Before the version is checked, so that an edit whose reply was lost can be repeated.
+  if (names.every((name) => edit[name] === before[name])) return before;
   if (version !== undefined && version !== before.version)
     throw because('version_conflict', 'machine_changed');
-  const names = Object.keys(edit) as (keyof typeof edit)[];
-  if (names.every((name) => edit[name] === before[name])) return before;
 
   const changes = { ...edit, version: before.version + 1 };
   await tx.sql.updateTable('machines').set(changes).where('id', '=', id).execute();

@@ -1,11 +1,3 @@
-import { listNotifications, readNotifications } from './inbox';
-import { waitForChanges } from './long-poll';
-import { listUnreadNotes, readNotes } from './unread-notes';
-
-export const notificationHandlers = {
-  listNotifications,
-  readNotifications,
-  listUnreadNotes,
-  readNotes,
-  waitForChanges,
-};
+export { listNotifications, readNotifications } from './inbox';
+export { waitForChanges } from './long-poll';
+export { listUnreadNotes, readNotes } from './unread-notes';

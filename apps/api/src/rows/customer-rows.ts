@@ -3,6 +3,8 @@ import {
   type CustomerDetail,
   isRough,
   type Machine,
+  type Task,
+  taskCustomerSchema,
   toInstant,
 } from '@dispatch/domain';
 import type { Selectable } from 'kysely';
@@ -38,6 +40,10 @@ export function toCustomer(row: Selectable<Tables['customers']>): Customer {
   };
 }
 
+export function toTaskCustomer(customer: Customer): Task['customer'] {
+  return { ...taskCustomerSchema.parse(customer), isDeleted: false };
+}
+
 export async function findCustomer(
   sql: Sql,
   id: string,
@@ -49,16 +55,22 @@ export async function findCustomer(
     : undefined;
 }
 
-export function machinesOf(sql: Sql, customerId: string): Promise<Machine[]> {
+export function findMachine(sql: Sql, id: string): Promise<Machine | undefined> {
   return sql
     .selectFrom('machines')
     .select(MACHINE_COLUMNS)
-    .where('customerId', '=', customerId)
+    .where('id', '=', id)
     .where(IS_CURRENT)
-    .orderBy('seq')
-    .execute();
+    .executeTakeFirst();
 }
 
 export async function withMachines(sql: Sql, customer: Customer): Promise<CustomerDetail> {
-  return { ...customer, machines: await machinesOf(sql, customer.id) };
+  const machines = await sql
+    .selectFrom('machines')
+    .select(MACHINE_COLUMNS)
+    .where('customerId', '=', customer.id)
+    .where(IS_CURRENT)
+    .orderBy('seq')
+    .execute();
+  return { ...customer, machines };
 }

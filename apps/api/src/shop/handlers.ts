@@ -3,9 +3,9 @@ import { commit } from '../context/commit';
 import type { Handler } from '../context/handler';
 import { readShop, requireOnePhone } from '../rows/shop-rows';
 
-const getShop: Handler<'getShop'> = ({ db }) => readShop(db.sql);
+export const getShop: Handler<'getShop'> = ({ db }) => readShop(db.sql);
 
-const editShop: Handler<'editShop'> = (context, { body }) =>
+export const editShop: Handler<'editShop'> = (context, { body }) =>
   commit(context, async ({ sql, announce }) => {
     await sql
       .updateTable('shop')
@@ -19,5 +19,3 @@ const editShop: Handler<'editShop'> = (context, { body }) =>
     for (const { id } of await technicians.execute()) announce(id, 'team');
     return readShop(sql);
   });
-
-export const shopHandlers = { getShop, editShop };

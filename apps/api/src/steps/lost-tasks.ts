@@ -1,11 +1,4 @@
-import {
-  type Customer,
-  DAY,
-  scheduleProblem,
-  type Task,
-  taskCustomerSchema,
-  timeOrNull,
-} from '@dispatch/domain';
+import { type Customer, DAY, scheduleProblem, type Task, timeOrNull } from '@dispatch/domain';
 import { v5 as idFromName } from 'uuid';
 import { raiseAttention } from '../attention/entries';
 import type { Transaction } from '../context/commit';
@@ -14,7 +7,7 @@ import { createCustomer } from '../customers/editor';
 import type { Sql } from '../database/database';
 import type { Tables } from '../database/tables';
 import { found, invalidAt } from '../foundation/request-error';
-import { findCustomer } from '../rows/customer-rows';
+import { findCustomer, toTaskCustomer } from '../rows/customer-rows';
 import { findTask } from '../rows/task-rows';
 import { saveDetails } from '../tasks/edit-task';
 import { unassignedTask } from '../tasks/new-task';
@@ -43,17 +36,13 @@ async function customerFor(tx: Transaction, caller: Caller, lost: LostTask): Pro
   return createCustomer(tx, caller, { ...lost.customer, id, pinPrecision: 'area' });
 }
 
-function taskCustomerOf(customer: Customer): Task['customer'] {
-  return { ...taskCustomerSchema.parse(customer), isDeleted: false };
-}
-
 async function recreateTask(tx: Transaction, lost: LostTask, customer: Customer): Promise<Task> {
   const problem = scheduleProblem(lost);
   if (problem) throw invalidAt('scheduledTime', problem);
   // No entry may be older than its task, so the task keeps its first age.
   const claimed = timeOrNull(lost.createdAt) ?? tx.now;
   const createdAt = Math.max(tx.now - OLDEST_MS, Math.min(claimed, tx.now));
-  return (await insertTask(tx, unassignedTask(createdAt, lost, taskCustomerOf(customer)))).task;
+  return (await insertTask(tx, unassignedTask(createdAt, lost, toTaskCustomer(customer)))).task;
 }
 
 function handInsOf(sql: Sql, lostTaskId: string): Promise<Tables['handIns'][]> {
@@ -73,8 +62,6 @@ export async function recoverTask(tx: Transaction, caller: Caller, lost: LostTas
   const isHandedIn = handIns.some(({ technicianId }) => technicianId === caller.id);
   if (isHandedIn || (stored?.task.id === lost.id && (await everHeld(sql, caller.id, stored.task))))
     return;
-  // Refused work brings a deleted task back with its customer, which a phone's word must not do.
-  if (stored?.isDeleted && stored.task.customer.isDeleted) return;
 
   const keepsCustomer = stored && (stored.isDeleted || !lost.customer);
   const customer = keepsCustomer ? null : await customerFor(tx, caller, lost);
@@ -129,7 +116,7 @@ export async function followHandIn(
   if (isCompletion && isUntouched && customer && customerId !== task.customerId) {
     const moved = {
       customerId,
-      customer: taskCustomerOf(customer),
+      customer: toTaskCustomer(customer),
       machineId: null,
       machine: null,
     };

@@ -4,6 +4,7 @@ import {
   type Reply,
   stopKeyOf,
   type Task,
+  taskFor,
 } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Call, Caller } from '../context/handler';
@@ -54,7 +55,7 @@ export async function readWork(
       ...open,
       ...closed.slice(0, history).map(toTask),
       ...(hasOlderHistory ? await doneAtStops(sql, caller.id, open) : []),
-    ].map((task) => [task.id, task]),
+    ].map((task) => [task.id, taskFor(caller, task)]),
   );
   const events = await timelinesOf(sql, caller, [...tasks.keys()]);
   return { tasks: [...tasks.values()], events, hasOlderHistory };

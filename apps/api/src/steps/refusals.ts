@@ -1,16 +1,7 @@
-import {
-  type ErrorValues,
-  isOpen,
-  type Problem,
-  type Task,
-  type TaskEvent,
-} from '@dispatch/domain';
+import { type ErrorValues, type Problem, type TaskEvent } from '@dispatch/domain';
 import { raiseRefusal } from '../attention/entries';
-import { ADMINS } from '../context/change-feed';
-import type { Transaction } from '../context/commit';
 import { RequestError } from '../foundation/request-error';
 import { notify } from '../notifications/inbox';
-import { refreshTasksOf } from '../tasks/customer-change';
 import { announceTask, setDeleted } from '../tasks/save-task';
 import { customerIdAt, type Entry, insertEvent } from '../tasks/timeline';
 import { wasRecoveredFrom } from './lost-tasks';
@@ -40,19 +31,6 @@ async function workCustomerId({ tx, stored: { task }, step }: StepRequest): Prom
   return step.customerId ?? customerIdAt(tx.sql, task, version);
 }
 
-/** A customer with an open task is never hidden, so they come back with it. */
-async function bringBack(tx: Transaction, task: Task): Promise<void> {
-  await setDeleted(tx, task, false);
-  if (!isOpen(task.status) || !task.customer.isDeleted) return;
-  await tx.sql
-    .updateTable('customers')
-    .set({ deletedAt: null })
-    .where('id', '=', task.customerId)
-    .execute();
-  await refreshTasksOf(tx, task.customerId, { hasNewWords: true });
-  tx.announce(ADMINS, 'customers');
-}
-
 /**
  * The task stays as it is, but the work is kept on its timeline and the admins are told. Its
  * position is not kept, since the visit was never the technician's to make.
@@ -67,7 +45,7 @@ export async function refuse(
   if (step.kind === 'status' && !step.id) return refusalError(request, code, values);
 
   const { task } = stored;
-  if (stored.isDeleted) await bringBack(tx, task);
+  if (stored.isDeleted) await setDeleted(tx, task, false);
   const toStatus = step.kind === 'status' ? step.toStatus : null;
   await insertEvent(tx, task, caller, 'refused', {
     ...entry,

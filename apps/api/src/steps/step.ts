@@ -1,4 +1,4 @@
-import { type Reply, settleTime, type Task, timeOrNull } from '@dispatch/domain';
+import { type Reply, settleTime, type Task, taskFor, timeOrNull } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Call, Caller } from '../context/handler';
 import { RequestError } from '../foundation/request-error';
@@ -20,15 +20,15 @@ export interface StepRequest<Kind extends Step = Step> {
 export type Verdict = Reply<'transition'> | RequestError;
 
 export function taskForCaller({ caller, stored }: StepRequest): Task | null {
-  return isVisibleTo(caller, stored) ? stored.task : null;
+  return isVisibleTo(caller, stored) ? taskFor(caller, stored.task) : null;
 }
 
 export function holdsTask({ caller, stored: { task } }: StepRequest): boolean {
   return task.technicianId === caller.id && task.status !== 'cancelled';
 }
 
-export function resumable({ stored: { task } }: StepRequest): RequestError {
-  return new RequestError('version_conflict', { resumable: true, task });
+export function resumable(request: StepRequest): RequestError {
+  return new RequestError('version_conflict', { resumable: true, task: taskForCaller(request) });
 }
 
 /** The step's id, note and time, the last held between `notBefore` and now. */

@@ -1,4 +1,4 @@
-import { type Status, STATUSES, taskNumberIn } from '@dispatch/domain';
+import { type Status, STATUSES, taskFor, taskNumberIn } from '@dispatch/domain';
 import type { Context } from '../context/context';
 import type { Handler } from '../context/handler';
 import { pageOf, readCursor, seqCursor } from '../foundation/paging';
@@ -30,7 +30,7 @@ export const listTasks: Handler<'listTasks'> = async (context, { caller, query }
   const { rows, nextCursor } = pageOf([...numbered, ...others], limit, ({ seq }) =>
     seq === number ? (others[0]?.seq ?? 0) + 1 : seq,
   );
-  return { tasks: rows.map(toTask), nextCursor };
+  return { tasks: rows.map((row) => taskFor(caller, toTask(row))), nextCursor };
 };
 
 async function countByStatus(
@@ -57,7 +57,7 @@ export const countTasks: Handler<'countTasks'> = async (context, { query }) => {
 };
 
 export const getTask: Handler<'getTask'> = async ({ db }, { caller, id }) =>
-  (await loadVisibleTask(db.sql, caller, id)).task;
+  taskFor(caller, (await loadVisibleTask(db.sql, caller, id)).task);
 
 export const listEvents: Handler<'listEvents'> = ({ db }, { caller, id }) =>
   db.snapshot(async (sql) => {

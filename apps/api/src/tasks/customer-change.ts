@@ -1,7 +1,8 @@
-import { type Customer, describeMachine, type Machine, taskCustomerSchema } from '@dispatch/domain';
+import { type Customer, describeMachine, type Machine } from '@dispatch/domain';
 import { ADMINS } from '../context/change-feed';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
+import { toTaskCustomer } from '../rows/customer-rows';
 import { openTasksOf } from '../rows/task-rows';
 import { refoldTasks } from './derived';
 import { saveDetails } from './edit-task';
@@ -11,10 +12,8 @@ import { notifyOfChanges, type TaskChange } from './notifications';
 export async function refreshTasksOf(
   tx: Transaction,
   customerId: string,
-  { hasNewWords = false, isDeleted = false } = {},
+  { isDeleted = false } = {},
 ): Promise<void> {
-  if (hasNewWords || isDeleted)
-    await refoldTasks(tx.sql, { column: 'tasks.customerId', id: customerId });
   // A deleted customer has only closed tasks, whose copies on the phones must lose phone and notes.
   const holders = await tx.sql
     .selectFrom('tasks')
@@ -37,15 +36,12 @@ export async function recordCustomerChange(
   const hasMoved = (['addressText', 'lat', 'lon'] as const).some(
     (key) => before[key] !== after[key],
   );
-  const customer = { ...taskCustomerSchema.parse(before), isDeleted: false };
+  const customer = toTaskCustomer(before);
   const changes: TaskChange[] = [];
   for (const { task } of hasMoved ? await openTasksOf(tx.sql, 'customerId', after.id) : [])
     changes.push(await saveDetails(tx, by, { ...task, customer }, task));
   await notifyOfChanges(tx, by, changes);
-  const hasNewWords = (['name', 'addressText', 'phone'] as const).some(
-    (key) => before[key] !== after[key],
-  );
-  await refreshTasksOf(tx, after.id, { hasNewWords });
+  await refreshTasksOf(tx, after.id);
 }
 
 /** Call this after saving a machine. Another brand, model or serial is an edit of its open tasks. */
@@ -61,6 +57,6 @@ export async function recordMachineChange(
     if (task.machineId === after.id)
       changes.push(await saveDetails(tx, by, { ...task, machine: before }, task));
   await notifyOfChanges(tx, by, changes);
-  if (isRenamed) await refoldTasks(tx.sql, { column: 'machineId', id: after.id });
+  if (isRenamed) await refoldTasks(tx.sql, after.id);
   await refreshTasksOf(tx, after.customerId);
 }

@@ -48,13 +48,10 @@ export async function refreshRepairsOf(tx: Transaction, machineId: string): Prom
   for (const { technicianId } of holders) tx.announce(technicianId, 'tasks');
 }
 
-/** Renews the words of a customer's or a machine's tasks, or with no owner, of all tasks. */
-export async function refoldTasks(
-  sql: Sql,
-  owner?: { column: 'tasks.customerId' | 'machineId'; id: string },
-): Promise<void> {
+/** Renews the words of a machine's tasks, or with none given, of all tasks. */
+export async function refoldTasks(sql: Sql, machineId?: string): Promise<void> {
   const all = selectTasks(sql).orderBy('tasks.seq').limit(BATCH_SIZE);
-  const select = owner ? all.where(owner.column, '=', owner.id) : all;
+  const select = machineId ? all.where('machineId', '=', machineId) : all;
   const batches = readInBatches<TaskRow>((last) =>
     select.where('tasks.seq', '>', last?.seq ?? 0).execute(),
   );

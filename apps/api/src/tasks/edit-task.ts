@@ -9,7 +9,7 @@ import {
 } from '@dispatch/domain';
 import type { Transaction } from '../context/commit';
 import type { Caller } from '../context/handler';
-import { errorAt, RequestError } from '../foundation/request-error';
+import { errorAt, invalidAt, RequestError } from '../foundation/request-error';
 import type { StoredTask } from '../rows/task-rows';
 import type { TaskChange } from './notifications';
 import { requireCustomer, requireMachine, requireTechnician } from './references';
@@ -95,6 +95,9 @@ export async function applyTaskEdit(
     edited.machine = await requireMachine(tx.sql, edited.customerId, edited.machineId);
 
   if (outcome.changesAssignment) {
+    // Refused work brings a deleted task back, even one whose customer is deleted too.
+    if (technicianId && edited.customer.isDeleted)
+      throw invalidAt('customerId', 'unknown_customer');
     const technician =
       technicianId === task.technicianId
         ? task.technician

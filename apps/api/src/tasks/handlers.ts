@@ -1,27 +1,7 @@
-import { bookAgain, createTasks, moveTasks } from './batches';
-import { countTasks, getTask, listEvents, listTasks } from './board';
-import { countJobsBefore, getDay, getWeek } from './day';
-import { acceptWork, createTask, deleteTask, editTask } from './editor';
-import { listRepairs } from './repairs';
-import { listUsualTitles } from './usual-titles';
-import { listWorkloads } from './workload';
-
-export const taskHandlers = {
-  acceptWork,
-  bookAgain,
-  countJobsBefore,
-  countTasks,
-  createTask,
-  createTasks,
-  deleteTask,
-  editTask,
-  getDay,
-  getTask,
-  getWeek,
-  listEvents,
-  listRepairs,
-  listTasks,
-  listUsualTitles,
-  listWorkloads,
-  moveTasks,
-};
+export { bookAgain, createTasks, moveTasks } from './batches';
+export { countTasks, getTask, listEvents, listTasks } from './board';
+export { countJobsBefore, getDay, getWeek } from './day';
+export { acceptWork, createTask, deleteTask, editTask } from './editor';
+export { listRepairs } from './repairs';
+export { listUsualTitles } from './usual-titles';
+export { listWorkloads } from './workload';

@@ -1,8 +1,7 @@
-import { positionOf, type Task, taskCustomerSchema } from '@dispatch/domain';
-import { IS_CURRENT } from '../database/current';
+import { positionOf, type Task } from '@dispatch/domain';
 import type { Sql } from '../database/database';
 import { conflictAt, invalidAt } from '../foundation/request-error';
-import { findCustomer, MACHINE_COLUMNS } from '../rows/customer-rows';
+import { findCustomer, findMachine, toTaskCustomer } from '../rows/customer-rows';
 import { findUserRow } from '../rows/user-rows';
 
 // Each function loads a record that a task is about to refer to, or refuses at the form's field.
@@ -11,7 +10,7 @@ export async function requireCustomer(sql: Sql, id: string): Promise<Task['custo
   const customer = await findCustomer(sql, id);
   if (!customer) throw invalidAt('customerId', 'unknown_customer');
   if (!positionOf(customer)) throw conflictAt('customerId', 'customer_has_no_pin');
-  return { ...taskCustomerSchema.parse(customer), isDeleted: false };
+  return toTaskCustomer(customer);
 }
 
 export async function findListedMachine(
@@ -19,13 +18,7 @@ export async function findListedMachine(
   customerId: string,
   id: string | null,
 ): Promise<Task['machine']> {
-  if (!id) return null;
-  const machine = await sql
-    .selectFrom('machines')
-    .select(MACHINE_COLUMNS)
-    .where('id', '=', id)
-    .where(IS_CURRENT)
-    .executeTakeFirst();
+  const machine = id ? await findMachine(sql, id) : null;
   return machine?.customerId === customerId ? machine : null;
 }
 

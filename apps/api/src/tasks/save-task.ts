@@ -3,7 +3,6 @@ import {
   isOpen,
   searchTextOf,
   type Task,
-  taskCustomerSchema,
   toInstant,
   timeOrNull,
 } from '@dispatch/domain';
@@ -14,7 +13,7 @@ import type { Transaction } from '../context/commit';
 import type { Tables } from '../database/tables';
 import { because, RequestError } from '../foundation/request-error';
 import { ADMINS } from '../context/change-feed';
-import { findCustomer } from '../rows/customer-rows';
+import { findCustomer, toTaskCustomer } from '../rows/customer-rows';
 import type { StoredTask } from '../rows/task-rows';
 import { earlierRepairsOf, refreshRepairsOf, repairsColumn } from './derived';
 
@@ -111,7 +110,7 @@ export async function saveTask(
     // A closed task shows its customer as they were, and an open one as they are now.
     const customer = await findCustomer(tx.sql, after.customerId);
     if (!customer) throw because('illegal_transition', 'customer_deleted');
-    after.customer = { ...taskCustomerSchema.parse(customer), isDeleted: false };
+    after.customer = toTaskCustomer(customer);
   }
   if (
     isReopened ||

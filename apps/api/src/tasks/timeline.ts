@@ -156,9 +156,3 @@ export async function insertEvent(
 export async function loadEvent(sql: Sql, viewer: Actor, id: string): Promise<TaskEvent> {
   return toEvent(found(await findEvent(sql, id)), viewer);
 }
-
-/** As `insertEvent`, and returns the entry as its author reads it. */
-export async function appendEvent(...args: Parameters<typeof insertEvent>): Promise<TaskEvent> {
-  const [tx, , by] = args;
-  return loadEvent(tx.sql, by, await insertEvent(...args));
-}

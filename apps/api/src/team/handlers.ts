@@ -1,10 +1,2 @@
-import { invite, renewLink, withdrawInvite } from './invites';
-import { editMember, listTeam } from './members';
-
-export const teamHandlers = {
-  invite,
-  listTeam,
-  renewLink,
-  setMemberState: editMember,
-  withdrawInvite,
-};
+export { invite, renewLink, withdrawInvite } from './invites';
+export { editMember as setMemberState, listTeam } from './members';

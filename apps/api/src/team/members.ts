@@ -22,13 +22,11 @@ export const listTeam: Handler<'listTeam'> = async ({ db, now }) => {
     .execute();
   const withLink = new Set(links.map(({ userId }) => userId));
   return {
-    members: users
-      .sort(byName)
-      .map((user) => ({
-        ...toUser(user),
-        openTaskCount: held.get(user.id) ?? 0,
-        isInviteExpired: user.state === 'invited' && !withLink.has(user.id),
-      })),
+    members: users.sort(byName).map((user) => ({
+      ...toUser(user),
+      openTaskCount: held.get(user.id) ?? 0,
+      isInviteExpired: user.state === 'invited' && !withLink.has(user.id),
+    })),
   };
 };
 
@@ -57,19 +55,19 @@ async function checkEdit(
 export async function applyMemberEdit(
   tx: Transaction,
   id: string,
-  edit: MemberEdit,
+  { version: basedOn, ...edit }: MemberEdit,
 ): Promise<User> {
   const before = found(await findUserRow(tx.sql, 'id', id));
-  if ((edit.version ?? before.version) !== before.version)
-    throw because('version_conflict', 'member_changed');
   // A last day alone gives an absence that has begun.
   const after: UserRow = { ...before, ...('awayUntil' in edit && { awayFrom: null }), ...edit };
   // Someone who never chose a password is still only invited.
   if (after.state === 'active' && !after.passwordHash) after.state = 'invited';
+  // Before the version is checked, so that an edit whose reply was lost can be repeated.
+  if (isDeepStrictEqual(after, before)) return toUser(before);
+  if (basedOn !== undefined && basedOn !== before.version)
+    throw because('version_conflict', 'member_changed');
   const openTasks = await openTasksOf(tx.sql, 'technicianId', id);
   await checkEdit(tx, before, after, openTasks);
-
-  if (isDeepStrictEqual(after, before)) return toUser(before);
 
   after.version += 1;
   const { name, email, phone, role, state, awayFrom, awayUntil, language, version } = after;

@@ -1,5 +1,3 @@
-import { listLive } from './live';
-import { sendPings } from './pings';
-import { getTrail } from './trail';
-
-export const trackingHandlers = { getTrail, listLive, sendPings };
+export { listLive } from './live';
+export { sendPings } from './pings';
+export { getTrail } from './trail';

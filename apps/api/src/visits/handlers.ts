@@ -1,5 +1,3 @@
-import { exportTasks } from './export';
-import { listVisits } from './read';
-import { listWorkTotals } from './totals';
-
-export const visitHandlers = { exportTasks, listVisits, listWorkTotals };
+export { exportTasks } from './export';
+export { listVisits } from './read';
+export { listWorkTotals } from './totals';

@@ -1,49 +1,50 @@
 import type { Task } from './task';
 
 /**
+ * - shown: its technician may read it. Any other needs a blank value in `taskFor`.
  * - edited: an admin sets it.
  * - announced: its change goes on the timeline, and its technician is told.
  * - copied: a task that is booked again starts with it.
  * - recovered: a phone hands it in when a restore has lost the task.
  * - searched: the task is found by it.
  */
-type Use = 'edited' | 'announced' | 'copied' | 'recovered' | 'searched';
+type Use = 'shown' | 'edited' | 'announced' | 'copied' | 'recovered' | 'searched';
 
 /** A new field of a task must be entered here. The compiler then asks for what its uses need. */
 const TASK_FIELDS = {
-  id: ['recovered'],
-  number: [],
-  title: ['edited', 'announced', 'copied', 'recovered', 'searched'],
-  description: ['edited', 'announced', 'copied', 'recovered', 'searched'],
-  type: ['edited', 'announced', 'copied', 'recovered'],
-  priority: ['edited', 'announced', 'copied', 'recovered'],
-  scheduledFor: ['edited', 'announced', 'recovered'],
-  scheduledTime: ['edited', 'announced', 'copied', 'recovered'],
-  plannedMinutes: ['edited', 'copied', 'recovered'],
-  showsEarlierRepairs: ['edited', 'copied'],
-  earlierRepairs: [],
-  machineId: ['edited', 'copied'],
-  machineText: ['edited', 'copied', 'recovered', 'searched'],
-  machine: ['announced', 'searched'],
-  customerId: ['edited', 'copied'],
-  customer: ['announced', 'recovered', 'searched'],
-  technicianId: ['edited'],
-  technician: [],
-  lastVisit: [],
-  followsTaskId: [],
-  status: [],
-  resolutionNote: ['searched'],
-  pauseReason: ['searched'],
-  cancelReason: [],
+  id: ['shown', 'recovered'],
+  number: ['shown'],
+  title: ['shown', 'edited', 'announced', 'copied', 'recovered', 'searched'],
+  description: ['shown', 'edited', 'announced', 'copied', 'recovered', 'searched'],
+  type: ['shown', 'edited', 'announced', 'copied', 'recovered'],
+  priority: ['shown', 'edited', 'announced', 'copied', 'recovered'],
+  scheduledFor: ['shown', 'edited', 'announced', 'recovered'],
+  scheduledTime: ['shown', 'edited', 'announced', 'copied', 'recovered'],
+  plannedMinutes: ['shown', 'edited', 'copied', 'recovered'],
+  showsEarlierRepairs: ['shown', 'edited', 'copied'],
+  earlierRepairs: ['shown'],
+  machineId: ['shown', 'edited', 'copied'],
+  machineText: ['shown', 'edited', 'copied', 'recovered', 'searched'],
+  machine: ['shown', 'announced', 'searched'],
+  customerId: ['shown', 'edited', 'copied'],
+  customer: ['shown', 'announced', 'recovered', 'searched'],
+  technicianId: ['shown', 'edited'],
+  technician: ['shown'],
+  lastVisit: ['shown'],
+  followsTaskId: ['shown'],
+  status: ['shown'],
+  resolutionNote: ['shown', 'searched'],
+  pauseReason: ['shown', 'searched'],
+  cancelReason: ['shown'],
   declineReason: [],
-  createdAt: ['recovered'],
-  updatedAt: [],
-  completedAt: [],
-  seenAt: [],
-  version: [],
-  assignedVersion: [],
-  assignmentId: [],
-  editedVersion: [],
+  createdAt: ['shown', 'recovered'],
+  updatedAt: ['shown'],
+  completedAt: ['shown'],
+  seenAt: ['shown'],
+  version: ['shown'],
+  assignedVersion: ['shown'],
+  assignmentId: ['shown'],
+  editedVersion: ['shown'],
 } as const satisfies Record<keyof Task, readonly Use[]>;
 
 export type FieldThatIs<U extends Use> = {

@@ -1,10 +1,16 @@
 import type { FieldChange, TaskEvent } from '../records/event';
-import { pick } from '../records/task-fields';
+import type { Task } from '../records/task';
+import { fieldsThatAre, pick } from '../records/task-fields';
+import type { Actor } from './rules';
 
-// A technician reads every field of a task that they hold, so the record has nothing that is for
-// admins alone. Its timeline has.
+const SHOWN_OF_TASK = fieldsThatAre('shown');
 
-const SHOWN = [
+/** All that someone may read of a task that is in their scope. An admin reads the whole. */
+export function taskFor(viewer: Actor, task: Task): Task {
+  return viewer.role === 'admin' ? task : { ...pick(task, SHOWN_OF_TASK), declineReason: null };
+}
+
+const SHOWN_OF_ENTRY = [
   'id',
   'taskId',
   'kind',
@@ -36,5 +42,12 @@ export function technicianView(event: TaskEvent, technicianId: string, switchedA
   const changes = event.changes.filter(
     ({ field }) => event.version > switchedAt || !ABOUT_CUSTOMER.includes(field),
   );
-  return { ...pick(event, SHOWN), lat, lon, distanceToPinM, changes, workCustomerId: null };
+  return {
+    ...pick(event, SHOWN_OF_ENTRY),
+    lat,
+    lon,
+    distanceToPinM,
+    changes,
+    workCustomerId: null,
+  };
 }

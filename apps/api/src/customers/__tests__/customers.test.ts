@@ -205,6 +205,8 @@ onBothEngines((open) => {
 
     expect(await edit({ version, serial: '41' })).toMatchObject({ version });
     expect(await edit({ version, notes: 'Line 3' })).toMatchObject({ version: version + 1 });
+    // As after a lost reply.
+    expect(await edit({ version, notes: 'Line 3' })).toMatchObject({ version: version + 1 });
     expect(await edit({ version, serial: '43' })).toMatchObject({ code: 'version_conflict' });
     await edit({ serial: '42' });
     expect(await shop.task(task)).toMatchObject({

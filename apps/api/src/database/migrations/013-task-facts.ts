@@ -4,7 +4,8 @@ import { keyType, type Migration, runScript } from './migration';
 
 function schema(engine: Engine): string {
   // SQLite scans this index twice as fast as the table. PostgreSQL's index rows cannot be so long.
-  const forSearch = engine === 'sqlite' ? ', "deletedAt", "technicianId", search' : '';
+  const forSearch =
+    engine === 'sqlite' ? ', "deletedAt", "technicianId", "customerId", search' : '';
   return `
     create table "derivedFormat" (version integer not null);
     alter table events drop column "refusalMessage";

@@ -205,7 +205,15 @@ onBothEngines((open) => {
     await technician.call('recoverTask', lostTask({ customer }));
     await technician.call('recoverTask', lostTask({ id: deleted.id }));
     expect(await shop.admin.outcome('getTask', deleted)).toBe('not_found');
-    await technician.step(deleted, 'accepted');
+    const work = { note: 'New belt', customerId: id };
+    expect((await technician.step(deleted, 'completed', work)).body).toMatchObject({
+      code: 'task_lost',
+      task: null,
+    });
+    const [entry] = (await shop.admin.call('listAttention')).items.filter(({ note }) => note);
+    const body = { version: entry!.task.version, eventId: entry!.acceptableEventId };
+    await shop.admin.call('acceptWork', { id: deleted.id, body });
+    expect((await technician.call('getTask', deleted)).customer.notes).toBeNull();
     expect(await shop.admin.outcome('getCustomer', { id })).toBe('not_found');
     expect((await technician.call('getTask', done)).customer.notes).toBeNull();
 

@@ -205,7 +205,7 @@ onBothEngines((open) => {
     expect((await technician.step(accepted, 'en_route', { id })).body).toMatchObject(blocked);
   });
 
-  test('refused work brings a deleted task and its deleted customer back into view', async () => {
+  test('refused work brings a deleted task back into view, and leaves its customer deleted', async () => {
     const { shop, admin, technician, task } = await assigned();
     await shop.edit(task, { technicianId: null });
     await admin.call('deleteTask', task);
@@ -216,7 +216,16 @@ onBothEngines((open) => {
     expect((await technician.step(task, 'accepted')).body.code).toBe('version_conflict');
     expect((await admin.call('listTasks')).tasks).toMatchObject([{ id: task.id }]);
     expect((await admin.call('countTasks')).counts.unassigned).toBe(1);
-    expect(await admin.outcome('getCustomer', { id: task.customerId })).toBe('ok');
+    expect(await admin.outcome('getCustomer', { id: task.customerId })).toBe('not_found');
+
+    const body = { version: (await shop.task(task)).version, technicianId: technician.id };
+    expect((await admin.try('editTask', { id: task.id, body })).body.fields).toEqual({
+      customerId: 'This customer was deleted or does not exist',
+    });
+    const customerId = (await shop.addCustomer()).id;
+    expect(await admin.outcome('editTask', { id: task.id, body: { ...body, customerId } })).toBe(
+      'ok',
+    );
   });
 
   test("a former holder's note reaches the admin, and a stranger's does not", async () => {

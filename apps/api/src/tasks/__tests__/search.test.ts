@@ -75,6 +75,21 @@ onBothEngines((open) => {
     expect(await numbers(shop.admin, { due: 'paused' })).toEqual([paused.number]);
   });
 
+  test("a customer's new name and second number find their tasks, and rewrite none", async () => {
+    const shop = await open();
+    const done = await shop.addTask(await shop.hire(), { status: 'completed' });
+    const rows = () => shop.server.context.db.sql.selectFrom('tasks').selectAll().execute();
+    const before = await rows();
+    const body = { name: 'Hem and Co', notes: 'Workshop: 089 555 0199' };
+    await shop.admin.call('editCustomer', { id: done.customerId, body });
+
+    expect(await rows()).toEqual(before);
+    for (const q of ['hem stitches', '089 5550199']) {
+      expect(await numbers(shop.admin, { q }), q).toEqual([done.number]);
+      expect(matchesTask(await shop.task(done), q), q).toBe(true);
+    }
+  });
+
   test('a search that every task matches gives the same lists and counts as no search', async () => {
     const shop = await open();
     const crew = [await shop.hire(), await shop.hire('Technician B')];

@@ -51,6 +51,8 @@ onBothEngines((open) => {
     expect(stale.body.code).toBe('version_conflict');
     const fresh = await edit(shop, technician, { name: 'Technician Z', version: own.version });
     expect(fresh.body).toMatchObject({ phone: '555 0100', version: own.version + 1 });
+    const repeated = await edit(shop, technician, { name: 'Technician Z', version: own.version });
+    expect(repeated.body).toEqual(fresh.body);
   });
 
   test('an absence runs forwards and has an end, and a last day alone begins it now', async () => {
