@@ -35,6 +35,12 @@ test('set-up fills the shop from the browser, and the admin edits it', async ({
   await expect(text(desk, /United States.*miles/)).toBeVisible();
   await inspector(desk, 'desk')('shop', text(desk, /^41\.88/));
   expect(asked.join()).not.toContain(server.setupToken);
+  await expect.soft(desk.getByRole('link', { name: /^41\.88/ })).toHaveCount(0);
+  await button(desk, 'Back').click();
+  await tab(desk, 'Customers').click();
+  await button(desk, 'New customer').click();
+  await expect(text(desk, /^\d+ (ft|mi)$/)).toBeVisible();
+  await button(desk, 'Profile').click();
 
   await button(desk, 'Edit shop').click();
   await field(desk, 'Coordinates or maps link').fill('48.137, 11.575');

@@ -117,6 +117,20 @@ test('a full day fits a laptop, and is dispatched by drag, tick box and keyboard
     await desk.goBack();
   });
 
+  await test.step('a slot under the pane is brought out, and joins what has been typed', async () => {
+    await button(desk, 'New task').click();
+    await field(desk, 'Title').fill('Caller on the line');
+    await button(desk, 'Later hours').click();
+    await check('later-hours', button(desk, 'Earlier hours'));
+    const slot = await pointAt(desk, c, 17);
+    await desk.mouse.click(slot.x, slot.y);
+    await expect(field(desk, 'Time')).toHaveValue('17:00');
+    await expect(field(desk, 'Title')).toHaveValue('Caller on the line');
+    await expect(button(desk, 'Technician C')).toHaveAttribute('aria-pressed', 'true');
+    await button(desk, 'Back').click();
+    await button(desk, 'Discard').click();
+  });
+
   await test.step('a visit under way is asked about', async () => {
     await row(desk, b.jobs[1]).dragTo(lane(desk, 'unassigned'));
     await expect(sheet(desk)).toContainText('Technician B is already en route');
@@ -176,9 +190,9 @@ test('a slip costs no acceptance, and a move that waits is never lost', async ({
   const [a, b] = [await shop.hire('Technician A'), await shop.hire('Technician B')];
   const today = dayAfter(shop);
   const tasks = [];
-  for (const scheduledTime of ['09:00', '10:00', '11:00', '12:00', '13:00'])
+  for (const scheduledTime of ['09:00', '10:00', '11:00', '12:00', '13:00', '14:00'])
     tasks.push(await shop.addTask(a, { scheduledFor: today, scheduledTime, status: 'accepted' }));
-  const [slipped, waited, closed, offline, signedOut] = tasks;
+  const [slipped, waited, closed, offline, signedOut, edited] = tasks;
   let desk = await open(shop.admin, { ...LAPTOP, path: DAY_PATH });
   async function give(task, to, hours) {
     await drag(desk, row(desk, task), await pointAt(desk, to, hours));
@@ -201,6 +215,18 @@ test('a slip costs no acceptance, and a move that waits is never lost', async ({
       version: slipped.version,
     });
     await tab(desk, 'Tasks').click();
+  });
+
+  await test.step('editing the task sends it, so that the edit does not outdate it', async () => {
+    await give(edited, b, 14);
+    await row(desk, edited).click();
+    await button(desk, 'Edit').click();
+    await field(desk, 'Title').fill('Loud motor');
+    await desk.keyboard.press('Enter');
+    await expect
+      .poll(() => shop.task(edited), AFTER_UNDO)
+      .toMatchObject({ title: 'Loud motor', technicianId: b.id });
+    await button(desk, 'Back').click();
   });
 
   await test.step('closing the tab sends it', async () => {
@@ -307,5 +333,12 @@ test('on a phone the lanes stack, a round is one stop, and a selection is booked
     const booked = round.filter((task) => task !== round[1]).map(({ id }) => id);
     expect(tasks.map(({ followsTaskId }) => followsTaskId).sort()).toEqual(booked.sort());
     expect(day > dayAfter(shop, 179) && day < dayAfter(shop, 186)).toBe(true);
+  });
+
+  await test.step('what is left of a round gets its time in one go', async () => {
+    await button(phone, 'Any time · 1 h').tap();
+    await choice(phone, '2:30').tap();
+    await expect(sheet(phone)).toHaveCount(0);
+    for (const task of round.slice(3)) expect((await shop.task(task)).scheduledTime).toBe('14:30');
   });
 });

@@ -36,6 +36,7 @@ for (const [width, viewport] of Object.entries({
     await busy.move(done, 'completed');
     await shop.addTask(busy, { status: 'on_site', title: 'Loud motor' });
     await shop.addVisit(driving);
+    const soon = await shop.addTask(sick, { priority: 'urgent' });
     await shop.addTask(sick);
     await sick.call('editProfile', { body: { hasAlerts: false } });
 
@@ -68,6 +69,7 @@ for (const [width, viewport] of Object.entries({
 
     await card(page, sick).click();
     await expect(text(page, 'Their phone does not ring')).toBeVisible();
+    await expect.soft(page.getByTestId(/^task-/).first()).toContainText(`#${soon.number}`);
     await button(page, 'Mark away').click();
     await field(page, 'Date').fill('2020-01-01');
     await button(page, 'Save').click();
@@ -128,6 +130,14 @@ test('a mistyped invite is corrected or withdrawn, and a new role reaches the op
   await button(desk, 'Save').click();
   await tab(phone, 'Team').click();
   await expect(card(phone, promoted)).toContainText('Admin');
+
+  for (const letter of 'CDEFGH') await shop.hire(`Technician ${letter}`);
+  await button(phone, 'Invite').click();
+  await field(phone, 'Name').fill('Technician Z');
+  await field(phone, 'E-mail').fill('z@example.com');
+  await button(phone, 'Send invite').click();
+  await button(phone, 'Done').click();
+  await expect(text(phone, 'z@example.com')).toBeInViewport();
 
   await card(phone, promoted).click();
   await button(phone, 'Edit').click();

@@ -8,19 +8,25 @@ interface Props {
   /** With nothing here, the line is left out. */
   children: ReactNode;
   color?: string;
+  /** Folds it, and lets its phone numbers be called. A serial or a position only looks like one. */
+  isTyped?: boolean;
 }
 
 /** One line of a record: a word, and its value beside it. */
-export function Fact({ label, children, color }: Props): ReactElement | null {
+export function Fact({ label, children, color = colors.ink, isTyped }: Props): ReactElement | null {
   if (!children) return null;
   return (
     <View style={styles.fact}>
       <Text style={styles.label}>{label}</Text>
       <View style={styles.value}>
-        {typeof children === 'string' ? (
-          <FoldedText style={{ color: color ?? colors.ink }}>{children}</FoldedText>
-        ) : (
+        {typeof children !== 'string' ? (
           children
+        ) : isTyped ? (
+          <FoldedText style={{ color }}>{children}</FoldedText>
+        ) : (
+          <Text selectable style={[fonts.body, { color }]}>
+            {children}
+          </Text>
         )}
       </View>
     </View>

@@ -65,16 +65,16 @@ export function formatLate(stopTasks: readonly Task[], nowMs: number): string | 
   return t`Late ${duration}`;
 }
 
-const METRES_IN = { foot: 0.3048, mile: 1609.344 };
+export const METRES_IN = { m: 1, km: 1000, ft: 0.3048, mi: 1609.344 };
 
 /** In kilometres or miles, as the shop's country has it. */
 export function formatDistance(metres: number): string {
   const isMiles = usesMiles(shopStore.getState());
-  const small = Math.round(isMiles ? metres / METRES_IN.foot : metres);
+  const small = Math.round(metres / METRES_IN[isMiles ? 'ft' : 'm']);
   const distance =
     small < 1000
       ? i18n.number(small)
-      : i18n.number(metres / (isMiles ? METRES_IN.mile : 1000), {
+      : i18n.number(metres / METRES_IN[isMiles ? 'mi' : 'km'], {
           minimumFractionDigits: 1,
           maximumFractionDigits: 1,
         });

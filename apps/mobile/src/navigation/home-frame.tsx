@@ -53,6 +53,14 @@ export function HomeFrame({
     },
     [navigation],
   );
+  const openOrUpdate = useCallback<HomeProps['open']>(
+    (...destination) => {
+      const [name, params = {}] = destination;
+      if (navigation.getState()?.routes.at(-1)?.name !== name) open(...destination);
+      else navigation.dispatch(CommonActions.setParams(params));
+    },
+    [navigation, open],
+  );
   const setParams = useCallback(
     (filters: Filters) =>
       navigation.dispatch({
@@ -112,7 +120,8 @@ export function HomeFrame({
           <View style={isSplit ? styles.list : surfaces.grow}>
             <CrashBoundary>
               <tab.Home
-                {...{ open, selectedId, params, setParams }}
+                {...{ open, openOrUpdate, selectedId, params, setParams }}
+                coveredWidth={front && !isSplit ? paneWidth : 0}
                 isNarrow={isSplit || !isDesk}
               />
             </CrashBoundary>

@@ -53,6 +53,10 @@ export function showNotifications(): NavigationAction {
 /** A tab's first screen. At a desk it sits outside the stack, so it is told how to navigate. */
 export interface HomeProps {
   open: (...destination: Destination) => void;
+  /** Like `open`, but if that screen is already in front, it keeps what it holds and gets the params. */
+  openOrUpdate: HomeProps['open'];
+  /** How much of the right side is under the pane. */
+  coveredWidth: number;
   /** The record that is open in the pane. */
   selectedId?: string;
   /** On a phone, and in the first half of a split tab. */

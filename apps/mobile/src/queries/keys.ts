@@ -13,7 +13,7 @@ export const keys = {
   stop: (key: string) => ['tasks', 'stop', key],
   events: (taskId: string) => ['tasks', 'events', taskId],
   hasNoTasks: ['tasks', 'none'],
-  visits: (taskId: string) => ['tasks', 'visits', taskId],
+  visits: (taskId: string, version: number) => ['tasks', 'visits', taskId, version],
   attention: ['tasks', 'attention'],
   workloads: (filter: Query<'listWorkloads'>) => ['tasks', 'workloads', filter],
   live: ['live', 'technicians'],

@@ -1,3 +1,4 @@
+import { usesMiles } from '@dispatch/domain';
 import { t } from '@lingui/core/macro';
 import { Map as PigeonMap, type PigeonProps, type TileComponentProps } from 'pigeon-maps';
 import {
@@ -9,8 +10,11 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { openInMaps } from '@/platform/links';
+import { shopStore } from '@/runtime/shop';
 import { colors, fonts, space } from '@/theme';
+import { METRES_IN } from '../format';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { type Camera, metersPerPixel, ZOOM } from './camera';
@@ -95,12 +99,19 @@ function Overlay({ pixelToLatLng, mapState, ...props }: OverlayProps): ReactNode
 
 function ScaleBar({ camera }: { camera: Camera }): ReactNode {
   const longestM = SCALE_BAR_MAX_PX * metersPerPixel(camera);
-  const magnitude = 10 ** Math.floor(Math.log10(longestM));
-  const lengthM = magnitude * ([5, 2].find((step) => step * magnitude <= longestM) ?? 1);
+  const [small, large] = usesMiles(useStore(shopStore))
+    ? (['ft', 'mi'] as const)
+    : (['m', 'km'] as const);
+  const unit = longestM < METRES_IN[large] ? small : large;
+  const unitM = METRES_IN[unit];
+  const longest = longestM / unitM;
+  const magnitude = 10 ** Math.floor(Math.log10(longest));
+  const length = magnitude * ([5, 2].find((step) => step * magnitude <= longest) ?? 1);
   return (
-    <div aria-hidden style={{ ...SCALE_BAR, width: lengthM / metersPerPixel(camera) }}>
-      {lengthM < 1000 ? `${lengthM} m` : `${lengthM / 1000} km`}
-    </div>
+    <div
+      aria-hidden
+      style={{ ...SCALE_BAR, width: (length * unitM) / metersPerPixel(camera) }}
+    >{`${length} ${unit}`}</div>
   );
 }
 

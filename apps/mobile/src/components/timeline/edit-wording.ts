@@ -18,15 +18,8 @@ const NOUNS: Record<FieldChange['field'], ReturnType<typeof msg>> = {
   other: msg`another detail`,
 };
 
-/** Words a calendar day. A printed page needs one that is still true tomorrow. */
-export type DayWording = (day: string) => string;
-
-export function relativeTo(nowMs: number): DayWording {
-  return (day) => formatDay(day, nowMs);
-}
-
-function valueWords(field: FieldChange['field'], value: string, wordDay: DayWording): string {
-  if (field === 'scheduledFor') return wordDay(value);
+function valueWords(field: FieldChange['field'], value: string, nowMs: number): string {
+  if (field === 'scheduledFor') return formatDay(value, nowMs);
   if (field === 'scheduledTime') return formatTime(value);
   const choices: Partial<Record<string, string>> = { ...typeLabels(), ...priorityLabels() };
   if (field === 'type' || field === 'priority') return choices[value] ?? value;
@@ -36,7 +29,7 @@ function valueWords(field: FieldChange['field'], value: string, wordDay: DayWord
 /** "Changed the priority from Low to Urgent", or the same about `name`. A description is never quoted. */
 export function changeSentence(
   { field, from, to }: FieldChange,
-  wordDay: DayWording,
+  nowMs: number,
   name?: string,
 ): string {
   const detail = i18n._(NOUNS[field]);
@@ -48,7 +41,7 @@ export function changeSentence(
 
   const isQuoted = field !== 'description' && field !== 'other';
   const [before, after] = [from, to].map(
-    (value) => isQuoted && value && valueWords(field, value, wordDay),
+    (value) => isQuoted && value && valueWords(field, value, nowMs),
   );
   if (before && after)
     return name

@@ -9,7 +9,6 @@ import { colors, fonts, radii, space, statusTones, type Tone, tones } from '@/th
 import { PhoneLinks } from '../phone-links';
 import { noteInWords } from '../ready-reasons';
 import { Text } from '../text';
-import { relativeTo } from './edit-wording';
 import { TextChange } from './text-change';
 import { facts, headline, type TimelineEvent, timeRemark } from './wording';
 
@@ -28,7 +27,7 @@ interface EntryProps {
 function Entry({ event, now, isCurrent, isLast }: EntryProps): ReactElement {
   const tone = toneOf(event);
   const remark = timeRemark(event);
-  const wordDay = relativeTo(now);
+
   const description = event.changes.find(({ field }) => field === 'description');
   const isRefused = event.kind === 'refused';
   return (
@@ -47,13 +46,13 @@ function Entry({ event, now, isCurrent, isLast }: EntryProps): ReactElement {
       </View>
       <View style={[surfaces.grow, styles.body, isLast && styles.lastBody]}>
         <Text style={[fonts.strong, isRefused && { color: tone.text }]}>
-          {headline(event, wordDay)}
+          {headline(event, now)}
         </Text>
         <Text style={fonts.detail}>
           {formatMoment(event.at, now)}
           {remark && <Text style={styles.remark}>{` · ${remark}`}</Text>}
         </Text>
-        {facts(event, wordDay).map((fact, index) => (
+        {facts(event, now).map((fact, index) => (
           <Text key={index} style={fonts.detail}>
             {fact}
           </Text>

@@ -2,7 +2,7 @@ import { inSentence, isOnVisit, MINUTE, type Status, type TaskEvent } from '@dis
 import { msg, t } from '@lingui/core/macro';
 import { i18n } from '@/i18n';
 import { formatDistance, formatDuration } from '../format';
-import { changeSentence, type DayWording } from './edit-wording';
+import { changeSentence } from './edit-wording';
 
 export type TimelineEvent = TaskEvent & { isQueued?: boolean };
 
@@ -60,7 +60,7 @@ function describeStatusChange(event: TaskEvent, name: string): string {
   }
 }
 
-export function headline(event: TaskEvent, wordDay: DayWording): string {
+export function headline(event: TaskEvent, nowMs: number): string {
   const name = inSentence(event.byName);
   const step = stepName(event.toStatus, event.fromStatus);
   const [change, ...more] = event.changes;
@@ -71,7 +71,7 @@ export function headline(event: TaskEvent, wordDay: DayWording): string {
       return t`${name} added a note`;
     case 'edit':
       return change && more.length === 0
-        ? changeSentence(change, wordDay, name)
+        ? changeSentence(change, nowMs, name)
         : t`${name} changed the details`;
     case 'recovered':
       return t`${name} handed it in after the server was restored`;
@@ -92,12 +92,12 @@ const REFUSALS = {
 };
 
 /** The lines under an entry's headline. */
-export function facts(event: TaskEvent, wordDay: DayWording): string[] {
+export function facts(event: TaskEvent, nowMs: number): string[] {
   const { changes, distanceToPinM, refusalCode, toStatus } = event;
   const distance =
     toStatus === 'on_site' && distanceToPinM !== null && formatDistance(distanceToPinM);
   return [
-    ...(changes.length > 1 ? changes.map((change) => changeSentence(change, wordDay)) : []),
+    ...(changes.length > 1 ? changes.map((change) => changeSentence(change, nowMs)) : []),
     ...(refusalCode ? [i18n._(REFUSALS[refusalCode])] : []),
     ...(distance ? [t`Tapped ${distance} from the pin`] : []),
   ];

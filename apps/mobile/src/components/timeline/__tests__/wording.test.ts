@@ -1,5 +1,5 @@
 import type { FieldChange } from '@dispatch/domain';
-import { changeSentence, relativeTo } from '../edit-wording';
+import { changeSentence } from '../edit-wording';
 import { stepName } from '../wording';
 
 const NOW = new Date(2027, 0, 6, 12).getTime();
@@ -15,7 +15,7 @@ test.each<[FieldChange['field'], string | null, string | null, string]>([
   ['pin', '1, 2', '3, 4', 'moved the pin'],
   ['other', 'a', 'b', 'changed another detail'],
 ])('%s from %s to %s reads "%s"', (field, from, to, words) => {
-  expect(changeSentence({ field, from, to }, relativeTo(NOW), 'Admin')).toBe(`Admin ${words}`);
+  expect(changeSentence({ field, from, to }, NOW, 'Admin')).toBe(`Admin ${words}`);
 });
 
 test('a step to Accepted is named by where it started', () => {

@@ -29,6 +29,8 @@ export interface MoveSender {
   /** Whether a waiting move's task has changed since the admin saw it. False with no answer. */
   isOutdated(move: PendingMove): Promise<boolean>;
   withdraw(moves: PendingMove[]): void;
+  /** Ends every wait. */
+  sendAll(): Promise<void>;
   /** Tells which tasks were refused, as they now stand. */
   onRefused(listener: (tasks: Task[]) => void): () => void;
   start(): () => void;
@@ -187,6 +189,7 @@ export function createMoveSender(
 
   return {
     withdraw,
+    sendAll,
     sendNow(moves) {
       show(moves, []);
       return send(moves).catch((error: unknown) => {

@@ -52,9 +52,14 @@ export function AdminTaskCard({ content, isAtCustomer, onAssign, ...card }: Prop
       }
     >
       {!isAtCustomer && (
-        <Text numberOfLines={2} style={fonts.body}>
-          <Fault content={content} />
-        </Text>
+        <>
+          <Text numberOfLines={1} style={fonts.detail}>
+            {task.customer.addressText}
+          </Text>
+          <Text numberOfLines={2} style={fonts.body}>
+            <Fault content={content} />
+          </Text>
+        </>
       )}
       {isAtCustomer && ending && (
         <Text numberOfLines={2} style={fonts.body}>

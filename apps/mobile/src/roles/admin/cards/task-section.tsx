@@ -1,11 +1,14 @@
 import type { Query } from '@dispatch/client';
+import { byWorkOrder } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
+import { shopClock } from '@/components/format';
 import { Section } from '@/components/layout';
 import { NextPageState } from '@/components/lists/card-list';
 import { useShown } from '@/components/lists/use-shown';
 import { NotLoaded } from '@/components/load-state';
 import { stopRows, useUnfolded } from '@/components/tasks/stops';
+import { useNow } from '@/queries/session';
 import { fonts } from '@/theme';
 import { useTasks } from '../queries/tasks';
 import { AdminTaskCard } from './admin-task-card';
@@ -22,7 +25,10 @@ export function TaskSection({ title, filter, onOpen }: Props): ReactElement {
   const tasks = useTasks(filter);
   const [unfolded, toggle] = useUnfolded();
   const lastLoaded = tasks.hasMore ? tasks.items?.at(-1) : undefined;
-  const { shown, moreButton } = useShown(stopRows(tasks.items ?? [], unfolded), {
+  const now = shopClock(useNow());
+  const items = [...(tasks.items ?? [])];
+  if (filter.due === 'open') items.sort(byWorkOrder(now));
+  const { shown, moreButton } = useShown(stopRows(items, unfolded), {
     first: 4,
     label: `Show more ${title.toLowerCase()}`,
     hasMore: tasks.hasMore && !tasks.nextPage,

@@ -57,8 +57,12 @@ export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): 
           <Card>
             <Fact label="Address">{customer.addressText}</Fact>
             <Fact label="Pin">{PIN_REMARKS[customer.pinPrecision ?? 'none']}</Fact>
-            <Fact label="Phone">{customer.phone}</Fact>
-            <Fact label="Notes">{customer.notes}</Fact>
+            <Fact isTyped label="Phone">
+              {customer.phone}
+            </Fact>
+            <Fact isTyped label="Notes">
+              {customer.notes}
+            </Fact>
           </Card>
           <TaskSection
             title="Open tasks"

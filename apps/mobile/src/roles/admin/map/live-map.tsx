@@ -22,7 +22,6 @@ import { PlanList } from './plan-list';
 import { assignedTogether, isOnMapOf, missingDestinations, taskPins } from './task-pins';
 
 const NO_ROWS: LiveTechnician[] = [];
-const SIDE_LIST_WIDTH = 340;
 
 interface MapProps extends Pick<HomeProps, 'open'> {
   rows: LiveTechnician[];
@@ -144,5 +143,5 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row-reverse' },
   map: { flex: 3 },
   lowerList: { flex: 2, borderTopWidth: 1, borderTopColor: colors.border },
-  sideList: { width: SIDE_LIST_WIDTH, borderRightWidth: 1, borderRightColor: colors.border },
+  sideList: { width: '25%', minWidth: 340, borderRightWidth: 1, borderRightColor: colors.border },
 });

@@ -2,14 +2,17 @@ import {
   type Day,
   distanceM,
   estimateArrival,
+  groupIntoStops,
   inWorkOrder,
   type LiveTechnician,
   pinFor,
   positionOf,
+  type Stop,
   type Task,
+  type WallClock,
   type Workload,
 } from '@dispatch/domain';
-import { memo, type ReactElement, useCallback, useMemo } from 'react';
+import { memo, type ReactElement, useCallback } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { StatusBadge } from '@/components/badge';
 import { DetailLine } from '@/components/detail-line';
@@ -35,10 +38,10 @@ const ROW_HEIGHT = 96;
 
 type Item =
   | { key: string; type: 'visit'; row: LiveTechnician }
-  | { key: string; type: 'free'; person: Workload; jobs: Task[]; today: string }
+  | { key: string; type: 'free'; person: Workload; stops: Stop<Task>[]; today: string }
   | { key: string; type: 'heading' | 'nobody' };
 
-function itemsOf(rows: LiveTechnician[], day: Day | undefined): Item[] {
+function itemsOf(rows: LiveTechnician[], day: Day | undefined, now: WallClock): Item[] {
   const busy = new Set(rows.map((row) => row.technicianId));
   const visits = [...rows]
     .sort((a, b) => a.name.localeCompare(b.name))
@@ -46,13 +49,16 @@ function itemsOf(rows: LiveTechnician[], day: Day | undefined): Item[] {
   if (!day) return visits;
 
   const { today } = day;
-  const jobs = inWorkOrder(day.tasks, shopClock(Date.now())).filter((task) =>
-    isOnMapOf(today, task, today),
+  const stops = groupIntoStops(
+    inWorkOrder(day.tasks, now).filter((task) => isOnMapOf(today, task, today)),
   );
   const free = day.technicians
     .filter(({ id, isAway }) => !isAway && !busy.has(id))
-    .map((person) => ({ person, jobs: jobs.filter((task) => task.technicianId === person.id) }))
-    .sort((a, b) => a.jobs.length - b.jobs.length)
+    .map((person) => ({
+      person,
+      stops: stops.filter(({ tasks }) => tasks[0].technicianId === person.id),
+    }))
+    .sort((a, b) => a.stops.length - b.stops.length)
     .map((entry): Item => ({ key: entry.person.id, type: 'free', today, ...entry }));
   if (free.length === 0) return visits;
   return [
@@ -127,8 +133,8 @@ function FreeCard({
   item,
   open,
 }: { item: Item & { type: 'free' } } & Pick<Props, 'open'>): ReactElement {
-  const { person, jobs, today } = item;
-  const [next] = jobs;
+  const { person, stops, today } = item;
+  const next = stops[0]?.tasks[0];
   return (
     <Touchable
       testID={`free-${person.id}`}
@@ -140,7 +146,7 @@ function FreeCard({
           {person.name}
         </Text>
         <Text style={fonts.detail}>
-          {next ? `${counted(jobs.length, 'job')} left today` : 'No jobs left today'}
+          {next ? `${counted(stops.length, 'stop')} left today` : 'No stops left today'}
         </Text>
       </View>
       {next && (
@@ -162,7 +168,8 @@ interface Props extends Pick<HomeProps, 'open'> {
 
 /** Who is on a visit and where to, then who is free. */
 export function PeopleList({ query, rows, day, followedId, open, onFollow }: Props): ReactElement {
-  const items = useMemo(() => rows && itemsOf(rows, day), [rows, day]);
+  const now = shopClock(useNow());
+  const items = rows && itemsOf(rows, day, now);
   const renderItem = useCallback(
     (item: Item): ReactElement => {
       switch (item.type) {

@@ -30,7 +30,7 @@ export function PlanList({ query, day, pickedId, onPick }: Props): ReactElement 
   const waiting = stops.filter(({ technicianId }) => !technicianId).length;
   const picked = day?.technicians.find(({ id }) => id === pickedId);
   const hint = picked
-    ? `Tap pins to give them to ${picked.name}.`
+    ? `Tap unassigned pins to give them to ${picked.name}.`
     : 'Tap a pin, or pick a technician and then their pins.';
 
   return (
@@ -50,7 +50,11 @@ export function PlanList({ query, day, pickedId, onPick }: Props): ReactElement 
         return (
           <View>
             <Option
-              title={joinParts(name, isAway && 'Away', counted(own.length, 'stop'))}
+              title={joinParts(
+                name,
+                isAway && 'Away',
+                own.length > 0 ? counted(own.length, 'stop') : !isAway && 'Free',
+              )}
               isSelected={id === pickedId}
               onPress={() => onPick(id === pickedId ? undefined : id)}
             >

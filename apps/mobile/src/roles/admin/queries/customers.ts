@@ -10,11 +10,12 @@ import {
   type Reply,
 } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { keys } from '@/queries/keys';
 import { useSession, useShop } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
+import { useRead } from './use-read';
 
 export function useCustomers(q: string): Paged<Customer> {
   const { api } = useSession();
@@ -29,21 +30,14 @@ export function useCustomers(q: string): Paged<Customer> {
 }
 
 export function useCustomer(id: string): UseQueryResult<CustomerDetail> {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: keys.customer(id),
-    queryFn: () => api.call('getCustomer', { id }),
+  return useRead(keys.customer(id), (api) => api.call('getCustomer', { id }), {
     enabled: id !== '',
-    subscribed: useIsFocused(),
   });
 }
 
 /** Where the shop's pins are, the busiest district first, and then the shop itself. */
 export function useShopArea(): Position[] {
-  const { api } = useSession();
-  const { data } = useQuery({
-    queryKey: keys.shopArea,
-    queryFn: () => api.call('getShopArea'),
+  const { data } = useRead(keys.shopArea, (api) => api.call('getShopArea'), {
     refetchInterval: false,
   });
   const { lat, lon } = useShop();
@@ -55,26 +49,21 @@ export function useShopArea(): Position[] {
 
 /** Known places with this address, or on its street or postcode, or else one in its town. */
 export function useKnownPlaces(q: string): UseQueryResult<Place[]> {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: keys.knownPlaces(q),
-    queryFn: async () => (await api.call('geocode', { query: { q } })).results,
-    enabled: q !== '',
-    refetchInterval: false,
-    placeholderData: keepPreviousData,
-  });
+  return useRead(
+    keys.knownPlaces(q),
+    async (api) => (await api.call('geocode', { query: { q } })).results,
+    { enabled: q !== '', refetchInterval: false, placeholderData: keepPreviousData },
+  );
 }
 
 export function useSimilarCustomers(
   query: Query<'listSimilarCustomers'>,
 ): Reply<'listSimilarCustomers'>['matches'] {
-  const { api } = useSession();
-  const { data } = useQuery({
-    queryKey: keys.similarCustomers(query),
-    queryFn: () => api.call('listSimilarCustomers', { query }),
-    refetchInterval: false,
-    placeholderData: keepPreviousData,
-  });
+  const { data } = useRead(
+    keys.similarCustomers(query),
+    (api) => api.call('listSimilarCustomers', { query }),
+    { refetchInterval: false, placeholderData: keepPreviousData },
+  );
   return data?.matches ?? [];
 }
 
@@ -84,13 +73,13 @@ export function useRepairs(
   query: Query<'listRepairs'>,
   enabled = true,
 ): UseQueryResult<Repair[]> {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: keys.repairs(id, query),
-    queryFn: async () => (await api.call('listRepairs', { id, query })).repairs,
-    enabled,
-    // A factory's list is long, and the long poll tells of every change to it.
-    refetchInterval: MINUTE,
-    subscribed: useIsFocused(),
-  });
+  return useRead(
+    keys.repairs(id, query),
+    async (api) => (await api.call('listRepairs', { id, query })).repairs,
+    {
+      enabled,
+      // A factory's list is long, and the long poll tells of every change to it.
+      refetchInterval: MINUTE,
+    },
+  );
 }

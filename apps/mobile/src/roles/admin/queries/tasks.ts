@@ -9,6 +9,7 @@ import {
   stopKeyOf,
   type Task,
   type TaskEvent,
+  type Visit,
   weightiestFirst,
   type Workload,
 } from '@dispatch/domain';
@@ -28,8 +29,7 @@ import { useSession } from '@/queries/session';
 import { type Paged, usePaged } from '@/queries/use-paged';
 import { todayZone } from '@/runtime/shop';
 import { useAsMoved } from './pending-moves';
-
-// A screen stays mounted under the one in front; `subscribed` stops its polling meanwhile.
+import { useRead } from './use-read';
 
 export function useTasks(
   filter: Query<'listTasks'>,
@@ -52,14 +52,11 @@ export function useTasks(
 }
 
 export function useTaskCounts(query: Query<'countTasks'>): Record<Status, number> | undefined {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: keys.taskCounts(query),
-    queryFn: () => api.call('countTasks', { query: { ...query, timeZone: todayZone() } }),
-    placeholderData: keepPreviousData,
-    refetchInterval: SLOW_POLL_MS,
-    subscribed: useIsFocused(),
-  }).data?.counts;
+  return useRead(
+    keys.taskCounts(query),
+    (api) => api.call('countTasks', { query: { ...query, timeZone: todayZone() } }),
+    { placeholderData: keepPreviousData, refetchInterval: SLOW_POLL_MS },
+  ).data?.counts;
 }
 
 const dayQuery = (api: Api, date: string): UseQueryOptions<Day> => ({
@@ -98,14 +95,11 @@ export function showInDay(queryClient: QueryClient, changed: readonly Task[]): v
 
 /** The stops of seven days. */
 export function useWeek(from: string): UseQueryResult<Reply<'getWeek'>> {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: keys.week(from),
-    queryFn: () => api.call('getWeek', { query: { from, timeZone: todayZone() } }),
-    placeholderData: keepPreviousData,
-    refetchInterval: SLOW_POLL_MS,
-    subscribed: useIsFocused(),
-  });
+  return useRead(
+    keys.week(from),
+    (api) => api.call('getWeek', { query: { from, timeZone: todayZone() } }),
+    { placeholderData: keepPreviousData, refetchInterval: SLOW_POLL_MS },
+  );
 }
 
 function byWeight({ items, total }: Reply<'listAttention'>): Reply<'listAttention'> {
@@ -113,22 +107,19 @@ function byWeight({ items, total }: Reply<'listAttention'>): Reply<'listAttentio
 }
 
 export function useAttention(): UseQueryResult<Reply<'listAttention'>> {
-  const { api } = useSession();
-  return useQuery({
-    select: byWeight,
-    queryKey: keys.attention,
-    queryFn: () => api.call('listAttention', { query: { timeZone: todayZone() } }),
-    subscribed: useIsFocused(),
-  });
+  return useRead(
+    keys.attention,
+    (api) => api.call('listAttention', { query: { timeZone: todayZone() } }),
+    { select: byWeight },
+  );
 }
 
 /** The open tasks of this task's stop, as many as one move takes. */
 export function useStopTasks(task: Task, enabled: boolean): UseQueryResult<Task[]> {
-  const { api } = useSession();
   const { customerId, technicianId, scheduledFor: day } = task;
-  return useQuery({
-    queryKey: keys.stop(stopKeyOf(task)),
-    async queryFn() {
+  return useRead(
+    keys.stop(stopKeyOf(task)),
+    async (api) => {
       const { tasks } = await api.call('listTasks', {
         query: {
           customerId,
@@ -139,44 +130,49 @@ export function useStopTasks(task: Task, enabled: boolean): UseQueryResult<Task[
       });
       return tasks.filter((other) => isSameStop(other, task));
     },
-    enabled,
-  });
+    { enabled },
+  );
 }
 
 export function useJobsBefore(id: string): number | null | undefined {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: keys.jobsBefore(id),
-    queryFn: () => api.call('countJobsBefore', { id, query: { timeZone: todayZone() } }),
-    refetchInterval: SLOW_POLL_MS,
-    subscribed: useIsFocused(),
-  }).data?.count;
+  return useRead(
+    keys.jobsBefore(id),
+    (api) => api.call('countJobsBefore', { id, query: { timeZone: todayZone() } }),
+    { refetchInterval: SLOW_POLL_MS },
+  ).data?.count;
 }
 
 export function useTask(id: string): UseQueryResult<Task> {
-  const { api } = useSession();
-  return useQuery({
-    select: useAsMoved(),
-    queryKey: keys.task(id),
-    queryFn: () => api.call('getTask', { id }),
-    subscribed: useIsFocused(),
-  });
+  return useRead(keys.task(id), (api) => api.call('getTask', { id }), { select: useAsMoved() });
 }
 
 export function useEvents(id: string): UseQueryResult<TaskEvent[]> {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: keys.events(id),
-    queryFn: async () => (await api.call('listEvents', { id })).events,
-    subscribed: useIsFocused(),
-  });
+  return useRead(keys.events(id), async (api) => (await api.call('listEvents', { id })).events);
 }
 
 export function useWorkloads(query: Query<'listWorkloads'>): UseQueryResult<Workload[]> {
-  const { api } = useSession();
-  return useQuery({
-    queryKey: keys.workloads(query),
-    queryFn: async () =>
+  return useRead(
+    keys.workloads(query),
+    async (api) =>
       (await api.call('listWorkloads', { query: { ...query, timeZone: todayZone() } })).technicians,
-  });
+  );
+}
+
+/** A task's visits, oldest first. They show whole minutes, and are read again when it changes. */
+export function useVisits({ id, version }: Task): UseQueryResult<Visit[]> {
+  return useRead(
+    keys.visits(id, version),
+    async (api) => (await api.call('listVisits', { id })).visits,
+    { placeholderData: (earlier) => earlier, refetchInterval: SLOW_POLL_MS },
+  );
+}
+
+/** Whether the shop has yet to book its first task. Undefined until that is known. */
+export function useIsNewShop(): boolean | undefined {
+  const { data, isError } = useRead(
+    keys.hasNoTasks,
+    async (api) => (await api.call('listTasks', { query: { limit: 1 } })).tasks.length === 0,
+    { enabled: ({ state }) => state.data !== false },
+  );
+  return data ?? (isError ? false : undefined);
 }

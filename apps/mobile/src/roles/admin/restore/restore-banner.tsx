@@ -1,12 +1,12 @@
 import { MINUTE } from '@dispatch/domain';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { formatMoment } from '@/components/format';
 import { ConfirmSheet } from '@/components/sheets/confirm-button';
 import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { keys } from '@/queries/keys';
-import { useNow, useSession } from '@/queries/session';
+import { useNow } from '@/queries/session';
+import { useRead } from '../queries/use-read';
 import { useWrite } from '../queries/use-write';
 import { TopBanner } from '../top-banner';
 
@@ -19,15 +19,12 @@ const CONSEQUENCE = [
 
 /** Asks for a restore to be confirmed, and then for the team to be checked. */
 export function RestoreBanner(): ReactElement | null {
-  const { api } = useSession();
   const navigation = useNavigation();
   const write = useWrite();
   const now = useNow();
   const [isAsking, setIsAsking] = useState(false);
   const dismissing = useGuardedMutation(() => write('dismissRestoreNotice'));
-  const { data } = useQuery({
-    queryKey: keys.restoreNotice,
-    queryFn: () => api.call('getRestoreNotice'),
+  const { data } = useRead(keys.restoreNotice, (api) => api.call('getRestoreNotice'), {
     // The long poll brings it at once, and an idle desk need not ask every few seconds.
     refetchInterval: MINUTE,
   });

@@ -22,7 +22,9 @@ export function ShopCard({ onEdit }: { onEdit: () => void }): ReactElement | nul
     <Section title="Your shop">
       <Card>
         <Fact label="Name">{shop.name ?? NOT_SET}</Fact>
-        <Fact label="Phone">{shop.phone ?? NOT_SET}</Fact>
+        <Fact isTyped label="Phone">
+          {shop.phone ?? NOT_SET}
+        </Fact>
         <Fact label="Place">{place ? formatPosition(place) : NOT_SET}</Fact>
         <Fact label="Time zone">{shop.timeZone?.replaceAll('_', ' ') ?? NOT_SET}</Fact>
         <Fact label="Country">

@@ -39,7 +39,9 @@ export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElemen
         <Card>
           <Fact label="Invited">{name}</Fact>
           <Fact label="Role">{ROLE_LABELS[role]}</Fact>
-          <Fact label="Phone">{phone}</Fact>
+          <Fact isTyped label="Phone">
+            {phone}
+          </Fact>
         </Card>
         <LinkCard {...invited} email={email} />
       </Page>

@@ -1,4 +1,4 @@
-import { HELD_STATUSES, LANGUAGES, type Member } from '@dispatch/domain';
+import { LANGUAGES, type Member } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/button';
@@ -84,6 +84,14 @@ export function MemberScreen({ route, navigation }: ScreenProps<'Member'>): Reac
         return (
           <Page key={member.id}>
             <MemberCard member={member} />
+
+            {member.role === 'technician' && member.state !== 'invited' && (
+              <TaskSection
+                title="Open tasks"
+                filter={{ technicianId: member.id, due: 'open' }}
+                onOpen={(id) => navigation.navigate('Task', { id })}
+              />
+            )}
             <Section title="Account">
               <AccountActions
                 key={`${member.state} ${member.email}`}
@@ -91,13 +99,6 @@ export function MemberScreen({ route, navigation }: ScreenProps<'Member'>): Reac
                 onWithdrawn={() => navigation.goBack()}
               />
             </Section>
-            {member.role === 'technician' && member.state !== 'invited' && (
-              <TaskSection
-                title="Open tasks"
-                filter={{ technicianId: member.id, status: HELD_STATUSES.join(',') }}
-                onOpen={(id) => navigation.navigate('Task', { id })}
-              />
-            )}
           </Page>
         );
       }}

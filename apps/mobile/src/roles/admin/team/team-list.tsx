@@ -1,6 +1,6 @@
 import type { Member, WorkTotals } from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AddButton } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
@@ -136,6 +136,15 @@ export function TeamList(props: HomeProps): ReactElement {
   const hasOnlyAdmins = team.data?.every(({ role }) => role === 'admin');
   const openMember = ({ member }: Line): void => open('Member', { id: member.id });
 
+  // Whoever has been invited since the list opened comes first, or would be out of sight on a phone.
+  const [known, setKnown] = useState(team.data);
+  if (!known && team.data) setKnown(team.data);
+  const isNew = ({ id, state }: Member): boolean =>
+    state === 'invited' && !known?.some((member) => member.id === id);
+  const members =
+    team.data &&
+    [...team.data].sort((a, b) => Number(isNew(b)) - Number(isNew(a)) || rankOf(a) - rankOf(b));
+
   function lineOf(member: Member): Line {
     const totals = work.data?.find(({ technicianId }) => technicianId === member.id);
     return {
@@ -152,7 +161,8 @@ export function TeamList(props: HomeProps): ReactElement {
   return (
     <View style={surfaces.page}>
       <Table
-        items={team.data && [...team.data].sort((a, b) => rankOf(a) - rankOf(b)).map(lineOf)}
+        items={members?.map(lineOf)}
+        topKey={members?.find(isNew) && String(members.length)}
         columns={COLUMNS}
         query={team}
         keyOf={({ member }) => member.id}

@@ -10,7 +10,7 @@ import { Row, useIsTextLarge } from '@/components/layout';
 import { noteInWords } from '@/components/ready-reasons';
 import { ConfirmButton } from '@/components/sheets/confirm-button';
 import { Text } from '@/components/text';
-import { changeSentence, relativeTo } from '@/components/timeline/edit-wording';
+import { changeSentence } from '@/components/timeline/edit-wording';
 import { stepName } from '@/components/timeline/wording';
 import { useGuardedMutation } from '@/components/use-guarded-mutation';
 import { reportCrash } from '@/platform/crash-reports';
@@ -61,7 +61,7 @@ function useStrandedTexts(notices: readonly Notice[]): StrandedText[] {
 /** The first line is the one to read while the notice is folded. */
 function linesOf(notice: Notice, task: WorkTask | undefined, now: number): (string | null)[] {
   const { kind, changes, steps } = notice;
-  if (kind === 'edited') return changes.map((change) => changeSentence(change, relativeTo(now)));
+  if (kind === 'edited') return changes.map((change) => changeSentence(change, now));
   if (kind === 'withdrawn') return [standingOf(task)];
   return [
     ...(kind === 'refused'

@@ -1,14 +1,13 @@
 import { type Api, ApiError } from '@dispatch/client';
 import { type Customer, type Place, positionOf } from '@dispatch/domain';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { DetailLine } from '@/components/detail-line';
 import { surfaces } from '@/components/layout';
 import { keys } from '@/queries/keys';
-import { useSession } from '@/queries/session';
 import { colors, space } from '@/theme';
+import { useRead } from '../../queries/use-read';
 
 type FirstPin = Pick<Place, 'lat' | 'lon' | 'pinPrecision'> & { addressText?: string };
 
@@ -58,12 +57,11 @@ export function FirstPinLine({
   customer: Pick<Customer, 'addressText'>;
   onPlace: () => void;
 }): ReactElement {
-  const { api } = useSession();
-  const { data } = useQuery({
-    queryKey: keys.firstPin(customer.addressText),
-    queryFn: () => bestPinFor(api, customer.addressText),
-    refetchInterval: false,
-  });
+  const { data } = useRead(
+    keys.firstPin(customer.addressText),
+    (api) => bestPinFor(api, customer.addressText),
+    { refetchInterval: false },
+  );
   return (
     <View style={styles.line}>
       <View style={surfaces.grow}>

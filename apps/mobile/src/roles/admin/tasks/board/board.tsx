@@ -5,7 +5,7 @@ import { surfaces } from '@/components/layout';
 import type { HomeProps } from '@/navigation/routes';
 import { storedText, useStoredText } from '@/queries/use-stored-text';
 import { MoveSheet } from '../../assign/move-sheet';
-import { useIsNewShop } from '../../queries/shop-start';
+import { useIsNewShop } from '../../queries/tasks';
 import { NeedsAttention } from './attention/needs-attention';
 import { DayView } from './day/day-view';
 import { FirstSteps } from './first-steps';

@@ -1,12 +1,13 @@
 import { isOpen, isUrgent, machineOf, type Task } from '@dispatch/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { Badge, StatusBadge } from '@/components/badge';
+import { StatusBadge } from '@/components/badge';
 import { Fact } from '@/components/fact';
 import { FoldedText } from '@/components/folded-text';
 import { formatMoment, formatSchedule, joinParts } from '@/components/format';
 import { priorityLabel, typeLabel } from '@/components/labels';
 import { Card, Row } from '@/components/layout';
+import { UrgentBadge } from '@/components/tasks/task-card';
 import { useNow } from '@/queries/session';
 import { colors, fonts, radii, space, tones } from '@/theme';
 import { TimeControl } from '../../assign/time-control';
@@ -36,17 +37,17 @@ export function TaskFacts({
   const now = useNow();
   const { customer, machine, priority } = task;
   const isLive = isOpen(task.status);
-  const hasBadge = isUrgent(task);
+
   return (
     <Card>
       <Row>
         <Text selectable style={styles.number}>{`#${task.number}`}</Text>
         <StatusBadge status={task.status} />
-        {hasBadge && <Badge label="Urgent" icon="priority-high" tone={tones.danger} />}
+        <UrgentBadge task={task} />
         <Text style={fonts.detail}>
           {joinParts(
             typeLabel(task.type),
-            priority !== 'normal' && !hasBadge && `${priorityLabel(priority)} priority`,
+            priority !== 'normal' && !isUrgent(task) && `${priorityLabel(priority)} priority`,
           )}
         </Text>
       </Row>
@@ -55,17 +56,19 @@ export function TaskFacts({
       </Text>
       {task.resolutionNote && <Resolution text={task.resolutionNote} />}
       <View style={styles.facts}>
-        <Fact label="Paused" color={colors.warning}>
+        <Fact isTyped label="Paused" color={colors.warning}>
           {isLive && task.pauseReason}
         </Fact>
-        <Fact label="Declined" color={colors.warning}>
+        <Fact isTyped label="Declined" color={colors.warning}>
           {task.declineReason}
         </Fact>
-        <Fact label="Reason" color={colors.danger}>
+        <Fact isTyped label="Reason" color={colors.danger}>
           {task.cancelReason}
         </Fact>
         <Fact label="Address">{customer.addressText}</Fact>
-        <Fact label="Phone">{customer.phone}</Fact>
+        <Fact isTyped label="Phone">
+          {customer.phone}
+        </Fact>
         <Fact label="Scheduled">
           <Text style={styles.value}>
             {isLive ? <When task={task} /> : formatSchedule(task, now)}
@@ -76,9 +79,16 @@ export function TaskFacts({
         <Fact label="Technician">
           <TechnicianLines task={task} />
         </Fact>
-        <Fact label="Machine">{joinParts(machineOf(task), machine?.notes)}</Fact>
-        <Fact label="Details">{task.description}</Fact>
-        <Fact label="Customer’s notes">{customer.notes}</Fact>
+        <Fact label="Machine">{machineOf(task)}</Fact>
+        <Fact isTyped label="Its notes">
+          {machine?.notes}
+        </Fact>
+        <Fact isTyped label="Details">
+          {task.description}
+        </Fact>
+        <Fact isTyped label="Customer’s notes">
+          {customer.notes}
+        </Fact>
       </View>
       <LinkedTasks task={task} onOpen={onOpen} />
     </Card>

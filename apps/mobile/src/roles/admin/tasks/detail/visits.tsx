@@ -7,7 +7,7 @@ import { Card, Section } from '@/components/layout';
 import { PrintPage } from '@/components/print-page';
 import { useNow } from '@/queries/session';
 import { colors, fonts } from '@/theme';
-import { useVisits } from '../../queries/visits';
+import { useVisits } from '../../queries/tasks';
 import { VisitReport } from './visit-report';
 
 function VisitLines({ visit }: { visit: Visit }): ReactElement {

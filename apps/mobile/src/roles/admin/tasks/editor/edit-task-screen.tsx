@@ -1,5 +1,5 @@
 import type { Task } from '@dispatch/domain';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Banner } from '@/components/banner';
 import { Row } from '@/components/layout';
@@ -9,6 +9,7 @@ import { useLeaveGuard } from '@/components/sheets/use-leave-guard';
 import type { ScreenProps } from '@/navigation/routes';
 import { useTitle } from '@/navigation/use-title';
 import { UnderWayWarning } from '../../assign/under-way-warning';
+import { useMoveSender } from '../../assign/use-move';
 import { useTask } from '../../queries/tasks';
 import { DeleteTaskButton } from '../detail/task-actions';
 import { TaskEditor } from './task-editor';
@@ -77,6 +78,9 @@ function EditForm({ latest, isDeleted, navigation }: Props): ReactElement {
 
 export function EditTaskScreen({ route, navigation }: ScreenProps<'EditTask'>): ReactElement {
   const query = useTask(route.params.id);
+  // Saving would outdate a move of this task that still waits for Undo.
+  const sender = useMoveSender();
+  useEffect(() => void sender.sendAll(), [sender]);
   return (
     <Loaded keepsDeleted query={query}>
       {(task) => (

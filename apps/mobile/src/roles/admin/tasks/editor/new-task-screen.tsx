@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { dayOf } from '@/components/format';
 import { dayProblem } from '@/components/forms/day-picker';
 import { Loaded } from '@/components/loaded';
@@ -19,6 +19,15 @@ function NewTaskForm({ first, navigation }: Props): ReactElement {
   const [hasCustomerDraft, setHasCustomerDraft] = useState(false);
   const form = useTaskForm(undefined, first);
   const guard = useLeaveGuard(form.hasChanges || hasCustomerDraft);
+
+  // A slot that is picked on the lanes meanwhile joins what has been typed.
+  const { technicianId = null, scheduledFor = null, scheduledTime = null } = first ?? {};
+  const { setValue } = form;
+  useEffect(() => {
+    setValue('technicianId', technicianId);
+    setValue('scheduledFor', scheduledFor);
+    setValue('scheduledTime', scheduledTime);
+  }, [setValue, technicianId, scheduledFor, scheduledTime]);
 
   function save(): void {
     const count = form.getValues('machineIds').length;
@@ -42,12 +51,12 @@ export function NewTaskScreen({ route, navigation }: ScreenProps<'NewTask'>): Re
   const { params = {} } = route;
   const { scheduledFor: day, customerId = '' } = params;
   const customer = useCustomer(customerId);
-  const today = dayOf(useNow());
+  const [today] = useState(dayOf(useNow()));
   const scheduledFor = day && (dayProblem(day) || day < today ? today : day);
 
   const form = (soleMachineId?: string): ReactElement => (
     <NewTaskForm
-      key={JSON.stringify(params)}
+      key={`${customerId} ${params.machineId}`}
       first={{ machineId: soleMachineId, ...params, scheduledFor }}
       navigation={navigation}
     />

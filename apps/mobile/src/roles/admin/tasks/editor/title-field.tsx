@@ -1,20 +1,16 @@
 import { matchesSearch } from '@dispatch/domain';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip, Chips } from '@/components/chip';
 import { FormText } from '@/components/forms/form-fields';
 import { keys } from '@/queries/keys';
-import { useSession } from '@/queries/session';
+import { useRead } from '../../queries/use-read';
 import type { TaskForm } from './use-task-form';
 
 /** A new task is offered the shop's usual titles, those that match what is typed first. */
 export function TitleField({ form }: { form: TaskForm }): ReactElement {
-  const { api } = useSession();
-  const { data } = useQuery({
-    queryKey: keys.usualTitles,
-    queryFn: () => api.call('listUsualTitles'),
+  const { data } = useRead(keys.usualTitles, (api) => api.call('listUsualTitles'), {
     enabled: !form.saved,
     refetchInterval: false,
   });

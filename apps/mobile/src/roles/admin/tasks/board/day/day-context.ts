@@ -8,6 +8,8 @@ export interface DaySettings {
   today: string;
   /** The task that is open over the day. */
   currentId: string | undefined;
+  /** How far the clock is slid to the left, out from under the pane. */
+  slide: number;
   unfolded: ReadonlySet<string>;
   onUnfold: (key: string) => void;
   onOpen: (taskId: string) => void;

@@ -1,19 +1,19 @@
 import { MINUTE, minutesOfDay } from '@dispatch/domain';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { Banner } from '@/components/banner';
 import { EmptyState } from '@/components/empty-state';
 import { dayOf, formatDate, shopClock } from '@/components/format';
+import { Icon } from '@/components/icon';
 import { surfaces } from '@/components/layout';
 import { CardList } from '@/components/lists/card-list';
 import { keyOfRow, useUnfolded } from '@/components/tasks/stops';
 import { Touchable } from '@/components/touchable';
 import { useNow } from '@/queries/session';
-import { colors, fonts, space, widths } from '@/theme';
+import { colors, fonts, radii, space, widths } from '@/theme';
 import { DateRow, DayArrow } from '../../../days/date-row';
 import { dayFromAddress } from '../../../days/day-from-address';
-import { useIsNewShop } from '../../../queries/shop-start';
-import { useDay } from '../../../queries/tasks';
+import { useDay, useIsNewShop } from '../../../queries/tasks';
 import { DaySheet } from '../parts/day-sheet';
 import { type BoardViewProps, Toolbar } from '../parts/toolbar';
 import { useSelectionOrder } from '../selection/selection';
@@ -22,7 +22,7 @@ import { AwayFlow } from './away-flow';
 import { type Clock, clockFor, HEAD_WIDTH, LANE_FRAME, tileRoomFor } from './clock';
 import { DayContext, type DaySettings } from './day-context';
 import { Ruler } from './lane-clock';
-import { LaneList, LaneRow, UnassignedLane } from './lane-row';
+import { LaneList, LaneRow, Sliding, UnassignedLane } from './lane-row';
 import { type Lane, lanesOf } from './lanes';
 import { Overview } from './overview';
 import { PrintDay } from './print-day';
@@ -42,7 +42,9 @@ function ClockLanes({
   lanes,
   query,
   nowMinutes,
+  children,
 }: {
+  children: ReactNode;
   lanes: Lane[] | undefined;
   query: Query;
   nowMinutes: number | null;
@@ -63,12 +65,16 @@ function ClockLanes({
 
   return (
     <>
-      <View style={styles.gutters}>
+      <View style={[styles.gutters, styles.aboveLanes]}>
+        {' '}
         {unassigned && <UnassignedLane lane={unassigned} width={width} />}
         {!!crew?.length && (
           <View style={styles.ruler}>
-            <Text style={[styles.untimed, { width: clock.untimedWidth }]}>Any time</Text>
-            <Ruler clock={clock} />
+            <Sliding>
+              <Text style={[styles.untimed, { width: clock.untimedWidth }]}>Any time</Text>
+              <Ruler clock={clock} />
+            </Sliding>
+            {children}
           </View>
         )}
       </View>
@@ -97,7 +103,8 @@ const renderList = (lane: Lane): ReactElement => <LaneList lane={lane} />;
 
 /** One date, with a lane for the unassigned work and one for each technician. */
 export function DayView(props: BoardViewProps): ReactElement {
-  const { params, setParams, isNarrow, selectedId, open, onOpen, toolbar, attention } = props;
+  const { params, setParams, isNarrow, selectedId, onOpen, toolbar, attention } = props;
+  const { openOrUpdate, coveredWidth } = props;
   const now = useNow();
   const minute = now - (now % MINUTE);
   const today = dayOf(minute);
@@ -114,14 +121,17 @@ export function DayView(props: BoardViewProps): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
   const [away, onAway] = useState<Lane>();
   const { onDrop, sheet } = useDrop(today);
+  const [isSlid, setIsSlid] = useState(false);
+  if (isSlid && !coveredWidth) setIsSlid(false);
+  const slide = isSlid ? coveredWidth - space.lg : 0;
   const settings = useMemo<DaySettings>(
     () => ({
-      ...{ date, today, unfolded, onUnfold, onOpen, onDrop, onAway },
+      ...{ date, today, slide, unfolded, onUnfold, onOpen, onDrop, onAway },
       currentId: selectedId,
       onBook: (technicianId, scheduledTime) =>
-        open('NewTask', { technicianId, scheduledFor: date, scheduledTime }),
+        openOrUpdate('NewTask', { technicianId, scheduledFor: date, scheduledTime }),
     }),
-    [date, today, selectedId, unfolded, onUnfold, open, onOpen, onDrop, onAway],
+    [date, today, slide, selectedId, unfolded, onUnfold, openOrUpdate, onOpen, onDrop, onAway],
   );
 
   // With no date in the address, a tab left open moves on to the next morning.
@@ -200,7 +210,23 @@ export function DayView(props: BoardViewProps): ReactElement {
         <ClockLanes
           {...{ lanes, query }}
           nowMinutes={date === today ? minutesOfDay(shopClock(minute).time) : null}
-        />
+        >
+          {coveredWidth > 0 && (
+            <Touchable
+              onPress={() => setIsSlid(!isSlid)}
+              style={[styles.slider, { right: coveredWidth - space.md }]}
+            >
+              <View style={[styles.sliderFace, isSlid && styles.reversed]}>
+                <Text style={styles.sliderLabel}>{isSlid ? 'Earlier hours' : 'Later hours'}</Text>
+                <Icon
+                  name={isSlid ? 'chevron-left' : 'chevron-right'}
+                  size={16}
+                  color={colors.onDark}
+                />
+              </View>
+            </Touchable>
+          )}
+        </ClockLanes>
       )}
       {sheet}
       {isChoosing && <DaySheet onChoose={onChange} onClose={() => setIsChoosing(false)} />}
@@ -217,13 +243,25 @@ const styles = StyleSheet.create({
   stepper: { flex: 1, flexDirection: 'row' },
   /** The days stay under the pointer while the date changes. */
   date: { minWidth: 60, alignItems: 'center', justifyContent: 'center' },
+  aboveLanes: { zIndex: 1 },
   ruler: {
     flexDirection: 'row',
-    paddingVertical: space.xs,
+    alignItems: 'center',
     paddingLeft: HEAD_WIDTH + 1,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  untimed: { ...fonts.fixed, paddingLeft: space.xs, color: colors.mutedOnFill },
+  slider: { position: 'absolute', justifyContent: 'center' },
+  sliderFace: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.ink,
+  },
+  reversed: { flexDirection: 'row-reverse' },
+  sliderLabel: { ...fonts.fixed, paddingHorizontal: space.xs, color: colors.onDark },
+  untimed: { ...fonts.fixed, padding: space.xs, color: colors.mutedOnFill },
   lanes: { paddingBottom: 0 },
 });

@@ -261,7 +261,7 @@ const styles = StyleSheet.create({
   hour: { ...upright, width: 1, backgroundColor: colors.border },
   firstHour: { backgroundColor: colors.borderStrong },
   now: { ...upright, width: 2, marginLeft: -1, backgroundColor: colors.accent },
-  ruler: { flexDirection: 'row' },
+  ruler: { flexDirection: 'row', paddingVertical: space.xs },
   hourLabel: {
     ...fonts.fixed,
     paddingLeft: space.xs,
@@ -270,7 +270,7 @@ const styles = StyleSheet.create({
   },
   nowDot: {
     position: 'absolute',
-    bottom: -space.sm,
+    bottom: -space.xs,
     width: space.sm,
     height: space.sm,
     marginLeft: -space.xs,

@@ -11,7 +11,7 @@ import { LaneHead } from './lane-head';
 import type { Lane, Tile } from './lanes';
 import { Machines, TileGrid } from './tile-grid';
 
-const UNASSIGNED = { tileWidth: 160, mostRows: 5 };
+const UNASSIGNED = { tileWidth: 160, mostColumns: 7, mostRows: 5 };
 
 /** From this height, a lane's head has room for five lines. */
 const TALL_ROOM = 84;
@@ -82,7 +82,8 @@ export function LaneList({ lane }: { lane: Lane }): ReactElement {
 /** At a desk, the unassigned work stays in reach above the clock. */
 export function UnassignedLane({ lane, width }: { lane: Lane; width: number }): ReactElement {
   const room = width - HEAD_WIDTH;
-  const tileWidth = Math.floor(room / Math.floor(room / UNASSIGNED.tileWidth)) - TILE_GAP;
+  const columns = Math.min(UNASSIGNED.mostColumns, Math.floor(room / UNASSIGNED.tileWidth));
+  const tileWidth = Math.floor(room / columns) - TILE_GAP;
   return (
     <View {...groupProps(lane)}>
       <DropZone to={{ technicianId: null }} style={[styles.line, styles.unassigned]}>
@@ -93,6 +94,16 @@ export function UnassignedLane({ lane, width }: { lane: Lane; width: number }): 
           <AllTiles lane={lane} width={tileWidth} />
         </ScrollView>
       </DropZone>
+    </View>
+  );
+}
+
+/** What moves with the clock, while the names beside it stay. */
+export function Sliding({ children }: { children: ReactNode }): ReactElement {
+  const { slide } = useDaySettings();
+  return (
+    <View style={styles.window}>
+      <View style={[styles.line, { flexGrow: 1, left: -slide }]}>{children}</View>
     </View>
   );
 }
@@ -117,17 +128,19 @@ export function LaneRow({
         <DropZone to={person ? { technicianId } : null} style={styles.head}>
           <LaneHead lane={lane} isTall={room >= TALL_ROOM} />
         </DropZone>
-        <DropZone
-          to={person ? { technicianId, scheduledFor: date, scheduledTime: null } : null}
-          style={[styles.untimed, { width: clock.untimedWidth }]}
-        >
-          <TileGrid
-            tiles={untimed}
-            width={UNTIMED_TILE_WIDTH - TILE_GAP}
-            height={isOneRow ? room - TILE_GAP : sizes.touch}
-          />
-        </DropZone>
-        <LaneClock {...{ lane, clock, room }} />
+        <Sliding>
+          <DropZone
+            to={person ? { technicianId, scheduledFor: date, scheduledTime: null } : null}
+            style={[styles.untimed, { width: clock.untimedWidth }]}
+          >
+            <TileGrid
+              tiles={untimed}
+              width={UNTIMED_TILE_WIDTH - TILE_GAP}
+              height={isOneRow ? room - TILE_GAP : sizes.touch}
+            />
+          </DropZone>
+          <LaneClock {...{ lane, clock, room }} />
+        </Sliding>
       </View>
       <View style={styles.machines}>
         <UnfoldedStops tiles={lane.tiles} />
@@ -145,6 +158,7 @@ const styles = StyleSheet.create({
   },
   away: { backgroundColor: colors.fill },
   line: { flexDirection: 'row' },
+  window: { flex: 1, overflow: 'hidden' },
   head: { width: HEAD_WIDTH, justifyContent: 'center' },
   tiles: { paddingVertical: TILE_GAP },
   untimed: { paddingLeft: TILE_GAP, paddingVertical: TILE_GAP / 2, backgroundColor: colors.page },

@@ -1,8 +1,11 @@
+import { isOpen } from '@dispatch/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { joinParts } from '@/components/format';
+import { Row } from '@/components/layout';
 import { useShown } from '@/components/lists/use-shown';
 import { fonts, sizes, space } from '@/theme';
+import { TimeControl } from '../../../assign/time-control';
 import { TILE_GAP } from './clock';
 import { useDaySettings } from './day-context';
 import type { Tile } from './lanes';
@@ -31,7 +34,7 @@ export function TileGrid({
 }: Props): ReactElement {
   const { shown, moreButton } = useShown(tiles, { first: SHOWN_AT_FIRST });
   return (
-    <View style={width ? styles.grid : [styles.list, isInStop && styles.indented]}>
+    <View style={width ? styles.grid : styles.list}>
       {shown.flatMap((tile) => [
         <DayTile key={tile.key} {...{ tile, width, isInStop }} height={width && height} />,
         !width && tile.isFolded && <Machines key={`${tile.key} machines`} tile={tile} />,
@@ -54,12 +57,15 @@ export function Machines({ tile, isDesk }: { tile: Tile; isDesk?: boolean }): Re
     late: null,
     clash: null,
   }));
-  if (!isDesk) return <TileGrid isInStop tiles={tiles} />;
+  const [first, ...others] = tile.tasks.filter(({ status }) => isOpen(status));
   const { name, addressText } = tile.stop.tasks[0].customer;
   return (
-    <View style={styles.machines}>
-      <Text style={fonts.label}>{joinParts(name, addressText)}</Text>
-      <TileGrid isInStop tiles={tiles} width={MACHINE_WIDTH} />
+    <View style={[styles.machines, !isDesk && styles.indented]}>
+      <Row>
+        {isDesk && <Text style={fonts.label}>{joinParts(name, addressText)}</Text>}
+        {first && <TimeControl tasks={[first, ...others]} />}
+      </Row>
+      <TileGrid isInStop tiles={tiles} width={isDesk ? MACHINE_WIDTH : undefined} />
     </View>
   );
 }
