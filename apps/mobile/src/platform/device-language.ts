@@ -7,4 +7,4 @@ export function deviceLanguages(): (string | null)[] {
   return getLocales().map(({ languageCode }) => languageCode);
 }
 
-export function markPageLanguage(_language: string): void {}
+export const markPageLanguage: (language: string) => void = () => undefined;
