@@ -23,7 +23,7 @@ function isOwed(
   const end = statuses.slice(start + 1).find(({ toStatus }) => toStatus !== 'on_site');
   const { endedAt } = visits.findLast(
     ({ taskId, startedAt }) =>
-      taskId === ping.taskId && startedAt === Date.parse(statuses[start]!.at),
+      taskId === ping.taskId && startedAt <= Date.parse(statuses[start]!.at),
   )!;
   const at = Date.parse(ping.at);
   const latest = Math.min(
