@@ -58,6 +58,8 @@ function textWidth(text: string): number {
   for (const letter of text) {
     if (/[ .,:'·ijlrtfI]/.test(letter)) ems += 0.36;
     else if (/[mwMW]/.test(letter) || letter >= '\u2E80') ems += 1;
+    else if (/[\u0900-\u09FF]/.test(letter))
+      ems += 0.85; // Hindi and Bengali
     else ems += letter === letter.toLowerCase() ? 0.6 : 0.74;
   }
   return ems * LABEL_TEXT.fontSize;

@@ -124,8 +124,9 @@ export function InsetMap({ task, technicianPin, trail, foldsWithNoKey }: MapProp
         </View>
       )}
       {trail?.some(({ isUncertain }) => isUncertain) && (
+        // eslint-disable-next-line lingui/no-unlocalized-strings -- Only admins see a trail.
         <DetailLine icon="schedule">
-          {t`The times of the grey part are uncertain: the phone’s clock jumped.`}
+          The times of the grey part are uncertain: the phone’s clock jumped.
         </DetailLine>
       )}
       {!isFoldable && coordinates}
