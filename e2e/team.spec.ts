@@ -139,7 +139,7 @@ test('a mistyped invite is corrected or withdrawn, and a new role reaches the op
   await button(phone, 'Done').click();
   await expect(text(phone, 'z@example.com')).toBeInViewport();
 
-  await card(phone, promoted).click();
+  await phone.goto(`/app/team/${promoted.id}`);
   await button(phone, 'Edit').click();
   await button(sheet(phone), 'Technician').click();
   await inspector(phone, 'phone')('team-own-account', text(phone, 'This is your own account'));

@@ -9,7 +9,7 @@ export interface EmptyStateProps {
   icon: IconName;
   title: string;
   hint?: string;
-  action?: Pick<ButtonProps, 'label' | 'onPress'>;
+  action?: ButtonProps;
 }
 
 export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactElement {

@@ -17,8 +17,7 @@ export function useGuardedMutation<Input = void, Result = unknown>(
   const { mutate, isPending, error } = useMutation({
     ...options,
     mutationFn: (input: Input) => mutationFn(input),
-    // Many of these only write to this device, and the rest should fail at once, not wait.
-    networkMode: 'always',
+
     gcTime: 0,
     onSettled: () => {
       isRunning.current = false;

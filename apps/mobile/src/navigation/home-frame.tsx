@@ -121,7 +121,7 @@ export function HomeFrame({
             <CrashBoundary>
               <tab.Home
                 {...{ open, openOrUpdate, selectedId, params, setParams }}
-                coveredWidth={front && !isSplit ? paneWidth : 0}
+                coveredWidth={front && isDesk && !isSplit ? paneWidth : 0}
                 isNarrow={isSplit || !isDesk}
               />
             </CrashBoundary>

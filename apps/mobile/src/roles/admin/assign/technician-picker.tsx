@@ -12,7 +12,7 @@ import { Touchable } from '@/components/touchable';
 import { useNow } from '@/queries/session';
 import { useStoredText } from '@/queries/use-stored-text';
 import { colors, fonts, radii, space } from '@/theme';
-import { formatAway } from '../cards/away';
+import { formatAbsence } from '../cards/away';
 import { useWorkloads } from '../queries/tasks';
 import { useNameSearch } from '../search/use-name-search';
 
@@ -65,10 +65,10 @@ function useSteadyOrder(people: Workload[], isByDistance: boolean): Workload[] {
 
 /** What speaks against this person, if anything. */
 function warningFor(person: Workload, isForNow: boolean, now: number): string {
-  const { isAway, awayUntil, declineReason, lastContactAt } = person;
+  const { isAway, declineReason, lastContactAt } = person;
   const isSilent = isForNow && !isAway && now - Date.parse(lastContactAt ?? '') > SILENT_AFTER_MS;
   return joinParts(
-    isAway && awayUntil && formatAway(awayUntil, now),
+    isAway && formatAbsence(person, now),
     declineReason && `Declined this task: ${declineReason}`,
     isSilent && lastContactAt && `Last contact ${formatAgo(lastContactAt, now)}`,
   );

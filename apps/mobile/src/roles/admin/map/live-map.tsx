@@ -1,4 +1,10 @@
-import type { Day, LiveTechnician, Task } from '@dispatch/domain';
+import {
+  type Day,
+  type LiveTechnician,
+  mainArea,
+  type Position,
+  type Task,
+} from '@dispatch/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +21,7 @@ import { showMoveFailure, useMove } from '../assign/use-move';
 import { DateRow } from '../days/date-row';
 import { dayFromAddress } from '../days/day-from-address';
 import { technicianPins } from '../live/contact';
+import { useShopArea } from '../queries/customers';
 import { useLiveTechnicians } from '../queries/live';
 import { useDay } from '../queries/tasks';
 import { PeopleList } from './people-list';
@@ -27,14 +34,16 @@ interface MapProps extends Pick<HomeProps, 'open'> {
   rows: LiveTechnician[];
   pins: MapPin[];
   day: Day | undefined;
+  area: Position[];
   followedId: string | undefined;
   onUnfollow: () => void;
   onAssign: (tasks: Task[]) => void;
 }
 
 const DayMap = memo(function DayMap(props: MapProps): ReactElement {
-  const { rows, pins, day, followedId, open, onUnfollow, onAssign } = props;
+  const { rows, pins, day, area, followedId, open, onUnfollow, onAssign } = props;
   const people = technicianPins(rows, useNow());
+  const startNear = useMemo(() => mainArea(area), [area]);
 
   function openPin(id: string): void {
     const shown = day?.tasks.filter((task) => isOnMapOf(day.date, task, day.today));
@@ -49,6 +58,7 @@ const DayMap = memo(function DayMap(props: MapProps): ReactElement {
       pins={[...people, ...missingDestinations(rows, pins), ...pins]}
       followedId={followedId}
       fitKey={day?.date}
+      startNear={startNear}
       onFitAll={onUnfollow}
       onPinPress={openPin}
       style={styles.map}
@@ -70,10 +80,12 @@ export function LiveMap({ open, params, setParams }: HomeProps): ReactElement {
   const move = useMove();
   const needsWarning = useNeedsWarning();
   const isDesk = useIsDesk();
+  const area = useShopArea();
 
   const rows = (isToday && live.data) || NO_ROWS;
   const pins = useMemo(() => (day ? taskPins(day, { day: today, time }) : []), [day, today, time]);
-  const hasMap = rows.length + pins.length > 0;
+  // At a desk the frame stays as it is, also for an empty day and while a day loads.
+  const hasMap = rows.length + pins.length > 0 || (isDesk && area.length > 0);
   // Following someone ends with their visit, and must not come back with their next one.
   if (isToday && pickedId && !rows.some((row) => row.technicianId === pickedId))
     setPickedId(undefined);
@@ -105,6 +117,7 @@ export function LiveMap({ open, params, setParams }: HomeProps): ReactElement {
         {hasMap && (
           <DayMap
             {...onMap}
+            area={area}
             followedId={isToday ? pickedId : undefined}
             open={open}
             onUnfollow={unfollow}

@@ -13,7 +13,7 @@ import { newId } from '@/platform/ids';
 import { useWrite } from '../queries/use-write';
 import { LinkCard } from './link-card';
 import { MemberFields, memberFields } from './member-fields';
-import { ROLE_LABELS } from './roles';
+import { ROLE_LABELS } from './member-lines';
 
 export function InviteScreen({ navigation }: ScreenProps<'Invite'>): ReactElement {
   const [invited, setInvited] = useState<Reply<'invite'> | null>(null);

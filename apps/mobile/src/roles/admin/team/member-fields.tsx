@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { FormChoice, FormText } from '@/components/forms/form-fields';
-import { ROLE_LABELS } from './roles';
+import { ROLE_LABELS } from './member-lines';
 
 export const memberFields = inviteInput.omit({ id: true });
 

@@ -3,6 +3,7 @@ import {
   type LiveTechnician,
   type Member,
   MINUTE,
+  type Role,
   STATUS_LABELS,
   type WorkTotals,
 } from '@dispatch/domain';
@@ -13,6 +14,8 @@ import { tones } from '@/theme';
 
 export const isWorking = ({ role, state }: Member): boolean =>
   role === 'technician' && state === 'active';
+
+export const ROLE_LABELS: Record<Role, string> = { technician: 'Technician', admin: 'Admin' };
 
 const STATES = {
   invited: { label: 'Invited', tone: tones.warning },

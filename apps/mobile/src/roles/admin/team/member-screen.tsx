@@ -20,8 +20,7 @@ import { useLiveTechnicians } from '../queries/live';
 import { useTeam } from '../queries/team';
 import { AccountActions } from './account-actions';
 import { EditMemberSheet } from './edit-member-sheet';
-import { describeActivity, isWorking, MemberBadge } from './member-lines';
-import { ROLE_LABELS } from './roles';
+import { describeActivity, isWorking, MemberBadge, ROLE_LABELS } from './member-lines';
 
 function MemberCard({ member }: { member: Member }): ReactElement {
   const { name, email, phone, role, language, hasAlerts } = member;

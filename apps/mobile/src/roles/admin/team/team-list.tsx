@@ -17,10 +17,9 @@ import { formatAbsence } from '../cards/away';
 import { ExportTasksButton } from '../customers/export-buttons';
 import { useLiveTechnicians } from '../queries/live';
 import { useTeam, useWorkTotals } from '../queries/team';
-import { describeActivity, FIGURES, isWorking, MemberBadge } from './member-lines';
+import { describeActivity, FIGURES, isWorking, MemberBadge, ROLE_LABELS } from './member-lines';
 import { periodIn } from './period';
 import { PeriodBar } from './period-bar';
-import { ROLE_LABELS } from './roles';
 
 const NO_TECHNICIANS = {
   icon: 'groups',
@@ -134,6 +133,7 @@ export function TeamList(props: HomeProps): ReactElement {
   const work = useWorkTotals(period);
   const { data: visits } = useLiveTechnicians(useIsFocused());
   const hasOnlyAdmins = team.data?.every(({ role }) => role === 'admin');
+  const invite = (): void => open('Invite');
   const openMember = ({ member }: Line): void => open('Member', { id: member.id });
 
   // Whoever has been invited since the list opened comes first, or would be out of sight on a phone.
@@ -182,14 +182,19 @@ export function TeamList(props: HomeProps): ReactElement {
         }
         footer={
           <>
-            {hasOnlyAdmins && <EmptyState {...NO_TECHNICIANS} />}
+            {hasOnlyAdmins && (
+              <EmptyState
+                {...NO_TECHNICIANS}
+                action={{ label: 'Invite a technician', onPress: invite }}
+              />
+            )}
             {work.data?.some(({ visitsToCheck }) => visitsToCheck > 0) && (
               <Text style={styles.footnote}>{TO_CHECK}</Text>
             )}
           </>
         }
       />
-      {isNarrow && <AddButton label="Invite" onPress={() => open('Invite')} />}
+      {isNarrow && <AddButton label="Invite" onPress={invite} />}
     </View>
   );
 }

@@ -46,15 +46,15 @@ export function ImportScreen({ navigation }: ScreenProps<'ImportCustomers'>): Re
   }
 
   if (!preview) {
-    const footer = (
-      <>
-        <ErrorBanner message={error} />
-        <Button icon="upload-file" label="Choose a file" isBusy={isReading} onPress={pickFile} />
-      </>
-    );
     return (
-      <Page footer={footer}>
-        <EmptyState icon="table-view" title="Bring in your customers" hint={HINT} />
+      <Page>
+        <EmptyState
+          icon="table-view"
+          title="Bring in your customers"
+          hint={HINT}
+          action={{ look: 'primary', label: 'Choose a file', isBusy: isReading, onPress: pickFile }}
+        />
+        <ErrorBanner message={error} />
       </Page>
     );
   }

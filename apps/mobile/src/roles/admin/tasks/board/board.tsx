@@ -75,7 +75,7 @@ export function Board(home: HomeProps): ReactElement {
       <View style={surfaces.page} {...keys}>
         {/* Before the rows, so that the keyboard need not pass them all to reach it. */}
         <SelectionBar
-          hasPane={!!home.selectedId}
+          hasPane={home.coveredWidth > 0}
           isNarrow={isNarrow}
           onAdd={isNarrow ? () => openNewTask(home) : undefined}
         />

@@ -10,7 +10,7 @@ import { CardList } from '@/components/lists/card-list';
 import { keyOfRow, useUnfolded } from '@/components/tasks/stops';
 import { Touchable } from '@/components/touchable';
 import { useNow } from '@/queries/session';
-import { colors, fonts, radii, space, widths } from '@/theme';
+import { colors, fonts, radii, sizes, space, widths } from '@/theme';
 import { DateRow, DayArrow } from '../../../days/date-row';
 import { dayFromAddress } from '../../../days/day-from-address';
 import { useDay, useIsNewShop } from '../../../queries/tasks';
@@ -182,7 +182,7 @@ export function DayView(props: BoardViewProps): ReactElement {
             {hasOverviewInLine && overview}
           </>
         )}
-        <PrintDay day={day} hasButton={!isNarrow} isInFront={!selectedId} />
+        <PrintDay day={day} hasButton={!isNarrow} isInFront={!coveredWidth} />
       </Toolbar>
       <View style={[styles.gutters, styles.notices]}>
         {isNarrow ? <DateRow {...dates} /> : notices}
@@ -212,10 +212,7 @@ export function DayView(props: BoardViewProps): ReactElement {
           nowMinutes={date === today ? minutesOfDay(shopClock(minute).time) : null}
         >
           {coveredWidth > 0 && (
-            <Touchable
-              onPress={() => setIsSlid(!isSlid)}
-              style={[styles.slider, { right: coveredWidth - space.md }]}
-            >
+            <Touchable onPress={() => setIsSlid(!isSlid)} style={styles.slider}>
               <View style={[styles.sliderFace, isSlid && styles.reversed]}>
                 <Text style={styles.sliderLabel}>{isSlid ? 'Earlier hours' : 'Later hours'}</Text>
                 <Icon
@@ -251,7 +248,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  slider: { position: 'absolute', justifyContent: 'center' },
+  slider: { position: 'absolute', left: sizes.touch, justifyContent: 'center' },
   sliderFace: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/touchable';
 import { callPhone } from '@/platform/links';
 import { useSession } from '@/queries/session';
 import { colors, fonts, sizes, space, statusTones } from '@/theme';
-import { formatAway } from '../../../cards/away';
+import { formatAbsence } from '../../../cards/away';
 import { CheckBox } from '../selection/check-box';
 import { type DaySettings, useDaySettings } from './day-context';
 import { isUnfinished, type Lane } from './lanes';
@@ -40,8 +40,8 @@ function linesOf(
     doneCount > 0 ? `${doneCount} of ${stops.length} done` : counted(stops.length, 'stop');
   const amount = { words: stops.length > 0 ? load : 'Free' };
   if (!person) return [{ words: 'Account disabled', color: colors.danger }, amount];
-  if (person.isAway && person.awayUntil) {
-    const away = { words: formatAway(person.awayUntil, nowMs), color: colors.warning };
+  if (person.isAway) {
+    const away = { words: formatAbsence(person, nowMs) ?? 'Away', color: colors.warning };
     return stops.length > 0 ? [away, amount] : [away];
   }
   const visit = left.flatMap(({ tasks }) => tasks).find(({ status }) => isOnVisit(status));

@@ -109,7 +109,7 @@ function DayOnPaper({ day }: { day: Day }): ReactElement {
 interface Props {
   day: Day | undefined;
   hasButton: boolean;
-  /** An open task prints its own report instead. */
+  /** False under a pane, which may hold a task whose report goes to its customer. */
   isInFront: boolean;
 }
 

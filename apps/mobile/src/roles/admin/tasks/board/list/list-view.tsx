@@ -38,6 +38,7 @@ export function ListView({
   setParams,
   isNarrow,
   selectedId,
+  open,
   onOpen,
   onAssign,
   toolbar,
@@ -102,7 +103,11 @@ export function ListView({
         rowHeight={isTable ? TABLE_ROW_HEIGHT : CARD_HEIGHT}
         gap={isTable ? 0 : undefined}
         onEndReached={tasks.loadMore}
-        empty={Object.values(filter).some(Boolean) ? NO_MATCH : NO_TASKS}
+        empty={
+          Object.values(filter).some(Boolean)
+            ? NO_MATCH
+            : { ...NO_TASKS, action: { label: 'Book a task', onPress: () => open('NewTask') } }
+        }
         header={isTable ? null : controls}
         stickyHead={
           isTable && items?.length ? (
