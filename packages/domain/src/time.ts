@@ -8,7 +8,7 @@ export const DAY = 24 * HOUR;
 
 /** How far a phone's time may be off before anyone is told. */
 export const CLOCK_TOLERANCE_MS = 30 * SECOND;
-export const STALE_AFTER_MS = 5 * MINUTE;
+const STALE_AFTER_MS = 5 * MINUTE;
 export const LONG_POLL_MS = 25 * SECOND;
 
 export function toInstant(ms: number): string {

@@ -4,6 +4,7 @@ import {
   type CustomerDetail,
   type CustomerEdit,
   type NewCustomer,
+  pick,
   precisionOf,
 } from '@dispatch/domain';
 import type { Insertable } from 'kysely';
@@ -74,11 +75,10 @@ export async function editCustomer(
   if (!(Object.keys(after) as (keyof Customer)[]).some(differs))
     return withMachines(tx.sql, before);
 
-  const { name, phone, notes, addressText, lat, lon, pinPrecision } = after;
   const row = await tx.sql
     .updateTable('customers')
     .set({
-      ...{ name, phone, notes, addressText, lat, lon, pinPrecision },
+      ...pick(after, ['name', 'phone', 'notes', 'addressText', 'lat', 'lon', 'pinPrecision']),
       ...customerSearchColumns(after),
       version: before.version + 1,
       updatedAt: tx.now,

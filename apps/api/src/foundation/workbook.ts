@@ -1,13 +1,20 @@
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-export type CellValue = string | number | Date | null;
+type CellValue = string | number | Date | null;
 
-export interface Sheet {
+export interface Column<Row> {
+  header: string;
+  width: number;
+  numFmt?: string;
+  of(row: Row): CellValue | undefined;
+}
+
+export interface Sheet<Row = unknown> {
   name: string;
-  columns: { header: string; width: number; numFmt?: string }[];
+  columns: Column<Row>[];
   /** Read only once the sheets before it are written. */
-  rows: AsyncIterable<CellValue[]> | Iterable<CellValue[]>;
+  rows: AsyncIterable<Row> | Iterable<Row>;
 }
 
 /**
@@ -39,7 +46,8 @@ export async function writeWorkbook(sheets: Sheet[]): Promise<Uint8Array> {
       width,
       style: { numFmt },
     }));
-    for await (const row of rows) sheet.addRow(row.map(literal)).commit();
+    for await (const row of rows)
+      sheet.addRow(columns.map((column) => literal(column.of(row) ?? null))).commit();
     sheet.commit();
   }
   await workbook.commit();

@@ -13,6 +13,7 @@ import { v7 as newId } from 'uuid';
 import { commit, type Transaction } from '../context/commit';
 import { nextSeq, type Sql } from '../database/database';
 import { prepared } from '../database/prepared';
+import type { Tables } from '../database/tables';
 import type { Handler } from '../context/handler';
 import { pageOf, readCursor, seqCursor } from '../foundation/paging';
 import { activeAdminIds } from '../rows/user-rows';
@@ -22,11 +23,7 @@ import { ADMINS, audienceOf } from '../context/change-feed';
 const MERGE_WITHIN_MS = MINUTE;
 const LONGEST_TEXT = 200;
 
-interface Repeated {
-  taskCount: number;
-  customerName: string | null;
-  hasOtherCustomers: 0 | 1;
-}
+type Repeated = Pick<Tables['notifications'], 'taskCount' | 'customerName' | 'hasOtherCustomers'>;
 
 interface Details {
   taskCount?: number;
@@ -62,7 +59,7 @@ async function takeRepeated(
 export async function notify(
   tx: Transaction,
   { kind, to }: NotificationToSend,
-  task: Pick<Task, 'id' | 'title' | 'priority' | 'status'> & { customer: { name: string } },
+  task: Task,
   by: { name: string },
   { taskCount = 1, hasOtherCustomers, text, changes }: Details = {},
 ): Promise<void> {
@@ -114,22 +111,7 @@ export const listNotifications: Handler<'listNotifications'> = async (
 ) => {
   let select = db.sql
     .selectFrom('notifications')
-    .select([
-      'seq',
-      'id',
-      'kind',
-      'taskId',
-      'taskTitle',
-      'byName',
-      'taskCount',
-      'customerName',
-      'hasOtherCustomers',
-      'isUrgent',
-      'changes',
-      'text',
-      'isRead',
-      'at',
-    ])
+    .selectAll()
     .where('userId', '=', caller.id)
     .orderBy('seq', 'desc')
     .limit(query.limit + 1);
@@ -145,7 +127,7 @@ export const listNotifications: Handler<'listNotifications'> = async (
     .where('isRead', '=', raw.lit(0))
     .executeTakeFirstOrThrow();
   return {
-    notifications: rows.map(({ seq, ...row }) => ({
+    notifications: rows.map(({ seq, userId, ...row }) => ({
       ...row,
       hasOtherCustomers: row.hasOtherCustomers === 1,
       isUrgent: row.isUrgent === 1,

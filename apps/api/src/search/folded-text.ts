@@ -34,7 +34,7 @@ export function containsWords(
     const tests = words
       // The longest word rules out the most rows.
       .sort((a, b) => b.length - a.length)
-      .map((word) => [containsWord(sql.ref(column), word), ...(elsewhere?.get(word) ?? [])])
+      .map((word) => [...(elsewhere?.get(word) ?? []), containsWord(sql.ref(column), word)])
       .map((places) => sql`(${sql.join(places, sql` or `)})`);
     return sql.join(tests, sql` and `);
   });

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { pinPrecisionSchema } from './customer';
 import { statusSchema } from './status';
 
-export const locationStateSchema = z.enum(
+const locationStateSchema = z.enum(
   ['on', 'approximate', 'off', 'denied', 'hidden'],
   'The location state is on, approximate, off, denied or hidden',
 );
@@ -58,7 +58,7 @@ export const uploadReplySchema = z.object({
 });
 export type UploadReply = z.infer<typeof uploadReplySchema>;
 
-export const trailPointSchema = z.object({
+const trailPointSchema = z.object({
   technicianId: z.string(),
   lat: z.number(),
   lon: z.number(),

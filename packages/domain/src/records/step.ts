@@ -93,4 +93,3 @@ export const restoreNoticeSchema = z.object({
   noticedAt: z.string(),
   technicianNames: z.array(z.string()),
 });
-export type RestoreNotice = z.infer<typeof restoreNoticeSchema>;

@@ -4,7 +4,7 @@ import { optionalPhone } from '../input/phone';
 import { type Language, LANGUAGES } from '../languages';
 import { shopEditInput } from './shop';
 
-export const roleSchema = z.enum(['admin', 'technician'], 'The role is admin or technician');
+const roleSchema = z.enum(['admin', 'technician'], 'The role is admin or technician');
 export type Role = z.infer<typeof roleSchema>;
 
 const CODES = Object.keys(LANGUAGES) as Language[];

@@ -31,7 +31,15 @@ const SHOWN_OF_ENTRY = [
   'isAutomatic',
 ] as const;
 const NO_PLACE = { lat: null, lon: null, distanceToPinM: null };
-const ABOUT_CUSTOMER: FieldChange['field'][] = ['customer', 'address', 'pin', 'machine'];
+/** A title or description that was typed for a customer often names them. */
+const ABOUT_CUSTOMER: FieldChange['field'][] = [
+  'customer',
+  'address',
+  'pin',
+  'machine',
+  'title',
+  'description',
+];
 
 /**
  * All that a technician may read of a timeline entry: no colleague's position, and nothing of a

@@ -8,7 +8,7 @@ export interface VisitTimes {
   endedAt: Time | null;
 }
 
-type VisitMinutes = Pick<Visit, 'travelMinutes' | 'onSiteMinutes'>;
+export type VisitMinutes = Pick<Visit, 'travelMinutes' | 'onSiteMinutes'>;
 
 const MOST_MINUTES = TRACKING_LIMIT_MS / MINUTE;
 

@@ -89,7 +89,9 @@ export class CustomerGroups {
 
   finish(): FileCustomer[] {
     return this.groups.map(({ row, key, fileId, fields, notes, machines }) => ({
-      ...{ row, key, fileId },
+      row,
+      key,
+      fileId,
       fields: { ...fields, notes: this.joinNotes(row, notes) },
       machines: machines.map((machine) => {
         const own = { ...machine, notes: this.joinNotes(row, new Set(machine.notes)) };
@@ -117,8 +119,14 @@ export class CustomerGroups {
 
     if (namesakes.length > 0 && !customerId) this.report(row, 'kept_apart', name);
     const group: Group = {
-      ...{ row, key, fileId: customerId, fields: { name, addressText } },
-      ...{ notes: new Set(), unknown: new Map(), machines: [], bySerial: new Map() },
+      row,
+      key,
+      fileId: customerId,
+      fields: { name, addressText },
+      notes: new Set(),
+      unknown: new Map(),
+      machines: [],
+      bySerial: new Map(),
     };
     this.groups.push(group);
     namesakes.push(group);

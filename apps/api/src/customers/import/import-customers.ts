@@ -1,4 +1,10 @@
-import { IMPORT_PROBLEMS, type ImportProblem, type ImportResult, shorten } from '@dispatch/domain';
+import {
+  IMPORT_PROBLEMS,
+  type ImportProblem,
+  type ImportResult,
+  pick,
+  shorten,
+} from '@dispatch/domain';
 import type { Context } from '../../context/context';
 import type { Handler } from '../../context/handler';
 import { limitConcurrency } from '../../foundation/concurrency-limit';
@@ -49,12 +55,9 @@ function resultOf(file: CustomerFile, plan: ImportPlan): ImportResult {
     similar: plan.similar,
     otherSheets: file.otherSheets,
     headerRow: file.headerRow,
-    columns: file.columns.map(({ header, examples, field, isUnsure }) => ({
-      header,
-      examples,
-      field,
-      isUnsure,
-    })),
+    columns: file.columns.map((column) =>
+      pick(column, ['header', 'examples', 'field', 'isUnsure']),
+    ),
   };
 }
 

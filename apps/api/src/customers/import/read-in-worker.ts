@@ -4,6 +4,7 @@ import { Worker } from 'node:worker_threads';
 import { type ErrorCode, SECOND } from '@dispatch/domain';
 import { RequestError } from '../../foundation/request-error';
 import type { CustomerFile, Upload } from './read-file';
+import { tooLarge } from './table';
 import type { WorkerReply } from './worker';
 
 const TIME_LIMIT_MS = 60 * SECOND;
@@ -24,9 +25,7 @@ export async function readInWorker(upload: Upload): Promise<CustomerFile> {
     return reply.file;
   } catch (error) {
     if (!PAST_A_LIMIT.includes((error as NodeJS.ErrnoException).code ?? '')) throw error;
-    throw new RequestError('too_large', {
-      message: 'This file holds too much to read. Split it, and import each part',
-    });
+    throw tooLarge('This file holds too much to read');
   } finally {
     void worker.terminate();
   }

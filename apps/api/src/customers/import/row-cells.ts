@@ -18,15 +18,10 @@ export interface Cell extends CellDetails {
 }
 
 export function indexColumns(columns: Column[]): IndexedColumn[] {
-  return columns.map(({ header, field, isUnknown }, index) => {
+  return columns.map((column, index) => {
+    const { header } = column;
     const isPlain = !header || ['notes', 'machineNotes'].includes(fieldNamedBy(header));
-    return {
-      header,
-      field,
-      isUnknown,
-      index,
-      prefix: isPlain ? '' : `${header.replace(/:$/, '')}: `,
-    };
+    return { ...column, index, prefix: isPlain ? '' : `${header.replace(/:$/, '')}: ` };
   });
 }
 

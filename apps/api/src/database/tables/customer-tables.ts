@@ -18,8 +18,8 @@ export interface CustomerTables {
     createdBy: string;
     createdAt: Time;
     updatedAt: Time;
-    /** Also set while the import that adds this row is still running. */
     deletedAt: Time | null;
+    /** Hides the row while the import that adds it is still running. */
     importId: string | null;
   };
   machines: {

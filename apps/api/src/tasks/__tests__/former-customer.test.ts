@@ -9,12 +9,18 @@ onBothEngines((open) => {
       name: 'Private Studio',
       addressText: '8 Private Lane',
     });
-    const task = await shop.addTask(undefined, { customerId: former.id });
+    const task = await shop.addTask(undefined, {
+      customerId: former.id,
+      title: 'Private Studio, motor',
+      description: 'Key is at Private Lane 10',
+    });
     await shop.admin.call('editCustomer', {
       id: former.id,
       body: { addressText: '9 Private Lane' },
     });
     await shop.edit(task, {
+      title: 'Loud motor',
+      description: null,
       customerId: (await shop.addCustomer()).id,
       technicianId: technician.id,
     });
