@@ -18,7 +18,7 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps): Reac
       <Icon name={icon} size={48} color={colors.borderStrong} />
       <Text style={[fonts.empty, styles.centred]}>{title}</Text>
       {hint && <Text style={[fonts.body, styles.centred, styles.hint]}>{hint}</Text>}
-      {action && <Button isSmall look="tinted" {...action} />}
+      {action && <Button isSmall look="tinted" style={styles.action} {...action} />}
     </View>
   );
 }
@@ -34,4 +34,5 @@ const styles = StyleSheet.create({
   },
   centred: { textAlign: 'center', maxWidth: 360 },
   hint: { color: colors.muted },
+  action: { marginTop: space.sm, paddingHorizontal: space.xl },
 });

@@ -6,7 +6,7 @@ import { CardList } from '@/components/lists/card-list';
 import { Option } from '@/components/lists/option';
 import { useNow } from '@/queries/session';
 import type { Loadable } from '@/queries/use-paged';
-import { colors, fonts, space } from '@/theme';
+import { colors, fonts, sizes, space } from '@/theme';
 import { whenDue } from './task-pins';
 
 const NOBODY = {
@@ -73,6 +73,6 @@ export function PlanList({ query, day, pickedId, onPick }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   // Two lines whatever it says, so that the people below do not move under the pointer.
-  hint: { minHeight: 2 * fonts.detail.lineHeight + space.sm, color: colors.text },
+  hint: { minHeight: sizes.touch, color: colors.text },
   stop: { color: colors.mutedOnFill },
 });

@@ -72,7 +72,7 @@ function UnfoldedStops({ tiles }: { tiles: Tile[] }): ReactElement[] {
 /** On a phone, a lane is a list under its name. */
 export function LaneList({ lane }: { lane: Lane }): ReactElement {
   return (
-    <View {...groupProps(lane)}>
+    <View {...groupProps(lane)} style={{ gap: space.xs }}>
       <LaneHead lane={lane} isTall />
       <AllTiles lane={lane} />
     </View>
