@@ -6,6 +6,7 @@ const APP = 'apps/mobile/src';
 
 /** Each folder's subfolders, from the bottom up. A folder may import only those before it. */
 const FLOORS = {
+  'packages/domain': 'generated src',
   'packages/domain/src': 'input records http places schedule tracking visits tasks travel',
   'packages/client/src': 'time api storage state tracking sync work live',
   'packages/testing/src': 'shop server phone simulation',

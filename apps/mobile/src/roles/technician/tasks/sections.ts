@@ -14,7 +14,7 @@ import { isLater } from '@/components/tasks/stops';
 
 const SEARCH_FROM = 6;
 
-export type SectionName = 'new' | 'active' | 'history';
+type SectionName = 'new' | 'active' | 'history';
 
 /** `whole` is all of the row's stop, whose other tasks may be in other sections. */
 export type ListRow = { key: string } & (
