@@ -47,6 +47,7 @@ export async function openTechnician(options: {
     ...INITIAL_CONNECTION,
     ...stored,
     isSignedIn: true,
+    isPageHidden: false,
   }));
   local.keep('clockOffset', clock.offset, (stored) => clock.offset.getState() ?? stored);
 

@@ -1,4 +1,4 @@
-import { createPushGateway, type Api, type PushGateway } from '@dispatch/client';
+import { createPushGateway, type Api, type PushGateway, type ServerClock } from '@dispatch/client';
 import { type Notification, ROUTINE_KINDS, shorten, taskToOpen } from '@dispatch/domain';
 import { type News, showAlerts } from '@/platform/alerts';
 import { reportCrash } from '@/platform/crash-reports';
@@ -33,8 +33,8 @@ function weightOf({ kind, isUrgent }: Notification): News['weight'] {
   return isUrgent || ['declined', 'refused', 'cancelled'].includes(kind) ? 'pressing' : 'usual';
 }
 
-function toAlert(message: Notification): News {
-  const detail = notificationDetail(message, Date.parse(message.at));
+function toAlert(message: Notification, nowMs: number): News {
+  const detail = notificationDetail(message, nowMs);
   const name = shorten(message.customerName ?? message.taskTitle, LONGEST_NAME);
   return {
     id: message.id,
@@ -47,7 +47,11 @@ function toAlert(message: Notification): News {
   };
 }
 
-export async function openInbox(api: Api, { user, serverUrl }: SignIn): Promise<Inbox> {
+export async function openInbox(
+  api: Api,
+  clock: ServerClock,
+  { user, serverUrl }: SignIn,
+): Promise<Inbox> {
   const key = `inbox ${user.id} ${serverUrl}`;
   // A full disk must not keep the app from opening.
   const deviceId = await readDeviceId().catch(newId);
@@ -62,7 +66,7 @@ export async function openInbox(api: Api, { user, serverUrl }: SignIn): Promise<
   return {
     store: gateway.store,
     markRead: gateway.markRead,
-    close: gateway.onMessage((message) => arrived.push(toAlert(message))),
+    close: gateway.onMessage((message) => arrived.push(toAlert(message, clock.now()))),
     async check() {
       await gateway
         .check()

@@ -18,6 +18,7 @@ import { sharedDatabase, waitForDatabase } from './database';
 import { type Inbox, openInbox } from './inbox';
 import { runLiveUpdates } from './live-updates';
 import type { Credentials } from './saved-sign-in';
+import { rememberOutbox, sendStepsLeftBehind } from './steps-left-behind';
 import { runTracking, type TechnicianRuntime } from './tracking';
 
 /** What the screens get. */
@@ -57,17 +58,23 @@ export async function openSession(
   const clock = createServerClock();
   const getToken = async (): Promise<string | null> => (token ??= await readToken());
   const api = createApi({ serverUrl, clock, getToken, onAuthLost });
-  const inbox = await openInbox(api, credentials);
+  const inbox = await openInbox(api, clock, credentials);
+  const openOutbox = async (): Promise<Technician> =>
+    openTechnician({
+      ...{ serverUrl, user, api, clock, randomBytes },
+      database: await sharedDatabase(),
+      onInboxChanged: inbox.check,
+    });
+  // Storage that does not open now is tried again at the next start.
+  const leftBehind =
+    user.role === 'admin' ? sendStepsLeftBehind(user.id, openOutbox).catch(() => null) : null;
 
   let technician: Technician | null = null;
   let storageProblem: StorageProblem | null = null;
   if (user.role === 'technician') {
     try {
-      technician = await openTechnician({
-        ...{ serverUrl, user, api, clock, randomBytes },
-        database: await sharedDatabase(),
-        onInboxChanged: inbox.check,
-      });
+      technician = await openOutbox();
+      await rememberOutbox(user.id).catch(() => undefined);
     } catch (error) {
       storageProblem = error instanceof StorageError ? error.problem : 'failed';
       if (storageProblem === 'failed') reportCrash(error);
@@ -99,6 +106,7 @@ export async function openSession(
       const closing = technician?.close();
       await tracking?.stop();
       await closing;
+      await leftBehind?.then((stop) => stop?.());
     },
   };
 }

@@ -5,7 +5,6 @@ import {
   oneAtATime,
   type Api,
   type AuthLoss,
-  type WorkState,
 } from '@dispatch/client';
 import type { SignedIn, User } from '@dispatch/domain';
 import { createStore } from 'zustand/vanilla';
@@ -152,30 +151,11 @@ export async function signOut(): Promise<void> {
   return inTurn(() => end(null));
 }
 
-/** An admin's app has no outbox, so a promotion takes effect here once the last step has gone. */
-function waitsForOutbox({ technician, api }: Session): boolean {
-  const work = technician?.work;
-  const hasSteps = ({ steps, handIns }: WorkState): boolean =>
-    steps.length > handIns.flatMap((handIn) => handIn.steps).length;
-  if (!work || !hasSteps(work.store.getState())) return false;
-  const unsubscribe = work.store.subscribe((state) => {
-    if (hasSteps(state)) return;
-    unsubscribe();
-    api
-      .call('me')
-      .then(updateUser)
-      .catch(() => undefined);
-  });
-  void work.retryNow();
-  return true;
-}
-
 /** Takes the server's newer copy of the signed-in user. */
 export function updateUser(user: User): Promise<void> {
   return inTurn(async () => {
     const before = current?.credentials.user;
     if (!current || before?.id !== user.id || shallow(before, user)) return;
-    if (user.role !== before.role && waitsForOutbox(current.open.session)) return;
     current.credentials = { ...current.credentials, user };
     await saveUser(current.credentials, user).catch(reportCrash);
     if (user.role !== before.role) return reopen();

@@ -48,6 +48,35 @@ test('a trip whose cancellation was lost is not tracked until its technician goe
   expect(await shop.liveRow()).toMatchObject({ lat: expect.any(Number), location: 'on' });
 });
 
+test('nor is it tracked under a claim that format 2 kept after the cancellation', async () => {
+  const { shop, phone, taskId, travel } = await startWorkday();
+  await phone.tapThrough(taskId, 'accepted', 'en_route');
+  const sql = phone.disk.raw;
+  const claim = sql.prepare("SELECT value FROM documents WHERE name = 'claim'").pluck().get();
+  const restore = await shop.backUp();
+  await shop.cancel(taskId);
+  await phone.refresh();
+  phone.kill();
+  sql.prepare("UPDATE documents SET value = ? WHERE name = 'claim'").run(claim);
+  await restore();
+  await phone.start();
+  await phone.reconnect();
+  await travel(40);
+  expect(await shop.liveRow()).toMatchObject({ lat: null, location: 'off' });
+});
+
+test('a page that was closed while hidden is not reported as hidden once it is opened', async () => {
+  const { shop, phone, taskId, travel } = await startWorkday();
+  await phone.tapThrough(taskId, 'accepted', 'en_route');
+  phone.app.tracker.setPageHidden(true);
+  await travel(5);
+  expect((await shop.liveRow())?.isPageHidden).toBe(true);
+
+  await phone.start();
+  await travel(40);
+  expect((await shop.liveRow())?.isPageHidden).toBeFalsy();
+});
+
 test('after a trip elsewhere, a technician no longer counts as at the last site', async () => {
   const { shop, phone, time, taskId, secondTask } = await startWorkday();
   const elsewhere = await secondTask();

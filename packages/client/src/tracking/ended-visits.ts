@@ -14,7 +14,9 @@ function afterVisitChanges(overlay: Overlay, saved: Saved, update: Update): Upda
   const ids = [before, cameBack].flatMap((visit) => visit?.id ?? []);
   const { claim } = next;
   const isClaimOver =
-    claim && (claim.taskId !== after?.task.id || (before && claim.answer?.visitId === before.id));
+    cameBack ||
+    claim?.taskId !== after?.task.id ||
+    (before && claim?.answer?.visitId === before.id);
   return {
     ...update,
     endedVisitIds: [...saved.endedVisitIds, ...ids].slice(-MOST_KEPT),

@@ -1,4 +1,4 @@
-import { MINUTE } from '@dispatch/domain';
+import { addDays, DAY, dayIn, MINUTE } from '@dispatch/domain';
 import {
   killApp,
   pass,
@@ -59,6 +59,15 @@ test('a closed app learns of a task in its background poll, and a tap opens it o
   expect(listenForOpening().mock.calls).toEqual([[task.id]]);
   expect(listenForOpening()).not.toHaveBeenCalled();
   expect(phone.process.toasts).toEqual([]);
+});
+
+test('a new day is named as it stands when the alert arrives', async () => {
+  const { task } = await withAcceptedTask();
+  killApp();
+  await shop.edit(task, { scheduledFor: addDays(dayIn(Date.now(), undefined), 1) });
+  jest.setSystemTime(Date.now() + DAY);
+  await runBackgroundPoll();
+  expect(shownNotifications()).toMatchObject([{ body: `${task.customer.name}: New day: Today` }]);
 });
 
 test('the background poll also sends work that was left waiting', async () => {

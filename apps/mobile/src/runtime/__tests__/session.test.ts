@@ -121,17 +121,19 @@ describe('the profile', () => {
     expect(session().user.name).toBe('Technician B');
   });
 
-  test('sends what waits in the outbox before a promotion takes effect', async () => {
+  test.each(['kept', 'new'])('a promotion strands no step, under a %s sign-in', async (kind) => {
     const { user, task } = await withAcceptedTask();
     await setOnline(false);
     for (const status of ['en_route', 'on_site'] as const) await step(task, status);
     await step(task, 'completed', 'Retimed the hook');
+    if (kind === 'new') await runtime().signOut();
     killApp();
     await shop.edit(task, { technicianId: null });
     await shop.admin.call('setMemberState', { id: user.id, body: { role: 'admin' } });
     await setOnline(true);
     await openApp();
-    await quiet();
+    if (kind === 'new') await signIn(user);
+    await pass(MINUTE);
 
     expect((await shop.events(task)).at(-1)).toMatchObject({ note: 'Retimed the hook' });
     expect(session().user.role).toBe('admin');
