@@ -1,5 +1,13 @@
 import { useVirtualizer } from '@tanstack/react-virtual';
-import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import {
+  memo,
+  type ReactElement,
+  startTransition,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import type { VirtualListProps } from './virtual-list';
 
@@ -36,6 +44,13 @@ export function VirtualList<Item>({
 }: VirtualListProps<Item>): ReactElement {
   const scroller = useRef<HTMLDivElement>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
+  // The rows in view are painted first, and those beyond it in the next frame.
+  const hasItems = items.length > 0;
+  const [isPainted, setIsPainted] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setIsPainted(hasItems)));
+    return () => cancelAnimationFrame(frame);
+  }, [hasItems]);
 
   // eslint-disable-next-line react-hooks/incompatible-library -- Nothing memoises what it returns.
   const list = useVirtualizer({
@@ -47,7 +62,9 @@ export function VirtualList<Item>({
       [items, keyOf],
     ),
     estimateSize: () => rowHeight + gap,
-    overscan: Math.max(BEYOND_VIEW.rows, Math.round(BEYOND_VIEW.height / rowHeight)),
+    overscan: isPainted
+      ? Math.max(BEYOND_VIEW.rows, Math.round(BEYOND_VIEW.height / rowHeight))
+      : 0,
     scrollMargin: headerHeight,
     isScrollingResetDelay: SCROLL_END_MS,
   });

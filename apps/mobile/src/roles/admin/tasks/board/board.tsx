@@ -36,9 +36,9 @@ export function Board(home: HomeProps): ReactElement {
   const shown = JSON.stringify(params);
   useEffect(() => selection.getState().clear(), [selection, shown]);
 
-  // A new shop starts on Day, and stays there once it has tasks.
+  // A new shop starts on Day, and stays there once it has tasks. Later starts need not ask.
   useEffect(() => {
-    if (isNewShop && lastView === '') rememberView('day');
+    if (isNewShop !== undefined && lastView === '') rememberView(isNewShop ? 'day' : 'list');
   });
 
   const chosenView = params.view ?? (lastView === '' && isNewShop !== false ? undefined : lastView);

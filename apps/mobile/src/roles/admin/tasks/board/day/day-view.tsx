@@ -66,7 +66,6 @@ function ClockLanes({
   return (
     <>
       <View style={[styles.gutters, styles.aboveLanes]}>
-        {' '}
         {unassigned && <UnassignedLane lane={unassigned} width={width} />}
         {!!crew?.length && (
           <View style={styles.ruler}>

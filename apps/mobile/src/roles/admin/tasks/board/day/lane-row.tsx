@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button } from '@/components/button';
 import { colors, radii, sizes, space } from '@/theme';
@@ -8,7 +8,7 @@ import { type Clock, HEAD_WIDTH, ROW_HEIGHT, TILE_GAP, UNTIMED_TILE_WIDTH } from
 import { useDaySettings } from './day-context';
 import { LaneClock } from './lane-clock';
 import { LaneHead } from './lane-head';
-import type { Lane, Tile } from './lanes';
+import { isSameLane, type Lane, type Tile } from './lanes';
 import { Machines, TileGrid } from './tile-grid';
 
 const UNASSIGNED = { tileWidth: 160, mostColumns: 7, mostRows: 5 };
@@ -109,7 +109,7 @@ export function Sliding({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** One technician at a desk. A drop on the name keeps the time, and one beside it clears the time. */
-export function LaneRow({
+function TechnicianLane({
   lane,
   clock,
   room,
@@ -148,6 +148,11 @@ export function LaneRow({
     </View>
   );
 }
+
+export const LaneRow = memo(
+  TechnicianLane,
+  (a, b) => a.clock === b.clock && a.room === b.room && isSameLane(a.lane, b.lane),
+);
 
 const styles = StyleSheet.create({
   lane: {

@@ -18,6 +18,7 @@ import {
   type WallClock,
   type Workload,
 } from '@dispatch/domain';
+import { shallow } from 'zustand/shallow';
 import { formatLate, shopClock } from '@/components/format';
 
 const DAY_MINUTES = 24 * 60;
@@ -163,4 +164,21 @@ export function lanesOf(day: Day, nowMs: number, search = ''): [Lane, ...Lane[]]
       .filter(({ person, tiles }) => person || tiles.length > 0)
       .sort((a, b) => a.name.localeCompare(b.name)),
   ];
+}
+
+// The lanes are worked out anew on every change, so they are compared by what they show.
+
+export function isSameTile(a: Tile, b: Tile): boolean {
+  const isSameWork = shallow(a.tasks, b.tasks) && shallow(a.stop.tasks, b.stop.tasks);
+  return isSameWork && shallow(a.span, b.span) && a.late === b.late && a.clash === b.clash;
+}
+
+export function isSameLane(a: Lane, b: Lane): boolean {
+  const tasksOf = ({ stops }: Lane): Task[] => stops.flatMap(({ tasks }) => tasks);
+  return (
+    a.person === b.person &&
+    shallow(tasksOf(a), tasksOf(b)) &&
+    a.tiles.length === b.tiles.length &&
+    a.tiles.every((tile, index) => isSameTile(tile, b.tiles[index] as Tile))
+  );
 }

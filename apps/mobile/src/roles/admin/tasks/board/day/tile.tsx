@@ -17,7 +17,7 @@ import {
   useSelection,
 } from '../selection/selection';
 import { useDaySettings } from './day-context';
-import { isUnfinished, type Tile } from './lanes';
+import { isSameTile, isUnfinished, type Tile } from './lanes';
 import { type TileWords, wordsOf } from './tile-words';
 
 const LINE_HEIGHT = 14;
@@ -196,11 +196,9 @@ function Face({ tile, width, height, isOnClock = false, isInStop = false }: Prop
   );
 }
 
-/** The lanes are worked out anew on every change, so a tile is compared by what it shows. */
 export const DayTile = memo(
   Face,
-  ({ tile: a, ...before }, { tile: b, ...after }) =>
-    shallow(before, after) && shallow(a.tasks, b.tasks) && a.late === b.late && a.clash === b.clash,
+  ({ tile: a, ...before }, { tile: b, ...after }) => shallow(before, after) && isSameTile(a, b),
 );
 
 const small = { ...fonts.fixed, lineHeight: LINE_HEIGHT, textAlign: 'left' } as const;
