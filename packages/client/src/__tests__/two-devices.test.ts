@@ -21,6 +21,20 @@ describe("a technician's own step from another device", () => {
     expect(await shop.admin.inbox()).toEqual(['completed', 'accepted']);
   });
 
+  test('is not blamed on the admin when a round is longer than the history', async () => {
+    const { phone, secondTask, secondDevice } = await startWorkday();
+    const round = [];
+    for (let count = 0; count < 23; count++) round.push(await secondTask());
+    for (const id of round) await phone.tapThrough(id, 'accepted');
+    const tablet = await secondDevice();
+    for (const id of round) await phone.tapThrough(id, 'en_route', 'on_site', 'completed');
+    await tablet.refresh();
+    await tablet.refresh();
+
+    expect(tablet.state.notices).toEqual([]);
+    expect(tablet.state.tasks).toHaveLength(21);
+  });
+
   test('does not turn a late Accept into a pause', async () => {
     const { phone, network, taskId, secondDevice, timeline } = await startWorkday();
     await (await secondDevice()).tapThrough(taskId, 'accepted', 'en_route');

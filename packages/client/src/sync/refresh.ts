@@ -1,4 +1,4 @@
-import { LIMITS, type Reply } from '@dispatch/domain';
+import { isHeld, LIMITS, type Reply } from '@dispatch/domain';
 import type { Context } from '../state/context';
 import type { Update } from '../storage/local-store';
 import type { Cause, Saved, TaskCopy } from '../storage/saved';
@@ -12,7 +12,7 @@ export interface RefreshOptions {
   signal: AbortSignal;
 }
 
-export async function fetchChanges(
+async function askForChanges(
   { api, local }: Context,
   { history, signal }: RefreshOptions,
   knownMark: string | null,
@@ -22,6 +22,25 @@ export async function fetchChanges(
     api.call('syncWork', { body: { ...have, history, knownMark }, signal });
   const reply = snapshot?.listId ? await ask({ listId: snapshot.listId }) : null;
   return reply?.listId ? reply : ask({ tags: copies.map(({ tag }) => tag ?? '').join('') });
+}
+
+/** A round that was finished on another device can outrun the history, and would look taken away. */
+export async function fetchChanges(
+  context: Context,
+  options: RefreshOptions,
+  knownMark: string | null,
+): Promise<Reply<'syncWork'>> {
+  const reply = await askForChanges(context, options, knownMark);
+  const stale = new Set(reply.staleTags);
+  const fresh = new Set(reply.changed.map(({ task }) => task.id));
+  const gone = context.local.saved
+    .getState()
+    .copies.filter(
+      ({ task, tag }) => isHeld(task.status) && (!tag || stale.has(tag)) && !fresh.has(task.id),
+    );
+  if (!reply.hasOlderHistory || gone.length === 0) return reply;
+  const history = Math.min(LIMITS.history.max, options.history + gone.length);
+  return askForChanges(context, { ...options, history }, knownMark);
 }
 
 /**
