@@ -64,7 +64,10 @@ function toVisit<Step extends VisitStep>(
     const endedBy = last.toStatus === 'completed' ? 'completion' : 'pause';
     return { ...visit, endedAt: last.at, endedBy };
   }
-  const closedAt = last.assignmentEndedAt ?? last.taskCompletedAt ?? Infinity;
+  // A device that was behind may have tapped the last step on an earlier assignment.
+  const closedAt = Math.max(
+    ...steps.map((step) => step.assignmentEndedAt ?? step.taskCompletedAt ?? Infinity),
+  );
   const endedAt = Math.max(closedAt, last.at);
   if (nextStartAt !== undefined && nextStartAt < endedAt)
     return { ...visit, endedAt: nextStartAt, endedBy: 'later_start' };

@@ -20,6 +20,10 @@ test('no work is lost, doubled or misplaced in 50 histories full of faults', asy
   expect(mustOccur.filter((event) => !tally[event])).toEqual([]);
 });
 
+test('a visit lasts to the end of its own assignment, whatever a stale device adds to it', async () => {
+  expect((await simulate([2158])).violations).toEqual([]);
+});
+
 test('a seed replays the same history, whatever ran before it', async () => {
   const [alone, first, both] = [await simulate([2]), await simulate([1]), await simulate([1, 2])];
   for (const [event, count] of Object.entries(both.tally)) {
