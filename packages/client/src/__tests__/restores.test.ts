@@ -1,5 +1,8 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@dispatch/domain';
 import { describe, expect, test } from 'vitest';
+import { openSqlite } from '../../node-sqlite';
+import { openLocalDatabase } from '../storage/database';
+import { tablesOf } from '../storage/tables';
 import { FATES } from '@dispatch/testing/phone/network';
 import { startWorkday } from '@dispatch/testing/phone/workday';
 
@@ -282,6 +285,19 @@ describe('after a restore', () => {
       { task: { id }, note: 'Retimed the hook', technician: { id: phone.account.user.id } },
     ]);
   });
+});
+
+test('taking over a lost account keeps the work that both accounts have set aside', async () => {
+  const sql = openSqlite();
+  await openLocalDatabase(sql);
+  const [former, present] = [tablesOf(sql, 'former'), tablesOf(sql, 'present')];
+  await former.putDocument('notices', [{ id: 'older' }]);
+  await present.putDocument('notices', [{ id: 'newer' }]);
+  await present.adopt('former');
+  expect((await present.readDocuments()).get('notices')).toEqual([
+    { id: 'older' },
+    { id: 'newer' },
+  ]);
 });
 
 test("a successor who is given a technician's old e-mail inherits none of their work", async () => {

@@ -93,6 +93,13 @@ export function tablesOf(sql: SqlConnection, owner: string): Tables {
     },
     adopt: (former) =>
       inTransaction(sql, async () => {
+        // Lists hold work that was set aside, and both owners may have some.
+        const own = await tablesOf(sql, owner).readDocuments();
+        for (const [name, older] of await tablesOf(sql, former).readDocuments()) {
+          const newer = own.get(name);
+          if (Array.isArray(older) && Array.isArray(newer))
+            await tablesOf(sql, former).putDocument(name, [...older, ...newer]);
+        }
         for (const table of ['outbox', 'sent_steps', 'documents'])
           await sql.runAsync(`UPDATE OR REPLACE ${table} SET owner = ? WHERE owner = ?`, [
             owner,

@@ -18,7 +18,12 @@ export function InstallOffer(): ReactElement | null {
   const [isNew, dismiss] = useOnce('told-install');
   const way = useStore(installer);
   // On an iPhone the installed app has a storage of its own, so unsent steps would stay behind.
-  const isIdle = useWork(({ visit, steps }) => !visit && steps.length === 0);
+  const isIdle = useWork(
+    ({ visit, steps, notices, handIns }) =>
+      !visit &&
+      steps.length === 0 &&
+      [...notices, ...handIns].every((kept) => kept.steps.length === 0),
+  );
   if (!isNew || !way || !isIdle) return null;
 
   function install(): void {
