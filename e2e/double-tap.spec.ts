@@ -41,6 +41,8 @@ test('the second half of a double tap commits nothing', async ({ shop, open }) =
   });
 
   await test.step('on Dismiss, it leaves the next entry', async () => {
+    // From the top of the list, since a scrolled one keeps its rows in place, and not the entries.
+    await phone.reload();
     await attentionToggle(phone).click();
     const dismiss = button(phone, 'Dismiss');
     await doubleTap(phone, dismiss.first(), dismiss, () => expect(attention(phone)).toHaveCount(1));
