@@ -11,6 +11,8 @@ const OPTIONS: BuildOptions = {
   minifyWhitespace: true,
   lineLimit: 200,
   logLevel: 'warning',
+  // A library's manifest has a harmless slip, which every first start would report.
+  logOverride: { 'package.json': 'silent' },
 };
 
 /** Bundles the command into `outDir/cli.js`, which looks for the browser app in `outDir/../web`. */
