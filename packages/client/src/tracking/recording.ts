@@ -27,6 +27,11 @@ export interface CurrentVisit {
   isTracked: boolean;
 }
 
+/** A tap here makes a claim, so an unclaimed visit that began with one has been over meanwhile. */
+function hasComeBack({ endedVisitIds, steps, sent }: Saved, { id }: OpenVisit): boolean {
+  return endedVisitIds.includes(id) || [...steps, ...sent].some((step) => step.id === id);
+}
+
 export function currentVisit(
   { clock, connection, overlay }: Context,
   saved: Saved,
@@ -37,7 +42,7 @@ export function currentVisit(
   return {
     visit,
     claim,
-    needsTap: !claim && saved.endedVisitIds.includes(visit.id),
+    needsTap: !claim && hasComeBack(saved, visit),
     progress: saved.progress?.visitId === visit.id ? saved.progress : null,
     isTracked: shouldTrack({
       ...saved.sharing,

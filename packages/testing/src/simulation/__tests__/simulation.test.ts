@@ -24,6 +24,10 @@ test('a visit lasts to the end of its own assignment, whatever a stale device ad
   expect((await simulate([2158])).violations).toEqual([]);
 });
 
+test('a visit that a late or resent Arrived opens again is not shared without a tap', async () => {
+  expect((await simulate([3147, 9868])).violations).toEqual([]);
+});
+
 test('a seed replays the same history, whatever ran before it', async () => {
   const [alone, first, both] = [await simulate([2]), await simulate([1]), await simulate([1, 2])];
   for (const [event, count] of Object.entries(both.tally)) {
